@@ -1,0 +1,37 @@
+import shell from './shell.js';
+import errors from './errors.js';
+import accounts from './accounts.js';
+import certificates from './certificates.js';
+import courses from './courses.js';
+import dashboard from './dashboard.js';
+import documents from './documents.js';
+import duplicates from './duplicates.js';
+import help from './help.js';
+import history from './history.js';
+import imports from './imports.js';
+import operations from './operations.js';
+import reference from './reference.js';
+import reports from './reports.js';
+import students from './students.js';
+import sync from './sync.js';
+import teachers from './teachers.js';
+
+export default [
+  shell,
+  errors,
+  accounts,
+  certificates,
+  courses,
+  dashboard,
+  documents,
+  duplicates,
+  help,
+  history,
+  imports,
+  operations,
+  reference,
+  reports,
+  students,
+  sync,
+  teachers,
+];

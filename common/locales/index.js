@@ -1,0 +1,23 @@
+import { I18n, useMakePlural as pluralizerFrom } from 'i18n-js';
+import { ar as arabicPlural, en as englishPlural, fr as frenchPlural } from 'make-plural/cardinals';
+import ar from './ar/index.js';
+import en from './en/index.js';
+import fr from './fr/index.js';
+
+export const LANGUAGES = ['ar', 'fr', 'en'];
+
+const FEATURE_TEXTS = { ar, fr, en };
+// Hermes has no Intl.PluralRules.
+const PLURAL_RULES = { ar: arabicPlural, fr: frenchPlural, en: englishPlural };
+
+export const i18n = new I18n({}, { defaultLocale: 'en', enableFallback: true });
+
+for (const language of LANGUAGES) {
+  for (const texts of FEATURE_TEXTS[language]) i18n.store({ [language]: texts });
+  i18n.pluralization.register(language, pluralizerFrom({ pluralizer: PLURAL_RULES[language] }));
+}
+
+export const isRightToLeft = (language) => language === 'ar';
+
+/** Gives `t(key, values)` for one language. A `count` among the values picks the plural form. */
+export const translator = (language) => (key, values) => i18n.t(key, { ...values, locale: language });
