@@ -1,0 +1,50 @@
+import { ThemeProvider } from '@react-navigation/native';
+import { useSegments } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { colors, isDark } from '../../config/theme';
+import { Icon, useIsWide } from '../ui';
+import Overlays from '../ui/Overlays';
+import Direction from './Direction';
+import GestureRoot from './GestureRoot';
+import { navigationTheme, paperTheme } from './libraryThemes';
+import Sidebar from './Sidebar';
+import UpdateNotice from './UpdateNotice';
+
+const PAPER_SETTINGS = { icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} /> };
+
+// What surrounds every screen: themes, direction, the sidebar at desk width, questions and toasts.
+const Shell = ({ children }) => {
+  const isWide = useIsWide();
+  const [group, tab = 'index'] = useSegments();
+  const isSigningIn = group === '(auth)';
+  const isAboveTabs = group !== '(tabs)';
+
+  return (
+    <GestureRoot style={styles.page}>
+      <Direction>
+        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+          <ThemeProvider value={navigationTheme}>
+            <StatusBar style={isDark || isSigningIn ? 'light' : 'dark'} />
+            <View style={styles.columns}>
+              {isWide && !isSigningIn && <Sidebar current={isAboveTabs ? group : tab} isAboveTabs={isAboveTabs} />}
+              <View role="main" style={styles.page}>
+                {children}
+                <UpdateNotice />
+              </View>
+            </View>
+            <Overlays />
+          </ThemeProvider>
+        </PaperProvider>
+      </Direction>
+    </GestureRoot>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  columns: { flex: 1, flexDirection: 'row' },
+});
+
+export default Shell;

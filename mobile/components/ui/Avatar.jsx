@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import { Avatar as PaperAvatar } from 'react-native-paper';
+import { colors, typography } from '../../config/theme';
+
+// The first letter of a name, in a circle.
+const Avatar = ({ name, size = 40 }) => {
+  const [initial = ''] = name?.trim() ?? '';
+  return (
+    <PaperAvatar.Text
+      aria-hidden
+      label={initial.toUpperCase()}
+      size={size}
+      color={colors.info}
+      maxFontSizeMultiplier={1}
+      style={styles.circle}
+      labelStyle={[styles.initial, { fontSize: size * 0.4, lineHeight: size }]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({ circle: { backgroundColor: colors.infoTint }, initial: typography.strong });
+
+export default Avatar;

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, shadows, sizes, space } from '../../config/theme';
+import { useLanguage } from '../../stores/languageStore';
+import Icon from './Icon';
+import { inputStyles } from './inputStyles';
+
+// The outlined box that every typed input shares.
+const InputBox = ({ icon, end, invalid, disabled, multiline, onFocus, onBlur, style, ...props }) => {
+  const { isRtl } = useLanguage();
+  const [isFocused, setFocused] = useState(false);
+
+  const track = (focused, listener) => (event) => {
+    setFocused(focused);
+    listener?.(event);
+  };
+
+  return (
+    <View
+      style={[
+        inputStyles.box,
+        isFocused && styles.focused,
+        invalid && inputStyles.invalid,
+        disabled && inputStyles.disabled,
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} style={styles.icon} />}
+      <TextInput
+        aria-invalid={invalid}
+        readOnly={disabled}
+        multiline={multiline}
+        placeholderTextColor={colors.quiet}
+        onFocus={track(true, onFocus)}
+        onBlur={track(false, onBlur)}
+        // Unlike Text, an input takes left and right literally on every platform.
+        style={[
+          inputStyles.value,
+          styles.input,
+          { textAlign: isRtl ? 'right' : 'left' },
+          multiline && styles.multiline,
+        ]}
+        {...props}
+      />
+      {end}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  focused: { borderColor: colors.primary, boxShadow: shadows.focus },
+  icon: { marginStart: space.md, marginEnd: -space.xs },
+  input: { outlineWidth: 0 },
+  multiline: { minHeight: 2.25 * sizes.touch, textAlignVertical: 'top' },
+});
+
+export default InputBox;

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { space } from '../../config/theme';
+import { useLanguage } from '../../stores/languageStore';
+import OptionRow from './OptionRow';
+import SearchBox from './SearchBox';
+import Text from './Text';
+
+/** A sheet around a searchable list should be `tall`, so that it doesn't jump as the matches change. */
+export const isSearchable = (options) => options.length > 8;
+
+const fold = (text) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F\u064B-\u065F]/g, '')
+    .toLowerCase();
+
+// The options of a chooser, with a search box once they are many. Goes in a Sheet with `scroll={false}`.
+const OptionList = ({ options, selected, multiple, onPick, emptyMessage }) => {
+  const { t } = useLanguage();
+  const [search, setSearch] = useState('');
+  const words = fold(search).split(' ');
+  const matches = search ? options.filter(({ label }) => words.every((word) => fold(label).includes(word))) : options;
+
+  return (
+    <>
+      {isSearchable(options) && <SearchBox value={search} onChange={setSearch} />}
+      <FlatList
+        data={matches}
+        extraData={selected}
+        keyExtractor={({ value }) => String(value)}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={14}
+        renderItem={({ item: { value, label, note, disabled } }) => (
+          <OptionRow
+            label={label}
+            note={note}
+            disabled={disabled}
+            multiple={multiple}
+            checked={selected.includes(value)}
+            onPress={() => onPick(value)}
+          />
+        )}
+        ListEmptyComponent={
+          <Text tone="quiet" center style={styles.empty}>
+            {search ? t('shell.noMatches') : (emptyMessage ?? t('shell.noOptions'))}
+          </Text>
+        }
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ empty: { padding: space.xl } });
+
+export default OptionList;

@@ -1,0 +1,83 @@
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, shadows, space } from '../../config/theme';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useLanguage } from '../../stores/languageStore';
+import ButtonBar from './ButtonBar';
+import IconButton from './IconButton';
+import Text from './Text';
+
+// The frame under Sheet and the confirm dialog. React Native's Modal, unlike Paper's, traps focus and closes on Escape.
+const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, above, children }) => {
+  const { t, isRtl } = useLanguage();
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" dir={isRtl ? 'rtl' : 'ltr'} style={styles.scrim}>
+        <View style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xxl }]}>
+          <View
+            aria-hidden
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+          <View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              isWide ? [styles.dialog, { maxWidth: width }] : { paddingBottom: insets.bottom },
+              tall && styles.tall,
+            ]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" tone="quiet" label={t('actions.close')} onPress={onClose} />
+            </View>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.body, styles.fitted]}>{children}</View>
+            )}
+            {footer && <ButtonBar style={styles.footer}>{footer}</ButtonBar>}
+          </View>
+        </View>
+        {above}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  wideStage: { justifyContent: 'center', paddingBottom: space.xxl },
+  panel: {
+    width: '100%',
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+  dialog: { maxHeight: 720, padding: space.sm, borderRadius: radius.sheet },
+  tall: { flexGrow: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.sm,
+    paddingStart: space.lg,
+    paddingEnd: space.xs,
+  },
+  title: { flex: 1 },
+  body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  fitted: { flexGrow: 1, flexShrink: 1 },
+  footer: { padding: space.lg, paddingTop: space.xs },
+});
+
+export default Panel;

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { cardSurface, colors, space } from '../../config/theme';
+import { useIsWide } from '../../hooks/useIsWide';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+// One headline figure.
+const Tile = ({ icon, figure, label, note, onPress }) => {
+  const isWide = useIsWide();
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame onPress={onPress} style={[styles.tile, isWide && styles.wideTile]}>
+      {icon && (
+        <View style={styles.plate}>
+          <Icon name={icon} tone="info" />
+        </View>
+      )}
+      <View style={styles.words}>
+        <Text variant={isWide ? 'display' : 'title'}>{figure}</Text>
+        <Text variant="note" tone="quiet">
+          {label}
+        </Text>
+        {Boolean(note) && (
+          <Text variant="caption" tone="quiet">
+            {note}
+          </Text>
+        )}
+      </View>
+    </Frame>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: { ...cardSurface, flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: space.md },
+  wideTile: { gap: space.lg, padding: space.lg },
+  plate: { padding: 9, borderRadius: 10, backgroundColor: colors.infoTint },
+  words: { flex: 1 },
+});
+
+export default Tile;

@@ -1,0 +1,12 @@
+const UNTRANSPILED = ['@?react-native', '@?expo', '@react-navigation', 'kysely', 'make-plural', 'i18n-js'];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/__tests__/**/*.test.{js,jsx}'],
+  setupFiles: ['<rootDir>/__tests__/nativeModules.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+});
+
+// A cold run compiles React Native inside its first test.
+module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 120_000 };

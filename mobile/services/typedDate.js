@@ -1,0 +1,22 @@
+import { isExists } from 'date-fns/isExists';
+
+const ARABIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
+
+export const dayToTyped = (day) => (day ? day.split('-').reverse().join('/') : '');
+
+/** Shapes keystrokes as DD/MM/YYYY: any separator or none, either kind of digits, or a pasted YYYY-MM-DD. */
+export const tidyTyped = (text) =>
+  text
+    .replace(ARABIC_DIGITS, (digit) => digit.charCodeAt(0) % 16)
+    .replace(/^\d{4}-\d\d-\d\d$/, dayToTyped)
+    .replace(/\D+/g, '/')
+    .replace(/^(\d\d)(\d+)$/, '$1/$2')
+    .replace(/^(\d\d?\/\d\d)(\d+)$/, '$1/$2');
+
+/** Gives YYYY-MM-DD, or null while the text isn't a whole, real date. */
+export const typedToDay = (text) => {
+  const [, day, month, year] = /^(\d\d?)\/(\d\d?)\/(\d{4})$/.exec(text) ?? [];
+  return isExists(Number(year), month - 1, Number(day))
+    ? `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
+    : null;
+};

@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+import { isRightToLeft, translator } from '../../common/locales/index.js';
+import { formatter } from '../services/format';
+import { loadLanguage, saveLanguage } from '../services/language';
+
+const stateFor = (language) => ({
+  language,
+  t: translator(language),
+  isRtl: isRightToLeft(language),
+  format: formatter(language),
+});
+
+/** Gives `{ t, language, isRtl, format }`. Outside React, call `useLanguage.getState()`. */
+export const useLanguage = create(() => stateFor('en'));
+
+export const restoreLanguage = async () => useLanguage.setState(stateFor(await loadLanguage()));
+
+/** Saves first, since a phone reloads as soon as the direction changes. */
+export const setLanguage = async (language) => {
+  await saveLanguage(language);
+  useLanguage.setState(stateFor(language));
+};
+
+/** An error's `code` and `values` as a sentence in the user's language. */
+export const describeError = (error) => {
+  const { t } = useLanguage.getState();
+  return t(`errors.${error?.code}`, { ...error?.values, defaultValue: t('shell.unexpected') });
+};
