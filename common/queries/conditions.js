@@ -1,0 +1,43 @@
+import { sql } from 'kysely';
+import { searchWords } from '../rules/text.js';
+
+export const NOTHING = sql`1 = 0`;
+
+/** Each column equals its value, is one of a list, or is null. */
+export const matching = (match) => (eb) =>
+  eb.and(
+    Object.entries(match).map(([column, value]) => {
+      if (Array.isArray(value)) return value.length > 0 ? eb(column, 'in', value) : NOTHING;
+      return eb(column, value === null ? 'is' : '=', value);
+    }),
+  );
+
+/** One condition for each filter that was given. */
+export const givenFilters = (filters) =>
+  Object.entries(filters)
+    .filter(([, value]) => value != null)
+    .map(([column, value]) => sql`${sql.ref(column)} = ${typeof value === 'boolean' ? Number(value) : value}`);
+
+export const contains = (column, text) => sql`instr(${sql.ref(column)}, ${text}) > 0`;
+
+/** `column` holds a `searchKey`. A search with no letter or digit in it finds nothing. */
+export const hasWords = (column, search) => {
+  const words = searchWords(search);
+  return words.length > 0
+    ? sql`(${sql.join(
+        words.map((word) => contains(column, word)),
+        sql` and `,
+      )})`
+    : NOTHING;
+};
+
+/** The row lies in the region, at any level, by the ancestry columns of `table`. */
+export const inRegion = async (db, table, regionId) => {
+  const region = await db.selectFrom('regions').select('level').where('id', '=', regionId).executeTakeFirst();
+  if (!region || (table === 'regions' && region.level === 'village')) return NOTHING;
+  return sql`${sql.ref(`${table}.${region.level}Id`)} = ${regionId}`;
+};
+
+/** Adds the conditions that are present, so that a list of them can be written with `&&`. */
+export const whereAll = (query, conditions) =>
+  conditions.filter(Boolean).reduce((narrowed, condition) => narrowed.where(condition), query);

@@ -1,0 +1,1 @@
+export const DUPLICATE_READS = {};

@@ -1,0 +1,13 @@
+import { found } from '../rules/refusal.js';
+import { findRow, findRows } from './rows.js';
+
+export const presentEvaluation = ({ stamp, ...evaluation }) => evaluation;
+
+export const getEvaluation = async (db, { id, teacherId }) =>
+  presentEvaluation(found(await findRow(db, 'evaluations', { courseId: id, teacherId })));
+
+export const listEvaluations = async (db, { id }) => {
+  found(await findRow(db, 'courses', { id }));
+  const items = (await findRows(db, 'evaluations', { courseId: id })).map(presentEvaluation);
+  return { items, total: items.length };
+};

@@ -1,0 +1,42 @@
+import { REFERENCE_TABLES } from '../rules/reference.js';
+import { listMarks, listSessions } from './attendance.js';
+import { CERTIFICATE_READS } from './certificates.js';
+import { getCourse, listCourses } from './courses.js';
+import { getDashboard } from './dashboard.js';
+import { DUPLICATE_READS } from './duplicates.js';
+import { listEnrollments } from './enrollments.js';
+import { getEvaluation, listEvaluations } from './evaluations.js';
+import { getItemOf, getReference, listItemsOf } from './reference.js';
+import { getSettings } from './settings.js';
+import { getStudent, listStudents } from './students.js';
+import { getTeacher, listQualifications, listTeachers } from './teachers.js';
+
+/**
+ * The reads that a device can answer from its copy, by the route at which the server answers them.
+ * Each takes `(db, params, now)`, where `params` holds the route's parameters and the filters.
+ */
+export const SHARED_READS = {
+  '/settings': getSettings,
+  '/reference': getReference,
+  ...Object.fromEntries(
+    REFERENCE_TABLES.flatMap((table) => [
+      [`/${table}`, listItemsOf(table)],
+      [`/${table}/:id`, getItemOf(table)],
+    ]),
+  ),
+  '/dashboard': getDashboard,
+  '/students': listStudents,
+  '/students/:id': getStudent,
+  '/teachers': listTeachers,
+  '/teachers/:id': getTeacher,
+  '/qualifications': listQualifications,
+  '/courses': listCourses,
+  '/courses/:id': getCourse,
+  '/courses/:id/enrollments': listEnrollments,
+  '/courses/:id/sessions': listSessions,
+  '/courses/:id/attendance': listMarks,
+  '/courses/:id/evaluations': listEvaluations,
+  '/courses/:id/evaluations/:teacherId': getEvaluation,
+  ...CERTIFICATE_READS,
+  ...DUPLICATE_READS,
+};

@@ -1,0 +1,31 @@
+import { sql } from 'kysely';
+import { PAGE_SIZE } from '../rules/filters.js';
+import { matching } from './conditions.js';
+
+export const findRows = (db, table, match) => db.selectFrom(table).selectAll().where(matching(match)).execute();
+
+export const findRow = async (db, table, match) => (await findRows(db, table, match))[0];
+
+export const countOf = async (query) => (await query.select(sql`count(*)`.as('count')).executeTakeFirst()).count;
+
+export const countRows = (db, table, match) => countOf(db.selectFrom(table).where(matching(match)));
+
+/** Orders by the entry of `sorts` that was asked for, if there is one. Callers add their usual order after it. */
+export const sorted = (query, sorts, { sort, order }) =>
+  Object.keys(sorts).includes(sort) ? query.orderBy(sorts[sort], order === 'desc' ? 'desc' : 'asc') : query;
+
+/** Sorts by the name of the reference item that `column` points at. */
+export const byNameOf = (table, column) =>
+  sql`(select ${sql.ref('nameKey')} from ${sql.table(table)} where id = ${sql.ref(column)})`;
+
+/**
+ * One page of `query`, which has its filters but no columns or order yet. `readItems` gets it with the page's bounds.
+ * A short page tells the total, which spares a second scan.
+ */
+export const pageOf = async (query, params, readItems) => {
+  const pageSize = params.pageSize ?? PAGE_SIZE;
+  const offset = ((params.page ?? 1) - 1) * pageSize;
+  const items = await readItems(query.limit(pageSize).offset(offset));
+  const isLastPage = items.length < pageSize && (items.length > 0 || offset === 0);
+  return { items, total: isLastPage ? offset + items.length : await countOf(query) };
+};

@@ -1,0 +1,14 @@
+import { dateIn } from '../rules/dates.js';
+import { DEFAULT_SETTINGS } from '../rules/settings.js';
+import { findRow } from './rows.js';
+
+export const getSettings = async (db) => {
+  const rows = await db.selectFrom('settings').select(['id', 'value']).execute();
+  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(rows.map(({ id, value }) => [id, JSON.parse(value)])) };
+};
+
+/** The date at the instant `now` in the organisation's time zone. */
+export const todayOf = async (db, now) => {
+  const zone = await findRow(db, 'settings', { id: 'timeZone' });
+  return dateIn(zone ? JSON.parse(zone.value) : DEFAULT_SETTINGS.timeZone, now);
+};

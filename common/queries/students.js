@@ -1,0 +1,90 @@
+import { sql } from 'kysely';
+import { attendanceRate } from '../rules/attendance.js';
+import { courseStatus } from '../rules/courses.js';
+import { found } from '../rules/refusal.js';
+import { cleanNationalId } from '../rules/text.js';
+import { contains, givenFilters, hasWords, inRegion, whereAll } from './conditions.js';
+import { presentEnrollment } from './enrollments.js';
+import { byNameOf, findRow, findRows, pageOf, sorted } from './rows.js';
+import { todayOf } from './settings.js';
+
+const courseCount = sql`(select count(*) from enrollments where studentId = students.id)`;
+const documentKinds = sql`(select group_concat(kind) from documents where studentId = students.id)`;
+
+const SORTS = {
+  name: 'students.nameKey',
+  gender: 'students.gender',
+  birthDate: 'students.birthDate',
+  village: byNameOf('regions', 'students.villageId'),
+  specialty: byNameOf('specialties', 'students.specialtyId'),
+  courseCount,
+};
+
+const matchesSearch = (search) => {
+  const nationalId = cleanNationalId(search);
+  const byName = hasWords('students.nameKey', search);
+  if (!/\d/.test(nationalId)) return byName;
+  return sql`(${byName} or ${contains('students.nationalId', nationalId)})`;
+};
+
+export const presentStudent = ({ nameKey, stamp, ...row }) => ({
+  ...row,
+  birthYearOnly: Boolean(row.birthYearOnly),
+  attendanceRate: attendanceRate(row.presentCount, row.absentCount),
+});
+
+export const presentDocument = ({ fileKey, stamp, ...document }) => document;
+
+/** The filters of the list, the dashboard and the spreadsheet, as conditions for `whereAll`. */
+export const studentConditions = async (
+  db,
+  { search, regionId, courseId, gender, cooperativeId, specialtyId, extraSpecialtyId },
+) => [
+  ...givenFilters({ gender, cooperativeId, specialtyId, extraSpecialtyId }),
+  regionId && (await inRegion(db, 'students', regionId)),
+  courseId && sql`students.id in (select studentId from enrollments where courseId = ${courseId})`,
+  search && matchesSearch(search),
+];
+
+export const inListOrder = (query, params) =>
+  sorted(query, SORTS, params).orderBy('students.nameKey').orderBy('students.id');
+
+export const listStudents = async (db, params) =>
+  pageOf(whereAll(db.selectFrom('students'), await studentConditions(db, params)), params, async (page) => {
+    // Ids first: sorting whole rows, each with its subqueries, is several times slower.
+    const ids = inListOrder(page, params).select('students.id').as('page');
+    const rows = await inListOrder(db.selectFrom(ids).innerJoin('students', 'students.id', 'page.id'), params)
+      .selectAll('students')
+      .select([courseCount.as('courseCount'), documentKinds.as('documentKinds')])
+      .execute();
+    return rows.map((row) =>
+      Object.assign(presentStudent(row), { documentKinds: row.documentKinds?.split(',') ?? [] }),
+    );
+  });
+
+export const getStudent = async (db, { id }, now) => {
+  const student = presentStudent(found(await findRow(db, 'students', { id })));
+  const today = await todayOf(db, now);
+  const enrollments = await db
+    .selectFrom('enrollments')
+    .innerJoin('courses', 'courses.id', 'enrollments.courseId')
+    .selectAll('enrollments')
+    .select(['title', 'kind', 'startDate', 'endDate', 'archivedAt', 'sessionCount'])
+    .where('studentId', '=', id)
+    .orderBy('startDate', 'desc')
+    .orderBy('courseId')
+    .execute();
+  return {
+    ...student,
+    enrollments: enrollments.map((row) => ({ ...presentEnrollment(row), status: courseStatus(row, today) })),
+    documents: (await findRows(db, 'documents', { studentId: id })).map(presentDocument),
+  };
+};
+
+/** Gives a function from a student's id to the id of the record that it was merged into, or to itself. */
+export const survivorsOf = async (db, studentIds) => {
+  const merged = new Map(
+    (await findRows(db, 'merges', { id: studentIds })).map(({ id, studentId }) => [id, studentId]),
+  );
+  return (studentId) => merged.get(studentId) ?? studentId;
+};

@@ -1,0 +1,90 @@
+import { array, boolean, number, object, setLocale, string, ValidationError } from 'yup';
+import { isCalendarDate } from './dates.js';
+import { Refusal } from './refusal.js';
+import { cleanLine, cleanLines, cleanPhone, latinDigits } from './text.js';
+
+// Every message is a key under `errors` in the locales, so a form and the server word a fault alike.
+setLocale({
+  mixed: {
+    default: 'invalid',
+    required: 'required',
+    defined: 'required',
+    notNull: 'required',
+    oneOf: 'invalid',
+    notType: 'invalid',
+  },
+  string: { min: 'invalid', max: 'too_long', matches: 'invalid', email: 'email_invalid' },
+  number: { min: 'invalid', max: 'invalid', integer: 'whole_number' },
+  array: { min: 'required', max: 'too_many' },
+});
+
+export const GENDERS = ['female', 'male'];
+export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+const isTyped = (value) => typeof value === 'string' || typeof value === 'number';
+
+// Each builder below gives an optional field, null when left blank. Add `.required()` where it must be filled.
+
+export const text = (clean = cleanLine) =>
+  string()
+    .transform((_, typed) => (isTyped(typed) ? clean(String(typed)) || null : typed))
+    .nullable()
+    .default(null);
+
+export const paragraph = () => text(cleanLines);
+
+export const reference = () => text((id) => id.toLowerCase()).matches(UUID);
+
+export const references = (most) =>
+  array(reference().required())
+    .transform((ids) => (Array.isArray(ids) ? [...new Set(ids.map((id) => id?.toLowerCase?.() ?? id))] : (ids ?? [])))
+    .max(most)
+    .default([]);
+
+export const choice = (options) => text().oneOf(options);
+
+export const flag = (initial) => boolean().default(initial);
+
+export const decimal = () =>
+  number()
+    .transform((value, typed) => {
+      if (typeof typed !== 'string') return isTyped(typed) ? value : typed;
+      return typed.trim() ? Number(latinDigits(typed).replace(/[,٫]/, '.')) : null;
+    })
+    .nullable()
+    .default(null);
+
+export const wholeNumber = (least, most, code = 'invalid') =>
+  decimal().typeError(code).integer(code).min(least, code).max(most, code);
+
+export const calendarDate = (clean = latinDigits) =>
+  text(clean).test({ name: 'date', message: 'date_invalid', skipAbsent: true, test: isCalendarDate });
+
+export const personName = () => text().required().min(2, 'name_length').max(100, 'name_length');
+
+export const phone = () => text(cleanPhone).matches(/^\d{8,15}$/, 'phone_invalid');
+
+export const email = () =>
+  text((address) => cleanLine(address).toLowerCase())
+    .max(190)
+    .email();
+
+/** The `id` that a caller may give a record that it creates. */
+export const newRecordSchema = object({ id: reference() });
+
+/** Gives the cleaned values, or throws a refusal that names each field at fault. */
+export const validate = (schema, input, context) => {
+  try {
+    return schema.validateSync(input ?? {}, {
+      abortEarly: false,
+      stripUnknown: true,
+      disableStackTrace: true,
+      context,
+    });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    const fieldCodes = {};
+    for (const fault of error.inner) fieldCodes[fault.path || 'body'] ??= fault.message;
+    throw new Refusal(400, 'invalid_input', { fieldCodes });
+  }
+};

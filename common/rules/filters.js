@@ -1,0 +1,33 @@
+import { boolean, object } from 'yup';
+import { COURSE_KINDS } from './courses.js';
+import { calendarDate, choice, GENDERS, reference, text, wholeNumber } from './fields.js';
+import { ROLES } from './permissions.js';
+import { LEVELS } from './reference.js';
+import { TEACHER_ROLES } from './teachers.js';
+
+export const PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 500;
+
+/** What a list may be asked. Each query uses the filters that fit it. */
+export const filterSchema = object({
+  page: wholeNumber(1, 1_000_000),
+  pageSize: wholeNumber(1, MAX_PAGE_SIZE, 'page_size_range'),
+  search: text().max(200),
+  sort: text().max(30),
+  order: choice(['asc', 'desc']),
+  regionId: reference(),
+  cooperativeId: reference(),
+  specialtyId: reference(),
+  extraSpecialtyId: reference(),
+  courseId: reference(),
+  studentId: reference(),
+  parentId: reference(),
+  gender: choice(GENDERS),
+  role: choice([...TEACHER_ROLES, ...ROLES]),
+  kind: choice(COURSE_KINDS),
+  level: choice(LEVELS),
+  qualification: text().max(200),
+  archived: boolean(),
+  active: boolean(),
+  sessionDate: calendarDate(),
+});

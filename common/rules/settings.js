@@ -1,0 +1,30 @@
+import { object } from 'yup';
+import { isTimeZone } from './dates.js';
+import { paragraph, text, wholeNumber } from './fields.js';
+
+const undertaking = () => paragraph().max(5000);
+
+export const settingsSchema = object({
+  organisationName: text().max(150),
+  timeZone: text().required().max(64).test('zone', 'time_zone_invalid', isTimeZone).default('UTC'),
+  publicUrl: text((address) => address.trim().replace(/\/$/, ''))
+    .max(200)
+    .matches(/^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i, 'address_invalid'),
+  completionPercent: wholeNumber(1, 100, 'percent_range').required().default(75),
+  youthMinAge: wholeNumber(10, 100, 'youth_range').required().default(15),
+  youthMaxAge: wholeNumber(10, 100, 'youth_range')
+    .required()
+    .default(35)
+    .test(
+      'order',
+      'youth_range',
+      (age, { parent }) => typeof parent.youthMinAge !== 'number' || age >= parent.youthMinAge,
+    ),
+  signatoryName: text().max(100),
+  signatoryTitle: text().max(150),
+  undertakingAr: undertaking(),
+  undertakingFr: undertaking(),
+  undertakingEn: undertaking(),
+});
+
+export const DEFAULT_SETTINGS = settingsSchema.getDefault();

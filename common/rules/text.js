@@ -1,0 +1,63 @@
+const KEY_LENGTH = 250;
+// Control characters, direction marks and halves of broken characters: pasted text is full of them.
+const INVISIBLE =
+  /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ud800-\udfff]/gu;
+const ACCENTS_AND_VOWEL_MARKS = /[\u0300-\u036f\u064b-\u0652\u0670\u0640]/g;
+const NOT_SEARCHED = /[^\p{Ll}\p{Lo}\p{Nd}]|ء/gu;
+const SAME_LETTERS = {
+  ة: 'ه',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
+  ٱ: 'ا',
+  œ: 'oe',
+  æ: 'ae',
+  ɓ: 'b',
+  ɗ: 'd',
+  ƴ: 'y',
+  ŋ: 'n',
+  ɲ: 'n',
+};
+const VARIANT_LETTERS = new RegExp(`[${Object.keys(SAME_LETTERS).join('')}]`, 'g');
+
+// Folding can lengthen text, and keys are indexed columns of a fixed width.
+const fitKey = (key) => (key.length > KEY_LENGTH ? [...key].slice(0, KEY_LENGTH).join('') : key);
+
+export const latinDigits = (text) => text.replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16);
+
+export const cleanLine = (text) => text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+
+export const cleanLines = (text) => text.split('\n').map(cleanLine).join('\n').trim();
+
+export const cleanNationalId = (text) =>
+  latinDigits(cleanLine(text))
+    .replace(/[\s.\u2010-\u2015-]/g, '')
+    .toUpperCase();
+
+export const cleanPhone = (text) => cleanNationalId(text).replace(/^\+/, '');
+
+/** Equal for names that differ only in case, accents or spacing. */
+export const uniqueKey = (text) =>
+  fitKey(
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(ACCENTS_AND_VOWEL_MARKS, '')
+      .replace(/[’‘ʼ`]/g, "'")
+      .replace(/\s/g, ''),
+  );
+
+/** Folds further than `uniqueKey`: punctuation, hamza forms, ة/ه and ى/ي. Without spaces, عبدالله is عبد الله. */
+export const searchKey = (text) =>
+  fitKey(
+    latinDigits(text.normalize('NFKD').toLowerCase())
+      .replace(NOT_SEARCHED, '')
+      .replace(VARIANT_LETTERS, (letter) => SAME_LETTERS[letter]),
+  );
+
+/** A text matches a search when its `searchKey` holds each of these, in any order. */
+export const searchWords = (search) =>
+  search
+    .split(/[\s,،-]+/)
+    .map(searchKey)
+    .filter(Boolean);

@@ -1,0 +1,72 @@
+import { readMarks } from '../queries/attendance.js';
+import { findRow, findRows } from '../queries/rows.js';
+import { todayOf } from '../queries/settings.js';
+import { survivorsOf } from '../queries/students.js';
+import { markConflicts, markReplaces, sessionDateFault, sheetSchema, strongerMark } from '../rules/attendance.js';
+import { validate } from '../rules/fields.js';
+import { invalidField, Refusal } from '../rules/refusal.js';
+import { requireOpenCourse } from './checks.js';
+import { recountMarks } from './counters.js';
+
+const byStudent = (rows) => new Map(rows.map((row) => [row.studentId, row]));
+
+/** Gives a function from a row of the sheet to the enrolled student that it marks, or undefined. */
+const readRoll = async (db, courseId, records) => {
+  const survivorOf = await survivorsOf(
+    db,
+    records.map((row) => row.studentId),
+  );
+  const roll = byStudent(
+    await db.selectFrom('enrollments').select('studentId').where('courseId', '=', courseId).execute(),
+  );
+  return (row) => roll.get(survivorOf(row.studentId))?.studentId;
+};
+
+export const saveAttendance = {
+  request: ({ courseId, sessionDate, records }) => ({
+    method: 'put',
+    url: `/courses/${courseId}/attendance`,
+    data: { sessionDate, records },
+  }),
+
+  async check({ db, now }, { courseId, ...input }) {
+    const course = await requireOpenCourse(db, courseId);
+    const { sessionDate, records } = validate(sheetSchema, input);
+    const dateFault = sessionDateFault(course, sessionDate, await todayOf(db, now));
+    if (dateFault) throw invalidField('sessionDate', dateFault);
+
+    const enrolledId = await readRoll(db, courseId, records);
+    const stored = byStudent(await readMarks(db, { courseId, sessionDate }));
+    const rows = records.flatMap((row) => {
+      const current = stored.get(enrolledId(row)) ?? null;
+      if (!enrolledId(row)) return { studentId: row.studentId, code: 'not_enrolled', current };
+      return markConflicts(row, current) ? { studentId: row.studentId, code: 'updated_elsewhere', current } : [];
+    });
+    if (rows.length > 0) throw new Refusal(409, rows[0].code, { rows });
+    return { courseId, sessionDate, records };
+  },
+
+  async apply(tx, { courseId, sessionDate, records }) {
+    // A device has no marks for an archived course, so it could not count them again.
+    if (!(await findRow(tx.db, 'courses', { id: courseId, archivedAt: null }))) return;
+    const enrolledId = await readRoll(tx.db, courseId, records);
+    const stored = byStudent(await findRows(tx.db, 'attendance', { courseId, sessionDate }));
+
+    // A sheet filled in before a merge can hold two rows for one person.
+    const sheet = new Map();
+    for (const row of records.filter(enrolledId))
+      sheet.set(enrolledId(row), strongerMark(sheet.get(enrolledId(row)) ?? row, row));
+
+    const [added, touched] = [[], []];
+    for (const [studentId, row] of sheet) {
+      const mark = { status: row.status, marked: Number(row.marked) };
+      if (!stored.has(studentId))
+        added.push({ courseId, studentId, sessionDate, id: tx.newId(), ...mark, updatedAt: tx.now });
+      else if (markReplaces(row, stored.get(studentId))) await tx.update('attendance', stored.get(studentId), mark);
+      else continue;
+      touched.push(studentId);
+    }
+    await tx.insert('attendance', added);
+    if (touched.length > 0) await recountMarks(tx, courseId, touched);
+  },
+};

@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+import { MARKS } from '../rules/attendance.js';
+
+const ofMarks = (figure, status) =>
+  sql.raw(`(select ${figure} from attendance where attendance.courseId = enrollments.courseId
+    and attendance.studentId = enrollments.studentId and status = '${status}')`);
+
+const counters = (expressionFor) =>
+  Object.fromEntries(MARKS.map((status) => [`${status}Count`, expressionFor(status)]));
+
+const ENROLLMENT_COUNTERS = {
+  ...counters((status) => ofMarks('count(*)', status)),
+  firstPresentOn: ofMarks('min(sessionDate)', 'present'),
+  lastPresentOn: ofMarks('max(sessionDate)', 'present'),
+};
+
+const STUDENT_COUNTERS = counters((status) =>
+  sql.raw(`(select coalesce(sum(enrollments.${status}Count), 0) from enrollments where studentId = students.id)`),
+);
+
+const COURSE_COUNTERS = {
+  sessionCount: sql`(select count(distinct sessionDate) from attendance where courseId = courses.id)`,
+};
+
+// Counters are counted again, never moved by a difference, so applying a write twice cannot skew them.
+
+export const recountStudents = (tx, studentIds) => tx.derive('students', { id: studentIds }, STUDENT_COUNTERS);
+
+export const recountSessions = (tx, courseIds) => tx.derive('courses', { id: courseIds }, COURSE_COUNTERS);
+
+/** Call it after any change to these students' marks in a course. */
+export const recountMarks = async (tx, courseId, studentIds) => {
+  await tx.derive('enrollments', { courseId, studentId: studentIds }, ENROLLMENT_COUNTERS);
+  await recountStudents(tx, studentIds);
+  await recountSessions(tx, [courseId]);
+};

@@ -1,0 +1,41 @@
+import { countRows, findRow, findRows } from '../queries/rows.js';
+import { survivorsOf } from '../queries/students.js';
+import { enrollmentSchema } from '../rules/courses.js';
+import { validate } from '../rules/fields.js';
+import { Refusal } from '../rules/refusal.js';
+import { requireExisting, requireOpenCourse } from './checks.js';
+
+const survivingIds = async (db, studentIds) => [...new Set(studentIds.map(await survivorsOf(db, studentIds)))];
+
+export const enrollStudents = {
+  request: ({ courseId, studentIds }) => ({
+    method: 'post',
+    url: `/courses/${courseId}/enrollments`,
+    data: { studentIds },
+  }),
+
+  async check({ db }, { courseId, ...input }) {
+    const course = await requireOpenCourse(db, courseId);
+    const studentIds = await survivingIds(db, validate(enrollmentSchema, input).studentIds);
+    await requireExisting(db, 'students', 'studentIds', studentIds);
+    // Before the capacity: to a queue, finding its student enrolled in a full course is a success.
+    if (await countRows(db, 'enrollments', { courseId, studentId: studentIds }))
+      throw new Refusal(409, 'already_enrolled');
+    if ((await countRows(db, 'enrollments', { courseId })) + studentIds.length > course.capacity)
+      throw new Refusal(409, 'course_full');
+    return { courseId, studentIds };
+  },
+
+  async apply(tx, { courseId, studentIds }) {
+    if (!(await findRow(tx.db, 'courses', { id: courseId }))) return;
+    const ids = await survivingIds(tx.db, studentIds);
+    const enrolled = new Set(
+      (await findRows(tx.db, 'enrollments', { courseId, studentId: ids })).map((row) => row.studentId),
+    );
+    const newcomers = (await findRows(tx.db, 'students', { id: ids })).filter((student) => !enrolled.has(student.id));
+    await tx.insert(
+      'enrollments',
+      newcomers.map((student) => ({ courseId, studentId: student.id, id: tx.newId(), enrolledAt: tx.now })),
+    );
+  },
+};

@@ -1,0 +1,77 @@
+import { findRow, findRows } from '../queries/rows.js';
+import { todayOf } from '../queries/settings.js';
+import { presentStudent, survivorsOf } from '../queries/students.js';
+import { validate } from '../rules/fields.js';
+import { ancestryUnder } from '../rules/reference.js';
+import { found, requireVersion, takenField } from '../rules/refusal.js';
+import { studentSchema } from '../rules/students.js';
+import { searchKey } from '../rules/text.js';
+import { requireExisting, requireVillage } from './checks.js';
+import { recountSessions } from './counters.js';
+
+const findSurvivor = async (db, id) => findRow(db, 'students', { id: (await survivorsOf(db, [id]))(id) });
+
+const checkFields = async ({ db, now }, input, stored) => {
+  const values = validate(studentSchema, input, { today: await todayOf(db, now), storedBirthDate: stored?.birthDate });
+  await requireVillage(db, values.villageId);
+  await requireExisting(db, 'cooperatives', 'cooperativeId', values.cooperativeId);
+  await requireExisting(db, 'specialties', 'specialtyId', values.specialtyId);
+  await requireExisting(db, 'specialties', 'extraSpecialtyId', values.extraSpecialtyId);
+  const holders = values.nationalId ? await findRows(db, 'students', { nationalId: values.nationalId }) : [];
+  if (holders.some((holder) => holder.id !== stored?.id)) throw takenField('nationalId', 'national_id_taken');
+  return values;
+};
+
+/** The columns that follow from a student's checked fields and the row of their village. */
+export const studentColumns = (fields, village) => ({
+  ...fields,
+  birthYearOnly: Number(fields.birthYearOnly),
+  nameKey: searchKey(fields.fullName),
+  ...ancestryUnder(village),
+});
+
+const columnsFor = async (db, fields) => studentColumns(fields, await findRow(db, 'regions', { id: fields.villageId }));
+
+export const createStudent = {
+  request: (student) => ({ method: 'post', url: '/students', data: student }),
+  check: async (tx, input) => ({ ...(await checkFields(tx, input)), id: input.id }),
+  async apply(tx, { id, ...fields }) {
+    if (await findSurvivor(tx.db, id)) return;
+    await tx.insert('students', [
+      { id, ...(await columnsFor(tx.db, fields)), createdBy: tx.userId, updatedAt: tx.now },
+    ]);
+  },
+};
+
+export const updateStudent = {
+  request: ({ id, ...student }) => ({ method: 'put', url: `/students/${id}`, data: student }),
+  async check(tx, input) {
+    const current = presentStudent(found(await findSurvivor(tx.db, input.id)));
+    requireVersion(current, input.updatedAt);
+    // A full date given for someone known only by their year replaces that year.
+    const dayGiven =
+      typeof input.birthDate === 'string' && current.birthYearOnly && /-(?!07-01)\d\d-\d\d$/.test(input.birthDate);
+    const edited = { ...current, ...input, ...(dayGiven && { birthYearOnly: false }) };
+    return { ...(await checkFields(tx, edited, current)), id: current.id, updatedAt: input.updatedAt };
+  },
+  async apply(tx, { id, updatedAt, ...fields }) {
+    const stored = await findSurvivor(tx.db, id);
+    if (stored) await tx.update('students', stored, await columnsFor(tx.db, fields));
+  },
+};
+
+export const deleteStudent = {
+  request: ({ id, updatedAt }) => ({ method: 'delete', url: `/students/${id}`, params: { updatedAt } }),
+  async check({ db }, { id, updatedAt }) {
+    const current = presentStudent(found(await findRow(db, 'students', { id })));
+    if (updatedAt) requireVersion(current, updatedAt);
+    return { id, updatedAt };
+  },
+  async apply(tx, { id }) {
+    const enrollments = await tx.remove('enrollments', { studentId: id });
+    const marks = await tx.remove('attendance', { courseId: enrollments.map((row) => row.courseId), studentId: id });
+    for (const table of ['documents', 'certificates', 'merges']) await tx.remove(table, { studentId: id });
+    await tx.remove('students', { id });
+    await recountSessions(tx, [...new Set(marks.map((mark) => mark.courseId))]);
+  },
+};

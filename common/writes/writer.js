@@ -1,0 +1,62 @@
+import { matching } from '../queries/conditions.js';
+import { findRows } from '../queries/rows.js';
+import { nextVersion } from '../rules/dates.js';
+import { keyOf } from '../schema/tables.js';
+
+// Keeps a statement well under each engine's limit on parameters.
+const ROWS_PER_INSERT = 200;
+
+export const insertRows = async (db, table, rows) => {
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    await db
+      .insertInto(table)
+      .values(rows.slice(start, start + ROWS_PER_INSERT))
+      .execute();
+  }
+};
+
+/**
+ * The only way that a write touches the register, on the server and on a device alike. `db` is a transaction.
+ * It stamps each row, moves `updatedAt`, and lists what it did in `changes`, as `{ table, before, after }`.
+ */
+export const createWriter = (db, { stamp, now, userId, newId }) => {
+  const changes = [];
+  const set = (table, match, values) =>
+    db
+      .updateTable(table)
+      .set({ ...values, stamp })
+      .where(matching(match))
+      .execute();
+
+  return {
+    db,
+    stamp,
+    now,
+    userId,
+    newId,
+    changes,
+
+    async insert(table, rows) {
+      const stamped = rows.map((row) => ({ ...row, stamp }));
+      await insertRows(db, table, stamped);
+      for (const after of stamped) changes.push({ table, after });
+    },
+
+    /** A user's edit of the stored row `before`. */
+    async update(table, before, values) {
+      const edited = { ...(before.updatedAt && { updatedAt: nextVersion(now, before.updatedAt) }), ...values };
+      await set(table, keyOf(table, before), edited);
+      changes.push({ table, before, after: { ...before, ...edited, stamp } });
+    },
+
+    async remove(table, match) {
+      const rows = await findRows(db, table, match);
+      if (rows.length > 0) await db.deleteFrom(table).where(matching(match)).execute();
+      for (const before of rows) changes.push({ table, before });
+      return rows;
+    },
+
+    /** Sets counters and the like: devices get the rows again, but nobody edited them. */
+    derive: set,
+  };
+};
