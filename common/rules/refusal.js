@@ -29,7 +29,7 @@ export class Refusal extends Error {
 
 export const invalidField = (field, code) => new Refusal(400, code, { fieldCodes: { [field]: code } });
 
-export const takenField = (field, code) => new Refusal(409, code, { fieldCodes: { [field]: code } });
+export const conflictOnField = (field, code) => new Refusal(409, code, { fieldCodes: { [field]: code } });
 
 export const found = (record) => {
   if (!record) throw new Refusal(404, 'not_found');

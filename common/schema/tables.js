@@ -22,3 +22,11 @@ export const COPIED_TABLES = {
 
 export const keyOf = (table, row) =>
   Object.fromEntries((COPIED_TABLES[table]?.key ?? ['id']).map((column) => [column, row[column]]));
+
+/** A row's key as one text, which is how tombstones and history name it. */
+export const rowKeyOf = (table, row) => Object.values(keyOf(table, row)).join('/');
+
+export const keyFromText = (table, rowKey) => {
+  const values = rowKey.split('/');
+  return Object.fromEntries(COPIED_TABLES[table].key.map((column, index) => [column, values[index]]));
+};

@@ -3,7 +3,7 @@ import { todayOf } from '../queries/settings.js';
 import { presentStudent, survivorsOf } from '../queries/students.js';
 import { validate } from '../rules/fields.js';
 import { ancestryUnder } from '../rules/reference.js';
-import { found, requireVersion, takenField } from '../rules/refusal.js';
+import { found, requireVersion, conflictOnField } from '../rules/refusal.js';
 import { studentSchema } from '../rules/students.js';
 import { searchKey } from '../rules/text.js';
 import { requireExisting, requireVillage } from './checks.js';
@@ -18,7 +18,7 @@ const checkFields = async ({ db, now }, input, stored) => {
   await requireExisting(db, 'specialties', 'specialtyId', values.specialtyId);
   await requireExisting(db, 'specialties', 'extraSpecialtyId', values.extraSpecialtyId);
   const holders = values.nationalId ? await findRows(db, 'students', { nationalId: values.nationalId }) : [];
-  if (holders.some((holder) => holder.id !== stored?.id)) throw takenField('nationalId', 'national_id_taken');
+  if (holders.some((holder) => holder.id !== stored?.id)) throw conflictOnField('nationalId', 'national_id_taken');
   return values;
 };
 

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { findRows } from '../../common/queries/rows.js';
+import { bodyOf } from '../../dev/apiClient.js';
+import { backendPerTest } from './support/backend.js';
+
+const api = backendPerTest();
+const keyed = (request, key) => request.set('Idempotency-Key', key);
+
+describe('an Idempotency-Key', () => {
+  it('applies simultaneous repeats once, and gives each the first answer and stamp', async () => {
+    const fields = await api.make.studentFields();
+    const answers = await Promise.all(
+      Array.from({ length: 5 }, () => keyed(api.clerk.post('/students', fields), 'one').expect(201)),
+    );
+    expect(new Set(answers.map(({ text, headers }) => text + headers['sanara-stamp'])).size).toBe(1);
+    expect((await bodyOf(api.clerk.get('/students'))).total).toBe(1);
+  });
+
+  it('repeats a refusal even after its cause is gone', async () => {
+    const [first, second] = await api.make.students(2);
+    const course = await api.make.course({ capacity: 1, students: [first] });
+    const enroll = (key) =>
+      keyed(api.clerk.post(`/courses/${course.id}/enrollments`, { studentIds: [second.id] }), key);
+    await enroll('full').expect(409);
+    await api.clerk.put(`/courses/${course.id}`, { ...course, capacity: 2 }).expect(200);
+    expect((await enroll('full').expect(409)).body.code).toBe('course_full');
+    await enroll('again').expect(201);
+  });
+
+  it('belongs to one user, and outlives their role', async () => {
+    const fields = await api.make.studentFields();
+    const mine = await bodyOf(keyed(api.clerk.post('/students', fields), 'shared'));
+    expect((await bodyOf(keyed(api.admin.post('/students', fields), 'shared'))).id).not.toBe(mine.id);
+    await api.site.db.updateTable('users').set({ role: 'viewer' }).where('role', '=', 'clerk').execute();
+    expect(await bodyOf(keyed(api.clerk.post('/students', fields), 'shared'))).toEqual(mine);
+    await keyed(api.clerk.post('/students', fields), 'new').expect(403);
+  });
+});
+
+it('applies nothing that comes from another epoch', async () => {
+  const answer = await api.clerk.post('/students', await api.make.studentFields()).set('Sanara-Epoch', randomUUID());
+  expect(answer.body.code).toBe('other_epoch');
+  expect((await bodyOf(api.clerk.get('/students'))).total).toBe(0);
+});
+
+it('records who changed what, from what to what', async () => {
+  const student = await api.make.student({ fullName: 'Awa Ba' });
+  await api.clerk.put(`/students/${student.id}`, { ...student, fullName: 'Awa Bâ' }).expect(200);
+  expect(await findRows(api.site.db, 'history', { studentId: student.id, action: 'update' })).toMatchObject([
+    { userId: api.sessions.clerk.user.id, oldValues: '{"fullName":"Awa Ba"}', newValues: '{"fullName":"Awa Bâ"}' },
+  ]);
+});
+
+it('erases a deleted student from history and stored answers', async () => {
+  const fields = await api.make.studentFields({ fullName: 'Forgotten Person', nationalId: 'NNI5551234' });
+  const student = await bodyOf(keyed(api.clerk.post('/students', fields), 'create'));
+  await keyed(api.clerk.put(`/students/${student.id}`, { ...student, updatedAt: 'stale' }), 'conflict').expect(409);
+  await api.clerk.delete(`/students/${student.id}`).expect(204);
+
+  const kept = JSON.stringify([
+    await findRows(api.site.db, 'history', {}),
+    await findRows(api.site.db, 'storedAnswers', {}),
+  ]);
+  expect(kept).not.toMatch(/Forgotten|NNI5551234|1994-03-25/);
+  expect((await keyed(api.clerk.post('/students', fields), 'create').expect(201)).body).toEqual({ id: student.id });
+});

@@ -1,0 +1,53 @@
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { answerError, refuseUnknownRoute } from './middleware/errors.js';
+import { webApp } from './middleware/webApp.js';
+import { apiRouter } from './routes/index.js';
+
+const PAGE_POLICY = {
+  // SQLite runs as WebAssembly in the browser, and documents are previewed from blobs.
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  connectSrc: ["'self'", 'data:', 'blob:'],
+  frameSrc: ["'self'", 'blob:'],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  fontSrc: ["'self'"],
+  // An office may reach its server over plain http.
+  upgradeInsecureRequests: null,
+};
+
+// Devices correct their clock by this header, and take a reply without it for a captive portal's.
+const markAsOurs = (req, res, next) => {
+  res.set({ 'Sanara-Time': Date.now(), 'Cache-Control': 'no-store' });
+  next();
+};
+
+const defaultBody = (req, _res, next) => {
+  req.body ??= {};
+  next();
+};
+
+export const createApp = (site) => {
+  const app = express();
+  app.request.site = site;
+  app.disable('x-powered-by').disable('etag');
+
+  app.use(
+    '/api',
+    helmet.noSniff(),
+    // Any origin may call: requests carry a bearer token, never a cookie.
+    cors({ exposedHeaders: '*', maxAge: 86_400 }),
+    markAsOurs,
+    compression(),
+    express.json({ limit: '1mb' }),
+    defaultBody,
+    apiRouter(),
+    refuseUnknownRoute,
+  );
+  app.use(helmet({ contentSecurityPolicy: { directives: PAGE_POLICY } }));
+  app.use(webApp(), refuseUnknownRoute);
+  app.use(answerError);
+  return app;
+};

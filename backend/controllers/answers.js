@@ -1,0 +1,18 @@
+import { validate } from '../../common/rules/fields.js';
+import { filterSchema } from '../../common/rules/filters.js';
+import { answerWrite } from '../services/writes/runWrite.js';
+
+/** The route's parameters, with the filters that the query gives. */
+export const paramsOf = (req) => ({ ...validate(filterSchema, { ...req.query }), ...req.params });
+
+export const sendAnswer = (res, { status, body, stamp }) => res.status(status).set('Sanara-Stamp', stamp).json(body);
+
+/** A handler that answers with what `query(db, params, now)` gives. */
+export const reading = (query) => async (req, res) =>
+  res.json(await query(req.site.reader, paramsOf(req), new Date().toISOString()));
+
+/** A handler that runs `work(tx, req)` as one write, and answers with what it gives. */
+export const writing = (status, work) => async (req, res) => {
+  const request = { user: req.user, writeKey: req.writeKey, epoch: req.get('Sanara-Epoch'), status };
+  sendAnswer(res, await answerWrite(req.site, request, (tx) => work(tx, req)));
+};

@@ -1,0 +1,25 @@
+import { object } from 'yup';
+import { getDashboard } from '../../common/queries/dashboard.js';
+import { getSettings } from '../../common/queries/settings.js';
+import { text, validate, wholeNumber } from '../../common/rules/fields.js';
+import { touchSignIn } from '../services/accounts/signIns.js';
+import { readChanges } from '../services/changeFeed.js';
+import { changeSettings } from '../services/settingsService.js';
+import { reading, writing } from './answers.js';
+
+const pullSchema = object({ cursor: text().max(1000), limit: wholeNumber(1, 20_000).required().default(5000) });
+
+export const health = async (req, res) => {
+  const { serverId } = await req.site.reader.selectFrom('serverState').select('serverId').executeTakeFirstOrThrow();
+  res.json({ status: 'ok', serverId });
+};
+
+export const changes = async (req, res) => {
+  const page = await readChanges(req.site, validate(pullSchema, { ...req.query }));
+  if (!page.more) touchSignIn(req.site, req.signIn, 'lastSyncAt');
+  res.json({ ...page, user: { name: req.user.name, role: req.user.role } });
+};
+
+export const dashboard = reading(getDashboard);
+export const settings = reading(getSettings);
+export const saveSettings = writing(200, (tx, { body }) => changeSettings(tx, body));

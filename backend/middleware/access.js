@@ -1,0 +1,42 @@
+import { can } from '../../common/rules/permissions.js';
+import { invalidField, Refusal } from '../../common/rules/refusal.js';
+import { sendAnswer } from '../controllers/answers.js';
+import { readSignIn, touchSignIn } from '../services/accounts/signIns.js';
+import { findAnswer } from '../services/writes/storedAnswers.js';
+
+const identifyUser = async (req, _res, next) => {
+  Object.assign(req, await readSignIn(req.site, req.get('Authorization')?.replace(/^Bearer /i, '')));
+  touchSignIn(req.site, req.signIn, 'lastUsedAt');
+  next();
+};
+
+const requireOwnPassword = (req, _res, next) => {
+  if (req.user.mustChangePassword) throw new Refusal(403, 'password_change_required');
+  next();
+};
+
+// Before the role is checked: a clerk who has since become a viewer must still learn that their write landed.
+const repeatStoredAnswer = async (req, res, next) => {
+  req.writeKey = req.get('Idempotency-Key');
+  if (req.writeKey?.length > 200) throw invalidField('Idempotency-Key', 'too_long');
+  const stored = req.writeKey && (await findAnswer(req.site.reader, req.user, req.writeKey));
+  if (stored) sendAnswer(res, stored);
+  else next();
+};
+
+const requirePermission = (permission) => (req, _res, next) => {
+  if (!can(req.user.role, permission)) throw new Refusal(403, 'forbidden');
+  next();
+};
+
+/** `access` is `public`, `signedIn` (a temporary password will do), or a permission: `read`, `edit`, `administer`. */
+export const guardsFor = ({ method, access }) => {
+  if (access === 'public') return [];
+  if (access === 'signedIn') return [identifyUser];
+  return [
+    identifyUser,
+    requireOwnPassword,
+    ...(method === 'get' ? [] : [repeatStoredAnswer]),
+    requirePermission(access),
+  ];
+};

@@ -1,0 +1,102 @@
+import { sql } from 'kysely';
+import { array, mixed, number, object, string } from 'yup';
+import { countOf } from '../../common/queries/rows.js';
+import { invalidField, Refusal } from '../../common/rules/refusal.js';
+import { COPIED_TABLES } from '../../common/schema/tables.js';
+import { readSnapshot } from '../config/database.js';
+
+// A pull is made of passes. A pass sends each table's rows stamped after `since` and up to `upTo`, deletions first.
+// A row written meanwhile is left to the next pass, and the pull ends when a pass ends with nothing newer.
+
+const TABLES = Object.entries({ tombstones: { key: ['entity', 'rowKey'] }, ...COPIED_TABLES });
+
+const cursorSchema = object({
+  epoch: string().required(),
+  since: number().integer().min(0).required(),
+  upTo: number().integer(),
+  table: string().oneOf(TABLES.map(([table]) => table)),
+  after: array(mixed((value) => ['string', 'number'].includes(typeof value)).required()),
+}).json();
+
+const encodeCursor = (cursor) => Buffer.from(JSON.stringify(cursor)).toString('base64url');
+
+const decodeCursor = (text) => {
+  try {
+    return cursorSchema.validateSync(Buffer.from(text, 'base64url').toString());
+  } catch {
+    throw invalidField('cursor', 'invalid');
+  }
+};
+
+const rowsOfPass = (db, table, { since, upTo }) => {
+  const rows = db.selectFrom(table).where('stamp', '<=', upTo);
+  if (table === 'attendance')
+    return rows.where(sql`(select archivedAt from courses where courses.id = courseId) is null`);
+  // An empty copy has nothing to delete.
+  if (table === 'tombstones') return rows.where('entity', 'in', since > 0 ? Object.keys(COPIED_TABLES) : ['']);
+  return rows;
+};
+
+// Each engine seeks on its index only when this is spelled its own way.
+const isAfter = (engine, [column, ...columns], [value, ...values]) => {
+  if (columns.length === 0) return sql`${column} > ${value}`;
+  if (engine === 'sqlite') return sql`(${sql.join([column, ...columns])}) > (${sql.join([value, ...values])})`;
+  return sql`(${column} > ${value} or (${column} = ${value} and ${isAfter(engine, columns, values)}))`;
+};
+
+/** Adds rows of the current pass to `batches` until there is no `room`. Gives the cursor reached. */
+const continuePass = async (db, engine, cursor, batches, room) => {
+  const { epoch, since, upTo } = cursor;
+  for (const [table, { key, serverOnly = [] }] of TABLES.slice(TABLES.findIndex(([name]) => name === cursor.table))) {
+    const order = ['stamp', ...key];
+    const refs = order.map((column) => sql.ref(column));
+    const resumes = table === cursor.table && cursor.after?.length === order.length;
+    const rows = await rowsOfPass(db, table, cursor)
+      .where(resumes ? isAfter(engine, refs, cursor.after) : sql`stamp > ${since}`)
+      .selectAll()
+      .orderBy(sql.join(refs))
+      .limit(room)
+      .execute();
+    if (rows.length === 0) continue;
+    const columns = Object.keys(rows[0]).filter((column) => !serverOnly.includes(column));
+    batches.push({ table, columns, rows: rows.map((row) => columns.map((column) => row[column])) });
+    room -= rows.length;
+    if (room === 0) return { epoch, since, upTo, table, after: order.map((column) => rows.at(-1)[column]) };
+  }
+  return { epoch, since: upTo };
+};
+
+const countAll = async (db, upTo) => {
+  let total = 0;
+  for (const table of Object.keys(COPIED_TABLES)) total += await countOf(rowsOfPass(db, table, { since: 0, upTo }));
+  return total;
+};
+
+/** One page of what changed after `cursor`. The first page of all also tells the `total` of rows to come. */
+export const readChanges = (site, { cursor: text, limit }) =>
+  readSnapshot(site, async (db) => {
+    const { serverId, epoch, stamp } = await db
+      .selectFrom('serverState')
+      .select(['serverId', 'epoch', 'stamp'])
+      .executeTakeFirstOrThrow();
+    let cursor = text ? decodeCursor(text) : { epoch, since: 0 };
+    // A cursor from the future means that the database was put back by hand, without a new epoch.
+    if (cursor.epoch !== epoch || Math.max(cursor.since, cursor.upTo ?? 0) > stamp)
+      throw new Refusal(409, 'other_epoch');
+
+    const batches = [];
+    const room = () => limit - batches.reduce((sent, batch) => sent + batch.rows.length, 0);
+    while (cursor.since < stamp && room() > 0) {
+      cursor = await continuePass(db, site.engine, { upTo: stamp, table: 'tombstones', ...cursor }, batches, room());
+    }
+    const total = text ? undefined : await countAll(db, stamp);
+    return {
+      cursor: encodeCursor(cursor),
+      more: cursor.since < stamp,
+      serverId,
+      epoch,
+      stamp: cursor.since,
+      total,
+      batches,
+    };
+  });

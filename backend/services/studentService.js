@@ -1,0 +1,19 @@
+import { findRow } from '../../common/queries/rows.js';
+import { presentStudent } from '../../common/queries/students.js';
+import { checkAndApply } from '../../common/writes/index.js';
+import { createStudent, deleteStudent, updateStudent } from '../../common/writes/students.js';
+import { claimId } from './writes/tombstones.js';
+
+const saveStudent = async (tx, write, input) => {
+  const { id } = await checkAndApply(tx, write, input);
+  return presentStudent(await findRow(tx.db, 'students', { id }));
+};
+
+export const registerStudent = async (tx, input) =>
+  saveStudent(tx, createStudent, { ...input, id: await claimId(tx, 'students', input) });
+
+export const editStudent = (tx, id, input) => saveStudent(tx, updateStudent, { ...input, id });
+
+export const eraseStudent = async (tx, id, updatedAt) => {
+  await checkAndApply(tx, deleteStudent, { id, updatedAt });
+};

@@ -1,0 +1,8 @@
+// The app's own tests run under jest-expo: see mobile/jest.config.js.
+export default {
+  roots: ['backend', 'common', 'dev'],
+  testMatch: ['**/*.test.js'],
+  transform: {},
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '1GB',
+};
