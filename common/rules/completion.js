@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+
+// Completion counts presence against every recorded session. Unlike in the attendance rate, an excuse is a miss.
+// `terms` is `{ today, completionPercent }`. Both forms compare whole numbers, so no rounding can tip a result.
+
+/** True once a course has ended with at least one session. Until then nobody has completed it, or failed to. */
+export const completionIsSettled = ({ endDate, sessionCount }, { today }) => endDate < today && sessionCount > 0;
+
+export const sessionsNeeded = ({ sessionCount }, { completionPercent }) =>
+  Math.ceil((sessionCount * completionPercent) / 100);
+
+export const hasCompleted = (course, { presentCount }, terms) =>
+  completionIsSettled(course, terms) && presentCount >= sessionsNeeded(course, terms);
+
+/** `hasCompleted` as a condition, for a query that joins `courses` and `enrollments`. */
+export const completedCondition = ({ today, completionPercent }) =>
+  sql`(courses.endDate < ${today} and courses.sessionCount > 0
+    and enrollments.presentCount * 100 >= courses.sessionCount * ${completionPercent})`;
+
+const toHundredths = (value) => Math.round(value * 100) / 100 || 0;
+
+/** The points gained between the two tests, or null unless the student sat both. */
+export const scoreGain = ({ scoreBefore, scoreAfter }) =>
+  scoreBefore == null || scoreAfter == null ? null : toHundredths(scoreAfter - scoreBefore);
+
+/** `{ count, before, after, gain }`: the means over those who sat both tests, or null when nobody did. */
+export const meanScores = (enrollments) => {
+  const tested = enrollments.filter((enrollment) => scoreGain(enrollment) !== null);
+  if (tested.length === 0) return null;
+  const mean = (scoreOf) => toHundredths(tested.reduce((sum, row) => sum + scoreOf(row), 0) / tested.length);
+  return {
+    count: tested.length,
+    before: mean((row) => row.scoreBefore),
+    after: mean((row) => row.scoreAfter),
+    gain: mean(scoreGain),
+  };
+};
