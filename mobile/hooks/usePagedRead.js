@@ -1,0 +1,30 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { read, refresh } from '../stores/register';
+
+const nextPage = (last, pages) => {
+  const loaded = pages.reduce((count, page) => count + page.items.length, 0);
+  return last.items.length > 0 && loaded < last.total ? pages.length + 1 : undefined;
+};
+
+/** A list that grows as it is scrolled, to spread on RecordList. The last result stays while a new filter runs. */
+export const usePagedRead = (route, params = {}, options = {}) => {
+  const query = useInfiniteQuery({
+    queryKey: [route, params, 'pages'],
+    queryFn: ({ pageParam }) => read(route, { ...params, page: pageParam }),
+    initialPageParam: 1,
+    getNextPageParam: nextPage,
+    placeholderData: keepPreviousData,
+    ...options,
+  });
+  const pages = query.data?.pages;
+
+  return {
+    query,
+    records: useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]),
+    total: pages?.[0].total,
+    onEndReached: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
+    loadingMore: query.isFetchingNextPage,
+    onRefresh: refresh,
+  };
+};

@@ -1,0 +1,6 @@
+import { useQuery } from '@tanstack/react-query';
+import { read } from '../stores/register';
+
+/** `useRead('/courses/:id', { id })`. `options` are react-query's, such as `enabled` and `placeholderData`. */
+export const useRead = (route, params = {}, options = {}) =>
+  useQuery({ queryKey: [route, params], queryFn: () => read(route, params), ...options });

@@ -1,0 +1,16 @@
+import { createHttpClient } from '../offline/httpClient.js';
+
+const observers = new Set();
+
+/** Addresses are relative to /api. */
+export const api = createHttpClient({
+  onReply: (response) => observers.forEach((observer) => observer.onReply?.(response)),
+  onFailure: (refusal, config) => observers.forEach((observer) => observer.onFailure?.(refusal, config)),
+});
+
+export const observeApi = (observer) => observers.add(observer);
+
+export const pointApiAt = (serverAddress, token) => {
+  api.defaults.baseURL = `${serverAddress}/api`;
+  api.defaults.headers.common.Authorization = token ? `Bearer ${token}` : undefined;
+};

@@ -1,0 +1,5 @@
+import { getRandomValues } from 'expo-crypto';
+import { v4 } from 'uuid';
+
+// A browser offers no randomUUID at a plain-http address.
+export const newId = () => v4({ random: getRandomValues(new Uint8Array(16)) });

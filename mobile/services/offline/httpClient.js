@@ -1,0 +1,74 @@
+import axios from 'axios';
+import { Refusal } from '../../../common/rules/refusal.js';
+
+const PATIENCE = 30_000;
+
+/** Makes `timeout` count from the last byte moved, so that a slow link can finish a large transfer. */
+const watchProgress = (config) => {
+  const { timeout, signal, onUploadProgress, onDownloadProgress } = config;
+  const controller = new AbortController();
+  let timer;
+  const watch = { stalled: false, stop: () => clearTimeout(timer) };
+  const giveUp = () => {
+    watch.stalled = true;
+    controller.abort();
+  };
+  const restart = (listener) => (progress) => {
+    watch.stop();
+    if (timeout && !watch.ended) timer = setTimeout(giveUp, timeout);
+    listener?.(progress);
+  };
+
+  restart()();
+  if (signal?.aborted) controller.abort();
+  signal?.addEventListener('abort', () => controller.abort());
+  return Object.assign(config, {
+    timeout: 0,
+    signal: controller.signal,
+    onUploadProgress: restart(onUploadProgress),
+    onDownloadProgress: restart(onDownloadProgress),
+    endWatch: () => {
+      watch.ended = true;
+      watch.stop();
+      return watch.stalled;
+    },
+  });
+};
+
+// A captive portal or a proxy can answer with any status, but not with the server's time.
+const isOurs = (response) => Boolean(response?.headers['sanara-time']);
+
+// The refusal of a download arrives as bytes.
+const bodyOf = async ({ data }) => (data?.code ? data : new Response(data).json());
+
+/**
+ * An axios instance that rejects only with a `Refusal`, whose status is 0 when Sanara did not answer.
+ * `onReply(response)` hears of every answer from Sanara, and `onFailure(refusal, config)` of every rejection.
+ */
+export const createHttpClient = ({ onReply, onFailure, ...defaults }) => {
+  const client = axios.create({ timeout: PATIENCE, validateStatus: null, ...defaults });
+
+  const fail = (refusal, config) => {
+    onFailure(refusal, config);
+    throw refusal;
+  };
+
+  client.interceptors.request.use(watchProgress);
+  client.interceptors.response.use(
+    async (response) => {
+      response.config.endWatch();
+      if (!isOurs(response)) fail(new Refusal(0, 'no_connection'), response.config);
+      onReply(response);
+      if (response.status < 400) return response;
+      const { code, message, fields, ...details } = await bodyOf(response);
+      fail(new Refusal(response.status, code, details), response.config);
+    },
+    (error) => {
+      if (!axios.isAxiosError(error)) throw error;
+      const stalled = error.config?.endWatch();
+      if (axios.isCancel(error) && !stalled) throw new Refusal(0, 'cancelled');
+      fail(new Refusal(0, stalled ? 'timeout' : 'no_connection'), error.config);
+    },
+  );
+  return client;
+};

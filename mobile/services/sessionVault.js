@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const SESSION = 'sanara.session';
+const ADDRESS = 'sanara.serverAddress';
+
+export const loadSession = async () => JSON.parse(await AsyncStorage.getItem(SESSION));
+
+export const storeSession = (session) => AsyncStorage.setItem(SESSION, JSON.stringify(session));
+
+export const forgetSession = () => AsyncStorage.removeItem(SESSION);
+
+export const loadServerAddress = () => AsyncStorage.getItem(ADDRESS);
+
+export const storeServerAddress = (address) => AsyncStorage.setItem(ADDRESS, address);
+
+/** Only a browser has other tabs. */
+export const onSessionChangedElsewhere = () => {};
