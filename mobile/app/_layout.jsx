@@ -1,8 +1,13 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import Shell from '../components/shell/Shell';
 import { useLaunch } from '../components/shell/useLaunch';
+import SessionGuard from '../components/sync/SessionGuard';
+import { queryClient } from '../stores/queryClient';
 
 export { default as ErrorBoundary } from '../components/shell/CrashScreen';
+
+const guarded = ({ route, children }) => <SessionGuard routeName={route.name}>{children}</SessionGuard>;
 
 // Every route sits in one stack, inside the shell.
 const RootLayout = () => {
@@ -10,9 +15,11 @@ const RootLayout = () => {
   if (!isLaunched) return null;
 
   return (
-    <Shell>
-      <Stack screenOptions={{ headerShown: false }} />
-    </Shell>
+    <QueryClientProvider client={queryClient}>
+      <Shell>
+        <Stack screenOptions={{ headerShown: false }} screenLayout={guarded} />
+      </Shell>
+    </QueryClientProvider>
   );
 };
 

@@ -18,7 +18,11 @@ const keep = async (change) => {
 };
 
 export const restoreSession = async () =>
-  useSession.setState({ ...SIGNED_OUT, ...(await vault.loadSession()), serverAddress: await vault.loadServerAddress() });
+  useSession.setState({
+    ...SIGNED_OUT,
+    ...(await vault.loadSession()),
+    serverAddress: await vault.loadServerAddress(),
+  });
 
 /** The session guard then leaves the sign-in screens by itself, for the address that was wanted. */
 export const startSession = ({ token, user, serverId }, { sharedComputer = false } = {}) =>

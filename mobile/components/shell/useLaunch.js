@@ -6,6 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { fonts } from '../../config/theme';
 import { restoreLanguage } from '../../stores/languageStore';
+import { restoreSession } from '../../stores/sessionStore';
 
 const FONT_FILES = {
   [fonts.regular]: IBMPlexSansArabic_400Regular,
@@ -20,7 +21,7 @@ export const useLaunch = () => {
   const [isLaunched, setLaunched] = useState(false);
 
   useEffect(() => {
-    Promise.allSettled([loadAsync(FONT_FILES), restoreLanguage()]).then(() => {
+    Promise.allSettled([loadAsync(FONT_FILES), restoreLanguage(), restoreSession()]).then(() => {
       setLaunched(true);
       SplashScreen.hide();
     });

@@ -5,6 +5,7 @@ import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import SyncBanner from '../sync/SyncBanner';
 import ButtonBar from './ButtonBar';
 import Page from './Page';
 import ScreenHeader from './ScreenHeader';
@@ -46,6 +47,7 @@ const Screen = ({
             style={isWide && column}
           />
         </View>
+        <SyncBanner />
         <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
           {scroll ? (
             // Focusable, so that a page with no controls still scrolls from the keyboard.

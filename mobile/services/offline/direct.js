@@ -15,7 +15,8 @@ export const saveOnServer = async (client, newId, kind, input) => {
   try {
     await client.request({ ...QUEUED_WRITES[kind].request(input), headers: { 'Idempotency-Key': newId() } });
   } catch (refusal) {
-    const others = refusal.rows && input.records.filter((row) => !refusal.rows.some((bad) => bad.studentId === row.studentId));
+    const others =
+      refusal.rows && input.records.filter((row) => !refusal.rows.some((bad) => bad.studentId === row.studentId));
     if (others?.length > 0) await saveOnServer(client, newId, kind, { ...input, records: others });
     throw refusal;
   }
