@@ -20,7 +20,7 @@ const mayNotImport = (folder, names) => ({
 });
 
 export default [
-  { ignores: ['mobile/dist', 'mobile/.expo', 'e2e/results', '.demo'] },
+  { ignores: ['mobile/dist', 'mobile/.expo', 'e2e/results'] },
   ...expo,
   {
     rules: {
