@@ -1,0 +1,89 @@
+import { markConflicts, sheetSchema } from '../../common/rules/attendance.js';
+import {
+  countMarks,
+  latestSessionDate,
+  recentSessionDates,
+  recordsToSend,
+  sheetRows,
+  withMarks,
+  withRestPresent,
+} from '../components/attendance/sheet';
+
+const ROLL = [1, 2, 3, 4].map((serial) => ({ studentId: `00000000-0000-4000-8000-00000000000${serial}` }));
+const [AWA, BABA, COUMBA, DEMBA] = ROLL.map(({ studentId }) => studentId);
+const [EARLIER, LATER] = ['2027-01-05T09:00:00.000Z', '2027-01-05T10:00:00.000Z'];
+
+const stored = (studentId, status, fields) => ({ studentId, status, marked: true, updatedAt: EARLIER, ...fields });
+
+const tap = (marks, edits, studentId, status) => withMarks(edits, sheetRows([{ studentId }], marks, edits), status);
+
+const sent = (marks, edits) => recordsToSend(sheetRows(ROLL, marks, edits));
+
+describe('what a sheet sends', () => {
+  const everyonePresent = ROLL.map(({ studentId }) => stored(studentId, 'present'));
+
+  test('untouched rows go as absent and unmarked, and a tapped Absent as a mark', () => {
+    const records = sent([], tap([], tap([], {}, AWA, 'present'), BABA, 'absent'));
+    expect(records).toEqual([
+      { studentId: AWA, status: 'present', marked: true, updatedAt: null },
+      { studentId: BABA, status: 'absent', marked: true, updatedAt: null },
+      { studentId: COUMBA, status: 'absent', marked: false },
+      { studentId: DEMBA, status: 'absent', marked: false },
+    ]);
+    expect(sheetSchema.isValidSync({ sessionDate: '2027-01-05', records })).toBe(true);
+  });
+
+  test('a reopened sheet sends its changed rows and the students who have no record', () => {
+    const marks = [stored(AWA, 'present'), stored(BABA, 'present'), stored(COUMBA, 'absent', { marked: false })];
+    expect(sent(marks, tap(marks, {}, BABA, 'excused'))).toEqual([
+      { studentId: BABA, status: 'excused', marked: true, updatedAt: EARLIER },
+      { studentId: DEMBA, status: 'absent', marked: false },
+    ]);
+  });
+
+  test('confirming an absence that was only the default is a change', () => {
+    const marks = [stored(AWA, 'absent', { marked: false })];
+    expect(sent(marks, tap(marks, {}, AWA, 'absent'))[0]).toMatchObject({ studentId: AWA, marked: true });
+  });
+
+  test('a mark changed and put back leaves nothing to send', () => {
+    const edits = tap(everyonePresent, tap(everyonePresent, {}, AWA, 'absent'), AWA, 'present');
+    expect(edits).toEqual({});
+    expect(sent(everyonePresent, edits)).toEqual([]);
+  });
+
+  test('a mark that someone else has since made too is not sent', () => {
+    expect(sent(everyonePresent, tap([], {}, AWA, 'present'))).toEqual([]);
+  });
+
+  test.each([
+    ['had a mark', [stored(AWA, 'present')]],
+    ['had no record', []],
+  ])('a row that %s never takes its version from a pull that the user has not seen', (_, seen) => {
+    const pulled = [stored(AWA, 'present', { updatedAt: LATER })];
+    const [record] = sent(pulled, tap(pulled, tap(seen, {}, AWA, 'absent'), AWA, 'excused'));
+    expect(markConflicts(record, pulled[0])).toBe(true);
+  });
+});
+
+test('All present fills the blanks and keeps the marks already made, saved or not', () => {
+  const marks = [stored(AWA, 'excused'), stored(COUMBA, 'absent', { marked: false })];
+  const edits = tap(marks, {}, BABA, 'absent');
+  const rows = sheetRows(ROLL, marks, withRestPresent(edits, sheetRows(ROLL, marks, edits)));
+  expect(rows.map((row) => row.status)).toEqual(['excused', 'absent', 'present', 'present']);
+  expect(countMarks(rows)).toEqual({ present: 2, absent: 1, excused: 1 });
+});
+
+describe('the dates on offer', () => {
+  const course = { startDate: '2026-12-30', endDate: '2027-01-09' };
+
+  test('a sheet opens at today, or at the last day of a finished course', () => {
+    expect(latestSessionDate(course, '2027-01-05')).toBe('2027-01-05');
+    expect(latestSessionDate(course, '2027-03-01')).toBe('2027-01-09');
+  });
+
+  test('none lies before the course or in the future', () => {
+    expect(recentSessionDates(course, '2027-01-01', 7)).toEqual(['2027-01-01', '2026-12-31', '2026-12-30']);
+    expect(recentSessionDates(course, '2026-12-29', 7)).toEqual([]);
+  });
+});

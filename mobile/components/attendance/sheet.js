@@ -1,0 +1,63 @@
+import { MARKS } from '../../../common/rules/attendance.js';
+import { daysAfter } from '../../../common/rules/dates.js';
+
+// A sheet is a course's roll, the marks stored for one date, and the user's unsaved `edits`.
+// Those are `{ status, updatedAt }` by student id, where `updatedAt` is that of the mark which the user saw.
+
+/** The newest date on which attendance can be taken: today, or the last day of a finished course. */
+export const latestSessionDate = (course, today) => (today < course.endDate ? today : course.endDate);
+
+/** At most `count` of the dates on which attendance can be taken, newest first. */
+export const recentSessionDates = (course, today, count) =>
+  Array.from({ length: count }, (_, age) => daysAfter(latestSessionDate(course, today), -age)).filter(
+    (date) => date >= course.startDate,
+  );
+
+/** One row for each enrolled student. Someone whom nobody has marked is absent, with `marked: false`. */
+export const sheetRows = (roll, marks, edits) => {
+  const storedMarks = new Map(marks.map((mark) => [mark.studentId, mark]));
+  return roll.map((student) => {
+    const stored = storedMarks.get(student.studentId);
+    const edit = edits[student.studentId];
+    return {
+      student,
+      stored,
+      edit,
+      status: (edit ?? stored)?.status ?? 'absent',
+      marked: Boolean(edit ?? stored?.marked),
+    };
+  });
+};
+
+export const countMarks = (rows) =>
+  Object.fromEntries(MARKS.map((status) => [status, rows.filter((row) => row.status === status).length]));
+
+const isStoredAs = ({ stored }, status) => Boolean(stored?.marked) && stored.status === status;
+
+/** The edits after `rows` are given `status`. A row put back to its stored mark is no longer an edit. */
+export const withMarks = (edits, rows, status) => {
+  const next = { ...edits };
+  for (const row of rows) {
+    const { studentId } = row.student;
+    if (isStoredAs(row, status)) delete next[studentId];
+    // An edit hides what a pull brings for its row, so it keeps the version that it began from.
+    else next[studentId] = { status, updatedAt: (edits[studentId] ?? row.stored)?.updatedAt ?? null };
+  }
+  return next;
+};
+
+/** "All present" fills in the blanks, and leaves every mark that somebody made. */
+export const withRestPresent = (edits, rows) =>
+  withMarks(
+    edits,
+    rows.filter((row) => !row.marked && !edits[row.student.studentId]),
+    'present',
+  );
+
+/** What Save sends: the changed rows, and the unmarked ones that have no record yet. It may be nothing. */
+export const recordsToSend = (rows) =>
+  rows.flatMap((row) => {
+    const { studentId } = row.student;
+    if (row.edit) return isStoredAs(row, row.status) ? [] : { studentId, marked: true, ...row.edit };
+    return row.stored ? [] : { studentId, status: 'absent', marked: false };
+  });
