@@ -2,10 +2,16 @@ import { can } from '../../common/rules/permissions.js';
 import { invalidField, Refusal } from '../../common/rules/refusal.js';
 import { sendAnswer } from '../controllers/answers.js';
 import { readSignIn, touchSignIn } from '../services/accounts/signIns.js';
+import { redeemLink } from '../services/downloadLinks.js';
 import { findAnswer } from '../services/writes/storedAnswers.js';
 
+// A download link only stands in for the token, so the route's own checks still follow.
 const identifyUser = async (req, _res, next) => {
-  Object.assign(req, await readSignIn(req.site, req.get('Authorization')?.replace(/^Bearer /i, '')));
+  req.ticket = req.method === 'GET' && req.query.ticket;
+  const token = req.ticket
+    ? await redeemLink(req.site, req.originalUrl)
+    : req.get('Authorization')?.replace(/^Bearer /i, '');
+  Object.assign(req, await readSignIn(req.site, token));
   touchSignIn(req.site, req.signIn, 'lastUsedAt');
   next();
 };

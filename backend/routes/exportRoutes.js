@@ -1,1 +1,4 @@
-export default [];
+import * as links from '../controllers/downloadLinkController.js';
+import { post } from './route.js';
+
+export default [post('/download-links', 'read', links.create)];

@@ -1,0 +1,48 @@
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { object } from 'yup';
+import { formatter } from '../../common/locales/format.js';
+import { LANGUAGES, translator } from '../../common/locales/index.js';
+import { choice, validate } from '../../common/rules/fields.js';
+import { describeForLog } from '../config/logger.js';
+import { LINK_LIFETIME_MS } from '../services/downloadLinks.js';
+import { fileName } from '../services/fileNames.js';
+import { runWrite } from '../services/writes/runWrite.js';
+
+const languageSchema = object({ lang: choice(LANGUAGES) });
+
+// Nothing waits for this: a download must not queue behind an import.
+const noteInHistory = ({ site, user }, entity, about) =>
+  runWrite(site, user, (tx) => tx.note('download', entity, about)).catch((error) =>
+    site.log.error('download not noted', describeForLog(error)),
+  );
+
+const describeFile = (req, res, { name, size }) => {
+  const dot = name.lastIndexOf('.');
+  const safeName = fileName([name.slice(0, dot)], name.slice(dot + 1));
+  res.attachment(safeName).set('Sanara-File-Name', encodeURIComponent(safeName));
+  if (size) res.set('Content-Length', size);
+  // A page has no other way to learn that the browser has begun to save a link.
+  if (req.ticket) res.cookie(`started-${req.ticket}`, '1', { maxAge: LINK_LIFETIME_MS, sameSite: 'strict' });
+};
+
+const unlessClientLeft = (error) => {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+};
+
+/**
+ * A handler that sends the file which `prepare(req, { language, t, format })` gives, as `{ name, body, size, about }`.
+ * `body` is a buffer or a stream. History gets `entity` and `about`, the `{ courseId, studentId }` concerned.
+ */
+export const downloading = (entity, prepare) => async (req, res) => {
+  const language = validate(languageSchema, { ...req.query }).lang ?? 'en';
+  const wording = { language, t: translator(language), format: formatter(language) };
+  const { name, body, size = body.length, about } = await prepare(req, wording);
+  const stream = Buffer.isBuffer(body) ? Readable.from(body) : body;
+  // Until the first bytes are ready, a failure can still be answered as an error.
+  await once(stream, 'readable');
+  describeFile(req, res, { name, size });
+  if (req.method === 'GET') noteInHistory(req, entity, about);
+  await pipeline(stream, res).catch(unlessClientLeft);
+};

@@ -1,0 +1,77 @@
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isValid } from 'date-fns/isValid';
+import { ar } from 'date-fns/locale/ar';
+import { enUS } from 'date-fns/locale/en-US';
+import { fr } from 'date-fns/locale/fr';
+import { parseISO } from 'date-fns/parseISO';
+import { isRightToLeft, translator } from './index.js';
+
+const NOTHING = '–';
+const MINUTE = 60_000;
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+const RIGHT_TO_LEFT_MARK = '\u200F';
+
+// Arabic takes English numbers, which keeps its digits 0–9.
+const CONVENTIONS = {
+  ar: { locale: ar, numbers: 'en', month: 'MMMM', weekday: 'EEEE', percent: '%' },
+  fr: { locale: fr, numbers: 'fr', month: 'MMM', weekday: 'EEE', percent: '\u00A0%' },
+  en: { locale: enUS, numbers: 'en', month: 'MMM', weekday: 'EEE', percent: '%' },
+};
+
+/** Reads YYYY-MM-DD as local midnight, where `new Date` would take UTC and shift the day. */
+export const toDate = (value) => (typeof value === 'string' ? parseISO(value) : new Date(value ?? NaN));
+
+export const toDay = (date) => format(date, 'yyyy-MM-dd');
+
+const ifDate = (show) => (value) => {
+  const date = toDate(value);
+  return isValid(date) ? show(date) : NOTHING;
+};
+
+const ifNumber = (show) => (value) => (value == null ? NOTHING : show(value));
+
+/** How one language writes dates and figures. A missing value shows as a dash. */
+export const formatter = (language) => {
+  const { locale, numbers, month, weekday, percent } = CONVENTIONS[language];
+  const t = translator(language);
+  const dateAs = (pattern) => ifDate((date) => format(date, pattern, { locale }));
+  const plain = new Intl.NumberFormat(numbers, { maximumFractionDigits: 1 });
+  const oneDecimal = new Intl.NumberFormat(numbers, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+  const date = dateAs(`d ${month} yyyy`);
+  const directionMark = isRightToLeft(language) ? RIGHT_TO_LEFT_MARK : '';
+
+  return {
+    date,
+    weekdayDate: dateAs(`${weekday} d ${month}`),
+    month: dateAs(`${month} yyyy`),
+    dateTime: dateAs(`d ${month} yyyy · HH:mm`),
+    dateRange: (start, end) => {
+      if (!start || !end || start === end) return date(start || end);
+      if (start.slice(0, 7) === end.slice(0, 7)) return `${dateAs('d')(start)}–${date(end)}`;
+      const isSameYear = start.slice(0, 4) === end.slice(0, 4);
+      return `${isSameYear ? dateAs(`d ${month}`)(start) : date(start)} – ${date(end)}`;
+    },
+    relative: ifDate((moment) =>
+      Math.abs(Date.now() - moment) < MINUTE
+        ? t('units.justNow')
+        : formatDistanceStrict(moment, Date.now(), { locale, addSuffix: true }),
+    ),
+    birth: ({ birthDate, birthYearOnly }) => (birthYearOnly ? dateAs('yyyy') : date)(birthDate),
+    number: ifNumber((value) => plain.format(value)),
+    decimal: ifNumber((value) => oneDecimal.format(value)),
+    percent: ifNumber((value) => oneDecimal.format(value) + percent),
+    fileSize: ifNumber((bytes) =>
+      bytes < MEGABYTE
+        ? t('units.kilobytes', { size: plain.format(Math.ceil(bytes / KILOBYTE)) })
+        : t('units.megabytes', { size: plain.format(bytes / MEGABYTE) }),
+    ),
+    // The mark keeps Latin names in reading order on an Arabic line.
+    parts: (...parts) =>
+      parts
+        .filter(Boolean)
+        .map((part) => directionMark + part)
+        .join(' · '),
+  };
+};

@@ -1,0 +1,10 @@
+import { Refusal } from './refusal.js';
+
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_DOCUMENT_BYTES = 10 * MEGABYTE;
+export const DOCUMENT_EXTENSIONS = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png' };
+export const DOCUMENT_TYPES = Object.keys(DOCUMENT_EXTENSIONS);
+
+export const fileTooLarge = (maxBytes) =>
+  new Refusal(413, 'file_too_large', { values: { megabytes: Math.round(maxBytes / MEGABYTE) } });
