@@ -1,4 +1,7 @@
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+// The app loads its fonts before it draws anything.
+jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));

@@ -1,13 +1,11 @@
 import { isExists } from 'date-fns/isExists';
-
-const ARABIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
+import { latinDigits } from '../../common/rules/text.js';
 
 export const dayToTyped = (day) => (day ? day.split('-').reverse().join('/') : '');
 
 /** Shapes keystrokes as DD/MM/YYYY: any separator or none, either kind of digits, or a pasted YYYY-MM-DD. */
 export const tidyTyped = (text) =>
-  text
-    .replace(ARABIC_DIGITS, (digit) => digit.charCodeAt(0) % 16)
+  latinDigits(text)
     .replace(/^\d{4}-\d\d-\d\d$/, dayToTyped)
     .replace(/\D+/g, '/')
     .replace(/^(\d\d)(\d+)$/, '$1/$2')

@@ -26,6 +26,7 @@ const Button = ({ label, icon, variant = 'primary', loading, onPress, style, ...
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.touch,
+    minWidth: 2 * sizes.touch,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
@@ -37,7 +38,7 @@ const styles = StyleSheet.create({
   },
   primary: { backgroundColor: colors.primary },
   outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
-  text: { paddingHorizontal: space.md },
+  text: { minWidth: sizes.touch, paddingHorizontal: space.md },
   danger: { backgroundColor: colors.dangerTint },
   label: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { searchKey, searchWords } from '../../../common/rules/text.js';
 import { space } from '../../config/theme';
 import { useLanguage } from '../../stores/languageStore';
 import OptionRow from './OptionRow';
@@ -9,18 +10,14 @@ import Text from './Text';
 /** A sheet around a searchable list should be `tall`, so that it doesn't jump as the matches change. */
 export const isSearchable = (options) => options.length > 8;
 
-const fold = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F\u064B-\u065F]/g, '')
-    .toLowerCase();
-
 // The options of a chooser, with a search box once they are many. Goes in a Sheet with `scroll={false}`.
 const OptionList = ({ options, selected, multiple, onPick, emptyMessage }) => {
   const { t } = useLanguage();
   const [search, setSearch] = useState('');
-  const words = fold(search).split(' ');
-  const matches = search ? options.filter(({ label }) => words.every((word) => fold(label).includes(word))) : options;
+  const words = searchWords(search);
+  const matches = search
+    ? options.filter(({ label }) => words.every((word) => searchKey(label).includes(word)))
+    : options;
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../stores/languageStore';
 
@@ -7,14 +7,24 @@ import { useLanguage } from '../../stores/languageStore';
 const Page = ({ title, style, children }) => {
   const { t } = useLanguage();
   const isFocused = useIsFocused();
+  const page = useRef(null);
 
   useEffect(() => {
     if (isFocused) document.title = [title, t('shell.appName')].filter(Boolean).join(' · ');
   }, [isFocused, t, title]);
 
-  return <View style={[style, !isFocused && styles.behind]}>{children}</View>;
+  // The keyboard carries on from the top of the new page, unless a field there has taken the focus.
+  useEffect(() => {
+    if (isFocused && !page.current.contains(document.activeElement)) page.current.focus();
+  }, [isFocused]);
+
+  return (
+    <View ref={page} tabIndex={-1} style={[styles.page, style, !isFocused && styles.behind]}>
+      {children}
+    </View>
+  );
 };
 
-const styles = StyleSheet.create({ behind: { visibility: 'hidden' } });
+const styles = StyleSheet.create({ page: { outlineWidth: 0 }, behind: { visibility: 'hidden' } });
 
 export default Page;

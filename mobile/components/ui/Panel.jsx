@@ -6,12 +6,20 @@ import { useLanguage } from '../../stores/languageStore';
 import ButtonBar from './ButtonBar';
 import IconButton from './IconButton';
 import Text from './Text';
+import { useReturnFocus } from './useReturnFocus';
 
 // The frame under Sheet and the confirm dialog. React Native's Modal, unlike Paper's, traps focus and closes on Escape.
 const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, above, children }) => {
   const { t, isRtl } = useLanguage();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  useReturnFocus();
+
+  const closeFromOutside = (event) => {
+    // A browser would go on to click whatever lies under the finger.
+    event.preventDefault();
+    onClose();
+  };
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
@@ -20,7 +28,7 @@ const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, above
           <View
             aria-hidden
             onStartShouldSetResponder={() => true}
-            onResponderRelease={() => onClose()}
+            onResponderRelease={closeFromOutside}
             style={StyleSheet.absoluteFill}
           />
           <View

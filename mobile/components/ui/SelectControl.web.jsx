@@ -24,6 +24,7 @@ const SelectControl = ({ invalid, ...picker }) => (
 const styles = StyleSheet.create({
   select: {
     appearance: 'none',
+    paddingEnd: space.xxl,
     borderWidth: 0,
     borderRadius: radius.control,
     backgroundColor: colors.card,

@@ -32,10 +32,19 @@ const Tile = ({ icon, figure, label, note, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  tile: { ...cardSurface, flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: space.md },
+  tile: {
+    ...cardSurface,
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: 10,
+    padding: space.md,
+  },
   wideTile: { gap: space.lg, padding: space.lg },
   plate: { padding: 9, borderRadius: 10, backgroundColor: colors.infoTint },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
 });
 
 export default Tile;
