@@ -1,0 +1,40 @@
+import { useEffect, useRef, useState } from 'react';
+import { DOCUMENT_TYPES, MAX_DOCUMENT_BYTES } from '../../../common/rules/documents.js';
+import { useUpload } from '../../hooks/useUpload';
+import { pickFile } from '../../services/files/pickFile';
+import { pickPhoto } from '../../services/files/pickPhoto';
+
+const mayPassLater = ({ status }) => status === 0 || status >= 500;
+
+/**
+ * `choose(source)` picks a document and sends it; leaving cancels that. A `fault` is `{ error, retry }`.
+ * `retry` sends the same file, so that a weak signal does not cost a photo.
+ */
+export const useDocumentUpload = (url, onSent) => {
+  const [upload, progress] = useUpload();
+  const [fault, setFault] = useState(null);
+  const [picking, setPicking] = useState(null);
+  const leaving = useRef(null);
+
+  useEffect(() => {
+    leaving.current = new AbortController();
+    return () => leaving.current.abort();
+  }, []);
+
+  const sendFile = (file) => {
+    setFault(null);
+    return upload(url, file, { maxBytes: MAX_DOCUMENT_BYTES, signal: leaving.current.signal }).then(onSent, (error) =>
+      setFault({ error, retry: mayPassLater(error) && (() => sendFile(file)) }),
+    );
+  };
+
+  const choose = async (source) => {
+    setPicking(source);
+    const picked = source === 'file' ? pickFile(DOCUMENT_TYPES) : pickPhoto(source);
+    const file = await picked.catch((error) => setFault({ error }));
+    setPicking(null);
+    if (file) await sendFile(file);
+  };
+
+  return { choose, picking, progress, fault };
+};

@@ -1,0 +1,15 @@
+import { downloadFile } from '../stores/transfers';
+import { useAction } from './useAction';
+import { useProgress } from './useProgress';
+
+/**
+ * Gives `[download, busy, progress]`. `download(url, params, { large })` shows its own failures.
+ * `large` is for a file that may not fit in a page's memory. `progress` is from 0 to 1, or null when unknown.
+ */
+export const useDownload = () => {
+  const [track, progress] = useProgress();
+  const [download, busy] = useAction((url, params, { large } = {}) =>
+    track((onProgress) => downloadFile(url, params, { large, onProgress })),
+  );
+  return [download, busy, progress];
+};

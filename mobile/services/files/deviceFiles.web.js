@@ -1,0 +1,30 @@
+import { api } from '../api/client';
+import { describeDownload } from './describeDownload';
+import { followLink } from './followLink.web';
+
+// A browser starts to read a file some time after the click.
+const RELEASE_AFTER_MS = 30_000;
+
+export const fetchFile = async (url, options) => {
+  const reply = await api.get(url, { ...options, responseType: 'blob' });
+  const uri = URL.createObjectURL(reply.data);
+  const release = () => setTimeout(() => URL.revokeObjectURL(uri), RELEASE_AFTER_MS);
+  return { ...describeDownload(reply), uri, release };
+};
+
+export const HAND_OVER = { icon: 'download-outline', label: 'actions.download' };
+
+export const handOver = ({ uri, name }) =>
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+
+/** Resolves to true once the browser has taken over, saving the file as it arrives and showing its own progress. */
+export const downloadLarge = async (url, { params }) => {
+  const { data: link } = await api.post('/download-links', { url: api.getUri({ baseURL: '', url, params }) });
+  await followLink(link);
+  return true;
+};
+
+export const asFormPart = async ({ uri, name }) => new File([await (await fetch(uri)).blob()], name);
+
+// A page keeps no files.
+export const clearDeviceFiles = () => {};

@@ -1,0 +1,56 @@
+import { fileTooLarge } from '../../common/rules/documents.js';
+import { Refusal } from '../../common/rules/refusal.js';
+import { asFormPart, downloadLarge, fetchFile, handOver } from '../services/files/deviceFiles';
+import { confirm, notify } from './dialogStore';
+import { useLanguage } from './languageStore';
+import { refresh, send } from './register';
+import { useSync } from './syncStore';
+
+const hasUnsent = () => useSync.getState().unsent.length > 0;
+
+/** Resolves to whether the server now has all that was saved on this device. */
+const sendUnsent = async () => {
+  if (!hasUnsent()) return true;
+  await refresh();
+  if (!useSync.getState().isOnline) throw new Refusal(0, 'no_connection');
+  return !hasUnsent();
+};
+
+const agreesToShortFile = (t) =>
+  confirm({
+    title: t('downloads.unsent.title'),
+    message: t('downloads.unsent.message'),
+    confirmLabel: t('downloads.unsent.proceed'),
+  });
+
+/** Saves or shares a file that the server makes, in the user's language unless `params` names another. */
+export const downloadFile = async (url, params, { large, onProgress }) => {
+  const { t, language } = useLanguage.getState();
+  if (!(await sendUnsent()) && !(await agreesToShortFile(t))) return;
+  const options = {
+    params: { lang: language, ...params },
+    onDownloadProgress: ({ progress }) => onProgress(progress ?? null),
+  };
+  if (large) {
+    if (await downloadLarge(url, options)) notify.info(t('downloads.started'));
+    return;
+  }
+  const file = await fetchFile(url, options);
+  await handOver(file);
+  file.release();
+};
+
+/** Sends a picked file with any text `fields`, after the unsent writes, which may hold the student that it is for. */
+export const uploadFile = async (url, file, { method = 'post', fields = {}, maxBytes, onProgress, ...options }) => {
+  if (file.size > maxBytes) throw fileTooLarge(maxBytes);
+  await sendUnsent();
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  form.append('file', await asFormPart(file));
+  return send(method, url, form, {
+    ...options,
+    // Android refuses a multipart body under any other type.
+    headers: { 'Content-Type': 'multipart/form-data', ...options.headers },
+    onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
+  });
+};
