@@ -1,0 +1,10 @@
+import { genderOptions } from '../students/genderOptions';
+import { FilterPill, useLanguage } from '../ui';
+
+// The filter by gender.
+const GenderFilter = (filter) => {
+  const { t } = useLanguage();
+  return <FilterPill label={t('field.gender')} options={genderOptions(t)} {...filter} />;
+};
+
+export default GenderFilter;

@@ -1,0 +1,29 @@
+import { LEVELS } from '../../../common/rules/reference.js';
+import { useReference } from '../../hooks/useReference';
+import { SelectField, useLanguage } from '../ui';
+import { referenceOptions } from './referenceOptions';
+
+// State › department › municipality › village. Each offers what lies in the one above it.
+const PlacePickers = ({ value, onChange }) => {
+  const { t } = useLanguage();
+  const reference = useReference();
+  const path = reference.pathOf(value);
+
+  return LEVELS.map((level, depth) => {
+    const parentId = path[depth - 1]?.id ?? null;
+    const regions = reference.regions.filter((region) => region.level === level && region.parentId === parentId);
+    return (
+      <SelectField
+        key={level}
+        label={t(`level.${level}`)}
+        placeholder={t(`places.every.${level}`)}
+        options={referenceOptions(reference, regions)}
+        value={path[depth]?.id}
+        disabled={depth > path.length}
+        onChange={(id) => onChange(id ?? parentId)}
+      />
+    );
+  });
+};
+
+export default PlacePickers;

@@ -1,0 +1,74 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { space } from '../../config/theme';
+import { useReference } from '../../hooks/useReference';
+import { OptionRow, SearchBox, Text, useLanguage } from '../ui';
+import { placesAbove, searchVillages } from './villageSearch';
+
+// Every village with its path, the recent ones first until something is typed. Enter picks the best match.
+const VillageList = ({ value, recentIds, onPick }) => {
+  const { t, format } = useLanguage();
+  const reference = useReference();
+  const [typed, setTyped] = useState('');
+  const search = useDeferredValue(typed).trim();
+
+  const rows = useMemo(() => {
+    const found = searchVillages(reference, search);
+    const recent = search ? [] : recentIds.filter(reference.find);
+    const others = found.filter((id) => !recent.includes(id));
+    const section = (heading, ids) => ids.map((id, index) => ({ id, heading: index === 0 && heading }));
+    return [...section('places.recent', recent), ...section(recent.length > 0 && 'places.otherVillages', others)];
+  }, [recentIds, reference, search]);
+
+  const pickBest = () => {
+    const [best] = typed.trim() ? searchVillages(reference, typed) : [];
+    if (best) onPick(best);
+  };
+
+  const renderRow = ({ item: { id, heading } }) => (
+    <>
+      {heading && (
+        <Text variant="badge" tone="quiet" style={styles.heading}>
+          {t(heading)}
+        </Text>
+      )}
+      <OptionRow
+        label={reference.nameOf(id)}
+        note={format.parts(...placesAbove(reference, id))}
+        checked={id === value}
+        onPress={() => onPick(id)}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <SearchBox
+        autoFocus
+        value={typed}
+        placeholder={t('places.searchVillages')}
+        blurOnSubmit={false}
+        onChange={setTyped}
+        onSubmitEditing={pickBest}
+      />
+      <FlatList
+        data={rows}
+        renderItem={renderRow}
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        ListEmptyComponent={
+          <Text tone="quiet" center style={styles.empty}>
+            {t(search ? 'places.noVillageMatches' : 'places.noVillages')}
+          </Text>
+        }
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.sm, paddingHorizontal: space.xs },
+  empty: { padding: space.xl },
+});
+
+export default VillageList;
