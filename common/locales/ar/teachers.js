@@ -1,1 +1,35 @@
-export default {};
+export default {
+  teachers: {
+    count: {
+      zero: 'لا مدربين',
+      one: 'مدرب واحد',
+      two: 'مدربان',
+      few: '%{number} مدربين',
+      many: '%{number} مدربًا',
+      other: '%{number} مدرب',
+    },
+    search: 'البحث بالاسم',
+    add: 'إضافة مدرب',
+    empty: 'لا يوجد مدربون بعد',
+    emptyHint: 'أضف المدربين والمساعدين الذين يقدّمون الدورات.',
+    noMatches: 'لا يوجد مدرب مطابق',
+    newTitle: 'مدرب جديد',
+    editTitle: 'تعديل البيانات',
+    qualificationsHint: 'مؤهل واحد في كل سطر',
+    role: {
+      teacher: { female: 'مدربة', male: 'مدرب' },
+      lead: { female: 'مدربة رئيسية', male: 'مدرب رئيسي' },
+      assistant: { female: 'مدربة مساعدة', male: 'مدرب مساعد' },
+    },
+    average: 'المعدل',
+    outOfFive: '%{score} من 5',
+    history: 'سجل النشاط',
+    noHistory: 'لا دورات بعد. ستظهر هنا كل دورة مع تقييمها.',
+    notEvaluated: 'دون تقييم',
+    inactive: { female: 'غير نشطة', male: 'غير نشط' },
+    deactivate: { female: 'إيقاف نشاط المدربة', male: 'إيقاف نشاط المدرب' },
+    deactivateHint: 'يبقى سجل النشاط، ولا يُقترح الاسم للدورات.',
+    reactivate: 'إعادة التنشيط',
+    reactivateHint: 'يُقترح الاسم للدورات من جديد.',
+  },
+};

@@ -1,1 +1,28 @@
-export default {};
+export default {
+  teachers: {
+    count: { one: '1 teacher', other: '%{number} teachers' },
+    search: 'Search by name',
+    add: 'Add teacher',
+    empty: 'No teachers yet',
+    emptyHint: 'Add the teachers and assistants who run your courses.',
+    noMatches: 'No teacher matches',
+    newTitle: 'New teacher',
+    editTitle: 'Edit teacher',
+    qualificationsHint: 'One on each line',
+    role: {
+      teacher: { female: 'Teacher', male: 'Teacher' },
+      lead: { female: 'Lead teacher', male: 'Lead teacher' },
+      assistant: { female: 'Assistant', male: 'Assistant' },
+    },
+    average: 'Average',
+    outOfFive: '%{score} out of 5',
+    history: 'Activity history',
+    noHistory: 'No courses yet. Each one will appear here with its evaluation.',
+    notEvaluated: 'No evaluation',
+    inactive: { female: 'Inactive', male: 'Inactive' },
+    deactivate: { female: 'Mark inactive', male: 'Mark inactive' },
+    deactivateHint: 'The history stays, and the name is no longer offered for courses.',
+    reactivate: 'Reactivate',
+    reactivateHint: 'The name is offered for courses again.',
+  },
+};

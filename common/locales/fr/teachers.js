@@ -1,1 +1,28 @@
-export default {};
+export default {
+  teachers: {
+    count: { one: '%{number} formateur', other: '%{number} formateurs' },
+    search: 'Rechercher par nom',
+    add: 'Ajouter un formateur',
+    empty: 'Aucun formateur pour l’instant',
+    emptyHint: 'Ajoutez les formateurs et les assistants qui animent vos formations.',
+    noMatches: 'Aucun formateur ne correspond',
+    newTitle: 'Nouveau formateur',
+    editTitle: 'Modifier la fiche',
+    qualificationsHint: 'Une par ligne',
+    role: {
+      teacher: { female: 'Formatrice', male: 'Formateur' },
+      lead: { female: 'Formatrice principale', male: 'Formateur principal' },
+      assistant: { female: 'Assistante', male: 'Assistant' },
+    },
+    average: 'Moyenne',
+    outOfFive: '%{score} sur 5',
+    history: 'Historique d’activité',
+    noHistory: 'Aucune formation pour l’instant. Chacune figurera ici avec son évaluation.',
+    notEvaluated: 'Sans évaluation',
+    inactive: { female: 'Inactive', male: 'Inactif' },
+    deactivate: { female: 'Marquer comme inactive', male: 'Marquer comme inactif' },
+    deactivateHint: 'L’historique reste, et le nom n’est plus proposé pour les formations.',
+    reactivate: 'Réactiver',
+    reactivateHint: 'Le nom est de nouveau proposé pour les formations.',
+  },
+};

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useReference } from '../../hooks/useReference';
-import { Button, Pill, Sheet, useLanguage } from '../ui';
+import NamedPill from '../filters/NamedPill';
+import { Button, Sheet, useLanguage } from '../ui';
 import PlacePickers from './PlacePickers';
 
 // The filter by place: a pill that opens the four pickers. Its value is the id of a region at any level, or null.
@@ -13,14 +14,13 @@ const PlaceFilter = ({ value, onChange }) => {
 
   return (
     <>
-      <Pill
-        opens
+      <NamedPill
         icon="location-outline"
-        label={name || label}
-        aria-label={name ? `${label}: ${name}` : label}
-        active={Boolean(value)}
+        label={label}
+        name={name}
+        value={value}
+        onChange={onChange}
         onPress={() => setOpen(true)}
-        onClear={value ? () => onChange(null) : undefined}
       />
       <Sheet
         visible={isOpen}

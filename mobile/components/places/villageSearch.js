@@ -4,17 +4,19 @@ import { searchKey, searchWords } from '../../../common/rules/text.js';
 // Folding thousands of names is the slow part, so it is done once for each version of the list.
 const indexes = new WeakMap();
 
+const isVillage = ({ level }) => level === 'village';
+
+export const hasVillages = (reference) => reference.regions.some(isVillage);
+
 const indexVillages = ({ regions, pathOf }) => {
   const keys = new Map(regions.map((region) => [region.id, allNames(region).map(searchKey)]));
-  return regions
-    .filter(({ level }) => level === 'village')
-    .map(({ id }) => ({
-      id,
-      names: keys.get(id),
-      path: pathOf(id)
-        .flatMap((region) => keys.get(region.id))
-        .join(' '),
-    }));
+  return regions.filter(isVillage).map(({ id }) => ({
+    id,
+    names: keys.get(id),
+    path: pathOf(id)
+      .flatMap((region) => keys.get(region.id))
+      .join(' '),
+  }));
 };
 
 const rankOf = ({ names }, words, whole) => {
@@ -26,7 +28,7 @@ const rankOf = ({ names }, words, whole) => {
 /** The ids of the villages that match by any of their names or by the places above them, likeliest first. */
 export const searchVillages = (reference, search) => {
   const words = searchWords(search);
-  if (words.length === 0) return reference.regions.filter(({ level }) => level === 'village').map(({ id }) => id);
+  if (words.length === 0) return reference.regions.filter(isVillage).map(({ id }) => id);
 
   if (!indexes.has(reference.regions)) indexes.set(reference.regions, indexVillages(reference));
   const whole = words.join('');

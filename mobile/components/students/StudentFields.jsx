@@ -8,10 +8,12 @@ import CooperativeField from './CooperativeField';
 import { genderOptions } from './genderOptions';
 
 // The inputs of a `useStudentForm`, to go in a Form. What changes from one person to the next comes first.
-const StudentFields = ({ form: { control, getFieldState, trigger }, autoFocus }) => {
+const StudentFields = ({ form: { control, getFieldState, setFocus, trigger }, autoFocus }) => {
   const { t } = useLanguage();
   const reference = useReference();
   const villageId = useWatch({ control, name: 'villageId' });
+  const hasBirth = useWatch({ control, name: 'birthDate', compute: Boolean });
+  const goOnToBirth = !hasBirth && { enterKeyHint: 'next', onSubmitEditing: () => setFocus('birthDate') };
   const specialty = {
     as: SelectField,
     options: referenceOptions(reference, reference.specialties),
@@ -23,6 +25,7 @@ const StudentFields = ({ form: { control, getFieldState, trigger }, autoFocus })
   return (
     <>
       {field('fullName', 'field.fullName', {
+        ...goOnToBirth,
         autoFocus,
         autoCapitalize: 'words',
         autoCorrect: false,

@@ -1,0 +1,40 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import DashboardCharts from '../../components/dashboard/DashboardCharts';
+import DashboardFilters, { DASHBOARD_FILTERS } from '../../components/dashboard/DashboardFilters';
+import DashboardTiles from '../../components/dashboard/DashboardTiles';
+import FirstSteps from '../../components/dashboard/FirstSteps';
+import SyncLink from '../../components/dashboard/SyncLink';
+import { Loaded, Screen, useLanguage } from '../../components/ui';
+import { useAddressFilters } from '../../hooks/useAddressFilters';
+import { useRead } from '../../hooks/useRead';
+import { refresh } from '../../stores/register';
+
+// The programme in figures.
+const DashboardScreen = () => {
+  const { t } = useLanguage();
+  const { filters, setFilters, isFiltered } = useAddressFilters(DASHBOARD_FILTERS);
+  const query = useRead('/dashboard', filters, { placeholderData: keepPreviousData });
+  const { data: settings } = useRead('/settings');
+  const isEmpty = query.data?.students === 0 && !isFiltered && !query.isPlaceholderData;
+
+  return (
+    <Screen
+      title={t('tabs.dashboard')}
+      subtitle={settings?.organisationName}
+      headerEnd={<SyncLink />}
+      onRefresh={refresh}
+    >
+      {!isEmpty && <DashboardFilters filters={filters} onChange={setFilters} />}
+      <Loaded query={query}>
+        {(figures) => (
+          <>
+            <DashboardTiles figures={figures} filters={filters} />
+            {isEmpty ? <FirstSteps /> : <DashboardCharts figures={figures} filters={filters} />}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+};
+
+export default DashboardScreen;

@@ -1,0 +1,9 @@
+import RecordLoader from '../../../components/records/RecordLoader';
+import StudentDetail from '../../../components/students/StudentDetail';
+
+// Shows a student.
+const StudentScreen = () => (
+  <RecordLoader section="students">{(student) => <StudentDetail student={student} />}</RecordLoader>
+);
+
+export default StudentScreen;

@@ -1,0 +1,6 @@
+import StudentForm from '../../components/students/StudentForm';
+
+// Registers a student.
+const NewStudentScreen = () => <StudentForm />;
+
+export default NewStudentScreen;

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useRead } from '../../hooks/useRead';
+import { Sheet, useLanguage } from '../ui';
+import CourseOptions from './CourseOptions';
+import NamedPill from './NamedPill';
+
+// The filter by course.
+const CourseFilter = ({ value, onChange }) => {
+  const { t } = useLanguage();
+  const { data: course } = useRead('/courses/:id', { id: value }, { enabled: Boolean(value) });
+  const [isOpen, setOpen] = useState(false);
+
+  const pick = (id) => {
+    setOpen(false);
+    onChange(id);
+  };
+
+  return (
+    <>
+      <NamedPill
+        label={t('field.course')}
+        name={course?.title}
+        value={value}
+        onChange={onChange}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet visible={isOpen} title={t('field.course')} scroll={false} tall onClose={() => setOpen(false)}>
+        <CourseOptions value={value} onPick={pick} />
+      </Sheet>
+    </>
+  );
+};
+
+export default CourseFilter;

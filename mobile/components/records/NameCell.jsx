@@ -1,0 +1,14 @@
+import { Text } from '../ui';
+import { tableStyles } from '../ui/tableStyles';
+
+// A table's first cell: the name, then any badge.
+const NameCell = ({ name, children }) => (
+  <>
+    <Text variant="label" style={tableStyles.text}>
+      {name}
+    </Text>
+    {children}
+  </>
+);
+
+export default NameCell;

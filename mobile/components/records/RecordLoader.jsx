@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useRead } from '../../hooks/useRead';
+import { describeError, EmptyState, Loaded, Screen, useLanguage } from '../ui';
+
+// Reads the record that the address names, for `children(record)`. A form `outlives` its record, to keep what was typed.
+const RecordLoader = ({ section, outlives, children }) => {
+  const { t } = useLanguage();
+  const { id } = useLocalSearchParams();
+  const query = useRead(`/${section}/:id`, { id });
+  const isGone = query.error?.code === 'not_found';
+  if (query.data && (outlives || !isGone)) return children(query.data);
+
+  return (
+    <Screen title={t(`tabs.${section}`)} back={`/${section}`} width="detail">
+      {isGone ? <EmptyState icon="search-outline" title={describeError(query.error)} /> : <Loaded query={query} />}
+    </Screen>
+  );
+};
+
+export default RecordLoader;

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useCan } from '../../hooks/useCan';
+import { refresh, save } from '../../stores/register';
+import StudentDocuments from '../documents/StudentDocuments';
+import { useDeletion } from '../records/useDeletion';
+import { ActionRow, Columns, Rows, Screen, useLanguage } from '../ui';
+import { describeDeletion } from './describeDeletion';
+import StudentCourses from './StudentCourses';
+import StudentFacts from './StudentFacts';
+
+// The screen of one student: who they are, their courses and their papers.
+const StudentDetail = ({ student }) => {
+  const { t } = useLanguage();
+  const mayEdit = useCan('edit');
+  const { id, updatedAt } = student;
+  const edit = { label: t('actions.edit'), icon: 'create-outline', onPress: () => router.push(`/students/${id}/edit`) };
+  const deletion = useDeletion({
+    name: student.fullName,
+    list: '/students',
+    describe: () => describeDeletion(t, student),
+    remove: () => save('deleteStudent', { id, updatedAt }),
+  });
+
+  return (
+    <Screen
+      title={t(`students.title.${student.gender}`)}
+      back="/students"
+      width="detail"
+      actions={mayEdit ? [edit, deletion] : []}
+      onRefresh={refresh}
+    >
+      <Columns
+        start={
+          <>
+            <StudentFacts student={student} />
+            <StudentCourses student={student} />
+          </>
+        }
+        end={
+          <>
+            <StudentDocuments student={student} />
+            <Rows>
+              <ActionRow
+                icon="time-outline"
+                title={t('students.history')}
+                onPress={() => router.push(`/history?studentId=${id}`)}
+              />
+            </Rows>
+          </>
+        }
+      />
+    </Screen>
+  );
+};
+
+export default StudentDetail;

@@ -1,0 +1,41 @@
+import { bindFilters } from '../filters/bindFilters';
+import CooperativeFilter from '../filters/CooperativeFilter';
+import CourseFilter from '../filters/CourseFilter';
+import GenderFilter from '../filters/GenderFilter';
+import ListFilters from '../filters/ListFilters';
+import SpecialtyFilter from '../filters/SpecialtyFilter';
+import PlaceFilter from '../places/PlaceFilter';
+import { useLanguage } from '../ui';
+
+export const STUDENT_FILTERS = [
+  'search',
+  'regionId',
+  'cooperativeId',
+  'specialtyId',
+  'courseId',
+  'gender',
+  'extraSpecialtyId',
+];
+
+// The search and pills above the students. A cooperative shows only when the dashboard hands one over.
+const StudentFilters = ({ filters, onChange }) => {
+  const { t } = useLanguage();
+  const bind = bindFilters(filters, onChange);
+
+  return (
+    <ListFilters search={{ ...bind('search'), placeholder: t('students.search') }}>
+      <PlaceFilter {...bind('regionId')} />
+      {filters.cooperativeId && <CooperativeFilter {...bind('cooperativeId')} regionId={filters.regionId} />}
+      <SpecialtyFilter {...bind('specialtyId')} />
+      <CourseFilter {...bind('courseId')} />
+      <GenderFilter {...bind('gender')} />
+      <SpecialtyFilter
+        {...bind('extraSpecialtyId')}
+        label={t('field.extraSpecialty')}
+        icon={filters.extraSpecialtyId && 'add'}
+      />
+    </ListFilters>
+  );
+};
+
+export default StudentFilters;

@@ -1,0 +1,14 @@
+/** What goes with a student, a line for each kind of record. */
+export const describeDeletion = (t, student) => {
+  const counts = {
+    enrollments: student.enrollments.length,
+    marks: student.presentCount + student.absentCount + student.excusedCount,
+    documents: student.documents.length,
+  };
+  const lines = Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => `• ${t(`students.remove.${kind}`, { count })}`);
+  return [lines.length > 0 && t('students.remove.along'), ...lines, t('students.remove.final')]
+    .filter(Boolean)
+    .join('\n');
+};

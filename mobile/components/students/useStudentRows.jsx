@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { useReference } from '../../hooks/useReference';
+import { useUnsent } from '../../hooks/useUnsent';
+import NameCell from '../records/NameCell';
+import UnsentBadge from '../sync/UnsentBadge';
+import { useLanguage } from '../ui';
+import DocumentsBadge from './DocumentsBadge';
+
+/** How a RecordList draws a student: its `card` and `columns`. */
+export const useStudentRows = () => {
+  const { t, format } = useLanguage();
+  const { nameOf } = useReference();
+  const { student: isUnsent } = useUnsent();
+
+  return useMemo(() => {
+    const sortable = (key, title, flex, render) => ({ key, title: t(title), flex, render, sortable: true });
+    return {
+      card: (student) => ({
+        title: student.fullName,
+        avatar: student.fullName,
+        note: format.parts(nameOf(student.villageId), nameOf(student.specialtyId)),
+        end: isUnsent(student.id) && <UnsentBadge />,
+      }),
+      columns: [
+        sortable('name', 'field.name', 2.2, ({ id, fullName }) => (
+          <NameCell name={fullName}>{isUnsent(id) && <UnsentBadge iconOnly />}</NameCell>
+        )),
+        sortable('gender', 'field.gender', 0.9, ({ gender }) => t(`gender.${gender}`)),
+        sortable('birthDate', 'students.born', 1.35, format.birth),
+        sortable('village', 'field.village', 1.4, ({ villageId }) => nameOf(villageId)),
+        sortable('specialty', 'field.specialty', 2.3, ({ specialtyId }) => nameOf(specialtyId)),
+        sortable('courseCount', 'tabs.courses', 1.2, ({ courseCount }) => format.number(courseCount)),
+        {
+          key: 'documents',
+          title: t('field.documents'),
+          flex: 1.8,
+          render: ({ documentKinds }) => <DocumentsBadge kinds={documentKinds} />,
+        },
+      ],
+    };
+  }, [format, isUnsent, nameOf, t]);
+};
