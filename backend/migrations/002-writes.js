@@ -32,6 +32,7 @@ export const up = async (db, engine) => {
       courseId: ID,
       oldValues: TEXT,
       newValues: TEXT,
+      batchSize: COUNT,
       stamp,
     },
     indexes: [['studentId'], ['courseId']],

@@ -1,1 +1,8 @@
-export default [];
+import * as history from '../controllers/historyController.js';
+import { get } from './route.js';
+
+export default [
+  get('/history', 'administer', history.all),
+  get('/students/:id/history', 'read', history.ofStudent),
+  get('/courses/:id/history', 'read', history.ofCourse),
+];

@@ -28,26 +28,34 @@ const describeChange = ({ table, before, after }) => {
 
 const describeEvent = ({ values, ...event }) => ({ ...event, newValues: values && JSON.stringify(values) });
 
-export const recordHistory = ({ db, stamp, now, user, changes, events }) =>
-  insertRows(
-    db,
-    'history',
-    [...changes.flatMap(describeChange), ...events.map(describeEvent)].map(
-      ({ action, entity, rowKey = null, studentId = null, courseId = null, oldValues = null, newValues = null }) => ({
-        at: now,
-        userId: user?.id ?? null,
-        userName: user?.name ?? null,
-        action,
-        entity,
-        rowKey,
-        studentId,
-        courseId,
-        oldValues,
-        newValues,
-        stamp,
-      }),
-    ),
-  );
+/** Like entries of one write, such as a session's marks, form a batch: a list shows its first row, with its size. */
+const inBatches = (entries) => {
+  const batches = new Map();
+  for (const entry of entries) {
+    const likeness = `${entry.action} ${entry.entity} ${entry.courseId}`;
+    if (!batches.has(likeness)) batches.set(likeness, []);
+    batches.get(likeness).push(entry);
+  }
+  return [...batches.values()].flatMap(([first, ...others]) => [{ ...first, batchSize: others.length + 1 }, ...others]);
+};
+
+export const recordHistory = ({ db, stamp, now, user, changes, events }) => {
+  const rows = inBatches([...changes.flatMap(describeChange), ...events.map(describeEvent)]).map((entry) => ({
+    at: now,
+    userId: user?.id ?? null,
+    userName: user?.name ?? null,
+    action: entry.action,
+    entity: entry.entity,
+    rowKey: entry.rowKey ?? null,
+    studentId: entry.studentId ?? null,
+    courseId: entry.courseId ?? null,
+    oldValues: entry.oldValues ?? null,
+    newValues: entry.newValues ?? null,
+    batchSize: entry.batchSize ?? 0,
+    stamp,
+  }));
+  return insertRows(db, 'history', rows);
+};
 
 /** Keeps who did what and when to a deleted student, but none of the values. */
 export const eraseFromHistory = (db, studentId) =>

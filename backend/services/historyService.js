@@ -1,0 +1,87 @@
+import { object } from 'yup';
+import { givenFilters, matching, whereAll } from '../../common/queries/conditions.js';
+import { findRow, pageOf } from '../../common/queries/rows.js';
+import { reference, text, validate, wholeNumber } from '../../common/rules/fields.js';
+import { filterSchema } from '../../common/rules/filters.js';
+import { found } from '../../common/rules/refusal.js';
+
+// A date alone, or an instant, in UTC.
+const moment = () => text().matches(/^\d{4}-\d\d-\d\d(T[\d:.]+Z)?$/, 'date_invalid');
+
+const historyFilterSchema = filterSchema
+  .pick(['page', 'pageSize', 'studentId', 'courseId'])
+  .concat(
+    object({
+      userId: reference(),
+      action: text(),
+      entity: text(),
+      from: moment(),
+      before: moment(),
+      batch: wholeNumber(1, Number.MAX_SAFE_INTEGER),
+    }),
+  );
+
+const TEACHER_ENTITIES = ['teachers', 'courseStaff', 'evaluations'];
+
+const namesIn = async (db, table, column, ids) => {
+  const rows = await db
+    .selectFrom(table)
+    .select(['id', column])
+    .where(matching({ id: ids.filter(Boolean) }))
+    .execute();
+  return new Map(rows.map((row) => [row.id, row[column]]));
+};
+
+// Names are looked up, not stored, so a deleted student's is gone from every entry.
+const presentEntries = async (db, rows) => {
+  const teacherIdOf = ({ entity, rowKey }) => TEACHER_ENTITIES.includes(entity) && rowKey?.split('/').at(-1);
+  const userIdOf = ({ entity, rowKey }) => entity === 'users' && rowKey;
+  const students = await namesIn(
+    db,
+    'students',
+    'fullName',
+    rows.map((row) => row.studentId),
+  );
+  const courses = await namesIn(
+    db,
+    'courses',
+    'title',
+    rows.map((row) => row.courseId),
+  );
+  const teachers = await namesIn(db, 'teachers', 'name', rows.map(teacherIdOf));
+  const users = await namesIn(db, 'users', 'name', rows.map(userIdOf));
+  return rows.map(({ stamp, ...row }) => ({
+    ...row,
+    oldValues: JSON.parse(row.oldValues),
+    newValues: JSON.parse(row.newValues),
+    studentName: students.get(row.studentId) ?? null,
+    courseTitle: courses.get(row.courseId) ?? null,
+    personName: teachers.get(teacherIdOf(row)) ?? users.get(userIdOf(row)) ?? null,
+  }));
+};
+
+const inBatchOf = async (db, id) => {
+  const { stamp, action, entity, courseId } = found(await findRow(db, 'history', { id }));
+  return [(eb) => eb('id', '>=', id), matching({ stamp, action, entity, courseId })];
+};
+
+/**
+ * Entries, newest first. A batch shows as one entry with its `batchSize`; `batch`, that entry's id, lists its rows.
+ * `changesOnly` leaves out sign-ins and downloads, which are for administrators.
+ */
+export const listHistory = async (db, query, { changesOnly } = {}) => {
+  const { page, pageSize, from, before, batch, ...filters } = validate(historyFilterSchema, query);
+  const rowByRow = Boolean(batch || filters.studentId);
+  const entries = whereAll(db.selectFrom('history'), [
+    ...givenFilters(filters),
+    ...(batch ? await inBatchOf(db, batch) : []),
+    !rowByRow && ((eb) => eb('batchSize', '>', 0)),
+    changesOnly && ((eb) => eb('action', 'not in', ['signIn', 'download'])),
+    from && ((eb) => eb('at', '>=', from)),
+    before && ((eb) => eb('at', '<', before)),
+  ]);
+  return pageOf(entries, { page, pageSize }, async (onePage) => {
+    const rows = await onePage.selectAll().orderBy('id', 'desc').execute();
+    return presentEntries(db, rowByRow ? rows.map((row) => ({ ...row, batchSize: 1 })) : rows);
+  });
+};
