@@ -13,12 +13,13 @@ export default {
     },
     enrolled: 'المسجّلون',
     sessions: 'الحصص',
+    seats: '%{enrolled} من %{capacity}',
     seatsTaken: 'المسجّلون: %{enrolled} من %{capacity}',
     showMore: 'عرض المزيد (%{count})',
+    noMatches: 'لا توجد دورة مطابقة',
     empty: {
       active: { title: 'لا توجد دورات بعد', message: 'تظهر هنا الدورات المبرمجة والجارية والمنتهية.' },
       archived: { title: 'لا توجد دورات مؤرشفة', message: 'يمكن أرشفة الدورة بعد انقضاء تاريخ نهايتها.' },
-      filtered: { title: 'لا توجد دورة مطابقة', message: 'جرّب كلمات أخرى أو امسح التصفية.' },
     },
     form: {
       newTitle: 'دورة جديدة',
@@ -26,16 +27,10 @@ export default {
       specialtyFirst: 'اختر التخصص أولًا',
       noSubjects: 'لا توجد مواد لهذا التخصص. يضيفها المسؤول من الإعدادات.',
       foreignSubjects: 'مواد بقيت من تخصص آخر: %{names}',
+      noLead: 'لم يُحدَّد بعد',
       noTeachers: 'أضف المدربين من قسم «المدربون» لتختارهم هنا.',
       inactive: { female: '%{name} (غير نشطة)', male: '%{name} (غير نشط)' },
-      merged: 'تجمع الاستمارة الآن تلك التعديلات وتعديلاتك. راجعها ثم احفظ من جديد.',
       savedElsewhere: 'القيمة المحفوظة في مكان آخر: %{value}',
-    },
-    actions: {
-      report: 'تنزيل التقرير بصيغة PDF',
-      spreadsheet: 'تصدير جدول المتدربين',
-      documents: 'تنزيل كل الوثائق',
-      history: 'سجل التعديلات',
     },
     archive: {
       action: 'أرشفة',
@@ -80,7 +75,6 @@ export default {
     },
     roll: {
       empty: 'لم يُسجَّل أحد بعد',
-      search: 'الاسم أو الرقم الوطني',
     },
     enroll: {
       action: 'تسجيل متدربين',
@@ -111,7 +105,6 @@ export default {
         many: 'تم تسجيل %{count} شخصًا',
         other: 'تم تسجيل %{count} شخص',
       },
-      nobody: 'لم يُعثر على أي متدرب',
     },
     unenroll: {
       action: 'إلغاء التسجيل',
@@ -146,16 +139,12 @@ export default {
     staff: {
       empty: 'ليس لهذه الدورة مدرب بعد',
       choose: 'اختيار المدربين',
-      feminineRole: { lead: 'مدربة رئيسية', assistant: 'مدربة مساعدة' },
     },
     evaluation: {
       action: 'تقييم',
-      missing: 'بلا تقييم',
       score: '%{score} من 5',
       scale: 'من 1 (ضعيف) إلى 5 (ممتاز)',
-      next: 'حفظ والانتقال إلى التالي',
-      saved: 'تم حفظ التقييم',
-      remove: 'حذف التقييم',
+      removeNamed: 'حذف تقييم %{name}',
       removeTitle: 'هل تريد حذف تقييم %{name}؟',
       removeMessage: 'تُحذف الدرجة والملاحظة، ولا تُحتسب الدرجة في المعدل بعد ذلك.',
       removed: 'حُذف التقييم',
@@ -186,6 +175,11 @@ export default {
       discard: 'تجاهل ما لم يُحفظ',
       discardTitle: 'هل تريد تجاهل ما لم يُحفظ؟',
       discardMessage: 'يعود كشف %{date} إلى آخر ما حُفظ منه.',
+    },
+    move: {
+      title: 'لأي تاريخ يعود الحضور الذي لم تحفظه؟',
+      move: 'نقله إلى %{to}',
+      keep: 'إبقاؤه في %{from}',
     },
     walkIn: {
       action: 'وافد جديد',

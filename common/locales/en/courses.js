@@ -6,12 +6,13 @@ export default {
     count: { one: '1 course', other: '%{count} courses' },
     enrolled: 'Enrolled',
     sessions: 'Sessions',
+    seats: '%{enrolled} / %{capacity}',
     seatsTaken: '%{enrolled} of %{capacity} enrolled',
     showMore: 'Show more (%{count})',
+    noMatches: 'No course matches',
     empty: {
       active: { title: 'No courses yet', message: 'Planned, running and finished courses are listed here.' },
       archived: { title: 'No archived courses', message: 'A course can be archived once its end date has passed.' },
-      filtered: { title: 'No course matches', message: 'Try other words, or clear the filters.' },
     },
     form: {
       newTitle: 'New course',
@@ -19,16 +20,10 @@ export default {
       specialtyFirst: 'Choose the specialty first',
       noSubjects: 'This specialty has no subjects. An administrator adds them in Settings.',
       foreignSubjects: 'Kept from another specialty: %{names}',
+      noLead: 'Not chosen yet',
       noTeachers: 'Add teachers under Teachers to choose them here.',
       inactive: { female: '%{name} (inactive)', male: '%{name} (inactive)' },
-      merged: 'The form now has their changes as well as yours. Check it, then save again.',
       savedElsewhere: 'Saved elsewhere as: %{value}',
-    },
-    actions: {
-      report: 'Download PDF report',
-      spreadsheet: 'Export students spreadsheet',
-      documents: 'Download all documents',
-      history: 'History',
     },
     archive: {
       action: 'Archive',
@@ -52,7 +47,6 @@ export default {
     },
     roll: {
       empty: 'Nobody is enrolled yet',
-      search: 'Name or national ID',
     },
     enroll: {
       action: 'Enroll students',
@@ -62,7 +56,6 @@ export default {
       selectAll: 'Select all (%{count})',
       confirm: { zero: 'Enroll', one: 'Enroll 1 student', other: 'Enroll %{count} students' },
       done: { one: '1 student enrolled', other: '%{count} students enrolled' },
-      nobody: 'No student found',
     },
     unenroll: {
       action: 'Un-enroll',
@@ -89,16 +82,12 @@ export default {
     staff: {
       empty: 'This course has no teacher yet',
       choose: 'Choose teachers',
-      feminineRole: { lead: 'Lead teacher', assistant: 'Assistant' },
     },
     evaluation: {
       action: 'Evaluate',
-      missing: 'No evaluation',
       score: '%{score} of 5',
       scale: '1 is poor, 5 is excellent',
-      next: 'Save and go to the next',
-      saved: 'Evaluation saved',
-      remove: 'Delete evaluation',
+      removeNamed: 'Delete the evaluation of %{name}',
       removeTitle: 'Delete the evaluation of %{name}?',
       removeMessage: 'Its score and comment go, and no longer count in the average.',
       removed: 'Evaluation deleted',
@@ -133,6 +122,11 @@ export default {
       discard: 'Discard unsaved marks',
       discardTitle: 'Discard the unsaved marks?',
       discardMessage: 'The sheet of %{date} goes back to what was last saved.',
+    },
+    move: {
+      title: 'Which date are your unsaved marks for?',
+      move: 'Move them to %{to}',
+      keep: 'Keep them on %{from}',
     },
     walkIn: {
       action: 'Walk-in',

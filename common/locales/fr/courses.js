@@ -6,8 +6,10 @@ export default {
     count: { one: '%{count} formation', other: '%{count} formations' },
     enrolled: 'Inscrits',
     sessions: 'Séances',
+    seats: '%{enrolled} / %{capacity}',
     seatsTaken: 'Inscrits : %{enrolled} sur %{capacity}',
     showMore: 'Afficher la suite (%{count})',
+    noMatches: 'Aucune formation ne correspond',
     empty: {
       active: {
         title: 'Aucune formation pour l’instant',
@@ -17,7 +19,6 @@ export default {
         title: 'Aucune formation archivée',
         message: 'Une formation peut être archivée une fois sa date de fin passée.',
       },
-      filtered: { title: 'Aucune formation ne correspond', message: 'Essayez d’autres mots ou effacez les filtres.' },
     },
     form: {
       newTitle: 'Nouvelle formation',
@@ -25,16 +26,10 @@ export default {
       specialtyFirst: 'Choisissez d’abord la spécialité',
       noSubjects: 'Cette spécialité n’a aucune matière. Un administrateur les ajoute dans les Réglages.',
       foreignSubjects: 'Conservé d’une autre spécialité : %{names}',
+      noLead: 'À désigner',
       noTeachers: 'Ajoutez des formateurs dans la rubrique Formateurs pour les choisir ici.',
       inactive: { female: '%{name} (inactive)', male: '%{name} (inactif)' },
-      merged: 'Le formulaire réunit ces modifications et les vôtres. Vérifiez-le, puis enregistrez à nouveau.',
       savedElsewhere: 'Valeur enregistrée ailleurs : %{value}',
-    },
-    actions: {
-      report: 'Télécharger le rapport PDF',
-      spreadsheet: 'Exporter le tableur des apprenants',
-      documents: 'Télécharger tous les documents',
-      history: 'Historique',
     },
     archive: {
       action: 'Archiver',
@@ -59,7 +54,6 @@ export default {
     },
     roll: {
       empty: 'Personne n’est encore inscrit',
-      search: 'Nom ou numéro national',
     },
     enroll: {
       action: 'Inscrire des apprenants',
@@ -69,7 +63,6 @@ export default {
       selectAll: 'Tout sélectionner (%{count})',
       confirm: { zero: 'Inscrire', one: 'Inscrire 1 personne', other: 'Inscrire %{count} personnes' },
       done: { one: '%{count} personne inscrite', other: '%{count} personnes inscrites' },
-      nobody: 'Aucun apprenant trouvé',
     },
     unenroll: {
       action: 'Désinscrire',
@@ -96,16 +89,12 @@ export default {
     staff: {
       empty: 'Cette formation n’a pas encore de formateur',
       choose: 'Choisir les formateurs',
-      feminineRole: { lead: 'Formatrice principale', assistant: 'Assistante' },
     },
     evaluation: {
       action: 'Évaluer',
-      missing: 'Sans évaluation',
       score: '%{score} sur 5',
       scale: 'De 1 (insuffisant) à 5 (excellent)',
-      next: 'Enregistrer et continuer',
-      saved: 'Évaluation enregistrée',
-      remove: 'Supprimer l’évaluation',
+      removeNamed: 'Supprimer l’évaluation de %{name}',
       removeTitle: 'Supprimer l’évaluation de %{name} ?',
       removeMessage: 'La note et le commentaire seront supprimés et ne compteront plus dans la moyenne.',
       removed: 'Évaluation supprimée',
@@ -140,6 +129,11 @@ export default {
       discard: 'Abandonner les pointages non enregistrés',
       discardTitle: 'Abandonner les pointages non enregistrés ?',
       discardMessage: 'La feuille du %{date} revient à son dernier enregistrement.',
+    },
+    move: {
+      title: 'À quelle date vont vos pointages non enregistrés ?',
+      move: 'Les déplacer au %{to}',
+      keep: 'Les garder au %{from}',
     },
     walkIn: {
       action: 'Arrivant',

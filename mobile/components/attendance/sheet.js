@@ -58,6 +58,26 @@ export const withRestPresent = (edits, rows) =>
 export const recordsToSend = (rows) =>
   rows.flatMap((row) => {
     const { studentId } = row.student;
-    if (row.edit) return isStoredAs(row, row.status) ? [] : { studentId, marked: true, ...row.edit };
-    return row.stored ? [] : { studentId, status: 'absent', marked: false };
+    const { status, marked, edit, stored } = row;
+    if (!edit) return stored ? [] : { studentId, status, marked };
+    return isStoredAs(row, status) ? [] : { studentId, status, marked, updatedAt: edit.updatedAt };
   });
+
+/**
+ * The edits left once `sent` is saved, but for the rows at `faults`. Marks tapped while it was on its way stay.
+ * A conflict stays too, showing `theirs`: saving again then replaces a mark that the user has seen.
+ */
+export const withoutSaved = (edits, sent, faults = []) => {
+  const left = Object.fromEntries(
+    Object.entries(edits).filter(([studentId, edit]) => edit.status !== sent[studentId]?.status),
+  );
+  for (const { studentId, code, current } of faults) {
+    if (code !== 'updated_elsewhere' || !edits[studentId]) continue;
+    left[studentId] = {
+      status: edits[studentId].status,
+      updatedAt: current?.updatedAt ?? null,
+      theirs: current?.status,
+    };
+  }
+  return left;
+};

@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+import AttendanceSheet from '../../../components/attendance/AttendanceSheet';
+import LoadedScreen from '../../../components/courses/LoadedScreen';
+import { useLanguage } from '../../../components/ui';
+import { useRead } from '../../../hooks/useRead';
+
+// A course's attendance on one date.
+const AttendanceScreen = () => {
+  const { t } = useLanguage();
+  const { id } = useLocalSearchParams();
+  const queries = {
+    course: useRead('/courses/:id', { id }),
+    roll: useRead('/courses/:id/enrollments', { id }),
+    sessions: useRead('/courses/:id/sessions', { id }),
+    // The sheet fixes its date as it opens, so it waits for the organisation's time zone.
+    settings: useRead('/settings'),
+  };
+  const frame = { title: t('field.attendance'), back: `/courses/${id}?tab=sessions`, width: 'detail' };
+  return <LoadedScreen key={id} readable as={AttendanceSheet} frame={frame} queries={queries} />;
+};
+
+export default AttendanceScreen;

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import EvaluationForm from '../../../components/courses/EvaluationForm';
+import LoadedScreen from '../../../components/courses/LoadedScreen';
+import { useLanguage } from '../../../components/ui';
+import { useRead } from '../../../hooks/useRead';
+
+// Evaluates a course's teachers.
+const EvaluateScreen = () => {
+  const { t } = useLanguage();
+  const { id } = useLocalSearchParams();
+  const course = useRead('/courses/:id', { id });
+  const frame = { title: t('courses.evaluation.action'), back: `/courses/${id}?tab=teachers`, width: 'form' };
+  return <LoadedScreen key={id} as={EvaluationForm} frame={frame} queries={{ course }} />;
+};
+
+export default EvaluateScreen;

@@ -1,0 +1,13 @@
+import CourseForm from '../../components/courses/CourseForm';
+import LoadedScreen from '../../components/courses/LoadedScreen';
+import { useLanguage } from '../../components/ui';
+import { useReference } from '../../hooks/useReference';
+
+// Creates a course.
+const NewCourseScreen = () => {
+  const { t } = useLanguage();
+  const frame = { title: t('courses.form.newTitle'), back: '/courses', width: 'form' };
+  return <LoadedScreen as={CourseForm} frame={frame} queries={{ reference: useReference().query }} />;
+};
+
+export default NewCourseScreen;

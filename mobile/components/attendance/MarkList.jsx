@@ -1,0 +1,100 @@
+import { useMemo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { searchKey } from '../../../common/rules/text.js';
+import { space } from '../../config/theme';
+import { useReference } from '../../hooks/useReference';
+import { useUnsent } from '../../hooks/useUnsent';
+import { identityOf } from '../courses/courseWords';
+import { useRollSearch } from '../courses/useRollSearch';
+import { Button, confirm, SearchBox, useLanguage } from '../ui';
+import EmptySheet from './EmptySheet';
+import MarkRow from './MarkRow';
+import SheetTally from './SheetTally';
+import UnsavedNotice from './UnsavedNotice';
+
+const LONG_ROLL = 12;
+
+const namesakesIn = (roll) => {
+  const names = roll.map(({ fullName }) => searchKey(fullName));
+  return new Set(roll.filter((_, index) => names.indexOf(names[index]) !== names.lastIndexOf(names[index])));
+};
+
+const keyOf = (row) => row.student.studentId;
+
+// A sheet's rows under its tally: walk-ins first, then by name. A sheet that is only read leaves out those with no record.
+const MarkList = ({ course, roll, sheet, walkInIds, mayMark }) => {
+  const { t, format } = useLanguage();
+  const reference = useReference();
+  const unsent = useUnsent();
+  const { searchBox, isFound } = useRollSearch(roll);
+  const namesakes = useMemo(() => namesakesIn(roll), [roll]);
+  const rows = mayMark ? sheet.rows : sheet.rows.filter((row) => row.stored || row.edit);
+  const arrival = (row) => walkInIds.lastIndexOf(keyOf(row));
+  const shown = rows.filter((row) => isFound(row.student)).sort((first, second) => arrival(second) - arrival(first));
+
+  const discard = async () => {
+    const question = {
+      title: t('attendance.draft.discardTitle'),
+      message: t('attendance.draft.discardMessage', { date: format.date(sheet.date) }),
+      confirmLabel: t('actions.discard'),
+      danger: true,
+    };
+    if (await confirm(question)) sheet.edit(() => ({}));
+  };
+
+  const renderItem = ({ item: { student, status, marked, edit } }) => (
+    <MarkRow
+      student={student}
+      note={namesakes.has(student) && identityOf(reference, format, student)}
+      status={status}
+      marked={marked}
+      theirs={edit?.theirs}
+      isUnsent={unsent.mark(course.id, student.studentId, sheet.date)}
+      onMark={mayMark ? sheet.mark : undefined}
+    />
+  );
+
+  return (
+    <>
+      {sheet.unsavedDates
+        .filter((date) => date !== sheet.date || !mayMark)
+        .map((date) => (
+          <UnsavedNotice key={date} date={date} onOpen={date !== sheet.date && sheet.open} style={styles.notice} />
+        ))}
+      {rows.length > 0 && <SheetTally rows={rows} onEdit={mayMark && sheet.edit} />}
+      <FlatList
+        data={shown}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        initialNumToRender={7}
+        maxToRenderPerBatch={5}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={mayMark ? undefined : 0}
+        ListHeaderComponent={roll.length > LONG_ROLL ? <SearchBox {...searchBox} style={styles.search} /> : null}
+        ListEmptyComponent={
+          <EmptySheet course={course} sheet={sheet} mayMark={mayMark} isSearching={rows.length > 0} />
+        }
+        ListFooterComponent={
+          <View>
+            {sheet.unsavedDates.includes(sheet.date) && (
+              <Button variant="text" label={t('attendance.draft.discard')} onPress={discard} />
+            )}
+          </View>
+        }
+        style={styles.list}
+        contentContainerStyle={styles.rows}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: { marginTop: space.sm },
+  search: { marginBottom: space.sm },
+  // Runs past the column's edges, so that the cards' shadows aren't cut.
+  list: { marginHorizontal: -space.lg },
+  rows: { paddingHorizontal: space.lg, paddingTop: 2, paddingBottom: space.md },
+});
+
+export default MarkList;

@@ -1,0 +1,45 @@
+import { useMemo, useState } from 'react';
+import { sessionDateFault } from '../../../common/rules/attendance.js';
+import { useAddressFilters } from '../../hooks/useAddressFilters';
+import { useRead } from '../../hooks/useRead';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { useToday } from '../../hooks/useToday';
+import { latestSessionDate, sheetRows, withMarks } from './sheet';
+import { unsavedDatesOf, useUnsavedSheets } from './useUnsavedSheets';
+
+const NO_EDITS = {};
+
+/** The sheet of the date in the address, or else of the latest date on which attendance can be taken. */
+export const useSheet = (course, roll) => {
+  const today = useToday();
+  // Midnight, or a corrected clock, must not turn the page under the user's hand.
+  const [openedOn] = useState(today);
+  const { filters, setFilters } = useAddressFilters([], ['sessionDate']);
+  const date = filters.sessionDate ?? latestSessionDate(course, openedOn);
+  const [sheets, change] = useUnsavedSheets(course.id);
+  const { edits = NO_EDITS, dateFromClock = !filters.sessionDate && date === openedOn } = sheets[date] ?? {};
+  const query = useRead('/courses/:id/attendance', { id: course.id, sessionDate: date });
+  const marks = query.data?.items;
+  const edit = (update) => change(date, update, dateFromClock);
+
+  return {
+    today,
+    date,
+    dateFromClock,
+    dateFault: sessionDateFault(course, date, today),
+    query,
+    edits,
+    rows: useMemo(() => (marks ? sheetRows(roll, marks, edits) : []), [roll, marks, edits]),
+    unsavedDates: unsavedDatesOf(sheets),
+    edit,
+    // By id, since a walk-in is marked before the roll lists them.
+    mark: useStableCallback((studentId, status) =>
+      edit((current) => withMarks(current, sheetRows([{ studentId }], marks, current), status)),
+    ),
+    open: (sessionDate) => setFilters({ sessionDate }),
+    moveEditsTo: (sessionDate) => {
+      change(sessionDate, () => edits);
+      edit(() => NO_EDITS);
+    },
+  };
+};

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { useAddressFilters } from '../../hooks/useAddressFilters';
+import { refresh } from '../../stores/register';
+import InterruptedSheets from '../attendance/InterruptedSheets';
+import { Button, Columns, Notice, Screen, Tabs, useIsWide, useLanguage } from '../ui';
+import CourseActions from './CourseActions';
+import CourseSummary from './CourseSummary';
+import RollTab from './RollTab';
+import SessionsTab from './SessionsTab';
+import StaffTab from './StaffTab';
+import { useMayChange } from './useMayChange';
+
+const TABS = [
+  { value: 'students', title: 'tabs.students', Content: RollTab },
+  { value: 'sessions', title: 'courses.sessions', Content: SessionsTab },
+  { value: 'teachers', title: 'tabs.teachers', Content: StaffTab },
+];
+
+// A course's facts, its people and sessions, and what can be done with it.
+const CourseDetail = ({ course }) => {
+  const { t, format } = useLanguage();
+  const isWide = useIsWide();
+  const mayChange = useMayChange(course);
+  const { filters, setFilters } = useAddressFilters([], ['tab']);
+  const tab = TABS.find(({ value }) => value === filters.tab) ?? TABS[0];
+  const link = (page, label, icon) => ({
+    label: t(label),
+    icon,
+    onPress: () => router.push(`/courses/${course.id}/${page}`),
+  });
+  const isPlanned = course.status === 'planned';
+  const take = mayChange && !isPlanned && link('attendance', 'attendance.take', 'checkbox-outline');
+
+  return (
+    <Screen
+      title={t('field.course')}
+      back="/courses"
+      width="detail"
+      actions={[mayChange && link('edit', 'actions.edit', 'create-outline')]}
+      primaryAction={isWide && take}
+      onRefresh={refresh}
+    >
+      <Columns
+        ratio={1.7}
+        start={
+          <>
+            <CourseSummary course={course} />
+            {take && <InterruptedSheets courseId={course.id} />}
+            {take && !isWide && <Button {...take} />}
+            {mayChange && isPlanned && (
+              <Notice message={t('attendance.opensOn', { date: format.date(course.startDate) })} />
+            )}
+            {course.status === 'archived' && (
+              <Notice tone="neutral" icon="lock-closed-outline" message={t('courses.archive.notice')} />
+            )}
+            <Tabs
+              options={TABS.map(({ value, title }) => ({ value, label: t(title) }))}
+              value={tab.value}
+              onChange={(value) => setFilters({ tab: value })}
+            />
+            <tab.Content course={course} mayChange={mayChange} />
+          </>
+        }
+        end={<CourseActions course={course} mayChange={mayChange} />}
+      />
+    </Screen>
+  );
+};
+
+export default CourseDetail;

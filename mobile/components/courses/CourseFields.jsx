@@ -1,0 +1,86 @@
+import { useWatch } from 'react-hook-form';
+import { COURSE_KINDS } from '../../../common/rules/courses.js';
+import { useReference } from '../../hooks/useReference';
+import { referenceOptions } from '../places/referenceOptions';
+import VillageField from '../places/VillageField';
+import { ChoiceField, Columns, DateField, FormField, MultiSelectField, SelectField, useLanguage } from '../ui';
+import SubjectsField from './SubjectsField';
+import { useTeacherOptions } from './useTeacherOptions';
+
+// The inputs of a course. A field named in `theirs` also shows what someone else saved in it.
+const CourseFields = ({ form, staff, theirs, autoFocus }) => {
+  const { t, format } = useLanguage();
+  const reference = useReference();
+  const { control, getValues, setValue } = form;
+  const [specialtyId, startDate, leadTeacherId] = useWatch({
+    control,
+    name: ['specialtyId', 'startDate', 'leadTeacherId'],
+  });
+  const teachers = useTeacherOptions(staff);
+  const kinds = COURSE_KINDS.map((value) => ({ value, label: t(`courseKind.${value}`), icon: null }));
+
+  const wordsFor = (name, value) => {
+    if (name.endsWith('Date')) return format.date(value);
+    const nameOf = (one) =>
+      [...kinds, ...teachers].find((option) => option.value === one)?.label ?? (reference.nameOf(one) || one);
+    return format.parts(...[value].flat().map(nameOf)) || t('shell.none');
+  };
+
+  const field = (name, label, props) => (
+    <FormField
+      control={control}
+      name={name}
+      label={t(`field.${label}`)}
+      {...props}
+      {...(name in theirs && { hint: t('courses.form.savedElsewhere', { value: wordsFor(name, theirs[name]) }) })}
+    />
+  );
+
+  const recheckEnd = () => form.getFieldState('endDate').invalid && form.trigger('endDate');
+  const promote = (teacherId) =>
+    setValue(
+      'assistantIds',
+      getValues('assistantIds').filter((id) => id !== teacherId),
+      { shouldDirty: true },
+    );
+
+  return (
+    <>
+      {field('title', 'title', { autoFocus, autoComplete: 'off' })}
+      {field('kind', 'kind', { as: ChoiceField, options: kinds })}
+      <Columns
+        start={field('specialtyId', 'specialty', {
+          as: SelectField,
+          options: referenceOptions(reference, reference.specialties),
+        })}
+        end={field('subjectIds', 'subjects', { as: SubjectsField, specialtyId })}
+      />
+      <Columns
+        start={field('villageId', 'village', { as: VillageField })}
+        end={field('capacity', 'capacity', { keypad: 'numeric', autoComplete: 'off' })}
+      />
+      <Columns
+        start={field('startDate', 'startDate', { as: DateField, onChange: recheckEnd })}
+        end={field('endDate', 'endDate', { as: DateField, min: startDate, openAt: startDate })}
+      />
+      <Columns
+        start={field('leadTeacherId', 'leadTeacher', {
+          as: SelectField,
+          optional: true,
+          options: teachers,
+          placeholder: t('courses.form.noLead'),
+          hint: teachers.length === 0 && t('courses.form.noTeachers'),
+          onChange: promote,
+        })}
+        end={field('assistantIds', 'assistants', {
+          as: MultiSelectField,
+          optional: true,
+          options: teachers.filter(({ value }) => value !== leadTeacherId),
+          emptyMessage: t('courses.form.noTeachers'),
+        })}
+      />
+    </>
+  );
+};
+
+export default CourseFields;

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../config/theme';
+import { useReference } from '../../hooks/useReference';
+import { Card, Row, Text, useLanguage } from '../ui';
+import CourseStatusBadge from './CourseStatusBadge';
+import { placeOf } from './courseWords';
+import IconLine from './IconLine';
+
+// A course's facts and its three figures.
+const CourseSummary = ({ course }) => {
+  const { t, format } = useLanguage();
+  const reference = useReference();
+  const figures = [
+    ['courses.enrolled', t('courses.seats', { enrolled: course.enrolledCount, capacity: course.capacity })],
+    ['courses.sessions', format.number(course.sessionCount)],
+    ['field.attendance', format.percent(course.attendanceRate)],
+  ];
+
+  return (
+    <Card>
+      <View>
+        <View style={styles.top}>
+          <Text role="heading" aria-level={2} variant="heading" selectable style={styles.title}>
+            {course.title}
+          </Text>
+          <CourseStatusBadge status={course.status} />
+        </View>
+        <IconLine
+          icon="calendar-outline"
+          text={format.parts(format.dateRange(course.startDate, course.endDate), t(`courseKind.${course.kind}`))}
+        />
+        <IconLine icon="location-outline" text={placeOf(reference, format, course.villageId)} />
+        <IconLine
+          icon="fish-outline"
+          text={format.parts(...[course.specialtyId, ...course.subjectIds].map(reference.nameOf))}
+        />
+      </View>
+      <Row testID="course-figures">
+        {figures.map(([label, figure]) => (
+          <View key={label} accessible style={styles.figure}>
+            <Text variant="title" center>
+              {figure}
+            </Text>
+            <Text variant="note" tone="quiet" center>
+              {t(label)}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, marginBottom: 2 },
+  title: { flex: 1 },
+  figure: { flexGrow: 1, minWidth: '30%' },
+});
+
+export default CourseSummary;

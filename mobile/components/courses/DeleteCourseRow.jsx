@@ -1,0 +1,37 @@
+import { send } from '../../stores/register';
+import { ActionRow, useLanguage } from '../ui';
+import { goBack } from '../ui/goBack';
+import { useConfirmedAction } from './useConfirmedAction';
+
+// Deletes a course, after listing what goes with it.
+const DeleteCourseRow = ({ course }) => {
+  const { t } = useLanguage();
+  const losses = Object.entries({
+    enrollments: course.enrolledCount,
+    sessions: course.sessionCount,
+    evaluations: course.staff.filter((member) => member.evaluation).length,
+  })
+    .filter(([, count]) => count > 0)
+    .map(([what, count]) => `• ${t(`courses.remove.${what}`, { count })}`);
+  const along = losses.length > 0 ? [t('courses.remove.along'), ...losses, ''] : [];
+
+  const [remove, isRemoving] = useConfirmedAction({
+    question: {
+      title: t('courses.remove.title', { title: course.title }),
+      message: [...along, t('courses.remove.message')].join('\n'),
+      confirmLabel: t('actions.delete'),
+      danger: true,
+    },
+    act: async () => {
+      await send('delete', `/courses/${course.id}`);
+      goBack('/courses');
+    },
+    done: t('courses.remove.done'),
+  });
+
+  return (
+    <ActionRow danger icon="trash-outline" title={t('courses.remove.action')} loading={isRemoving} onPress={remove} />
+  );
+};
+
+export default DeleteCourseRow;

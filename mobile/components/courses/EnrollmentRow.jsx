@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useReference } from '../../hooks/useReference';
+import { useUnsent } from '../../hooks/useUnsent';
+import UnsentBadge from '../sync/UnsentBadge';
+import { ActionRow, Text, useLanguage } from '../ui';
+import RemoveButton from './RemoveButton';
+
+// One student on a course's roll, with their attendance rate in it.
+const EnrollmentRow = ({ enrollment, mayChange }) => {
+  const { t, format } = useLanguage();
+  const { courseId, studentId, fullName: name, gender, attendanceRate } = enrollment;
+  const count = enrollment.presentCount + enrollment.absentCount + enrollment.excusedCount;
+  const consequences = [
+    count > 0 && t('courses.unenroll.marks', { count }),
+    (enrollment.scoreBefore ?? enrollment.scoreAfter) != null && t('courses.unenroll.scores'),
+    t(`courses.unenroll.stays.${gender}`),
+  ];
+
+  return (
+    <ActionRow
+      title={name}
+      note={useReference().nameOf(enrollment.villageId)}
+      onPress={() => router.push(`/students/${studentId}`)}
+      end={
+        <>
+          {useUnsent().enrollment(courseId, studentId) && <UnsentBadge iconOnly />}
+          {attendanceRate !== null && <Text variant="label">{format.percent(attendanceRate)}</Text>}
+        </>
+      }
+      controls={
+        mayChange && (
+          <RemoveButton
+            icon="person-remove-outline"
+            label={t('courses.unenroll.named', { name })}
+            question={{
+              title: t('courses.unenroll.title', { name }),
+              message: consequences.filter(Boolean).join(' '),
+              confirmLabel: t('courses.unenroll.action'),
+            }}
+            url={`/courses/${courseId}/enrollments/${studentId}`}
+            done={t('courses.unenroll.done')}
+          />
+        )
+      }
+    />
+  );
+};
+
+export default memo(EnrollmentRow);

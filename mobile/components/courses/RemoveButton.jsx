@@ -1,0 +1,16 @@
+import { send } from '../../stores/register';
+import { IconButton, useLanguage } from '../ui';
+import { useConfirmedAction } from './useConfirmedAction';
+
+// Deletes what is at `url`, once the user has agreed to a `question` that names what goes with it.
+const RemoveButton = ({ label, icon = 'trash-outline', question, url, done }) => {
+  const { t } = useLanguage();
+  const [remove, isRemoving] = useConfirmedAction({
+    question: { confirmLabel: t('actions.delete'), danger: true, ...question },
+    act: () => send('delete', url),
+    done,
+  });
+  return <IconButton icon={icon} size={20} tone="quiet" label={label} loading={isRemoving} onPress={remove} />;
+};
+
+export default RemoveButton;

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { useRead } from '../../hooks/useRead';
+import { ActionRow, Loaded, SearchBox, useLanguage } from '../ui';
+import EnrollmentRow from './EnrollmentRow';
+import FoldedRows, { FIRST_ROWS } from './FoldedRows';
+import { useRollSearch } from './useRollSearch';
+
+const NOBODY = [];
+
+// The students enrolled in a course.
+const RollTab = ({ course, mayChange }) => {
+  const { t } = useLanguage();
+  const query = useRead('/courses/:id/enrollments', { id: course.id });
+  const roll = query.data?.items ?? NOBODY;
+  const { searchBox, isFound } = useRollSearch(roll);
+
+  return (
+    <Loaded query={query}>
+      {() => (
+        <>
+          {(roll.length > FIRST_ROWS || searchBox.value !== '') && <SearchBox {...searchBox} />}
+          <FoldedRows
+            items={roll.filter(isFound)}
+            renderRow={(enrollment) => (
+              <EnrollmentRow key={enrollment.studentId} enrollment={enrollment} mayChange={mayChange} />
+            )}
+            emptyMessage={t(roll.length > 0 ? 'shell.noMatches' : 'courses.roll.empty')}
+          >
+            {mayChange && (
+              <ActionRow
+                icon="person-add-outline"
+                title={t('courses.enroll.action')}
+                onPress={() => router.push(`/courses/${course.id}/enroll`)}
+              />
+            )}
+          </FoldedRows>
+        </>
+      )}
+    </Loaded>
+  );
+};
+
+export default RollTab;

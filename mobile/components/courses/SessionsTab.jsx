@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useRead } from '../../hooks/useRead';
+import { useUnsent } from '../../hooks/useUnsent';
+import MarkCounts from '../attendance/MarkCounts';
+import UnsentBadge from '../sync/UnsentBadge';
+import { ActionRow, Loaded, useLanguage } from '../ui';
+import FoldedRows from './FoldedRows';
+import RemoveButton from './RemoveButton';
+
+// The dates on which a course's attendance was taken. Each opens its sheet.
+const SessionsTab = ({ course: { id }, mayChange }) => {
+  const { t, format } = useLanguage();
+  const unsent = useUnsent();
+  const query = useRead('/courses/:id/sessions', { id });
+
+  const renderRow = ({ sessionDate, ...counts }) => {
+    const date = format.date(sessionDate);
+    return (
+      <ActionRow
+        key={sessionDate}
+        title={format.weekdayDate(sessionDate)}
+        onPress={() => router.push(`/courses/${id}/attendance?sessionDate=${sessionDate}`)}
+        end={
+          <>
+            {unsent.session(id, sessionDate) && <UnsentBadge iconOnly />}
+            <MarkCounts counts={counts} />
+          </>
+        }
+        controls={
+          mayChange && (
+            <RemoveButton
+              label={t('courses.session.removeNamed', { date })}
+              question={{
+                title: t('courses.session.removeTitle', { date }),
+                message: t('courses.session.removeMessage', { count: counts.present + counts.absent + counts.excused }),
+              }}
+              url={`/courses/${id}/attendance?sessionDate=${sessionDate}`}
+              done={t('courses.session.removed')}
+            />
+          )
+        }
+      />
+    );
+  };
+
+  return (
+    <Loaded query={query}>
+      {({ items }) => <FoldedRows items={items} renderRow={renderRow} emptyMessage={t('courses.session.empty')} />}
+    </Loaded>
+  );
+};
+
+export default SessionsTab;
