@@ -1,4 +1,10 @@
 import * as links from '../controllers/downloadLinkController.js';
-import { post } from './route.js';
+import * as files from '../controllers/exportController.js';
+import { get, post } from './route.js';
 
-export default [post('/download-links', 'read', links.create)];
+export default [
+  get('/students/export.xlsx', 'read', files.students),
+  get('/courses/:id/report.pdf', 'read', files.report),
+  get('/courses/:id/documents.zip', 'edit', files.documents),
+  post('/download-links', 'read', links.create),
+];

@@ -41,7 +41,6 @@ export default {
       many: 'تنقص %{count} وثيقة:',
       other: 'تنقص %{count} وثيقة:',
     },
-    nothingMissing: 'لا تنقص أي وثيقة.',
     fileLost: '%{document} (الملف لم يعد موجودًا على الخادم)',
   },
   courseReport: {
@@ -53,12 +52,14 @@ export default {
     staff: 'فريق التدريب',
     noStaff: 'لم يتم تعيين أي مدرب لهذه الدورة.',
     evaluation: 'التقييم',
+    outOfFive: '%{score} من 5',
     role: {
       male: { lead: 'مدرب رئيسي', assistant: 'مدرب مساعد' },
       female: { lead: 'مدربة رئيسية', assistant: 'مدربة مساعدة' },
     },
     byGender: 'المشاركة حسب الجنس',
     group: { female: 'النساء', male: 'الرجال', all: 'المجموع' },
+    marks: { present: 'الحضور', absent: 'الغياب', excused: 'الغياب بعذر' },
     rateNote: 'نسبة الحضور = الحضور ÷ (الحضور + الغياب). لا يدخل الغياب بعذر في الحساب.',
     headCount: 'جمهور التوعية',
     headCountNote: 'تم إحصاؤه في عين المكان، بمعزل عن المتدربين المسجلين بأسمائهم.',

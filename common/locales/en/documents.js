@@ -34,7 +34,6 @@ export default {
   documentArchive: {
     missingList: 'Missing documents',
     missingCount: { one: '1 document is missing:', other: '%{count} documents are missing:' },
-    nothingMissing: 'No document is missing.',
     fileLost: '%{document} (its file is no longer on the server)',
   },
   courseReport: {
@@ -46,12 +45,14 @@ export default {
     staff: 'Teaching staff',
     noStaff: 'No teacher has been assigned to this course.',
     evaluation: 'Evaluation',
+    outOfFive: '%{score} of 5',
     role: {
       male: { lead: 'Lead teacher', assistant: 'Assistant' },
       female: { lead: 'Lead teacher', assistant: 'Assistant' },
     },
     byGender: 'Participation by gender',
     group: { female: 'Women', male: 'Men', all: 'Total' },
+    marks: { present: 'Presences', absent: 'Absences', excused: 'Excused' },
     rateNote: 'Attendance rate = present ÷ (present + absent). Excused absences are not counted.',
     headCount: 'Audience head count',
     headCountNote: 'Counted on the spot, apart from the students enrolled by name.',

@@ -37,7 +37,6 @@ export default {
       one: 'Il manque %{count} document :',
       other: 'Il manque %{count} documents :',
     },
-    nothingMissing: 'Il ne manque aucun document.',
     fileLost: '%{document} (son fichier n’est plus sur le serveur)',
   },
   courseReport: {
@@ -49,12 +48,14 @@ export default {
     staff: 'Équipe pédagogique',
     noStaff: 'Aucun formateur n’est affecté à cette formation.',
     evaluation: 'Évaluation',
+    outOfFive: '%{score} sur 5',
     role: {
       male: { lead: 'Formateur principal', assistant: 'Assistant' },
       female: { lead: 'Formatrice principale', assistant: 'Assistante' },
     },
     byGender: 'Participation par sexe',
     group: { female: 'Femmes', male: 'Hommes', all: 'Total' },
+    marks: { present: 'Présences', absent: 'Absences', excused: 'Excusées' },
     rateNote: 'Taux de présence = présences ÷ (présences + absences). Les absences excusées ne comptent pas.',
     headCount: 'Public sensibilisé',
     headCountNote: 'Compté sur place, à part des apprenants inscrits nominativement.',

@@ -1,0 +1,42 @@
+import { completionTerms } from '../../../common/queries/completion.js';
+import { getCourse } from '../../../common/queries/courses.js';
+import { listEnrollments } from '../../../common/queries/enrollments.js';
+import { getReference } from '../../../common/queries/reference.js';
+import { indexReference } from '../../../common/rules/reference.js';
+import { Refusal } from '../../../common/rules/refusal.js';
+import { readSnapshot } from '../../config/database.js';
+import { readLogo } from '../certificates/logoStore.js';
+import { fileName } from '../fileNames.js';
+import { rollSections } from './courseRoll.js';
+import { courseSummary } from './courseSummary.js';
+import { readLetterhead } from './letterhead.js';
+import { renderPdf } from './pdf.js';
+
+// Students times sessions, such as 500 by 120. Typesetting cannot be interrupted, and its memory grows with each.
+const MAX_GRID_CELLS = 60_000;
+
+const readCourse = async (db, id, wording) => {
+  const now = new Date().toISOString();
+  const course = await getCourse(db, { id }, now);
+  if (course.enrolledCount * course.sessionCount > MAX_GRID_CELLS) throw new Refusal(409, 'report_too_large');
+  const marks = db.selectFrom('attendance').select(['studentId', 'sessionDate', 'status']).where('courseId', '=', id);
+  return {
+    course,
+    roll: (await listEnrollments(db, { id })).items,
+    marks: await marks.execute(),
+    reference: indexReference(await getReference(db), wording.language),
+    terms: await completionTerms(db, now),
+    letterhead: await readLetterhead(db, wording),
+    logo: await readLogo(db),
+  };
+};
+
+export const courseReport = async (site, { id }, wording) => {
+  const { letterhead, logo, ...records } = await readSnapshot(site, (db) => readCourse(db, id, wording));
+  const data = { ...letterhead, ...courseSummary(records, wording), ...rollSections(records, wording) };
+  return {
+    name: fileName([data.kicker, data.title], 'pdf'),
+    body: await renderPdf('courseReport', data, { files: { logo: logo?.bytes } }),
+    about: { courseId: id },
+  };
+};

@@ -1,0 +1,81 @@
+import { MARKS } from '../../../common/rules/attendance.js';
+import { scoreGain } from '../../../common/rules/completion.js';
+import { scoreCells, scoreHeadings } from './scoreColumns.js';
+
+// As many as fit across an A4 page on its side, at a size that can be read.
+const MOST_SESSIONS_ACROSS = 30;
+
+/** A section with a numbered line for each student, which `cellsOf(enrollment)` completes. */
+const studentSection = (roll, t, headings, cellsOf) => ({
+  headings: [t('courseReport.number'), t('field.fullName'), ...headings],
+  widths: [1, 6, ...headings.map(() => 3)],
+  rows: roll.map((row, index) => [String(index + 1), row.fullName, ...cellsOf(row)]),
+});
+
+const plainRoll = ({ roll, reference }, { t, format }) => ({
+  title: t('courseReport.roll'),
+  ...studentSection(roll, t, [t('field.gender'), t('field.birthDate'), t('field.village')], (row) => [
+    t(`gender.${row.gender}`),
+    format.birth(row),
+    reference.nameOf(row.villageId),
+  ]),
+  note: t('courseReport.noSessions'),
+  empty: t('courseReport.noStudents'),
+});
+
+const scoresByStudent = ({ roll }, { t, format }) => ({
+  title: t('courseReport.scoresByStudent'),
+  ...studentSection(roll, t, scoreHeadings(t), (row) =>
+    scoreCells({ before: row.scoreBefore, after: row.scoreAfter, gain: scoreGain(row) }, format),
+  ),
+});
+
+/** Splits the sessions evenly, so that the last part is never a column or two on its own. */
+const partsOf = (total, t) => {
+  const count = Math.ceil(total / MOST_SESSIONS_ACROSS);
+  const edge = (index) => Math.ceil((total * index) / count);
+  return Array.from({ length: count }, (_, index) => {
+    const [start, end] = [edge(index), edge(index + 1)];
+    return { start, end, note: count > 1 ? t('courseReport.gridPart', { first: start + 1, last: end, total }) : null };
+  });
+};
+
+const attendanceGrid = ({ course, roll, marks }, { t, format }) => {
+  const dates = [...new Set(marks.map((mark) => mark.sessionDate))].sort();
+  const marksOf = new Map(roll.map((row) => [row.studentId, new Map()]));
+  for (const { studentId, sessionDate, status } of marks) marksOf.get(studentId).set(sessionDate, status);
+  const students = roll.map((row) => ({
+    name: row.fullName,
+    marks: dates.map((date) => marksOf.get(row.studentId).get(date) ?? 'notRecorded'),
+    rate: format.percent(row.attendanceRate),
+  }));
+  const legend = MARKS.map((status) => [
+    status,
+    { letter: t(`courseReport.letter.${status}`), label: t(`mark.${status}`) },
+  ]);
+  return {
+    title: t('courseReport.grid'),
+    headings: { number: t('courseReport.number'), name: t('field.fullName'), rate: t('courseReport.rate') },
+    legend: { ...Object.fromEntries(legend), notRecorded: { letter: '–', label: t('courseReport.notRecorded') } },
+    dates: dates.map(format.date),
+    parts: partsOf(dates.length, t),
+    students,
+    totals: {
+      name: t('courseReport.marks.present'),
+      present: dates.map((_, index) => students.filter((student) => student.marks[index] === 'present').length),
+      rate: format.percent(course.attendanceRate),
+    },
+  };
+};
+
+/** The parts of a course's report that name its students. */
+export const rollSections = (records, wording) => {
+  const hasMarks = records.marks.length > 0;
+  const hasScores = records.roll.some((row) => (row.scoreBefore ?? row.scoreAfter) !== null);
+  return {
+    grid: hasMarks ? attendanceGrid(records, wording) : null,
+    lists: [!hasMarks && plainRoll, hasScores && scoresByStudent]
+      .filter(Boolean)
+      .map((section) => section(records, wording)),
+  };
+};

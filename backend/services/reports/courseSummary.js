@@ -1,0 +1,119 @@
+import { attendanceRate, MARKS } from '../../../common/rules/attendance.js';
+import { completionIsSettled, hasCompleted, meanScores } from '../../../common/rules/completion.js';
+import { GENDERS } from '../../../common/rules/fields.js';
+import { scoreCells, scoreHeadings } from './scoreColumns.js';
+
+// A section is `{ title, headings, widths, rows, totals, note, empty }`, which templates/courseReport.typ prints.
+
+const isolate = (text) => `\u2068${text}\u2069`;
+
+const factsOf = ({ course, reference }, { t, format }) => {
+  const list = (names) => format.parts(...names.map(isolate));
+  return [
+    { label: t('field.kind'), value: t(`courseKind.${course.kind}`) },
+    { label: t('field.dates'), value: format.dateRange(course.startDate, course.endDate) },
+    { label: t('field.status'), value: t(`courseStatus.${course.status}`) },
+    { label: t('field.specialty'), value: reference.nameOf(course.specialtyId) },
+    { label: t('field.place'), value: list(reference.pathNames(course.villageId)), span: 2 },
+    { label: t('field.capacity'), value: format.number(course.capacity) },
+    { label: t('field.subjects'), value: list(course.subjectIds.map(reference.nameOf)), span: 2 },
+  ].filter(({ value }) => value);
+};
+
+const countCompleted = ({ course, terms }, group) => group.filter((row) => hasCompleted(course, row, terms)).length;
+
+const tilesOf = (records, { t, format }) => {
+  const { course, roll, terms } = records;
+  return [
+    { label: t('courseReport.enrolled'), value: format.number(roll.length) },
+    { label: t('courseReport.sessions'), value: format.number(course.sessionCount) },
+    { label: t('field.attendanceRate'), value: format.percent(course.attendanceRate) },
+    completionIsSettled(course, terms) && {
+      label: t('courseReport.completed'),
+      value: format.number(countCompleted(records, roll)),
+    },
+  ].filter(Boolean);
+};
+
+const staffSection = ({ course }, { t }) => ({
+  title: t('courseReport.staff'),
+  headings: [t('field.name'), t('field.role'), t('courseReport.evaluation'), t('field.comment')],
+  widths: [4, 3.3, 2, 6],
+  rows: course.staff.map(({ name, gender, role, evaluation }) => [
+    name,
+    t(`courseReport.role.${gender}.${role}`),
+    evaluation ? t('courseReport.outOfFive', { score: evaluation.score }) : '–',
+    evaluation?.comment ?? '',
+  ]),
+  empty: t('courseReport.noStaff'),
+});
+
+/** A row for women, one for men and their total, each with the cells that `cellsOf(enrollments)` gives. */
+const byGender = (roll, t, cellsOf) => ({
+  rows: GENDERS.map((gender) => [
+    t(`courseReport.group.${gender}`),
+    ...cellsOf(roll.filter((row) => row.gender === gender)),
+  ]),
+  totals: [t('courseReport.group.all'), ...cellsOf(roll)],
+});
+
+const participationSection = (records, { t, format }) => {
+  const { course, roll, terms } = records;
+  if (roll.length === 0) return null;
+  const ifSettled = (value) => (completionIsSettled(course, terms) ? [value] : []);
+  return {
+    title: t('courseReport.byGender'),
+    headings: [
+      t('field.gender'),
+      t('courseReport.enrolled'),
+      ...MARKS.map((status) => t(`courseReport.marks.${status}`)),
+      t('courseReport.rate'),
+      ...ifSettled(t('courseReport.completed')),
+    ],
+    ...byGender(roll, t, (group) => {
+      const [present, absent, excused] = MARKS.map((status) =>
+        group.reduce((sum, row) => sum + row[`${status}Count`], 0),
+      );
+      return [
+        ...[group.length, present, absent, excused].map(format.number),
+        format.percent(attendanceRate(present, absent)),
+        ...ifSettled(format.number(countCompleted(records, group))),
+      ];
+    }),
+    note: [
+      t('courseReport.rateNote'),
+      ...ifSettled(t('courseReport.completedNote', { percent: terms.completionPercent })),
+    ].join('\n'),
+  };
+};
+
+const headCountSection = ({ course: { kind, headCountFemale, headCountMale } }, { t, format }) =>
+  kind === 'awareness' &&
+  (headCountFemale ?? headCountMale) !== null && {
+    title: t('courseReport.headCount'),
+    headings: ['female', 'male', 'all'].map((group) => t(`courseReport.group.${group}`)),
+    rows: [[headCountFemale, headCountMale, headCountFemale + headCountMale].map(format.number)],
+    note: t('courseReport.headCountNote'),
+  };
+
+const scoresSection = ({ roll }, { t, format }) =>
+  meanScores(roll) && {
+    title: t('courseReport.scores'),
+    headings: [t('field.gender'), t('courseReport.tested'), ...scoreHeadings(t)],
+    widths: [2, 3, 2, 2, 2],
+    ...byGender(roll, t, (group) => {
+      const means = meanScores(group) ?? { count: 0 };
+      return [format.number(means.count), ...scoreCells(means, format)];
+    }),
+  };
+
+/** The first page of a course's report, in words. */
+export const courseSummary = (records, wording) => ({
+  title: records.course.title,
+  kicker: wording.t('courseReport.title'),
+  facts: factsOf(records, wording),
+  tiles: tilesOf(records, wording),
+  summary: [headCountSection, participationSection, scoresSection, staffSection]
+    .map((section) => section(records, wording))
+    .filter(Boolean),
+});

@@ -1,0 +1,61 @@
+import { getReference } from '../../../common/queries/reference.js';
+import { findRow } from '../../../common/queries/rows.js';
+import { todayOf } from '../../../common/queries/settings.js';
+import { indexReference, LEVELS } from '../../../common/rules/reference.js';
+import { fileName } from '../fileNames.js';
+import { eachStudent } from './eachStudent.js';
+import { writeSpreadsheet } from './spreadsheet.js';
+
+const STORED = [
+  ...['fullName', 'gender', 'birthDate', 'birthYearOnly', 'nationalId', 'phone'],
+  ...['villageId', 'cooperativeId', 'specialtyId', 'extraSpecialtyId'],
+];
+
+// The importer knows these headings, so an export can be read back.
+const columnsFor = ({ regions, nameOf, pathNames }, t) => {
+  const genders = t('gender');
+  const paths = new Map(regions.map(({ id }) => [id, pathNames(id)]));
+  return [
+    { title: t('field.fullName'), width: 32, cellOf: (student) => student.fullName },
+    { title: t('field.gender'), cellOf: (student) => genders[student.gender] },
+    {
+      title: t('field.birthDate'),
+      type: 'date',
+      cellOf: ({ birthDate, birthYearOnly }) => (birthYearOnly ? birthDate.slice(0, 4) : birthDate),
+    },
+    { title: t('field.nationalId'), width: 20, cellOf: (student) => student.nationalId },
+    { title: t('field.phone'), width: 17, cellOf: (student) => student.phone },
+    ...LEVELS.map((level, depth) => ({
+      title: t(`level.${level}`),
+      width: 20,
+      cellOf: (student) => paths.get(student.villageId)?.[depth],
+    })),
+    { title: t('field.cooperative'), width: 30, cellOf: (student) => nameOf(student.cooperativeId) },
+    { title: t('field.mainSpecialty'), width: 30, cellOf: (student) => nameOf(student.specialtyId) },
+    { title: t('field.extraSpecialty'), width: 30, cellOf: (student) => nameOf(student.extraSpecialtyId) },
+  ];
+};
+
+const readLayout = async (db, { language, t }) => {
+  const reference = indexReference(await getReference(db), language);
+  const canName = ({ villageId, cooperativeId, specialtyId, extraSpecialtyId }) =>
+    [villageId, cooperativeId, specialtyId, extraSpecialtyId].every((id) => !id || reference.find(id));
+  return { columns: columnsFor(reference, t), canName };
+};
+
+export const studentSpreadsheet = async ({ reader }, filters, wording) => {
+  let layout = await readLayout(reader, wording);
+  const present = async (student) => {
+    // Their village or cooperative may have been added since the export began.
+    if (!layout.canName(student)) layout = await readLayout(reader, wording);
+    return layout.columns.map(({ cellOf }) => cellOf(student));
+  };
+  const title = wording.t('tabs.students');
+  const course = filters.courseId && (await findRow(reader, 'courses', { id: filters.courseId }));
+  const rows = eachStudent(reader, filters, { columns: STORED, present });
+  return {
+    name: fileName([title, course?.title ?? (await todayOf(reader, Date.now()))], 'xlsx'),
+    body: await writeSpreadsheet([{ name: title, columns: layout.columns, rows }], wording.language),
+    about: { courseId: course?.id },
+  };
+};
