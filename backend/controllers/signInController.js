@@ -1,4 +1,10 @@
+import { findMailSettings } from '../services/accounts/mailSettings.js';
+import { changeOwnPassword } from '../services/accounts/ownPassword.js';
+import { needsSetup } from '../services/accounts/setup.js';
 import { signIn, signOut } from '../services/accounts/signIns.js';
+
+export const options = async ({ site }, res) =>
+  res.json({ needsSetup: await needsSetup(site.reader), sendsMail: Boolean(await findMailSettings(site.reader)) });
 
 export const start = async (req, res) => res.json(await signIn(req.site, req.body));
 
@@ -8,3 +14,5 @@ export const end = async (req, res) => {
 };
 
 export const show = (req, res) => res.json(req.user);
+
+export const changePassword = async (req, res) => res.json(await changeOwnPassword(req.site, req, req.body));

@@ -7,6 +7,7 @@ export const up = async (db, engine) => {
       authId: required(ID),
       name: required(LINE),
       email: required(LINE),
+      nameKey: required(LINE),
       role: required(WORD),
       active: COUNT,
       passwordHash: required(LINE),
@@ -21,11 +22,15 @@ export const up = async (db, engine) => {
     columns: {
       id: required(ID),
       userId: required(ID),
+      userName: required(LINE),
       device: LINE,
+      sharedComputer: COUNT,
       createdAt: required(INSTANT),
       lastUsedAt: required(INSTANT),
       lastSyncAt: INSTANT,
+      endedAt: INSTANT,
       revokedAt: INSTANT,
+      toldAt: INSTANT,
     },
     indexes: [['userId']],
   });

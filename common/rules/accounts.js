@@ -1,7 +1,13 @@
 import { object, string } from 'yup';
-import { choice, email, personName, text } from './fields.js';
+import { LANGUAGES } from '../locales/index.js';
+import { choice, email, flag, personName, text, wholeNumber } from './fields.js';
 import { ROLES } from './permissions.js';
 import { settingsSchema } from './settings.js';
+import { cleanLine, latinDigits } from './text.js';
+
+export const CODE_LENGTH = 8;
+export const CODE_MINUTES = 15;
+export const USUAL_MAIL_PORTS = { starttls: 587, tls: 465, none: 25 };
 
 // bcrypt ignores what follows 72 bytes, which is 36 Arabic letters.
 const fitsBcrypt = (typed = '') => new TextEncoder().encode(typed).length <= 72;
@@ -9,20 +15,63 @@ const fitsBcrypt = (typed = '') => new TextEncoder().encode(typed).length <= 72;
 export const password = () =>
   string().strict().required().min(8, 'password_short').test('bytes', 'password_long', fitsBcrypt);
 
-export const signInSchema = object({
-  email: email().required(),
-  password: string().strict().required().max(1000),
-  device: text().max(200),
+const secret = () => string().strict().nullable().max(1000);
+
+export const languageSchema = object({ lang: choice(LANGUAGES).required().default('en') });
+
+export const deviceSchema = object({ device: text().max(200), sharedComputer: flag(false), previousToken: secret() });
+
+export const signInSchema = deviceSchema.shape({ email: email().required(), password: secret().required() });
+
+export const userSchema = object({ name: personName(), role: choice(ROLES).required(), active: flag(true) });
+
+export const temporaryPasswordSchema = object({ password: password() });
+
+export const newUserSchema = userSchema.omit(['active']).shape({ email: email().required(), password: password() });
+
+export const passwordChangeSchema = object({
+  currentPassword: secret().required(),
+  newPassword: password().test('new', 'password_unchanged', (typed, { parent }) => typed !== parent.currentPassword),
 });
 
-export const newUserSchema = object({
+export const organisationSchema = settingsSchema
+  .pick(['timeZone', 'publicUrl'])
+  .shape({ organisationName: settingsSchema.fields.organisationName.required() });
+
+export const setupSchema = newUserSchema.omit(['role']).concat(organisationSchema.omit(['publicUrl']));
+
+export const codeRequestSchema = languageSchema.shape({ email: email().required() });
+
+export const codeSchema = object({
   email: email().required(),
-  name: personName(),
-  role: choice(ROLES).required(),
-  password: password(),
+  code: text((typed) => latinDigits(cleanLine(typed)).replace(/[\s-]/g, ''))
+    .required()
+    .matches(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'recovery_code_length'),
 });
 
-export const setupSchema = newUserSchema.omit(['role']).shape({
-  organisationName: settingsSchema.fields.organisationName.required(),
-  timeZone: settingsSchema.fields.timeZone,
+export const recoverySchema = codeSchema.shape({ newPassword: password() });
+
+export const mailSettingsSchema = object({
+  host: text((name) => cleanLine(name).toLowerCase())
+    .required()
+    .max(253)
+    .matches(/^([\w.-]+|[\da-f]*(:[\da-f]*){2,})$/, 'mail_host_invalid'),
+  port: wholeNumber(1, 65535, 'mail_port_range').required(),
+  security: choice(Object.keys(USUAL_MAIL_PORTS)).required().default('starttls'),
+  username: text().max(200),
+  password: secret(),
+  sender: email().required(),
+});
+
+// People type "sanara.example.org", or paste the address of a page.
+const asOrigin = (typed) =>
+  latinDigits(cleanLine(typed))
+    .toLowerCase()
+    .replace(/^(?!\w+:\/\/)(?=.)/, 'https://')
+    .replace(/^(\w+:\/\/[^/?#]+).*/, '$1');
+
+export const serverAddressSchema = object({
+  address: text(asOrigin)
+    .required()
+    .matches(/^https?:\/\/[^\s/@]+$/, 'address_invalid'),
 });

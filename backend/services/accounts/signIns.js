@@ -1,45 +1,80 @@
 import jwt from 'jsonwebtoken';
-import { findRow } from '../../../common/queries/rows.js';
 import { signInSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { describeForLog } from '../../config/logger.js';
 import { runWrite } from '../writes/runWrite.js';
+import { isLive, pruneDeadRows } from './lifetimes.js';
 import { isPasswordOf } from './passwords.js';
-import { presentUser } from './userService.js';
+import { findActiveUser, presentUser } from './userQueries.js';
 
-export const SIGN_IN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
+// A sign-in that is over keeps its row, since its device may still hold the register and be reported lost.
+
 const TOUCH_EVERY_MS = 60 * 1000;
-
-/** Starts a sign-in for a user whose password has been checked. The token only names its row. */
-export const startSignIn = (site, user, device = null) =>
-  runWrite(site, user, async (tx) => {
-    const id = tx.newId();
-    await tx.db
-      .insertInto('signIns')
-      .values({ id, userId: user.id, device, createdAt: tx.now, lastUsedAt: tx.now })
-      .execute();
-    tx.note('signIn', 'users', { rowKey: user.id, values: { device } });
-    const { serverId } = await tx.db.selectFrom('serverState').select('serverId').executeTakeFirstOrThrow();
-    return { token: jwt.sign({}, site.tokenKey, { jwtid: id }), user: presentUser(user), serverId };
-  });
-
-export const signIn = async (site, input) => {
-  const { email, password, device } = validate(signInSchema, input);
-  const user = await findRow(site.reader, 'users', { email, active: 1 });
-  if (!(await isPasswordOf(user, password))) throw new Refusal(401, 'wrong_credentials');
-  return startSignIn(site, user, device);
-};
-
-export const signOut = (site, signInId) => site.db.deleteFrom('signIns').where('id', '=', signInId).execute();
 
 const signInIdOf = (site, token) => {
   try {
-    return jwt.verify(token, site.tokenKey, { algorithms: ['HS256'] }).jti;
+    return jwt.verify(token, site.tokenKey, { algorithms: ['HS256'] }).jti ?? null;
   } catch {
-    throw new Refusal(401, 'signed_out');
+    return null;
   }
 };
+
+export const signOut = ({ db }, signInId) =>
+  db.deleteFrom('signIns').where('id', '=', signInId).where('revokedAt', 'is', null).execute();
+
+/** The token only names the new row. `previousToken` is the device's last one, whose row this one replaces. */
+export const insertSignIn = async (site, tx, user, { device = null, sharedComputer = false, previousToken } = {}) => {
+  const id = tx.newId();
+  await pruneDeadRows(tx);
+  if (previousToken) await signOut(tx, signInIdOf(site, previousToken));
+  await tx.db
+    .insertInto('signIns')
+    .values({
+      id,
+      userId: user.id,
+      userName: user.name,
+      device,
+      sharedComputer: Number(sharedComputer),
+      createdAt: tx.now,
+      lastUsedAt: tx.now,
+    })
+    .execute();
+  tx.note('signIn', 'users', { rowKey: user.id, values: { device } });
+  const { serverId } = await tx.db.selectFrom('serverState').select('serverId').executeTakeFirstOrThrow();
+  return { token: jwt.sign({}, site.tokenKey, { jwtid: id }), user: presentUser(user), serverId };
+};
+
+/** Starts a sign-in for a user who has proved who they are. */
+export const startSignIn = (site, user, device) => runWrite(site, user, (tx) => insertSignIn(site, tx, user, device));
+
+/** Runs `work(tx, user)` as a write if the password is right, and throws `refusal` if not. */
+export const withPassword = async (site, { email, password }, refusal, work) => {
+  const checked = await findActiveUser(site.reader, email);
+  if (!(await isPasswordOf(checked, password))) throw refusal;
+  return runWrite(site, checked, async (tx) => {
+    // The account may have been closed, or its password changed, during the check.
+    const user = await findActiveUser(tx.db, email);
+    if (user?.passwordHash !== checked.passwordHash) throw refusal;
+    return work(tx, user);
+  });
+};
+
+export const signIn = (site, input) => {
+  const { email, password, ...device } = validate(signInSchema, input);
+  return withPassword(site, { email, password }, new Refusal(401, 'wrong_credentials'), (tx, user) =>
+    insertSignIn(site, tx, user, device),
+  );
+};
+
+export const endSignIns = ({ db, now }, userId, keepSignInId = '') =>
+  db
+    .updateTable('signIns')
+    .set({ endedAt: now })
+    .where('userId', '=', userId)
+    .where('id', '!=', keepSignInId)
+    .where('endedAt', 'is', null)
+    .execute();
 
 /** Notes the time in `column`, once a minute at most. Nothing waits for it: a read must not queue behind an import. */
 export const touchSignIn = (site, signInRow, column) => {
@@ -53,17 +88,20 @@ export const touchSignIn = (site, signInRow, column) => {
 };
 
 /** Read on every request, so that a sign-out or a change of role holds at once. */
-export const readSignIn = async (site, token) => {
-  const id = signInIdOf(site, token);
+export const readSignInById = async (site, id) => {
   const row = await site.reader
     .selectFrom('signIns')
     .leftJoin('users', 'users.id', 'signIns.userId')
     .selectAll('users')
-    .select(['lastUsedAt', 'lastSyncAt', 'revokedAt'])
+    .select(['lastUsedAt', 'lastSyncAt', 'endedAt', 'revokedAt', 'toldAt'])
     .where('signIns.id', '=', id)
     .executeTakeFirst();
-  if (row?.revokedAt) throw new Refusal(401, 'device_revoked');
-  if (!row?.active || Date.now() - Date.parse(row.lastUsedAt) > SIGN_IN_LIFETIME_MS)
-    throw new Refusal(401, 'signed_out');
+  if (row?.revokedAt) {
+    touchSignIn(site, { id, toldAt: row.toldAt }, 'toldAt');
+    throw new Refusal(401, 'device_revoked');
+  }
+  if (!row?.active || !isLive(row)) throw new Refusal(401, 'signed_out');
   return { user: presentUser(row), signIn: { id, lastUsedAt: row.lastUsedAt, lastSyncAt: row.lastSyncAt } };
 };
+
+export const readSignIn = (site, token) => readSignInById(site, signInIdOf(site, token));

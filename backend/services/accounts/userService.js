@@ -1,19 +1,20 @@
 import { countRows, findRow } from '../../../common/queries/rows.js';
-import { conflictOnField } from '../../../common/rules/refusal.js';
+import { userSchema } from '../../../common/rules/accounts.js';
+import { validate } from '../../../common/rules/fields.js';
+import { conflictOnField, Refusal, requireVersion } from '../../../common/rules/refusal.js';
+import { searchKey } from '../../../common/rules/text.js';
+import { endSignIns } from './signIns.js';
+import { countAdministrators, getUser, presentUser, requireUser } from './userQueries.js';
 
-export const presentUser = ({ id, authId, name, email, role, active, mustChangePassword, createdAt, updatedAt }) => ({
-  id,
-  authId,
-  name,
-  email,
-  role,
-  active: Boolean(active),
-  mustChangePassword: Boolean(mustChangePassword),
-  createdAt,
-  updatedAt,
-});
+// Passwords arrive here already hashed: hashing inside a write would hold up all others.
 
-/** Takes checked values, with the password already hashed: hashing inside a write would hold up all others. */
+const nameKeyOf = (name, email) => searchKey(`${name} ${email}`);
+
+// Checked after the change, which the refusal undoes. Writes take turns, so two of them cannot both pass.
+const requireAnAdministrator = async (db) => {
+  if ((await countAdministrators(db)) === 0) throw new Refusal(409, 'last_administrator');
+};
+
 export const insertUser = async (
   tx,
   { id = tx.newId(), email, name, role, passwordHash, mustChangePassword = false },
@@ -25,6 +26,7 @@ export const insertUser = async (
       authId: tx.newId(),
       email,
       name,
+      nameKey: nameKeyOf(name, email),
       role,
       active: 1,
       passwordHash,
@@ -33,5 +35,45 @@ export const insertUser = async (
       updatedAt: tx.now,
     },
   ]);
-  return presentUser(await findRow(tx.db, 'users', { id }));
+  return getUser(tx.db, { id });
+};
+
+/** The e-mail address never changes: devices' queues and stored answers go by it. */
+export const updateUser = async (tx, id, input) => {
+  const stored = await requireUser(tx.db, id);
+  const current = presentUser(stored);
+  requireVersion(current, input.updatedAt);
+  const { name, role, active } = validate(userSchema, { ...current, ...input });
+  await tx.update('users', stored, { name, nameKey: nameKeyOf(name, stored.email), role, active: Number(active) });
+  await requireAnAdministrator(tx.db);
+  if (!active) await endSignIns(tx, id);
+  return getUser(tx.db, { id });
+};
+
+export const deleteUser = async (tx, id) => {
+  await requireUser(tx.db, id);
+  await tx.remove('users', { id });
+  await requireAnAdministrator(tx.db);
+  await endSignIns(tx, id);
+};
+
+/** Ends the user's sign-ins too, all but the one to keep. */
+export const setPassword = async (tx, id, passwordHash, { temporary = false, keepSignInId } = {}) => {
+  const { name } = await requireUser(tx.db, id);
+  await tx.derive('users', { id }, { passwordHash, mustChangePassword: Number(temporary) });
+  await endSignIns(tx, id, keepSignInId);
+  tx.note(temporary ? 'temporaryPassword' : 'passwordChange', 'users', { rowKey: id, values: { name } });
+  return getUser(tx.db, { id });
+};
+
+/** Leaves `email` an active administrator with this password. Gives the account as it was, if there was one. */
+export const ensureAdministrator = async (tx, email, passwordHash) => {
+  const before = await findRow(tx.db, 'users', { email });
+  if (before) {
+    await updateUser(tx, before.id, { role: 'admin', active: true, updatedAt: before.updatedAt });
+    await setPassword(tx, before.id, passwordHash);
+  } else {
+    await insertUser(tx, { email, name: email.slice(0, 100), role: 'admin', passwordHash });
+  }
+  return before && presentUser(before);
 };

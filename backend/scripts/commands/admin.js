@@ -1,0 +1,47 @@
+import { text } from 'node:stream/consumers';
+import askPassword from '@inquirer/password';
+import { newUserSchema } from '../../../common/rules/accounts.js';
+import { validate } from '../../../common/rules/fields.js';
+import { OperatorError } from '../../config/environment.js';
+import { openSite } from '../../config/site.js';
+import { hashPassword } from '../../services/accounts/passwords.js';
+import { ensureAdministrator } from '../../services/accounts/userService.js';
+import { runWrite } from '../../services/writes/runWrite.js';
+
+const checked = (field, value) => {
+  try {
+    return validate(newUserSchema.pick([field]), { [field]: value })[field];
+  } catch (refusal) {
+    throw new OperatorError(value.trim() ? `${refusal.toJSON().fields[field]}.` : `No ${field} was given.`);
+  }
+};
+
+const ask = (message) =>
+  askPassword({ message, mask: true }).catch((error) => {
+    throw error.name === 'ExitPromptError' ? new OperatorError('Nothing was changed.') : error;
+  });
+
+const readPassword = async () => {
+  if (!process.stdin.isTTY) return (await text(process.stdin)).split(/\r?\n/)[0];
+  const typed = await ask('Password:');
+  if (typed !== (await ask('Password again:'))) throw new OperatorError('The two passwords differ.');
+  return typed;
+};
+
+const describeOutcome = (email, before) => {
+  if (!before) return `Created the administrator ${email}.`;
+  if (before.role === 'admin' && before.active) return `Changed the password of ${email} and ended their sign-ins.`;
+  return `Made ${email} an active administrator, changed their password and ended their sign-ins.`;
+};
+
+export default async (config, typedEmail) => {
+  const email = checked('email', typedEmail);
+  const passwordHash = await hashPassword(checked('password', await readPassword()));
+  const site = await openSite(config);
+  try {
+    const before = await runWrite(site, null, (tx) => ensureAdministrator(tx, email, passwordHash));
+    console.log(describeOutcome(email, before));
+  } finally {
+    await site.close();
+  }
+};

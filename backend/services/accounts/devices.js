@@ -1,0 +1,43 @@
+import { findRow, pageOf } from '../../../common/queries/rows.js';
+import { found } from '../../../common/rules/refusal.js';
+import { isLive, isWorthListing } from './lifetimes.js';
+
+const statusOf = (row) => {
+  if (row.revokedAt) return row.toldAt ? 'cleared' : 'revoked';
+  return isLive(row) ? 'signedIn' : 'ended';
+};
+
+const presentDevice = (row, currentSignInId) => ({
+  id: row.id,
+  device: row.device,
+  userId: row.userId,
+  userName: row.presentName ?? row.userName,
+  status: statusOf(row),
+  current: row.id === currentSignInId,
+  sharedComputer: Boolean(row.sharedComputer),
+  createdAt: row.createdAt,
+  lastUsedAt: row.lastUsedAt,
+  lastSyncAt: row.lastSyncAt,
+  revokedAt: row.revokedAt,
+});
+
+export const listDevices = (db, paging, currentSignInId) =>
+  pageOf(db.selectFrom('signIns').where(isWorthListing()), paging, async (page) => {
+    const rows = await page
+      .leftJoin('users', 'users.id', 'signIns.userId')
+      .selectAll('signIns')
+      .select('users.name as presentName')
+      .orderBy('lastUsedAt', 'desc')
+      .orderBy('signIns.id')
+      .execute();
+    return rows.map((row) => presentDevice(row, currentSignInId));
+  });
+
+export const revokeDevice = async (tx, id) => {
+  const { revokedAt, sharedComputer, userId, userName, device } = found(await findRow(tx.db, 'signIns', { id }));
+  if (revokedAt) return;
+  // A shared computer keeps nothing, so there is no contact to wait for.
+  const toldAt = sharedComputer ? tx.now : null;
+  await tx.db.updateTable('signIns').set({ revokedAt: tx.now, toldAt }).where('id', '=', id).execute();
+  tx.note('deviceRevoke', 'users', { rowKey: userId, values: { name: userName, device } });
+};
