@@ -1,0 +1,15 @@
+import * as Device from 'expo-device';
+import { Platform } from 'react-native';
+
+// Some Android makers give a build fingerprint as the system's name.
+const systemName = () => (Platform.OS === 'android' ? 'Android' : Device.osName);
+
+const joined = (parts, separator) => parts.filter(Boolean).join(separator);
+
+/** How an administrator will recognise this device, such as "TECNO KG5k · Android 11". */
+export const deviceLabel = () => {
+  const { manufacturer, modelName, osVersion } = Device;
+  const isMakerInModel = modelName?.toLowerCase().includes(manufacturer?.toLowerCase());
+  const model = joined([!isMakerInModel && manufacturer, modelName], ' ');
+  return joined([model, joined([systemName(), osVersion], ' ')], ' · ');
+};
