@@ -74,7 +74,6 @@ export default {
     },
   },
   settings: {
-    thisDevice: 'هذا الجهاز',
     sync: 'المزامنة',
     help: 'المساعدة',
     lists: 'القوائم المرجعية',
@@ -150,6 +149,7 @@ export default {
       revoked: 'بانتظار الاتصال',
       cleared: 'تم تسجيل خروجه',
     },
+    lost: 'مفقود؟',
     revoke: 'تسجيل الخروج والمسح',
     revokeTitle: 'تسجيل خروج هذا الجهاز؟',
     revokeMessage: 'يفقد حق الوصول فورًا، ويمسح نسخته من السجل عند اتصاله التالي.',

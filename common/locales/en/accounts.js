@@ -74,7 +74,6 @@ export default {
     },
   },
   settings: {
-    thisDevice: 'This device',
     sync: 'Sync',
     help: 'Help',
     lists: 'Reference lists',
@@ -151,6 +150,7 @@ export default {
       revoked: 'Waiting for contact',
       cleared: 'Signed out',
     },
+    lost: 'Lost?',
     revoke: 'Sign out and clear',
     revokeTitle: 'Sign this device out?',
     revokeMessage: 'It loses access now, and clears its copy of the register at its next contact.',

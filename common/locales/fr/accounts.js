@@ -74,7 +74,6 @@ export default {
     },
   },
   settings: {
-    thisDevice: 'Cet appareil',
     sync: 'Synchronisation',
     help: 'Aide',
     lists: 'Listes de référence',
@@ -151,6 +150,7 @@ export default {
       revoked: 'En attente de contact',
       cleared: 'Déconnecté',
     },
+    lost: 'Perdu ?',
     revoke: 'Déconnecter et effacer',
     revokeTitle: 'Déconnecter cet appareil ?',
     revokeMessage: 'Il perd l’accès dès maintenant et effacera sa copie du registre à son prochain contact.',

@@ -1,4 +1,4 @@
-import { useRead } from '../../hooks/useRead';
+import { useFreshRead } from '../../hooks/useFreshRead';
 
-/** Whether the server still needs its first administrator, and whether it sends mail. Asked afresh by each screen. */
-export const useEntryOptions = () => useRead('/auth/options', {}, { staleTime: 0, gcTime: 0 });
+/** Whether the server still needs its first administrator, and whether it sends mail. */
+export const useEntryOptions = () => useFreshRead('/auth/options');

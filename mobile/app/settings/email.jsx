@@ -1,0 +1,16 @@
+import RequirePermission from '../../components/accounts/RequirePermission';
+import LoadedForm from '../../components/settings/LoadedForm';
+import MailForm from '../../components/settings/MailForm';
+import { useLanguage } from '../../components/ui';
+
+// Settings › E-mail.
+const Email = () => {
+  const { t } = useLanguage();
+  return (
+    <RequirePermission permission="administer">
+      <LoadedForm as={MailForm} route="/settings/email" title={t('mailSettings.title')} back="/settings" />
+    </RequirePermission>
+  );
+};
+
+export default Email;

@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+import RequirePermission from '../../../components/accounts/RequirePermission';
+import LoadedForm from '../../../components/settings/LoadedForm';
+import UserForm from '../../../components/users/UserForm';
+import { useLanguage } from '../../../components/ui';
+
+// Settings › Users › one user.
+const User = () => {
+  const { t } = useLanguage();
+  const { id } = useLocalSearchParams();
+  return (
+    <RequirePermission permission="administer">
+      <LoadedForm as={UserForm} route="/users/:id" params={{ id }} title={t('users.one')} back="/settings/users" />
+    </RequirePermission>
+  );
+};
+
+export default User;

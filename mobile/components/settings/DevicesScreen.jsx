@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { FRESH } from '../../hooks/useFreshRead';
+import { usePagedRead } from '../../hooks/usePagedRead';
+import { Notice, RecordList, Row, Screen, Text, useLanguage } from '../ui';
+import DeviceStatus from './DeviceStatus';
+import RevokeButton from './RevokeButton';
+
+const layoutsIn = (t, format) => {
+  const nameOf = ({ device, sharedComputer }) =>
+    format.parts(device ?? t('devices.unnamed'), sharedComputer && t('devices.shared'));
+  const revokeButton = (device) => <RevokeButton device={device} name={nameOf(device)} />;
+
+  return {
+    card: (device) => ({
+      title: device.userName,
+      note: nameOf(device),
+      end: revokeButton(device),
+      body: (
+        <Row>
+          <DeviceStatus device={device} />
+          <Text variant="caption" tone="quiet">
+            {device.lastSyncAt
+              ? t('devices.synced', { when: format.relative(device.lastSyncAt) })
+              : t('devices.neverSynced')}
+          </Text>
+        </Row>
+      ),
+    }),
+    columns: [
+      { key: 'userName', title: t('users.one'), flex: 3 },
+      { key: 'device', title: t('devices.one'), flex: 4, render: nameOf },
+      { key: 'createdAt', title: t('devices.since'), flex: 2, render: ({ createdAt }) => format.date(createdAt) },
+      {
+        key: 'lastSyncAt',
+        title: t('devices.lastSync'),
+        flex: 3,
+        render: ({ lastSyncAt }) => format.relative(lastSyncAt),
+      },
+      { key: 'status', title: t('field.status'), flex: 3, render: (device) => <DeviceStatus device={device} /> },
+      { key: 'revoke', title: t('devices.lost'), flex: 1.5, render: revokeButton },
+    ],
+  };
+};
+
+// Every device that is signed in, or may still hold the register.
+const DevicesScreen = () => {
+  const { t, format } = useLanguage();
+  const devices = usePagedRead('/devices', {}, FRESH);
+  const layouts = useMemo(() => layoutsIn(t, format), [format, t]);
+
+  return (
+    <Screen title={t('devices.title')} back="/settings" scroll={false}>
+      <RecordList
+        {...devices}
+        {...layouts}
+        label={t('devices.title')}
+        header={<Notice message={t('devices.intro')} />}
+      />
+    </Screen>
+  );
+};
+
+export default DevicesScreen;

@@ -1,0 +1,16 @@
+import { useFreshRead } from '../../hooks/useFreshRead';
+import { Loaded, Screen } from '../ui';
+
+// Reads what a form starts from and hands it over as `saved`. Until then it holds the screen's place.
+const LoadedForm = ({ as: SettingsForm, route, params, ...screen }) => {
+  const query = useFreshRead(route, params);
+  if (query.data) return <SettingsForm saved={query.data} {...screen} />;
+
+  return (
+    <Screen width="form" {...screen}>
+      <Loaded query={query} />
+    </Screen>
+  );
+};
+
+export default LoadedForm;

@@ -1,0 +1,74 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+import { ROLES } from '../../../common/rules/permissions.js';
+import { FRESH } from '../../hooks/useFreshRead';
+import { usePagedRead } from '../../hooks/usePagedRead';
+import { EmptyState, FilterBar, FilterPill, RecordList, Row, Screen, Text, useLanguage } from '../ui';
+import UserStatus from './UserStatus';
+
+const layoutsIn = (t) => ({
+  card: (user) => ({
+    title: user.name,
+    note: user.email,
+    avatar: user.name,
+    body: (
+      <Row>
+        <Text variant="note">{t(`role.${user.role}`)}</Text>
+        <UserStatus user={user} />
+      </Row>
+    ),
+  }),
+  columns: [
+    { key: 'name', title: t('field.name'), flex: 3 },
+    { key: 'email', title: t('field.email'), flex: 3 },
+    { key: 'role', title: t('field.role'), flex: 2, render: ({ role }) => t(`role.${role}`) },
+    {
+      key: 'status',
+      title: t('field.status'),
+      flex: 2.5,
+      render: (user) => (
+        <Row>
+          <UserStatus user={user} />
+        </Row>
+      ),
+    },
+  ],
+});
+
+// Everyone who has an account.
+const UsersScreen = () => {
+  const { t } = useLanguage();
+  const { search, role } = useLocalSearchParams();
+  const users = usePagedRead('/users', { search, role }, FRESH);
+  const layouts = useMemo(() => layoutsIn(t), [t]);
+  const add = { label: t('users.add'), icon: 'add', onPress: () => router.push('/settings/users/new') };
+  const roles = ROLES.map((value) => ({ value, label: t(`role.${value}`) }));
+
+  return (
+    <Screen title={t('users.title')} back="/settings" scroll={false} primaryAction={add}>
+      <FilterBar
+        search={{
+          value: search ?? '',
+          onChange: (text) => router.setParams({ search: text }),
+          placeholder: t('users.search'),
+        }}
+      >
+        <FilterPill
+          label={t('field.role')}
+          options={roles}
+          value={role}
+          onChange={(value) => router.setParams({ role: value })}
+        />
+      </FilterBar>
+      <RecordList
+        {...users}
+        {...layouts}
+        label={t('users.title')}
+        empty={<EmptyState icon="search-outline" title={t('shell.noMatches')} />}
+        onOpen={({ id }) => router.push(`/settings/users/${id}`)}
+      />
+    </Screen>
+  );
+};
+
+export default UsersScreen;
