@@ -1,0 +1,40 @@
+import { object } from 'yup';
+import { LANGUAGES } from '../../common/locales/index.js';
+import { choice, flag, validate } from '../../common/rules/fields.js';
+import { importOptionsSchemas } from '../../common/rules/imports.js';
+import { prepareImport, previewImport } from '../services/imports/importService.js';
+import { writeFailedRows, writeTemplate } from '../services/imports/importSheets.js';
+import { getImport, listImports } from '../services/imports/pastImports.js';
+import { undoImport } from '../services/imports/undoImport.js';
+import { reading, writing } from './answers.js';
+import { downloading } from './downloading.js';
+
+const querySchema = object({ lang: choice(LANGUAGES), preview: flag(false) });
+
+const requestOf = (kind, { file, body, query }) => {
+  const { lang, preview } = validate(querySchema, { ...query });
+  const { options } = validate(object({ options: importOptionsSchemas[kind].json() }), { options: body.options || {} });
+  return { kind, file, options, preview, language: lang ?? 'en' };
+};
+
+export const run = (kind) => async (req, res) => {
+  const request = requestOf(kind, req);
+  if (request.preview) res.json(await previewImport(req.site, request));
+  else await writing(201, await prepareImport(req.site, request))(req, res);
+};
+
+export const template = (kind) =>
+  downloading('importTemplate', async (_req, { language, t }) => ({
+    name: `${t(`imports.${kind}.templateName`)}.xlsx`,
+    body: await writeTemplate(kind, language),
+  }));
+
+export const failedRows = (kind) =>
+  downloading('failedRows', async (req, { t }) => ({
+    name: `${t('imports.sheet.failedRows')}.xlsx`,
+    body: await writeFailedRows(req.site, requestOf(kind, req)),
+  }));
+
+export const list = (kind) => reading(listImports(kind));
+export const show = reading(getImport);
+export const undo = writing(200, (tx, { params }) => undoImport(tx, params.id));

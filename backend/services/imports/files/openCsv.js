@@ -1,0 +1,60 @@
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { ENCODINGS } from '../../../../common/rules/imports.js';
+import { Refusal } from '../../../../common/rules/refusal.js';
+import { addRow } from './rowList.js';
+
+const SAMPLE_BYTES = 64 * 1024;
+const SUPERSETS = { ASCII: 'UTF-8', 'ISO-8859-1': 'windows-1252' };
+const SEPARATORS = [',', ';', '\t', '|'];
+// Excel obeys this first line and does not show it.
+const SEPARATOR_LINE = /^"?sep=."?\n/i;
+const WEB_PAGE = /^\s*<(\?xml|!doctype|html|table)/i;
+const QUOTED_AFTER_SPACE = /^ +"([^"]*)" *$/;
+
+const detectEncoding = (bytes) =>
+  chardet
+    .analyse(bytes.subarray(0, SAMPLE_BYTES))
+    .map(({ name }) => SUPERSETS[name] ?? name)
+    .find((name) => ENCODINGS.includes(name)) ?? 'windows-1252';
+
+const readRows = (text, delimiter, preview) => {
+  const reading = { rows: [], isText: true };
+  let number = 0;
+  Papa.parse(text, {
+    delimiter,
+    preview,
+    newline: '\n',
+    // Fast mode splits the whole text first, however many lines it has.
+    fastMode: false,
+    step: ({ data, errors }) => {
+      number += 1;
+      if (errors.length > 0) reading.refusal ??= new Refusal(400, 'import_open_quote', { values: { row: number } });
+      addRow(
+        reading.rows,
+        number,
+        data.map((cell) => (cell[0] === ' ' ? cell.replace(QUOTED_AFTER_SPACE, '$1') : cell)),
+      );
+    },
+  });
+  return reading;
+};
+
+export const openCsv = (bytes, options) => {
+  const encoding = options.encoding ?? detectEncoding(bytes);
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n').replace(SEPARATOR_LINE, '');
+  if (WEB_PAGE.test(text)) throw new Refusal(415, 'import_old_excel');
+
+  // A title above the table misleads the library's own guess, so the caller judges each separator by its headings.
+  const filledCells = (separator) =>
+    readRows(text.slice(0, SAMPLE_BYTES), separator, 60).rows.flatMap(({ cells }) => cells.filter(Boolean)).length;
+  const ranked = SEPARATORS.map((separator) => ({ separator, count: filledCells(separator) })).sort(
+    (a, b) => b.count - a.count,
+  );
+  function* readings() {
+    for (const [rank, { separator, count }] of ranked.entries())
+      if (rank === 0 || count > ranked.at(-1).count) yield readRows(text, separator);
+  }
+  return { sheets: [], encoding, readings: readings() };
+};

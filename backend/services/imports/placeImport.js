@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { findRows } from '../../../common/queries/rows.js';
+import { allNames, ancestryUnder, levelBelow, LEVELS } from '../../../common/rules/reference.js';
+import { uniqueKey } from '../../../common/rules/text.js';
+import { nameKeys } from '../referenceService.js';
+import { inBatches } from './batches.js';
+
+const SAMPLE_SIZE = 5;
+
+/** The places, each found under its parent by its own name or by a translation of it. */
+const createTree = () => {
+  const [byId, byOwnName, byAnyName] = [new Map(), new Map(), new Map()];
+  const keyOf = (parentId, name) => `${parentId} ${uniqueKey(name)}`;
+  return {
+    byId,
+    add(region) {
+      byId.set(region.id, region);
+      byOwnName.set(`${region.parentId} ${region.uniqueKey}`, region);
+      for (const name of allNames(region).slice(1)) byAnyName.set(keyOf(region.parentId, name), region);
+    },
+    // Two translations alone do not match: different Arabic names can share one French spelling.
+    find: (parentId, names) =>
+      byOwnName.get(keyOf(parentId, names.name)) ??
+      byAnyName.get(keyOf(parentId, names.name)) ??
+      allNames(names)
+        .map((name) => byOwnName.get(keyOf(parentId, name)))
+        .find(Boolean),
+  };
+};
+
+const newRegion = (names, parent) => ({
+  id: randomUUID(),
+  ...names,
+  ...nameKeys(names),
+  level: levelBelow(parent?.level),
+  parentId: parent?.id ?? null,
+  ...ancestryUnder(parent),
+});
+
+/** Holds a plan against the register as it is now. A preview shows the outcome, and an import saves it. */
+export const settlePlaces = async (db, { paths = [] }, findings) => {
+  const tree = createTree();
+  await inBatches(await findRows(db, 'regions', {}), (regions) => regions.forEach(tree.add));
+  const [newRegions, skipped, sample, reached] = [[], [], [], new Set()];
+  const namesDownTo = (region) => (region ? [...namesDownTo(tree.byId.get(region.parentId)), region.name] : []);
+
+  const follow = ({ row, parentId, places }) => {
+    let region = tree.byId.get(parentId);
+    if (parentId && !region) {
+      findings.problems.push({ row, field: null, code: 'missing_regions' });
+      return;
+    }
+    const countBefore = newRegions.length;
+    for (const names of places) {
+      const known = tree.find(region?.id ?? null, names);
+      region = known ?? newRegion(names, region);
+      if (known) continue;
+      tree.add(region);
+      newRegions.push(region);
+    }
+    if (newRegions.length === countBefore) skipped.push({ row, id: region.id, name: region.name });
+    else if (sample.length < SAMPLE_SIZE) sample.push({ row, path: namesDownTo(region) });
+    if (reached.has(region.id)) findings.notice('repeated_rows', row);
+    reached.add(region.id);
+  };
+  await inBatches(paths, (batch) => batch.forEach(follow));
+
+  const countAt = (level) => newRegions.filter((region) => region.level === level).length;
+  const byLevel = Object.fromEntries(LEVELS.map((level) => [level, countAt(level)]));
+  return { newRegions, skipped, counts: { created: newRegions.length, byLevel }, preview: { sample } };
+};
+
+/** Gives the ids of the new records. */
+export const savePlaces = async (tx, { newRegions }) => {
+  await inBatches(newRegions, (batch) =>
+    tx.insert(
+      'regions',
+      batch.map((region) => ({ ...region, updatedAt: tx.now })),
+    ),
+  );
+  return newRegions.map(({ id }) => id);
+};

@@ -1,0 +1,108 @@
+import { validate } from '../../../../common/rules/fields.js';
+import { NAME_PARTS } from '../../../../common/rules/imports.js';
+import { LEVELS } from '../../../../common/rules/reference.js';
+import { studentSchema } from '../../../../common/rules/students.js';
+import { fillPlacesDown, hasLetters, readRecords, startsAsRemark } from '../tables/records.js';
+import { detectDateOrder, readBirth } from '../values/births.js';
+import { readGender } from '../values/genders.js';
+import { readNationalId, readPhone } from '../values/numbers.js';
+import { checkRecords } from './findings.js';
+import { choiceReader } from './studentChoices.js';
+
+const NEEDED_COLUMNS = {
+  fullName: ['fullName', ...NAME_PARTS],
+  gender: ['gender'],
+  birthDate: ['birthDate', 'age'],
+  village: ['village'],
+  specialty: ['specialty'],
+};
+const NOT_A_NAME = /[:=\p{Nd}]|^[([]/u;
+
+const nameIn = (texts) =>
+  texts.fullName ||
+  NAME_PARTS.map((part) => texts[part])
+    .filter(Boolean)
+    .join(' ');
+
+const classify = (row) => {
+  const { gender, birthDate, age, nationalId, phone } = row.texts;
+  const name = nameIn(row.texts);
+  const details = [gender, birthDate, age, nationalId, phone].filter(Boolean);
+  if (startsAsRemark(row) && !(name && gender && readGender(gender).value)) return 'remark';
+  if (name) return details.length === 0 && !row.texts.village && NOT_A_NAME.test(name) ? 'remark' : 'record';
+  const ownDetails = details.filter((text) => row.cells.includes(text));
+  if (ownDetails.length > 1 || (ownDetails.length > 0 && row.texts.village)) return 'record';
+  return ownDetails.length > 0 || row.cells.some(hasLetters) ? 'remark' : 'blank';
+};
+
+/** Puts what was read through the form's own rules. A cell that could not be read keeps its own cause. */
+const checkReadings = (readings, today, birthField) => {
+  const [input, faults] = [{}, new Map()];
+  for (const name in readings) {
+    input[name] = readings[name].value;
+    if (readings[name].code) faults.set(name, { code: readings[name].code, values: readings[name].values });
+  }
+  let fields;
+  try {
+    fields = validate(studentSchema, input, { today });
+  } catch (error) {
+    if (!error.fieldCodes) throw error;
+    for (const [name, code] of Object.entries(error.fieldCodes)) if (!faults.has(name)) faults.set(name, { code });
+  }
+  const fieldOf = (name) => (name === 'birthDate' ? birthField : name.replace(/(?<!national)Id$/, ''));
+  return { fields, faults: [...faults].map(([name, fault]) => ({ ...fault, field: fieldOf(name) })) };
+};
+
+/** A spreadsheet drops the zeros before a number, which leaves some IDs shorter than the usual length. */
+const noticeShortIds = (students, findings) => {
+  const numbered = students.filter(({ fields }) => /^\d+$/.test(fields.nationalId));
+  const lengths = numbered.map(({ fields }) => fields.nationalId.length).sort((a, b) => a - b);
+  const usual = lengths[Math.floor(lengths.length / 2)];
+  for (const { row, fields } of numbered) if (fields.nationalId.length < usual) findings.notice('short_ids', row);
+};
+
+export const missingStudentColumns = ({ fields }, { defaults }) =>
+  Object.keys(NEEDED_COLUMNS).filter(
+    (needed) => !defaults[needed] && !NEEDED_COLUMNS[needed].some((field) => fields.includes(field)),
+  );
+
+/** Gives the rows that pass every rule, as `students` of `{ row, fields }`, and reports the others to `findings`. */
+export const planStudents = (table, findings, { options, lists, today }) => {
+  const records = readRecords(table, findings, classify);
+  if (options.fillDown) fillPlacesDown(records, findings, () => LEVELS.length);
+  const order = options.dateOrder
+    ? { dateOrder: options.dateOrder, isProven: true }
+    : detectDateOrder(records.map(({ texts }) => texts.birthDate || texts.age || ''));
+  const dates = { ...order, today, dayZero: table.dayZero };
+  const { readChoices, unknown } = choiceReader(lists, options);
+  const [students, rowOfId] = [[], new Map()];
+
+  const readStudent = ({ number: row, texts }) => {
+    const birthField = texts.birthDate || (!texts.age && 'birthDate' in texts) ? 'birthDate' : 'age';
+    const birthDate = readBirth(texts[birthField], birthField === 'age', dates);
+    const readings = {
+      fullName: { value: nameIn(texts) },
+      birthDate,
+      nationalId: readNationalId(texts.nationalId),
+      phone: readPhone(texts.phone),
+      ...readChoices(texts),
+    };
+    const { fields, faults } = checkReadings(readings, today, birthField);
+    if (faults.length === 0 && rowOfId.has(fields.nationalId))
+      faults.push({ field: 'nationalId', code: 'id_repeated', values: { row: rowOfId.get(fields.nationalId) } });
+    if (faults.length > 0) {
+      // Among the failed rows alone, nothing would show which way round the file's dates are.
+      if (birthDate.value?.length === 10 && faults.every(({ field }) => field !== birthField))
+        texts[birthField] = birthDate.value;
+      return faults;
+    }
+    if (fields.nationalId) rowOfId.set(fields.nationalId, row);
+    if (birthDate.notice) findings.notice(birthDate.notice, row);
+    students.push({ row, fields });
+    return faults;
+  };
+
+  checkRecords(table, records, findings, readStudent, nameIn);
+  noticeShortIds(students, findings);
+  return { students, unknown: [...unknown.values()], dateOrder: order.dateOrder };
+};

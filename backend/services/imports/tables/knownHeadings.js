@@ -1,0 +1,65 @@
+// Headings as programmes write them. Case, accents, word order and the FILLERS below make no difference.
+// Where two columns could be the same field, the heading that comes first here wins.
+
+const list = (text) => text.split(/\s*,\s*/);
+
+export const PLACE_HEADINGS = {
+  state: list('State, Wilaya, Région, ADM1, Admin1, Gouvernorat, Governorate, الولاية, الجهة, المحافظة, Province'),
+  department:
+    list(`Department, Département, Dépt, Moughataa, Mouqataa, Moughata, Daïra, Cercle, Préfecture, ADM2, Admin2,
+    المقاطعة, الدائرة, المعتمدية, الإقليم, District, Province`),
+  municipality: list('Municipality, Commune, Commune rurale, Municipalité, Baladiya, ADM3, Admin3, البلدية, الجماعة'),
+  village:
+    list(`Village, Localité, Locality, Quartier village hameau, Village de résidence, ADM4, Admin4, القرية, التجمع,
+    التجمع السكني, البلدة, Lieu de résidence, Résidence, مكان الإقامة, Hameau, Quartier, Site`),
+};
+
+export const STUDENT_HEADINGS = {
+  fullName:
+    list(`Full name, Nom complet, Nom et prénom, Name and surname, First and last name, الاسم الكامل, الاسم بالكامل,
+    الاسم واللقب, اللقب والاسم, الاسم واسم العائلة, الاسم والنسب, الاسم الثلاثي, الاسم الرباعي, الاسم اللقب`),
+  // Whole, given or family, by which other columns stand beside it.
+  name: list('Name, Nom, الاسم, الأسماء'),
+  givenName: list('Given name, First name, Forename, Prénom, الاسم الأول, الاسم الشخصي'),
+  fatherName: list('Middle name, اسم الأب, الاسم الأوسط'),
+  familyName: list('Family name, Last name, Surname, Nom de famille, اللقب, اسم العائلة, الاسم العائلي, النسب'),
+  gender: list('Gender, Sex, Sexe, Genre, H F, M F, الجنس, النوع, Civilité'),
+  birthDate: list(`Birth date, Date de naissance, Date naiss, Né le, Née le, Lieu et date de naissance, DOB, DDN, Born,
+    Date and place of birth, Naissance, تاريخ الميلاد, تاريخ الازدياد, تاريخ الولادة, تاريخ ومكان الميلاد,
+    تاريخ ومحل الميلاد, مكان وتاريخ الميلاد, تاريخ ومكان الازدياد, تاريخ مكان الميلاد, الميلاد,
+    Birth year, Année de naissance, سنة الميلاد`),
+  age: list(
+    'Age, Date de naissance ou âge, Birth date or age, العمر, السن, Birth year, Année de naissance, سنة الميلاد',
+  ),
+  nationalId: list(`National ID, NNI, NIN, CNI, CIN, NINA, Numéro national, Numéro national d'identification,
+    Numéro d'identification nationale, Identifiant national, Carte d'identité, Carte nationale d'identité,
+    Pièce d'identité, Numéro d'identité, ID card, الرقم الوطني, رقم التعريف, رقم التعريف الوطني, الرقم الوطني للتعريف,
+    رقم بطاقة التعريف, رقم البطاقة الوطنية, رقم الهوية, الرقم القومي`),
+  phone:
+    list(`Phone, Téléphone, Tél, Mobile, Mobile phone, Portable, Téléphone portable, GSM, Phone 1, Téléphone 1, Tél 1,
+    الهاتف, الجوال, النقال, الهاتف النقال, Contact, Contact téléphonique, WhatsApp`),
+  ...PLACE_HEADINGS,
+  cooperative: list('Cooperative, Coop, GIE, Groupement, التعاونية, Association, الجمعية'),
+  specialty:
+    list(`Main specialty, Spécialité principale, التخصص الرئيسي, Specialty, Speciality, Spécialité, Spécialité 1,
+    التخصص, الاختصاص, Filière, Domaine de formation, Training field, مجال التدريب`),
+  extraSpecialty: list(`Additional specialty, Extra specialty, Second specialty, Spécialité secondaire, Spécialité 2,
+    Spécialité supplémentaire, Spécialité additionnelle, Autre spécialité, التخصص الإضافي, التخصص الثانوي`),
+};
+
+/** A column of names when no other is, and a filler in any longer heading. */
+export const PERSON_WORDS = list(
+  'Participant, Bénéficiaire, Beneficiary, Apprenant, Student, Trainee, Stagiaire, المتدرب, المستفيد, المشارك',
+);
+
+export const NAME_WORDS = list('Name, Nom, Libellé, الاسم');
+
+export const FILLERS = list(
+  'de, du, des, d, la, le, l, et, ou, of, the, and, or, s, و, أو, n, no, num, numéro, number, رقم',
+);
+
+export const LANGUAGE_WORDS = {
+  Ar: list('ar, arabe, arabic, العربية, بالعربية'),
+  Fr: list('fr, français, french, latin, ascii, الفرنسية, بالفرنسية'),
+  En: list('en, in, anglais, english, الإنجليزية, بالإنجليزية'),
+};

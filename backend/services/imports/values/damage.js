@@ -1,0 +1,24 @@
+const SPREADSHEET_ERROR = /^#(N\/A|[\p{Lu}/0]+[!?]|#+)$/u;
+// What Arabic or accents become in the wrong encoding: "ãÍãÏ", "AÃ¯ssata", "Ù…Ø­", "A‹ssata", "Aيssata".
+const WRONG_ENCODING = /\ufffd|[À-ÿ]{4}|[ÃÂØÙ][¡-¿€‚ƒ„…†‡ˆ‰Š‹]|â€|[a-zA-Z][‚ƒ„†‡ˆ‰‹•ء-ي][a-z]|[a-z][ŽŠ]|[طظ][§¨©±³¹]/;
+// A format without Arabic saves each of its letters as a question mark.
+const LOST_LETTERS = /\?{3}/;
+
+const DAMAGES = [
+  ['cell_error', SPREADSHEET_ERROR],
+  ['wrong_encoding', WRONG_ENCODING],
+  ['letters_lost', LOST_LETTERS],
+];
+const ANY_DAMAGE = new RegExp(DAMAGES.map(([, { source }]) => source).join('|'), 'u');
+
+/** The faults of a row that was spoilt on its way into the file, as `{ field, code }`. */
+export const findDamage = ({ cells, texts }, { isText, headerWidth }) => {
+  if (isText && headerWidth > 0 && cells.length > headerWidth && cells.slice(headerWidth).some(Boolean))
+    return [{ field: null, code: 'too_many_cells' }];
+  const faults = [];
+  for (const field in texts) {
+    if (ANY_DAMAGE.test(texts[field]))
+      faults.push({ field, code: DAMAGES.find(([, pattern]) => pattern.test(texts[field]))[0] });
+  }
+  return faults;
+};

@@ -1,0 +1,16 @@
+import { searchKey } from '../../../../common/rules/text.js';
+
+const WORDS = {
+  male: 'm h g male man men homme hommes masculin masc garçon mr monsieur ذكر ذ ذكور رجل',
+  female: 'f female woman women femme femmes féminin fém fille mme mlle madame mrs ms أنثى أ ث إناث امرأة',
+};
+
+const GENDER_OF = new Map(
+  Object.entries(WORDS).flatMap(([gender, words]) => words.split(' ').map((word) => [searchKey(word), gender])),
+);
+
+export const readGender = (text) => {
+  const key = searchKey(text);
+  if (GENDER_OF.has(key)) return { value: GENDER_OF.get(key) };
+  return { code: /^\d+$/.test(key) ? 'gender_coded' : 'gender_unknown' };
+};
