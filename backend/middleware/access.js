@@ -1,17 +1,17 @@
 import { can } from '../../common/rules/permissions.js';
 import { invalidField, Refusal } from '../../common/rules/refusal.js';
 import { sendAnswer } from '../controllers/answers.js';
-import { readSignIn, touchSignIn } from '../services/accounts/signIns.js';
+import { readSignIn, readSignInById, touchSignIn } from '../services/accounts/signIns.js';
 import { redeemLink } from '../services/downloadLinks.js';
 import { findAnswer } from '../services/writes/storedAnswers.js';
 
 // A download link only stands in for the token, so the route's own checks still follow.
 const identifyUser = async (req, _res, next) => {
   req.ticket = req.method === 'GET' && req.query.ticket;
-  const token = req.ticket
-    ? await redeemLink(req.site, req.originalUrl)
-    : req.get('Authorization')?.replace(/^Bearer /i, '');
-  Object.assign(req, await readSignIn(req.site, token));
+  const identity = req.ticket
+    ? await readSignInById(req.site, await redeemLink(req.site, req.originalUrl))
+    : await readSignIn(req.site, req.get('Authorization')?.replace(/^Bearer /i, ''));
+  Object.assign(req, identity);
   touchSignIn(req.site, req.signIn, 'lastUsedAt');
   next();
 };

@@ -1,5 +1,4 @@
 import { createHash, randomBytes } from 'node:crypto';
-import jwt from 'jsonwebtoken';
 import { findRow } from '../../common/queries/rows.js';
 import { Refusal } from '../../common/rules/refusal.js';
 
@@ -34,10 +33,10 @@ const forgetExpiredLinks = async (db) => {
   for (const { id } of await expired.execute()) await forgetLink(db, id);
 };
 
-/** Uses the link up and gives a token of its sign-in. Of two requests at once, only one deletes the row. */
-export const redeemLink = async ({ db, reader, tokenKey }, address) => {
+/** Uses the link up and gives the id of its sign-in. Of two requests at once, only one deletes the row. */
+export const redeemLink = async ({ db, reader }, address) => {
   const link = await findRow(reader, 'downloadLinks', { id: idOf(parse(address)) });
   const isLive = link && link.expiresAt > new Date().toISOString();
   if (!isLive || !(await forgetLink(db, link.id)).numDeletedRows) throw new Refusal(401, 'link_expired');
-  return jwt.sign({}, tokenKey, { jwtid: link.signInId });
+  return link.signInId;
 };

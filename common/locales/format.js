@@ -39,6 +39,7 @@ export const formatter = (language) => {
   const dateAs = (pattern) => ifDate((date) => format(date, pattern, { locale }));
   const plain = new Intl.NumberFormat(numbers, { maximumFractionDigits: 1 });
   const oneDecimal = new Intl.NumberFormat(numbers, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+  const hundredths = new Intl.NumberFormat(numbers, { maximumFractionDigits: 2 });
   const date = dateAs(`d ${month} yyyy`);
   const directionMark = isRightToLeft(language) ? RIGHT_TO_LEFT_MARK : '';
 
@@ -61,6 +62,7 @@ export const formatter = (language) => {
     birth: ({ birthDate, birthYearOnly }) => (birthYearOnly ? dateAs('yyyy') : date)(birthDate),
     number: ifNumber((value) => plain.format(value)),
     decimal: ifNumber((value) => oneDecimal.format(value)),
+    score: ifNumber((value) => hundredths.format(value)),
     percent: ifNumber((value) => oneDecimal.format(value) + percent),
     fileSize: ifNumber((bytes) =>
       bytes < MEGABYTE

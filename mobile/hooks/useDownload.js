@@ -3,8 +3,9 @@ import { useAction } from './useAction';
 import { useProgress } from './useProgress';
 
 /**
- * Gives `[download, busy, progress]`. `download(url, params, { large })` shows its own failures.
- * `large` is for a file that may not fit in a page's memory. `progress` is from 0 to 1, or null when unknown.
+ * Gives `[download, busy, progress]`. `download(url, params, { large, file, fields })` shows its own failures.
+ * `large` is for a file that may not fit in a page's memory; a picked `file` is posted for the server to work from.
+ * `progress` is from 0 to 1, or null when unknown.
  */
 export const useDownload = () => {
   const [track, progress] = useProgress();

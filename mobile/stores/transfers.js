@@ -23,34 +23,41 @@ const agreesToShortFile = (t) =>
     confirmLabel: t('downloads.unsent.proceed'),
   });
 
+// Android refuses a multipart body under any other type.
+const MULTIPART = { 'Content-Type': 'multipart/form-data' };
+
+const formOf = async (file, fields = {}) => {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  form.append('file', await asFormPart(file));
+  return form;
+};
+
 /** Saves or shares a file that the server makes, in the user's language unless `params` names another. */
-export const downloadFile = async (url, params, { large, onProgress }) => {
+export const downloadFile = async (url, params, { large, file, fields, onProgress }) => {
   const { t, language } = useLanguage.getState();
   if (!(await sendUnsent()) && !(await agreesToShortFile(t))) return;
   const options = {
     params: { lang: language, ...params },
     onDownloadProgress: ({ progress }) => onProgress(progress ?? null),
+    ...(file && { method: 'post', headers: MULTIPART, data: await formOf(file, fields) }),
   };
   if (large) {
     if (await downloadLarge(url, options)) notify.info(t('downloads.started'));
     return;
   }
-  const file = await fetchFile(url, options);
-  await handOver(file);
-  file.release();
+  const fetched = await fetchFile(url, options);
+  await handOver(fetched);
+  fetched.release();
 };
 
 /** Sends a picked file with any text `fields`, after the unsent writes, which may hold the student that it is for. */
-export const uploadFile = async (url, file, { method = 'post', fields = {}, maxBytes, onProgress, ...options }) => {
+export const uploadFile = async (url, file, { method = 'post', fields, maxBytes, onProgress, ...options }) => {
   if (file.size > maxBytes) throw fileTooLarge(maxBytes);
   await sendUnsent();
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.append(name, value);
-  form.append('file', await asFormPart(file));
-  return send(method, url, form, {
+  return send(method, url, await formOf(file, fields), {
     ...options,
-    // Android refuses a multipart body under any other type.
-    headers: { 'Content-Type': 'multipart/form-data', ...options.headers },
+    headers: { ...MULTIPART, ...options.headers },
     onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
   });
 };

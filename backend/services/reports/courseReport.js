@@ -12,8 +12,8 @@ import { courseSummary } from './courseSummary.js';
 import { readLetterhead } from './letterhead.js';
 import { renderPdf } from './pdf.js';
 
-// Students times sessions, such as 500 by 120. Typesetting cannot be interrupted, and its memory grows with each.
-const MAX_GRID_CELLS = 60_000;
+// Students times sessions, such as 500 by 200. Typesetting cannot be interrupted, and its memory grows with each.
+const MAX_GRID_CELLS = 100_000;
 
 const readCourse = async (db, id, wording) => {
   const now = new Date().toISOString();

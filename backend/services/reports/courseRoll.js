@@ -12,11 +12,10 @@ const studentSection = (roll, t, headings, cellsOf) => ({
   rows: roll.map((row, index) => [String(index + 1), row.fullName, ...cellsOf(row)]),
 });
 
-const plainRoll = ({ roll, reference }, { t, format }) => ({
+const plainRoll = ({ roll, reference }, { t }) => ({
   title: t('courseReport.roll'),
-  ...studentSection(roll, t, [t('field.gender'), t('field.birthDate'), t('field.village')], (row) => [
+  ...studentSection(roll, t, [t('field.gender'), t('field.village')], (row) => [
     t(`gender.${row.gender}`),
-    format.birth(row),
     reference.nameOf(row.villageId),
   ]),
   note: t('courseReport.noSessions'),
@@ -74,8 +73,7 @@ export const rollSections = (records, wording) => {
   const hasScores = records.roll.some((row) => (row.scoreBefore ?? row.scoreAfter) !== null);
   return {
     grid: hasMarks ? attendanceGrid(records, wording) : null,
-    lists: [!hasMarks && plainRoll, hasScores && scoresByStudent]
-      .filter(Boolean)
-      .map((section) => section(records, wording)),
+    roll: hasMarks ? null : plainRoll(records, wording),
+    scores: hasScores ? scoresByStudent(records, wording) : null,
   };
 };

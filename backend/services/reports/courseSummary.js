@@ -1,7 +1,7 @@
 import { attendanceRate, MARKS } from '../../../common/rules/attendance.js';
 import { completionIsSettled, hasCompleted, meanScores } from '../../../common/rules/completion.js';
 import { GENDERS } from '../../../common/rules/fields.js';
-import { scoreCells, scoreHeadings } from './scoreColumns.js';
+import { scoreCells, scoreHeadings, signed } from './scoreColumns.js';
 
 // A section is `{ title, headings, widths, rows, totals, note, empty }`, which templates/courseReport.typ prints.
 
@@ -22,9 +22,14 @@ const factsOf = ({ course, reference }, { t, format }) => {
 
 const countCompleted = ({ course, terms }, group) => group.filter((row) => hasCompleted(course, row, terms)).length;
 
+const headCountOf = ({ kind, headCountFemale: female, headCountMale: male }) =>
+  kind === 'awareness' && (female ?? male) !== null && { female, male, all: female + male };
+
 const tilesOf = (records, { t, format }) => {
   const { course, roll, terms } = records;
+  const [crowd, means] = [headCountOf(course), meanScores(roll)];
   return [
+    crowd && { label: t('courseReport.headCount'), value: format.number(crowd.all) },
     { label: t('courseReport.enrolled'), value: format.number(roll.length) },
     { label: t('courseReport.sessions'), value: format.number(course.sessionCount) },
     { label: t('field.attendanceRate'), value: format.percent(course.attendanceRate) },
@@ -32,6 +37,7 @@ const tilesOf = (records, { t, format }) => {
       label: t('courseReport.completed'),
       value: format.number(countCompleted(records, roll)),
     },
+    means && { label: t('courseReport.meanGain'), value: signed(means.gain, format) },
   ].filter(Boolean);
 };
 
@@ -87,14 +93,16 @@ const participationSection = (records, { t, format }) => {
   };
 };
 
-const headCountSection = ({ course: { kind, headCountFemale, headCountMale } }, { t, format }) =>
-  kind === 'awareness' &&
-  (headCountFemale ?? headCountMale) !== null && {
+const headCountSection = ({ course }, { t, format }) => {
+  const crowd = headCountOf(course);
+  if (!crowd) return null;
+  return {
     title: t('courseReport.headCount'),
-    headings: ['female', 'male', 'all'].map((group) => t(`courseReport.group.${group}`)),
-    rows: [[headCountFemale, headCountMale, headCountFemale + headCountMale].map(format.number)],
+    headings: Object.keys(crowd).map((group) => t(`courseReport.group.${group}`)),
+    rows: [Object.values(crowd).map(format.number)],
     note: t('courseReport.headCountNote'),
   };
+};
 
 const scoresSection = ({ roll }, { t, format }) =>
   meanScores(roll) && {
@@ -107,13 +115,14 @@ const scoresSection = ({ roll }, { t, format }) =>
     }),
   };
 
-/** The first page of a course's report, in words. */
+/** The facts and totals of a course's report, in words. */
 export const courseSummary = (records, wording) => ({
   title: records.course.title,
   kicker: wording.t('courseReport.title'),
   facts: factsOf(records, wording),
   tiles: tilesOf(records, wording),
-  summary: [headCountSection, participationSection, scoresSection, staffSection]
+  summary: [headCountSection, participationSection, staffSection]
     .map((section) => section(records, wording))
     .filter(Boolean),
+  meanScores: scoresSection(records, wording),
 });

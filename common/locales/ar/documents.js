@@ -69,6 +69,7 @@ export default {
     before: 'قبل الدورة',
     after: 'بعد الدورة',
     gain: 'التحسن',
+    meanGain: 'متوسط التحسن',
     roll: 'المتدربون المسجلون',
     grid: 'حضور المتدربين',
     gridPart: 'الحصص من %{first} إلى %{last} من أصل %{total}. النسبة تشمل الدورة كلها.',
@@ -78,6 +79,13 @@ export default {
     notRecorded: 'غير مسجل',
     noStudents: 'لا يوجد متدربون مسجلون في هذه الدورة.',
     noSessions: 'لم يتم تسجيل أي حضور.',
+  },
+  history: {
+    entity: {
+      courseReport: 'تقرير الدورة',
+      studentSpreadsheet: 'جدول المتدربين',
+      documentArchive: 'أرشيف وثائق الدورة',
+    },
   },
   errors: {
     file_required: 'اختر ملفًا',

@@ -62,6 +62,7 @@ export default {
     before: 'Before',
     after: 'After',
     gain: 'Gain',
+    meanGain: 'Mean test gain',
     roll: 'Enrolled students',
     grid: 'Attendance by student',
     gridPart: 'Sessions %{first} to %{last} of %{total}. The rate covers the whole course.',
@@ -71,6 +72,13 @@ export default {
     notRecorded: 'Not recorded',
     noStudents: 'No student is enrolled in this course.',
     noSessions: 'No attendance has been recorded.',
+  },
+  history: {
+    entity: {
+      courseReport: 'Course report',
+      studentSpreadsheet: 'Students spreadsheet',
+      documentArchive: 'Archive of a course’s documents',
+    },
   },
   errors: {
     file_required: 'Choose a file',

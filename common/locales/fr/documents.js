@@ -65,6 +65,7 @@ export default {
     before: 'Avant',
     after: 'Après',
     gain: 'Progression',
+    meanGain: 'Gain aux tests',
     roll: 'Apprenants inscrits',
     grid: 'Présence par apprenant',
     gridPart: 'Séances %{first} à %{last} sur %{total}. Le taux porte sur toute la formation.',
@@ -74,6 +75,13 @@ export default {
     notRecorded: 'Non relevé',
     noStudents: 'Aucun apprenant n’est inscrit à cette formation.',
     noSessions: 'Aucune présence n’a été relevée.',
+  },
+  history: {
+    entity: {
+      courseReport: 'Rapport de formation',
+      studentSpreadsheet: 'Tableau des apprenants',
+      documentArchive: 'Archive des documents d’une formation',
+    },
   },
   errors: {
     file_required: 'Choisissez un fichier',

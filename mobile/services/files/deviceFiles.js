@@ -34,13 +34,21 @@ const savingTo = (file) => async (config) => {
   return { status: reply.status, headers, config, data: isRefusal ? await file.text() : null };
 };
 
+// A download task cannot send a body, so the answer to one passes through memory.
+const requestInto = async (file, config) => {
+  if (!config.data) return api.request({ ...config, adapter: savingTo(file) });
+  const reply = await api.request({ ...config, responseType: 'arraybuffer' });
+  file.write(new Uint8Array(reply.data));
+  return reply;
+};
+
 /** Brings a file onto the device, and gives `{ uri, name, mimeType, release }`. `options` are axios's. */
 export const fetchFile = async (url, options) => {
   const folder = new Directory(Paths.cache, DOWNLOADS, newId());
   folder.create({ intermediates: true });
   const file = new File(folder, 'arriving');
   try {
-    const description = describeDownload(await api.get(url, { ...options, adapter: savingTo(file) }));
+    const description = describeDownload(await requestInto(file, { url, ...options }));
     file.move(new File(folder, description.name));
     // Another app may still be reading a file that was shared, so it stays until sign-out.
     return { ...description, uri: file.uri, release: () => {} };

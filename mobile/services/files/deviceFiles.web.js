@@ -6,7 +6,7 @@ import { followLink } from './followLink.web';
 const RELEASE_AFTER_MS = 30_000;
 
 export const fetchFile = async (url, options) => {
-  const reply = await api.get(url, { ...options, responseType: 'blob' });
+  const reply = await api.request({ url, ...options, responseType: 'blob' });
   const uri = URL.createObjectURL(reply.data);
   const release = () => setTimeout(() => URL.revokeObjectURL(uri), RELEASE_AFTER_MS);
   return { ...describeDownload(reply), uri, release };

@@ -7,13 +7,16 @@
   if rows.len() == 0 { text(fill: colors.quiet, rest.empty) } else {
     // A short table stays on one page.
     block(breakable: "totals" not in rest, {
+      if "note" in rest { block(sticky: true, quiet(rest.note)) }
       listing(
         headings,
         rows.map(row => row.map(isolate)),
         totals: if "totals" in rest { rest.totals.map(isolate) },
+        // A comment may be longer than a page.
+        split-rows: rows.flatten().any(value => value.len() > 600 or value.split("\n").len() > 10),
+        inset: (x: 2mm, y: if rows.len() > 10 { 0.8mm } else { 1.4mm }),
         columns: rest.at("widths", default: headings.map(_ => 1)).map(width => width * 1fr),
       )
-      if "note" in rest { quiet(rest.note) }
     })
   }
 }
@@ -26,45 +29,50 @@
 )
 
 #let attendance(sheet, part) = {
-  let letter(status) = text(fill: tones.at(status).ink, sheet.legend.at(status).letter)
-  let cells = tones.pairs().map(((status, tone)) => (status, table.cell(fill: tone.tint, letter(status)))).to-dict()
-  let key(status) = grid(
-    columns: (5mm, auto),
-    rows: 5mm,
-    column-gutter: 1.5mm,
-    align: center + horizon,
-    grid.cell(fill: tones.at(status).tint, stroke: hairline, letter(status)), sheet.legend.at(status).label,
-  )
-  let within(values) = values.slice(part.start, part.end)
   let count = part.end - part.start
-  let column = if count > 22 or count in (15, 16) { 6mm } else { 7mm }
+  let flipped = count > 16
+  let column = calc.min(12mm, if flipped { 180mm } else { 96mm } / count)
+  let slot(body) = block(width: column, align(center, body))
+  let chip(status) = block(width: 4.8mm, height: 4.4mm, radius: 0.8mm, fill: tones.at(status).tint, align(
+    center + horizon,
+    text(fill: tones.at(status).ink, sheet.legend.at(status).letter),
+  ))
+  let chips = tones.keys().map(status => (status, slot(chip(status)))).to-dict()
+  let key(status) = grid(columns: 2, gutter: 1.5mm, align: horizon, chip(status), sheet.legend.at(status).label)
+  // A line's sessions share one cell, in runs of five: Typst lays equal runs out only once.
+  let side-by-side(items) = stack(dir: if data.language == "ar" { rtl } else { ltr }, ..items)
+  let across(values, show-one) = side-by-side(
+    values.slice(part.start, part.end).chunks(5).map(run => block(width: column * run.len(), side-by-side(run.map(show-one)))),
+  )
 
-  set page(flipped: count > 16)
+  set page(flipped: flipped)
   heading(sheet.title)
   set text(size: 9.5pt)
   set table.cell(breakable: false)
   table(
-    columns: (9mm, 1fr, ..(column,) * count, 16mm),
-    align: (x, _) => horizon + if x == 1 { start } else { center },
-    inset: (x, _) => (x: if x == 1 { 2mm } else { 0mm }, y: 0.85mm),
-    stroke: hairline,
+    columns: (9mm, 1fr, column * count, 16mm),
+    align: (center + horizon, start + horizon, center + horizon, center + horizon),
+    inset: (x: 0mm, y: 0.55mm),
+    stroke: (x: none, y: hairline),
     fill: (_, y) => if y in (1, sheet.students.len() + 2) { colors.idle },
     table.header(
-      table.cell(colspan: count + 3, stroke: (x: none, top: none), inset: (bottom: 3mm), grid(
+      table.cell(colspan: 4, stroke: (top: none), inset: (bottom: 3mm), grid(
         columns: (..(auto,) * tones.len(), 1fr),
         column-gutter: 5mm,
         ..tones.keys().map(key), align(end, quiet(part.note)),
       )),
       strong(sheet.headings.number),
       strong(sheet.headings.name),
-      ..within(sheet.dates).map(date => rotate(-90deg, reflow: true, pad(x: 1mm, isolate(date)))),
+      across(sheet.dates, date => slot(rotate(-90deg, reflow: true, pad(x: 1mm, isolate(date))))),
       strong(sheet.headings.rate),
     ),
-    ..for (index, student) in sheet.students.enumerate(start: 1) {
-      (str(index), isolate(student.name), ..within(student.marks).map(status => cells.at(status)), isolate(student.rate))
+    ..for (number, student) in sheet.students.enumerate(start: 1) {
+      (str(number), isolate(student.name), across(student.marks, status => chips.at(status)), isolate(student.rate))
     },
     none,
-    ..(sheet.totals.name, ..within(sheet.totals.present), sheet.totals.rate).map(value => strong(isolate(value))),
+    strong(sheet.totals.name),
+    across(sheet.totals.present, present => slot(text(size: 0.9em, strong(str(present))))),
+    strong(isolate(sheet.totals.rate)),
   )
 }
 
@@ -79,4 +87,4 @@
     attendance(data.grid, part)
   }
 }
-#data.lists.map(section).join()
+#(data.roll, data.meanScores, data.scores).filter(part => part != none).map(section).join()

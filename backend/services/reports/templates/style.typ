@@ -21,13 +21,17 @@
 #let hairline = 0.5pt + colors.line
 
 // Keeps a name, date or phone in its own direction, whatever the line around it.
-#let isolate(value) = if value != none { "\u{2068}" + str(value) + "\u{2069}" }
+#let isolate(value) = if value != none {
+  str(value).split("\n").map(line => "\u{2068}" + line + "\u{2069}").join("\n")
+}
 
 #let quiet(body) = text(size: 0.88em, fill: colors.quiet, body)
 
 // The typeface and direction of a language. Libertinus has the ɓ, ɗ and ƴ that Amiri lacks.
 #let in-language(language, body) = {
   set text(font: ("Amiri", "Libertinus Serif"), lang: language, top-edge: 0.8em, bottom-edge: -0.3em)
+  // Amiri's Arabic full stop, used as a decimal point, would read as the digit ٠.
+  show ".": set text(font: "Libertinus Serif")
   set par(leading: 0.35em, spacing: 0.7em)
   body
 }
@@ -87,8 +91,8 @@
 )
 
 // A table whose headings repeat on each page. `rows` and `totals` hold cells; `options` are a table's own.
-#let listing(headings, rows, totals: none, ..options) = {
-  set table.cell(breakable: false)
+#let listing(headings, rows, totals: none, split-rows: false, ..options) = {
+  set table.cell(breakable: split-rows)
   table(
     columns: headings.len(),
     align: start + horizon,
