@@ -7,7 +7,7 @@ export default {
       subjects: 'Matières',
     },
     add: {
-      state: 'Ajouter une wilaya',
+      state: 'Ajouter une région',
       department: 'Ajouter un département',
       municipality: 'Ajouter une commune',
       village: 'Ajouter un village',
@@ -16,7 +16,7 @@ export default {
       subjects: 'Ajouter une matière',
     },
     empty: {
-      state: 'Aucune wilaya pour l’instant',
+      state: 'Aucune région pour l’instant',
       department: 'Aucun département ici',
       municipality: 'Aucune commune ici',
       village: 'Aucun village ici',
@@ -31,7 +31,7 @@ export default {
       subjects: 'Les matières sont ce qu’enseignent les formations d’une spécialité.',
     },
     importPlaces: 'Importer des lieux',
-    allStates: 'Toutes les wilayas',
+    allStates: 'Toutes les régions',
     searchPlaces: 'Chercher parmi tous les lieux',
     addTrainingFields: 'Ajouter les cinq domaines de formation',
     trainingFieldsAdded: 'Les domaines de formation ont été ajoutés',

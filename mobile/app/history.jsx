@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { toDate } from '../../common/locales/format.js';
+import { daysAfter, isCalendarDate } from '../../common/rules/dates.js';
+import EntryCard from '../components/history/EntryCard';
+import HistoryFilters from '../components/history/HistoryFilters';
+import { EmptyState, Loaded, Screen, useLanguage } from '../components/ui';
+import { space } from '../config/theme';
+import { useAddressFilters } from '../hooks/useAddressFilters';
+import { usePagedRead } from '../hooks/usePagedRead';
+
+// Entries show in the device's time, so a day starts at the device's midnight.
+const startOf = (date, daysLater = 0) =>
+  isCalendarDate(date) ? toDate(daysAfter(date, daysLater)).toISOString() : undefined;
+
+// The history of a student, of a course or, for an administrator, of everything.
+const HistoryScreen = () => {
+  const { t } = useLanguage();
+  const { filters, setFilters, isFiltered } = useAddressFilters(
+    ['userId', 'action', 'entity', 'from', 'to'],
+    ['studentId', 'courseId', 'batch'],
+  );
+  const { studentId, courseId, from, to, ...asked } = filters;
+  const section = (studentId && '/students') || (courseId && '/courses');
+  const id = studentId ?? courseId;
+  const { query, records, onEndReached } = usePagedRead(
+    section ? `${section}/:id/history` : '/history',
+    { ...asked, id, from: startOf(from), before: startOf(to, 1) },
+    { staleTime: 0 },
+  );
+  const openBatch = useCallback(
+    (batch) => router.push({ pathname: '/history', params: { batch, ...(courseId && { courseId }) } }),
+    [courseId],
+  );
+
+  return (
+    <Screen title={t('history.title')} back={section ? `${section}/${id}` : '/settings'} width="form" scroll={false}>
+      <FlatList
+        tabIndex={0}
+        data={records}
+        renderItem={({ item }) => <EntryCard entry={item} onOpenBatch={openBatch} />}
+        ListHeaderComponent={
+          section || filters.batch ? null : <HistoryFilters filters={filters} onChange={setFilters} />
+        }
+        ListEmptyComponent={
+          <Loaded query={query}>
+            {() => (
+              <EmptyState
+                icon="time-outline"
+                title={t(isFiltered ? 'history.noMatches' : 'history.empty')}
+                message={t('history.emptyMessage')}
+              />
+            )}
+          </Loaded>
+        }
+        onEndReached={onEndReached}
+        style={styles.list}
+        contentContainerStyle={styles.entries}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -space.lg },
+  entries: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+});
+
+export default HistoryScreen;

@@ -1,0 +1,56 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../config/theme';
+import { useReference } from '../../hooks/useReference';
+import { Badge, Button, Card, Row, Text, useLanguage } from '../ui';
+import ChangedField from './ChangedField';
+import { describeFields, describeSubject } from './describeEntry';
+
+const ACTION_TONES = { create: 'success', update: 'info', delete: 'danger' };
+
+// One entry of the history: what happened, who did it, and the values. A batch opens into its own list.
+const EntryCard = ({ entry, onOpenBatch }) => {
+  const { t, format } = useLanguage();
+  const wording = { t, format, nameOf: useReference().nameOf };
+  const isBatch = entry.batchSize > 1;
+  const fields = isBatch ? [] : describeFields(entry, wording);
+  const subject = describeSubject(entry, wording);
+
+  return (
+    <Card style={styles.card}>
+      <Row spread>
+        <Text variant="strong">{t(`history.entity.${entry.entity}`)}</Text>
+        <Badge label={t(`history.action.${entry.action}`)} tone={ACTION_TONES[entry.action] ?? 'neutral'} />
+      </Row>
+      {Boolean(subject) && <Text>{subject}</Text>}
+      <Row spread>
+        <Text variant="note" tone="quiet">
+          {format.parts(entry.userName ?? t('history.system'), format.dateTime(entry.at))}
+        </Text>
+        {isBatch && (
+          <Button
+            variant="text"
+            label={t('history.showAll', { total: format.number(entry.batchSize) })}
+            onPress={() => onOpenBatch(entry.id)}
+            style={styles.more}
+          />
+        )}
+      </Row>
+      {fields.length > 0 && (
+        <View style={styles.fields}>
+          {fields.map((field) => (
+            <ChangedField key={field.label} {...field} isEdit={Boolean(entry.oldValues && entry.newValues)} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs },
+  more: { margin: -space.md },
+  fields: { gap: space.xs, marginTop: space.xs, paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
+});
+
+export default memo(EntryCard);

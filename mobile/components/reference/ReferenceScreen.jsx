@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { cardSurface, sizes, space } from '../../config/theme';
+import { usePagedRead } from '../../hooks/usePagedRead';
+import RequirePermission from '../accounts/RequirePermission';
+import { EmptyState, Loaded, Screen, SearchBox, useIsWide, useLanguage } from '../ui';
+import ItemRow from './ItemRow';
+import ItemSheet from './ItemSheet';
+
+// A reference list with search, add, rename and delete. `noun` picks its words; `filters` hold until a search is typed.
+const ReferenceScreen = ({
+  table,
+  noun = table,
+  filters,
+  newItem = {},
+  parentField,
+  noteOf,
+  opener,
+  header,
+  searchLabel,
+  emptyAction,
+  ...screen
+}) => {
+  const { t } = useLanguage();
+  const isWide = useIsWide();
+  const [search, setSearch] = useState('');
+  const [edited, setEdited] = useState(null);
+  const isSearching = Boolean(search.trim());
+  const { query, records, onEndReached } = usePagedRead(`/${table}`, isSearching ? { search } : filters);
+  const addAction = { label: t(`reference.add.${noun}`), icon: 'add', onPress: () => setEdited(newItem) };
+
+  const empty = isSearching ? (
+    <EmptyState icon="search-outline" title={t('shell.noMatches')} />
+  ) : (
+    <EmptyState
+      icon="list-outline"
+      title={t(`reference.empty.${noun}`)}
+      message={t(`reference.purpose.${table}`)}
+      action={emptyAction}
+    />
+  );
+
+  return (
+    <RequirePermission permission="administer">
+      <Screen
+        title={t(`reference.title.${table}`)}
+        back="/settings"
+        width="detail"
+        scroll={false}
+        primaryAction={addAction}
+        {...screen}
+      >
+        <View style={[styles.page, !isWide && styles.clearOfButton]}>
+          <SearchBox value={search} onChange={setSearch} placeholder={searchLabel ?? t('actions.search')} />
+          {!isSearching && header}
+          <FlatList
+            data={records}
+            renderItem={({ item }) => (
+              <ItemRow
+                table={table}
+                item={item}
+                note={noteOf?.(item, isSearching)}
+                onOpen={opener?.(item)}
+                onRename={() => setEdited(item)}
+              />
+            )}
+            ItemSeparatorComponent={Separator}
+            ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+            onEndReached={onEndReached}
+            keyboardShouldPersistTaps="handled"
+            style={styles.list}
+          />
+        </View>
+        {edited && (
+          <ItemSheet
+            table={table}
+            item={edited}
+            title={edited.id ? t('actions.rename') : addAction.label}
+            parentField={parentField}
+            onClose={() => setEdited(null)}
+          />
+        )}
+      </Screen>
+    </RequirePermission>
+  );
+};
+
+const Separator = () => <Divider style={styles.separator} />;
+
+const styles = StyleSheet.create({
+  page: { flex: 1, gap: space.md, paddingTop: space.md, paddingBottom: space.xl },
+  clearOfButton: { paddingBottom: sizes.floatingButton + space.xl },
+  list: { ...cardSurface, flexGrow: 0 },
+  separator: { height: 1, marginHorizontal: space.lg },
+});
+
+export default ReferenceScreen;
