@@ -79,7 +79,7 @@ test('a download does not wait for a long write, and history then notes it with 
 });
 
 test('a title becomes a safe file name, and an unknown language is refused', async () => {
-  const { id } = await backend.make.course({ title: 'تربية "A/B"; x=..\\1' });
+  const { id } = await backend.make.course({ title: 'تربية "A/B"; x=..\\[1]' });
   const { headers } = await backend.clerk.get(EXPORT, { courseId: id }).expect(200);
   expect(decodeURIComponent(headers['sanara-file-name'])).toBe('Students - تربية A B ; x=.. 1.xlsx');
   expect(headers['content-disposition']).toMatch(/^attachment; filename="[^"]+\.xlsx"; filename\*=UTF-8''\S+$/);

@@ -2,7 +2,8 @@ import { cleanLine } from '../../common/rules/text.js';
 
 // With its folders, a name must stay within the 255 bytes of Linux and the 260 characters of Windows.
 const MAX_PART_BYTES = 100;
-const RESERVED = /[\\/:*?"<>|%]/g;
+// What Windows forbids in a name, and Android in a file's address.
+const RESERVED = /[\\/:*?"<>|%#[\]{}^`]/g;
 
 const shorten = (text) => text.slice(0, new TextEncoder().encodeInto(text, new Uint8Array(MAX_PART_BYTES)).read);
 

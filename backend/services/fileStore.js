@@ -16,17 +16,17 @@ export const documentPath = (site, fileKey) => path.join(documentsDir(site), fil
 const keyPrefix = async ({ reader }) =>
   (await reader.selectFrom('serverState').select('epoch').executeTakeFirstOrThrow()).epoch.slice(0, 8);
 
-const unlessGone = (error) => {
+export const unlessGone = (error) => {
   if (error.code !== 'ENOENT') throw error;
 };
 
-const removeFile = (site, fileKey) =>
+export const removeFile = (site, fileKey) =>
   rm(documentPath(site, fileKey), { force: true }).catch((error) =>
     site.log.error('file not removed', describeForLog(error)),
   );
 
 // A new name survives a power cut only once its folder is flushed too. Windows cannot flush a folder.
-const flushFolder = async (folder) => {
+export const flushFolder = async (folder) => {
   if (process.platform === 'win32') return;
   const handle = await open(folder);
   await handle.sync().finally(() => handle.close());

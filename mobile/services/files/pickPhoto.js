@@ -27,9 +27,10 @@ const shrink = async ({ uri, mimeType, width, height }) => {
 export const pickPhoto = async (source) => {
   const [askPermission, launch] = SOURCES[source];
   if (!(await askPermission()).granted) throw new Refusal(0, `${source}_denied`, { denied: true });
-  const photo = (await launch({ mediaTypes: ['images'] })).assets?.[0];
-  if (!photo) return null;
-  return shrink(photo).catch(() => {
+  try {
+    const { assets } = await launch({ mediaTypes: ['images'] });
+    return assets ? await shrink(assets[0]) : null;
+  } catch {
     throw new Refusal(0, 'photo_unreadable');
-  });
+  }
 };
