@@ -38,6 +38,7 @@ export default {
       done: counted('تمت إضافة', STUDENTS),
       undone: counted('تم حذف', STUDENTS),
       existing: 'في السجل',
+      skipped: 'هؤلاء موجودون في السجل، وتبقى بياناتهم كما هي.',
       open: 'عرض المتدربين',
     },
     regions: {
@@ -50,10 +51,12 @@ export default {
       done: counted('تمت إضافة', PLACES),
       undone: counted('تم حذف', PLACES),
       existing: 'متجاوَزة',
+      skipped: 'هذه الأماكن موجودة في السجل أو سبقت في الملف.',
       open: 'عرض الأماكن',
     },
     choose: 'اختيار ملف',
     chooseAnother: 'اختيار ملف آخر',
+    importAnother: 'استيراد ملف آخر',
     formats: 'ملف إكسل (xlsx) أو CSV، حتى 20 ميغابايت و50,000 سطر. لا يُحفظ شيء قبل تأكيدك.',
     template: 'تنزيل نموذج',
     templateNote: 'لبدء قائمة جديدة',
@@ -68,7 +71,13 @@ export default {
     nothingNew: 'لا جديد للاستيراد',
     nothingAdded: 'لم يُضف شيء',
     enrollOnly: 'التسجيل في الدورة',
-    enrolled: 'المسجلون في الدورة: %{number}',
+    enrolled: 'التسجيلات في الدورة: %{number}',
+    levelCount: {
+      state: 'الولايات: %{number}',
+      department: 'المقاطعات: %{number}',
+      municipality: 'البلديات: %{number}',
+      village: 'القرى: %{number}',
+    },
     leftOut: 'هذه الأسطر لا تُستورد. نزّلها وصحّحها ثم استوردها من جديد.',
     downloadFailed: 'تنزيل الأسطر المطلوب تصحيحها',
     firstRows: 'الأسطر الأولى كما ستُحفظ',
@@ -89,7 +98,6 @@ export default {
       title: 'الأعمدة',
       note: 'المقروء منها %{read} من %{all}',
       column: 'العمود %{letter}',
-      example: 'مثال: %{example}',
       unread: 'لا يُستورد',
     },
     reading: {
@@ -118,12 +126,12 @@ export default {
     defaults: {
       title: 'القيم الافتراضية',
       note: 'لعمود ناقص أو خانة فارغة',
-      forAll: '%{field} لكل الأسطر',
     },
     missing: {
       title: 'لم يُعثر على بعض الأعمدة',
       message: 'الناقص: %{columns}',
-      action: 'اختيار الأعمدة',
+      choose: 'اختيار الأعمدة',
+      giveDefault: 'تحديد قيمة واحدة لكل الأسطر',
     },
     unknown: {
       title: 'قيم تحتاج إلى مطابقة',
@@ -142,6 +150,7 @@ export default {
     course: {
       title: 'تسجيل الجميع في دورة',
       none: 'دون تسجيل',
+      free: 'المقاعد المتبقية: %{free}',
       seats: 'المقاعد المطلوبة: %{needed}. المقاعد المتبقية: %{free}.',
     },
     past: {

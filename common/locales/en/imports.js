@@ -27,6 +27,7 @@ export default {
       done: { one: '1 student added', other: '%{number} students added' },
       undone: { one: '1 student removed', other: '%{number} students removed' },
       existing: 'Already registered',
+      skipped: 'These people are already in the register, and stay as they are.',
       open: 'See the students',
     },
     regions: {
@@ -39,10 +40,12 @@ export default {
       done: { one: '1 place added', other: '%{number} places added' },
       undone: { one: '1 place removed', other: '%{number} places removed' },
       existing: 'Skipped',
+      skipped: 'These places are already in the register, or earlier in the file.',
       open: 'See the places',
     },
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
+    importAnother: 'Import another file',
     formats: 'Excel (.xlsx) or CSV, up to 20 MB and 50,000 rows. Nothing is saved until you confirm.',
     template: 'Download a template',
     templateNote: 'If you are starting a new list',
@@ -57,7 +60,13 @@ export default {
     nothingNew: 'Nothing new to import',
     nothingAdded: 'Nothing was added',
     enrollOnly: 'Enroll in the course',
-    enrolled: 'Enrolled in the course: %{number}',
+    enrolled: 'Enrollments: %{number}',
+    levelCount: {
+      state: 'States: %{number}',
+      department: 'Departments: %{number}',
+      municipality: 'Municipalities: %{number}',
+      village: 'Villages: %{number}',
+    },
     leftOut: 'These rows are left out. Download them, correct them and import them again.',
     downloadFailed: 'Download the rows to fix',
     firstRows: 'The first rows, as they will be saved',
@@ -71,7 +80,6 @@ export default {
       title: 'Columns',
       note: '%{read} of %{all} read',
       column: 'Column %{letter}',
-      example: 'For example: %{example}',
       unread: 'Not imported',
     },
     reading: {
@@ -100,12 +108,12 @@ export default {
     defaults: {
       title: 'Default values',
       note: 'For a missing column or an empty cell',
-      forAll: '%{field} for every row',
     },
     missing: {
       title: 'Some columns were not found',
       message: 'Still needed: %{columns}',
-      action: 'Choose the columns',
+      choose: 'Choose the columns',
+      giveDefault: 'Give one value for every row',
     },
     unknown: {
       title: 'Values to match',
@@ -117,6 +125,7 @@ export default {
     course: {
       title: 'Enroll everyone in a course',
       none: 'Don’t enroll',
+      free: 'Seats left: %{free}',
       seats: 'Seats needed: %{needed}. Seats left: %{free}.',
     },
     past: {

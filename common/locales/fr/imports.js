@@ -29,6 +29,7 @@ export default {
       done: { one: '%{number} apprenant ajouté', other: '%{number} apprenants ajoutés' },
       undone: { one: '%{number} apprenant retiré', other: '%{number} apprenants retirés' },
       existing: 'Déjà au registre',
+      skipped: 'Ces personnes sont déjà au registre, où rien ne change.',
       open: 'Voir les apprenants',
     },
     regions: {
@@ -41,10 +42,12 @@ export default {
       done: { one: '%{number} lieu ajouté', other: '%{number} lieux ajoutés' },
       undone: { one: '%{number} lieu retiré', other: '%{number} lieux retirés' },
       existing: 'Ignorés',
+      skipped: 'Ces lieux sont déjà au registre, ou plus haut dans le fichier.',
       open: 'Voir les lieux',
     },
     choose: 'Choisir un fichier',
     chooseAnother: 'Choisir un autre fichier',
+    importAnother: 'Importer un autre fichier',
     formats: 'Excel (.xlsx) ou CSV, jusqu’à 20 Mo et 50 000 lignes. Rien n’est enregistré avant votre confirmation.',
     template: 'Télécharger un modèle',
     templateNote: 'Si vous commencez une nouvelle liste',
@@ -59,7 +62,13 @@ export default {
     nothingNew: 'Rien de nouveau à importer',
     nothingAdded: 'Rien n’a été ajouté',
     enrollOnly: 'Inscrire à la formation',
-    enrolled: 'Inscrits à la formation : %{number}',
+    enrolled: 'Inscriptions : %{number}',
+    levelCount: {
+      state: 'Régions : %{number}',
+      department: 'Départements : %{number}',
+      municipality: 'Communes : %{number}',
+      village: 'Villages : %{number}',
+    },
     leftOut: 'Ces lignes sont laissées de côté. Téléchargez-les, corrigez-les, puis importez-les de nouveau.',
     downloadFailed: 'Télécharger les lignes à corriger',
     firstRows: 'Les premières lignes, telles qu’elles seront enregistrées',
@@ -73,7 +82,6 @@ export default {
       title: 'Colonnes',
       note: 'Lues : %{read} sur %{all}',
       column: 'Colonne %{letter}',
-      example: 'Par exemple : %{example}',
       unread: 'Non importée',
     },
     reading: {
@@ -102,12 +110,12 @@ export default {
     defaults: {
       title: 'Valeurs par défaut',
       note: 'Pour une colonne absente ou une cellule vide',
-      forAll: '%{field} pour toutes les lignes',
     },
     missing: {
       title: 'Des colonnes sont introuvables',
       message: 'Il manque : %{columns}',
-      action: 'Choisir les colonnes',
+      choose: 'Choisir les colonnes',
+      giveDefault: 'Donner une valeur à toutes les lignes',
     },
     unknown: {
       title: 'Valeurs à associer',
@@ -119,6 +127,7 @@ export default {
     course: {
       title: 'Tous les inscrire à une formation',
       none: 'Ne pas inscrire',
+      free: 'Places restantes : %{free}',
       seats: 'Places nécessaires : %{needed}. Places restantes : %{free}.',
     },
     past: {

@@ -1,0 +1,110 @@
+import { indexReference } from '../../common/rules/reference.js';
+import { bodyOf } from '../../dev/apiClient.js';
+import { backendPerTest } from './support/backend.js';
+import { causesOf, idOf, noticesOf, sendFile } from './support/importFiles.js';
+
+const backend = backendPerTest();
+const HEADINGS = 'Région,Département,Commune,Village';
+
+const run = (file, options) => bodyOf(sendFile(backend.admin, 'regions', file, options));
+
+/** The path of each place that has none under it. */
+const leaves = async (language = 'en') => {
+  const { regions, pathNames } = indexReference(await bodyOf(backend.admin.get('/reference')), language);
+  const ends = regions.filter(({ id }) => !regions.some(({ parentId }) => parentId === id));
+  return ends.map(({ id }) => pathNames(id).join(' > ')).sort();
+};
+
+test('each place is added once, namesakes stay apart, and a second import adds nothing', async () => {
+  const file = [HEADINGS, 'Trarza,Rosso,Rosso,Médina', 'TRARZA,Rosso,Jidr,Médina', 'trarza, rosso ,Rosso,MEDINA'];
+  const answer = await run(file);
+
+  expect(answer).toMatchObject({
+    created: 6,
+    existing: 1,
+    byLevel: { state: 1, department: 1, municipality: 2, village: 2 },
+  });
+  expect(noticesOf(answer)).toEqual({ repeated_rows: [4] });
+  expect(await leaves()).toEqual(['Trarza > Rosso > Jidr > Médina', 'Trarza > Rosso > Rosso > Médina']);
+  expect(await run(file)).toMatchObject({ created: 0, existing: 3 });
+});
+
+test('levels may come in any order, in two languages, and stop above the villages', async () => {
+  await run(['daira_name;daira_name_fr;wilaya_code;wilaya_name;wilaya_name_fr', 'روصو;Rosso;6;الترارزة;Trarza']);
+  expect([await leaves('fr'), await leaves('ar')]).toEqual([['Trarza > Rosso'], ['الترارزة > روصو']]);
+  expect(await run(['Wilaya,Moughataa', 'Trarza,Rosso'])).toMatchObject({ created: 0 });
+});
+
+test('places named once for several rows are repeated, while a gap is reported and totals and sources are left out', async () => {
+  const answer = await run([
+    ...[
+      HEADINGS,
+      '#adm1,#adm2,#adm3,#adm4',
+      'Trarza,Rosso,Rosso,Breun',
+      ',,,Source Bleue',
+      ',,Jidr,Garak',
+      ',,Total Rosso,3',
+    ],
+    ...['Brakna,,Boghé,Thidé', 'Source : recensement', '', 'Direction de la statistique'],
+  ]);
+  expect(await leaves()).toEqual([
+    'Trarza > Rosso > Jidr > Garak',
+    'Trarza > Rosso > Rosso > Breun',
+    'Trarza > Rosso > Rosso > Source Bleue',
+  ]);
+  expect(answer.problems).toMatchObject([{ row: 7, column: 'Département', code: 'required' }]);
+  expect(noticesOf(answer)).toEqual({ filled_down: [4, 5], rows_ignored: [2, 6, 8, 10] });
+});
+
+test('a file that starts below the states hangs from the register’s places, or from defaults', async () => {
+  await run([HEADINGS, 'Trarza,Rosso,Jidr,']);
+  const file = ['Commune,Village', 'Jidr,Garak', 'Lexeiba,Breun'];
+  expect(causesOf(await run(file))).toEqual([[3, 'place_unknown']]);
+  await run(file, { defaults: { state: 'Trarza', department: 'Rosso' } });
+  await run(['Village', 'Thidé'], { defaults: { municipality: 'Jidr' } });
+  expect(await leaves()).toEqual([
+    'Trarza > Rosso > Jidr > Garak',
+    'Trarza > Rosso > Jidr > Thidé',
+    'Trarza > Rosso > Lexeiba > Breun',
+  ]);
+});
+
+test('a file that skips a level is refused, naming it', async () => {
+  const { body } = await sendFile(backend.admin, 'regions', ['Wilaya,Commune', 'Trarza,Jidr']);
+  expect(body).toMatchObject({ code: 'import_columns_missing', values: { columns: 'Department' } });
+});
+
+test('undo keeps a place that is used, renamed or built on, with those above it, until it comes free', async () => {
+  const { admin, make } = backend;
+  const { id } = await run([
+    HEADINGS,
+    'Aa,Ab,Ac,Lived in',
+    'Aa,Ab,Ac,Free',
+    'Ba,Old name,,',
+    'Ca,Built on,,',
+    'Da,Db,Dc,Dd',
+  ]);
+  const fields = { fullName: 'Awa Sy', gender: 'female', birthDate: '1990', specialtyId: (await make.specialty()).id };
+  const student = await bodyOf(
+    admin.post('/students', { ...fields, villageId: await idOf(backend, 'regions', 'Lived') }),
+  );
+  const renamed = await bodyOf(admin.get(`/regions/${await idOf(backend, 'regions', 'Old name')}`));
+  await bodyOf(admin.put(`/regions/${renamed.id}`, { ...renamed, name: 'New name' }));
+  await bodyOf(
+    admin.post('/regions', { name: 'Typed', level: 'municipality', parentId: await idOf(backend, 'regions', 'Built') }),
+  );
+
+  expect(await bodyOf(admin.delete(`/imports/${id}`))).toMatchObject({ removed: 5 });
+  expect(await leaves()).toEqual(['Aa > Ab > Ac > Lived in', 'Ba > New name', 'Ca > Built on > Typed']);
+  await admin.delete(`/students/${student.id}`).expect(204);
+  expect(await bodyOf(admin.delete(`/imports/${id}`))).toMatchObject({ removed: 4 });
+});
+
+test('only an administrator imports places or undoes that, and a viewer imports nothing', async () => {
+  const file = [HEADINGS, 'Trarza,Rosso,Jidr,Garak'];
+  const { id } = await run(file);
+  await sendFile(backend.clerk, 'regions', file).expect(403);
+  await sendFile(backend.viewer, 'students', file, {}, { preview: true }).expect(403);
+  await backend.clerk.delete(`/imports/${id}`).expect(403);
+  expect(await leaves()).toHaveLength(1);
+});

@@ -1,0 +1,248 @@
+import { LANGUAGES } from '../../common/locales/index.js';
+import { validate } from '../../common/rules/fields.js';
+import { importOptionsSchemas } from '../../common/rules/imports.js';
+import { bodyOf } from '../../dev/apiClient.js';
+import { day } from '../../dev/records.js';
+import { prepareImport } from '../services/imports/importService.js';
+import { runWrite } from '../services/writes/runWrite.js';
+import { backendPerTest } from './support/backend.js';
+import { bytesOf, sheetsOf } from './support/files.js';
+import { addLists, causesOf, HEADINGS, idOf, line, noticesOf, sendFile, workbookOf } from './support/importFiles.js';
+
+const backend = backendPerTest();
+beforeEach(() => addLists(backend));
+
+const fileOf = (...rows) => [HEADINGS, ...rows.map(line)];
+const send = (...request) => sendFile(backend.clerk, 'students', ...request);
+const run = (...request) => bodyOf(send(...request));
+const students = async (filters) => (await bodyOf(backend.clerk.get('/students', filters))).items;
+const names = async (filters) => (await students(filters)).map(({ fullName }) => fullName);
+
+test('good rows become the same records as the form makes, and the others are reported in the language asked', async () => {
+  const file = fileOf(
+    { id: '001234', phone: '22 00 00 01' },
+    { name: 'Demba Sy', born: '31/02/1990' },
+    { name: 'Hawa Kane', id: '001234' },
+  );
+  const answer = await run(file, {}, { lang: 'fr' });
+
+  expect(answer).toMatchObject({ created: 1, existing: 0, failed: 2 });
+  expect(answer.problems).toMatchObject([
+    { row: 3, column: 'Date de naissance', code: 'date_invalid' },
+    { row: 4, column: 'NNI', code: 'id_repeated', message: 'La ligne 2 porte le même numéro national' },
+  ]);
+  const [{ id }] = await students({ search: 'awa', regionId: await idOf(backend, 'regions', 'Brakna') });
+  const imported = await bodyOf(backend.clerk.get(`/students/${id}`));
+  const typed = await bodyOf(backend.clerk.post('/students', { ...imported, id: null, nationalId: null }));
+  expect(imported).toMatchObject({
+    ...typed,
+    id,
+    nationalId: '001234',
+    phone: '22000001',
+    updatedAt: imported.updatedAt,
+  });
+});
+
+test('a preview writes nothing', async () => {
+  const stampNow = () => backend.site.db.selectFrom('serverState').select('stamp').execute();
+  const before = await stampNow();
+  expect(await run(fileOf({}), {}, { preview: true })).toMatchObject({ id: null, created: 1 });
+  expect(await stampNow()).toEqual(before);
+});
+
+describe('nobody is added twice', () => {
+  test('a row exists by its ID, or without one by name, gender, birth date and village, one row to one record', async () => {
+    await run(fileOf({ id: '77' }, {}));
+    const answer = await run(
+      fileOf({ name: 'AWA  SY' }, {}, { name: 'Awa Sow', id: '77' }, { village: 'Garak' }, { id: '78' }),
+    );
+
+    expect(answer).toMatchObject({ created: 3, existing: 2, skipped: [{ row: 2 }, { row: 4 }] });
+    expect(noticesOf(answer)).toEqual({ other_name: [4], twin_rows: [3] });
+  });
+
+  test('by the same file sent twice at once', async () => {
+    const file = fileOf({ id: '77' }, {}, {});
+    const answers = await Promise.all([run(file), run(file)]);
+    expect(answers.map(({ created }) => created).sort()).toEqual([0, 3]);
+  });
+
+  test.each(LANGUAGES)('by our own export in %s', async (lang) => {
+    await run(
+      fileOf(
+        { id: '0012', phone: '22000001' },
+        { name: '=Hawa', born: '1979' },
+        { name: 'مريم منت سيدي', municipality: 'Bababé', village: 'Médina' },
+      ),
+    );
+    const villageId = await idOf(backend, 'regions', 'Garak');
+    const cooperative = await bodyOf(backend.admin.post('/cooperatives', { name: 'Bokk Jom', villageId }));
+    await backend.make.student({
+      cooperativeId: cooperative.id,
+      extraSpecialtyId: await idOf(backend, 'specialties', 'farming'),
+    });
+
+    const exported = await bytesOf(backend.clerk.get('/students/export.xlsx', { lang }));
+    expect(await run(exported)).toMatchObject({ created: 0, existing: 4, problems: [] });
+  });
+});
+
+describe('options', () => {
+  test('an unknown value is listed once, and one match settles all its rows', async () => {
+    const file = fileOf({ gender: '2', village: 'Médina' }, { name: 'Hawa Kane', gender: '2', village: 'MEDINA' });
+    const { unknown } = await run(file, {}, { preview: true });
+    expect(unknown).toMatchObject([
+      { field: 'village', value: 'Médina', count: 2 },
+      { field: 'gender', value: '2', count: 2 },
+    ]);
+
+    const villageId = unknown[0].candidates[1];
+    const matches = [
+      { field: 'gender', value: '2', to: 'female' },
+      { field: 'village', value: 'Médina', to: villageId },
+    ];
+    await run(file, { matches });
+    expect(await names({ gender: 'female', regionId: villageId })).toEqual(['Awa Sy', 'Hawa Kane']);
+  });
+
+  test('a missing column stops the import until it has a default', async () => {
+    const file = ['Prénom;Nom;Sexe;Age;Village', 'Awa;Sy;F;30;Thidé'];
+    expect((await send(file)).body).toMatchObject({ code: 'import_columns_missing', values: { columns: 'Specialty' } });
+    const specialty = await idOf(backend, 'specialties', 'processing');
+    await run(file, { defaults: { specialty } });
+    expect(await names({ specialtyId: specialty })).toEqual(['Awa Sy']);
+  });
+
+  test('a default village must be a village', async () => {
+    const defaults = { village: await idOf(backend, 'regions', 'Brakna') };
+    expect(causesOf(await run(fileOf({ village: '' }), { defaults }))).toEqual([[2, 'missing_regions']]);
+  });
+
+  test('everyone is enrolled, new or known, and nobody is added when the seats are too few', async () => {
+    await run(fileOf({}));
+    const { id: courseId } = await backend.make.course({ capacity: 2 });
+    const refused = await send(fileOf({}, { name: 'Hawa Kane' }, { name: 'Binta Wade' }), { courseId });
+    expect([refused.status, refused.body.code, await names()]).toEqual([409, 'course_full', ['Awa Sy']]);
+
+    const file = fileOf({}, { name: 'Hawa Kane' });
+    expect(await run(file, { courseId })).toMatchObject({ created: 1, enrolled: 2 });
+    expect(await run(file, { courseId })).toMatchObject({ created: 0, enrolled: 0 });
+    expect(await names({ courseId })).toEqual(['Awa Sy', 'Hawa Kane']);
+  });
+});
+
+test('a village deleted while the file was being read fails its rows only', async () => {
+  const file = { originalname: 'liste.csv', buffer: Buffer.from(fileOf({}, { village: 'Garak' }).join('\n')) };
+  const options = validate(importOptionsSchemas.students, {});
+  const work = await prepareImport(backend.site, { kind: 'students', file, options, language: 'en' });
+  await backend.admin.delete(`/regions/${await idOf(backend, 'regions', 'Garak')}`).expect(204);
+
+  const answer = await runWrite(backend.site, backend.sessions.clerk.user, work);
+  expect([answer.created, causesOf(answer)]).toEqual([1, [[3, 'missing_regions']]]);
+});
+
+test('a repeated key gets the first answer, and nothing kept of an import holds a person’s details', async () => {
+  await run(fileOf({}));
+  const file = fileOf({}, { name: 'Demba Sow', phone: '4455' });
+  const first = await bodyOf(send(file).set('Idempotency-Key', 'once'));
+  expect(await bodyOf(send(file).set('Idempotency-Key', 'once'))).toEqual(first);
+
+  await backend.clerk.delete(`/students/${first.skipped[0].id}`).expect(204);
+  for (const table of ['imports', 'storedAnswers', 'history'])
+    expect(JSON.stringify(await backend.site.db.selectFrom(table).selectAll().execute())).not.toMatch(
+      /Awa|Demba|"4455/,
+    );
+});
+
+describe('spreadsheets', () => {
+  test.each(LANGUAGES)('the template in %s imports once it is filled in', async (lang) => {
+    const template = await sheetsOf(await bytesOf(backend.clerk.get('/imports/students/template.xlsx', { lang })));
+    const [[headings]] = Object.values(template);
+    const row = [
+      'Awa Sy',
+      'F',
+      '1994',
+      '01',
+      '22000001',
+      'Brakna',
+      'Boghé',
+      'Boghé',
+      'Médina',
+      '',
+      'Pisciculture',
+      'Fish processing',
+    ];
+    const answer = await run(await workbookOf({ List: [headings, row] }), {}, { preview: true });
+    expect(answer.created).toBe(1);
+    expect(answer.layout.columns.filter(({ field }) => !field)).toEqual([]);
+  });
+
+  test('the failed rows come with their causes and unambiguous dates, and import once fixed', async () => {
+    const file = fileOf(
+      { born: '3/25/1994' },
+      { name: '=Hawa Kane', born: '4/5/1988', id: '0012', village: 'Atlantis' },
+    );
+    const [rows] = Object.values(
+      await sheetsOf(await bytesOf(sendFile(backend.clerk, 'students/failed-rows.xlsx', file))),
+    );
+    expect(rows).toEqual([
+      [...HEADINGS.split(';'), 'Original row', 'What to fix'],
+      [
+        '=Hawa Kane',
+        'F',
+        '1988-04-05',
+        '0012',
+        null,
+        null,
+        'Atlantis',
+        'Pisciculture',
+        3,
+        'Village: This village is not in the register',
+      ],
+    ]);
+    const fixed = await workbookOf({ List: [rows[0], rows[1].with(6, 'Garak')] });
+    expect(await run(fixed)).toMatchObject({ created: 1, problems: [], notices: [] });
+  });
+});
+
+describe('undo', () => {
+  test('removes what the import added, and keeps and lists those since changed or used', async () => {
+    const { clerk, make } = backend;
+    await run(fileOf({ name: 'Earlier' }));
+    const [course, other] = [await make.course(), await make.course()];
+    const people = ['Earlier', 'Edited', 'Elsewhere', 'Marked', 'Signed', 'Untouched'];
+    const { id } = await run(fileOf(...people.map((name) => ({ name }))), { courseId: course.id });
+    const [, edited, elsewhere, marked, signed] = await students();
+    await bodyOf(clerk.put(`/students/${edited.id}`, { ...edited, phone: '22000001' }));
+    await bodyOf(clerk.post(`/courses/${other.id}/enrollments`, { studentIds: [elsewhere.id] }));
+    await make.session(course, day(), [marked], ['present']);
+    await bodyOf(
+      clerk
+        .post(`/students/${signed.id}/documents/undertaking`)
+        .attach('file', Buffer.from('%PDF-1.7\n%%EOF'), 'a.pdf'),
+    );
+
+    expect(await bodyOf(clerk.delete(`/imports/${id}`))).toMatchObject({ removed: 1 });
+    expect(await names()).toEqual(people.slice(0, -1));
+    expect(await names({ courseId: course.id })).toEqual(['Marked']);
+    const { kept } = await bodyOf(clerk.get(`/imports/${id}`));
+    expect(Object.fromEntries(kept.map(({ name, reason }) => [name, reason]))).toEqual({
+      Edited: 'changed',
+      Elsewhere: 'used',
+      Marked: 'used',
+      Signed: 'used',
+    });
+  });
+
+  test('shows in the list of past imports, after which the file can be imported again', async () => {
+    const { id } = await run(fileOf({ id: '77' }));
+    await bodyOf(backend.clerk.delete(`/imports/${id}`));
+    const again = await run(fileOf({ id: '77' }));
+    expect((await bodyOf(backend.clerk.get('/imports/students'))).items).toMatchObject([
+      { id: again.id, fileName: 'liste.csv', created: 1, undoneAt: null, userName: backend.sessions.clerk.user.name },
+      { id, undoneAt: expect.any(String) },
+    ]);
+    expect(await bodyOf(backend.clerk.delete(`/imports/${id}`))).toMatchObject({ removed: 0 });
+    expect(await names()).toEqual(['Awa Sy']);
+  });
+});

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { columnLetter, IMPORT_FIELDS, importFieldLabel } from '../../../common/rules/imports.js';
+import { SelectField, useLanguage } from '../ui';
+import OptionsSheet from './OptionsSheet';
+
+// What each column of the file is read as.
+const ColumnsSheet = ({ flow: { kind, preview, adjust }, ...sheet }) => {
+  const { t, format } = useLanguage();
+  const { columns } = preview.layout;
+  const [chosen, setChosen] = useState(null);
+  const fields = chosen ?? columns.map(({ field }) => field);
+  const options = IMPORT_FIELDS[kind].map((value) => ({ value, label: importFieldLabel(t, value) }));
+
+  // A field comes from one column, so giving it to this one takes it from any other.
+  const assign = (column, field) =>
+    setChosen(fields.map((other, index) => (index === column ? field : other === field ? null : other)));
+
+  return (
+    <OptionsSheet {...sheet} onApply={chosen && (() => adjust({ columns: chosen }))}>
+      {columns.map(
+        ({ heading, example }, index) =>
+          Boolean(heading || example) && (
+            <SelectField
+              key={index}
+              label={heading || t('imports.columns.column', { letter: columnLetter(index) })}
+              hint={format.parts(t('imports.columns.column', { letter: columnLetter(index) }), example)}
+              placeholder={t('imports.columns.unread')}
+              options={options}
+              value={fields[index]}
+              onChange={(field) => assign(index, field)}
+            />
+          ),
+      )}
+    </OptionsSheet>
+  );
+};
+
+export default ColumnsSheet;

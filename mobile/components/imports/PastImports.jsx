@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { MAX_PAGE_SIZE } from '../../../common/rules/filters.js';
+import { useRead } from '../../hooks/useRead';
+import { ActionRow, Badge, Card, Loaded, Text, useLanguage } from '../ui';
+import LongRows from './LongRows';
+import PastImportSheet from './PastImportSheet';
+
+// The imports of one kind, newest first.
+const PastImports = ({ kind }) => {
+  const { t, format } = useLanguage();
+  const query = useRead(`/imports/${kind}`, { pageSize: MAX_PAGE_SIZE });
+  const [opened, setOpened] = useState(null);
+
+  const renderImport = (past) => (
+    <ActionRow
+      key={past.id}
+      title={past.fileName}
+      note={format.parts(format.dateTime(past.importedAt), past.userName)}
+      end={
+        past.undoneAt ? (
+          <Badge label={t('imports.past.undone')} />
+        ) : (
+          <Badge tone="success" icon="add" label={format.number(past.created)} />
+        )
+      }
+      onPress={() => setOpened(past)}
+    />
+  );
+
+  return (
+    <>
+      <Loaded query={query}>
+        {({ items }) =>
+          items.length > 0 ? (
+            <LongRows title={t('imports.past.title')} items={items} renderItem={renderImport} />
+          ) : (
+            <Card title={t('imports.past.title')}>
+              <Text variant="note" tone="quiet">
+                {t('imports.past.empty')}
+              </Text>
+            </Card>
+          )
+        }
+      </Loaded>
+      {opened && <PastImportSheet {...opened} onClose={() => setOpened(null)} />}
+    </>
+  );
+};
+
+export default PastImports;
