@@ -1,7 +1,8 @@
 export default {
   dashboard: {
-    activeCourses: 'Active courses',
-    archived: { one: '1 archived', other: '%{number} archived' },
+    filtersSet: { one: '1 filter on', other: '%{count} filters on' },
+    activeCourses: 'Courses',
+    archived: { one: '+ 1 archived', other: '+ %{number} archived' },
     notBy: {
       cooperative: 'Not filtered by cooperative',
       gender: 'Not filtered by gender',

@@ -1,7 +1,8 @@
 export default {
   dashboard: {
-    activeCourses: 'Formations actives',
-    archived: { one: '%{number} archivée', other: '%{number} archivées' },
+    filtersSet: { one: '1 filtre actif', other: '%{count} filtres actifs' },
+    activeCourses: 'Formations',
+    archived: { one: '+ %{number} archivée', other: '+ %{number} archivées' },
     notBy: {
       cooperative: 'Sans filtre par coopérative',
       gender: 'Sans filtre par sexe',

@@ -36,9 +36,9 @@ export default {
     birthUnreadable: 'Saisissez une année (1994) ou une date (25/03/1994)',
     noCooperative: 'Aucune',
     noExtraSpecialty: 'Aucune',
-    saveAndAdd: 'Enregistrer et en ajouter un autre',
+    saveAndAdd: 'Enregistrer, puis suivant',
     registered: { female: '%{name} est enregistrée', male: '%{name} est enregistré' },
-    savedOnDevice: 'Fiche enregistrée sur cet appareil : %{name}',
+    savedOnDevice: 'Fiche enregistrée sur cet appareil : %{name}',
     draftRestored: 'Votre saisie en cours a été conservée.',
     startOver: 'Recommencer',
     listsMissing:
@@ -51,10 +51,10 @@ export default {
       male: 'Inscrit à aucune formation pour l’instant',
     },
     noCoursesHint: 'Ouvrez une formation pour y inscrire des apprenants.',
-    marks: { present: 'Présences : %{count}', absent: 'Absences : %{count}', excused: 'Excusées : %{count}' },
+    marks: { present: 'Présences : %{count}', absent: 'Absences : %{count}', excused: 'Excusées : %{count}' },
     remove: {
-      title: 'Supprimer %{name} ?',
-      along: 'Avec la fiche disparaissent :',
+      title: 'Supprimer %{name} ?',
+      along: 'Avec la fiche disparaissent :',
       enrollments: { one: '1 inscription', other: '%{count} inscriptions' },
       marks: { one: '1 relevé de présence', other: '%{count} relevés de présence' },
       documents: { one: '1 document', other: '%{count} documents' },
@@ -66,6 +66,6 @@ export default {
   staleForm: {
     message:
       'Cette fiche a changé pendant votre saisie. Le formulaire réunit ces changements et les vôtres. Vérifiez-le, puis enregistrez à nouveau.',
-    theirs: '%{field}, valeur enregistrée ailleurs : %{value}',
+    theirs: '%{field}, valeur enregistrée ailleurs : %{value}',
   },
 };

@@ -55,7 +55,7 @@ const StudentsScreen = () => {
         {...rows}
         {...sorting}
         label={t('tabs.students')}
-        header={<StudentFilters filters={filters} onChange={setFilters} />}
+        header={<StudentFilters filters={filters} onChange={setFilters} onClear={clearFilters} />}
         empty={empty}
         onOpen={({ id }) => router.push(`/students/${id}`)}
       />

@@ -38,7 +38,7 @@ const TeachersScreen = () => {
         {...rows}
         {...sorting}
         label={t('tabs.teachers')}
-        header={<TeacherFilters filters={filters} onChange={setFilters} />}
+        header={<TeacherFilters filters={filters} onChange={setFilters} onClear={clearFilters} />}
         empty={empty}
         onOpen={({ id }) => router.push(`/teachers/${id}`)}
       />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCan } from '../../hooks/useCan';
 import { useReference } from '../../hooks/useReference';
 import { hasVillages } from '../places/villageSearch';
+import useAddTrainingFields from '../reference/useAddTrainingFields';
 import { Card, EmptyState, Rows, useLanguage } from '../ui';
 import FirstStep from './FirstStep';
 
@@ -11,6 +12,7 @@ const FirstSteps = () => {
   const reference = useReference();
   const mayEdit = useCan('edit');
   const mayAdminister = useCan('administer');
+  const [addFields, isAdding] = useAddTrainingFields();
 
   if (!mayEdit) {
     return (
@@ -37,7 +39,7 @@ const FirstSteps = () => {
       link('actions.import', '/import/places'),
     ]),
     listStep('specialties', reference.specialties.length > 0, [
-      link('dashboard.start.addFields', '/settings/specialties'),
+      { label: t('dashboard.start.addFields'), loading: isAdding, onPress: addFields },
     ]),
   ];
   const steps = [

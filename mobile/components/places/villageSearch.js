@@ -1,19 +1,21 @@
 import { allNames } from '../../../common/rules/reference.js';
 import { searchKey, searchWords } from '../../../common/rules/text.js';
+import { referenceOptions } from './referenceOptions';
 
-// Folding thousands of names is the slow part, so it is done once for each version of the list.
+// Folding thousands of names is the slow part, so it is done once for each list and language.
 const indexes = new WeakMap();
 
 const isVillage = ({ level }) => level === 'village';
 
 export const hasVillages = (reference) => reference.regions.some(isVillage);
 
-const indexVillages = ({ regions, pathOf }) => {
-  const keys = new Map(regions.map((region) => [region.id, allNames(region).map(searchKey)]));
-  return regions.filter(isVillage).map(({ id }) => ({
+const indexVillages = (reference) => {
+  const keys = new Map(reference.regions.map((region) => [region.id, allNames(region).map(searchKey)]));
+  return referenceOptions(reference, reference.regions.filter(isVillage)).map(({ value: id }) => ({
     id,
     names: keys.get(id),
-    path: pathOf(id)
+    path: reference
+      .pathOf(id)
       .flatMap((region) => keys.get(region.id))
       .join(' '),
   }));
@@ -28,12 +30,10 @@ const rankOf = ({ names }, words, whole) => {
 /** The ids of the villages that match by any of their names or by the places above them, likeliest first. */
 export const searchVillages = (reference, search) => {
   const words = searchWords(search);
-  if (words.length === 0) return reference.regions.filter(isVillage).map(({ id }) => id);
-
-  if (!indexes.has(reference.regions)) indexes.set(reference.regions, indexVillages(reference));
+  if (!indexes.has(reference.nameOf)) indexes.set(reference.nameOf, indexVillages(reference));
   const whole = words.join('');
   return indexes
-    .get(reference.regions)
+    .get(reference.nameOf)
     .filter(({ path }) => words.every((word) => path.includes(word)))
     .map((village) => ({ id: village.id, rank: rankOf(village, words, whole) }))
     .sort((first, second) => first.rank - second.rank)

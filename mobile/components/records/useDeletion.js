@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import { confirm, notify, useAction, useLanguage } from '../ui';
+import { goBack } from '../ui/goBack';
 
 /** Gives the action that deletes the person on screen, once `describe()` has been agreed to, and returns to their list. */
 export const useDeletion = ({ name, list, describe, remove }) => {
@@ -11,8 +11,7 @@ export const useDeletion = ({ name, list, describe, remove }) => {
     if (!(await confirm({ title, message: await describe(), confirmLabel: label, danger: true }))) return;
     await remove();
     notify.success(t('students.remove.done'));
-    if (router.canGoBack()) router.back();
-    else router.replace(list);
+    goBack(list);
   });
 
   return { label, icon: 'trash-outline', danger: true, loading, onPress };

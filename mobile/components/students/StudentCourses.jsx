@@ -1,9 +1,8 @@
 import { MARKS } from '../../../common/rules/attendance.js';
 import { useCan } from '../../hooks/useCan';
+import { MARK_LOOKS } from '../attendance/markLooks';
 import CourseEntry from '../records/CourseEntry';
 import { Badge, Card, Row, Rows, Text, useLanguage } from '../ui';
-
-const MARK_TONES = { present: 'success', absent: 'danger', excused: 'warning' };
 
 // The courses that a student is enrolled in, newest first, with their attendance in each.
 const StudentCourses = ({ student: { enrollments, gender } }) => {
@@ -33,7 +32,7 @@ const StudentCourses = ({ student: { enrollments, gender } }) => {
             {MARKS.filter((mark) => enrollment[`${mark}Count`] > 0).map((mark) => (
               <Badge
                 key={mark}
-                tone={MARK_TONES[mark]}
+                tone={MARK_LOOKS[mark].tone}
                 label={t(`students.marks.${mark}`, { count: enrollment[`${mark}Count`] })}
               />
             ))}

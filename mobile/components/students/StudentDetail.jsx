@@ -33,12 +33,12 @@ const StudentDetail = ({ student }) => {
         start={
           <>
             <StudentFacts student={student} />
-            <StudentCourses student={student} />
+            <StudentDocuments student={student} />
           </>
         }
         end={
           <>
-            <StudentDocuments student={student} />
+            <StudentCourses student={student} />
             <Rows>
               <ActionRow
                 icon="time-outline"

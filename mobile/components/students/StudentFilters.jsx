@@ -18,12 +18,12 @@ export const STUDENT_FILTERS = [
 ];
 
 // The search and pills above the students. A cooperative shows only when the dashboard hands one over.
-const StudentFilters = ({ filters, onChange }) => {
+const StudentFilters = ({ filters, onChange, onClear }) => {
   const { t } = useLanguage();
   const bind = bindFilters(filters, onChange);
 
   return (
-    <ListFilters search={{ ...bind('search'), placeholder: t('students.search') }}>
+    <ListFilters onClear={onClear} search={{ ...bind('search'), placeholder: t('students.search') }}>
       <PlaceFilter {...bind('regionId')} />
       {filters.cooperativeId && <CooperativeFilter {...bind('cooperativeId')} regionId={filters.regionId} />}
       <SpecialtyFilter {...bind('specialtyId')} />

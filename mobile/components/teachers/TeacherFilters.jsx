@@ -10,13 +10,13 @@ import { roleOptions } from './roleOptions';
 export const TEACHER_FILTERS = ['search', 'regionId', 'specialtyId', 'gender', 'role', 'qualification'];
 
 // The search and pills above the teachers. A place shows only when the dashboard hands one over.
-const TeacherFilters = ({ filters, onChange }) => {
+const TeacherFilters = ({ filters, onChange, onClear }) => {
   const { t } = useLanguage();
   const bind = bindFilters(filters, onChange);
   const qualifications = useRead('/qualifications').data?.items ?? [];
 
   return (
-    <ListFilters search={{ ...bind('search'), placeholder: t('teachers.search') }}>
+    <ListFilters onClear={onClear} search={{ ...bind('search'), placeholder: t('teachers.search') }}>
       {filters.regionId && <PlaceFilter {...bind('regionId')} />}
       <SpecialtyFilter {...bind('specialtyId')} />
       <GenderFilter {...bind('gender')} />

@@ -1,11 +1,14 @@
+import RequirePermission from '../../../components/accounts/RequirePermission';
 import RecordLoader from '../../../components/records/RecordLoader';
 import StudentForm from '../../../components/students/StudentForm';
 
 // Edits a student.
 const EditStudentScreen = () => (
-  <RecordLoader section="students" outlives>
-    {(student) => <StudentForm key={student.id} student={student} />}
-  </RecordLoader>
+  <RequirePermission permission="edit">
+    <RecordLoader section="students" outlives>
+      {(student) => <StudentForm key={student.id} student={student} />}
+    </RecordLoader>
+  </RequirePermission>
 );
 
 export default EditStudentScreen;

@@ -1,11 +1,14 @@
+import RequirePermission from '../../../components/accounts/RequirePermission';
 import RecordLoader from '../../../components/records/RecordLoader';
 import TeacherForm from '../../../components/teachers/TeacherForm';
 
 // Edits a teacher.
 const EditTeacherScreen = () => (
-  <RecordLoader section="teachers" outlives>
-    {(teacher) => <TeacherForm key={teacher.id} teacher={teacher} />}
-  </RecordLoader>
+  <RequirePermission permission="edit">
+    <RecordLoader section="teachers" outlives>
+      {(teacher) => <TeacherForm key={teacher.id} teacher={teacher} />}
+    </RecordLoader>
+  </RequirePermission>
 );
 
 export default EditTeacherScreen;
