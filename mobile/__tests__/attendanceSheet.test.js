@@ -6,6 +6,7 @@ import {
   recordsToSend,
   sheetRows,
   withMarks,
+  withoutSaved,
   withRestPresent,
 } from '../components/attendance/sheet';
 
@@ -72,6 +73,22 @@ test('All present fills the blanks and keeps the marks already made, saved or no
   const rows = sheetRows(ROLL, marks, withRestPresent(edits, sheetRows(ROLL, marks, edits)));
   expect(rows.map((row) => row.status)).toEqual(['excused', 'absent', 'present', 'present']);
   expect(countMarks(rows)).toEqual({ present: 2, absent: 1, excused: 1 });
+});
+
+describe('after a save', () => {
+  const edits = tap([], tap([], {}, AWA, 'present'), BABA, 'present');
+
+  test('only the marks tapped while it was on its way stay unsaved', () => {
+    const since = tap([], tap([], edits, BABA, 'absent'), COUMBA, 'excused');
+    expect(Object.keys(withoutSaved(since, edits))).toEqual([BABA, COUMBA]);
+  });
+
+  test('a conflict stays beside the other mark, and no longer conflicts once seen', () => {
+    const current = stored(AWA, 'excused');
+    const left = withoutSaved(edits, edits, [{ studentId: AWA, code: 'updated_elsewhere', current }]);
+    expect(left).toEqual({ [AWA]: { status: 'present', theirs: 'excused', updatedAt: EARLIER } });
+    expect(markConflicts(sent([current], left)[0], current)).toBe(false);
+  });
 });
 
 describe('the dates on offer', () => {

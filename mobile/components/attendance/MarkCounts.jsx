@@ -5,10 +5,10 @@ import { Badge, Row, useLanguage } from '../ui';
 import { MARK_LOOKS } from './markLooks';
 
 // How many were present, and how many absent or excused if any were.
-const MarkCounts = ({ counts }) => {
+const MarkCounts = ({ counts, style }) => {
   const { t } = useLanguage();
   return (
-    <Row gap={space.xs} style={styles.counts}>
+    <Row gap={space.xs} style={[styles.counts, style]}>
       {MARKS.filter((status) => status === 'present' || counts[status] > 0).map((status) => (
         <Badge
           key={status}

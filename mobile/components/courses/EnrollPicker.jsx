@@ -4,24 +4,18 @@ import { cardSurface, sizes, space } from '../../config/theme';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { bindFilters } from '../filters/bindFilters';
-import CooperativeFilter from '../filters/CooperativeFilter';
-import GenderFilter from '../filters/GenderFilter';
-import SpecialtyFilter from '../filters/SpecialtyFilter';
-import PlaceFilter from '../places/PlaceFilter';
-import { Badge, Button, FilterBar, notify, Pill, Row, Screen, useAction, useLanguage, useLeaveGuard } from '../ui';
+import { Badge, Button, notify, OptionRow, Pill, Row, Screen, useAction, useLanguage, useLeaveGuard } from '../ui';
 import { goBack } from '../ui/goBack';
+import CandidateFilters, { CANDIDATE_FILTERS } from './CandidateFilters';
 import CandidateRow from './CandidateRow';
 import CourseFullNotice from './CourseFullNotice';
 import { enroll, freeSeats } from './enrollments';
 import StudentResults from './StudentResults';
 
-const FILTERS = ['search', 'regionId', 'cooperativeId', 'specialtyId', 'gender'];
-
 // Picks students from the whole register. Ticks stay through every search, and stop at the last seat.
 const EnrollPicker = ({ frame, course, roll }) => {
   const { t } = useLanguage();
-  const { filters, setFilters } = useAddressFilters(FILTERS);
+  const { filters, setFilters } = useAddressFilters(CANDIDATE_FILTERS);
   const found = usePagedRead('/students', filters);
   const enrolledIds = useMemo(() => new Set(roll.items.map(({ studentId }) => studentId)), [roll]);
   const [ticked, setTicked] = useState([]);
@@ -30,25 +24,20 @@ const EnrollPicker = ({ frame, course, roll }) => {
   const chosen = ticked.filter(({ id }) => !enrolledIds.has(id));
   const chosenIds = chosen.map(({ id }) => id);
   const seatsLeft = freeSeats(course) - chosen.length;
-  const showsChosen = isReviewing && chosen.length > 0;
-  const others = found.records.filter(({ id }) => !enrolledIds.has(id) && !chosenIds.includes(id));
-  const mayTickAll =
-    !showsChosen && found.records.length === found.total && others.length > 1 && others.length <= seatsLeft;
+  const candidates = found.records.filter(({ id }) => !enrolledIds.has(id));
+  const untickedIn = (students) => students.filter(({ id }) => !chosenIds.includes(id));
   const leave = useLeaveGuard(chosen.length > 0);
+  if (isReviewing && chosen.length === 0) setReviewing(false);
 
-  const bind = bindFilters(filters, (changes) => {
+  const narrow = (changes) => {
     setReviewing(false);
     setFilters(changes);
-  });
-
-  const tick = (students) => {
-    setReviewing(false);
-    setTicked([...chosen, ...students]);
   };
 
-  const toggle = useStableCallback((student) => {
-    if (chosenIds.includes(student.id)) setTicked(chosen.filter(({ id }) => id !== student.id));
-    else if (seatsLeft > 0) tick([student]);
+  const toggle = useStableCallback((...students) => {
+    const unticked = untickedIn(students);
+    if (unticked.length === 0) setTicked(chosen.filter(({ id }) => !students.some((student) => student.id === id)));
+    else if (unticked.length <= seatsLeft) setTicked([...chosen, ...unticked]);
     else notify.warning(t('errors.course_full'));
   });
 
@@ -58,6 +47,16 @@ const EnrollPicker = ({ frame, course, roll }) => {
     leave(() => goBack(frame.back));
   });
 
+  const remaining = untickedIn(candidates).length;
+  const allFit = found.records.length === found.total && candidates.length > 1 && remaining <= seatsLeft;
+  const tickAll = (
+    <OptionRow
+      multiple
+      label={t('courses.enroll.selectAll', { count: candidates.length })}
+      checked={remaining === 0}
+      onPress={() => toggle(...candidates)}
+    />
+  );
   const footer = (
     <Button
       label={t('courses.enroll.confirm', { count: chosen.length })}
@@ -70,20 +69,7 @@ const EnrollPicker = ({ frame, course, roll }) => {
   return (
     <Screen {...frame} subtitle={course.title} scroll={false} footer={footer}>
       <View style={styles.tools}>
-        <FilterBar search={{ ...bind('search'), placeholder: t('students.search') }}>
-          {chosen.length > 0 && (
-            <Pill
-              icon="checkmark"
-              label={t('shell.selected', { count: chosen.length })}
-              active={showsChosen}
-              onPress={() => setReviewing(!showsChosen)}
-            />
-          )}
-          <PlaceFilter {...bind('regionId')} />
-          <CooperativeFilter {...bind('cooperativeId')} regionId={filters.regionId ?? course.villageId} />
-          <SpecialtyFilter {...bind('specialtyId')} />
-          <GenderFilter {...bind('gender')} />
-        </FilterBar>
+        <CandidateFilters filters={filters} nearId={course.villageId} onChange={narrow} />
         {freeSeats(course) === 0 ? (
           <CourseFullNotice />
         ) : (
@@ -92,18 +78,19 @@ const EnrollPicker = ({ frame, course, roll }) => {
               tone={seatsLeft > 0 ? 'info' : 'warning'}
               label={seatsLeft > 0 ? t('courses.enroll.seatsLeft', { count: seatsLeft }) : t('errors.course_full')}
             />
-            {mayTickAll && (
-              <Button
-                variant="text"
-                label={t('courses.enroll.selectAll', { count: others.length })}
-                onPress={() => tick(others)}
+            {chosen.length > 0 && (
+              <Pill
+                icon="checkmark"
+                label={t('shell.selected', { count: chosen.length })}
+                active={isReviewing}
+                onPress={() => setReviewing(!isReviewing)}
               />
             )}
           </Row>
         )}
       </View>
       <StudentResults
-        results={showsChosen ? { query: found.query, records: chosen } : found}
+        results={isReviewing ? { query: found.query, records: chosen } : found}
         renderStudent={(student) => (
           <CandidateRow
             student={student}
@@ -112,6 +99,7 @@ const EnrollPicker = ({ frame, course, roll }) => {
             onToggle={toggle}
           />
         )}
+        ListHeaderComponent={allFit && !isReviewing ? tickAll : null}
         style={styles.list}
         contentContainerStyle={styles.rows}
       />
@@ -121,7 +109,7 @@ const EnrollPicker = ({ frame, course, roll }) => {
 
 const styles = StyleSheet.create({
   tools: { gap: space.md, paddingVertical: space.md },
-  seats: { minHeight: sizes.touch, marginTop: -space.xs, marginBottom: -space.sm },
+  seats: { minHeight: sizes.touch, alignContent: 'center', marginVertical: -6 },
   list: { ...cardSurface, flexGrow: 0, marginBottom: space.md },
   rows: { paddingHorizontal: space.md, paddingVertical: space.xs },
 });

@@ -1,19 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
-import { Button, Rows, Text, useLanguage } from '../ui';
+import { Button, Rows, SearchBox, Text, useLanguage } from '../ui';
 
-export const FIRST_ROWS = 6;
+const FIRST_ROWS = 6;
 const MORE_ROWS = 50;
 
-// A card that starts with a few rows, so that what lies below stays within reach. `children` go above them.
-const FoldedRows = ({ items, renderRow, emptyMessage, children }) => {
+// A card that starts with a few rows, so that what lies below stays within reach. Unfolding it also shows `search`.
+const FoldedRows = ({ items, renderRow, emptyMessage, search, children }) => {
   const { t } = useLanguage();
   const [limit, setLimit] = useState(FIRST_ROWS);
 
   return (
     <Rows>
       {children}
+      {search && limit > FIRST_ROWS && <SearchBox {...search} style={styles.search} />}
       {items.slice(0, limit).map(renderRow)}
       {items.length === 0 && (
         <Text tone="quiet" center style={styles.empty}>
@@ -32,6 +33,6 @@ const FoldedRows = ({ items, renderRow, emptyMessage, children }) => {
   );
 };
 
-const styles = StyleSheet.create({ empty: { padding: space.xl } });
+const styles = StyleSheet.create({ search: { margin: space.md }, empty: { padding: space.xl } });
 
 export default FoldedRows;

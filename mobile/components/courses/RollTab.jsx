@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useRead } from '../../hooks/useRead';
-import { ActionRow, Loaded, SearchBox, useLanguage } from '../ui';
+import { ActionRow, Loaded, useLanguage } from '../ui';
 import EnrollmentRow from './EnrollmentRow';
-import FoldedRows, { FIRST_ROWS } from './FoldedRows';
+import FoldedRows from './FoldedRows';
 import { useRollSearch } from './useRollSearch';
 
 const NOBODY = [];
@@ -17,24 +17,22 @@ const RollTab = ({ course, mayChange }) => {
   return (
     <Loaded query={query}>
       {() => (
-        <>
-          {(roll.length > FIRST_ROWS || searchBox.value !== '') && <SearchBox {...searchBox} />}
-          <FoldedRows
-            items={roll.filter(isFound)}
-            renderRow={(enrollment) => (
-              <EnrollmentRow key={enrollment.studentId} enrollment={enrollment} mayChange={mayChange} />
-            )}
-            emptyMessage={t(roll.length > 0 ? 'shell.noMatches' : 'courses.roll.empty')}
-          >
-            {mayChange && (
-              <ActionRow
-                icon="person-add-outline"
-                title={t('courses.enroll.action')}
-                onPress={() => router.push(`/courses/${course.id}/enroll`)}
-              />
-            )}
-          </FoldedRows>
-        </>
+        <FoldedRows
+          items={roll.filter(isFound)}
+          renderRow={(enrollment) => (
+            <EnrollmentRow key={enrollment.studentId} enrollment={enrollment} mayChange={mayChange} />
+          )}
+          search={searchBox}
+          emptyMessage={t(roll.length > 0 ? 'shell.noMatches' : 'courses.roll.empty')}
+        >
+          {mayChange && (
+            <ActionRow
+              icon="person-add-outline"
+              title={t('courses.enroll.action')}
+              onPress={() => router.push(`/courses/${course.id}/enroll`)}
+            />
+          )}
+        </FoldedRows>
       )}
     </Loaded>
   );

@@ -1,15 +1,17 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { useRead } from '../../hooks/useRead';
 import { useUnsent } from '../../hooks/useUnsent';
 import MarkCounts from '../attendance/MarkCounts';
 import UnsentBadge from '../sync/UnsentBadge';
-import { ActionRow, Loaded, useLanguage } from '../ui';
+import { ActionRow, Loaded, useIsWide, useLanguage } from '../ui';
 import FoldedRows from './FoldedRows';
 import RemoveButton from './RemoveButton';
 
 // The dates on which a course's attendance was taken. Each opens its sheet.
 const SessionsTab = ({ course: { id }, mayChange }) => {
   const { t, format } = useLanguage();
+  const isWide = useIsWide();
   const unsent = useUnsent();
   const query = useRead('/courses/:id/sessions', { id });
 
@@ -23,7 +25,7 @@ const SessionsTab = ({ course: { id }, mayChange }) => {
         end={
           <>
             {unsent.session(id, sessionDate) && <UnsentBadge iconOnly />}
-            <MarkCounts counts={counts} />
+            <MarkCounts counts={counts} style={!isWide && styles.ownLine} />
           </>
         }
         controls={
@@ -49,5 +51,7 @@ const SessionsTab = ({ course: { id }, mayChange }) => {
     </Loaded>
   );
 };
+
+const styles = StyleSheet.create({ ownLine: { width: '100%' } });
 
 export default SessionsTab;
