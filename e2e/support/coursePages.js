@@ -1,0 +1,8 @@
+import { signIn } from './fixtures.js';
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+export const openCourse = async (page, backend, role, course) => {
+  await signIn(page, backend, role);
+  await page.goto(`/courses/${course.id}`);
+};
