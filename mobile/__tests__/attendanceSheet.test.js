@@ -3,6 +3,7 @@ import {
   countMarks,
   latestSessionDate,
   recentSessionDates,
+  recordsOffRoll,
   recordsToSend,
   sheetRows,
   withMarks,
@@ -55,6 +56,13 @@ describe('what a sheet sends', () => {
 
   test('a mark that someone else has since made too is not sent', () => {
     expect(sent(everyonePresent, tap([], {}, AWA, 'present'))).toEqual([]);
+  });
+
+  test('the mark of a walk-in who has lost their seat is still sent', () => {
+    const edits = tap([], tap([], {}, AWA, 'present'), BABA, 'present');
+    expect(recordsOffRoll(sheetRows(ROLL.slice(1), [], edits), edits)).toEqual([
+      { studentId: AWA, status: 'present', marked: true, updatedAt: null },
+    ]);
   });
 
   test.each([

@@ -38,7 +38,7 @@ const AttendanceSheet = ({ frame, course, roll, sessions }) => {
       />
       <Button
         label={t('actions.save')}
-        disabled={sheet.rows.length === 0}
+        disabled={sheet.rows.length === 0 && !sheet.unsavedDates.includes(sheet.date)}
         loading={isSaving}
         onPress={submit}
         style={styles.save}

@@ -63,6 +63,15 @@ export const recordsToSend = (rows) =>
     return isStoredAs(row, status) ? [] : { studentId, status, marked, updatedAt: edit.updatedAt };
   });
 
+/** The marks of those who left the roll after being marked, such as a walk-in refused a seat. They too must be sent. */
+export const recordsOffRoll = (rows, edits) => {
+  const enrolled = new Set(rows.map((row) => row.student.studentId));
+  const others = Object.keys(edits)
+    .filter((studentId) => !enrolled.has(studentId))
+    .map((studentId) => ({ studentId }));
+  return recordsToSend(sheetRows(others, [], edits));
+};
+
 /**
  * The edits left once `sent` is saved, but for the rows at `faults`. Marks tapped while it was on its way stay.
  * A conflict stays too, showing `theirs`: saving again then replaces a mark that the user has seen.

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { save } from '../../stores/register';
+import { saveAll } from '../../stores/register';
 import { confirm, notify, useAction, useLanguage } from '../ui';
-import { recordsToSend, withoutSaved } from './sheet';
+import { recordsOffRoll, recordsToSend, withoutSaved } from './sheet';
 
 /** Gives `[submit, busy]` for a `useSheet`. `onSaved` runs once the sheet shows what is still unsaved, if anything is. */
 export const useSaveSheet = (courseId, sheet, onSaved) => {
@@ -22,22 +22,21 @@ export const useSaveSheet = (courseId, sheet, onSaved) => {
       confirmLabel: t('actions.save'),
     });
 
-  const send = async (records) => {
-    const { queued } = await save('saveAttendance', {
-      courseId,
-      sessionDate: sheet.date,
-      records,
-      dateFromClock: sheet.dateFromClock,
-    });
+  const send = async (batches) => {
+    const session = { courseId, sessionDate: sheet.date, dateFromClock: sheet.dateFromClock };
+    const [{ queued }] = await saveAll(batches.map((records) => ['saveAttendance', { ...session, records }]));
     notify.success(t(queued ? 'attendance.queued' : 'attendance.saved'));
   };
 
   return useAction(async () => {
-    const records = recordsToSend(sheet.rows);
+    // Apart, since the roll alone can fill a sheet.
+    const batches = [recordsToSend(sheet.rows), recordsOffRoll(sheet.rows, sheet.edits)].filter(
+      ({ length }) => length > 0,
+    );
     const settle = (faults) => sheet.edit((edits) => withoutSaved(edits, sheet.edits, faults));
     try {
-      if (records.length === 0) notify.info(t('attendance.unchanged'));
-      else if (await isMeant()) await send(records);
+      if (batches.length === 0) notify.info(t('attendance.unchanged'));
+      else if (await isMeant()) await send(batches);
       else return;
     } catch (error) {
       if (!error.held) {

@@ -42,8 +42,13 @@ const EnrollPicker = ({ frame, course, roll }) => {
   });
 
   const [submit, isSaving] = useAction(async () => {
-    await enroll(course.id, chosenIds);
-    notify.success(t('courses.enroll.done', { count: chosenIds.length }));
+    try {
+      await enroll(course.id, chosenIds);
+      notify.success(t('courses.enroll.done', { count: chosenIds.length }));
+    } catch (error) {
+      if (!error.held) throw error;
+      notify.failure(error);
+    }
     leave(() => goBack(frame.back));
   });
 
