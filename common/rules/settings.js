@@ -1,13 +1,19 @@
 import { object } from 'yup';
 import { isTimeZone } from './dates.js';
 import { paragraph, text, wholeNumber } from './fields.js';
+import { cleanLine } from './text.js';
+import { hasKnownPlaceholders, MAX_UNDERTAKING_LINES } from './undertakings.js';
 
-const undertaking = () => paragraph().max(5000);
+const undertaking = () =>
+  paragraph()
+    .max(5000, 'undertaking_length')
+    .test('lines', 'undertaking_length', (words) => !words || words.split('\n').length <= MAX_UNDERTAKING_LINES)
+    .test('placeholders', 'placeholder_unknown', (words) => !words || hasKnownPlaceholders(words));
 
 export const settingsSchema = object({
   organisationName: text().max(150),
   timeZone: text().required().max(64).test('zone', 'time_zone_invalid', isTimeZone).default('UTC'),
-  publicUrl: text((address) => address.trim().replace(/\/$/, ''))
+  publicUrl: text((address) => cleanLine(address).replace(/\/$/, ''))
     .max(200)
     .matches(/^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i, 'address_invalid'),
   completionPercent: wholeNumber(1, 100, 'percent_range').required().default(75),

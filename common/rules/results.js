@@ -1,0 +1,47 @@
+import { array, object } from 'yup';
+import { MAX_CAPACITY } from './courses.js';
+import { decimal, reference, wholeNumber } from './fields.js';
+
+export const SCORE_FIELDS = ['scoreBefore', 'scoreAfter'];
+
+export const testScore = () =>
+  decimal()
+    .typeError('test_score_range')
+    .test({
+      name: 'range',
+      message: 'test_score_range',
+      skipAbsent: true,
+      test: (score) => score >= 0 && score <= 100 && Number(score.toFixed(2)) === score,
+    });
+
+/** A score that is left out stays as it is, and null clears it. `seen` holds the scores that the sender last read. */
+const scoreRowSchema = object({
+  studentId: reference().required(),
+  scoreBefore: testScore().default(undefined),
+  scoreAfter: testScore().default(undefined),
+  seen: object({ scoreBefore: decimal(), scoreAfter: decimal() }),
+});
+
+export const scoreSheetSchema = object({
+  records: array(scoreRowSchema.required())
+    .required()
+    .min(1)
+    .max(MAX_CAPACITY)
+    .test(
+      'once',
+      'student_repeated',
+      (rows) => !rows || new Set(rows.map((row) => row?.studentId)).size === rows.length,
+    ),
+});
+
+/** The fields in which saving `row` would change the stored enrollment. */
+export const changedScores = (row, stored) =>
+  SCORE_FIELDS.filter((field) => row[field] !== undefined && row[field] !== stored[field]);
+
+/** True when saving `row` would overwrite a score that its author has not seen. */
+export const scoresConflict = (row, stored) =>
+  changedScores(row, stored).some((field) => row.seen[field] !== stored[field]);
+
+const headCount = () => wholeNumber(0, 100_000, 'head_count_range');
+
+export const headCountSchema = object({ headCountFemale: headCount(), headCountMale: headCount() });
