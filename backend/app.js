@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { answerError, refuseUnknownRoute } from './middleware/errors.js';
 import { webApp } from './middleware/webApp.js';
 import { apiRouter } from './routes/index.js';
+import { verifyRouter } from './routes/verifyRouter.js';
 
 const PAGE_POLICY = {
   // SQLite runs as WebAssembly in the browser, and documents are previewed from blobs.
@@ -47,6 +48,7 @@ export const createApp = (site) => {
     refuseUnknownRoute,
   );
   app.use(helmet({ contentSecurityPolicy: { directives: PAGE_POLICY } }));
+  app.use('/verify', verifyRouter());
   app.use(webApp(), refuseUnknownRoute);
   app.use(answerError);
   return app;

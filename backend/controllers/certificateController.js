@@ -1,0 +1,40 @@
+import { listCourseCertificates, listStudentCertificates } from '../../common/queries/certificates.js';
+import { Refusal } from '../../common/rules/refusal.js';
+import { renderCertificates } from '../services/certificates/certificatePdf.js';
+import {
+  findCertificate,
+  issueCertificates,
+  readPrintRun,
+  replaceCertificate,
+  revokeCertificate,
+  verifyCertificate,
+} from '../services/certificates/certificateService.js';
+import { reading, writing } from './answers.js';
+import { downloading } from './downloading.js';
+
+export const ofCourse = reading(listCourseCertificates);
+export const ofStudent = reading(listStudentCertificates);
+export const verify = reading(verifyCertificate);
+export const issue = writing(200, (tx, { params }) => issueCertificates(tx, params.id));
+export const revoke = writing(200, (tx, { params }) => revokeCertificate(tx, params.code));
+export const replace = writing(200, (tx, { params }) => replaceCertificate(tx, params.code));
+
+export const printAll = downloading('certificates', async ({ site, params }, wording) => {
+  const certificates = await readPrintRun(site.reader, params.id, new Date().toISOString());
+  return {
+    body: await renderCertificates(site.reader, certificates, wording),
+    name: `${wording.t('certificates.title')} - ${certificates[0].facts.title}.pdf`,
+    about: { courseId: params.id },
+  };
+});
+
+export const printOne = downloading('certificates', async ({ site, params }, wording) => {
+  const { code, courseId, studentId, revokedAt, facts: frozen } = await findCertificate(site.reader, params.code);
+  if (revokedAt) throw new Refusal(409, 'certificate_revoked');
+  const facts = JSON.parse(frozen);
+  return {
+    body: await renderCertificates(site.reader, [{ code, facts }], wording),
+    name: `${wording.t('documentKind.certificate')} - ${facts.fullName}.pdf`,
+    about: { courseId, studentId },
+  };
+});

@@ -1,0 +1,47 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { translator } from '../../../common/locales/index.js';
+import { getSettings } from '../../../common/queries/settings.js';
+import { localName } from '../../../common/rules/reference.js';
+import { Refusal } from '../../../common/rules/refusal.js';
+import { longDateIn } from './longDate.js';
+import { renderOnLetterhead } from './stationery.js';
+
+const isolated = (name) => `\u2068${name}\u2069`;
+
+/** Gives the function that words a certificate's facts in one language. */
+const wordingIn = (language) => {
+  const t = (key, values) => translator(language)(`certificatePage.${key}`, values);
+  const longDate = longDateIn(language);
+  const named = (key, item) => t(key, { name: isolated(localName(item, language)) });
+  return ({ kind, gender, specialty, place, startDate, endDate, issuedOn }) => ({
+    heading: t(`heading.${kind}`),
+    lead: t(`lead.${gender}`),
+    completed: t(`completed.${gender}`, { course: t(`course.${kind}`) }),
+    details: [
+      t(startDate === endDate ? 'oneDay' : 'period', { start: longDate(startDate), end: longDate(endDate) }),
+      named('specialty', specialty),
+      named('place', place),
+      t('issued', { date: longDate(issuedOn) }),
+    ],
+    scan: t('scan'),
+  });
+};
+
+/** Arabic is always there. Beside it goes English when that is the language asked for, and otherwise French. */
+export const renderCertificates = async (db, certificates, wording) => {
+  const { publicUrl } = await getSettings(db);
+  if (!publicUrl) throw new Refusal(409, 'public_url_required');
+  if (certificates.length === 0) throw new Refusal(409, 'no_certificates');
+
+  const { default: qrcode } = await import('qrcode');
+  const beside = wording.language === 'en' ? 'en' : 'fr';
+  const [inLatin, inArabic] = [beside, 'ar'].map(wordingIn);
+  const address = `${publicUrl}/verify`;
+  const pages = [];
+  for (const { code, facts } of certificates) {
+    const qr = await qrcode.toString(`${address}/${code}`, { type: 'svg', margin: 0 });
+    pages.push({ ...facts, code, qr, latin: inLatin(facts), arabic: inArabic(facts) });
+    await letOthersRun();
+  }
+  return renderOnLetterhead(db, 'certificates', wording, { language: beside, address, certificates: pages });
+};

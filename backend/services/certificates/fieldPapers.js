@@ -1,0 +1,72 @@
+import { getCourse } from '../../../common/queries/courses.js';
+import { listEnrollments } from '../../../common/queries/enrollments.js';
+import { findRows } from '../../../common/queries/rows.js';
+import { getSettings } from '../../../common/queries/settings.js';
+import { localName } from '../../../common/rules/reference.js';
+import { Refusal } from '../../../common/rules/refusal.js';
+import { parseUndertaking, undertakingText } from '../../../common/rules/undertakings.js';
+import { longDateIn } from './longDate.js';
+import { renderOnLetterhead } from './stationery.js';
+
+const TO_FILL_BY_HAND = '.'.repeat(28);
+
+/** What both papers are made from: the course, its roll, and their villages by id. */
+export const readCourseRoll = async (db, id, now) => {
+  const course = await getCourse(db, { id }, now);
+  const { items: roll } = await listEnrollments(db, { id });
+  const villages = await findRows(db, 'regions', { id: [course, ...roll].map((record) => record.villageId) });
+  return { course, roll, villages: new Map(villages.map((village) => [village.id, village])) };
+};
+
+/** The sheet passes from hand to hand, so it prints nobody's phone or national ID. */
+export const renderSignInSheet = (db, { course, roll, villages }, wording) => {
+  const { language, t, format } = wording;
+  const villageOf = ({ villageId }) => localName(villages.get(villageId), language);
+  const lead = course.staff.find(({ role }) => role === 'lead');
+  return renderOnLetterhead(db, 'signInSheet', wording, {
+    kicker: t('paper.signInSheet'),
+    title: course.title,
+    facts: [
+      { label: t('field.sessionDate'), value: TO_FILL_BY_HAND, span: 2 },
+      { label: t('field.dates'), value: format.dateRange(course.startDate, course.endDate), span: 3 },
+      { label: t('field.place'), value: villageOf(course), span: 2 },
+      { label: t('field.leadTeacher'), value: lead?.name ?? TO_FILL_BY_HAND, span: 2 },
+    ],
+    headings: ['paper.number', 'field.fullName', 'field.village', 'field.gender', 'paper.signature'].map((key) =>
+      t(key),
+    ),
+    students: roll.map((student) => [student.fullName, villageOf(student), t(`gender.${student.gender}`)]),
+    walkIns: t('paper.walkIns'),
+    teacherSignature: t('paper.teacherSignature'),
+  });
+};
+
+/** The undertakings of the whole roll, or of the one student named. */
+export const renderUndertakings = async (db, { course, roll, villages }, wording, studentId) => {
+  const students = roll.filter((student) => !studentId || student.studentId === studentId);
+  if (students.length === 0) throw new Refusal(409, studentId ? 'not_enrolled' : 'nobody_enrolled');
+
+  const { language, t, format } = wording;
+  const settings = await getSettings(db);
+  const longDate = longDateIn(language);
+  const villageOf = ({ villageId }) => localName(villages.get(villageId), language);
+  return renderOnLetterhead(db, 'undertakings', wording, {
+    title: t('documentKind.undertaking'),
+    lines: parseUndertaking(undertakingText(language, settings)),
+    labels: { fullName: t('field.fullName'), birthDate: t('field.birthDate'), nationalId: t('field.nationalId') },
+    boxes: [t('paper.placeAndDate'), t('paper.signature')],
+    course: {
+      title: course.title,
+      place: villageOf(course),
+      startDate: longDate(course.startDate),
+      endDate: longDate(course.endDate),
+      organisationName: settings.organisationName ?? TO_FILL_BY_HAND,
+    },
+    students: students.map((student) => ({
+      fullName: student.fullName,
+      birthDate: student.birthYearOnly ? format.birth(student) : longDate(student.birthDate),
+      nationalId: student.nationalId ?? TO_FILL_BY_HAND,
+      village: villageOf(student),
+    })),
+  });
+};
