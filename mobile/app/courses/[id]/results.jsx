@@ -1,0 +1,14 @@
+import ResultsList from '../../../components/certificates/ResultsList';
+import { useResultQueries } from '../../../components/certificates/useResultQueries';
+import LoadedScreen from '../../../components/courses/LoadedScreen';
+import { useLanguage } from '../../../components/ui';
+
+// Who completed a course, their scores and their certificates.
+const ResultsScreen = () => {
+  const { t } = useLanguage();
+  const { id, queries } = useResultQueries();
+  const frame = { title: t('results.title'), back: `/courses/${id}`, width: 'detail' };
+  return <LoadedScreen key={id} readable as={ResultsList} frame={frame} queries={queries} />;
+};
+
+export default ResultsScreen;

@@ -1,0 +1,14 @@
+import ScoreSheet from '../../../components/certificates/ScoreSheet';
+import { useResultQueries } from '../../../components/certificates/useResultQueries';
+import LoadedScreen from '../../../components/courses/LoadedScreen';
+import { useLanguage } from '../../../components/ui';
+
+// Enters a course's test scores.
+const ScoresScreen = () => {
+  const { t } = useLanguage();
+  const { id, queries } = useResultQueries();
+  const frame = { title: t('scores.title'), back: `/courses/${id}/results`, width: 'form' };
+  return <LoadedScreen key={id} as={ScoreSheet} frame={frame} queries={queries} />;
+};
+
+export default ScoresScreen;

@@ -1,0 +1,34 @@
+import { Card, ProgressBar, Row, Text, useLanguage } from '../ui';
+
+// How many completed the course and by what rule, or why that is not known yet.
+const CompletionCard = ({ course, results }) => {
+  const { t, format } = useLanguage();
+  const { settled, completionPercent: percent, sessionsNeeded, sessionCount, items, total } = results;
+
+  if (!settled) {
+    const isAhead = ['planned', 'active'].includes(course.status);
+    return (
+      <Card title={t(isAhead ? 'results.notEnded' : 'results.noSessions', { date: format.date(course.endDate) })}>
+        <Text variant="note" tone="quiet">
+          {t('results.rule', { percent })}
+        </Text>
+      </Card>
+    );
+  }
+
+  const completed = items.filter((item) => item.completed).length;
+  return (
+    <Card>
+      <Row spread>
+        <Text variant="strong">{t('results.completedCount')}</Text>
+        <Text variant="title">{t('results.outOf', { part: completed, whole: total })}</Text>
+      </Row>
+      <ProgressBar value={completed / total} label={t('results.completedCount')} />
+      <Text variant="note" tone="quiet">
+        {t('results.ruleInSessions', { percent, part: sessionsNeeded, whole: sessionCount })}
+      </Text>
+    </Card>
+  );
+};
+
+export default CompletionCard;

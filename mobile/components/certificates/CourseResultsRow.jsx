@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { useRead } from '../../hooks/useRead';
+import { ActionRow, useLanguage } from '../ui';
+import StandingBadge from './StandingBadge';
+
+const NEEDING_ACTION = ['flagged', 'due'];
+
+// The course screen's way to the results. It says when a certificate needs someone's attention.
+const CourseResultsRow = ({ course }) => {
+  const { t } = useLanguage();
+  const { data } = useRead('/courses/:id/results', { id: course.id });
+  const standing = NEEDING_ACTION.find((wanted) => data?.items.some((item) => item.standing === wanted));
+  return (
+    <ActionRow
+      icon="ribbon-outline"
+      title={t(course.kind === 'awareness' ? 'results.withHeadCount' : 'results.title')}
+      end={standing && <StandingBadge standing={standing} />}
+      onPress={() => router.push(`/courses/${course.id}/results`)}
+    />
+  );
+};
+
+export default CourseResultsRow;

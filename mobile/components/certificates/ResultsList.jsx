@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { PRINTED_STANDINGS } from '../../../common/rules/certificates.js';
+import { useCan } from '../../hooks/useCan';
+import { refresh } from '../../stores/register';
+import { Button, EmptyState, RecordList, Screen, useIsWide, useLanguage } from '../ui';
+import { issueCertificates } from './certificateCalls';
+import CertificateSheet from './CertificateSheet';
+import PrintSheet from './PrintSheet';
+import ResultsSummary from './ResultsSummary';
+import { useResultLayouts } from './useResultLayouts';
+
+const keyOf = (item) => item.studentId;
+const isFlagged = (item) => item.standing === 'flagged';
+
+// A course's roll with each student's outcome, those to review first, and the one action that issues and prints.
+const ResultsList = ({ frame, course, results }) => {
+  const { t } = useLanguage();
+  const isWide = useIsWide();
+  const mayIssue = useCan('edit');
+  const layouts = useResultLayouts(results);
+  const [openedId, setOpenedId] = useState(null);
+  const [isPrinting, setPrinting] = useState(false);
+  const { items } = results;
+  const flagged = items.filter(isFlagged);
+  const opened = items.find((item) => item.studentId === openedId);
+  const dueCount = mayIssue ? items.filter((item) => item.standing === 'due').length : 0;
+
+  const print = (dueCount > 0 || items.some((item) => PRINTED_STANDINGS.includes(item.standing))) && {
+    label: t(dueCount > 0 ? 'certificates.issue' : 'certificates.printAll'),
+    icon: dueCount > 0 ? 'ribbon-outline' : 'print-outline',
+    onPress: () => setPrinting(true),
+  };
+
+  const open = ({ studentId, certificates }) =>
+    certificates.length > 0 ? setOpenedId(studentId) : router.push(`/students/${studentId}`);
+
+  return (
+    <Screen
+      {...frame}
+      subtitle={course.title}
+      scroll={false}
+      primaryAction={isWide && print}
+      footer={!isWide && print && <Button {...print} />}
+    >
+      <RecordList
+        {...layouts}
+        label={frame.title}
+        records={[...flagged, ...items.filter((item) => !isFlagged(item))]}
+        keyOf={keyOf}
+        onOpen={open}
+        onRefresh={refresh}
+        header={<ResultsSummary course={course} results={results} flaggedCount={flagged.length} />}
+        empty={<EmptyState icon="ribbon-outline" title={t('results.empty')} message={t('results.emptyHint')} />}
+      />
+      {opened && <CertificateSheet certificates={opened.certificates} onClose={() => setOpenedId(null)} />}
+      {isPrinting && (
+        <PrintSheet
+          url={`/courses/${course.id}/certificates.pdf`}
+          dueCount={dueCount}
+          onIssue={() => issueCertificates(course.id)}
+          onClose={() => setPrinting(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default ResultsList;

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useMayChange } from '../courses/useMayChange';
+import { ActionRow, Columns, Notice, Rows, useLanguage } from '../ui';
+import CompletionCard from './CompletionCard';
+import HeadCountRow from './HeadCountRow';
+import { gainText, scoreText } from './scoreWords';
+
+// A course's results as a whole, above its roll.
+const ResultsSummary = ({ course, results, flaggedCount }) => {
+  const { t, language } = useLanguage();
+  const mayChange = useMayChange(course);
+
+  const describeMeans = ({ gain, before, after }) =>
+    t('scores.means', {
+      gain: gainText(gain, language),
+      before: scoreText(before, language),
+      after: scoreText(after, language),
+    });
+
+  const measures = (
+    <Rows>
+      <ActionRow
+        icon="trending-up-outline"
+        title={t('scores.title')}
+        note={results.meanScores ? describeMeans(results.meanScores) : t('scores.none')}
+        onPress={mayChange ? () => router.push(`/courses/${course.id}/scores`) : undefined}
+      />
+      {course.kind === 'awareness' && <HeadCountRow course={course} mayChange={mayChange} />}
+    </Rows>
+  );
+
+  return (
+    <>
+      <Columns start={<CompletionCard course={course} results={results} />} end={measures} />
+      {flaggedCount > 0 && (
+        <Notice tone="warning" icon="flag-outline" message={t('certificates.flaggedCount', { count: flaggedCount })} />
+      )}
+    </>
+  );
+};
+
+export default ResultsSummary;

@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SCORE_FIELDS } from '../../../common/rules/results.js';
+import { colors, space } from '../../config/theme';
+import { Text, TextField, useLanguage } from '../ui';
+import { faultyFields } from './scoreEdits';
+import { scoreText } from './scoreWords';
+
+// One student's two scores. `onInput` is handed each input, and `onMove` the cell to go to next.
+const ScoreRow = ({ student, index, edit, onType, onInput, onMove }) => {
+  const { t, language, format } = useLanguage();
+  const faults = faultyFields(edit);
+
+  const note = (tone, words) => (
+    <Text role="alert" variant="note" tone={tone} style={scoreStyles.note}>
+      {words}
+    </Text>
+  );
+  const describeTheirs = ({ scoreBefore, scoreAfter }) =>
+    t('scores.savedElsewhere', { before: scoreText(scoreBefore, language), after: scoreText(scoreAfter, language) });
+
+  return (
+    <View style={scoreStyles.row}>
+      <View style={scoreStyles.line}>
+        <Text style={scoreStyles.name}>{student.fullName}</Text>
+        {SCORE_FIELDS.map((field) => (
+          <TextField
+            key={field}
+            ref={(input) => onInput(index, field, input)}
+            aria-label={format.parts(student.fullName, t(`scores.${field}`))}
+            keypad="decimal"
+            enterKeyHint="next"
+            blurOnSubmit={false}
+            maxLength={6}
+            invalid={faults.includes(field)}
+            value={edit?.[field] ?? scoreText(student[field], language, '')}
+            onChange={(typed) => onType(student, field, typed)}
+            onSubmitEditing={() => onMove(index + 1, field)}
+            style={scoreStyles.cell}
+          />
+        ))}
+      </View>
+      {faults.length > 0 && note('danger', t('errors.test_score_range'))}
+      {edit?.isContested && note('warning', describeTheirs(edit.seen))}
+    </View>
+  );
+};
+
+export const scoreStyles = StyleSheet.create({
+  row: { borderTopWidth: 1, borderTopColor: colors.line },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  name: { flex: 1 },
+  cell: { width: '24%', maxWidth: 110 },
+  note: { paddingHorizontal: space.md, paddingBottom: space.sm },
+});
+
+export default memo(ScoreRow);

@@ -1,0 +1,89 @@
+import { useCallback, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { SCORE_FIELDS } from '../../../common/rules/results.js';
+import { cardSurface, space } from '../../config/theme';
+import { Button, EmptyState, notify, Screen, Text, useLanguage } from '../ui';
+import { goBack } from '../ui/goBack';
+import ScoreRow, { scoreStyles } from './ScoreRow';
+import { useScoreSheet } from './useScoreSheet';
+
+const keyOf = (student) => student.studentId;
+
+// Both tests' scores for a whole roll. Enter moves down a column, as one goes through a pile of papers.
+const ScoreSheet = ({ frame, course, results: { items: roll } }) => {
+  const { t, format } = useLanguage();
+  const [inputs] = useState(() => new Map());
+  const focus = useCallback((index, field) => inputs.get(`${index} ${field}`)?.focus(), [inputs]);
+  const keepInput = useCallback((index, field, input) => void inputs.set(`${index} ${field}`, input), [inputs]);
+
+  const { edits, type, save, isSaving } = useScoreSheet(course.id, roll, {
+    onSaved: () => goBack(frame.back),
+    // The message names the student, whose line may be too far up a long roll to take the focus.
+    onFault: (index, field) => {
+      notify.error(format.parts(roll[index].fullName, t('errors.test_score_range')));
+      focus(index, field);
+    },
+  });
+
+  if (roll.length === 0) {
+    return (
+      <Screen {...frame} subtitle={course.title}>
+        <EmptyState icon="people-outline" title={t('results.empty')} message={t('results.emptyHint')} />
+      </Screen>
+    );
+  }
+
+  const renderItem = ({ item, index }) => (
+    <ScoreRow
+      student={item}
+      index={index}
+      edit={edits[item.studentId]}
+      onType={type}
+      onInput={keepInput}
+      onMove={focus}
+    />
+  );
+
+  return (
+    <Screen
+      {...frame}
+      subtitle={course.title}
+      scroll={false}
+      footer={<Button label={t('actions.save')} loading={isSaving} onPress={save} />}
+    >
+      <View style={styles.table}>
+        <View aria-hidden style={scoreStyles.line}>
+          <Text variant="label" tone="quiet" style={scoreStyles.name}>
+            {t('field.name')}
+          </Text>
+          {SCORE_FIELDS.map((field) => (
+            <Text key={field} variant="label" tone="quiet" center style={scoreStyles.cell}>
+              {t(`scores.${field}`)}
+            </Text>
+          ))}
+        </View>
+        <FlatList
+          data={roll}
+          keyExtractor={keyOf}
+          renderItem={renderItem}
+          initialNumToRender={12}
+          windowSize={7}
+          // Android takes the focus from an input whose row it clips.
+          removeClippedSubviews={false}
+          keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={
+            <Text variant="caption" tone="quiet" style={scoreStyles.note}>
+              {t('scores.hint')}
+            </Text>
+          }
+        />
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  table: { ...cardSurface, flexShrink: 1, marginVertical: space.md, overflow: 'hidden' },
+});
+
+export default ScoreSheet;

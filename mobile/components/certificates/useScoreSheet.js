@@ -1,0 +1,39 @@
+import { useCallback, useState } from 'react';
+import { useDraft } from '../../hooks/useDraft';
+import { read, refresh, send } from '../../stores/register';
+import { notify, useAction, useLanguage, useLeaveGuard } from '../ui';
+import { faultyFields, recordsOf, withNewerScores, withScore } from './scoreEdits';
+
+/** The unsaved scores of a course. `onFault(index, field)` gets the first cell that stops a save. */
+export const useScoreSheet = (courseId, roll, { onFault, onSaved }) => {
+  const { t } = useLanguage();
+  const [edits, setEdits] = useState({});
+  const records = recordsOf(edits, roll);
+  const isDirty = records.length > 0;
+  const leave = useLeaveGuard(isDirty);
+  useDraft(`scores:${courseId}`, { value: edits, isDirty, onRestore: setEdits });
+
+  const showNewerScores = async (rows) => {
+    await refresh();
+    const { items } = await read('/courses/:id/results', { id: courseId });
+    const stale = items.filter((item) => rows.some((row) => row.studentId === item.studentId));
+    setEdits((current) => withNewerScores(current, stale));
+  };
+
+  const [save, isSaving] = useAction(async () => {
+    const faults = roll.map(({ studentId }) => faultyFields(edits[studentId])[0]);
+    if (faults.some(Boolean)) return onFault(faults.findIndex(Boolean), faults.find(Boolean));
+    try {
+      if (isDirty) await send('put', `/courses/${courseId}/scores`, { records });
+    } catch (refusal) {
+      if (refusal.rows) await showNewerScores(refusal.rows.filter(({ code }) => code === 'updated_elsewhere'));
+      throw refusal;
+    }
+    notify.success(t('shell.saved'));
+    leave(onSaved);
+  });
+
+  const type = useCallback((...cell) => setEdits((current) => withScore(current, ...cell)), []);
+
+  return { edits, type, save, isSaving };
+};
