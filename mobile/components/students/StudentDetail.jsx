@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useCan } from '../../hooks/useCan';
 import { refresh, save } from '../../stores/register';
+import StudentCertificates from '../certificates/StudentCertificates';
 import StudentDocuments from '../documents/StudentDocuments';
 import { useDeletion } from '../records/useDeletion';
 import { ActionRow, Columns, Rows, Screen, useLanguage } from '../ui';
@@ -39,6 +40,7 @@ const StudentDetail = ({ student }) => {
         end={
           <>
             <StudentCourses student={student} />
+            <StudentCertificates student={student} />
             <Rows>
               <ActionRow
                 icon="time-outline"
