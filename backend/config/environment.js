@@ -1,21 +1,70 @@
+import { isIP } from 'node:net';
 import path from 'node:path';
 import envPaths from 'env-paths';
 
 /** A fault that whoever runs the server can put right. Its message is one plain sentence, shown without a stack. */
 export class OperatorError extends Error {}
 
+const LOG_LEVELS = ['error', 'warn', 'info', 'http'];
+const ADDRESS_BITS = { 4: 32, 6: 128 };
+
+const refuse = (env, name, expected) => {
+  throw new OperatorError(`${name} must be ${expected}, not "${env[name]}".`);
+};
+
+const wholeNumber = (env, name, fallback, most) => {
+  const text = env[name] || String(fallback);
+  return /^\d+$/.test(text) && Number(text) <= most ? Number(text) : refuse(env, name, `a number from 0 to ${most}`);
+};
+
+const folder = (env, name, fallback) => {
+  const resolved = path.resolve(env[name] || fallback);
+  if (resolved.split(path.sep).includes('node_modules')) {
+    refuse(env, name, 'a folder outside node_modules, which an upgrade erases');
+  }
+  return resolved;
+};
+
+// The message never quotes this one, since it holds a password.
+const databaseUrl = ({ DATABASE_URL: url }) => {
+  if (url && !(URL.canParse(url) && /^(mysql|mariadb):\/\/.+\/.+/.test(url) && !/%(?![0-9a-f]{2})/i.test(url))) {
+    throw new OperatorError(
+      'DATABASE_URL must look like mysql://user:password@host:3306/database, with any sign in the password percent-encoded.',
+    );
+  }
+  return url || undefined;
+};
+
+const isProxy = (text) => {
+  const [, address, bits = 1] = text.match(/^(.*?)(?:\/(\d+))?$/s);
+  return text === 'loopback' || (bits > 0 && bits <= ADDRESS_BITS[isIP(address)]);
+};
+
+// There is no way to trust everyone: a caller could then name any address, and escape the sign-in limits.
+const trustedProxies = (env) => {
+  if (env.TRUST_PROXY === 'none') return [];
+  const proxies = (env.TRUST_PROXY || 'loopback').split(',').map((text) => text.trim());
+  return proxies.every(isProxy)
+    ? proxies
+    : refuse(env, 'TRUST_PROXY', 'loopback, none or the addresses of your proxies');
+};
+
+const logLevel = (env) => {
+  const level = env.LOG_LEVEL || 'http';
+  return LOG_LEVELS.includes(level) ? level : refuse(env, 'LOG_LEVEL', `one of ${LOG_LEVELS.join(', ')}`);
+};
+
 export const readConfig = (env) => {
-  const port = Number(env.PORT || 4000);
-  if (!Number.isInteger(port) || port < 0 || port > 65535) {
-    throw new OperatorError(`PORT must be a number from 0 to 65535, not "${env.PORT}".`);
-  }
-  if (env.DATABASE_URL && !(URL.canParse(env.DATABASE_URL) && /^(mysql|mariadb):\/\/.+\/.+/.test(env.DATABASE_URL))) {
-    throw new OperatorError('DATABASE_URL must look like mysql://user:password@host:3306/database.');
-  }
+  const dataDir = folder(env, 'SANARA_DATA', envPaths('sanara', { suffix: '' }).data);
   return {
-    port,
+    port: wholeNumber(env, 'PORT', 4000, 65535),
     host: env.HOST || '127.0.0.1',
-    dataDir: path.resolve(env.SANARA_DATA || envPaths('sanara', { suffix: '' }).data),
-    databaseUrl: env.DATABASE_URL || undefined,
+    dataDir,
+    databaseUrl: databaseUrl(env),
+    trustProxy: trustedProxies(env),
+    logLevel: logLevel(env),
+    snapshotDir: folder(env, 'SNAPSHOT_DIR', path.join(dataDir, 'snapshots')),
+    snapshotsKept: wholeNumber(env, 'SNAPSHOTS_KEPT', 7, 365),
+    snapshotReserveMb: wholeNumber(env, 'SNAPSHOT_RESERVE_MB', 1024, 1_000_000_000),
   };
 };

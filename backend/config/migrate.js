@@ -1,25 +1,40 @@
 import { readdir } from 'node:fs/promises';
-import { Migrator } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, Migrator, sql } from 'kysely';
 import { OperatorError } from './environment.js';
 
 const FOLDER = new URL('../migrations/', import.meta.url);
 
-const getMigrations = async () => {
+export const knownMigrations = async () => (await readdir(FOLDER)).map((file) => file.replace(/\.js$/, '')).sort();
+
+/** The names of the migrations that a database has had, in order. Refuses one that is newer than the program. */
+export const appliedMigrations = async (db) => {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return [];
+  const rows = await db.selectFrom(DEFAULT_MIGRATION_TABLE).select('name').execute();
+  const known = await knownMigrations();
+  if (rows.some(({ name }) => !known.includes(name))) {
+    throw new OperatorError('This database was written by a newer version of Sanara; upgrade the program to open it.');
+  }
+  return rows.map(({ name }) => name).sort();
+};
+
+const loadMigrations = async (engine) => {
   const migrations = {};
-  for (const file of await readdir(FOLDER))
-    migrations[file.replace(/\.js$/, '')] = await import(new URL(file, FOLDER).href);
+  for (const name of await knownMigrations()) {
+    const { up } = await import(new URL(`${name}.js`, FOLDER).href);
+    migrations[name] = { up: (db) => up(db, engine) };
+  }
   return migrations;
 };
 
-export const migrate = async ({ db, engine }) => {
-  const migrations = Object.entries(await getMigrations()).map(([name, { up }]) => [
-    name,
-    { up: (trx) => up(trx, engine) },
-  ]);
-  const provider = { getMigrations: async () => Object.fromEntries(migrations) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (/previously executed migration .* is missing/.test(error?.message)) {
-    throw new OperatorError('This database was written by a newer version of Sanara; upgrade the program to open it.');
-  }
+/** Brings a database up to the migration named `level`, or to the last. After a failure, close the database. */
+export const migrate = async ({ db, engine }, level) => {
+  const known = await knownMigrations();
+  if ((await appliedMigrations(db)).length === known.length) return;
+  const migrator = new Migrator({ db, provider: { getMigrations: () => loadMigrations(engine) } });
+  // Kysely locks MySQL against another process that is migrating, but gives SQLite neither lock nor transaction.
+  if (engine === 'sqlite') await sql`begin immediate`.execute(db);
+  const { error } = await migrator.migrateTo(level ?? known.at(-1));
   if (error) throw error;
+  if (engine === 'sqlite') await sql`commit`.execute(db);
 };

@@ -1,11 +1,13 @@
 import { createSecretKey } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { closeDatabase, openDatabase } from './database.js';
+import { readConfig } from './environment.js';
 import { createLogger } from './logger.js';
 import { migrate } from './migrate.js';
 
 /** Opens one installation: its database, data folder and log. Services take this as `site`. */
-export const openSite = async (config, log = createLogger()) => {
+export const openSite = async (settings, log = createLogger(settings.logLevel)) => {
+  const config = { ...readConfig({ SANARA_DATA: settings.dataDir }), ...settings };
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
   const database = openDatabase(config);
   const close = () => closeDatabase(database);

@@ -1,0 +1,52 @@
+import { OperatorError } from './environment.js';
+
+// SQLite reports a full disk as an I/O error when it is its shared-memory file that cannot grow.
+export const DISK_FULL = [
+  ...['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE'],
+  ...['ER_DISK_FULL', 'ER_RECORD_FILE_FULL'],
+];
+
+const FILE_FAULTS = {
+  EACCES: 'this user lacks the permission',
+  EPERM: 'this user or this kind of disk does not allow it',
+  EROFS: 'its disk is read-only',
+  ENOENT: 'there is no such file or folder',
+  ENOTDIR: 'a file is in the place of a folder',
+  EEXIST: 'a file is in the place of a folder',
+  EISDIR: 'it is a folder',
+};
+
+export const isFileFault = (error) => Boolean(error.path) && error.code in FILE_FAULTS;
+
+const mysqlFault = ({ code, fatal }, { databaseUrl }) => {
+  const { host, pathname } = new URL(databaseUrl);
+  if (code === 'ER_BAD_DB_ERROR')
+    return `The server at ${host} has no database "${pathname.slice(1)}"; create it first.`;
+  if (/^ER_.*ACCESS_DENIED/.test(code))
+    return `The database at ${host} refused the account in DATABASE_URL; check its name, password and rights.`;
+  if (fatal) return `The database at ${host} cannot be reached (${code}); check that it runs, and DATABASE_URL.`;
+};
+
+const sqliteFault = ({ code }, { dataDir }) => {
+  if (/^SQLITE_(CANTOPEN|READONLY)/.test(code))
+    return `The database in ${dataDir} cannot be written; check who owns that folder and its files.`;
+  if (/^SQLITE_(CORRUPT|NOTADB)/.test(code))
+    return `The database in ${dataDir} is damaged; move its sanara.sqlite files elsewhere, then restore a backup.`;
+  if (/^SQLITE_BUSY/.test(code))
+    return `Another program is holding the database in ${dataDir}; try again once it ends.`;
+};
+
+/** One plain sentence for a fault of the machine or the settings, and nothing for a fault of the program. */
+export const explainFault = (error, config) => {
+  if (error instanceof OperatorError) return error.message;
+  if (DISK_FULL.includes(error.code)) return 'The disk is full; free some space, then try again.';
+  if (isFileFault(error)) return `Sanara cannot use ${error.path}: ${FILE_FAULTS[error.code]}.`;
+  return config && (config.databaseUrl ? mysqlFault : sqliteFault)(error, config);
+};
+
+export const listeningFault = ({ code }, { host, port }) => {
+  if (code === 'EADDRINUSE')
+    return new OperatorError(`Port ${port} is already in use; stop the program that has it, or set PORT to another.`);
+  if (code === 'EACCES') return new OperatorError(`This user may not open port ${port}; set PORT to 1024 or more.`);
+  return new OperatorError(`HOST must be an address of this machine, such as 127.0.0.1 or 0.0.0.0, not "${host}".`);
+};

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { utimes } from 'node:fs/promises';
+import { insertRows } from '../../../common/writes/writer.js';
+import { closeDatabase, openDatabase } from '../../config/database.js';
+import { OperatorError } from '../../config/environment.js';
+import { knownMigrations, migrate } from '../../config/migrate.js';
+import { documentPath, removeFile, storeFile } from '../fileStore.js';
+import { recordHistory } from '../writes/history.js';
+import { betweenWrites, readServerState, recordedFileKeys } from './freeze.js';
+import { fileKeysOf } from './readArchive.js';
+import { makeScratchFolder, removeFolder } from './scratch.js';
+import { describeTables, readBatches } from './tables.js';
+
+// These two are merged, not replaced. With its secret and its sign-ins, a site can still tell a device that it is lost.
+const MERGES = {
+  serverState: (db, [{ secret, ...state }]) => db.updateTable('serverState').set(state).execute(),
+  signIns: async (db, rows) => {
+    for (const row of rows) await db.replaceInto('signIns').values(row).execute();
+  },
+};
+
+const replaceRecords = async (db, batchesOf) => {
+  for (const table of Object.keys(await describeTables(db))) {
+    if (!MERGES[table]) await db.deleteFrom(table).execute();
+    for await (const rows of batchesOf(table)) await (MERGES[table]?.(db, rows) ?? insertRows(db, table, rows));
+  }
+};
+
+/** Gives `work` the archive's records in today's shape. Older ones first go through the migrations, on the side. */
+const withCurrentRecords = async (site, { header, batchesOf }, work) => {
+  if (header.level === (await knownMigrations()).at(-1)) return work(batchesOf);
+  const dataDir = await makeScratchFolder(site);
+  const staging = openDatabase({ dataDir });
+  try {
+    await migrate(staging, header.level);
+    await staging.db.transaction().execute((db) => replaceRecords(db, batchesOf));
+    await migrate(staging);
+    const tables = await describeTables(staging.db);
+    return await work((table) => readBatches(staging.db, table, tables[table]));
+  } finally {
+    await closeDatabase(staging);
+    await removeFolder(dataDir);
+  }
+};
+
+const withFileKeys = (batchesOf, newKeys) =>
+  async function* (table) {
+    const rekeyed = (row) => ({ ...row, fileKey: newKeys.get(row.fileKey) ?? row.fileKey });
+    for await (const rows of batchesOf(table)) yield table === 'documents' ? rows.map(rekeyed) : rows;
+  };
+
+const beginEpoch = async (db) => {
+  const [now, stamp] = [new Date().toISOString(), (await readServerState(db)).stamp + 1];
+  await db.updateTable('serverState').set({ epoch: randomUUID(), stamp }).execute();
+  await db.updateTable('signIns').set({ endedAt: now }).where('endedAt', 'is', null).execute();
+  await db.deleteFrom('recoveryCodes').execute();
+  await recordHistory({ db, stamp, now, changes: [], events: [{ action: 'restore', entity: 'backup' }] });
+};
+
+/**
+ * Puts a checked archive in the place of a site's records and documents. The documents are stored first, under new
+ * keys, and the records change in one transaction: a running server, or a kill, meets the old site or the new, whole.
+ */
+export const restoreArchive = async (site, archive, { replace = false } = {}) => {
+  const requireConsent = ({ stamp }) => {
+    if (stamp > 0 && !replace) throw new OperatorError('This site already holds data; add --force to replace it.');
+  };
+  requireConsent(await readServerState(site.reader));
+
+  const newKeys = new Map();
+  let formerKeys = [];
+  try {
+    for await (const key of fileKeysOf(archive))
+      newKeys.set(key, await storeFile(site, await archive.readDocument(key)));
+    await withCurrentRecords(site, archive, (batchesOf) =>
+      betweenWrites(site, async (db, state) => {
+        requireConsent(state);
+        formerKeys = await recordedFileKeys(db);
+        await replaceRecords(db, withFileKeys(batchesOf, newKeys));
+        await beginEpoch(db);
+        // A running server sweeps old files that have no record. This makes them new, or fails if one is gone.
+        for (const fileKey of newKeys.values()) await utimes(documentPath(site, fileKey), new Date(), new Date());
+      }),
+    );
+  } finally {
+    const recorded = new Set(await recordedFileKeys(site.reader));
+    for (const key of [...formerKeys, ...newKeys.values()]) if (!recorded.has(key)) await removeFile(site, key);
+  }
+};

@@ -1,0 +1,38 @@
+import { setImmediate as giveWay } from 'node:timers/promises';
+import { countOf } from '../../../common/queries/rows.js';
+
+const SHORT_LIVED = ['recoveryCodes', 'downloadLinks', 'requestCounts', 'snapshotLock'];
+const BATCH_ROWS = 2000;
+const BATCH_CHARACTERS = 1_000_000;
+
+// Of the sign-ins only the revoked ones last: a lost phone may turn up after the site has moved.
+const lastingRows = (db, table) =>
+  db.selectFrom(table).$if(table === 'signIns', (rows) => rows.where('revokedAt', 'is not', null));
+
+/** The tables that an archive holds, by name, as `{ columns, rows }`. A new table is in unless it is listed above. */
+export const describeTables = async (db) => {
+  const tables = {};
+  for (const { name, columns, isView } of await db.introspection.getTables()) {
+    if (isView || SHORT_LIVED.includes(name)) continue;
+    tables[name] = { columns: columns.map((column) => column.name), rows: await countOf(lastingRows(db, name)) };
+    await giveWay();
+  }
+  return tables;
+};
+
+/** A table's rows, in batches of a bounded size. */
+export async function* readBatches(db, table, { columns, rows: expected }) {
+  let [batch, characters, total] = [[], 0, 0];
+  for await (const row of lastingRows(db, table).select(columns).stream()) {
+    batch.push(row);
+    total++;
+    for (const column of columns) characters += row[column]?.length ?? 0;
+    if (batch.length < BATCH_ROWS && characters < BATCH_CHARACTERS) continue;
+    yield batch;
+    [batch, characters] = [[], 0];
+    await giveWay();
+  }
+  // MySQL's driver ends the stream without an error when its connection is cut.
+  if (total !== expected) throw new Error(`Read ${total} of the ${expected} rows of ${table}.`);
+  if (batch.length > 0) yield batch;
+}
