@@ -1,0 +1,177 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import http from 'node:http';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { insertRows } from '../../common/writes/writer.js';
+import { bodyOf } from '../../dev/apiClient.js';
+import { attachDocument, pdfOfSize } from '../../dev/sampleFiles.js';
+import { checkArchive, withArchive } from '../services/backups/readArchive.js';
+import { makeScratchFolder, sweepScratch } from '../services/backups/scratch.js';
+import { archiveStream } from '../services/backups/writeArchive.js';
+import { documentPath } from '../services/fileStore.js';
+import { eventually } from './support/eventually.js';
+import { bytesOf, zipEntries } from './support/files.js';
+import {
+  backendOnDisk,
+  backUp,
+  contentsOf,
+  emptyFolder,
+  refusal,
+  restore,
+  sanara,
+  storedFiles,
+} from './support/operator.js';
+import { addSmallRegister } from './support/smallRegister.js';
+import { createTestDatabase } from './support/testDatabase.js';
+
+const scratchFolders = async (site) => (await readdir(site.dataDir)).filter((name) => name.includes('scratch'));
+const textOf = async (zip) => Buffer.concat((await zipEntries(zip)).map(({ bytes }) => bytes)).toString();
+
+test('the command writes a private archive while the server runs, and replaces a file only when told to', async () => {
+  const backend = await backendOnDisk();
+  await addSmallRegister(backend);
+  const folder = await emptyFolder();
+  const file = path.join(folder, 'register.zip');
+  await writeFile(file, 'the only good copy');
+
+  expect(await sanara(backend.settings, 'backup', file)).toEqual(refusal('already exists'));
+  expect(await readFile(file, 'utf8')).toBe('the only good copy');
+  expect((await sanara(backend.settings, 'backup', file, '--force')).stdout).toContain('students: 3, documents: 3');
+  expect((await stat(file)).mode & 0o077).toBe(0);
+  expect(await readdir(folder)).toEqual(['register.zip']);
+  expect(await scratchFolders(backend.site)).toEqual([]);
+});
+
+test('a setting that leads to no register gives no archive', async () => {
+  const [folder, { databaseUrl = '', drop }] = [await emptyFolder(), await createTestDatabase()];
+  const outcome = await sanara(
+    { SANARA_DATA: folder, DATABASE_URL: databaseUrl },
+    'backup',
+    path.join(folder, 'a.zip'),
+  );
+  await drop();
+  expect(outcome).toEqual(refusal('no register'));
+  expect(await readdir(folder)).toEqual([]);
+});
+
+test('an archive holds the moment when it began, whatever is replaced or deleted before it ends', async () => {
+  const backend = await backendOnDisk();
+  const { students } = await addSmallRegister(backend);
+  for (const student of students) await bodyOf(attachDocument(backend.admin, student, 'certificate', pdfOfSize(3e6)));
+  const before = await contentsOf(backend.site);
+  const archive = archiveStream(backend.site);
+  await once(archive, 'readable');
+
+  for (const student of students) await bodyOf(attachDocument(backend.admin, student, 'undertaking'));
+  for (const { id } of students) await bodyOf(backend.admin.delete(`/students/${id}`));
+  await backend.make.student();
+  expect(await storedFiles(backend.site)).toEqual([]);
+
+  const file = path.join(await emptyFolder(), 'backup.zip');
+  await writeFile(file, archive);
+  await restore(backend.site, file);
+  expect(await contentsOf(backend.site)).toEqual(before);
+});
+
+test('archives begun while documents are replaced without pause lack no file', async () => {
+  const backend = await backendOnDisk();
+  const { students } = await addSmallRegister(backend);
+  let replacing = true;
+  const clerks = students.map(async (student) => {
+    while (replacing) await bodyOf(attachDocument(backend.clerk, student, 'undertaking'));
+  });
+  try {
+    for (let round = 0; round < 8; round++) {
+      await withArchive(await backUp(backend.site), async (archive) => {
+        await checkArchive(archive);
+        expect(archive.header).toMatchObject({ lostFiles: [], tables: { documents: { rows: 3 } } });
+      });
+    }
+  } finally {
+    replacing = false;
+    await Promise.all(clerks);
+  }
+});
+
+test('a file that was already lost is counted, and the rest is still backed up', async () => {
+  const backend = await backendOnDisk();
+  await addSmallRegister(backend);
+  await rm(documentPath(backend.site, (await storedFiles(backend.site))[0]));
+  const { stdout } = await sanara(backend.settings, 'restore', await backUp(backend.site), '--force');
+  expect(stdout).toContain('already lost: 1');
+  expect(await storedFiles(backend.site)).toHaveLength(2);
+});
+
+test('every column holds text or a number, which is all that an archive can carry', async () => {
+  const { site } = await backendOnDisk();
+  const types = (await site.db.introspection.getTables()).flatMap(({ columns }) => columns.map((c) => c.dataType));
+  expect(types.filter((type) => !/^(varchar|mediumtext|int|bigint|double)/i.test(type))).toEqual([]);
+});
+
+test('what a killed backup left is swept a day later', async () => {
+  const { site } = await backendOnDisk();
+  await writeFile(path.join(await makeScratchFolder(site), 'pinned'), 'bytes');
+  await sweepScratch(site);
+  expect(await scratchFolders(site)).toHaveLength(1);
+  await sweepScratch(site, Date.now() + 25 * 3_600_000);
+  expect(await scratchFolders(site)).toEqual([]);
+});
+
+describe('the download', () => {
+  test('is for administrators only, like the rest of Backups', async () => {
+    const { clerk, viewer, nobody } = await backendOnDisk();
+    for (const [client, status] of [
+      [clerk, 403],
+      [viewer, 403],
+      [nobody, 401],
+    ]) {
+      const calls = [client.get('/backups'), client.get('/backups/archive.zip'), client.post('/backups/snapshots')];
+      for (const call of calls) expect((await call).status).toBe(status);
+    }
+  });
+
+  test('restores, and holds neither the token secret, nor a live sign-in, nor the mail password', async () => {
+    const backend = await backendOnDisk({ sqliteFile: ':memory:' });
+    const { admin, site } = backend;
+    await addSmallRegister(backend);
+    const mail = { host: '127.0.0.1', port: 25, username: 'office', password: 'mail-secret', sender: 'a@sanara.test' };
+    await bodyOf(admin.put('/settings/email', mail));
+    const zip = await bytesOf(admin.get('/backups/archive.zip'));
+
+    const secrets = [site.tokenKey.export().toString('hex'), (await bodyOf(admin.get('/devices'))).items[0].id];
+    const [downloaded, written] = [await textOf(zip), await textOf(await readFile(await backUp(site)))];
+    for (const secret of secrets) expect(downloaded + written).not.toContain(secret);
+    expect(downloaded).not.toContain(mail.password);
+    expect(written).toContain(mail.password);
+
+    const [other, file] = [await backendOnDisk(), path.join(await emptyFolder(), 'download.zip')];
+    await writeFile(file, zip);
+    await restore(other.site, file);
+    expect(await contentsOf(other.site)).toEqual({ ...(await contentsOf(site)), mailSettings: [expect.any(String)] });
+  });
+
+  test('waits for a stalled client without holding up others, and leaves nothing when that client goes', async () => {
+    const backend = await backendOnDisk();
+    for (const student of await backend.make.students(4))
+      await bodyOf(attachDocument(backend.admin, student, 'undertaking', pdfOfSize(9e6)));
+    const headers = { Authorization: `Bearer ${backend.sessions.admin.token}` };
+    const [stalled] = await once(http.get(`${backend.url}/api/backups/archive.zip`, { headers }), 'response');
+
+    await backend.make.student();
+    expect((await bodyOf(backend.viewer.get('/students'))).total).toBe(5);
+    await sleep(1000);
+    expect(await scratchFolders(backend.site)).toHaveLength(1);
+    stalled.destroy();
+    await eventually(async () => expect(await scratchFolders(backend.site)).toEqual([]));
+  });
+
+  test('lets go of the database when it is abandoned in the middle of a table', async () => {
+    const { site } = await backendOnDisk();
+    const rows = Array.from({ length: 20_000 }, (_, stamp) => ({ stamp, entity: 'students', rowKey: randomUUID() }));
+    await site.db.transaction().execute((db) => insertRows(db, 'tombstones', rows));
+    for await (const chunk of archiveStream(site)) if (chunk.includes('records/tombstones/2')) break;
+    await eventually(async () => expect(await scratchFolders(site)).toEqual([]));
+  });
+});

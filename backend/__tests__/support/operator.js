@@ -1,0 +1,88 @@
+import { execFile } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { SANARA_COMMAND, startServerProcess } from '../../../dev/serverProcess.js';
+import { checkArchive, withArchive } from '../../services/backups/readArchive.js';
+import { restoreArchive } from '../../services/backups/restore.js';
+import { describeTables } from '../../services/backups/tables.js';
+import { writeWholeFile } from '../../services/backups/wholeFiles.js';
+import { archiveStream } from '../../services/backups/writeArchive.js';
+import { documentPath, documentsDir } from '../../services/fileStore.js';
+import { startBackend } from './backend.js';
+
+// Whatever these start or create is gone when the test ends.
+const endings = [];
+afterEach(async () => {
+  for (const end of endings.splice(0).reverse()) await end();
+});
+
+export const atTheEnd = (end) => endings.push(end);
+
+export const emptyFolder = async () => {
+  const folder = await mkdtemp(path.join(tmpdir(), 'sanara-'));
+  atTheEnd(() => rm(folder, { recursive: true, force: true }));
+  return folder;
+};
+
+/** A backend whose database other processes can open too, with the `settings` that lead them there. */
+export const backendOnDisk = async (options) => {
+  const backend = await startBackend({ sqliteFile: undefined, logLevel: 'warn', ...options });
+  atTheEnd(backend.stop);
+  const { dataDir, databaseUrl = '' } = backend.site.config;
+  return { ...backend, settings: { SANARA_DATA: dataDir, DATABASE_URL: databaseUrl } };
+};
+
+export const serverProcess = async (settings) => {
+  const server = await startServerProcess(settings);
+  atTheEnd(() => server.stop());
+  return server;
+};
+
+/** Runs the command to its end, and gives `{ code, stdout, stderr }`. The promise has the process as `child`. */
+export const sanara = (settings, ...args) => {
+  const env = { ...process.env, HOST: '127.0.0.1', PORT: '0', DATABASE_URL: '', ...settings };
+  let child;
+  const ended = new Promise((resolve) => {
+    child = execFile(process.execPath, [SANARA_COMMAND, ...args], { env, timeout: 50_000 }, (_error, stdout, stderr) =>
+      resolve({ code: child.exitCode, stdout, stderr }),
+    );
+  });
+  return Object.assign(ended, { child });
+};
+
+/** What a command gives when it refuses with one sentence that has these words. */
+export const refusal = (words) => ({
+  code: 1,
+  stdout: '',
+  stderr: expect.stringMatching(new RegExp(`^(?=.*${words}).*\\.\\n$`)),
+});
+
+export const backUp = async (site) => {
+  const file = path.join(await emptyFolder(), 'backup.zip');
+  await writeWholeFile(file, () => archiveStream(site));
+  return file;
+};
+
+export const restore = (site, file) =>
+  withArchive(file, (archive) => checkArchive(archive).then(() => restoreArchive(site, archive, { replace: true })));
+
+export const digest = (bytes) => createHash('sha1').update(bytes).digest('hex');
+
+export const storedFiles = (site) => readdir(documentsDir(site)).catch(() => []);
+
+/** Every row that a restore must bring back, with each document's bytes in the place of its key. */
+export const contentsOf = async (site) => {
+  const { serverState, signIns, ...tables } = await describeTables(site.reader);
+  const contents = {};
+  for (const table of Object.keys(tables)) {
+    const rows = await site.reader.selectFrom(table).selectAll().execute();
+    for (const row of rows) if (row.fileKey) row.fileKey = digest(await readFile(documentPath(site, row.fileKey)));
+    contents[table] = rows
+      .filter(({ entity }) => entity !== 'backup')
+      .map((row) => JSON.stringify(row))
+      .sort();
+  }
+  return contents;
+};
