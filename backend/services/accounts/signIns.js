@@ -12,6 +12,9 @@ import { findActiveUser, presentUser } from './userQueries.js';
 
 const TOUCH_EVERY_MS = 60 * 1000;
 
+/** A token only names its row. */
+export const tokenFor = (site, signInId) => jwt.sign({}, site.tokenKey, { jwtid: signInId });
+
 const signInIdOf = (site, token) => {
   try {
     return jwt.verify(token, site.tokenKey, { algorithms: ['HS256'] }).jti ?? null;
@@ -23,8 +26,8 @@ const signInIdOf = (site, token) => {
 export const signOut = ({ db }, signInId) =>
   db.deleteFrom('signIns').where('id', '=', signInId).where('revokedAt', 'is', null).execute();
 
-/** The token only names the new row. `previousToken` is the device's last one, whose row this one replaces. */
-export const insertSignIn = async (site, tx, user, { device = null, sharedComputer = false, previousToken } = {}) => {
+/** `previousToken` is the device's last one, whose row this one replaces. */
+const insertSignIn = async (site, tx, user, { device = null, sharedComputer = false, previousToken } = {}) => {
   const id = tx.newId();
   await pruneDeadRows(tx);
   if (previousToken) await signOut(tx, signInIdOf(site, previousToken));
@@ -42,7 +45,7 @@ export const insertSignIn = async (site, tx, user, { device = null, sharedComput
     .execute();
   tx.note('signIn', 'users', { rowKey: user.id, values: { device } });
   const { serverId } = await tx.db.selectFrom('serverState').select('serverId').executeTakeFirstOrThrow();
-  return { token: jwt.sign({}, site.tokenKey, { jwtid: id }), user: presentUser(user), serverId };
+  return { token: tokenFor(site, id), user: presentUser(user), serverId };
 };
 
 /** Starts a sign-in for a user who has proved who they are. */

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { userSchema } from '../../../common/rules/accounts.js';
 import { useSession } from '../../stores/sessionStore';
 import FormScreen from '../settings/FormScreen';
-import { confirm, Fact, FormField, Row, useLanguage } from '../ui';
+import { confirm, FormField, Row, Text, useLanguage } from '../ui';
 import RoleField from './RoleField';
 import { updateUser } from './updateUser';
 import UserActions from './UserActions';
@@ -38,7 +38,9 @@ const UserForm = ({ saved: user, back }) => {
       below={(close) => !isSelf && <UserActions user={user} onDeleted={close} />}
     >
       <Row spread>
-        <Fact label={t('field.email')} value={user.email} />
+        <Text selectable tone="quiet">
+          {user.email}
+        </Text>
         <UserStatus user={user} />
       </Row>
       <FormField control={form.control} name="name" label={t('field.name')} autoCapitalize="words" autoComplete="off" />

@@ -1,6 +1,7 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { ROLES } from '../../../common/rules/permissions.js';
+import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { FRESH } from '../../hooks/useFreshRead';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import { EmptyState, FilterBar, FilterPill, RecordList, Row, Screen, Text, useLanguage } from '../ui';
@@ -38,8 +39,8 @@ const layoutsIn = (t) => ({
 // Everyone who has an account.
 const UsersScreen = () => {
   const { t } = useLanguage();
-  const { search, role } = useLocalSearchParams();
-  const users = usePagedRead('/users', { search, role }, FRESH);
+  const { filters, setFilters, clearFilters } = useAddressFilters(['search', 'role']);
+  const users = usePagedRead('/users', filters, FRESH);
   const layouts = useMemo(() => layoutsIn(t), [t]);
   const add = { label: t('users.add'), icon: 'add', onPress: () => router.push('/settings/users/new') };
   const roles = ROLES.map((value) => ({ value, label: t(`role.${value}`) }));
@@ -48,23 +49,29 @@ const UsersScreen = () => {
     <Screen title={t('users.title')} back="/settings" scroll={false} primaryAction={add}>
       <FilterBar
         search={{
-          value: search ?? '',
-          onChange: (text) => router.setParams({ search: text }),
+          value: filters.search ?? '',
+          onChange: (search) => setFilters({ search }),
           placeholder: t('users.search'),
         }}
       >
         <FilterPill
           label={t('field.role')}
           options={roles}
-          value={role}
-          onChange={(value) => router.setParams({ role: value })}
+          value={filters.role}
+          onChange={(role) => setFilters({ role })}
         />
       </FilterBar>
       <RecordList
         {...users}
         {...layouts}
         label={t('users.title')}
-        empty={<EmptyState icon="search-outline" title={t('shell.noMatches')} />}
+        empty={
+          <EmptyState
+            icon="search-outline"
+            title={t('shell.noMatches')}
+            action={{ label: t('actions.clearFilters'), variant: 'outline', onPress: clearFilters }}
+          />
+        }
         onOpen={({ id }) => router.push(`/settings/users/${id}`)}
       />
     </Screen>

@@ -1,0 +1,33 @@
+import { apiClient, bodyOf } from '../../../dev/apiClient.js';
+import { TEST_PASSWORD } from '../../../dev/logins.js';
+
+export const logIn = ({ url }, { email }, password = TEST_PASSWORD, device = {}) =>
+  apiClient(url).post('/auth/login', { email, password, ...device });
+
+/** Signs in on one more device, and gives its client, with its `token`. */
+export const signedInAs = async (backend, ...login) => {
+  const { token } = await bodyOf(logIn(backend, ...login));
+  return { ...apiClient(backend.url, token), token };
+};
+
+/** A reply as its status, followed by its code if it is a refusal. */
+export const outcomeOf = async (request) => {
+  const { status, body } = await request;
+  return [status, body.code].filter(Boolean).join(' ');
+};
+
+export const lastUsedDaysAgo = ({ site, sessions }, role, days) =>
+  site.db
+    .updateTable('signIns')
+    .set({ lastUsedAt: new Date(Date.now() - days * 86_400_000).toISOString() })
+    .where('userId', '=', sessions[role].user.id)
+    .execute();
+
+export const changeUser = async ({ admin, sessions }, role, changes) => {
+  const path = `/users/${sessions[role].user.id}`;
+  return admin.put(path, { ...(await bodyOf(admin.get(path))), ...changes });
+};
+
+/** Everything in the tables, as one text to search for what must not be there. */
+export const contentsOf = async ({ site }, tables) =>
+  JSON.stringify(await Promise.all(tables.map((table) => site.db.selectFrom(table).selectAll().execute())));
