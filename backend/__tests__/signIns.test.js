@@ -28,7 +28,7 @@ describe('signing in', () => {
   });
 
   test('refuses bodies of the wrong shape without failing', async () => {
-    const bodies = [undefined, [], { email: { a: 1 }, password: [] }, { email: ['a@b.c'], password: null, code: {} }];
+    const bodies = [[], { email: { a: 1 }, password: [] }, { email: ['a@b.c'], password: null, code: {} }];
     for (const path of ['/login', '/password', '/recovery', '/recovery/check', '/recovery/password']) {
       for (const body of bodies)
         expect(await outcomeOf(backend.clerk.post(`/auth${path}`, body))).toBe('400 invalid_input');

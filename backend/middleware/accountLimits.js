@@ -4,6 +4,8 @@ import { email } from '../../common/rules/fields.js';
 import { findActiveUser } from '../services/accounts/userQueries.js';
 import { addressOf, limitRequests } from './rateLimits.js';
 
+const LONGEST_TURN_MS = 5000;
+
 const emailField = email();
 
 const emailOf = ({ user, body }) =>
@@ -18,7 +20,7 @@ const takeTurns = (_req, res, next) =>
   turns(
     () =>
       new Promise((resolve) => {
-        finished(res, resolve);
+        finished(res, { signal: AbortSignal.timeout(LONGEST_TURN_MS) }, resolve);
         next();
       }),
   );

@@ -91,7 +91,8 @@ export const touchSignIn = (site, signInRow, column) => {
 };
 
 /** Read on every request, so that a sign-out or a change of role holds at once. */
-export const readSignInById = async (site, id) => {
+export const readSignIn = async (site, token) => {
+  const id = signInIdOf(site, token);
   const row = await site.reader
     .selectFrom('signIns')
     .leftJoin('users', 'users.id', 'signIns.userId')
@@ -106,5 +107,3 @@ export const readSignInById = async (site, id) => {
   if (!row?.active || !isLive(row)) throw new Refusal(401, 'signed_out');
   return { user: presentUser(row), signIn: { id, lastUsedAt: row.lastUsedAt, lastSyncAt: row.lastSyncAt } };
 };
-
-export const readSignIn = (site, token) => readSignInById(site, signInIdOf(site, token));

@@ -177,4 +177,14 @@ export default {
     turnOffTitle: 'إيقاف إرسال البريد؟',
     turnOffMessage: 'ستُحذف هذه الإعدادات وكلمة مرورها.',
   },
+  history: {
+    action: {
+      passwordChange: 'تغيير كلمة المرور',
+      temporaryPassword: 'تعيين كلمة مرور مؤقتة',
+      deviceRevoke: 'تسجيل خروج جهاز',
+    },
+    entity: {
+      mailSettings: 'إعدادات البريد الإلكتروني',
+    },
+  },
 };

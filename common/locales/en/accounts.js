@@ -178,4 +178,14 @@ export default {
     turnOffTitle: 'Stop sending e-mail?',
     turnOffMessage: 'These settings and their password are removed.',
   },
+  history: {
+    action: {
+      passwordChange: 'Password changed',
+      temporaryPassword: 'Temporary password set',
+      deviceRevoke: 'Device signed out',
+    },
+    entity: {
+      mailSettings: 'E-mail settings',
+    },
+  },
 };

@@ -178,4 +178,14 @@ export default {
     turnOffTitle: 'Ne plus envoyer d’e-mails ?',
     turnOffMessage: 'Ces réglages et leur mot de passe seront supprimés.',
   },
+  history: {
+    action: {
+      passwordChange: 'Mot de passe modifié',
+      temporaryPassword: 'Mot de passe temporaire',
+      deviceRevoke: 'Appareil déconnecté',
+    },
+    entity: {
+      mailSettings: 'Réglages d’e-mail',
+    },
+  },
 };
