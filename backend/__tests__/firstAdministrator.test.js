@@ -53,7 +53,7 @@ describe('the set-up link', () => {
   test('comes with the time zones, named in the language asked for', async () => {
     const { items } = await bodyOf(backend.nobody.get('/time-zones', { lang: 'ar' }));
 
-    expect(items.find(({ id }) => id === ORGANISATION.timeZone).name).toContain('موريتانيا');
+    expect(items.find(({ id }) => id === ORGANISATION.timeZone).country).toBe('موريتانيا');
   });
 });
 

@@ -1,16 +1,10 @@
-const lists = new Map();
+import tzdb from '@vvo/tzdb';
 
-const placeNameOf = (timeZone, language) =>
-  new Intl.DateTimeFormat(language, { timeZone, timeZoneName: 'shortGeneric' })
-    .formatToParts()
-    .find(({ type }) => type === 'timeZoneName').value;
-
-/** Every time zone, named in `language`. Phones cannot list them: Hermes has no Intl.supportedValuesOf. */
+/** Every time zone, with its country's name in `language`. Phones can neither list nor name them: Hermes lacks both. */
 export const listTimeZones = (language) => {
-  if (!lists.has(language)) {
-    const ids = new Set(['UTC', ...Intl.supportedValuesOf('timeZone')]);
-    const items = [...ids].map((id) => ({ id, name: placeNameOf(id, language) }));
-    lists.set(language, { items, total: items.length });
-  }
-  return lists.get(language);
+  const countries = new Intl.DisplayNames(language, { type: 'region' });
+  const items = tzdb.rawTimeZones
+    .map(({ name, countryCode }) => ({ id: name, country: countryCode ? countries.of(countryCode) : null }))
+    .sort((one, other) => one.id.localeCompare(other.id));
+  return { items, total: items.length };
 };

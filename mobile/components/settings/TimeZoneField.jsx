@@ -7,7 +7,7 @@ const TimeZoneField = ({ ref, label, hint, error, value, onChange }) => {
   const { language, format } = useLanguage();
   const [isOpen, setOpen] = useState(false);
   const zones = useRead('/time-zones', { lang: language });
-  const optionOf = ({ id, name }) => ({ value: id, label: format.parts(id.replaceAll('_', ' '), name) });
+  const optionOf = ({ id, country }) => ({ value: id, label: format.parts(id.replaceAll('_', ' '), country) });
   const pick = (id) => {
     onChange(id);
     setOpen(false);
