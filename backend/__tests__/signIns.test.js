@@ -1,4 +1,5 @@
-import { bodyOf } from '../../dev/apiClient.js';
+import jwt from 'jsonwebtoken';
+import { apiClient, bodyOf } from '../../dev/apiClient.js';
 import { TEST_PASSWORD, TEST_USERS } from '../../dev/logins.js';
 import { changeUser, lastUsedDaysAgo, logIn, outcomeOf, signedInAs } from './support/accounts.js';
 import { backendPerTest } from './support/backend.js';
@@ -100,6 +101,16 @@ describe('devices', () => {
 
     for (const phone of phones) expect(await outcomeOf(phone.get('/changes'))).toBe('401 device_revoked');
     expect(await phoneOnce(({ status }) => status === 'cleared')).toMatchObject({ userName: clerk.name });
+  });
+
+  test('get nothing with a token from an earlier key, except word that they are revoked', async () => {
+    await signInPhone();
+    const [{ id }] = await listedPhones();
+    const phone = apiClient(backend.url, jwt.sign({}, 'an earlier key', { jwtid: id }));
+
+    expect(await outcomeOf(phone.get('/auth/me'))).toBe('401 signed_out');
+    await backend.admin.delete(`/devices/${id}`);
+    expect(await outcomeOf(phone.get('/auth/me'))).toBe('401 device_revoked');
   });
 
   test('are forgotten after a silent year, or a month for a shared computer, unless revoked', async () => {

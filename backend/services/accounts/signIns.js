@@ -15,13 +15,15 @@ const TOUCH_EVERY_MS = 60 * 1000;
 /** A token only names its row. */
 export const tokenFor = (site, signInId) => jwt.sign({}, site.tokenKey, { jwtid: signInId });
 
-const signInIdOf = (site, token) => {
+const idIn = (readClaims) => {
   try {
-    return jwt.verify(token, site.tokenKey, { algorithms: ['HS256'] }).jti ?? null;
+    return String(readClaims().jti);
   } catch {
     return null;
   }
 };
+
+const signInIdOf = (site, token) => idIn(() => jwt.verify(token, site.tokenKey, { algorithms: ['HS256'] }));
 
 export const signOut = ({ db }, signInId) =>
   db.deleteFrom('signIns').where('id', '=', signInId).where('revokedAt', 'is', null).execute();
@@ -91,8 +93,7 @@ export const touchSignIn = (site, signInRow, column) => {
 };
 
 /** Read on every request, so that a sign-out or a change of role holds at once. */
-export const readSignIn = async (site, token) => {
-  const id = signInIdOf(site, token);
+export const readSignInById = async (site, id) => {
   const row = await site.reader
     .selectFrom('signIns')
     .leftJoin('users', 'users.id', 'signIns.userId')
@@ -106,4 +107,15 @@ export const readSignIn = async (site, token) => {
   }
   if (!row?.active || !isLive(row)) throw new Refusal(401, 'signed_out');
   return { user: presentUser(row), signIn: { id, lastUsedAt: row.lastUsedAt, lastSyncAt: row.lastSyncAt } };
+};
+
+export const readSignIn = async (site, token) => {
+  const id = signInIdOf(site, token);
+  if (id) return readSignInById(site, id);
+  // A restore on a new machine changes the key. Older tokens then open nothing, but may still hear that they are revoked.
+  await readSignInById(
+    site,
+    idIn(() => jwt.decode(token)),
+  );
+  throw new Refusal(401, 'signed_out');
 };
