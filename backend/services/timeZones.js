@@ -4,7 +4,8 @@ import { rawTimeZones } from '@vvo/tzdb';
 export const listTimeZones = (language) => {
   const countries = new Intl.DisplayNames(language, { type: 'region' });
   const items = rawTimeZones
-    .map(({ name, countryCode }) => ({ id: name, country: countryCode ? countries.of(countryCode) : null }))
+    .map(({ name, countryCode }) => ({ id: name, country: countries.of(countryCode) }))
+    .concat({ id: 'UTC', country: null })
     .sort((one, other) => one.id.localeCompare(other.id));
   return { items, total: items.length };
 };

@@ -8,8 +8,8 @@ const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
 /** How an administrator will recognise this device, such as "TECNO KG5k · Android 11". */
 export const deviceLabel = () => {
-  const { manufacturer, modelName, osVersion } = Device;
-  const isMakerInModel = modelName?.toLowerCase().includes(manufacturer?.toLowerCase());
-  const model = joined([!isMakerInModel && manufacturer, modelName], ' ');
+  const { brand, modelName, osVersion } = Device;
+  const isBrandInModel = modelName?.toLowerCase().includes(brand?.toLowerCase());
+  const model = joined([!isBrandInModel && brand, modelName], ' ');
   return joined([model, joined([systemName(), osVersion], ' ')], ' · ');
 };
