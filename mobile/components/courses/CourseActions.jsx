@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useCan } from '../../hooks/useCan';
+import CoursePaperRow from '../certificates/CoursePaperRow';
+import CourseResultsRow from '../certificates/CourseResultsRow';
 import CourseDownloadRow from '../documents/CourseDownloadRow';
 import { ActionRow, Rows, useLanguage } from '../ui';
 import ArchiveRow from './ArchiveRow';
@@ -19,6 +21,10 @@ const CourseActions = ({ course, mayChange }) => {
         <CourseDownloadRow course={course} file="report" />
         <CourseDownloadRow course={course} file="students" />
         {maySeeDocuments && <CourseDownloadRow course={course} file="documents" />}
+        <CoursePaperRow course={course} />
+      </Rows>
+      <Rows>
+        <CourseResultsRow course={course} />
         {mayChange && course.staff.length > 0 && (
           <ActionRow
             icon="star-outline"
