@@ -1,6 +1,7 @@
+import { Readable } from 'node:stream';
 import { todayOf } from '../../common/queries/settings.js';
 import { readBackupStatus, startDueSnapshot } from '../services/backups/nightly.js';
-import { archiveStream } from '../services/backups/writeArchive.js';
+import { archiveChunks } from '../services/backups/writeArchive.js';
 import { downloading } from './downloading.js';
 
 export const status = async ({ site }, res) => res.json(await readBackupStatus(site));
@@ -12,5 +13,5 @@ export const snapshotNow = async ({ site }, res) => {
 
 export const archive = downloading('backup', async ({ site }) => ({
   name: `sanara-${await todayOf(site.reader, Date.now())}.zip`,
-  body: archiveStream(site, { withMailPassword: false }),
+  body: Readable.from(archiveChunks(site, { withMailPassword: false })),
 }));

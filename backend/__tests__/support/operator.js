@@ -3,12 +3,14 @@ import { createHash } from 'node:crypto';
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { apiClient, bodyOf } from '../../../dev/apiClient.js';
+import { TEST_PASSWORD, TEST_USERS } from '../../../dev/logins.js';
 import { SANARA_COMMAND, startServerProcess } from '../../../dev/serverProcess.js';
 import { checkArchive, withArchive } from '../../services/backups/readArchive.js';
 import { restoreArchive } from '../../services/backups/restore.js';
 import { describeTables } from '../../services/backups/tables.js';
 import { writeWholeFile } from '../../services/backups/wholeFiles.js';
-import { archiveStream } from '../../services/backups/writeArchive.js';
+import { archiveChunks } from '../../services/backups/writeArchive.js';
 import { documentPath, documentsDir } from '../../services/fileStore.js';
 import { startBackend } from './backend.js';
 
@@ -61,12 +63,17 @@ export const refusal = (words) => ({
 
 export const backUp = async (site) => {
   const file = path.join(await emptyFolder(), 'backup.zip');
-  await writeWholeFile(file, () => archiveStream(site));
+  await writeWholeFile(file, () => archiveChunks(site));
   return file;
 };
 
 export const restore = (site, file) =>
   withArchive(file, (archive) => checkArchive(archive).then(() => restoreArchive(site, archive, { replace: true })));
+
+export const signInAgain = async ({ nobody, url }) => {
+  const { token } = await bodyOf(nobody.post('/auth/login', { ...TEST_USERS.admin, password: TEST_PASSWORD }));
+  return apiClient(url, token);
+};
 
 export const digest = (bytes) => createHash('sha1').update(bytes).digest('hex');
 

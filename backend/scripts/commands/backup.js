@@ -3,7 +3,7 @@ import { closeDatabase, openDatabase, sqliteFileOf } from '../../config/database
 import { OperatorError } from '../../config/environment.js';
 import { appliedMigrations } from '../../config/migrate.js';
 import { withArchive } from '../../services/backups/readArchive.js';
-import { archiveStream } from '../../services/backups/writeArchive.js';
+import { archiveChunks } from '../../services/backups/writeArchive.js';
 import { writeWholeFile } from '../../services/backups/wholeFiles.js';
 import { describeArchive } from '../describeArchive.js';
 
@@ -16,7 +16,7 @@ export default async (config, file, { force }) => {
   const database = openDatabase(config);
   try {
     if ((await appliedMigrations(database.db)).length === 0) throw noRegister;
-    await writeWholeFile(file, () => archiveStream({ ...database, dataDir: config.dataDir }));
+    await writeWholeFile(file, () => archiveChunks({ ...database, dataDir: config.dataDir }));
   } finally {
     await closeDatabase(database);
   }

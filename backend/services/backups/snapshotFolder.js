@@ -6,7 +6,7 @@ import { DOCUMENTS } from './format.js';
 import { readServerState } from './freeze.js';
 import { DamagedArchive, withArchive } from './readArchive.js';
 import { isUnfinished, writeWholeFile } from './wholeFiles.js';
-import { archiveStream } from './writeArchive.js';
+import { archiveChunks } from './writeArchive.js';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -68,7 +68,7 @@ export const addSnapshot = async (site, { now, signal }) => {
   for (const leftover of (await ownFiles(site)).filter(isUnfinished)) await rm(leftover);
   const pool = await openPool(poolFolder(snapshotDir, serverId), await pooledChecksums(site), guard);
   try {
-    await writeWholeFile(file, () => archiveStream(site, { pool, now }), guard);
+    await writeWholeFile(file, () => archiveChunks(site, { pool, now }), guard);
     const others = (await ownFiles(site)).filter((other) => other !== file);
     for (const oldest of others.slice(snapshotsKept - 1)) await rm(oldest);
   } finally {

@@ -62,7 +62,7 @@ async function* summing({ name, chunks }, checksums) {
 }
 
 /** The bytes of an archive of one moment of `site`, made as they are read. With a `pool`, documents go there. */
-export const archiveStream = (site, options = {}) => {
+export async function* archiveChunks(site, options = {}) {
   const zip = new yazl.ZipFile();
   const closing = new AbortController();
   const output = zip.outputStream.once('close', () => closing.abort());
@@ -78,6 +78,11 @@ export const archiveStream = (site, options = {}) => {
     zip.end();
   };
   zip.on('error', fail);
-  fill().catch(fail);
-  return output;
-};
+  const filling = fill().catch(fail);
+  try {
+    yield* output;
+  } finally {
+    // A command that fails ends its process at once, so the site must be released first.
+    await filling;
+  }
+}
