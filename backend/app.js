@@ -33,7 +33,7 @@ const defaultBody = (req, _res, next) => {
 export const createApp = (site) => {
   const app = express();
   app.request.site = site;
-  app.disable('x-powered-by').disable('etag');
+  app.disable('x-powered-by').disable('etag').set('trust proxy', site.config.trustProxy);
 
   app.use(
     '/api',

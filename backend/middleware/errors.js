@@ -1,7 +1,6 @@
 import { Refusal } from '../../common/rules/refusal.js';
+import { DISK_FULL } from '../config/faults.js';
 import { describeForLog } from '../config/logger.js';
-
-const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'ER_DISK_FULL', 'ER_RECORD_FILE_FULL'];
 
 const asRefusal = (error) => {
   if (error instanceof Refusal) return error;

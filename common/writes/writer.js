@@ -3,16 +3,16 @@ import { findRows } from '../queries/rows.js';
 import { nextVersion } from '../rules/dates.js';
 import { keyOf } from '../schema/tables.js';
 
-// Keeps a statement well under each engine's limit on parameters.
-const ROWS_PER_INSERT = 200;
+const ROWS_PER_STATEMENT = 200;
+
+/** Splits a long list, so that no statement nears an engine's limit on parameters. */
+export const perStatement = (items) =>
+  Array.from({ length: Math.ceil(items.length / ROWS_PER_STATEMENT) }, (_, part) =>
+    items.slice(part * ROWS_PER_STATEMENT, (part + 1) * ROWS_PER_STATEMENT),
+  );
 
 export const insertRows = async (db, table, rows) => {
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await db
-      .insertInto(table)
-      .values(rows.slice(start, start + ROWS_PER_INSERT))
-      .execute();
-  }
+  for (const some of perStatement(rows)) await db.insertInto(table).values(some).execute();
 };
 
 /**

@@ -1,5 +1,5 @@
 import { rowKeyOf } from '../../../common/schema/tables.js';
-import { insertRows } from '../../../common/writes/writer.js';
+import { insertRows, perStatement } from '../../../common/writes/writer.js';
 
 // Columns that are derived, secret, or already part of the history row.
 const NOT_RECORDED = new Set([
@@ -9,24 +9,24 @@ const NOT_RECORDED = new Set([
   ...['authId', 'passwordHash', 'fileKey'],
 ]);
 
-const describeChange = ({ table, before, after }) => {
-  const row = after ?? before;
-  const columns = Object.keys(row).filter(
+const changedColumns = ({ before, after }) =>
+  Object.keys(after ?? before).filter(
     (column) => !NOT_RECORDED.has(column) && (before?.[column] ?? null) !== (after?.[column] ?? null),
   );
-  if (before && after && columns.length === 0) return [];
+
+const isRecorded = (change) => !change.before || !change.after || changedColumns(change).length > 0;
+
+const describeChange = ({ table, before, after }) => {
+  const row = after ?? before;
   return {
     action: before ? (after ? 'update' : 'delete') : 'create',
     entity: table,
-    rowKey: rowKeyOf(table, row),
     studentId: table === 'students' ? row.id : row.studentId,
     courseId: table === 'courses' ? row.id : row.courseId,
-    oldValues: before && JSON.stringify(before, columns),
-    newValues: after && JSON.stringify(after, columns),
+    before,
+    after,
   };
 };
-
-const describeEvent = ({ values, ...event }) => ({ ...event, newValues: values && JSON.stringify(values) });
 
 /** Like entries of one write, such as a session's marks, form a batch: a list shows its first row, with its size. */
 const inBatches = (entries) => {
@@ -39,24 +39,30 @@ const inBatches = (entries) => {
   return [...batches.values()].flatMap(([first, ...others]) => [{ ...first, batchSize: others.length + 1 }, ...others]);
 };
 
-export const recordHistory = ({ db, stamp, now, user, changes, events }) => {
-  const rows = inBatches([...changes.flatMap(describeChange), ...events.map(describeEvent)]).map((entry) => ({
-    at: now,
-    userId: user?.id ?? null,
-    userName: user?.name ?? null,
-    action: entry.action,
-    entity: entry.entity,
-    rowKey: entry.rowKey ?? null,
-    studentId: entry.studentId ?? null,
-    courseId: entry.courseId ?? null,
-    oldValues: entry.oldValues ?? null,
-    newValues: entry.newValues ?? null,
-    batchSize: entry.batchSize ?? 0,
-    stamp,
-  }));
-  return insertRows(db, 'history', rows);
+export const recordHistory = async ({ db, stamp, now, user, changes, events }) => {
+  const asRow = ({ action, entity, before, after, values = after, ...entry }) => {
+    const columns = after || before ? changedColumns({ before, after }) : undefined;
+    return {
+      at: now,
+      userId: user?.id ?? null,
+      userName: user?.name ?? null,
+      action,
+      entity,
+      rowKey: columns ? rowKeyOf(entity, after ?? before) : (entry.rowKey ?? null),
+      studentId: entry.studentId ?? null,
+      courseId: entry.courseId ?? null,
+      oldValues: JSON.stringify(before, columns) ?? null,
+      newValues: JSON.stringify(values, columns) ?? null,
+      batchSize: entry.batchSize ?? 0,
+      stamp,
+    };
+  };
+  // Rows are worded a statement at a time, which lets an import give way to other requests.
+  for (const entries of perStatement(inBatches([...changes.filter(isRecorded).map(describeChange), ...events]))) {
+    await insertRows(db, 'history', entries.map(asRow));
+  }
 };
 
-/** Keeps who did what and when to a deleted student, but none of the values. */
-export const eraseFromHistory = (db, studentId) =>
-  db.updateTable('history').set({ oldValues: null, newValues: null }).where('studentId', '=', studentId).execute();
+/** Keeps who did what and when to deleted students, but none of the values. */
+export const eraseFromHistory = (db, studentIds) =>
+  db.updateTable('history').set({ oldValues: null, newValues: null }).where('studentId', 'in', studentIds).execute();

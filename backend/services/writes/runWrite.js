@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { Refusal } from '../../../common/rules/refusal.js';
-import { createWriter } from '../../../common/writes/writer.js';
+import { createWriter, perStatement } from '../../../common/writes/writer.js';
 import { removeReleasedFiles } from '../fileStore.js';
+import { givingWay } from './givingWay.js';
 import { eraseFromHistory, recordHistory } from './history.js';
 import { eraseFromAnswers, findAnswer, storeAnswer } from './storedAnswers.js';
 import { recordTombstones } from './tombstones.js';
@@ -17,9 +18,9 @@ const recordChanges = async (tx) => {
   await recordTombstones(tx);
   await recordHistory(tx);
   const erased = tx.changes.filter(({ table, after }) => table === 'students' && !after);
-  for (const { before } of erased) {
-    await eraseFromHistory(tx.db, before.id);
-    await eraseFromAnswers(tx.db, before.id);
+  for (const studentIds of perStatement(erased.map(({ before }) => before.id))) {
+    await eraseFromHistory(tx.db, studentIds);
+    await eraseFromAnswers(tx.db, studentIds);
   }
 };
 
@@ -43,29 +44,32 @@ const attempt = async (tx, status, work) => {
  * Gives `{ status, body, stamp }`.
  */
 export const answerWrite = async (site, { user, writeKey, epoch, status = 200 }, work) => {
-  const { changes = [], ...answer } = await site.db.transaction().execute(async (db) => {
-    const state = await takeStamp(db);
-    if (epoch && epoch !== state.epoch) throw new Refusal(409, 'other_epoch');
-    const earlier = writeKey && (await findAnswer(db, user, writeKey));
-    if (earlier) return earlier;
+  const { changes = [], ...answer } = await site.db
+    .withPlugin(givingWay())
+    .transaction()
+    .execute(async (db) => {
+      const state = await takeStamp(db);
+      if (epoch && epoch !== state.epoch) throw new Refusal(409, 'other_epoch');
+      const earlier = writeKey && (await findAnswer(db, user, writeKey));
+      if (earlier) return earlier;
 
-    const events = [];
-    const writer = createWriter(db, {
-      stamp: state.stamp,
-      now: new Date().toISOString(),
-      userId: user?.id ?? null,
-      newId: randomUUID,
+      const events = [];
+      const writer = createWriter(db, {
+        stamp: state.stamp,
+        now: new Date().toISOString(),
+        userId: user?.id ?? null,
+        newId: randomUUID,
+      });
+      const tx = {
+        ...writer,
+        user,
+        events,
+        note: (action, entity, details) => events.push({ action, entity, ...details }),
+      };
+      const outcome = { ...(await attempt(tx, status, work)), stamp: state.stamp };
+      if (writeKey) await storeAnswer(db, user, writeKey, outcome);
+      return outcome;
     });
-    const tx = {
-      ...writer,
-      user,
-      events,
-      note: (action, entity, details) => events.push({ action, entity, ...details }),
-    };
-    const outcome = { ...(await attempt(tx, status, work)), stamp: state.stamp };
-    if (writeKey) await storeAnswer(db, user, writeKey, outcome);
-    return outcome;
-  });
   await removeReleasedFiles(site, changes);
   return answer;
 };

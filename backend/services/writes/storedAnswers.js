@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { Refusal } from '../../../common/rules/refusal.js';
 
 // The first answer to each Idempotency-Key. Keys go by e-mail, as a device's queue does, and never expire.
@@ -24,14 +25,8 @@ export const storeAnswer = (db, user, writeKey, { status, body = null, stamp }) 
     .values({ email: user.email, writeKey, status, body: JSON.stringify(body), studentId: studentIn(body), stamp })
     .execute();
 
-export const eraseFromAnswers = async (db, studentId) => {
-  const blank = (comparison, body) =>
-    db
-      .updateTable('storedAnswers')
-      .set({ body: JSON.stringify(body) })
-      .where('studentId', '=', studentId)
-      .where('status', comparison, 400)
-      .execute();
-  await blank('<', { id: studentId });
-  await blank('>=', new Refusal(409, 'missing_students'));
+export const eraseFromAnswers = (db, studentIds) => {
+  const gone = JSON.stringify(new Refusal(409, 'missing_students'));
+  const body = sql`case when status < 400 then json_object('id', studentId) else ${gone} end`;
+  return db.updateTable('storedAnswers').set({ body }).where('studentId', 'in', studentIds).execute();
 };
