@@ -40,6 +40,12 @@ describe('a text file', () => {
     expect(namesOf(await preview(file, { encoding: 'Windows-1256' }))).toEqual(['فاطمة منت أحمد']);
   });
 
+  test('from an old Mac says that its headings are garbled', async () => {
+    const file = iconv.encode(FRENCH, 'macintosh');
+    expect(noticesOf(await preview(file))).toHaveProperty('garbled_headings');
+    expect(namesOf(await preview(file, { encoding: 'macintosh' }))).toEqual(['Aïssata N’Diaye', 'Sékou Bâ']);
+  });
+
   test('may have titles, numbered empty rows, repeated headings, totals and signatures', async () => {
     const answer = await preview([
       ...['Liste des bénéficiaires', 'Village :;Thidé', '', `N°;${HEADINGS}`, `1;${line()}`, ';;;', `N°;${HEADINGS}`],
@@ -48,6 +54,11 @@ describe('a text file', () => {
     expect(answer).toMatchObject({ created: 1, failed: 1, layout: { headerRow: 4 } });
     expect(answer.problems[0]).toMatchObject({ row: 8, name: 'Demba Sow', code: 'required' });
     expect(noticesOf(answer)).toEqual({ rows_ignored: [10, 11, 12] });
+  });
+
+  test('keeps a person whose row starts like a total', async () => {
+    const answer = await preview([`Groupe;${HEADINGS}`, `Ensemble;${line({ gender: '2' })}`]);
+    expect(causesOf(answer)).toEqual([[2, 'gender_coded']]);
   });
 
   test('with no headings loses no row once its columns are chosen', async () => {
@@ -125,6 +136,12 @@ describe('a workbook', () => {
     const parts = (await zipEntries(file)).filter(({ name }) => !name.endsWith('/'));
     const { sample } = await preview(await zipOf(parts.map(respell)));
     expect(sample).toMatchObject([{ birthDate: '1994-03-25' }, { birthDate: '1980-07-01', birthYearOnly: true }]);
+  });
+
+  test('may have a banner merged across the table', async () => {
+    const rows = cellsOf(`N°;${HEADINGS}`, 'Groupe du matin', `1;${line()}`);
+    const file = await workbookOf({ Liste: rows }, (sheet) => sheet.mergeCells('A2:I2'));
+    expect(await preview(file)).toMatchObject({ created: 1, problems: [] });
   });
 
   test('has its numbers read as they show, and reports those that are rounded or in error', async () => {

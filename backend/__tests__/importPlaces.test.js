@@ -29,6 +29,11 @@ test('each place is added once, namesakes stay apart, and a second import adds n
   expect(await run(file)).toMatchObject({ created: 0, existing: 3 });
 });
 
+test('a stray full stop makes no new place, and a name that only looks like another is pointed out', async () => {
+  const answer = await run(['Région', 'Saint-Louis', 'Saint-Louis.', 'Saint Louis']);
+  expect([answer.created, noticesOf(answer)]).toEqual([2, { repeated_rows: [3], lookalike_places: [4] }]);
+});
+
 test('levels may come in any order, in two languages, and stop above the villages', async () => {
   await run(['daira_name;daira_name_fr;wilaya_code;wilaya_name;wilaya_name_fr', 'روصو;Rosso;6;الترارزة;Trarza']);
   expect([await leaves('fr'), await leaves('ar')]).toEqual([['Trarza > Rosso'], ['الترارزة > روصو']]);
@@ -54,6 +59,10 @@ test('places named once for several rows are repeated, while a gap is reported a
   ]);
   expect(answer.problems).toMatchObject([{ row: 7, column: 'Département', code: 'required' }]);
   expect(noticesOf(answer)).toEqual({ filled_down: [4, 5], rows_ignored: [2, 6, 8, 10] });
+});
+
+test('a dated credit right under the table is not a state', async () => {
+  expect(await run([HEADINGS, 'Trarza,Rosso,Jidr,Garak', 'Recensement 2023'])).toMatchObject({ created: 4 });
 });
 
 test('a file that starts below the states hangs from the register’s places, or from defaults', async () => {

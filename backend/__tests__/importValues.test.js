@@ -92,6 +92,7 @@ describe('cells', () => {
     [{ gender: '1' }, 'Sexe', 'gender_coded'],
     [{ id: '1.09E+17' }, 'NNI', 'id_rounded'],
     [{ id: 'carte perdue' }, 'NNI', 'id_unreadable'],
+    [{ id: 'CNI 1234567890' }, 'NNI', 'id_unreadable'],
     [{ id: '#N/A' }, 'NNI', 'cell_error'],
     [{ phone: '2,2222E+10' }, 'Téléphone', 'phone_rounded'],
     [{ phone: '22000001 / 33000001' }, 'Téléphone', 'phone_invalid'],

@@ -1,23 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { findRows } from '../../../common/queries/rows.js';
 import { allNames, ancestryUnder, levelBelow, LEVELS } from '../../../common/rules/reference.js';
-import { uniqueKey } from '../../../common/rules/text.js';
+import { searchKey, uniqueKey } from '../../../common/rules/text.js';
 import { nameKeys } from '../referenceService.js';
 import { inBatches } from './batches.js';
 
 const SAMPLE_SIZE = 5;
+const STRAY_ENDING = /[.,;،*]+$/;
 
 /** The places, each found under its parent by its own name or by a translation of it. */
 const createTree = () => {
   const [byId, byOwnName, byAnyName] = [new Map(), new Map(), new Map()];
-  const keyOf = (parentId, name) => `${parentId} ${uniqueKey(name)}`;
+  const looseKeys = new Set();
+  const keyOf = (parentId, name) => `${parentId} ${uniqueKey(name).replace(STRAY_ENDING, '')}`;
+  const looseKeyOf = ({ parentId, name }) => `${parentId} ${searchKey(name)}`;
   return {
     byId,
     add(region) {
       byId.set(region.id, region);
-      byOwnName.set(`${region.parentId} ${region.uniqueKey}`, region);
+      byOwnName.set(keyOf(region.parentId, region.name), region);
+      looseKeys.add(looseKeyOf(region));
       for (const name of allNames(region).slice(1)) byAnyName.set(keyOf(region.parentId, name), region);
     },
+    hasLookalike: (region) => looseKeys.has(looseKeyOf(region)),
     // Two translations alone do not match: different Arabic names can share one French spelling.
     find: (parentId, names) =>
       byOwnName.get(keyOf(parentId, names.name)) ??
@@ -55,6 +60,7 @@ export const settlePlaces = async (db, { paths = [] }, findings) => {
       const known = tree.find(region?.id ?? null, names);
       region = known ?? newRegion(names, region);
       if (known) continue;
+      if (tree.hasLookalike(region)) findings.notice('lookalike_places', row);
       tree.add(region);
       newRegions.push(region);
     }

@@ -1,5 +1,6 @@
 import { LANGUAGES, translator } from '../../../common/locales/index.js';
 import { columnLetter, importFieldLabel, NAME_PARTS, nameFieldsOf } from '../../../common/rules/imports.js';
+import { isGarbled } from './values/damage.js';
 
 const ROWS_NAMED = 5;
 // Beyond this many, a row is listed for its first problem only, which keeps the answer to a size that can be stored.
@@ -60,6 +61,7 @@ export const wordNotices = (notices, { sheets, sheet, columns }, t) => {
     return notice(code, { where }, { count: rows.length, rows });
   };
   return [
+    ...(columns.some(({ heading }) => isGarbled(heading)) ? [notice('garbled_headings')] : []),
     ...Object.entries(notices).map(aboutRows),
     ...(sheets.length > 1 ? [notice('one_sheet', { sheet })] : []),
     ...(unread.length > 0 ? [notice('unread_columns', { columns: listOf(unread) })] : []),

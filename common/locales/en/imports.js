@@ -165,7 +165,7 @@ export default {
       id_rounded: 'Excel rounded this ID and its last digits are lost. Format the column as text and type it again.',
       phone_rounded:
         'Excel rounded this number and its last digits are lost. Format the column as text and type it again.',
-      id_unreadable: 'This is not an ID. Leave the cell empty if the person has none.',
+      id_unreadable: 'Write the ID alone, or leave the cell empty if the person has none.',
       id_repeated: 'Row %{row} has the same national ID',
       gender_coded: 'The gender is a number, and lists differ on what 1 and 2 mean. Say which it is.',
       gender_unknown: 'This gender was not understood',
@@ -196,6 +196,9 @@ export default {
       read_as_mdy: '%{where}: dates are read month first, so 04/05 is 5 April.',
       year_from_age: '%{where}: the birth year was worked out from the age as of today.',
       day_numbers: '%{where}: the birth date is a spreadsheet’s day number, and was read as one.',
+      garbled_headings: 'Some headings are garbled. Choose another encoding.',
+      lookalike_places:
+        '%{where}: a new place is spelled almost like another beside it. If they are one, correct the file.',
       one_sheet: 'Only the sheet “%{sheet}” is read.',
       unread_columns: 'Columns not imported: %{columns}',
     },

@@ -174,7 +174,7 @@ export default {
         'Excel a arrondi ce numéro et perdu ses derniers chiffres. Mettez la colonne au format texte et retapez-le.',
       phone_rounded:
         'Excel a arrondi ce téléphone et perdu ses derniers chiffres. Mettez la colonne au format texte et retapez-le.',
-      id_unreadable: 'Ce n’est pas un numéro. Laissez la cellule vide si la personne n’en a pas.',
+      id_unreadable: 'Écrivez le numéro seul, ou laissez la cellule vide si la personne n’en a pas.',
       id_repeated: 'La ligne %{row} porte le même numéro national',
       gender_coded: 'Le sexe est un chiffre, et le sens de 1 et 2 varie selon les listes. Précisez-le.',
       gender_unknown: 'Ce sexe n’a pas été compris',
@@ -206,6 +206,9 @@ export default {
       read_as_mdy: '%{where} : les dates sont lues mois d’abord, 04/05 est donc le 5 avril.',
       year_from_age: '%{where} : l’année de naissance est déduite de l’âge à ce jour.',
       day_numbers: '%{where} : la date de naissance est un numéro de jour du tableur, lu comme tel.',
+      garbled_headings: 'Des en-têtes sont illisibles. Choisissez un autre encodage.',
+      lookalike_places:
+        '%{where} : un nouveau lieu s’écrit presque comme un lieu voisin. S’ils ne font qu’un, corrigez le fichier.',
       one_sheet: 'Seule la feuille « %{sheet} » est lue.',
       unread_columns: 'Colonnes non importées : %{columns}',
     },

@@ -58,12 +58,13 @@ const cellReader = (date1904, dayZero) => {
 /** Notes, in the `merged` of each row that a merge covers, the text that shows there. */
 const spreadMerges = (rows, indexOfRow, merges) => {
   for (const [first, last = first] of merges) {
+    // A wider one is a banner across the table.
+    if (last.column - first.column > 1) continue;
     const text = rows[indexOfRow.get(first.row)]?.cells[first.column];
     for (let index = indexOfRow.get(first.row); text && rows[index]?.number <= last.row; index += 1) {
       const merged = (rows[index].merged ??= []);
       if (merged[first.column]) break;
-      for (let column = first.column; column <= Math.min(last.column, MAX_IMPORT_COLUMNS); column += 1)
-        merged[column] = text;
+      merged[first.column] = merged[last.column] = text;
     }
   }
 };

@@ -13,6 +13,7 @@ import {
 } from '../tables/records.js';
 import { checkRecords } from './findings.js';
 
+const SENTENCE = /:|\b(19|20)\d\d\b|.{60}/;
 const namesSchema = referenceSchemas.regions.pick(['name', 'nameAr', 'nameFr', 'nameEn']);
 
 const hasColumn = (fields, level) => nameFieldsOf(level).some((field) => fields.includes(field));
@@ -26,7 +27,7 @@ const classifierFor = ({ rows }) => {
     const names = Object.values(row.texts).filter((text) => text && row.cells.includes(text));
     if (!names.some((name) => hasLetters(name) || name.includes('???')))
       return names.length > 0 || row.cells.some(hasLetters) ? 'remark' : 'blank';
-    const isFootnote = countFilled(row.cells) === 1 && (row.number >= gap?.number || names[0].includes(':'));
+    const isFootnote = countFilled(row.cells) === 1 && (row.number >= gap?.number || SENTENCE.test(names[0]));
     // Humanitarian data sets put a row of tags, such as #adm1+name, under the header.
     const isTags = names.every((name) => /^#[a-z]|^[([].*[)\]]$/.test(name));
     const isRemark = startsAsRemark(row) && (names.filter(hasLetters).length < 2 || /^\S+ ?:?$/.test(names[0]));

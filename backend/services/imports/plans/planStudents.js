@@ -28,7 +28,10 @@ const classify = (row) => {
   const { gender, birthDate, age, nationalId, phone } = row.texts;
   const name = nameIn(row.texts);
   const details = [gender, birthDate, age, nationalId, phone].filter(Boolean);
-  if (startsAsRemark(row) && !(name && gender && readGender(gender).value)) return 'remark';
+  // A person's row can start like a remark too, as with a cooperative named "Ensemble".
+  const isPerson = () =>
+    hasLetters(name) && (readGender(gender ?? '').value || (birthDate && hasLetters(row.texts.village ?? '')));
+  if (startsAsRemark(row) && !isPerson()) return 'remark';
   if (name) return details.length === 0 && !row.texts.village && NOT_A_NAME.test(name) ? 'remark' : 'record';
   const ownDetails = details.filter((text) => row.cells.includes(text));
   if (ownDetails.length > 1 || (ownDetails.length > 0 && row.texts.village)) return 'record';

@@ -1,6 +1,6 @@
 const SPREADSHEET_ERROR = /^#(N\/A|[\p{Lu}/0]+[!?]|#+)$/u;
 // What Arabic or accents become in the wrong encoding: "ãÍãÏ", "AÃ¯ssata", "Ù…Ø­", "A‹ssata", "Aيssata".
-const WRONG_ENCODING = /\ufffd|[À-ÿ]{4}|[ÃÂØÙ][¡-¿€‚ƒ„…†‡ˆ‰Š‹]|â€|[a-zA-Z][‚ƒ„†‡ˆ‰‹•ء-ي][a-z]|[a-z][ŽŠ]|[طظ][§¨©±³¹]/;
+const WRONG_ENCODING = /\ufffd|[À-ÿ]{3}|[ÃÂØÙ][¡-¿€‚ƒ„…†‡ˆ‰Š‹]|â€|[a-zA-Z][‚ƒ„†‡ˆ‰‹•ء-ي][a-z]|[a-z][ŽŠ]|[طظ][§¨©±³¹]/;
 // A format without Arabic saves each of its letters as a question mark.
 const LOST_LETTERS = /\?{3}/;
 
@@ -10,6 +10,8 @@ const DAMAGES = [
   ['letters_lost', LOST_LETTERS],
 ];
 const ANY_DAMAGE = new RegExp(DAMAGES.map(([, { source }]) => source).join('|'), 'u');
+
+export const isGarbled = (text) => WRONG_ENCODING.test(text);
 
 /** The faults of a row that was spoilt on its way into the file, as `{ field, code }`. */
 export const findDamage = ({ cells, texts }, { isText, headerWidth }) => {

@@ -7,6 +7,7 @@ const TEXT_GUARD = /^['’]|^="|"$/g;
 const EXPONENT = /^(\d)(?:[.,](\d+)e\+?|e\+)(\d{1,3})$/i;
 const EMPTY_DECIMALS = /^(\d{5,}|\d{1,3}(?: \d{3})+)[.,]00?$|^(\d{1,3}(?:,\d{3})+)\.00?$|^(\d{1,3}(?:\.\d{3})+),00?$/;
 const THOUSANDS_COMMAS = /^\d{1,3}(,\d{3})+$/;
+const WORDS_FOR_ID = /^\D*$|\p{L}{3}[ :]| \(?\p{L}{3}|°/u;
 const NO_NUMBER = /^(0+|x+|na|nan|nd|non?|sans\D*|pasd\D*|encours|inconnue?|unknown|غيرمتوفر)$/;
 
 /** Undoes what a spreadsheet does to digits that it takes for an amount. */
@@ -23,8 +24,8 @@ const readDigits = (text, roundedCode) => {
 
 export const readNationalId = (text) => {
   const id = readDigits(text, 'id_rounded');
-  // A remark such as "lost" would make one person of everybody who has it.
-  return id.value && !/\d/.test(id.value) ? { code: 'id_unreadable' } : id;
+  // A remark such as "lost" would make one person of everybody who has it, and "NNI 123" would never match 123.
+  return id.value && WORDS_FOR_ID.test(id.value) ? { code: 'id_unreadable' } : id;
 };
 
 export const readPhone = (text) => readDigits(text?.replace(/[()]/g, ''), 'phone_rounded');
