@@ -35,11 +35,17 @@ const HistoryScreen = () => {
   );
 
   return (
-    <Screen title={t('history.title')} back={section ? `${section}/${id}` : '/settings'} width="form" scroll={false}>
+    <Screen
+      title={t('history.title')}
+      subtitle={section && records[0]?.[studentId ? 'studentName' : 'courseTitle']}
+      back={section ? `${section}/${id}` : '/settings'}
+      width="form"
+      scroll={false}
+    >
       <FlatList
         tabIndex={0}
         data={records}
-        renderItem={({ item }) => <EntryCard entry={item} onOpenBatch={openBatch} />}
+        renderItem={({ item }) => <EntryCard entry={item} shownId={id} onOpenBatch={openBatch} />}
         ListHeaderComponent={
           section || filters.batch ? null : <HistoryFilters filters={filters} onChange={setFilters} />
         }

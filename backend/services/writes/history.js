@@ -3,7 +3,7 @@ import { insertRows, perStatement } from '../../../common/writes/writer.js';
 
 // Columns that are derived, secret, or already part of the history row.
 const NOT_RECORDED = new Set([
-  ...['id', 'stamp', 'updatedAt', 'createdAt', 'createdBy', 'enrolledAt', 'studentId', 'courseId'],
+  ...['id', 'stamp', 'updatedAt', 'createdAt', 'createdBy', 'enrolledAt', 'studentId', 'courseId', 'sessionDate'],
   ...['nameKey', 'uniqueKey', 'qualificationsKey', 'stateId', 'departmentId', 'municipalityId'],
   ...['presentCount', 'absentCount', 'excusedCount', 'sessionCount', 'firstPresentOn', 'lastPresentOn'],
   ...['authId', 'passwordHash', 'fileKey'],

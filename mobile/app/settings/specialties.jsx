@@ -5,12 +5,16 @@ import { useLanguage } from '../../components/ui';
 
 // The specialties, each with its names in the other languages.
 const SpecialtiesScreen = () => {
-  const { t, format, language } = useLanguage();
+  const { t, language } = useLanguage();
   const [addTrainingFields, isAdding] = useAddTrainingFields();
   return (
     <ReferenceScreen
       table="specialties"
-      noteOf={(item) => format.parts(...allNames(item).filter((name) => name !== localName(item, language)))}
+      noteOf={(item) =>
+        allNames(item)
+          .filter((name) => name !== localName(item, language))
+          .join('\n')
+      }
       emptyAction={{ label: t('reference.addTrainingFields'), onPress: addTrainingFields, loading: isAdding }}
     />
   );

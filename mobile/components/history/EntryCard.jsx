@@ -9,12 +9,12 @@ import { describeFields, describeSubject } from './describeEntry';
 const ACTION_TONES = { create: 'success', update: 'info', delete: 'danger' };
 
 // One entry of the history: what happened, who did it, and the values. A batch opens into its own list.
-const EntryCard = ({ entry, onOpenBatch }) => {
+const EntryCard = ({ entry, shownId, onOpenBatch }) => {
   const { t, format } = useLanguage();
   const wording = { t, format, nameOf: useReference().nameOf };
   const isBatch = entry.batchSize > 1;
   const fields = isBatch ? [] : describeFields(entry, wording);
-  const subject = describeSubject(entry, wording);
+  const subject = describeSubject(entry, wording, shownId);
 
   return (
     <Card style={styles.card}>

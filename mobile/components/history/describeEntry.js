@@ -51,16 +51,19 @@ export const describeFields = (entry, wording) => {
     .filter((field) => field.label && (field.before || field.after));
 };
 
-/** What an entry is about: its student, teacher or item, its course, and a mark's date. */
-export const describeSubject = (entry, { t, format, nameOf }) => {
+/** What an entry is about, a line each: its student, teacher or item, its course, and a mark's date. */
+export const describeSubject = (entry, { t, format, nameOf }, shownId) => {
+  const isOther = (id) => id && id !== shownId;
   const one = [
-    entry.studentId && (entry.studentName ?? t('history.deletedStudent')),
-    entry.personName,
+    isOther(entry.studentId) && (entry.studentName ?? t('history.deletedStudent')),
+    entry.action !== 'signIn' && entry.personName,
     REFERENCE_TABLES.includes(entry.entity) && nameOf(entry.rowKey),
   ];
-  return format.parts(
+  return [
     ...(entry.batchSize === 1 ? one : []),
-    entry.courseId && (entry.courseTitle ?? t('history.deletedCourse')),
+    isOther(entry.courseId) && (entry.courseTitle ?? t('history.deletedCourse')),
     entry.entity === 'attendance' && format.date(entry.rowKey.split('/').at(-1)),
-  );
+  ]
+    .filter(Boolean)
+    .join('\n');
 };
