@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { cachingOf } from '../stores/queryClient';
 import { read, refresh } from '../stores/register';
 
 const nextPage = (last, pages) => {
@@ -15,6 +16,7 @@ export const usePagedRead = (route, params = {}, options = {}) => {
     initialPageParam: 1,
     getNextPageParam: nextPage,
     placeholderData: keepPreviousData,
+    ...cachingOf(route),
     ...options,
   });
   const pages = query.data?.pages;

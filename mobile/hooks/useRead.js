@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import { cachingOf } from '../stores/queryClient';
 import { read } from '../stores/register';
 
 /** `useRead('/courses/:id', { id })`. `options` are react-query's, such as `enabled` and `placeholderData`. */
 export const useRead = (route, params = {}, options = {}) =>
-  useQuery({ queryKey: [route, params], queryFn: () => read(route, params), ...options });
+  useQuery({ queryKey: [route, params], queryFn: () => read(route, params), ...cachingOf(route), ...options });

@@ -4,18 +4,16 @@ import { signOut } from '../stores/sessionStore';
 import { useSync } from '../stores/syncStore';
 import { useAction } from './useAction';
 
-/** Gives `[signOut, busy]`. It asks first when work is unsent. */
+/** Gives `[signOut, busy]`. It asks first when work is unsent, or when signing in again would not be possible. */
 export const useSignOut = () => {
   const { t } = useLanguage();
 
   return useAction(async () => {
-    const count = useSync.getState().unsent.length;
-    const question = {
-      title: t('sync.signOut.title'),
-      message: t('sync.signOut.unsent'),
-      confirmLabel: t('sync.signOut.confirm'),
-      danger: true,
-    };
-    if (count === 0 || (await confirm(question))) await signOut();
+    const { unsent, held, isOnline, copy } = useSync.getState();
+    const count = unsent.length + held.length;
+    const warnings = [count > 0 && t('sync.signOut.unsent', { count }), copy && !isOnline && t('sync.signOut.offline')];
+    const message = warnings.filter(Boolean).join(' ');
+    const question = { title: t('sync.signOut.title'), message, confirmLabel: t('sync.signOut.confirm'), danger: true };
+    if (!message || (await confirm(question))) await signOut();
   });
 };

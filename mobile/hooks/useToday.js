@@ -1,9 +1,11 @@
+import { useSyncExternalStore } from 'react';
 import { dateIn } from '../../common/rules/dates.js';
 import { DEFAULT_SETTINGS } from '../../common/rules/settings.js';
+import { link, useSync } from '../stores/syncStore';
 import { useRead } from './useRead';
 
-/** The organisation's date, as YYYY-MM-DD. */
+/** The organisation's date by the server's clock, as YYYY-MM-DD. Each attempt to sync looks at the clock again. */
 export const useToday = () => {
   const { data: settings = DEFAULT_SETTINGS } = useRead('/settings');
-  return dateIn(settings.timeZone, new Date());
+  return useSyncExternalStore(useSync.subscribe, () => dateIn(settings.timeZone, link.now()));
 };

@@ -7,7 +7,8 @@ export const loadSession = async () => JSON.parse(await AsyncStorage.getItem(SES
 
 export const storeSession = (session) => AsyncStorage.setItem(SESSION, JSON.stringify(session));
 
-export const forgetSession = () => AsyncStorage.removeItem(SESSION);
+/** Leaves only `remains`, which tell the next launch how the session ended. */
+export const forgetSession = storeSession;
 
 export const loadServerAddress = () => AsyncStorage.getItem(ADDRESS);
 

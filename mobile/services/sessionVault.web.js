@@ -2,10 +2,9 @@ const SESSION = 'sanara.session';
 
 export const loadSession = async () => JSON.parse(sessionStorage.getItem(SESSION) ?? localStorage.getItem(SESSION));
 
-export const forgetSession = async () => {
-  sessionStorage.removeItem(SESSION);
-  localStorage.removeItem(SESSION);
-};
+/** Leaves only `remains`, which tell other tabs and the next launch how the session ended. A shared computer has none. */
+export const forgetSession = async (remains) =>
+  remains ? localStorage.setItem(SESSION, JSON.stringify(remains)) : sessionStorage.removeItem(SESSION);
 
 /** A shared computer forgets the sign-in when the tab closes. */
 export const storeSession = async (session) =>

@@ -1,7 +1,13 @@
-const drafts = new Map();
+import { activeRegister } from './activeRegister';
 
-export const loadDraft = async (name) => drafts.get(name);
+// A draft is a safety net. If storage fails, the form still has what was typed and saving it says so.
+const quietly =
+  (method) =>
+  (...args) =>
+    activeRegister()
+      .then((register) => register[method](...args))
+      .catch(() => undefined);
 
-export const keepDraft = async (name, value) => drafts.set(name, value);
-
-export const dropDraft = async (name) => drafts.delete(name);
+export const loadDraft = quietly('loadDraft');
+export const keepDraft = quietly('keepDraft');
+export const dropDraft = quietly('dropDraft');

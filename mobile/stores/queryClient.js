@@ -1,6 +1,40 @@
 import { QueryClient } from '@tanstack/react-query';
+import { SHARED_READS } from '../../common/queries/index.js';
+import { REFERENCE_TABLES } from '../../common/rules/reference.js';
+import { useSync } from './syncStore';
 
-// Reads work with no network, and go stale only when a save or a pull says so.
+// Nearly every screen reads these, and they seldom change. Any other route may depend on any table.
+const TABLES_OF = { '/reference': REFERENCE_TABLES, '/settings': ['settings'] };
+
 export const queryClient = new QueryClient({
-  defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: Infinity } },
+  defaultOptions: { queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false } },
+});
+
+const isLocal = (route) => route in SHARED_READS && Boolean(useSync.getState().copy?.isComplete);
+
+/** A result from the copy stays fresh until a save or a pull. One from the server goes with its screen. */
+export const cachingOf = (route) => (isLocal(route) || route in TABLES_OF ? { staleTime: Infinity } : { gcTime: 0 });
+
+const readAgain = async (matches) => {
+  const predicate = (query) => matches(query.queryKey[0], query);
+  // A form must not open on an old result, and a first read that is under way would not be run again.
+  queryClient.removeQueries({ predicate: (query) => predicate(query) && query.getObserversCount() === 0 });
+  await queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate });
+};
+
+/** Resolves when the screens show a change to these tables. It waits for the server only where there is no copy. */
+export const readAgainAfter = (tables) => {
+  const isAffected = (route) => TABLES_OF[route]?.some((table) => tables.includes(table)) ?? true;
+  if (!useSync.getState().copy) return readAgain(isAffected);
+  readAgain((route) => isAffected(route) && !isLocal(route));
+  return readAgain((route) => isAffected(route) && isLocal(route));
+};
+
+export const readAgainFromServer = () => readAgain((route, query) => !isLocal(route) || Boolean(query.state.error));
+
+useSync.subscribe(({ isOnline, copy }, before) => {
+  if (!isOnline || before.isOnline) return;
+  const wasPartial = copy?.isComplete === false;
+  readAgain((_route, { state }) => state.fetchStatus === 'idle' && (wasPartial || state.error?.status === 0));
 });

@@ -1,44 +1,32 @@
-import { api } from '../services/api/client';
 import { newId } from '../services/ids';
-import { readFromServer, saveOnServer } from '../services/offline/direct.js';
-import { queryClient } from './queryClient';
+import { activeRegister, syncNow } from './activeRegister';
+import { readAgainFromServer } from './queryClient';
+import { useSync } from './syncStore';
 
 // Each of these rejects with a Refusal: `code`, `status`, and perhaps `values`, `fieldCodes`, `current` and `rows`.
 
-export const read = (route, params = {}) => readFromServer(api, route, params);
+export const read = async (route, params = {}) => (await activeRegister()).read(route, params);
 
-/** Brings what has changed on the server. It never rejects. */
-export const refresh = () => queryClient.invalidateQueries();
+/** Sends what waits and brings what has changed. It never rejects, and doesn't wait for a first download. */
+export const refresh = async () => {
+  const synced = syncNow();
+  if (useSync.getState().copy?.isComplete) await synced;
+  await readAgainFromServer();
+};
 
 /**
  * Saves `[kind, input]` pairs of common/writes in order, and resolves to an `{ id, queued }` for each.
- * An edit carries the `updatedAt` that its form was opened with.
+ * An edit carries the `updatedAt` that its form was opened with, and a sheet says if it took its `dateFromClock`.
  * A refusal with `held` means that what was typed now waits under Needs review.
  * One with `rows` means that the sheet's other rows were saved.
  */
-export const saveAll = async (writes) => {
-  const results = [];
-  try {
-    for (const [kind, given] of writes) {
-      const input = kind === 'createStudent' ? { ...given, id: given.id ?? newId() } : given;
-      await saveOnServer(api, newId, kind, input);
-      results.push({ id: input.id, queued: false });
-    }
-  } finally {
-    await refresh();
-  }
-  return results;
-};
+export const saveAll = async (writes) => (await activeRegister()).saveAll(writes);
 
 export const save = async (kind, input) => (await saveAll([[kind, input]]))[0];
 
 /** Any other write. It needs a connection, and resolves to the reply's body once reads show its effect. */
-export const send = async (method, url, data, options) => {
-  const headers = { 'Idempotency-Key': newId(), ...options?.headers };
-  const reply = await api.request({ ...options, method, url, data, headers });
-  await refresh();
-  return reply.data;
-};
+export const send = async (method, url, data, options) =>
+  (await activeRegister()).send({ ...options, method, url, data });
 
 /** For a new student whom later writes of the same `saveAll` must name. */
 export { newId };

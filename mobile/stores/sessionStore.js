@@ -1,12 +1,15 @@
 import { create } from 'zustand';
 import { api, observeApi, pointApiAt } from '../services/api/client';
 import * as vault from '../services/sessionVault';
-import { queryClient } from './queryClient';
 
-const SIGNED_OUT = { token: null, user: null, serverId: null, sharedComputer: false };
+const NO_REMAINS = { endedToken: null, clearedBy: null };
+const SIGNED_OUT = { token: null, user: null, serverId: null, sharedComputer: false, ...NO_REMAINS };
 const ENDING_CODES = ['signed_out', 'device_revoked'];
 
-/** `endedBy` tells how the last session ended: `user`, or the server's code, `signed_out` or `device_revoked`. */
+/**
+ * `endedBy` tells how a session has just ended: `user`, or the server's code, `signed_out` or `device_revoked`.
+ * `clearedBy` is the same when that end takes the register off the device. It outlives a restart.
+ */
 export const useSession = create(() => ({ ...SIGNED_OUT, serverAddress: null, endedBy: null }));
 
 useSession.subscribe(({ serverAddress, token }) => pointApiAt(serverAddress, token));
@@ -26,21 +29,37 @@ export const restoreSession = async () =>
 
 /** The session guard then leaves the sign-in screens by itself, for the address that was wanted. */
 export const startSession = ({ token, user, serverId }, { sharedComputer = false } = {}) =>
-  keep({ token, user, serverId, sharedComputer, endedBy: null });
+  keep({ token, user, serverId, sharedComputer, ...NO_REMAINS, endedBy: null });
 
 export const setUser = (user) => keep({ user });
 
 /** `address` is the server's origin, with no /api. */
 export const setServerAddress = async (address) => {
   const serverAddress = address.replace(/\/+$/, '');
+  const known = useSession.getState();
+  if (known.endedToken && known.serverAddress !== serverAddress) {
+    useSession.setState(NO_REMAINS);
+    await vault.forgetSession(NO_REMAINS);
+  }
   useSession.setState({ serverAddress });
   await vault.storeServerAddress(serverAddress);
 };
 
 const endSession = async (endedBy) => {
-  await vault.forgetSession();
-  useSession.setState({ ...SIGNED_OUT, endedBy });
-  queryClient.clear();
+  const { token, sharedComputer } = useSession.getState();
+  const remains = endedBy === 'signed_out' ? { endedToken: token } : { clearedBy: endedBy };
+  useSession.setState({ ...SIGNED_OUT, ...(!sharedComputer && remains), endedBy });
+  await vault.forgetSession(sharedComputer ? null : remains);
+};
+
+/** A lost device can be signed out by an administrator after its sign-in has ended, and must still hear of it. */
+export const askIfRevoked = async () => {
+  const { endedToken } = useSession.getState();
+  if (!endedToken) return;
+  const refusal = await api
+    .get('/auth/me', { headers: { Authorization: `Bearer ${endedToken}` } })
+    .catch((error) => error);
+  if (refusal.code === 'device_revoked' && useSession.getState().endedToken) await endSession(refusal.code);
 };
 
 export const signOut = async () => {

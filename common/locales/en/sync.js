@@ -1,13 +1,130 @@
 export default {
-  errors: { cancelled: 'Cancelled' },
+  errors: {
+    cancelled: 'Cancelled',
+    device_storage: 'Nothing was saved: this device’s storage is full. Free some space, then try again.',
+    date_unconfirmed: 'This device’s clock was wrong. Confirm the session’s date under Needs review.',
+    not_in_backup: 'The server was restored from a backup',
+  },
   sync: {
-    online: 'Online',
+    title: 'Sync',
+    now: 'Sync now',
+    done: 'Sync finished',
+    last: 'Last sync',
+    never: 'Not yet',
+    failed: 'The last sync didn’t finish. Sanara keeps trying.',
+    wrongClock: 'This device’s clock is wrong. Sanara goes by the server’s time, but set the clock before you leave.',
     offline: 'Offline',
+    partial: 'only part of the register is here',
+    useOtherTab: 'use the Sanara tab that you opened first',
     unsent: 'Not sent',
+    showMore: 'Show more (%{number})',
+    waiting: { one: '1 change to send', other: '%{count} changes to send' },
+    toReview: { one: '1 needs review', other: '%{count} need review' },
+    marks: { one: '1 mark', other: '%{count} marks' },
+    badge: {
+      online: 'Online',
+      offline: 'Not connected',
+      upToDate: 'Up to date',
+      downloading: 'Downloading %{percent}%',
+      sending: 'Sending',
+      notSynced: 'Not synced',
+      toReview: 'To review',
+    },
+    kind: {
+      createStudent: 'New student',
+      updateStudent: 'Student edited',
+      deleteStudent: 'Student deleted',
+      enrollStudents: 'Enrollment',
+      saveAttendance: 'Attendance',
+      saveEvaluation: 'Evaluation',
+    },
+    field: {
+      ready: 'Ready for the field',
+      readyMessage:
+        'The whole register is on this device. With no signal you can search it, register and enroll students, take attendance and evaluate teachers.',
+      notReady: 'Works only with a connection',
+      almost: 'Almost ready',
+      installing: 'Stay connected while the browser stores the app, so that it reopens with no signal.',
+      downloading: 'Downloading the register: %{percent}%',
+      keepWorking: 'You can work meanwhile. Let it finish before you go where there is no signal.',
+      resumes:
+        'The download goes on from here when the connection is back. Until then, lists and totals are incomplete.',
+      mayBeCleared:
+        'This browser may clear Sanara’s data if it runs short of space. Install Sanara from the browser’s menu to prevent that.',
+      sharedComputer: 'You signed in on a shared computer, so nothing is kept here.',
+      otherTab: 'Another Sanara tab holds the offline copy. Close that tab to use the copy here.',
+      plainHttp: 'A browser keeps the register only at an https address. Ask your administrator for one.',
+      unavailable:
+        'Sanara could not open its storage on this device. Leave private browsing or free some space, then reopen the app.',
+    },
     signOut: {
       title: 'Sign out?',
-      unsent: 'Unsent work waits on this device until you sign in again.',
+      unsent: {
+        one: '1 change has not reached the server. It waits on this device until you sign in here again.',
+        other: '%{count} changes have not reached the server. They wait on this device until you sign in here again.',
+      },
+      offline: 'The register will be removed from this device, and you will need a connection to sign in again.',
       confirm: 'Sign out',
+    },
+  },
+  review: {
+    title: 'Needs review',
+    intro: 'The server has not taken these changes. They stay on this device until you decide.',
+    empty: 'Nothing to review',
+    emptyMessage: 'If the server can’t take one of your changes, it waits here with the reason.',
+    differs: 'What differs',
+    mine: 'Mine',
+    theirs: 'On the server',
+    same: 'The server already has the same values.',
+    waitingWithIt: 'Waiting with it',
+    correctIt: 'Correct the student’s details to send them.',
+    goesByItself: 'This is sent by itself once the cause is put right.',
+    applyMine: 'Apply mine',
+    keepTheirs: 'Keep the server’s',
+    fix: 'Fix and send',
+    sendAgain: 'Send again',
+    deleteAnyway: 'Delete anyway',
+    enrollAgain: 'Enroll again',
+    registerAgain: 'Register again',
+    confirmDate: 'Confirm the date',
+    sent: 'Sent',
+    queued: 'Saved on this device, to be sent at the next sync',
+    discard: {
+      title: 'Discard what you entered?',
+      message: {
+        one: 'This change will never be sent. You can’t undo this.',
+        other: 'These %{count} changes will never be sent. You can’t undo this.',
+      },
+    },
+    why: {
+      updated_elsewhere: {
+        message: 'Someone changed this before yours arrived. Theirs stands unless you apply yours.',
+      },
+      edited_before_deletion: {
+        message: 'Someone edited this student before your deletion arrived, so the record was kept.',
+      },
+      course_full: {
+        message:
+          'The last seat was taken first. Raise the course’s capacity or free a seat, and this is sent by itself.',
+      },
+      course_archived: { message: 'Ask an administrator to unarchive the course. This is then sent by itself.' },
+      forbidden: {
+        message: 'You can now only view the register. If an administrator lets you edit again, this is sent by itself.',
+      },
+      not_enrolled: { message: 'Enroll the student again to keep these marks.' },
+      not_in_backup: { message: 'You sent this after the backup was made, so the server no longer has it.' },
+      student_deleted: {
+        title: 'This student is not in the register',
+        message: 'The record was deleted before your change arrived.',
+      },
+      course_deleted: {
+        title: 'This course is not in the register',
+        message: 'It was deleted before your change arrived.',
+      },
+      date_unconfirmed: {
+        title: 'This device’s clock was wrong',
+        message: 'The sheet was saved for %{date}. On which day was the session held?',
+      },
     },
   },
 };

@@ -1,13 +1,140 @@
 export default {
-  errors: { cancelled: 'Annulé' },
+  errors: {
+    cancelled: 'Opération annulée',
+    device_storage:
+      'Rien n’a été enregistré : la mémoire de cet appareil est pleine. Libérez de l’espace, puis réessayez.',
+    date_unconfirmed: 'L’horloge de cet appareil était déréglée. Confirmez la date de la séance dans « À vérifier ».',
+    not_in_backup: 'Le serveur a été restauré depuis une sauvegarde',
+  },
   sync: {
-    online: 'En ligne',
+    title: 'Synchronisation',
+    now: 'Synchroniser',
+    done: 'Synchronisation terminée',
+    last: 'Dernière synchronisation',
+    never: 'Pas encore',
+    failed: 'La dernière synchronisation n’a pas abouti. Sanara continue d’essayer.',
+    wrongClock:
+      'L’horloge de cet appareil est déréglée. Sanara suit l’heure du serveur, mais réglez-la avant de partir.',
     offline: 'Hors ligne',
+    partial: 'registre incomplet sur cet appareil',
+    useOtherTab: 'utilisez le premier onglet Sanara ouvert',
     unsent: 'Non envoyé',
+    showMore: 'Afficher la suite (%{number})',
+    waiting: { one: '%{count} saisie à envoyer', other: '%{count} saisies à envoyer' },
+    toReview: { one: '%{count} à vérifier', other: '%{count} à vérifier' },
+    marks: { one: '%{count} pointage', other: '%{count} pointages' },
+    badge: {
+      online: 'En ligne',
+      offline: 'Sans réseau',
+      upToDate: 'À jour',
+      downloading: 'Réception %{percent} %',
+      sending: 'Envoi',
+      notSynced: 'Pas à jour',
+      toReview: 'À vérifier',
+    },
+    kind: {
+      createStudent: 'Nouvelle fiche',
+      updateStudent: 'Fiche modifiée',
+      deleteStudent: 'Fiche supprimée',
+      enrollStudents: 'Inscription',
+      saveAttendance: 'Présences',
+      saveEvaluation: 'Évaluation',
+    },
+    field: {
+      ready: 'Prêt pour le terrain',
+      readyMessage:
+        'Tout le registre est sur cet appareil. Sans réseau, vous pouvez le consulter, enregistrer et inscrire des apprenants, faire l’appel et évaluer les formateurs.',
+      notReady: 'Ne fonctionne qu’avec une connexion',
+      almost: 'Presque prêt',
+      installing:
+        'Gardez la connexion pendant que le navigateur enregistre l’application, pour qu’elle se rouvre sans réseau.',
+      downloading: 'Téléchargement du registre : %{percent} %',
+      keepWorking:
+        'Vous pouvez travailler en attendant. Laissez-le se terminer avant de partir là où il n’y a pas de réseau.',
+      resumes:
+        'Le téléchargement reprendra ici au retour de la connexion. D’ici là, les listes et les totaux sont incomplets.',
+      mayBeCleared:
+        'Ce navigateur peut effacer les données de Sanara s’il manque d’espace. Pour l’éviter, installez Sanara depuis son menu.',
+      sharedComputer: 'Vous utilisez un ordinateur partagé : rien n’y est conservé.',
+      otherTab: 'Un autre onglet Sanara détient la copie hors ligne. Fermez-le pour utiliser la copie ici.',
+      plainHttp:
+        'Un navigateur ne conserve le registre qu’à une adresse https. Demandez-en une à votre administrateur.',
+      unavailable:
+        'Sanara n’a pas pu ouvrir son stockage sur cet appareil. Quittez la navigation privée ou libérez de l’espace, puis rouvrez l’application.',
+    },
     signOut: {
-      title: 'Se déconnecter ?',
-      unsent: 'Le travail non envoyé attend sur cet appareil votre prochaine connexion.',
+      title: 'Se déconnecter ?',
+      unsent: {
+        one: '%{count} saisie n’est pas arrivée au serveur. Elle attend sur cet appareil que vous vous y reconnectiez.',
+        other:
+          '%{count} saisies ne sont pas arrivées au serveur. Elles attendent sur cet appareil que vous vous y reconnectiez.',
+      },
+      offline: 'Le registre sera retiré de cet appareil, et il vous faudra du réseau pour vous reconnecter.',
       confirm: 'Se déconnecter',
+    },
+  },
+  review: {
+    title: 'À vérifier',
+    intro: 'Le serveur n’a pas pris ces saisies. Elles restent sur cet appareil jusqu’à votre décision.',
+    empty: 'Rien à vérifier',
+    emptyMessage: 'Si le serveur ne peut pas prendre une de vos saisies, elle attend ici avec son motif.',
+    differs: 'Différence',
+    mine: 'Ma saisie',
+    theirs: 'Sur le serveur',
+    same: 'Le serveur a déjà les mêmes valeurs.',
+    waitingWithIt: 'Également en attente',
+    correctIt: 'Corrigez la fiche pour l’envoyer.',
+    goesByItself: 'L’envoi se fera tout seul une fois la cause corrigée.',
+    applyMine: 'Appliquer ma saisie',
+    keepTheirs: 'Garder celle du serveur',
+    fix: 'Corriger',
+    sendAgain: 'Renvoyer',
+    deleteAnyway: 'Supprimer quand même',
+    enrollAgain: 'Réinscrire',
+    registerAgain: 'Recréer la fiche',
+    confirmDate: 'Confirmer la date',
+    sent: 'Envoyé',
+    queued: 'Enregistré sur cet appareil, pour la prochaine synchronisation',
+    discard: {
+      title: 'Abandonner votre saisie ?',
+      message: {
+        one: 'Cette saisie ne sera jamais envoyée. C’est définitif.',
+        other: 'Ces %{count} saisies ne seront jamais envoyées. C’est définitif.',
+      },
+    },
+    why: {
+      updated_elsewhere: {
+        message:
+          'Une autre modification est arrivée avant la vôtre. Elle est conservée, sauf si vous appliquez votre saisie.',
+      },
+      edited_before_deletion: {
+        message: 'Quelqu’un a modifié cette fiche avant l’arrivée de votre suppression : elle a été conservée.',
+      },
+      course_full: {
+        message:
+          'La dernière place a été prise entre-temps. Augmentez la capacité ou libérez une place, et l’envoi se fera tout seul.',
+      },
+      course_archived: {
+        message: 'Demandez à un administrateur de désarchiver la formation. L’envoi se fera alors tout seul.',
+      },
+      forbidden: {
+        message:
+          'Vous ne pouvez plus que consulter le registre. Si un administrateur vous rend le droit de saisie, l’envoi se fera tout seul.',
+      },
+      not_enrolled: { message: 'Réinscrivez cette personne pour garder ces pointages.' },
+      not_in_backup: { message: 'Votre envoi est postérieur à la sauvegarde : le serveur ne l’a plus.' },
+      student_deleted: {
+        title: 'Cette personne n’est pas dans le registre',
+        message: 'Sa fiche a été supprimée avant l’arrivée de votre saisie.',
+      },
+      course_deleted: {
+        title: 'Cette formation n’est pas dans le registre',
+        message: 'Elle a été supprimée avant l’arrivée de votre saisie.',
+      },
+      date_unconfirmed: {
+        title: 'L’horloge de cet appareil était déréglée',
+        message: 'La feuille a été enregistrée pour le %{date}. Quel jour la séance a-t-elle eu lieu ?',
+      },
     },
   },
 };

@@ -5,6 +5,7 @@ import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { fonts } from '../../config/theme';
+import { followSession } from '../../stores/activeRegister';
 import { restoreLanguage } from '../../stores/languageStore';
 import { restoreSession } from '../../stores/sessionStore';
 
@@ -21,7 +22,7 @@ export const useLaunch = () => {
   const [isLaunched, setLaunched] = useState(false);
 
   useEffect(() => {
-    Promise.allSettled([loadAsync(FONT_FILES), restoreLanguage(), restoreSession()]).then(() => {
+    Promise.allSettled([loadAsync(FONT_FILES), restoreLanguage(), restoreSession().then(followSession)]).then(() => {
       setLaunched(true);
       SplashScreen.hide();
     });

@@ -47,7 +47,7 @@ const Screen = ({
             style={isWide && column}
           />
         </View>
-        <SyncBanner />
+        <SyncBanner style={isWide && column} />
         <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
           {scroll ? (
             // Focusable, so that a page with no controls still scrolls from the keyboard.

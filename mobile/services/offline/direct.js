@@ -1,23 +1,55 @@
+import { COPIED_TABLES } from '../../../common/schema/tables.js';
 import { QUEUED_WRITES } from '../../../common/writes/index.js';
+import { readFromServer } from './reads.js';
+import { createSender } from './sender.js';
+import { withNewIds } from './writeKinds.js';
 
-/** Reads a route such as `/courses/:id` from the server. The params that the route doesn't name go in the query. */
-export const readFromServer = async (client, route, params) => {
-  const query = { ...params };
-  const url = route.replace(/:(\w+)/g, (_match, name) => {
-    delete query[name];
-    return encodeURIComponent(params[name]);
-  });
-  return (await client.get(url, { params: query })).data;
-};
+const nothing = async () => {};
 
-/** Saves with no queue. The rows of a sheet that are not at fault are saved before it rejects. */
-export const saveOnServer = async (client, newId, kind, input) => {
-  try {
-    await client.request({ ...QUEUED_WRITES[kind].request(input), headers: { 'Idempotency-Key': newId() } });
-  } catch (refusal) {
-    const others =
-      refusal.rows && input.records.filter((row) => !refusal.rows.some((bad) => bad.studentId === row.studentId));
-    if (others?.length > 0) await saveOnServer(client, newId, kind, { ...input, records: others });
-    throw refusal;
-  }
+/** The register with no local database: every read and save goes straight to the server. */
+export const createDirectRegister = ({ client, newId, onChange, onUser }) => {
+  const send = createSender(client.request, newId);
+  let unfinished = null;
+
+  const saveOne = async ({ kind, input }) => {
+    try {
+      await send(QUEUED_WRITES[kind].request(input));
+    } catch (refusal) {
+      const atFault = new Set(refusal.rows?.map((row) => row.studentId));
+      const others = refusal.rows ? input.records.filter((row) => !atFault.has(row.studentId)) : [];
+      if (others.length > 0) await saveOne({ kind, input: { ...input, records: others } });
+      throw refusal;
+    }
+  };
+
+  return {
+    read: (route, params) => readFromServer(client.request, route, params),
+
+    async saveAll(given) {
+      // A second try goes on where the first stopped, with the same ids, so that nobody is registered twice.
+      const signature = JSON.stringify(given);
+      if (unfinished?.signature !== signature) unfinished = { signature, writes: withNewIds(given, newId), done: 0 };
+      const batch = unfinished;
+      try {
+        for (; batch.done < batch.writes.length; batch.done++) await saveOne(batch.writes[batch.done]);
+      } catch (refusal) {
+        if (refusal.status !== 0) await onChange([]);
+        throw refusal;
+      }
+      unfinished = null;
+      await onChange([]);
+      return batch.writes.map(({ input }) => ({ id: input.id, queued: false }));
+    },
+
+    async send(config) {
+      const body = await send(config);
+      await onChange(Object.keys(COPIED_TABLES));
+      return body;
+    },
+
+    sync: async () => onUser((await client.get('/auth/me')).data),
+    loadDraft: nothing,
+    keepDraft: nothing,
+    dropDraft: nothing,
+  };
 };

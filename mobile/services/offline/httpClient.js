@@ -8,15 +8,21 @@ const watchProgress = (config) => {
   const { timeout, signal, onUploadProgress, onDownloadProgress } = config;
   const controller = new AbortController();
   let timer;
-  const watch = { stalled: false, stop: () => clearTimeout(timer) };
+  let state = 'waiting';
   const giveUp = () => {
-    watch.stalled = true;
+    state = 'stalled';
     controller.abort();
   };
   const restart = (listener) => (progress) => {
-    watch.stop();
-    if (timeout && !watch.ended) timer = setTimeout(giveUp, timeout);
+    clearTimeout(timer);
+    if (timeout && state === 'waiting') timer = setTimeout(giveUp, timeout);
     listener?.(progress);
+  };
+  const endWatch = () => {
+    const hasStalled = state === 'stalled';
+    state = 'ended';
+    clearTimeout(timer);
+    return hasStalled;
   };
 
   restart()();
@@ -27,13 +33,12 @@ const watchProgress = (config) => {
     signal: controller.signal,
     onUploadProgress: restart(onUploadProgress),
     onDownloadProgress: restart(onDownloadProgress),
-    endWatch: () => {
-      watch.ended = true;
-      watch.stop();
-      return watch.stalled;
-    },
+    endWatch,
   });
 };
+
+/** The number of the write that a reply answers, if the server ran or remembered one. */
+export const stampOf = ({ headers }) => Number(headers['sanara-stamp']) || undefined;
 
 // A captive portal or a proxy can answer with any status, but not with the server's time.
 const isOurs = (response) => Boolean(response?.headers['sanara-time']);
@@ -61,7 +66,7 @@ export const createHttpClient = ({ onReply, onFailure, ...defaults }) => {
       onReply(response);
       if (response.status < 400) return response;
       const { code, message, fields, ...details } = await bodyOf(response);
-      fail(new Refusal(response.status, code, details), response.config);
+      fail(new Refusal(response.status, code, { ...details, stamp: stampOf(response) }), response.config);
     },
     (error) => {
       if (!axios.isAxiosError(error)) throw error;

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import ReviewCard from '../components/sync/ReviewCard';
+import { useReviewCases } from '../components/sync/standing';
+import { Button, EmptyState, Screen, Spinner, Text, useLanguage } from '../components/ui';
+import { refresh } from '../stores/register';
+import { useSync } from '../stores/syncStore';
+
+const AT_A_TIME = 20;
+
+// What was saved on this device and that the server has not taken.
+const NeedsReview = () => {
+  const { t } = useLanguage();
+  const cases = useReviewCases();
+  const isOpening = useSync(({ storage, copy }) => !storage || (storage === 'local' && !copy));
+  const [limit, setLimit] = useState(AT_A_TIME);
+  const empty = (
+    <EmptyState icon="checkmark-done-outline" title={t('review.empty')} message={t('review.emptyMessage')} />
+  );
+  const placeholder = isOpening ? <Spinner /> : empty;
+
+  return (
+    <Screen title={t('review.title')} back="/sync" width="form" onRefresh={refresh}>
+      {cases.length > 0 ? <Text tone="quiet">{t('review.intro')}</Text> : placeholder}
+      {cases.slice(0, limit).map((reviewCase) => (
+        <ReviewCard key={reviewCase.id} reviewCase={reviewCase} />
+      ))}
+      {cases.length > limit && (
+        <Button
+          variant="text"
+          label={t('sync.showMore', { number: cases.length - limit })}
+          onPress={() => setLimit(limit + AT_A_TIME)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default NeedsReview;

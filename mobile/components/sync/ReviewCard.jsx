@@ -1,0 +1,87 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../config/theme';
+import { useCan } from '../../hooks/useCan';
+import { applyMine, enrollAgain, sendAgain } from '../../stores/reviewStore';
+import { ActionRow, Card, describeError, Notice, Text, useLanguage } from '../ui';
+import Comparison from './Comparison';
+import DateDecision from './DateDecision';
+import Decision from './Decision';
+import { describeWrite } from './describeWrite';
+import { useSituation } from './useSituation';
+import WriteRows from './WriteRows';
+
+const WAYS_OUT = {
+  updated_elsewhere: { send: 'review.applyMine', onSend: applyMine, discard: 'review.keepTheirs', fix: 'actions.edit' },
+  edited_before_deletion: { send: 'review.deleteAnyway', onSend: applyMine, discard: 'review.keepTheirs' },
+  not_in_backup: { send: 'review.sendAgain', onSend: sendAgain },
+  not_enrolled: { send: 'review.enrollAgain', onSend: enrollAgain },
+  student_deleted: { fix: 'review.registerAgain' },
+};
+const FIX = { fix: 'review.fix' };
+const RETRY = { send: 'actions.retry', onSend: sendAgain };
+
+// Rows that were split off one sheet read better as that sheet.
+const asOneSheet = (writes) => ({
+  ...writes[0],
+  input: { ...writes[0].input, records: writes.flatMap((write) => write.input.records) },
+});
+
+// One case under review: what was typed, why the server doesn't have it, and what the user can do.
+const ReviewCard = ({ reviewCase }) => {
+  const language = useLanguage();
+  const { t, format } = language;
+  const mayEdit = useCan('edit');
+  const { cause, writes } = reviewCase;
+  const { input, refusal } = cause;
+  const situation = useSituation(cause);
+  const isConflict = situation === 'updated_elsewhere';
+  const others = isConflict ? [] : writes.filter((write) => write !== cause);
+
+  const isFixable = Boolean(input.fullName && refusal.fieldCodes);
+  const way = mayEdit ? (WAYS_OUT[situation] ?? (isFixable ? FIX : RETRY)) : {};
+  const objection = describeError({ ...refusal, code: Object.values(refusal.fieldCodes ?? {})[0] ?? refusal.code });
+  const advice = t(isFixable ? 'review.correctIt' : 'review.goesByItself');
+
+  return (
+    <Card flush>
+      <ActionRow {...describeWrite(isConflict && input.records ? asOneSheet(writes) : cause, language)} />
+      <View style={styles.section}>
+        <Notice
+          tone="warning"
+          title={t(`review.why.${situation}.title`, { defaultValue: objection })}
+          message={t(`review.why.${situation}.message`, { defaultValue: advice, date: format.date(input.sessionDate) })}
+        />
+        {isConflict && <Comparison writes={writes} />}
+      </View>
+      {others.length > 0 && (
+        <View style={styles.others}>
+          <Text variant="label" tone="quiet" style={styles.othersTitle}>
+            {t('review.waitingWithIt')}
+          </Text>
+          <WriteRows writes={others} atFirst={3} />
+        </View>
+      )}
+      <View style={styles.section}>
+        {mayEdit && situation === 'date_unconfirmed' ? (
+          <DateDecision reviewCase={reviewCase} />
+        ) : (
+          <Decision
+            reviewCase={reviewCase}
+            discardLabel={way.discard && t(way.discard)}
+            fixLabel={way.fix && input.fullName && t(way.fix)}
+            sendLabel={way.send && t(way.send)}
+            onSend={way.onSend}
+          />
+        )}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  others: { paddingBottom: space.sm },
+  othersTitle: { paddingHorizontal: space.lg },
+});
+
+export default ReviewCard;

@@ -1,0 +1,30 @@
+import { studentsOf } from '../../services/offline/writeKinds.js';
+
+const ICONS = {
+  createStudent: 'person-add-outline',
+  updateStudent: 'create-outline',
+  deleteStudent: 'trash-outline',
+  enrollStudents: 'book-outline',
+  saveAttendance: 'checkmark-done-outline',
+  saveEvaluation: 'star-outline',
+};
+
+/** The one person that a queued write is about, by the name that they had when it was saved. */
+export const personIn = (write) => {
+  const { input, names } = write;
+  return input.records?.length > 1 ? null : (input.fullName ?? names[input.teacherId ?? studentsOf(write)[0]]);
+};
+
+/** A queued write in words, as the `icon`, `title` and `note` of a row. */
+export const describeWrite = (write, { t, format }) => {
+  const { courseId, sessionDate, records } = write.input;
+  const marks =
+    records && (records.length > 1 ? t('sync.marks', { count: records.length }) : t(`mark.${records[0].status}`));
+  const [title, course] = [personIn(write), write.names[courseId]].filter(Boolean);
+  const kind = t(`sync.kind.${write.kind}`);
+  return {
+    icon: ICONS[write.kind],
+    title: title ?? kind,
+    note: format.parts(title && kind, course, sessionDate && format.date(sessionDate), marks),
+  };
+};

@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import { COPIED_TABLES } from '../../../common/schema/tables.js';
+import { changeCopyState, NO_COPY } from './copyState.js';
+
+// Rows cross to SQLite as one JSON text: a statement for each would be fifteen times slower in a browser.
+const selectFrom = (rows, positions) =>
+  sql`select ${sql.raw(positions.map((position) => `value ->> ${position}`).join())} from json_each(${JSON.stringify(rows)})`;
+
+const list = (columns) => sql.join(columns.map((column) => sql.id(column)));
+
+/** Adds or replaces rows given as arrays. Columns that only a newer server has are left out. */
+export const putRows = async (db, table, columns, rows) => {
+  const known = (await sql`select name from pragma_table_info(${table})`.execute(db)).rows.map(({ name }) => name);
+  const kept = columns.filter((column) => known.includes(column));
+  const positions = kept.map((column) => columns.indexOf(column));
+  await sql`replace into ${sql.id(table)} (${list(kept)}) ${selectFrom(rows, positions)}`.execute(db);
+};
+
+/** Deletes rows named as `{ entity, rowKey }`. Gives the tables touched. */
+export const deleteRows = async (db, named) => {
+  const tables = Object.keys(COPIED_TABLES).filter((table) => named.some(({ entity }) => entity === table));
+  for (const table of tables) {
+    const { key } = COPIED_TABLES[table];
+    const keys = named.filter(({ entity }) => entity === table).map(({ rowKey }) => rowKey.split('/'));
+    await sql`delete from ${sql.id(table)} where (${list(key)}) in (${selectFrom(keys, [...key.keys()])})`.execute(db);
+  }
+  return tables;
+};
+
+const asObjects = ({ columns, rows }) =>
+  rows.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
+
+const dropArchivedMarks = async (db, courses) => {
+  const ids = courses.filter((course) => course.archivedAt).map((course) => [course.id]);
+  if (ids.length > 0) await sql`delete from attendance where courseId in (${selectFrom(ids, [0])})`.execute(db);
+};
+
+/** Applies batches of the change feed in order. Gives the tables touched. */
+export const applyBatches = async (db, batches) => {
+  const tables = [];
+  for (const batch of batches) {
+    if (batch.table === 'tombstones') tables.push(...(await deleteRows(db, asObjects(batch))));
+    if (!COPIED_TABLES[batch.table]) continue;
+    await putRows(db, batch.table, batch.columns, batch.rows);
+    if (batch.table === 'courses') await dropArchivedMarks(db, asObjects(batch));
+    tables.push(batch.table);
+  }
+  return tables;
+};
+
+/** Empties the register, whoever downloaded it. Queues and drafts stay. */
+export const clearCopy = async (db) => {
+  for (const table of [...Object.keys(COPIED_TABLES), 'coveredRows']) await db.deleteFrom(table).execute();
+  const owners = await db.selectFrom('copyStates').select('owner').execute();
+  for (const { owner } of owners) await changeCopyState({ db, owner }, NO_COPY);
+};
+
+/** Lets SQLite choose among the indexes. It looks again only at tables whose size has changed a lot. */
+export const refreshStatistics = (db) => sql`pragma optimize = 0x10012`.execute(db);

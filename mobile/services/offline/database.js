@@ -1,0 +1,28 @@
+import { Kysely, sql } from 'kysely';
+import { expoDialect } from './expoDialect.js';
+import { MIGRATIONS } from './migrations.js';
+
+const PRAGMAS = [
+  'locking_mode = exclusive',
+  'journal_mode = truncate',
+  'synchronous = full',
+  'secure_delete = fast',
+  'temp_store = memory',
+  'cache_size = -64000',
+];
+
+/** Brings an open expo-sqlite database to the current layout, and gives Kysely on it. */
+export const prepareDatabase = async (sqlite, migrations = MIGRATIONS) => {
+  await sqlite.execAsync(PRAGMAS.map((pragma) => `pragma ${pragma};`).join(''));
+  const db = new Kysely({ dialect: expoDialect(sqlite) });
+  const [{ user_version: applied }] = (await sql`pragma user_version`.execute(db)).rows;
+  if (applied > migrations.length) throw new Error('The local database was written by a newer version of Sanara.');
+
+  for (let step = applied; step < migrations.length; step++) {
+    await db.transaction().execute(async (trx) => {
+      await migrations[step](trx);
+      await sql`pragma user_version = ${sql.lit(step + 1)}`.execute(trx);
+    });
+  }
+  return db;
+};

@@ -1,0 +1,56 @@
+import { Refusal } from '../../../common/rules/refusal.js';
+import { readCopyState } from './copyState.js';
+import { listWrites, UNSENT } from './queue.js';
+import { ensureLaid } from './replay.js';
+
+/** One user's hold on the local database and the server, which the steps of a sync work through. */
+export const createDevice = ({ db, client, link, newId, owner, userId, signal, onChange, onStatus }) => {
+  const touched = new Set();
+  const touch = (tables) => tables.forEach((table) => touched.add(table));
+
+  // The client goes on to carry the next user's token, and the copy is cleared for them.
+  const requireRunning = () => {
+    if (signal.aborted) throw new Refusal(401, 'signed_out');
+  };
+
+  const device = {
+    db,
+    owner,
+    link,
+    touch,
+    copy: null,
+    /** The positions of writes whose form is waiting, and will show their refusal itself. */
+    awaited: new Set(),
+
+    async request(config) {
+      requireRunning();
+      return client.request(config);
+    },
+
+    transact: (work) =>
+      db.transaction().execute((trx) => {
+        requireRunning();
+        return work({ db: trx, owner, userId, newId, touch, now: link.now(), clockOffset: link.offset });
+      }),
+
+    async reportStatus() {
+      device.copy = await readCopyState(device);
+      const writes = (await listWrites(device, { state: UNSENT })).filter(
+        (write) => !device.awaited.has(write.position),
+      );
+      const inState = (state) => writes.filter((write) => write.state === state);
+      if (!signal.aborted) onStatus({ copy: device.copy, unsent: inState('pending'), held: inState('held') });
+    },
+
+    /** Tells the app where things stand, and which tables it should read again. */
+    async report() {
+      const { isComplete, isLaid } = await readCopyState(device);
+      if (isComplete && !isLaid) await device.transact(ensureLaid);
+      await device.reportStatus();
+      const tables = [...touched];
+      touched.clear();
+      if (tables.length > 0 && !signal.aborted) await onChange(tables);
+    },
+  };
+  return device;
+};

@@ -1,0 +1,141 @@
+import { clearCopy } from './copy.js';
+import { readCopyState } from './copyState.js';
+import { createDevice } from './device.js';
+import { dropDraft, keepDraft, loadDraft } from './drafts.js';
+import { enqueue } from './enqueue.js';
+import { settleOutcome } from './outcome.js';
+import { pullChanges } from './pull.js';
+import { pushQueue } from './push.js';
+import { deleteWrites } from './queue.js';
+import { isInCopy, readFromCopy, readFromServer } from './reads.js';
+import { ensureLaid } from './replay.js';
+import { replaceHeld, retryHeld } from './review.js';
+import { createSender } from './sender.js';
+import { ignore, oneAtATime, waitAtMost } from './tasks.js';
+import { withNewIds } from './writeKinds.js';
+
+const SERVER_ROWS = 'rows that only the server has';
+const WRITES_PER_REPORT = 10;
+// A released write can release another in turn. What is left after these rounds goes with the next sync.
+const MOST_ROUNDS = 4;
+
+export const ownerOf = ({ serverId, user }) => `${serverId} ${user.email}`;
+
+/**
+ * The register of one user on a device that has a local database. See docs/offline.md.
+ * `requestSync` asks for a sync in the background, and `formPatience` is how long a form waits for the server.
+ * It does nothing more once `signal` is aborted.
+ */
+export const openEngine = async ({ onUser, requestSync, formPatience = 8000, ...parts }) => {
+  const { db, link, newId } = parts;
+  const device = createDevice(parts);
+  const sendNow = createSender(device.request, newId);
+
+  const { cursor, clockOffset } = await readCopyState(device);
+  link.recallOffset(clockOffset);
+  // Whatever the tables hold is then another user's.
+  if (!cursor) await device.transact((tx) => clearCopy(tx.db));
+  await device.reportStatus();
+
+  const push = oneAtATime(() => {
+    let count = 0;
+    const onProgress = async () => {
+      // Screens are reading from the server, whose rows have just changed.
+      if (!device.copy.isComplete) device.touch([SERVER_ROWS]);
+      if (++count % WRITES_PER_REPORT === 0) await device.reportStatus();
+    };
+    return pushQueue(device, onProgress).finally(device.report);
+  });
+
+  const pull = oneAtATime(async () => {
+    const { user, hasWork } = await pullChanges(device, device.reportStatus).finally(device.report);
+    await onUser(user);
+    return hasWork;
+  });
+
+  const sync = async (round = 1) => {
+    const failure = await push().catch((error) => error);
+    if (failure?.status === 0) throw failure;
+    if ((await pull()) && round < MOST_ROUNDS) return sync(round + 1);
+    if (failure) throw failure;
+  };
+
+  const isCurrent = () => link.isUp && device.copy.isComplete;
+
+  /** Queues through `work(tx)`, which gives positions. Resolves to whether they still wait to be sent. */
+  const submit = async (work, options) => {
+    const positions = await device.transact(work).catch(async (refusal) => {
+      if (!isCurrent() || !(refusal.status < 500)) throw refusal;
+      // The copy may only be behind.
+      await waitAtMost(formPatience, pull());
+      return device.transact(work);
+    });
+
+    if (link.isUp) {
+      positions.forEach((position) => device.awaited.add(position));
+      await waitAtMost(formPatience, push());
+    }
+    // The writes are stored by now, so a failure from here on must not read as "nothing was saved".
+    const outcome = await device
+      .transact((tx) => settleOutcome(tx, positions, options))
+      .catch(() => ({ queued: true }));
+    positions.forEach((position) => device.awaited.delete(position));
+    if (outcome.refusal && isCurrent()) await waitAtMost(formPatience, pull());
+    await device.report().catch(ignore);
+    requestSync();
+    if (outcome.refusal) throw outcome.refusal;
+    return outcome.queued;
+  };
+
+  return {
+    sync: () => sync(),
+
+    async read(route, params) {
+      const fromServer = () => readFromServer(device.request, route, params);
+      const fromCopy = async () => {
+        if (!device.copy.isLaid) await device.transact(ensureLaid);
+        return readFromCopy(db, route, params, link.now());
+      };
+      if (!(await isInCopy(db, route, params))) return fromServer();
+      if (device.copy.isComplete) return fromCopy();
+      // When the signal goes during the first download, the part that has come is better than nothing.
+      if (device.copy.cursor && !link.isUp) return fromCopy();
+      return fromServer().catch((error) =>
+        device.copy.cursor && error.status === 0 ? fromCopy() : Promise.reject(error),
+      );
+    },
+
+    async saveAll(given) {
+      const writes = withNewIds(given, newId);
+      const queueAll = async (tx) => {
+        const positions = [];
+        for (const write of writes) positions.push(await enqueue(tx, write));
+        return positions;
+      };
+      const queued = await submit(queueAll, { hasForm: true });
+      return writes.map(({ input }) => ({ id: input.id, queued }));
+    },
+
+    async send(config) {
+      await push();
+      try {
+        return await sendNow({ ...config, headers: { 'Sanara-Epoch': device.copy.epoch, ...config.headers } });
+      } finally {
+        // Screens that read from the server need telling even when the copy does not change.
+        device.touch([SERVER_ROWS]);
+        if (await (isCurrent() ? pull() : device.report()).catch(() => true)) requestSync();
+      }
+    },
+
+    retry: (ids) => submit((tx) => retryHeld(tx, ids)),
+    replace: (ids, change) => submit((tx) => replaceHeld(tx, ids, change)),
+    async discard(ids) {
+      await device.transact((tx) => deleteWrites(tx, { id: ids, state: 'held' }));
+      await device.report();
+    },
+
+    loadDraft: (name) => loadDraft(device, name),
+    keepDraft: (name, value) => keepDraft(device, name, value),
+    dropDraft: (name) => dropDraft(device, name),
+  };
+};

@@ -1,0 +1,56 @@
+import { COUNT, defineTable, ID, INSTANT, LINE, required, TEXT, WORD } from '../../../common/schema/defineTable.js';
+import { createRegisterTables } from '../../../common/schema/register.js';
+
+const owner = required(LINE);
+
+const createFirstTables = async (db) => {
+  const define = (name, table) => defineTable(db, 'sqlite', name, table);
+  await createRegisterTables(db, 'sqlite');
+  await define('copyStates', { columns: { owner, state: required(TEXT) }, key: ['owner'] });
+  await define('coveredRows', {
+    columns: { entity: required(WORD), rowKey: required(LINE), serverRow: TEXT },
+    key: ['entity', 'rowKey'],
+  });
+  await define('queue', {
+    columns: {
+      id: required(ID),
+      owner,
+      position: COUNT,
+      state: required(WORD),
+      kind: required(WORD),
+      input: required(TEXT),
+      names: required(TEXT),
+      writeKey: required(ID),
+      version: required(WORD),
+      savedAt: required(INSTANT),
+      clock: TEXT,
+      refusal: TEXT,
+      stamp: 'bigint',
+      sentAt: INSTANT,
+      doubted: COUNT,
+    },
+    indexes: [
+      ['owner', 'state', 'position'],
+      ['owner', 'doubted'],
+    ],
+  });
+  await define('versions', {
+    columns: {
+      id: 'integer',
+      owner,
+      scope: required(LINE),
+      subject: required(ID),
+      local: required(WORD),
+      base: WORD,
+      server: INSTANT,
+    },
+    indexes: [['scope'], ['local']],
+  });
+  await define('drafts', { columns: { owner, name: required(LINE), value: required(TEXT) }, key: ['owner', 'name'] });
+};
+
+/**
+ * Only ever add to this list, since devices hold unsent work in every released layout.
+ * A step that adds a copied table or column must also call `clearCopy`, so that its values are downloaded.
+ */
+export const MIGRATIONS = [createFirstTables];

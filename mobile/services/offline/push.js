@@ -1,0 +1,97 @@
+import { QUEUED_WRITES } from '../../../common/writes/index.js';
+import { changeCopyState, readCopyState } from './copyState.js';
+import { eraseFromWrites } from './erasure.js';
+import { foldIntoHeld, holdWrite } from './holding.js';
+import { stampOf } from './httpClient.js';
+import { changeWrite, changeWrites, firstWrite, listWrites, UNSENT } from './queue.js';
+import { likelierDate } from './sheetDates.js';
+import { noteReply, withServerVersions } from './versions.js';
+import { WRITE_KINDS } from './writeKinds.js';
+
+const PAUSING_CODES = ['password_change_required', 'other_epoch', 'unreadable_request'];
+
+/** Anything else says nothing about the write, which is sent again later under the same key. */
+const isVerdict = ({ status, code }) =>
+  status >= 400 && status < 500 && ![401, 408, 429].includes(status) && !PAUSING_CODES.includes(code);
+
+const call = (device, { kind, input, writeKey }, epoch) =>
+  device.request({
+    ...QUEUED_WRITES[kind].request(input),
+    headers: { 'Idempotency-Key': writeKey, 'Sanara-Epoch': epoch },
+  });
+
+/** Under an epoch that is not its own, the server repeats an answer that it has and applies nothing. */
+const isOnServer = (device, write) =>
+  call(device, write, 'none').then(
+    () => true,
+    (refusal) => {
+      if (refusal.code !== 'other_epoch' && !isVerdict(refusal)) throw refusal;
+      return Boolean(refusal.stamp);
+    },
+  );
+
+/** After a rebuild, offers again the sent writes that the server lacks. A backup that has one has all before it. */
+const findLostWrites = async (device) => {
+  const doubted = await listWrites(device, { doubted: 1 });
+  if (doubted.length === 0) return;
+  for (const write of doubted.sort((first, second) => second.stamp - first.stamp)) {
+    if (await isOnServer(device, write)) break;
+    await device.transact(async (tx) => {
+      await noteReply(tx, write, null);
+      await holdWrite(tx, write, { code: 'not_in_backup' });
+    });
+  }
+  await device.transact(async (tx) => {
+    await changeWrites(tx, { doubted: 1 }, { doubted: 0 });
+    await changeCopyState(tx, { isReviewed: false });
+  });
+};
+
+/** Gives the write as it should leave, or null if all of it now waits under review. */
+const prepare = async (tx, id) => {
+  const stored = await firstWrite(tx, { id, state: 'pending' });
+  const write = stored && (await foldIntoHeld(tx, stored));
+  if (!write?.clock) return write;
+  const date = await likelierDate(tx, write);
+  // Asked once only: after the first try the server may have the sheet under its present date.
+  const settled = await changeWrite(tx, write, { clock: null });
+  if (!date) return settled;
+  await holdWrite(tx, settled, { code: 'date_unconfirmed', values: { date } });
+  return null;
+};
+
+const accept = async (tx, write, stamp, reply) => {
+  await changeWrite(tx, write, { state: 'sent', stamp, sentAt: tx.now });
+  await noteReply(tx, write, reply);
+  if (write.kind !== 'deleteStudent') return;
+  await changeWrite(tx, write, { names: {} });
+  const earlier = (await listWrites(tx, { state: UNSENT })).filter(({ position }) => position < write.position);
+  await eraseFromWrites(tx, earlier, new Set([write.input.id]));
+};
+
+const deliver = async (device, write) => {
+  const input = await withServerVersions(device, write);
+  const { epoch } = await readCopyState(device);
+  const record = await call(device, { ...write, input }, epoch).then(
+    (reply) => (tx) => accept(tx, write, stampOf(reply), reply.data),
+    (refusal) => {
+      if (!isVerdict(refusal)) throw refusal;
+      const isDone = refusal.code === WRITE_KINDS[write.kind].doneCode;
+      return (tx) => (isDone ? accept(tx, write, refusal.stamp) : holdWrite(tx, write, refusal));
+    },
+  );
+  await device.transact(record);
+};
+
+/** Sends the pending writes in order. Rejects at the first that gets no verdict. */
+export const pushQueue = async (device, onProgress) => {
+  for (;;) {
+    await findLostWrites(device);
+    const next = await firstWrite(device, { state: 'pending' });
+    if (!next) return;
+    if (next.clock && !device.link.isClockFresh()) await device.request({ url: '/health' });
+    const write = await device.transact((tx) => prepare(tx, next.id));
+    if (write) await deliver(device, write);
+    await onProgress();
+  }
+};

@@ -1,0 +1,30 @@
+import { SHARED_READS } from '../../../common/queries/index.js';
+import { findRow } from '../../../common/queries/rows.js';
+import { validate } from '../../../common/rules/fields.js';
+import { filterSchema } from '../../../common/rules/filters.js';
+
+const READS_OF_MARKS = ['/courses/:id/sessions', '/courses/:id/attendance'];
+
+const splitParams = (route, params) => {
+  const [named, query] = [{}, { ...params }];
+  const url = route.replace(/:(\w+)/g, (_match, name) => {
+    named[name] = String(params[name]);
+    delete query[name];
+    return encodeURIComponent(params[name]);
+  });
+  return { url, named, query };
+};
+
+export const readFromServer = async (request, route, params) => {
+  const { url, query } = splitParams(route, params);
+  return (await request({ url, params: query })).data;
+};
+
+export const readFromCopy = async (db, route, params, now) => {
+  const { named, query } = splitParams(route, params);
+  return SHARED_READS[route](db, { ...validate(filterSchema, query), ...named }, now);
+};
+
+/** A device has no marks for an archived course. */
+export const isInCopy = async (db, route, { id }) =>
+  route in SHARED_READS && !(READS_OF_MARKS.includes(route) && (await findRow(db, 'courses', { id }))?.archivedAt);

@@ -1,0 +1,58 @@
+import { changeCopyState, readCopyState } from './copyState.js';
+import { enqueue } from './enqueue.js';
+import { releaseWrite } from './holding.js';
+import { liftOverlay } from './overlay.js';
+import { deleteWrites, listWrites } from './queue.js';
+import { replayQueue } from './replay.js';
+import { mapParts } from './writeKinds.js';
+
+/** Queues held writes again as they are. Gives their positions. */
+export const retryHeld = async (tx, ids) => {
+  const writes = await listWrites(tx, { id: ids, state: 'held' });
+  for (const write of writes) await releaseWrite(tx, write);
+  await changeCopyState(tx, { isLaid: false });
+  return writes.map((write) => write.position);
+};
+
+/** Queues `change(write)`, one `{ kind, input }` or several, instead of each held write. What waited on them follows. */
+export const replaceHeld = async (tx, ids, change) => {
+  const positions = [];
+  for (const held of await listWrites(tx, { id: ids, state: 'held' })) {
+    await deleteWrites(tx, { id: held.id });
+    // A registration stays ahead of the writes that name its student.
+    const position = held.kind === 'createStudent' ? held.position : undefined;
+    for (const write of [change(held)].flat()) positions.push(await enqueue(tx, { ...write, position }));
+  }
+  await liftOverlay(tx);
+  await replayQueue(tx, { reconsider: (await readCopyState(tx)).isComplete });
+  return positions;
+};
+
+// The changes that `replaceHeld` can be given.
+
+/** The same write, made on the server's copy that the user was shown. */
+export const overServers = ({ kind, input, refusal }) => ({
+  kind,
+  input: mapParts({ input }, (part) => ({ ...part, updatedAt: refusal.current?.updatedAt ?? null })),
+});
+
+export const onDate = (sessionDate) => (write) => ({
+  kind: write.kind,
+  input: { ...mapParts(write, (row) => ({ ...row, updatedAt: null })), sessionDate },
+});
+
+export const withFields = (fields) => (write) => {
+  const { kind, input } = write.refusal.current ? overServers(write) : write;
+  return { kind, input: { ...input, ...fields, id: input.id, updatedAt: input.updatedAt } };
+};
+
+/** A deleted student's id cannot come back, so they are registered under `id`, and enrolled wherever they were marked. */
+export const asNewStudent = (id, fields, writes) => (write) => {
+  const { courseId, records } = write.input;
+  const isFirstOfCourse = courseId && writes.find(({ input }) => input.courseId === courseId).id === write.id;
+  return [
+    write.id === writes[0].id && { kind: 'createStudent', input: { ...fields, id } },
+    isFirstOfCourse && { kind: 'enrollStudents', input: { courseId, studentIds: [id] } },
+    records && { kind: write.kind, input: mapParts(write, (row) => ({ ...row, studentId: id, updatedAt: null })) },
+  ].filter(Boolean);
+};

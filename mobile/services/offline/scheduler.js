@@ -1,0 +1,28 @@
+import { oneAtATime } from './tasks.js';
+
+/**
+ * Gives a function that runs `sync` now, and never rejects. Until `signal` is aborted, each run plans the next:
+ * after `every` ms, or sooner with backoff if it failed.
+ */
+export const createScheduler = (sync, { signal, onChange, every = 60_000, firstRetry = 2000 }) => {
+  let timer;
+  let failures = 0;
+  signal.addEventListener('abort', () => clearTimeout(timer));
+
+  const run = oneAtATime(async () => {
+    if (signal.aborted) return;
+    clearTimeout(timer);
+    onChange({ isSyncing: true });
+    const problem = await sync().then(
+      () => null,
+      (error) => error,
+    );
+    if (signal.aborted) return;
+    onChange({ isSyncing: false, problem });
+    failures = problem ? failures + 1 : 0;
+    const pause = problem ? Math.min(firstRetry * 2 ** (failures - 1), every) : every;
+    // Spread out, so that a server that comes back isn't met by every device at once.
+    timer = setTimeout(run, pause * (0.75 + Math.random() / 4));
+  });
+  return run;
+};

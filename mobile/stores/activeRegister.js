@@ -1,0 +1,98 @@
+import { AppState } from 'react-native';
+import { Refusal } from '../../common/rules/refusal.js';
+import { api } from '../services/api/client';
+import { claimStorage, secureStorage, whenInstalled } from '../services/deviceStorage';
+import { clearDeviceFiles } from '../services/files/deviceFiles';
+import { newId } from '../services/ids';
+import { openLocalDatabase } from '../services/localDatabase';
+import { watchNetwork } from '../services/network';
+import { createDirectRegister } from '../services/offline/direct.js';
+import { openEngine, ownerOf } from '../services/offline/engine.js';
+import { clearDevice } from '../services/offline/erasure.js';
+import { createScheduler } from '../services/offline/scheduler.js';
+import { queryClient, readAgainAfter, readAgainFromServer } from './queryClient';
+import { askIfRevoked, setUser, useSession } from './sessionStore';
+import { link, NO_REGISTER, updateSync } from './syncStore';
+
+let active = null;
+let device = null;
+
+/** Gives `{ storage, db }`, as `useSync` describes `storage`. */
+const openDevice = async (claim) => {
+  try {
+    const storage = await claim;
+    return { storage, db: storage === 'local' && (await openLocalDatabase()) };
+  } catch (error) {
+    console.error(error);
+    return { storage: 'unavailable' };
+  }
+};
+
+const takeOverStorage = () => {
+  device = openDevice('local');
+  reopen();
+  queryClient.invalidateQueries();
+};
+
+const thisDevice = () => (device ??= openDevice(claimStorage(takeOverStorage)));
+
+const openRegister = async (session, signal) => {
+  const { storage, db } = session.sharedComputer ? { storage: 'sharedComputer' } : await thisDevice();
+  const onUser = async ({ name, role }) => {
+    const { user } = useSession.getState();
+    if (!signal.aborted && (user.name !== name || user.role !== role)) await setUser({ ...user, name, role });
+  };
+  const parts = { client: api, newId, onUser, onChange: readAgainAfter };
+  updateSync({ storage });
+  if (!db) return createDirectRegister(parts);
+
+  secureStorage().then(updateSync);
+  whenInstalled().then(() => updateSync({ isInstalled: true }));
+  const user = { owner: ownerOf(session), userId: session.user.id };
+  return openEngine({ ...parts, ...user, db, link, signal, onStatus: updateSync, requestSync: syncNow });
+};
+
+const clearRegister = async (clearedBy) => {
+  const { db } = await thisDevice();
+  if (db) await clearDevice(db, { isLost: clearedBy === 'device_revoked' });
+  clearDeviceFiles();
+};
+
+const usableToken = ({ token, user }) => (user?.mustChangePassword ? null : token);
+
+const reopen = () => {
+  const session = useSession.getState();
+  active?.stop();
+  active = null;
+  updateSync(NO_REGISTER);
+  if (session.clearedBy) clearRegister(session.clearedBy).catch(console.error);
+  if (!usableToken(session)) return;
+
+  const controller = new AbortController();
+  const register = openRegister(session, controller.signal);
+  const sync = createScheduler(async () => (await register).sync(), {
+    signal: controller.signal,
+    onChange: updateSync,
+  });
+  active = { register, sync, stop: () => controller.abort() };
+  sync();
+};
+
+/** The signed-in user's register: the offline engine, or with no local database its direct twin. */
+export const activeRegister = () => active?.register ?? Promise.reject(new Refusal(401, 'signed_out'));
+
+/** Sends and pulls. It never rejects: `useSync` has the outcome. */
+export const syncNow = () => (active ? active.sync() : askIfRevoked());
+
+/** From launch on, keeps a register open for whoever is signed in, and syncs it on focus and on reconnecting. */
+export const followSession = () => {
+  useSession.subscribe((session, before) => {
+    if (usableToken(session) === usableToken(before) && session.clearedBy === before.clearedBy) return;
+    reopen();
+    if (active) queryClient.resetQueries();
+    else queryClient.clear();
+  });
+  reopen();
+  watchNetwork((isConnected) => (isConnected ? syncNow() : link.markDown()));
+  AppState.addEventListener('change', (state) => state === 'active' && syncNow().then(readAgainFromServer));
+};
