@@ -1,6 +1,6 @@
 // The app's own tests run under jest-expo: see mobile/jest.config.js.
 export default {
-  roots: ['backend', 'common', 'dev'],
+  roots: ['backend', 'common', 'dev', 'mobile/services/offline'],
   testMatch: ['**/*.test.js'],
   transform: {},
   testTimeout: 60_000,

@@ -1,0 +1,133 @@
+import { overServers } from '../review.js';
+import { casesOf } from '../reviewCases.js';
+import {
+  admitWalkIn,
+  amend,
+  bodyOf,
+  day,
+  editStudent,
+  expectSameAsServer,
+  fieldPerTest,
+  takeAttendance,
+} from './support/field.js';
+
+const field = fieldPerTest();
+
+const twoPhonesAway = async () => [await field.phone('down'), await field.phone('down')];
+
+test.each([
+  ['first', [0, 1, 0]],
+  ['second', [1, 0, 1]],
+])('two clerks each mark half the room: both halves stand when the %s syncs first', async (_which, order) => {
+  const { awa, binta, course } = field;
+  const phones = await twoPhonesAway();
+  await takeAttendance(phones[0], course, { [awa.id]: 'present', [binta.id]: null });
+  await takeAttendance(phones[1], course, { [awa.id]: null, [binta.id]: 'excused' });
+  for (const index of order) await phones[index].reconnect();
+
+  expect(await field.marks()).toEqual({ [awa.id]: 'present', [binta.id]: 'excused' });
+  for (const phone of phones) {
+    expect(phone.held).toEqual([]);
+    await expectSameAsServer(field, phone);
+  }
+});
+
+test('two phones give the last seat to a walk-in: one waits with their marks until the capacity is raised', async () => {
+  const { awa, course, make } = field;
+  const [first, second] = await twoPhonesAway();
+  const seated = await admitWalkIn(first, course, await make.studentFields({ fullName: 'Coumba Dia' }));
+  const waiting = await admitWalkIn(second, course, await make.studentFields({ fullName: 'Dado Lô' }));
+  await takeAttendance(second, course, { [awa.id]: 'present', [waiting]: 'absent' }, { sessionDate: day(-1) });
+  await first.reconnect();
+  await second.reconnect();
+
+  expect(await field.names()).toEqual(['Awa Sy', 'Binta Ba', 'Coumba Dia', 'Dado Lô']);
+  expect(await field.marks(day(-1))).toEqual({ [awa.id]: 'present' });
+  expect(casesOf(second.held)).toMatchObject([{ cause: { refusal: { code: 'course_full' } }, writes: [{}, {}, {}] }]);
+  await expectSameAsServer(field, second);
+
+  await amend(field, `/courses/${course.id}`, { capacity: 4 });
+  await second.sync();
+  expect(second.held).toEqual([]);
+  expect(await field.marks()).toEqual({ [seated]: 'present', [waiting]: 'present' });
+  expect(await field.marks(day(-1))).toEqual({ [awa.id]: 'present', [waiting]: 'absent' });
+});
+
+test('two phones enroll the same student in the last seat: one enrollment, with the marks of both', async () => {
+  const { course } = field;
+  const { id } = await field.make.student();
+  const phones = await twoPhonesAway();
+  for (const [index, phone] of phones.entries()) {
+    await phone.save('enrollStudents', { courseId: course.id, studentIds: [id] });
+    await takeAttendance(phone, course, { [id]: 'present' }, { sessionDate: day(-index) });
+  }
+  for (const phone of phones) await phone.reconnect();
+
+  expect(await bodyOf(field.admin.get(`/students/${id}`))).toMatchObject({ enrollments: [{ presentCount: 2 }] });
+  expect(phones[1].held).toEqual([]);
+});
+
+test('of students enrolled together, only those without a seat wait', async () => {
+  const course = await field.make.course({ capacity: 2 });
+  const [first, second] = await twoPhonesAway();
+  await admitWalkIn(first, course, await field.make.studentFields());
+  await second.save('enrollStudents', { courseId: course.id, studentIds: [field.awa.id, field.binta.id] });
+  await first.reconnect();
+  await second.reconnect();
+
+  expect(second.held).toMatchObject([{ input: { studentIds: [field.binta.id] }, refusal: { code: 'course_full' } }]);
+});
+
+test('of two marks for one student the server’s wins, the rest of the sheet lands, and mine can be applied', async () => {
+  const { awa, binta, course } = field;
+  const [first, second] = await twoPhonesAway();
+  await takeAttendance(first, course, { [awa.id]: 'absent' });
+  await takeAttendance(second, course, { [awa.id]: 'present', [binta.id]: 'present' });
+  await takeAttendance(second, course, { [awa.id]: 'excused' });
+  await first.reconnect();
+  await second.reconnect();
+
+  expect(await field.marks()).toEqual({ [awa.id]: 'absent', [binta.id]: 'present' });
+  expect(second.held).toMatchObject([
+    { input: { records: [{ status: 'excused' }] }, refusal: { current: { status: 'absent' } } },
+  ]);
+  await expectSameAsServer(field, second);
+
+  await second.replace(second.heldIds(), overServers);
+  expect(await field.marks()).toMatchObject({ [awa.id]: 'excused' });
+});
+
+test('an edit does not take its version from a pull that its user has not seen', async () => {
+  const [mine, other] = [await field.phone(), await field.phone()];
+  const form = await mine.read('/students/:id', field.awa);
+  await editStudent(other, field.awa, { fullName: 'Awa Theirs' });
+  await mine.sync();
+
+  await expect(mine.save('updateStudent', { ...form, fullName: 'Awa Mine' })).rejects.toMatchObject({
+    code: 'updated_elsewhere',
+    held: true,
+  });
+  expect(mine.held).toMatchObject([
+    { input: { fullName: 'Awa Mine' }, refusal: { current: { fullName: 'Awa Theirs' } } },
+  ]);
+
+  await editStudent(other, field.awa, { fullName: 'Awa Latest' });
+  await mine.sync();
+  expect(mine.held[0].refusal.current.fullName).toBe('Awa Latest');
+
+  await mine.discard(mine.heldIds());
+  expect(mine.held).toEqual([]);
+  expect(await field.names()).toContain('Awa Latest');
+});
+
+test('a changed mark whose session was deleted meanwhile is a conflict, not a new session', async () => {
+  const { awa, course } = field;
+  await field.make.session(course, day(), [awa], ['absent']);
+  const phone = await field.phone('down');
+  await takeAttendance(phone, course, { [awa.id]: 'present' });
+  await bodyOf(field.admin.delete(`/courses/${course.id}/attendance`, { sessionDate: day() }));
+  await phone.reconnect();
+
+  expect(phone.held).toMatchObject([{ refusal: { code: 'updated_elsewhere', current: null } }]);
+  expect(await field.marks()).toEqual({});
+});

@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import Database from 'better-sqlite3';
+import { prepareDatabase } from '../../database.js';
+import { openEngine, ownerOf } from '../../engine.js';
+import { clearDevice } from '../../erasure.js';
+import { createHttpClient } from '../../httpClient.js';
+import { createLink } from '../../link.js';
+import { NETWORKS } from './network.js';
+import { asExpoDatabase } from './nodeSqlite.js';
+
+/**
+ * The app's engine on an in-memory database. A test sets `network` (a name in NETWORKS, or a function from a request
+ * to one), `clockError`, `pageSize`, and `statementsToLive`, after which the app is killed.
+ */
+export const createPhone = (url, database = new Database(':memory:')) => {
+  let controller;
+
+  const kill = () => {
+    controller?.abort();
+    if (database.inTransaction) database.exec('rollback');
+  };
+
+  const phone = {
+    database,
+    network: 'up',
+    clockError: 0,
+    statementsToLive: Infinity,
+    requests: [],
+    changes: [],
+
+    async start(session = phone.session) {
+      kill();
+      controller = new AbortController();
+      const { signal } = controller;
+      const onStatement = () => {
+        if (!signal.aborted && phone.statementsToLive-- === 0) kill();
+        if (signal.aborted) throw new Error('The app was killed.');
+      };
+      const adapter = async (config) => {
+        if (config.url === '/changes') config.params.limit = phone.pageSize;
+        phone.requests.push(config);
+        return NETWORKS[typeof phone.network === 'function' ? await phone.network(config) : phone.network](config);
+      };
+      const link = createLink({ deviceTime: () => Date.now() + phone.clockError });
+      const client = createHttpClient({
+        baseURL: `${url}/api`,
+        headers: { Authorization: `Bearer ${session.token}` },
+        proxy: false,
+        adapter,
+        onReply: link.onReply,
+        onFailure: link.onFailure,
+      });
+
+      Object.assign(phone, { session, link, client, signal, statementsToLive: Infinity });
+      const db = await prepareDatabase(asExpoDatabase(database, onStatement));
+      const engine = await openEngine({
+        db,
+        client,
+        link,
+        signal,
+        newId: randomUUID,
+        owner: ownerOf(session),
+        userId: session.user.id,
+        onStatus: (status) => Object.assign(phone, status),
+        onChange: (tables) => phone.changes.push(tables),
+        onUser: (user) => Object.assign(phone, { user }),
+        requestSync: () => {},
+      });
+      return Object.assign(phone, engine);
+    },
+
+    async clear({ isLost = false } = {}) {
+      kill();
+      await clearDevice(await prepareDatabase(asExpoDatabase(database)), { isLost });
+    },
+
+    save: async (kind, input) => (await phone.saveAll([[kind, input]]))[0],
+
+    reconnect() {
+      phone.network = 'up';
+      return phone.sync();
+    },
+
+    rows: (table) =>
+      database
+        .prepare(`select * from ${table}`)
+        .all()
+        .map((row) => ({ ...row })),
+    reasons: () => phone.held.map(({ kind, refusal }) => `${kind}: ${refusal.code}`),
+    heldIds: () => phone.held.map((write) => write.id),
+  };
+  return phone;
+};
