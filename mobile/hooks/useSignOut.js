@@ -1,3 +1,4 @@
+import { activeRegister } from '../stores/activeRegister';
 import { confirm } from '../stores/dialogStore';
 import { useLanguage } from '../stores/languageStore';
 import { signOut } from '../stores/sessionStore';
@@ -9,6 +10,8 @@ export const useSignOut = () => {
   const { t } = useLanguage();
 
   return useAction(async () => {
+    // The counts are known only once the register is open.
+    await activeRegister().catch(() => {});
     const { unsent, held, isOnline, copy } = useSync.getState();
     const count = unsent.length + held.length;
     const warnings = [count > 0 && t('sync.signOut.unsent', { count }), copy && !isOnline && t('sync.signOut.offline')];

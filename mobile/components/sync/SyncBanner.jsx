@@ -29,7 +29,7 @@ const SyncBanner = ({ style }) => {
   const { color, tint } = tones[tone];
   const text = format.parts(
     !isOnline && t('sync.offline'),
-    !isOnline && isPartial && t('sync.partial'),
+    (!isOnline || waiting > 0) && isPartial && t('sync.partial'),
     !isOnline && isElsewhere && t('sync.useOtherTab'),
     waiting > 0 && t('sync.waiting', { count: waiting }),
     toReview > 0 && t('sync.toReview', { count: toReview }),

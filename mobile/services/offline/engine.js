@@ -5,7 +5,7 @@ import { dropDraft, keepDraft, loadDraft } from './drafts.js';
 import { enqueue } from './enqueue.js';
 import { settleOutcome } from './outcome.js';
 import { pullChanges } from './pull.js';
-import { pushQueue } from './push.js';
+import { isVerdict, pushQueue } from './push.js';
 import { deleteWrites } from './queue.js';
 import { isInCopy, readFromCopy, readFromServer } from './reads.js';
 import { ensureLaid } from './replay.js';
@@ -93,16 +93,21 @@ export const openEngine = async ({ onUser, requestSync, formPatience = 8000, ...
     async read(route, params) {
       const fromServer = () => readFromServer(device.request, route, params);
       const fromCopy = async () => {
-        if (!device.copy.isLaid) await device.transact(ensureLaid);
+        if (!device.copy.isComplete || !device.copy.isLaid) await device.transact(ensureLaid);
         return readFromCopy(db, route, params, link.now());
       };
       if (!(await isInCopy(db, route, params))) return fromServer();
       if (device.copy.isComplete) return fromCopy();
-      // When the signal goes during the first download, the part that has come is better than nothing.
       if (device.copy.cursor && !link.isUp) return fromCopy();
-      return fromServer().catch((error) =>
-        device.copy.cursor && error.status === 0 ? fromCopy() : Promise.reject(error),
-      );
+      try {
+        // During the first download the server answers, once it has all that was saved here.
+        await push();
+        return await fromServer();
+      } catch (error) {
+        // Failing that, the part that has come is better than nothing.
+        if (device.copy.cursor && !isVerdict(error)) return fromCopy();
+        throw error;
+      }
     },
 
     async saveAll(given) {

@@ -27,8 +27,8 @@ const namesIn = async (db, write) => {
 /** Gives the cleaned `values`, with the `refusal` if it is one that belongs under review. Any other is thrown. */
 const checkOnCopy = async (tx, { kind, input }, isComplete) => {
   const clean = async (fields) => WRITE_KINDS[kind].clean(fields, await todayOf(tx.db, tx.now));
-  if (!isComplete) return { values: await clean(input) };
-  const current = await withCopyVersions(tx, { kind, input });
+  const current = await withCopyVersions(tx, { kind, input }, isComplete);
+  if (!isComplete) return { values: await clean(current) };
   try {
     return { values: await QUEUED_WRITES[kind].check(tx, current) };
   } catch (refusal) {

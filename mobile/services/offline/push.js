@@ -11,7 +11,7 @@ import { WRITE_KINDS } from './writeKinds.js';
 const PAUSING_CODES = ['password_change_required', 'other_epoch', 'unreadable_request'];
 
 /** Anything else says nothing about the write, which is sent again later under the same key. */
-const isVerdict = ({ status, code }) =>
+export const isVerdict = ({ status, code }) =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status) && !PAUSING_CODES.includes(code);
 
 const call = (device, { kind, input, writeKey }, epoch) =>

@@ -56,8 +56,11 @@ export const withServerVersions = (tx, write) => mapVersions(tx, write, serverVe
 export const withLocalVersions = (tx, write) =>
   mapVersions(tx, write, (edits, version) => edits.find((edit) => edit.server === version)?.local ?? version);
 
-/** The input as the copy must check it: a version is current if only this device has edited the record since. */
-export const withCopyVersions = async (tx, write) => {
+/**
+ * The input as the copy must check it: a version is current if only this device has edited the record since.
+ * A copy that is not complete may lack the record, so the latest edit stands in for it.
+ */
+export const withCopyVersions = async (tx, write, isComplete = true) => {
   const { record } = WRITE_KINDS[write.kind];
   if (!record || (record.table === 'students' && !write.input.updatedAt)) return write.input;
   const { editsOf, subjectOf } = await readEdits(tx, write);
@@ -66,7 +69,8 @@ export const withCopyVersions = async (tx, write) => {
 
   return mapParts(write, (part) => {
     if (part.marked === false) return part;
-    const [seen, current] = [part.updatedAt ?? null, shown.get(subjectOf(part))];
+    const seen = part.updatedAt ?? null;
+    const current = isComplete ? shown.get(subjectOf(part)) : editsOf(part)[0]?.local;
     const isOwn = ({ base, local, server }) => [base, local, server ?? local].includes(seen);
     const isCurrent = runUpTo(editsOf(part), current).some(isOwn);
     return { ...part, updatedAt: isCurrent ? current : serverVersion(editsOf(part), seen) };

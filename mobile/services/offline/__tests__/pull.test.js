@@ -40,6 +40,17 @@ test('during the first download reads come from the server, and a save made with
   await expectSameAsServer(field, phone);
 });
 
+test('during the first download, a second edit neither hides nor conflicts with the first', async () => {
+  const phone = await halfDownloaded();
+  await phone.save('updateStudent', { ...field.awa, fullName: 'Awa Sow' });
+  await phone.save('updateStudent', { ...field.awa, fullName: 'Awa Sow Ba' });
+  phone.network = 'up';
+  await phone.start();
+
+  expect(await phone.read('/students/:id', { id: field.awa.id })).toMatchObject({ fullName: 'Awa Sow Ba' });
+  expect(phone.held).toEqual([]);
+});
+
 test('a later pull lands whole or not at all', async () => {
   const phone = await field.phone();
   await field.make.students(5);

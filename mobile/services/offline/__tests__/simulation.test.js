@@ -102,8 +102,7 @@ const simulate = (sabotage) =>
 
 test.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(
   'seed %i: through faults and kills, five phones end equal to the server with nothing lost or counted twice',
-  (seed) => fc.assert(simulate(), { seed, numRuns: 1, unbiased: true }),
-  600_000,
+  (seed) => fc.assert(simulate(), { seed, numRuns: 1, unbiased: true, endOnFailure: true }),
 );
 
 test('the simulation fails when the server forgets its idempotency keys', async () => {

@@ -1,0 +1,224 @@
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import express from 'express';
+import { createApp } from '../backend/app.js';
+import { bodyOf } from '../dev/apiClient.js';
+import { TEST_PASSWORD, TEST_USERS } from '../dev/logins.js';
+import { expect, signIn, test } from './support/fixtures.js';
+import { bannerOf, getReadyForField, markOf, press, rename } from './support/offline.js';
+
+const nameOnServer = async ({ admin }, { id }) => (await bodyOf(admin.get(`/students/${id}`))).fullName;
+
+/** Every file of the browser's private file system, where SQLite keeps the register, as one text. */
+const storedFiles = (page) =>
+  page.evaluate(async () => {
+    const read = async (handle) =>
+      handle.kind === 'file'
+        ? (await handle.getFile()).text()
+        : (await Array.fromAsync(handle.values(), read)).join('');
+    return read(await navigator.storage.getDirectory());
+  });
+
+const storedNames = async (page, names) =>
+  storedFiles(page).then((text) => names.filter((name) => text.includes(name)));
+
+test('acceptance 11: attendance taken in airplane mode, on a device closed and reopened, reaches a second device', async ({
+  page: office,
+  backend,
+  playwright,
+}, testInfo) => {
+  const [awa, binta] = await backend.make.students(2);
+  const course = await backend.make.course({ students: [awa, binta] });
+  const sheet = `${backend.url}/courses/${course.id}/attendance`;
+  const openPhone = async (offline) =>
+    (await playwright.chromium.launchPersistentContext(testInfo.outputPath('phone'), { offline })).pages()[0];
+
+  await getReadyForField(office, backend, 'admin');
+  let phone = await openPhone(false);
+  await getReadyForField(phone, backend);
+  await phone.context().setOffline(true);
+  await phone.goto(sheet);
+  await markOf(phone, awa, 'Present').click();
+  await markOf(phone, binta, 'Excused').click();
+  await press(phone, 'Save');
+  await expect(bannerOf(phone)).toContainText('Offline · 1 change to send');
+  await phone.context().close();
+
+  phone = await openPhone(true);
+  await phone.goto(sheet);
+  await expect(markOf(phone, binta, 'Excused')).toBeChecked();
+  await expect(phone.getByRole('img', { name: 'Not sent' })).toHaveCount(2);
+  await phone.context().setOffline(false);
+  await expect(bannerOf(phone)).toHaveCount(0);
+  await phone.context().close();
+
+  await press(office, 'Sync now');
+  await expect(office.getByText('Sync finished')).toBeVisible();
+  await office.context().setOffline(true);
+  await office.goto(sheet);
+  await expect(markOf(office, awa, 'Present')).toBeChecked();
+  await expect(markOf(office, binta, 'Excused')).toBeChecked();
+});
+
+test('a half-filled student form and attendance sheet survive the app being killed', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const awa = await backend.make.student();
+  const sheet = `/courses/${(await backend.make.course({ students: [awa] })).id}/attendance`;
+  const killAndOpen = async (tab, kept, address) => {
+    await expect.poll(() => storedNames(tab, [kept])).toEqual([kept]);
+    await tab.close();
+    const next = await context.newPage();
+    await next.goto(address);
+    return next;
+  };
+
+  await getReadyForField(page, backend);
+  await context.setOffline(true);
+  await page.goto('/students/new');
+  await page.getByLabel('Full name').fill('Coumba Di');
+  let tab = await killAndOpen(page, 'Coumba Di', sheet);
+  await markOf(tab, awa, 'Excused').click();
+  tab = await killAndOpen(tab, '"status":"excused"', sheet);
+  await expect(markOf(tab, awa, 'Excused')).toBeChecked();
+  tab = await killAndOpen(tab, 'Coumba Di', '/students/new');
+  await expect(tab.getByLabel('Full name')).toHaveValue('Coumba Di');
+});
+
+test('with full storage the screen says that nothing was saved, and keeps what was typed', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const students = await backend.make.students(120);
+  const course = await backend.make.course({ students, capacity: 120 });
+  await getReadyForField(page, backend);
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: backend.url, quotaSize: 1 });
+  await page.goto(`/courses/${course.id}/attendance`);
+  await press(page, 'All present');
+  await press(page, 'Save');
+
+  await expect(page.getByText('Nothing was saved')).toBeVisible();
+  await expect(markOf(page, { fullName: /^Student 1$/ }, 'Present')).toBeChecked();
+
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: backend.url });
+  await press(page, 'Save');
+  await expect.poll(async () => (await bodyOf(backend.admin.get(`/courses/${course.id}/attendance`))).total).toBe(120);
+});
+
+test('a new version of the web app is taken up with queued work, which is then sent', async ({ page, backend }) => {
+  const awa = await backend.make.student();
+  const worker = await readFile(new URL('../mobile/dist/sw.js', import.meta.url), 'utf8');
+  const site = { release: 1, takesWrites: false };
+  const server = express()
+    .get('/sw.js', (_req, res) => res.type('js').send(`${worker}\n// release ${site.release}`))
+    .put('/api/*path', (_req, res, next) => (site.takesWrites ? next() : res.sendStatus(503)))
+    .use(createApp(backend.site))
+    .listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  site.url = `http://127.0.0.1:${server.address().port}`;
+
+  await getReadyForField(page, site);
+  await rename(page, site, awa, 'Awa Sow');
+  site.release = 2;
+  await page.reload();
+  await Promise.all([page.waitForEvent('load'), press(page, 'Reload')]);
+  await expect(bannerOf(page)).toContainText('1 change to send');
+  await expect(page.getByText('A new version')).toHaveCount(0);
+
+  site.takesWrites = true;
+  await expect.poll(() => nameOnServer(backend, awa), { timeout: 40_000 }).toBe('Awa Sow');
+  server.close().closeAllConnections();
+});
+
+test('a second tab works through the server, and takes over the copy when the first closes', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const awa = await backend.make.student();
+  await getReadyForField(page, backend);
+  const second = await context.newPage();
+  await rename(second, backend, awa, 'Awa Sow');
+  expect(await nameOnServer(backend, awa)).toBe('Awa Sow');
+
+  await second.goto('/sync');
+  await expect(second.getByText('Another Sanara tab')).toBeVisible();
+  await page.close();
+  await expect(second.getByText('Ready for the field')).toBeVisible();
+});
+
+test('a shared computer keeps no register, and no sign-in once the tab closes', async ({ page, context, backend }) => {
+  const awa = await backend.make.student();
+  await page.goto(`/students/${awa.id}`);
+  await page.getByRole('checkbox', { name: /shared computer/ }).click();
+  await page.getByTestId('email').fill(TEST_USERS.clerk.email);
+  await page.getByTestId('password').fill(TEST_PASSWORD);
+  await page.getByTestId('password').press('Enter');
+  await page.waitForURL(`/students/${awa.id}`);
+  await rename(page, backend, awa, 'Awa Sow');
+  expect(await nameOnServer(backend, awa)).toBe('Awa Sow');
+  expect(await storedFiles(page)).toBe('');
+
+  await page.close();
+  const next = await context.newPage();
+  await next.goto('/students');
+  await next.waitForURL('/sign-in');
+});
+
+test('signing out warns of unsent work and clears the register; the work waits for its own user', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const awa = await backend.make.student({ fullName: 'Awa Sy' });
+  await backend.make.student({ fullName: 'Binta Ba' });
+  const signOut = async () => {
+    await page.goto('/settings');
+    await press(page, 'Sign out');
+  };
+  await getReadyForField(page, backend);
+  await context.setOffline(true);
+  await rename(page, backend, awa, 'Awa Sow');
+  await signOut();
+  await expect(page.getByText('1 change has not reached the server')).toBeVisible();
+  await press(page, 'Sign out');
+  await expect.poll(() => storedNames(page, ['Awa Sow', 'Binta Ba'])).toEqual(['Awa Sow']);
+
+  await context.setOffline(false);
+  await getReadyForField(page, backend, 'admin');
+  await page.goto('/students');
+  await expect(page.getByText('Awa Sy')).toBeVisible();
+  await signOut();
+  await page.waitForURL('/sign-in');
+
+  await signIn(page, backend, 'clerk');
+  await expect.poll(() => nameOnServer(backend, awa)).toBe('Awa Sow');
+});
+
+for (const hasExpired of [false, true]) {
+  test(`a lost device clears its register at the next contact${hasExpired ? ', even after its sign-in expired' : ''}`, async ({
+    page,
+    backend,
+  }) => {
+    await backend.make.student({ fullName: 'Binta Ba' });
+    await getReadyForField(page, backend);
+    const endSignIn = async (change) => {
+      await backend.site.db
+        .updateTable('signIns')
+        .set(change)
+        .where('userId', '=', backend.sessions.clerk.user.id)
+        .execute();
+      await page.reload();
+      await page.waitForURL('/sign-in');
+    };
+
+    if (hasExpired) await endSignIn({ lastUsedAt: '2020-01-01T00:00:00.000Z' });
+    expect(await storedNames(page, ['Binta Ba'])).toEqual(['Binta Ba']);
+    await endSignIn({ revokedAt: new Date().toISOString() });
+    await expect.poll(() => storedNames(page, ['Binta Ba'])).toEqual([]);
+  });
+}
