@@ -35,10 +35,10 @@ export const passwordChangeSchema = object({
 });
 
 export const organisationSchema = settingsSchema
-  .pick(['timeZone', 'publicUrl'])
+  .pick(['timeZone'])
   .shape({ organisationName: settingsSchema.fields.organisationName.required() });
 
-export const setupSchema = newUserSchema.omit(['role']).concat(organisationSchema.omit(['publicUrl']));
+export const setupSchema = newUserSchema.omit(['role']).concat(organisationSchema);
 
 export const codeRequestSchema = languageSchema.shape({ email: email().required() });
 

@@ -11,5 +11,5 @@ export const deviceLabel = () => {
   const { brand, modelName, osVersion } = Device;
   const isBrandInModel = modelName?.toLowerCase().includes(brand?.toLowerCase());
   const model = joined([!isBrandInModel && brand, modelName], ' ');
-  return joined([model, joined([systemName(), osVersion], ' ')], ' · ');
+  return joined([Platform.OS === 'web' && 'Web', model, joined([systemName(), osVersion], ' ')], ' · ');
 };

@@ -14,7 +14,8 @@ export const connectTo = async (address) => {
   try {
     await api.get('/health', { baseURL: `${address}/api`, timeout: 15_000 });
   } catch {
-    throw invalidField('address', 'server_not_found');
+    // Android and iOS refuse plain http in a released app.
+    throw invalidField('address', address.startsWith('https:') ? 'server_not_found' : 'server_needs_https');
   }
   queryClient.clear();
   await setServerAddress(address);

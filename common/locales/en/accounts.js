@@ -9,6 +9,7 @@ export default {
     already_set_up: 'Sanara is already set up. Sign in to continue.',
     setup_link_invalid: 'Open the whole link that the server printed when it started.',
     server_not_found: 'Sanara did not answer at this address. Check it, and your connection.',
+    server_needs_https: 'Sanara did not answer at this address. A phone needs one that starts with https.',
     recovery_code_length: 'The code has 8 digits',
     recovery_code_wrong: 'This code is wrong or no longer valid. Check it, or ask for a new one.',
     mail_not_set_up: 'Ask an administrator for a temporary password. This server does not send e-mail.',
@@ -97,8 +98,6 @@ export default {
     nameHint: 'Printed on reports and certificates.',
     timeZone: 'Time zone',
     timeZoneHint: 'Sets today’s date for courses and attendance.',
-    publicUrl: 'Public address',
-    publicUrlHint: 'Where this server is on the internet. The QR code on a certificate leads there.',
   },
   users: {
     title: 'Users',

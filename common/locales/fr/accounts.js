@@ -9,6 +9,7 @@ export default {
     already_set_up: 'Sanara est déjà configuré. Connectez-vous pour continuer.',
     setup_link_invalid: 'Ouvrez en entier le lien que le serveur a affiché à son démarrage.',
     server_not_found: 'Sanara ne répond pas à cette adresse. Vérifiez-la, ainsi que votre connexion.',
+    server_needs_https: 'Sanara ne répond pas à cette adresse. Sur téléphone, elle doit commencer par https.',
     recovery_code_length: 'Le code compte 8 chiffres',
     recovery_code_wrong: 'Ce code est incorrect ou n’est plus valable. Vérifiez-le ou demandez-en un autre.',
     mail_not_set_up: 'Demandez un mot de passe temporaire à un administrateur. Ce serveur n’envoie pas d’e-mails.',
@@ -97,8 +98,6 @@ export default {
     nameHint: 'Il figure sur les rapports et les certificats.',
     timeZone: 'Fuseau horaire',
     timeZoneHint: 'Il fixe la date du jour des formations et des présences.',
-    publicUrl: 'Adresse publique',
-    publicUrlHint: 'L’adresse de ce serveur sur Internet. Le code QR d’un certificat y renvoie.',
   },
   users: {
     title: 'Utilisateurs',

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../config/theme';
 import { send } from '../../stores/register';
 import { confirm, IconButton, notify, useAction, useLanguage } from '../ui';
 
@@ -20,8 +22,12 @@ const RevokeButton = ({ device, name }) => {
       label={format.parts(t('devices.revoke'), whose)}
       loading={isRevoking}
       onPress={revoke}
+      style={styles.button}
     />
   );
 };
+
+// Keeps a row as high as one with no button.
+const styles = StyleSheet.create({ button: { marginVertical: -space.md } });
 
 export default RevokeButton;

@@ -4,7 +4,8 @@ import { ROLES } from '../../../common/rules/permissions.js';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { FRESH } from '../../hooks/useFreshRead';
 import { usePagedRead } from '../../hooks/usePagedRead';
-import { EmptyState, FilterBar, FilterPill, RecordList, Row, Screen, Text, useLanguage } from '../ui';
+import ListFilters from '../filters/ListFilters';
+import { EmptyState, FilterPill, RecordList, Row, Screen, Text, useLanguage } from '../ui';
 import UserStatus from './UserStatus';
 
 const layoutsIn = (t) => ({
@@ -21,7 +22,7 @@ const layoutsIn = (t) => ({
   }),
   columns: [
     { key: 'name', title: t('field.name'), flex: 3 },
-    { key: 'email', title: t('field.email'), flex: 3 },
+    { key: 'email', title: t('field.email'), flex: 4.5 },
     { key: 'role', title: t('field.role'), flex: 2, render: ({ role }) => t(`role.${role}`) },
     {
       key: 'status',
@@ -47,24 +48,26 @@ const UsersScreen = () => {
 
   return (
     <Screen title={t('users.title')} back="/settings" scroll={false} primaryAction={add}>
-      <FilterBar
-        search={{
-          value: filters.search ?? '',
-          onChange: (search) => setFilters({ search }),
-          placeholder: t('users.search'),
-        }}
-      >
-        <FilterPill
-          label={t('field.role')}
-          options={roles}
-          value={filters.role}
-          onChange={(role) => setFilters({ role })}
-        />
-      </FilterBar>
       <RecordList
         {...users}
         {...layouts}
         label={t('users.title')}
+        header={
+          <ListFilters
+            search={{
+              value: filters.search ?? '',
+              onChange: (search) => setFilters({ search }),
+              placeholder: t('users.search'),
+            }}
+          >
+            <FilterPill
+              label={t('field.role')}
+              options={roles}
+              value={filters.role}
+              onChange={(role) => setFilters({ role })}
+            />
+          </ListFilters>
+        }
         empty={
           <EmptyState
             icon="search-outline"
