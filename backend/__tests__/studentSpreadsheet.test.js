@@ -79,7 +79,22 @@ describe('the writer', () => {
       yield ['first'];
       throw new Error('database gone');
     }
-    await expect(buffer(await streamOf(rows()))).rejects.toThrow('database gone');
+    await expect(buffer(streamOf(rows()))).rejects.toThrow('database gone');
+  });
+
+  test('fails the file when its worker fails, and still writes others at the same time', async () => {
+    const faulty = { name: 'Sheet', columns: [{ title: 'Name', type: 'unknown' }], rows: [['first']] };
+    const [refused, written] = [buffer(writeSpreadsheet([faulty], 'en')), buffer(streamOf([['first']]))];
+    await expect(refused).rejects.toThrow('toCell');
+    expect(await sheetsOf(await written)).toEqual({ Sheet: [['Name'], ['first']] });
+  });
+
+  test('keeps thousands of rows in order, across sheets', async () => {
+    const rows = Array.from({ length: 5000 }, (_, index) => [index]);
+    const sheets = ['A', 'B'].map((name) => ({ name, columns: [{ title: 'Count', type: 'number' }], rows }));
+    const expected = JSON.stringify([['Count'], ...rows]);
+    const read = await sheetsOf(await buffer(writeSpreadsheet(sheets, 'en')));
+    expect(Object.values(read).map((sheet) => JSON.stringify(sheet))).toEqual([expected, expected]);
   });
 
   test('stops reading rows once its reader has left', async () => {
@@ -91,7 +106,7 @@ describe('the writer', () => {
         hasStopped = true;
       }
     }
-    const stream = await streamOf(rows());
+    const stream = streamOf(rows());
     await once(stream, 'readable');
     stream.destroy();
     await eventually(() => expect(hasStopped).toBe(true));

@@ -1,90 +1,60 @@
-import { once } from 'node:events';
-import { PassThrough } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { on } from 'node:events';
+import { Readable } from 'node:stream';
+import { MessageChannel } from 'node:worker_threads';
+import { Piscina } from 'piscina';
 import { isRightToLeft } from '../../../common/locales/index.js';
 
-// The compressor takes one chunk on each turn of the event loop, and this many rows fill about one.
-const ROWS_PER_TURN = 50;
-const ZIP_OPTIONS = { zlib: { level: 3, chunkSize: 64 * 1024 } };
-const NOT_IN_XML = /[\ufffe\uffff]/g;
-const NOT_IN_SHEET_NAMES = /[*?:\\/[\]']/g;
+const ROWS_PER_STEP = 250;
+const STEPS_AHEAD = 8;
 
-const HEADING_STYLE = {
-  font: { name: 'Calibri', size: 11, bold: true, color: { argb: 'FFFFFFFF' } },
-  fill: { type: 'pattern', pattern: 'solid', fgColor: { argb: 'FF0077B6' } },
-};
+// A file goes at its download's pace, so one thread takes turns between all of them.
+const workers = new Piscina({
+  filename: new URL('./spreadsheetWorker.js', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 1,
+  concurrentTasksPerWorker: 100,
+  atomics: 'disabled',
+  idleTimeout: 60_000,
+  resourceLimits: { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 256 },
+});
 
-const asIs = (value) => value;
-
-const TYPES = {
-  text: { numFmt: '@', toCell: (value) => String(value).replace(NOT_IN_XML, '') },
-  number: { numFmt: '0', toCell: asIs },
-  decimal: { numFmt: '0.0', toCell: asIs },
-  percent: { numFmt: '0.0%', toCell: (value) => value / 100 },
-  date: { numFmt: 'dd/mm/yyyy', toCell: (value) => new Date(value) },
-  year: { numFmt: '0', toCell: Number },
-};
-
-/** Gives a function that fills a cell. Cells of a type share one style object, which the library then reads once. */
-const cellWriter = (alignment) => {
-  const styles = Object.fromEntries(Object.entries(TYPES).map(([type, { numFmt }]) => [type, { numFmt, alignment }]));
-  return (cell, columnType, value) => {
-    const type = columnType === 'date' && value.length === 4 ? 'year' : columnType;
-    cell.value = TYPES[type].toCell(value);
-    cell.style = styles[type];
-  };
-};
-
-const writeSheet = async (workbook, { name, columns, rows }, rightToLeft, giveWay) => {
-  // Left to itself, a column of Arabic and Latin names would zigzag.
-  const alignment = { horizontal: rightToLeft ? 'right' : 'left' };
-  const writeCell = cellWriter(alignment);
-  const sheet = workbook.addWorksheet(name.replace(NOT_IN_SHEET_NAMES, ' ').slice(0, 31), {
-    views: [{ state: 'frozen', ySplit: 1, rightToLeft }],
-  });
-  sheet.columns = columns.map(({ title, width = 12 }) => ({ width: Math.max(width, title.length + 5) }));
-  const headings = sheet.addRow(columns.map(({ title }) => TYPES.text.toCell(title)));
-  headings.eachCell((cell) => Object.assign(cell, { style: { ...HEADING_STYLE, alignment } }));
-  headings.commit();
-
-  let lastRow = 1;
-  for await (const values of rows) {
-    const row = sheet.getRow(++lastRow);
-    columns.forEach(({ type = 'text' }, index) => {
-      if (values[index] != null && values[index] !== '') writeCell(row.getCell(index + 1), type, values[index]);
-    });
-    row.commit();
-    if (lastRow % ROWS_PER_TURN === 0) await giveWay();
+async function* stepsOf(sheets) {
+  for (const { name, columns, rows } of sheets) {
+    yield { nextSheet: { name, columns: columns.map(({ title, type, width }) => ({ title, type, width })) } };
+    const batch = [];
+    for await (const row of rows) {
+      if (batch.push(row) === ROWS_PER_STEP) yield { rows: batch.splice(0) };
+    }
+    yield { rows: batch };
   }
-  sheet.autoFilter = { from: { row: 1, column: 1 }, to: { row: lastRow, column: columns.length } };
-  sheet.commit();
-};
+  yield { nextSheet: null };
+}
+
+// The next rows are read while the worker writes the last ones.
+async function* bytesOf(sheets, rightToLeft) {
+  const { port1: toWorker, port2: port } = new MessageChannel();
+  const failure = new AbortController();
+  const replies = on(toWorker, 'message', { signal: failure.signal });
+  workers.run({ port, rightToLeft }, { transferList: [port] }).catch((error) => failure.abort(error));
+  let unanswered = 0;
+  try {
+    for await (const step of stepsOf(sheets)) {
+      toWorker.postMessage(step);
+      unanswered++;
+      const mayRemain = step.nextSheet === null ? 0 : STEPS_AHEAD;
+      for (; unanswered > mayRemain; unanswered--) yield* (await replies.next()).value;
+    }
+  } catch (error) {
+    throw failure.signal.reason ?? error;
+  } finally {
+    toWorker.close();
+  }
+}
 
 /**
  * Gives an .xlsx file as a stream, written as fast as it is read. A sheet is `{ name, columns, rows }`.
  * A column is `{ title, type, width }`, and `rows` is an iterable of arrays, async or not.
- * A `percent` runs from 0 to 100. A `date` is YYYY-MM-DD, or YYYY for a year alone.
+ * The types are `text`, `number`, `decimal`, `percent` (0 to 100) and `date` (YYYY-MM-DD, or YYYY for a year alone).
  */
-export const writeSpreadsheet = async (sheets, language) => {
-  const { default: excel } = await import('exceljs');
-  const stream = new PassThrough({ highWaterMark: 1024 * 1024 });
-  const workbook = new excel.stream.xlsx.WorkbookWriter({
-    stream,
-    useStyles: true,
-    zip: ZIP_OPTIONS,
-    creator: 'Sanara',
-    lastModifiedBy: 'Sanara',
-  });
-
-  const readerLeft = new AbortController();
-  stream.once('close', () => readerLeft.abort());
-  const { signal } = readerLeft;
-  const giveWay = () => (stream.writableNeedDrain ? once(stream, 'drain', { signal }) : nextTurn(null, { signal }));
-
-  const writeAll = async () => {
-    for (const sheet of sheets) await writeSheet(workbook, sheet, isRightToLeft(language), giveWay);
-    await workbook.commit();
-  };
-  writeAll().catch((error) => stream.destroy(error));
-  return stream;
-};
+export const writeSpreadsheet = (sheets, language) =>
+  Readable.from(bytesOf(sheets, isRightToLeft(language)), { objectMode: false });

@@ -55,7 +55,7 @@ export const studentSpreadsheet = async ({ reader }, filters, wording) => {
   const rows = eachStudent(reader, filters, { columns: STORED, present });
   return {
     name: fileName([title, course?.title ?? (await todayOf(reader, Date.now()))], 'xlsx'),
-    body: await writeSpreadsheet([{ name: title, columns: layout.columns, rows }], wording.language),
+    body: writeSpreadsheet([{ name: title, columns: layout.columns, rows }], wording.language),
     about: { courseId: course?.id },
   };
 };
