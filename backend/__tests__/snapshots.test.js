@@ -6,6 +6,7 @@ import { attachDocument } from '../../dev/sampleFiles.js';
 import { openSite } from '../config/site.js';
 import { readBackupStatus, startDueSnapshot, takeNightlySnapshot } from '../services/backups/nightly.js';
 import { takeSnapshotLock } from '../services/backups/snapshotLock.js';
+import { documentsDir } from '../services/fileStore.js';
 import { eventually } from './support/eventually.js';
 import { atTheEnd, backendOnDisk, contentsOf, emptyFolder, restore, sanara } from './support/operator.js';
 import { addSmallRegister } from './support/smallRegister.js';
@@ -146,6 +147,16 @@ test('a damaged snapshot or copy does not spoil the next one', async () => {
   for (const [file] of [await snapshotFiles(), await pooledFiles()]) await truncate(file, 100);
   expect((await statusAfter(march(2))).snapshots).toHaveLength(1);
   await restore(site, (await snapshotFiles()).at(-1));
+  expect(await contentsOf(site)).toEqual(before);
+});
+
+test('a document that the site has lost stays in its snapshots', async () => {
+  const { site, statusAfter, snapshotFiles } = await setUp({ snapshotsKept: 1 });
+  const before = await contentsOf(site);
+  await statusAfter(march(1));
+  await rm(documentsDir(site), { recursive: true });
+  await statusAfter(march(2));
+  await restore(site, (await snapshotFiles())[0]);
   expect(await contentsOf(site)).toEqual(before);
 });
 

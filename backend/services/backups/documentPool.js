@@ -23,6 +23,11 @@ const checksumOf = async (file) => {
 export const openPool = async (folder, known, guard) => {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   return {
+    /** The checksum of a document that an earlier snapshot copied, if the copy is still there. */
+    async find(name) {
+      return known.has(name) && (await stat(path.join(folder, known.get(name))).catch(unlessGone)) && known.get(name);
+    },
+
     /** Copies a document unless the pool has it, and gives its checksum. */
     async keep(name, file) {
       const checksum = known.get(name) ?? (await checksumOf(file));

@@ -23,6 +23,11 @@ async function* recordEntries(db, tables, secrets) {
 async function* archiveEntries(site, checksums, { pool, withMailPassword = true, now = Date.now() }) {
   const { db, files, lostFiles, releaseRecords, release } = await freezeSite(site);
   try {
+    // Or the last copy of a file that the site has lost would leave the pool with the old snapshots.
+    for (const name of lostFiles.map((fileKey) => DOCUMENTS + fileKey)) {
+      const checksum = await pool?.find(name);
+      if (checksum) checksums[name] = checksum;
+    }
     const tables = await describeTables(db);
     yield jsonEntry(HEADER, {
       format: FORMAT,
@@ -32,7 +37,7 @@ async function* archiveEntries(site, checksums, { pool, withMailPassword = true,
       createdAt: new Date(now).toISOString(),
       pooled: Boolean(pool),
       tables,
-      lostFiles,
+      lostFiles: lostFiles.filter((fileKey) => !checksums[DOCUMENTS + fileKey]),
     });
     yield* recordEntries(db, tables, { serverState: 'secret', ...(!withMailPassword && { mailSettings: 'password' }) });
     await releaseRecords();
