@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, stat, utimes, writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
 import { Readable } from 'node:stream';
@@ -9,7 +9,7 @@ import { insertRows } from '../../common/writes/writer.js';
 import { bodyOf } from '../../dev/apiClient.js';
 import { attachDocument, pdfOfSize } from '../../dev/sampleFiles.js';
 import { checkArchive, withArchive } from '../services/backups/readArchive.js';
-import { makeScratchFolder, sweepScratch } from '../services/backups/scratch.js';
+import { makeScratchFolder } from '../services/backups/scratch.js';
 import { archiveChunks } from '../services/backups/writeArchive.js';
 import { documentPath } from '../services/fileStore.js';
 import { eventually } from './support/eventually.js';
@@ -22,6 +22,7 @@ import {
   refusal,
   restore,
   sanara,
+  serverProcess,
   storedFiles,
 } from './support/operator.js';
 import { addSmallRegister } from './support/smallRegister.js';
@@ -111,13 +112,14 @@ test('every column holds text or a number, which is all that an archive can carr
   expect(types.filter((type) => !/^(varchar|mediumtext|int|bigint|double)/i.test(type))).toEqual([]);
 });
 
-test('what a killed backup left is swept a day later', async () => {
-  const { site } = await backendOnDisk();
-  await writeFile(path.join(await makeScratchFolder(site), 'pinned'), 'bytes');
-  await sweepScratch(site);
-  expect(await scratchFolders(site)).toHaveLength(1);
-  await sweepScratch(site, Date.now() + 25 * 3_600_000);
-  expect(await scratchFolders(site)).toEqual([]);
+test('a server sweeps what a backup killed over a day ago left, but not what a running one uses', async () => {
+  const { site, settings } = await backendOnDisk();
+  const [abandoned, inUse] = [await makeScratchFolder(site), await makeScratchFolder(site)];
+  await utimes(abandoned, new Date(), new Date(Date.now() - 25 * 3_600_000));
+  const server = await serverProcess(settings);
+  await eventually(async () => expect(await scratchFolders(site)).not.toContain(path.basename(abandoned)));
+  await server.stop();
+  expect(await scratchFolders(site)).toEqual([path.basename(inUse)]);
 });
 
 describe('the download', () => {

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import path from 'node:path';
 import { sql } from 'kysely';
@@ -44,8 +44,12 @@ test('every setting is in the example file and in the manual', async () => {
 });
 
 describe('the command explains in one sentence', () => {
-  test('a bad setting', async () => {
-    expect(await serve({ PORT: 'eighty' })).toEqual(refusal('PORT must be a number'));
+  test('a bad setting in .env, and an .env that cannot be read', async () => {
+    const [mistyped, unreadable] = [await emptyFolder(), await emptyFolder()];
+    await writeFile(path.join(mistyped, '.env'), 'SNAPSHOTS_KEPT=seven');
+    await mkdir(path.join(unreadable, '.env'));
+    expect(await serve({ cwd: mistyped })).toEqual(refusal('SNAPSHOTS_KEPT must be a number'));
+    expect(await serve({ cwd: unreadable })).toEqual(refusal('cannot be read'));
   });
 
   test('a taken port, and a database that does not answer, without its password', async () => {
@@ -61,12 +65,14 @@ describe('the command explains in one sentence', () => {
     expect(outcome.stderr).not.toContain('hidden');
   });
 
-  test('a data folder that cannot be made, and a damaged database', async () => {
+  test('a data folder that cannot be made or written, and a damaged database', async () => {
     const folder = await emptyFolder();
     const file = path.join(folder, 'sanara.sqlite');
     await writeFile(file, 'not a database'.repeat(100));
     expect(await serve({ SANARA_DATA: path.join(file, 'data') })).toEqual(refusal('cannot use'));
     expect(await serve({ SANARA_DATA: folder })).toEqual(refusal('is damaged'));
+    await rename(file, path.join(folder, 'documents'));
+    expect(await serve({ SANARA_DATA: folder })).toEqual(refusal('cannot use .*documents'));
   });
 
   test('a database that is newer than the program', async () => {

@@ -31,7 +31,7 @@ const sqliteFault = ({ code }, { dataDir }) => {
   if (/^SQLITE_(CANTOPEN|READONLY)/.test(code))
     return `The database in ${dataDir} cannot be written; check who owns that folder and its files.`;
   if (/^SQLITE_(CORRUPT|NOTADB)/.test(code))
-    return `The database in ${dataDir} is damaged; move its sanara.sqlite files elsewhere, then restore a backup.`;
+    return `The database in ${dataDir} is damaged; set SANARA_DATA to a new folder, and restore a backup there.`;
   if (/^SQLITE_BUSY/.test(code))
     return `Another program is holding the database in ${dataDir}; try again once it ends.`;
 };

@@ -1,14 +1,22 @@
 import { createSecretKey } from 'node:crypto';
-import { mkdir } from 'node:fs/promises';
-import { closeDatabase, openDatabase } from './database.js';
+import { access, constants, mkdir } from 'node:fs/promises';
+import { documentsDir, unlessGone } from '../services/fileStore.js';
+import { closeDatabase, openDatabase, sqliteFileOf } from './database.js';
 import { readConfig } from './environment.js';
 import { createLogger } from './logger.js';
 import { migrate } from './migrate.js';
+
+// SQLite opens a file that it may not write without a word, and the server would then fail on every save.
+const requireWritable = async (config) => {
+  const places = [config.dataDir, `${documentsDir(config)}/`, ...(config.databaseUrl ? [] : [sqliteFileOf(config)])];
+  for (const place of places) await access(place, constants.W_OK).catch(unlessGone);
+};
 
 /** Opens one installation: its database, data folder and log. Services take this as `site`. */
 export const openSite = async (settings, log = createLogger(settings.logLevel)) => {
   const config = { ...readConfig({ SANARA_DATA: settings.dataDir }), ...settings };
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  await requireWritable(config);
   const database = openDatabase(config);
   const close = () => closeDatabase(database);
   try {

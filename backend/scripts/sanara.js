@@ -5,7 +5,9 @@ import { readConfig } from '../config/environment.js';
 import { explainFault } from '../config/faults.js';
 import { VERSION } from '../config/version.js';
 
-dotenv.config({ quiet: true });
+// Going on without its settings, the server would open an empty register in the default folder.
+const { error: envError } = dotenv.config({ quiet: true });
+if (envError && envError.code !== 'ENOENT') program.error('The .env file here cannot be read; check who owns it.');
 
 /** Each command is a file in commands/ whose default export takes the settings, then the command's arguments. */
 const command = (name) =>

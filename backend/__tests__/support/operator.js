@@ -43,12 +43,15 @@ export const serverProcess = async (settings) => {
 };
 
 /** Runs the command to its end, and gives `{ code, stdout, stderr }`. The promise has the process as `child`. */
-export const sanara = (settings, ...args) => {
+export const sanara = ({ cwd, ...settings }, ...args) => {
   const env = { ...process.env, HOST: '127.0.0.1', PORT: '0', DATABASE_URL: '', ...settings };
   let child;
   const ended = new Promise((resolve) => {
-    child = execFile(process.execPath, [SANARA_COMMAND, ...args], { env, timeout: 50_000 }, (_error, stdout, stderr) =>
-      resolve({ code: child.exitCode, stdout, stderr }),
+    child = execFile(
+      process.execPath,
+      [SANARA_COMMAND, ...args],
+      { cwd, env, timeout: 50_000 },
+      (_error, stdout, stderr) => resolve({ code: child.exitCode, stdout, stderr }),
     );
   });
   return Object.assign(ended, { child });
