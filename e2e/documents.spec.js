@@ -104,6 +104,8 @@ test('a photo replaces a document after a warning, is shrunk, outlasts a lost co
   const { width, height } = PNG.sync.read(await bytesOf(stored()));
   expect([width, height]).toEqual([2000, 100]);
 
+  await button(page, /Certificate.*KB/).click();
+  await expect(page.getByRole('img', { name: 'Certificate' })).toBeVisible();
   await button(page, 'Delete the certificate').click();
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(button(page, 'Upload the certificate')).toBeVisible();
@@ -115,11 +117,18 @@ test('a linked download that fails says why, and leaves the app in place', async
   await signIn(page, backend, 'clerk');
   await page.goto(`/courses/${course.id}`);
   const download = button(page, 'Download all documents');
-  await download.waitFor();
 
-  await backend.admin.delete(`/courses/${course.id}`).expect(204);
+  await page.context().route(
+    '**/download-links',
+    async (route) => {
+      const response = await route.fetch();
+      await backend.site.db.deleteFrom('downloadLinks').execute();
+      await route.fulfill({ response });
+    },
+    { times: 1 },
+  );
   await download.click();
-  await expect(page.getByText('This record was not found')).toBeVisible();
+  await expect(page.getByText('This download link has expired')).toBeVisible();
 
   await page.context().setOffline(true);
   await download.click();

@@ -1,7 +1,10 @@
 import { existsSync } from 'node:fs';
 import { readdir, readlink, rm } from 'node:fs/promises';
+import { DOCUMENT_KINDS } from '../../common/rules/students.js';
 import { attachDocument, greyPng, pdfOfSize } from '../../dev/sampleFiles.js';
-import { documentsDir } from '../services/fileStore.js';
+import { recordDocument } from '../services/documentService.js';
+import { documentsDir, storeFile } from '../services/fileStore.js';
+import { runWrite } from '../services/writes/runWrite.js';
 import { backendPerFile } from './support/backend.js';
 import { eventually } from './support/eventually.js';
 import { bytesOf, zipEntries } from './support/files.js';
@@ -13,9 +16,7 @@ const pathOf = (course) => `/courses/${course.id}/documents.zip`;
 const archiveOf = async (course, lang) => zipEntries(await bytesOf(backend.clerk.get(pathOf(course), { lang })));
 const attach = (student, kind, bytes) => attachDocument(backend.clerk, student, kind, bytes).expect(201);
 const attachBoth = (students, bytes) =>
-  Promise.all(
-    students.flatMap((student) => ['undertaking', 'certificate'].map((kind) => attach(student, kind, bytes))),
-  );
+  Promise.all(students.flatMap((student) => DOCUMENT_KINDS.map((kind) => attach(student, kind, bytes))));
 
 /** An archive too large for the socket's buffers, so that it is still being sent when this resolves. */
 const startLongDownload = async () => {
@@ -60,7 +61,10 @@ test('names stay distinct, short and out of other folders', async () => {
 
 test('archives of many long names have the size that they announce, with and without ZIP64', async () => {
   const students = await backend.make.students(160, { fullName: 'محمد '.repeat(20) });
-  await attachBoth(students);
+  const file = { fileKey: await storeFile(backend.site, pdfOfSize(99)), mimeType: 'application/pdf', sizeBytes: 99 };
+  await runWrite(backend.site, null, async (tx) => {
+    for (const { id } of students) for (const kind of DOCUMENT_KINDS) await recordDocument(tx, { id, kind }, file);
+  });
   for (const capacity of [75, 160]) {
     const course = await backend.make.course({ students: students.slice(0, capacity), capacity });
     expect(await archiveOf(course, 'ar')).toHaveLength(capacity * 2);

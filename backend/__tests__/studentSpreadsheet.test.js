@@ -33,6 +33,12 @@ test('the header is frozen, and only the Arabic sheet runs right to left', async
   expect(french).not.toContain('rightToLeft="1"');
 });
 
+test('text columns stay text for what is typed in later, and the date column still takes a year', async () => {
+  const xml = await sheetXml();
+  expect(xml).toMatch(/<col min="4"[^>]* style="[1-9]/);
+  expect(xml).not.toMatch(/<col min="3"[^>]* style="[1-9]/);
+});
+
 test('each filter exports the rows that it lists, whatever the page', async () => {
   const { make, viewer } = backend;
   const [{ state, village }, farming] = [await make.place(), await make.specialty()];

@@ -84,12 +84,15 @@ test('nothing is sent when the user backs out or the file is too large', async (
   expect(send).not.toHaveBeenCalled();
 });
 
-test('an upload shows its progress, and Cancel stops it', async () => {
+test('an upload shows its progress, outlasts its sheet, and stops on Cancel', async () => {
   send.mockImplementationOnce((...[, , , options]) => new Promise(() => options.onUploadProgress({ progress: 0.4 })));
   await startUpload();
   await press('Choose a file');
   expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
 
+  await press('Close');
+  expect(send.mock.lastCall[3].signal.aborted).toBe(false);
+  await press(/Sending/);
   await press('Cancel');
   expect(send.mock.lastCall[3].signal.aborted).toBe(true);
 });

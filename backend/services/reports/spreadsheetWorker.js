@@ -43,7 +43,11 @@ const startSheet = (workbook, { name, columns }, rightToLeft) => {
   const sheet = workbook.addWorksheet(name.replace(NOT_IN_SHEET_NAMES, ' ').slice(0, 31), {
     views: [{ state: 'frozen', ySplit: 1, rightToLeft }],
   });
-  sheet.columns = columns.map(({ title, width = 12 }) => ({ width: Math.max(width, title.length + 5) }));
+  sheet.columns = columns.map(({ title, type = 'text', width = 12 }) => ({
+    width: Math.max(width, title.length + 5),
+    // An ID typed in later keeps its zeros. Dates get no such format, which would turn a typed year into a day of 1905.
+    style: type === 'text' ? { numFmt: TYPES.text.numFmt } : {},
+  }));
   const headings = sheet.addRow(columns.map(({ title }) => TYPES.text.toCell(title)));
   headings.eachCell((cell) => Object.assign(cell, { style: { ...HEADING_STYLE, alignment } }));
   headings.commit();

@@ -88,6 +88,7 @@ export default {
     camera_denied: 'Sanara isn’t allowed to use the camera',
     library_denied: 'Sanara isn’t allowed to open your photos',
     photo_unreadable: 'This photo could not be read. Choose another, or a file.',
+    file_changed: 'This file has changed. Choose it again.',
     file_lost: 'This document’s file is no longer on the server. Upload it again.',
     no_room_for_file: 'There is no room for this file on the device. Free some space, then try again.',
     link_expired: 'This download link has expired. Start the download again.',

@@ -91,6 +91,7 @@ export default {
     camera_denied: 'Sanara n’a pas accès à l’appareil photo',
     library_denied: 'Sanara n’a pas accès à vos photos',
     photo_unreadable: 'Cette photo est illisible. Choisissez-en une autre, ou un fichier.',
+    file_changed: 'Ce fichier a changé. Choisissez-le de nouveau.',
     file_lost: 'Le fichier de ce document n’est plus sur le serveur. Joignez-le de nouveau.',
     no_room_for_file: 'Il n’y a plus de place pour ce fichier sur l’appareil. Libérez de l’espace, puis réessayez.',
     link_expired: 'Ce lien a expiré. Relancez le téléchargement.',

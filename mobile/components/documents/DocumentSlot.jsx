@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useCan } from '../../hooks/useCan';
-import { send } from '../../stores/register';
-import { ActionRow, Button, confirm, Icon, IconButton, notify, useAction, useLanguage } from '../ui';
+import { ActionRow, Button, Icon, IconButton, notify, useLanguage } from '../ui';
 import PreviewSheet from './PreviewSheet';
 import UploadSheet from './UploadSheet';
+import { useDocumentUpload } from './useDocumentUpload';
 
 // One document of a student. A viewer learns only whether it exists.
 const DocumentSlot = ({ kind, url, stored }) => {
@@ -11,15 +11,15 @@ const DocumentSlot = ({ kind, url, stored }) => {
   const mayEdit = useCan('edit');
   const [sheet, setSheet] = useState(null);
   const title = t(`documentKind.${kind}`);
-  const closeSheet = () => setSheet(null);
-  const startUpload = () => setSheet('upload');
-
-  const [remove, isRemoving] = useAction(async () => {
-    const question = { title: t(`documents.deleteQuestion.${kind}`), message: t('documents.deleteWarning') };
-    if (!(await confirm({ ...question, confirmLabel: t('actions.delete'), danger: true }))) return;
-    await send('delete', url);
-    notify.success(t('documents.deleted'));
+  const openUpload = () => setSheet('upload');
+  const upload = useDocumentUpload(url, () => {
+    setSheet(null);
+    notify.success(t('documents.saved'));
   });
+  const closeSheet = () => {
+    setSheet(null);
+    upload.forgetFault();
+  };
 
   const status = (
     <Icon name={stored ? 'checkmark-circle' : 'document-outline'} size={22} tone={stored ? 'success' : 'quiet'} />
@@ -27,21 +27,12 @@ const DocumentSlot = ({ kind, url, stored }) => {
   if (!mayEdit)
     return <ActionRow start={status} title={title} note={t(stored ? 'documents.onFile' : 'documents.missing')} />;
 
+  const sending = upload.progress !== null && { note: t('documents.sending'), onPress: openUpload };
   const filled = stored && {
     note: format.parts(format.date(stored.uploadedAt), format.fileSize(stored.sizeBytes)),
     onPress: () => setSheet('preview'),
-    controls: (
-      <>
-        <IconButton icon="swap-horizontal-outline" label={t(`documents.replace.${kind}`)} onPress={startUpload} />
-        <IconButton
-          icon="trash-outline"
-          tone="danger"
-          label={t(`documents.delete.${kind}`)}
-          loading={isRemoving}
-          onPress={remove}
-        />
-      </>
-    ),
+    end: <Icon name="eye-outline" size={24} tone="primary" />,
+    controls: <IconButton icon="swap-horizontal-outline" label={t(`documents.replace.${kind}`)} onPress={openUpload} />,
   };
   const empty = {
     note: t('documents.missing'),
@@ -51,15 +42,17 @@ const DocumentSlot = ({ kind, url, stored }) => {
         icon="cloud-upload-outline"
         label={t('documents.attach')}
         aria-label={t(`documents.upload.${kind}`)}
-        onPress={startUpload}
+        onPress={openUpload}
       />
     ),
   };
 
   return (
     <>
-      <ActionRow start={status} title={title} {...(filled || empty)} />
-      {sheet === 'upload' && <UploadSheet kind={kind} url={url} replaces={Boolean(stored)} onClose={closeSheet} />}
+      <ActionRow start={status} title={title} {...(sending || filled || empty)} />
+      {(sheet === 'upload' || upload.fault) && (
+        <UploadSheet kind={kind} upload={upload} replaces={Boolean(stored)} onClose={closeSheet} />
+      )}
       {sheet === 'preview' && stored && <PreviewSheet title={title} url={url} stored={stored} onClose={closeSheet} />}
     </>
   );

@@ -1,16 +1,18 @@
+import { StyleSheet, View } from 'react-native';
 import { useDownload } from '../../hooks/useDownload';
-import { ActionRow, Text, useLanguage } from '../ui';
+import { ActionRow, ProgressBar } from '../ui';
 
 // A line in a Rows card that downloads a file.
 const DownloadRow = ({ url, params, large, ...row }) => {
-  const { format } = useLanguage();
   const [download, busy, progress] = useDownload();
-  const percent = progress !== null && (
-    <Text variant="note" tone="quiet">
-      {format.percent(progress * 100)}
-    </Text>
+  const bar = progress !== null && (
+    <View style={styles.bar}>
+      <ProgressBar value={progress} />
+    </View>
   );
-  return <ActionRow end={percent} {...row} loading={busy} onPress={() => download(url, params, { large })} />;
+  return <ActionRow end={bar} {...row} loading={busy} onPress={() => download(url, params, { large })} />;
 };
+
+const styles = StyleSheet.create({ bar: { width: '100%' } });
 
 export default DownloadRow;

@@ -4,10 +4,11 @@ import { Image, StyleSheet } from 'react-native';
 import { colors, radius } from '../../config/theme';
 import { useProgress } from '../../hooks/useProgress';
 import { fetchFile, handOver, HAND_OVER } from '../../services/files/deviceFiles';
-import { Button, Loaded, ProgressBar, Sheet, useAction, useLanguage } from '../ui';
+import { send } from '../../stores/register';
+import { Button, confirm, Loaded, notify, ProgressBar, Sheet, useAction, useLanguage } from '../ui';
 import PdfPreview from './PdfPreview';
 
-// Shows a stored document, and hands it over to be saved or shared.
+// Shows a stored document, to be saved, shared or deleted.
 const PreviewSheet = ({ title, url, stored, onClose }) => {
   const { t, language } = useLanguage();
   const [track, progress] = useProgress();
@@ -31,11 +32,28 @@ const PreviewSheet = ({ title, url, stored, onClose }) => {
 
   useEffect(() => () => file?.release(), [file]);
 
-  const button = (
-    <Button icon={HAND_OVER.icon} label={t(HAND_OVER.label)} disabled={!file} loading={isSaving} onPress={save} />
+  const [remove, isRemoving] = useAction(async () => {
+    const question = { title: t(`documents.deleteQuestion.${stored.kind}`), message: t('documents.deleteWarning') };
+    if (!(await confirm({ ...question, confirmLabel: t('actions.delete'), danger: true }))) return;
+    await send('delete', url);
+    onClose();
+    notify.success(t('documents.deleted'));
+  });
+
+  const buttons = (
+    <>
+      <Button
+        variant="danger"
+        icon="trash-outline"
+        label={t(`documents.delete.${stored.kind}`)}
+        loading={isRemoving}
+        onPress={remove}
+      />
+      <Button icon={HAND_OVER.icon} label={t(HAND_OVER.label)} disabled={!file} loading={isSaving} onPress={save} />
+    </>
   );
   return (
-    <Sheet tall scroll={false} width={820} title={title} footer={button} onClose={onClose}>
+    <Sheet tall scroll={false} width={820} title={title} footer={buttons} onClose={onClose}>
       {progress !== null && <ProgressBar value={progress} label={t('shell.loading')} />}
       <Loaded query={query}>
         {({ uri, mimeType }) =>

@@ -1,19 +1,14 @@
 import { useEffect } from 'react';
 import { refresh } from '../../stores/register';
 import { useSync } from '../../stores/syncStore';
-import { Button, describeError, Notice, notify, ProgressBar, Row, Sheet, Text, useLanguage } from '../ui';
-import { useDocumentUpload } from './useDocumentUpload';
+import { Button, describeError, Notice, ProgressBar, Sheet, Text, useLanguage } from '../ui';
 
 const SOURCE_ICONS = { camera: 'camera-outline', library: 'images-outline', file: 'document-attach-outline' };
 
-// Asks where a document is to come from, then shows it being sent.
-const UploadSheet = ({ kind, url, replaces, onClose }) => {
-  const { t, format } = useLanguage();
+// Asks where a document is to come from, then shows it being sent. Closing it does not stop that.
+const UploadSheet = ({ kind, replaces, upload: { choose, cancel, picking, progress, fault }, onClose }) => {
+  const { t } = useLanguage();
   const isOnline = useSync((state) => state.isOnline);
-  const { choose, picking, progress, fault } = useDocumentUpload(url, () => {
-    onClose();
-    notify.success(t('documents.saved'));
-  });
   const title = t(`documents.${replaces ? 'replace' : 'upload'}.${kind}`);
 
   // A colleague may just have filled this slot, and their file must not go without the warning.
@@ -24,12 +19,9 @@ const UploadSheet = ({ kind, url, replaces, onClose }) => {
   if (progress !== null) {
     return (
       <Sheet title={title} onClose={onClose}>
-        <Row spread>
-          <Text>{t('documents.sending')}</Text>
-          <Text tone="quiet">{format.percent(progress * 100)}</Text>
-        </Row>
+        <Text>{t('documents.sending')}</Text>
         <ProgressBar value={progress} label={t('documents.sending')} />
-        <Button variant="outline" label={t('actions.cancel')} disabled={progress === 1} onPress={onClose} />
+        <Button variant="outline" label={t('actions.cancel')} disabled={progress === 1} onPress={cancel} />
       </Sheet>
     );
   }

@@ -3,29 +3,38 @@ import { DOCUMENT_TYPES, MAX_DOCUMENT_BYTES } from '../../../common/rules/docume
 import { useUpload } from '../../hooks/useUpload';
 import { pickFile } from '../../services/files/pickFile';
 import { pickPhoto } from '../../services/files/pickPhoto';
+import { notify } from '../../stores/dialogStore';
 
 const mayPassLater = ({ status }) => status === 0 || status >= 500;
 
 /**
- * `choose(source)` picks a document and sends it; leaving cancels that. A `fault` is `{ error, retry }`.
+ * `choose(source)` picks a document and sends it, until `cancel()`. A `fault` is `{ error, retry }`.
  * `retry` sends the same file, so that a weak signal does not cost a photo.
  */
 export const useDocumentUpload = (url, onSent) => {
   const [upload, progress] = useUpload();
   const [fault, setFault] = useState(null);
   const [picking, setPicking] = useState(null);
-  const leaving = useRef(null);
+  const sending = useRef(null);
+  const isShown = useRef(false);
 
   useEffect(() => {
-    leaving.current = new AbortController();
-    return () => leaving.current.abort();
+    isShown.current = true;
+    return () => {
+      isShown.current = false;
+    };
   }, []);
 
   const sendFile = (file) => {
     setFault(null);
-    return upload(url, file, { maxBytes: MAX_DOCUMENT_BYTES, signal: leaving.current.signal }).then(onSent, (error) =>
-      setFault({ error, retry: mayPassLater(error) && (() => sendFile(file)) }),
-    );
+    sending.current = new AbortController();
+    const { signal } = sending.current;
+    return upload(url, file, { maxBytes: MAX_DOCUMENT_BYTES, signal }).then(onSent, (error) => {
+      if (signal.aborted) return;
+      // On a slow line, the clerk may have gone on to the next student.
+      if (!isShown.current) notify.failure(error);
+      setFault({ error, retry: mayPassLater(error) && (() => sendFile(file)) });
+    });
   };
 
   const choose = async (source) => {
@@ -36,5 +45,5 @@ export const useDocumentUpload = (url, onSent) => {
     if (file) await sendFile(file);
   };
 
-  return { choose, picking, progress, fault };
+  return { choose, picking, progress, fault, cancel: () => sending.current.abort(), forgetFault: () => setFault(null) };
 };

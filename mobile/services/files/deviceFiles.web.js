@@ -1,3 +1,4 @@
+import { Refusal } from '../../../common/rules/refusal.js';
 import { api } from '../api/client';
 import { describeDownload } from './describeDownload';
 import { followLink } from './followLink.web';
@@ -24,7 +25,14 @@ export const downloadLarge = async (url, { params }) => {
   return true;
 };
 
-export const asFormPart = async ({ uri, name }) => new File([await (await fetch(uri)).blob()], name);
+export const asFormPart = async ({ uri, name }) => {
+  try {
+    return new File([await (await fetch(uri)).arrayBuffer()], name);
+  } catch {
+    // A browser no longer reads a file that was saved again or moved after it was picked.
+    throw new Refusal(400, 'file_changed');
+  }
+};
 
 // A page keeps no files.
 export const clearDeviceFiles = () => {};
