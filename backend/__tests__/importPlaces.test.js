@@ -34,6 +34,18 @@ test('a stray full stop makes no new place, and a name that only looks like anot
   expect([answer.created, noticesOf(answer)]).toEqual([2, { repeated_rows: [3], lookalike_places: [4] }]);
 });
 
+test('a short file with a single accent is still read as UTF-8', async () => {
+  await run(['Région', 'Saint-Louis']);
+  expect(await leaves()).toEqual(['Saint-Louis']);
+});
+
+test('a list of students serves as its own list of places', async () => {
+  const file = [`Nom,Sexe,Age,${HEADINGS}`, 'Awa Sy,F,30,Trarza,Rosso,Jidr,Garak'];
+  await run(file);
+  const defaults = { specialty: (await backend.make.specialty()).id };
+  expect(await bodyOf(sendFile(backend.clerk, 'students', file, { defaults }))).toMatchObject({ created: 1 });
+});
+
 test('levels may come in any order, in two languages, and stop above the villages', async () => {
   await run(['daira_name;daira_name_fr;wilaya_code;wilaya_name;wilaya_name_fr', 'روصو;Rosso;6;الترارزة;Trarza']);
   expect([await leaves('fr'), await leaves('ar')]).toEqual([['Trarza > Rosso'], ['الترارزة > روصو']]);

@@ -117,6 +117,14 @@ describe('cells', () => {
     expect(noticesOf(answer)).toEqual({ year_from_age: [2, 3] });
   });
 
+  test('the additional specialty must differ from the main one, as in the form', async () => {
+    const rows = [{ extra: 'Fish processing' }, { extra: 'Fish farming' }, { extra: 'Fish processing', village: '' }];
+    expect(causesOf(await preview(rows, {}, `${HEADINGS};Autre spécialité`))).toEqual([
+      [3, 'same_specialty'],
+      [4, 'required'],
+    ]);
+  });
+
   test('an ID that is shorter than the others is pointed out', async () => {
     const answer = await preview([{ id: '1234567890' }, { id: '12345601' }, { id: '2234567890' }]);
     expect(noticesOf(answer)).toEqual({ short_ids: [3] });

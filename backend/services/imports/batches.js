@@ -2,11 +2,11 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const BATCH_SIZE = 1000;
 
-/** Runs `work` on a batch at a time and joins the results. SQLite blocks the thread, so reads get a turn in between. */
+/** Runs `work(batch, start)` on a batch at a time and joins the results. Other requests get a turn in between. */
 export const inBatches = async (items, work) => {
   const results = [];
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    results.push((await work(items.slice(start, start + BATCH_SIZE))) ?? []);
+    results.push((await work(items.slice(start, start + BATCH_SIZE), start)) ?? []);
     await nextTurn();
   }
   return results.flat();

@@ -98,16 +98,20 @@ export const settleStudents = async (db, { students = [] }, findings, { courseId
 /** Gives the ids of the new records. */
 export const saveStudents = async (tx, { newcomers, villages, seats }) => {
   if (seats?.needed > seats?.free) throw new Refusal(409, 'course_full');
-  const ids = await inBatches(newcomers, async (batch) => {
-    const rows = batch.map(({ fields }) => ({
-      id: tx.newId(),
-      ...studentColumns(fields, villages.get(fields.villageId)),
+  // In the order of their ids, rows fill the indexes page after page.
+  const ids = newcomers.map(() => tx.newId()).sort();
+  const rowOf = ({ fields }, id) =>
+    Object.assign(studentColumns(fields, villages.get(fields.villageId)), {
+      id,
       createdBy: tx.userId,
       updatedAt: tx.now,
-    }));
-    await tx.insert('students', rows);
-    return rows.map(({ id }) => id);
-  });
+    });
+  await inBatches(newcomers, (batch, start) =>
+    tx.insert(
+      'students',
+      batch.map((newcomer, index) => rowOf(newcomer, ids[start + index])),
+    ),
+  );
   if (seats?.needed > 0) await enroll(tx, seats.courseId, { studentIds: [...ids, ...seats.knownIds] });
   return ids;
 };

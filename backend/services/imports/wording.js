@@ -2,7 +2,7 @@ import { LANGUAGES, translator } from '../../../common/locales/index.js';
 import { columnLetter, importFieldLabel, NAME_PARTS, nameFieldsOf } from '../../../common/rules/imports.js';
 import { isGarbled } from './values/damage.js';
 
-const ROWS_NAMED = 5;
+const ITEMS_NAMED = 5;
 // Beyond this many, a row is listed for its first problem only, which keeps the answer to a size that can be stored.
 const PROBLEMS_IN_FULL = 5000;
 const ROW_NUMBERS = /^(n[°ºo]?\.?|#|num[ée]ro|id|م|ر\.?ت|(ال)?رقم)$/i;
@@ -15,13 +15,23 @@ export const isOurColumn = ({ heading }) => OUR_HEADINGS.has(heading);
 
 export const headingAt = (columns, index) => columns[index].heading || columnLetter(index);
 
+const listOf = (t, items) =>
+  items.slice(0, ITEMS_NAMED).join(t('imports.comma')) + (items.length > ITEMS_NAMED ? '…' : '');
+
 /** Gives a function that words a cause. No message quotes a person's details, since answers are stored. */
 export const causeWriter = (t) => {
   const worded = new Map();
   return ({ code, values }) => {
     const key = code + JSON.stringify(values);
     if (!worded.has(key))
-      worded.set(key, t(`imports.cause.${code}`, { ...values, defaults: [{ scope: `errors.${code}` }] }));
+      worded.set(
+        key,
+        t(`imports.cause.${code}`, {
+          ...values,
+          places: listOf(t, values?.places ?? []),
+          defaults: [{ scope: `errors.${code}` }],
+        }),
+      );
     return worded.get(key);
   };
 };
@@ -48,8 +58,6 @@ export const wordProblems = (problems, { columns }, t, withDetails) => {
 };
 
 export const wordNotices = (notices, { sheets, sheet, columns }, t) => {
-  const listOf = (items) =>
-    items.slice(0, ROWS_NAMED).join(t('imports.comma')) + (items.length > ROWS_NAMED ? '…' : '');
   const notice = (code, values, more) => ({ code, message: t(`imports.notice.${code}`, values), ...more });
   const unread = columns.flatMap((column, index) =>
     column.field || !column.example || isOurColumn(column) || ROW_NUMBERS.test(column.heading)
@@ -57,13 +65,13 @@ export const wordNotices = (notices, { sheets, sheet, columns }, t) => {
       : headingAt(columns, index),
   );
   const aboutRows = ([code, rows]) => {
-    const where = t('imports.whichRows', { count: rows.length, rows: listOf(rows) });
+    const where = t('imports.whichRows', { count: rows.length, rows: listOf(t, rows) });
     return notice(code, { where }, { count: rows.length, rows });
   };
   return [
     ...(columns.some(({ heading }) => isGarbled(heading)) ? [notice('garbled_headings')] : []),
     ...Object.entries(notices).map(aboutRows),
     ...(sheets.length > 1 ? [notice('one_sheet', { sheet })] : []),
-    ...(unread.length > 0 ? [notice('unread_columns', { columns: listOf(unread) })] : []),
+    ...(unread.length > 0 ? [notice('unread_columns', { columns: listOf(t, unread) })] : []),
   ];
 };

@@ -49,7 +49,7 @@ export default {
     formats: 'Excel (.xlsx) or CSV, up to 20 MB and 50,000 rows. Nothing is saved until you confirm.',
     template: 'Download a template',
     templateNote: 'If you are starting a new list',
-    placesFirst: 'The register has no villages yet, and every student needs one. Places come first.',
+    placesFirst: 'The register has no villages yet. Import them first: the same file will do if it names every level.',
     sending: 'Sending the file…',
     checking: 'Checking the rows…',
     importing: 'Importing…',

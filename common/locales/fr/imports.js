@@ -51,7 +51,8 @@ export default {
     formats: 'Excel (.xlsx) ou CSV, jusqu’à 20 Mo et 50 000 lignes. Rien n’est enregistré avant votre confirmation.',
     template: 'Télécharger un modèle',
     templateNote: 'Si vous commencez une nouvelle liste',
-    placesFirst: 'Le registre n’a encore aucun village, et il en faut un à chaque apprenant. Commencez par les lieux.',
+    placesFirst:
+      'Le registre n’a encore aucun village. Importez d’abord les lieux : le même fichier convient s’il cite tous les niveaux.',
     sending: 'Envoi du fichier…',
     checking: 'Vérification des lignes…',
     importing: 'Import en cours…',

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActionRow, Columns, describeError, IconButton, Notice, Rows, useLanguage } from '../ui';
+import { ActionRow, Columns, describeError, IconButton, Notice, Rows, useIsWide, useLanguage } from '../ui';
 import Adjustments from './Adjustments';
 import Figures from './Figures';
 import MissingColumns from './MissingColumns';
@@ -10,10 +10,13 @@ import UnknownValues from './UnknownValues';
 // What importing the file would do, and the means to change that.
 const ImportPreview = ({ flow }) => {
   const { t, format } = useLanguage();
+  const isWide = useIsWide();
   const [openSheet, setOpenSheet] = useState(null);
   const { kind, file, preview, error, choose, adjust } = flow;
   const { enrolled, freeSeats, layout } = preview;
   const isComplete = layout.missing.length === 0;
+  // On a phone they come first, or Import could be pressed without their being seen.
+  const notices = <Notices notices={preview.notices} />;
 
   return (
     <>
@@ -29,6 +32,7 @@ const ImportPreview = ({ flow }) => {
         />
         {isComplete && <Figures kind={kind} answer={preview} createdLabel={t('imports.toAdd')} />}
       </Rows>
+      {!isWide && notices}
       <Columns
         ratio={1.6}
         start={
@@ -43,7 +47,7 @@ const ImportPreview = ({ flow }) => {
         }
         end={
           <>
-            <Notices notices={preview.notices} />
+            {isWide && notices}
             <Adjustments flow={flow} openSheet={openSheet} onOpen={setOpenSheet} />
             {enrolled > freeSeats && (
               <Notice

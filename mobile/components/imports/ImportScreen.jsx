@@ -8,26 +8,30 @@ import ImportResult from './ImportResult';
 import ImportStart from './ImportStart';
 import { useImport } from './useImport';
 
+const STEPS = { start: ImportStart, progress: ImportProgress, preview: ImportPreview, result: ImportResult };
+
 const stepOf = ({ result, preview, isChecking, isImporting }) => {
-  if (result) return ImportResult;
-  if (isImporting || (isChecking && !preview)) return ImportProgress;
-  return preview ? ImportPreview : ImportStart;
+  if (result) return 'result';
+  if (isImporting || (isChecking && !preview)) return 'progress';
+  return preview ? 'preview' : 'start';
 };
 
 // Choose a file, check its preview, import it, see the result.
 const ImportScreen = ({ kind, permission, listRoute }) => {
   const { t } = useLanguage();
   const flow = useImport(kind);
-  const Step = stepOf(flow);
-  useLeaveGuard(Step === ImportPreview && (flow.options.matches.length > 0 || Boolean(flow.options.columns)));
+  const step = stepOf(flow);
+  const Step = STEPS[step];
+  useLeaveGuard(step === 'preview' && (flow.options.matches.length > 0 || Boolean(flow.options.columns)));
 
   const footer =
-    (Step === ImportPreview && <ImportButton flow={flow} />) ||
-    (Step === ImportResult && <Button label={t(`imports.${kind}.open`)} onPress={() => router.dismissTo(listRoute)} />);
+    (step === 'preview' && <ImportButton flow={flow} />) ||
+    (step === 'result' && <Button label={t(`imports.${kind}.open`)} onPress={() => router.dismissTo(listRoute)} />);
 
   return (
     <RequirePermission permission={permission}>
-      <Screen title={t(`imports.${kind}.title`)} back={listRoute} width="detail" footer={footer}>
+      {/* The key makes each step start at the top. */}
+      <Screen key={step} title={t(`imports.${kind}.title`)} back={listRoute} width="detail" footer={footer}>
         <Step flow={flow} />
       </Screen>
     </RequirePermission>

@@ -17,7 +17,10 @@ const MatchSheet = ({ entry: { field, value, message, to, candidates = [] }, onP
 
   const withPlace = (option) => {
     const { parentId, villageId } = reference.find(option.value) ?? {};
-    return { ...option, note: format.parts(...reference.pathNames(parentId ?? villageId).reverse()) };
+    const places = reference.pathNames(parentId ?? villageId).reverse();
+    // Namesakes differ by their municipality.
+    const label = field === 'village' ? places.shift() : option.label;
+    return { ...option, label, note: format.parts(...places) };
   };
   const items = reference[LIST_OF_FIELD[field]] ?? candidates.map((id) => ({ id }));
   const options = field === 'gender' ? genderOptions(t) : referenceOptions(reference, items).map(withPlace);

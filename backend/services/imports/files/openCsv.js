@@ -13,9 +13,13 @@ const SEPARATOR_LINE = /^"?sep=."?\n/i;
 const WEB_PAGE = /^\s*<(\?xml|!doctype|html|table)/i;
 const QUOTED_AFTER_SPACE = /^ +"([^"]*)" *$/;
 
+// The library rates a short text in sound UTF-8 below Latin-1, which any bytes would fit.
+const weightOf = ({ name, confidence }) => confidence * (name === 'UTF-8' ? 2 : 1);
+
 const detectEncoding = (bytes) =>
   chardet
     .analyse(bytes.subarray(0, SAMPLE_BYTES))
+    .sort((a, b) => weightOf(b) - weightOf(a))
     .map(({ name }) => SUPERSETS[name] ?? name)
     .find((name) => ENCODINGS.includes(name)) ?? 'windows-1252';
 

@@ -1,3 +1,4 @@
+import { validate } from '../../../../common/rules/fields.js';
 import { findDamage } from '../values/damage.js';
 
 /** What reading a file finds: `problems`, which keep a row out, and `notices`, the rows under each code. */
@@ -9,6 +10,16 @@ export const createFindings = ({ problems = [], notices = {} } = {}) => ({
     if (rows.at(-1) !== row) rows.push(row);
   },
 });
+
+/** Gives the cleaned `values`, or the `fieldCodes` that a form would show. */
+export const tryRules = (schema, input, context) => {
+  try {
+    return { values: validate(schema, input, context) };
+  } catch (error) {
+    if (!error.fieldCodes) throw error;
+    return { fieldCodes: error.fieldCodes };
+  }
+};
 
 /** Runs `read` on each undamaged record, and reports the faults that it gives under the name that `nameIn` finds. */
 export const checkRecords = (table, records, { problems }, read, nameIn) => {

@@ -1,4 +1,3 @@
-import { validate } from '../../../../common/rules/fields.js';
 import { nameFieldsOf } from '../../../../common/rules/imports.js';
 import { LEVELS, referenceSchemas } from '../../../../common/rules/reference.js';
 import { isArabic } from '../tables/headings.js';
@@ -11,7 +10,7 @@ import {
   readRecords,
   startsAsRemark,
 } from '../tables/records.js';
-import { checkRecords } from './findings.js';
+import { checkRecords, tryRules } from './findings.js';
 
 const SENTENCE = /:|\b(19|20)\d\d\b|.{60}/;
 const namesSchema = referenceSchemas.regions.pick(['name', 'nameAr', 'nameFr', 'nameEn']);
@@ -39,12 +38,8 @@ const classifierFor = ({ rows }) => {
 const checkNames = (texts, level) => {
   const [plain, nameFr, arabic, nameEn] = nameFieldsOf(level).map((field) => texts[field]);
   const nameAr = arabic || (plain && (nameFr || nameEn) && isArabic(plain) ? plain : null);
-  try {
-    return { names: validate(namesSchema, { name: placeName(texts, level), nameAr, nameFr, nameEn }) };
-  } catch (error) {
-    if (!error.fieldCodes) throw error;
-    return { faults: [{ field: level, code: Object.values(error.fieldCodes)[0] }] };
-  }
+  const { values, fieldCodes } = tryRules(namesSchema, { name: placeName(texts, level), nameAr, nameFr, nameEn });
+  return values ? { names: values } : { faults: [{ field: level, code: Object.values(fieldCodes)[0] }] };
 };
 
 /** The levels between the first and the last that have neither a column nor a default. */

@@ -1,12 +1,11 @@
-import { validate } from '../../../../common/rules/fields.js';
 import { NAME_PARTS } from '../../../../common/rules/imports.js';
 import { LEVELS } from '../../../../common/rules/reference.js';
-import { studentSchema } from '../../../../common/rules/students.js';
 import { fillPlacesDown, hasLetters, readRecords, startsAsRemark } from '../tables/records.js';
 import { detectDateOrder, readBirth } from '../values/births.js';
 import { readGender } from '../values/genders.js';
 import { readNationalId, readPhone } from '../values/numbers.js';
 import { checkRecords } from './findings.js';
+import { studentChecker } from './studentChecker.js';
 import { choiceReader } from './studentChoices.js';
 
 const NEEDED_COLUMNS = {
@@ -38,24 +37,6 @@ const classify = (row) => {
   return ownDetails.length > 0 || row.cells.some(hasLetters) ? 'remark' : 'blank';
 };
 
-/** Puts what was read through the form's own rules. A cell that could not be read keeps its own cause. */
-const checkReadings = (readings, today, birthField) => {
-  const [input, faults] = [{}, new Map()];
-  for (const name in readings) {
-    input[name] = readings[name].value;
-    if (readings[name].code) faults.set(name, { code: readings[name].code, values: readings[name].values });
-  }
-  let fields;
-  try {
-    fields = validate(studentSchema, input, { today });
-  } catch (error) {
-    if (!error.fieldCodes) throw error;
-    for (const [name, code] of Object.entries(error.fieldCodes)) if (!faults.has(name)) faults.set(name, { code });
-  }
-  const fieldOf = (name) => (name === 'birthDate' ? birthField : name.replace(/(?<!national)Id$/, ''));
-  return { fields, faults: [...faults].map(([name, fault]) => ({ ...fault, field: fieldOf(name) })) };
-};
-
 /** A spreadsheet drops the zeros before a number, which leaves some IDs shorter than the usual length. */
 const noticeShortIds = (students, findings) => {
   const numbered = students.filter(({ fields }) => /^\d+$/.test(fields.nationalId));
@@ -78,19 +59,19 @@ export const planStudents = (table, findings, { options, lists, today }) => {
     : detectDateOrder(records.map(({ texts }) => texts.birthDate || texts.age || ''));
   const dates = { ...order, today, dayZero: table.dayZero };
   const { readChoices, unknown } = choiceReader(lists, options);
+  const check = studentChecker(today);
   const [students, rowOfId] = [[], new Map()];
 
   const readStudent = ({ number: row, texts }) => {
     const birthField = texts.birthDate || (!texts.age && 'birthDate' in texts) ? 'birthDate' : 'age';
     const birthDate = readBirth(texts[birthField], birthField === 'age', dates);
-    const readings = {
+    const typed = {
       fullName: { value: nameIn(texts) },
       birthDate,
       nationalId: readNationalId(texts.nationalId),
       phone: readPhone(texts.phone),
-      ...readChoices(texts),
     };
-    const { fields, faults } = checkReadings(readings, today, birthField);
+    const { fields, faults } = check(typed, readChoices(texts), birthField);
     if (faults.length === 0 && rowOfId.has(fields.nationalId))
       faults.push({ field: 'nationalId', code: 'id_repeated', values: { row: rowOfId.get(fields.nationalId) } });
     if (faults.length > 0) {

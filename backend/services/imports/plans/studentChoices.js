@@ -20,7 +20,7 @@ export const choiceReader = (lists, { matches, defaults }) => {
   };
 
   const choose = (field, value, read, scope = '') => {
-    if (!value) return { value: defaults[field] };
+    if (!value) return { value: defaults[field] ?? null };
     const key = `${field} ${scope} ${value}`;
     if (!seen.has(key)) seen.set(key, settle(field, value, read(value)));
     const reading = seen.get(key);

@@ -3,7 +3,7 @@ import { searchKey, uniqueKey } from '../../../../common/rules/text.js';
 
 // The strict key first: two villages may differ only by a hamza or a hyphen.
 const FOLDS = [uniqueKey, (name) => searchKey(name) || name];
-const PLACES_NAMED = 4;
+const MOST_CANDIDATES = 20;
 
 /** Gives a function from a name, in any language, to the items that bear it. */
 const finderOf = (items) => {
@@ -32,12 +32,9 @@ export const listReaders = (lists, language) => {
   const findSpecialties = finderOf(lists.specialties);
 
   const doubt = (code, items) => {
-    const parents = items.slice(0, PLACES_NAMED).map((item) => reference.nameOf(item.parentId ?? item.villageId));
-    return {
-      code,
-      candidates: items.slice(0, 20).map(({ id }) => id),
-      values: { places: parents.join(' / ') + (items.length > PLACES_NAMED ? ' …' : '') },
-    };
+    const candidates = items.slice(0, MOST_CANDIDATES);
+    const places = candidates.map((item) => reference.nameOf(item.parentId ?? item.villageId));
+    return { code, candidates: candidates.map(({ id }) => id), values: { places } };
   };
   const theOne = (what, items) =>
     items.length === 1 ? { value: items[0].id } : doubt(`${what}_${items.length > 0 ? 'ambiguous' : 'unknown'}`, items);

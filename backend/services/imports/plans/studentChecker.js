@@ -1,0 +1,43 @@
+import { studentSchema } from '../../../../common/rules/students.js';
+import { tryRules } from './findings.js';
+
+const CHOSEN = ['gender', 'villageId', 'cooperativeId', 'specialtyId', 'extraSpecialtyId'];
+const [typedSchema, chosenSchema] = [studentSchema.omit(CHOSEN), studentSchema.pick(CHOSEN)];
+
+const valuesOf = (readings) => {
+  const values = {};
+  for (const name in readings) values[name] = readings[name].value;
+  return values;
+};
+
+/** Gives a function that puts a row's readings through the form's own rules, and gives its `fields` and `faults`. */
+export const studentChecker = (today) => {
+  // The rules are most of the work, and rows share a few sets of choices. Any village of the register is as good as another.
+  const verdicts = new Map();
+  const checkChosen = (values) => {
+    const key = [values.gender, !values.villageId, values.specialtyId, values.extraSpecialtyId].join();
+    if (!verdicts.has(key)) verdicts.set(key, tryRules(chosenSchema, values).fieldCodes);
+    return verdicts.get(key);
+  };
+
+  return (typed, chosen, birthField) => {
+    const faults = [];
+    const noteFaults = (readings, fieldCodes) => {
+      for (const name in readings) {
+        // A cell that could not be read keeps its own cause.
+        const { code = fieldCodes?.[name], values } = readings[name];
+        if (code)
+          faults.push({
+            code,
+            values,
+            field: name === 'birthDate' ? birthField : name.replace(/(?<!national)Id$/, ''),
+          });
+      }
+    };
+    const { values = {}, fieldCodes } = tryRules(typedSchema, valuesOf(typed), { today });
+    const choices = valuesOf(chosen);
+    noteFaults(typed, fieldCodes);
+    noteFaults(chosen, checkChosen(choices));
+    return { fields: Object.assign(values, choices), faults };
+  };
+};
