@@ -1,0 +1,54 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { getDocumentAsync } from 'expo-document-picker';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import ImportStudentsScreen from '../app/import/students';
+import { read } from '../stores/register';
+import { uploadFile } from '../stores/transfers';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('../stores/register', () => ({ read: jest.fn() }));
+jest.mock('../stores/transfers', () => ({ uploadFile: jest.fn() }));
+jest.mock('../hooks/useCan', () => ({ useCan: () => true }));
+
+const FILE = { uri: 'file:///list.csv', name: 'list.csv', size: 300 };
+const NO_LISTS = { items: [], regions: [], cooperatives: [], specialties: [], subjects: [] };
+const LAYOUT = { sheets: [], encoding: 'UTF-8', headerRow: 1, dateOrder: 'dmy', columns: [], missing: [] };
+
+const answerOf = (created) => ({
+  ...{ created, existing: 0, failed: 1, notices: [], skipped: [], unknown: [], layout: LAYOUT },
+  problems: [{ row: 3, column: '', field: null, message: 'Too many cells' }],
+});
+
+const tap = async (text) => {
+  const target = await screen.findByText(text);
+  await act(async () => fireEvent.press(target));
+};
+
+test('a slow preview never replaces a later one, and the import goes with the options last chosen', async () => {
+  const waiting = [];
+  const answer = (index, created) => act(async () => waiting[index](answerOf(created)));
+  uploadFile.mockImplementation(() => new Promise((resolve) => waiting.push(resolve)));
+  getDocumentAsync.mockResolvedValue({ assets: [FILE] });
+  read.mockResolvedValue(NO_LISTS);
+  const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  renderRouter(
+    { index: ImportStudentsScreen },
+    { wrapper: (props) => <QueryClientProvider client={client} {...props} /> },
+  );
+
+  await tap('Choose a file');
+  await answer(0, 5);
+  await tap('How the file is read');
+  await tap('Month first');
+  await tap('Empty place cells repeat the row above');
+  await tap('Done');
+  await answer(2, 7);
+  await answer(1, 6);
+  await tap('Import 7 students');
+  await answer(3, 7);
+
+  const [, file, { fields, params }] = uploadFile.mock.lastCall;
+  expect([file, params]).toEqual([FILE, { lang: 'en' }]);
+  expect(JSON.parse(fields.options)).toMatchObject({ dateOrder: 'mdy', fillDown: true });
+  expect(screen.getByText('7 students added')).toBeTruthy();
+});
