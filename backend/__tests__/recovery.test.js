@@ -1,18 +1,21 @@
+import { once } from 'node:events';
 import { bodyOf } from '../../dev/apiClient.js';
 import { TEST_PASSWORD, TEST_USERS } from '../../dev/logins.js';
 import { codeIn, startMailServer } from '../../dev/mailServer.js';
+import { createLogger } from '../config/logger.js';
 import { changeUser, contentsOf, logIn, outcomeOf } from './support/accounts.js';
 import { backendPerTest } from './support/backend.js';
 
-const log = {};
+const logged = [];
+const log = createLogger('http').on('data', (entry) => logged.push(entry));
+log.transports[0].silent = true;
 const backend = backendPerTest({ log });
 const { email } = TEST_USERS.clerk;
 const WRONG_CODE = '400 recovery_code_wrong';
 let mail;
-let firstLogged;
 
 beforeEach(async () => {
-  firstLogged = new Promise((resolve) => (log.error = (...entry) => resolve(JSON.stringify(entry))));
+  logged.length = 0;
   mail = await startMailServer();
   await backend.admin.put('/settings/email', mail.settings).set('Idempotency-Key', 'mail').expect(200);
 });
@@ -37,6 +40,10 @@ describe('a forgotten password', () => {
     await logIn(backend, { email }, 'remembered').expect(200);
     await logIn(backend, { email }).expect(401);
     await backend.clerk.get('/auth/me').expect(401);
+    expect(logged).toContainEqual(expect.objectContaining({ route: '/auth/recovery/password' }));
+    for (const secret of [code, 'remembered', email, backend.sessions.clerk.token]) {
+      expect(JSON.stringify(logged)).not.toContain(secret);
+    }
   });
 
   test('gets a letter in the language asked for, where names stay text', async () => {
@@ -96,8 +103,8 @@ describe('a forgotten password', () => {
     await mail.stop();
     await askForCode().expect(204);
 
-    expect(await firstLogged).toContain('recovery code not sent');
-    expect(await firstLogged).not.toMatch(/clerk@|Ibrahima|\d{8}|smtp-secret/);
+    while (!logged.some(({ message }) => message === 'recovery code not sent')) await once(log, 'data');
+    expect(JSON.stringify(logged)).not.toMatch(/clerk@|Ibrahima|\d{8}|smtp-secret/);
   });
 
   test('is left to an administrator when there are no mail settings', async () => {
