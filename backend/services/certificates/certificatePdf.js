@@ -6,6 +6,9 @@ import { Refusal } from '../../../common/rules/refusal.js';
 import { longDateIn } from './longDate.js';
 import { renderOnLetterhead } from './stationery.js';
 
+// Readers accept any of the eight masks, and trying them all takes most of the time.
+const QR_OPTIONS = { type: 'svg', margin: 0, maskPattern: 2 };
+
 const isolated = (name) => `\u2068${name}\u2069`;
 
 /** Gives the function that words a certificate's facts in one language. */
@@ -27,21 +30,35 @@ const wordingIn = (language) => {
   });
 };
 
+/** Certificates that differ only in their holder's name share a form, which is worded and typeset once. */
+const splitIntoPages = async (certificates, address) => {
+  const { default: qrcode } = await import('qrcode');
+  const [forms, pages] = [[], []];
+  for (const { code, facts } of certificates) {
+    const { fullName, ...shared } = facts;
+    const form = JSON.stringify(shared);
+    if (!forms.includes(form)) forms.push(form);
+    const qr = await qrcode.toString([{ data: `${address}/${code}`, mode: 'byte' }], QR_OPTIONS);
+    pages.push({ fullName, code, qr, form: forms.indexOf(form) });
+    await letOthersRun();
+  }
+  return { forms: forms.map((form) => JSON.parse(form)), pages };
+};
+
 /** Arabic is always there. Beside it goes English when that is the language asked for, and otherwise French. */
 export const renderCertificates = async (db, certificates, wording) => {
   const { publicUrl } = await getSettings(db);
   if (!publicUrl) throw new Refusal(409, 'public_url_required');
   if (certificates.length === 0) throw new Refusal(409, 'no_certificates');
 
-  const { default: qrcode } = await import('qrcode');
   const beside = wording.language === 'en' ? 'en' : 'fr';
   const [inLatin, inArabic] = [beside, 'ar'].map(wordingIn);
   const address = `${publicUrl}/verify`;
-  const pages = [];
-  for (const { code, facts } of certificates) {
-    const qr = await qrcode.toString(`${address}/${code}`, { type: 'svg', margin: 0 });
-    pages.push({ ...facts, code, qr, latin: inLatin(facts), arabic: inArabic(facts) });
-    await letOthersRun();
-  }
-  return renderOnLetterhead(db, 'certificates', wording, { language: beside, address, certificates: pages });
+  const { forms, pages } = await splitIntoPages(certificates, address);
+  return renderOnLetterhead(db, 'certificates', wording, {
+    language: beside,
+    address,
+    forms: forms.map((facts) => ({ ...facts, latin: inLatin(facts), arabic: inArabic(facts) })),
+    certificates: pages,
+  });
 };
