@@ -4,7 +4,7 @@ import { useProgress } from '../../hooks/useProgress';
 import { useRead } from '../../hooks/useRead';
 import { downloadFile } from '../../stores/transfers';
 import { Button, ChoiceField, Fact, Loaded, Notice, ProgressBar, Sheet, useAction, useLanguage } from '../ui';
-import AddressSheet from './AddressSheet';
+import AddressForm from './AddressForm';
 import { languageOptions } from './languageOptions';
 
 // Downloads the certificates at `url`, first issuing any that are due. Without a public address it asks for that.
@@ -20,9 +20,6 @@ const PrintSheet = ({ url, dueCount = 0, onIssue, onClose }) => {
     await track((onProgress) => downloadFile(url, { lang }, { onProgress }));
     onClose();
   });
-
-  if (isAdministrator && settings.data?.publicUrl === null)
-    return <AddressSheet settings={settings.data} onClose={onClose} />;
 
   const choices = ({ organisationName, signatoryName, signatoryTitle }) => (
     <>
@@ -42,9 +39,12 @@ const PrintSheet = ({ url, dueCount = 0, onIssue, onClose }) => {
       {progress !== null && <ProgressBar value={progress} label={t('actions.download')} />}
     </>
   );
-  const askAdministrator = (
-    <Notice tone="warning" title={t('certificates.addressNeeded')} message={t('certificates.askAdministrator')} />
-  );
+  const askForAddress = (issuer) =>
+    isAdministrator ? (
+      <AddressForm settings={issuer} />
+    ) : (
+      <Notice tone="warning" title={t('certificates.addressNeeded')} message={t('certificates.askAdministrator')} />
+    );
   const label = t(dueCount > 0 ? 'certificates.issueAndPrint' : 'actions.download');
 
   return (
@@ -57,7 +57,7 @@ const PrintSheet = ({ url, dueCount = 0, onIssue, onClose }) => {
         )
       }
     >
-      <Loaded query={settings}>{(issuer) => (issuer.publicUrl ? choices(issuer) : askAdministrator)}</Loaded>
+      <Loaded query={settings}>{(issuer) => (issuer.publicUrl ? choices(issuer) : askForAddress(issuer))}</Loaded>
     </Sheet>
   );
 };

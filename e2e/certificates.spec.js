@@ -1,0 +1,111 @@
+import { execFileSync } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+import { pdfPages } from '../backend/__tests__/support/files.js';
+import { bodyOf } from '../dev/apiClient.js';
+import { endedCourse } from '../dev/endedCourse.js';
+import { plainPng } from '../dev/plainPng.js';
+import { day } from '../dev/records.js';
+import { expect, signIn, test } from './support/fixtures.js';
+
+const button = (page, name) => page.getByRole('button', { name }).last();
+
+const downloadBy = async (page, control) => {
+  const [download] = await Promise.all([page.waitForEvent('download'), control.click()]);
+  return download.path();
+};
+
+/** What a phone would read from the first page. Needs pdftoppm, from Poppler. */
+const scanQr = (pdfPath) => {
+  const picture = execFileSync('pdftoppm', ['-png', '-r', '150', '-singlefile', pdfPath], { maxBuffer: Infinity });
+  const { data, width, height } = PNG.sync.read(picture);
+  return jsQR(data, width, height).data;
+};
+
+test('the QR on a printed certificate opens its page, which follows a revocation', async ({ page, backend }) => {
+  const course = await endedCourse(backend.make, { 'Awa Sy': 'pp', 'Binta Ba': 'pe' }, { title: 'Fish smoking' });
+  await signIn(page, backend, 'admin');
+  await page.goto(`/courses/${course.id}/results`);
+  await button(page, 'Issue certificates').click();
+  await page.getByLabel('Public address').fill(backend.url);
+  await button(page, 'Continue').click();
+  const address = scanQr(await downloadBy(page, button(page, 'Issue and download')));
+
+  const phone = await page.context().newPage();
+  await phone.goto(address);
+  await expect(phone.getByRole('main')).toContainText(/is valid.*Awa Sy.*Fish smoking/s);
+
+  await button(page, 'Awa Sy').click();
+  await button(page, 'Revoke').click();
+  await page
+    .getByRole('dialog', { name: 'Revoke the certificate of Awa Sy?' })
+    .getByText('Revoke', { exact: true })
+    .click();
+  await expect(page.getByText('Certificate revoked')).toBeVisible();
+  await phone.getByRole('link', { name: 'Français' }).click();
+  await expect(phone.getByRole('heading')).toHaveText('Ce certificat a été révoqué');
+});
+
+test('a clerk sees a certificate flagged, and is told who sets the public address', async ({ page, backend }) => {
+  const course = await endedCourse(backend.make, { 'Awa Sy': 'p', 'Binta Ba': 'p' });
+  await backend.admin.post(`/courses/${course.id}/certificates`);
+  await backend.make.session(course, day(-2), course.students, ['present', 'absent']);
+  await signIn(page, backend, 'clerk');
+  await page.goto(`/courses/${course.id}/results`);
+  await expect(button(page, 'Binta Ba')).toContainText('To review');
+  await button(page, 'Print certificates').click();
+  await expect(page.getByText('Ask an administrator to enter it')).toBeVisible();
+});
+
+test('a score sheet shows what someone else saved before it replaces it', async ({ page, backend }) => {
+  const course = await endedCourse(backend.make, { 'Awa Sy': 'p', 'Binta Ba': 'p' }, { kind: 'awareness' });
+  await signIn(page, backend, 'clerk');
+  await page.goto(`/courses/${course.id}/results`);
+  await button(page, 'Test scores').click();
+  await page.getByLabel('Awa Sy · Before').fill('8,5');
+  await page.keyboard.press('Enter');
+  await page.keyboard.type('120');
+  await expect(page.getByRole('alert')).toContainText('from 0 to 100');
+  await page.keyboard.press('Backspace');
+
+  const records = [{ studentId: course.students[1].id, scoreBefore: 11, scoreAfter: 17 }];
+  await bodyOf(backend.admin.put(`/courses/${course.id}/scores`, { records }));
+  await button(page, 'Save').click();
+  await expect(page.getByText('Someone else saved: before 11, after 17')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Test scores')).toContainText('from 12 to 17');
+
+  await button(page, 'Head count').click();
+  await page.getByLabel('Women').fill('120');
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Head count')).toContainText('Women 120');
+});
+
+test('an administrator’s own text is printed on a student’s undertaking', async ({ page, backend }) => {
+  const course = await endedCourse(backend.make, { 'Awa Sy': '', 'Binta Ba': '' });
+  await signIn(page, backend, 'admin');
+  await page.goto('/settings/certificates');
+  const text = page.getByRole('textbox', { name: 'Text of the undertaking' });
+  await text.clear();
+  await text.pressSequentially('Promised by ');
+  await button(page, /^name$/).click();
+
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add a logo').click()]);
+  await chooser.setFiles({ name: 'logo.png', mimeType: 'image/png', buffer: plainPng(60, 20) });
+  await expect(button(page, 'Replace')).toBeVisible();
+  await Promise.all([
+    page.waitForResponse((reply) => reply.request().method() === 'PUT'),
+    button(page, 'Save').click(),
+  ]);
+  expect(await bodyOf(backend.admin.get('/settings'))).toMatchObject({
+    undertakingEn: 'Promised by {name}',
+    undertakingFr: null,
+  });
+
+  await page.goto(`/courses/${course.id}`);
+  await button(page, 'Paper for the field').click();
+  await button(page, 'One student’s undertaking').click();
+  const file = await downloadBy(page, page.getByRole('radio', { name: 'Binta Ba' }));
+  expect(await pdfPages(await readFile(file))).toEqual([expect.stringContaining('Promised by Binta Ba')]);
+});

@@ -1,0 +1,39 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { DEFAULT_SETTINGS } from '../../common/rules/settings.js';
+import PrintSheet from '../components/certificates/PrintSheet';
+import UndertakingField from '../components/certificates/UndertakingField';
+import { useRead } from '../hooks/useRead';
+import { downloadFile } from '../stores/transfers';
+
+jest.mock('../hooks/useCan', () => ({ useCan: () => true }));
+jest.mock('../hooks/useRead', () => ({ useRead: jest.fn() }));
+jest.mock('../stores/register', () => ({}));
+jest.mock('../stores/transfers', () => ({ downloadFile: jest.fn() }));
+
+// iOS cannot present a modal while it is dismissing another.
+test('the address and the print are asked for in one and the same modal', async () => {
+  const [onIssue, onClose] = [jest.fn(), jest.fn()];
+  const sheetWith = (publicUrl) => {
+    useRead.mockReturnValue({ data: { ...DEFAULT_SETTINGS, publicUrl } });
+    return <PrintSheet url="/all.pdf" dueCount={2} onIssue={onIssue} onClose={onClose} />;
+  };
+  render(sheetWith(null));
+  expect(screen.getByLabelText('Public address')).toBeTruthy();
+  const modal = screen.UNSAFE_getByType(Modal);
+
+  screen.rerender(sheetWith('https://sanara.example.org'));
+  expect(screen.UNSAFE_getByType(Modal) === modal).toBe(true);
+  fireEvent.press(screen.getByText('Issue and download'));
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
+  expect(onIssue).toHaveBeenCalledTimes(1);
+  expect(downloadFile).toHaveBeenCalledWith('/all.pdf', { lang: 'en' }, expect.anything());
+});
+
+test('a placeholder goes in at the caret, in the language of the text', () => {
+  const onChange = jest.fn();
+  render(<UndertakingField language="fr" value="Moi, , je signe." onChange={onChange} />);
+  fireEvent(screen.getByDisplayValue(/Moi/), 'selectionChange', { nativeEvent: { selection: { start: 5, end: 5 } } });
+  fireEvent.press(screen.getByText('nom'));
+  expect(onChange).toHaveBeenCalledWith('Moi, {nom}, je signe.');
+});
