@@ -3,6 +3,7 @@ import Database from 'better-sqlite3';
 import { Kysely, MysqlDialect, sql, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import mysql from 'mysql2';
+import { givingWay } from './givingWay.js';
 
 const WRITER_PRAGMAS = [
   'journal_mode = WAL',
@@ -63,6 +64,12 @@ export const closeDatabase = ({ db, reader }) =>
 /** Runs several reads on one state of the database. On SQLite other reads wait meanwhile, so do no I/O inside. */
 export const readSnapshot = ({ reader }, read) =>
   reader.transaction().setIsolationLevel('repeatable read').execute(read);
+
+/** Like `readSnapshot`, but on a connection of its own, so that other requests are answered between its statements. */
+export const readAtLength = ({ openReader }, read) => {
+  const reader = openReader();
+  return readSnapshot({ reader: reader.withPlugin(givingWay()) }, read).finally(() => reader.destroy());
+};
 
 /** Lets SQLite's planner see which tables have grown. MySQL does so by itself. */
 export const refreshStatistics = async ({ db, reader, engine }) => {

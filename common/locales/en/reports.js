@@ -1,1 +1,88 @@
-export default {};
+export default {
+  reports: {
+    title: 'Period report',
+    period: 'Period',
+    span: {
+      quarter: 'Quarter',
+      year: 'Year',
+      dates: 'Dates',
+    },
+    yearName: 'Year %{year}',
+    quarterName: {
+      q1: 'First quarter %{year}',
+      q2: 'Second quarter %{year}',
+      q3: 'Third quarter %{year}',
+      q4: 'Fourth quarter %{year}',
+    },
+    earlier: 'Earlier period',
+    later: 'Later period',
+    filters: 'Filters',
+    wholeProgramme: 'The whole programme',
+    countedOn: 'Counted on',
+    keptOn: 'Kept on',
+    totals: 'Totals',
+    definitions: 'Definitions',
+    figure: {
+      people: 'People',
+      women: 'Women',
+      youth: 'Youth',
+      firstTime: 'First-timers',
+      participations: 'Participations',
+      completions: 'Completions',
+      headCounts: 'Awareness crowds',
+      groups: 'Groups',
+    },
+    definition: {
+      people: 'Those with at least one participation, each counted once.',
+      women: 'The women among those people.',
+      youth:
+        'Those aged %{youthMinAge} to %{youthMaxAge} at the start of their first course in the period. A birth year alone counts as 1 July.',
+      firstTime: 'Those whose earliest present mark of all, whatever the filters, falls in the period.',
+      participations: 'Enrollments with at least one present mark in the period.',
+      completions:
+        'Enrollments in a course that ended in the period, with a presence at %{completionPercent}% or more of its sessions. An excused absence is not a presence.',
+      headCounts:
+        'Head counts of the awareness courses that ended in the period. They have no names or cooperative, and are part of no other figure.',
+      groups:
+        'Place, specialty and kind are the course’s. A person counts once in each group that they attended in, so groups can add up to more than the total.',
+    },
+    breakdown: {
+      byMonth: 'By month',
+      byGender: 'By gender',
+      byAge: 'By age',
+      byPlace: 'By course place',
+      bySpecialty: 'By course specialty',
+      byKind: 'By course kind',
+    },
+    gender: {
+      female: 'Women',
+      male: 'Men',
+    },
+    age: {
+      youth: 'Aged %{youthMinAge} to %{youthMaxAge}',
+      other: 'Other ages',
+    },
+    awarenessCourses: 'Awareness courses',
+    chartsShow: 'The charts show',
+    empty: 'Nobody attended in this period',
+    emptyHint: 'Choose another period, or remove a filter.',
+    noNames: 'Nobody is counted in this figure',
+    pdf: 'Download PDF',
+    spreadsheet: 'Download spreadsheet',
+    keep: 'Keep this report',
+    keepNote: 'Freezes its figures, to show again what was sent',
+    kept: 'Kept reports',
+    keptDone: 'The report was kept',
+    keptNotice: 'These figures are frozen. Later changes to the register don’t move them.',
+    showCurrent: 'See today’s figures',
+    noneKept: 'No reports kept yet',
+    deleteKept: 'Delete this kept report?',
+    deleteKeptMessage: 'Its frozen figures can’t be brought back.',
+  },
+  history: {
+    entity: {
+      periodReport: 'Period report',
+      keptReports: 'Kept report',
+    },
+  },
+};

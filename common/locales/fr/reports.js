@@ -1,1 +1,88 @@
-export default {};
+export default {
+  reports: {
+    title: 'Rapport de période',
+    period: 'Période',
+    span: {
+      quarter: 'Trimestre',
+      year: 'Année',
+      dates: 'Dates',
+    },
+    yearName: 'Année %{year}',
+    quarterName: {
+      q1: 'Premier trimestre %{year}',
+      q2: 'Deuxième trimestre %{year}',
+      q3: 'Troisième trimestre %{year}',
+      q4: 'Quatrième trimestre %{year}',
+    },
+    earlier: 'Période précédente',
+    later: 'Période suivante',
+    filters: 'Filtres',
+    wholeProgramme: 'Tout le programme',
+    countedOn: 'Chiffres établis le',
+    keptOn: 'Chiffres arrêtés le',
+    totals: 'Totaux',
+    definitions: 'Définitions',
+    figure: {
+      people: 'Personnes',
+      women: 'Femmes',
+      youth: 'Jeunes',
+      firstTime: 'Nouveaux',
+      participations: 'Participations',
+      completions: 'Achèvements',
+      headCounts: 'Public sensibilisé',
+      groups: 'Ventilations',
+    },
+    definition: {
+      people: 'Celles qui comptent au moins une participation, chacune comptée une seule fois.',
+      women: 'Les femmes parmi ces personnes.',
+      youth:
+        'Les personnes de %{youthMinAge} à %{youthMaxAge} ans au début de leur première formation de la période. Une année de naissance seule vaut le 1er juillet.',
+      firstTime: 'Les personnes dont la toute première présence, quels que soient les filtres, tombe dans la période.',
+      participations: 'Les inscriptions qui comptent au moins une présence dans la période.',
+      completions:
+        'Les inscriptions à une formation terminée dans la période, avec une présence à au moins %{completionPercent} % des séances. Une absence excusée n’est pas une présence.',
+      headCounts:
+        'Le public compté aux sensibilisations terminées dans la période. Sans noms ni coopérative, il n’entre dans aucun autre chiffre.',
+      groups:
+        'Le lieu, la spécialité et le type sont ceux de la formation. Une personne compte une fois dans chaque ligne qui la concerne : la somme des lignes peut donc dépasser le total.',
+    },
+    breakdown: {
+      byMonth: 'Par mois',
+      byGender: 'Par sexe',
+      byAge: 'Par âge',
+      byPlace: 'Par lieu de formation',
+      bySpecialty: 'Par spécialité de formation',
+      byKind: 'Par type de formation',
+    },
+    gender: {
+      female: 'Femmes',
+      male: 'Hommes',
+    },
+    age: {
+      youth: 'De %{youthMinAge} à %{youthMaxAge} ans',
+      other: 'Autres âges',
+    },
+    awarenessCourses: 'Sensibilisations',
+    chartsShow: 'Les graphiques montrent',
+    empty: 'Aucune présence sur cette période',
+    emptyHint: 'Choisissez une autre période ou retirez un filtre.',
+    noNames: 'Personne n’entre dans ce chiffre',
+    pdf: 'Télécharger le PDF',
+    spreadsheet: 'Télécharger le tableur',
+    keep: 'Conserver ce rapport',
+    keepNote: 'Fige ses chiffres, pour retrouver ce qui a été envoyé',
+    kept: 'Rapports conservés',
+    keptDone: 'Le rapport est conservé',
+    keptNotice: 'Ces chiffres sont figés. Les modifications ultérieures du registre n’y changent rien.',
+    showCurrent: 'Voir les chiffres actuels',
+    noneKept: 'Aucun rapport conservé',
+    deleteKept: 'Supprimer ce rapport conservé ?',
+    deleteKeptMessage: 'Ses chiffres figés seront perdus.',
+  },
+  history: {
+    entity: {
+      periodReport: 'Rapport de période',
+      keptReports: 'Rapport conservé',
+    },
+  },
+};

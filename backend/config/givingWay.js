@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 const LONGEST_RUN_MS = 20;
 
-/** A Kysely plugin for one write. SQLite never waits, so a long write would otherwise keep every read from an answer. */
+/** A Kysely plugin for one transaction. SQLite never waits, so a long one would keep every request from an answer. */
 export const givingWay = () => {
   let runningSince = performance.now();
   return {

@@ -1,0 +1,116 @@
+import { findRow, findRows } from '../../../common/queries/rows.js';
+import { validate } from '../../../common/rules/fields.js';
+import { PAGE_SIZE } from '../../../common/rules/filters.js';
+import { BREAKDOWNS, figureSchema, monthsBetween, periodSchema } from '../../../common/rules/periodReport.js';
+import { levelBelow } from '../../../common/rules/reference.js';
+import { requireExisting } from '../../../common/writes/checks.js';
+import { countsPeople, figuresOf, groupRecords, recordsBehind } from './figures.js';
+import { readPeriodRecords } from './periodRecords.js';
+
+const FILTER_TABLES = { regionId: 'regions', specialtyId: 'specialties', cooperativeId: 'cooperatives' };
+const LONGEST_FULL_TREND = 24;
+
+/** Places are told apart at the first level where the tree branches: by department, in a programme with one state. */
+const placeLevelUnder = async (db, regionId) => {
+  const level = levelBelow((await findRow(db, 'regions', { id: regionId }))?.level) ?? 'village';
+  const children = await findRows(db, 'regions', { parentId: regionId });
+  return children.length === 1 ? placeLevelUnder(db, children[0].id) : level;
+};
+
+// Quiet months belong in a trend, but not the decades before a programme began.
+const trendMonths = ({ from, to }, activeMonths) => {
+  const months = monthsBetween(from, to);
+  return months.length <= LONGEST_FULL_TREND ? months : activeMonths.sort();
+};
+
+const largestFirst = (first, second) => second.people - first.people || (first.key < second.key ? -1 : 1);
+
+const breakdownOf = (breakdown, records, placeLevel, period) => {
+  const groups = groupRecords(breakdown, records, placeLevel);
+  const rowOf = (key) => ({ key, ...figuresOf(groups.get(key) ?? []) });
+  const keys = [...groups.keys()];
+  return breakdown === 'byMonth' ? trendMonths(period, keys).map(rowOf) : keys.map(rowOf).sort(largestFirst);
+};
+
+// A crowd has no cooperative, so none is counted under that filter.
+const headCountsOf = (courses, { to, gender, cooperativeId }) => {
+  const counted = courses.filter(
+    (course) =>
+      !cooperativeId &&
+      course.kind === 'awareness' &&
+      course.endDate <= to &&
+      course.headCountFemale + course.headCountMale > 0,
+  );
+  const sum = (column) => counted.reduce((total, course) => total + course[column], 0);
+  return {
+    courses: counted.length,
+    female: gender === 'male' ? 0 : sum('headCountFemale'),
+    male: gender === 'female' ? 0 : sum('headCountMale'),
+  };
+};
+
+const namesOf = async (db, ids) => {
+  const names = {};
+  for (const table of Object.values(FILTER_TABLES)) {
+    for (const { id, name, nameAr, nameFr, nameEn } of await findRows(db, table, { id: ids }))
+      names[id] = { name, nameAr, nameFr, nameEn };
+  }
+  return names;
+};
+
+export const buildPeriodReport = async (db, query, now) => {
+  const params = validate(periodSchema, query);
+  const { from, to, ...asked } = params;
+  const filters = Object.fromEntries(Object.entries(asked).filter(([, value]) => value));
+  for (const [filter, table] of Object.entries(FILTER_TABLES)) await requireExisting(db, table, filter, params[filter]);
+
+  const { records, courses, terms } = await readPeriodRecords(db, params, now);
+  const placeLevel = await placeLevelUnder(db, params.regionId);
+  const breakdowns = Object.fromEntries(
+    BREAKDOWNS.map((name) => [name, breakdownOf(name, records, placeLevel, params)]),
+  );
+  const named = [...breakdowns.byPlace, ...breakdowns.bySpecialty].map(({ key }) => key);
+  return {
+    from,
+    to,
+    filters,
+    terms,
+    placeLevel,
+    totals: figuresOf(records),
+    ...breakdowns,
+    headCounts: headCountsOf(courses, params),
+    names: await namesOf(db, [...named, ...Object.values(filters)]),
+  };
+};
+
+/** One page of the names behind a figure. A participation or a completion also names its course. */
+export const listFigureNames = async (db, query, now) => {
+  const { figure, breakdown, key, page, pageSize, ...params } = validate(figureSchema, query);
+  const { records } = await readPeriodRecords(db, params, now, ['fullName', 'nameKey', 'villageId']);
+  const group = breakdown
+    ? groupRecords(breakdown, records, await placeLevelUnder(db, params.regionId)).get(key)
+    : records;
+  const orderOf = ({ student, studentId, course }) => `${student.nameKey} ${studentId} ${course.id}`;
+  const listed = recordsBehind(figure, group ?? [])
+    .map((record) => [orderOf(record), record])
+    .sort(([first], [second]) => (first < second ? -1 : 1));
+
+  const size = pageSize ?? PAGE_SIZE;
+  const start = ((page ?? 1) - 1) * size;
+  const items = listed.slice(start, start + size).map(
+    ([
+      ,
+      {
+        student: { studentId, fullName, gender, villageId },
+        course,
+      },
+    ]) => ({
+      studentId,
+      fullName,
+      gender,
+      villageId,
+      ...(!countsPeople(figure) && { courseId: course.id, courseTitle: course.title }),
+    }),
+  );
+  return { items, total: listed.length };
+};

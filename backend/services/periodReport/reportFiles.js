@@ -1,0 +1,93 @@
+import {
+  definitions,
+  filterNames,
+  groupName,
+  headCountFigures,
+  periodName,
+} from '../../../common/locales/reportWording.js';
+import { BREAKDOWNS, FIGURES } from '../../../common/rules/periodReport.js';
+import { readLogo } from '../certificates/logoStore.js';
+import { fileName } from '../fileNames.js';
+import { readLetterhead } from '../reports/letterhead.js';
+import { renderPdf } from '../reports/pdf.js';
+import { writeSpreadsheet } from '../reports/spreadsheet.js';
+
+/** What both files say, with the figures still as numbers. */
+const contentsOf = (report, wording) => {
+  const { t, format } = wording;
+  return {
+    kicker: t('reports.title'),
+    title: periodName(report, wording),
+    scope: [
+      { label: t('field.dates'), value: format.dateRange(report.from, report.to) },
+      {
+        label: t('reports.filters'),
+        value: format.parts(...filterNames(report, wording)) || t('reports.wholeProgramme'),
+      },
+      { label: t(report.keptAt ? 'reports.keptOn' : 'reports.countedOn'), value: format.date(report.terms.today) },
+    ],
+    totals: FIGURES.map((figure) => ({ label: t(`reports.figure.${figure}`), value: report.totals[figure] })),
+    tables: BREAKDOWNS.map((breakdown) => ({
+      title: t(`reports.breakdown.${breakdown}`),
+      rows: report[breakdown].map((row) => [
+        groupName(report, breakdown, row.key, wording),
+        ...FIGURES.map((figure) => row[figure]),
+      ]),
+    })),
+    headCounts: {
+      title: t('reports.figure.headCounts'),
+      items: report.headCounts.courses > 0 ? headCountFigures(report, wording) : [],
+    },
+    definitions: { title: t('reports.definitions'), items: definitions(report, wording) },
+  };
+};
+
+export const reportPdf = async (db, report, wording) => {
+  const { number } = wording.format;
+  const { totals, tables, headCounts, ...contents } = contentsOf(report, wording);
+  const worded = (items) => items.map(({ label, value }) => ({ label, value: number(value) }));
+  const data = {
+    ...(await readLetterhead(db, wording)),
+    ...contents,
+    totals: worded(totals),
+    headCounts: { ...headCounts, items: worded(headCounts.items) },
+    tables: tables.map(({ title, rows }) => ({
+      title,
+      rows: rows.map(([name, ...figures]) => ({ name, people: figures[0], figures: figures.map(number) })),
+    })),
+  };
+  const logo = await readLogo(db);
+  return {
+    name: fileName([data.kicker, data.title], 'pdf'),
+    body: await renderPdf('periodReport', data, { files: { logo: logo?.bytes } }),
+  };
+};
+
+export const reportSpreadsheet = async (_db, report, wording) => {
+  const { t, language } = wording;
+  const { kicker, title, scope, totals, tables, headCounts, definitions: defined } = contentsOf(report, wording);
+  const numberColumns = (items) => items.map(({ label }) => ({ title: label, type: 'number', width: 20 }));
+  const figureSheet = ({ title: name, rows }) => ({
+    name,
+    rows,
+    columns: [{ title: name, type: 'text', width: 40 }, ...numberColumns(totals)],
+  });
+  const sheets = [
+    figureSheet({ title: t('reports.totals'), rows: [[title, ...totals.map(({ value }) => value)]] }),
+    ...tables.map(figureSheet),
+    headCounts.items.length > 0 && {
+      name: headCounts.title,
+      columns: numberColumns(headCounts.items),
+      rows: [headCounts.items.map(({ value }) => value)],
+    },
+    {
+      name: defined.title,
+      columns: [
+        { title: kicker, type: 'text', width: 30 },
+        { title, type: 'text', width: 150 },
+      ],
+      rows: [...scope, ...defined.items].map(({ label, value }) => [label, value]),
+    },
+  ];
+  return { name: fileName([kicker, title], 'xlsx'), body: writeSpreadsheet(sheets.filter(Boolean), language) };
+};

@@ -1,0 +1,41 @@
+#import "style.typ": *
+
+#show: report.with(title: data.title, kicker: data.kicker)
+
+#let breakdown((title, rows)) = if rows.len() > 0 {
+  let most = calc.max(1, ..rows.map(row => row.people))
+  let bar(row) = block(width: 100% * row.people / most, height: 2mm, radius: 1mm, fill: colors.ocean)
+  block(breakable: rows.len() > 12, above: 6mm, {
+    heading(title)
+    set text(size: 10pt)
+    listing(
+      ("", "", ..data.totals.map(total => total.label)),
+      rows.map(row => (isolate(row.name), bar(row), ..row.figures.map(isolate))),
+      columns: (1fr, 20mm) + (auto,) * data.totals.len(),
+      align: (x, _) => horizon + if x < 2 { start } else { center },
+      inset: (x: 2mm, y: 1.1mm),
+    )
+  })
+}
+
+#facts(data.scope)
+#v(2mm)
+#for three in data.totals.chunks(3) { block(spacing: 3mm, tiles(three)) }
+
+#for table in data.tables { breakdown(table) }
+
+#if data.headCounts.items.len() > 0 {
+  heading(data.headCounts.title)
+  block(breakable: false, tiles(data.headCounts.items))
+}
+
+#block(breakable: false, above: 7mm, {
+  heading(data.definitions.title)
+  set text(size: 10pt)
+  grid(
+    columns: (auto, 1fr),
+    column-gutter: 5mm,
+    row-gutter: 2.5mm,
+    ..data.definitions.items.map(item => (strong(item.label), item.value)).flatten(),
+  )
+})
