@@ -12,7 +12,7 @@ import { refresh } from '../../stores/register';
 // The programme in figures.
 const DashboardScreen = () => {
   const { t } = useLanguage();
-  const { filters, setFilters, isFiltered } = useAddressFilters(DASHBOARD_FILTERS);
+  const { filters, setFilters, clearFilters, isFiltered } = useAddressFilters(DASHBOARD_FILTERS);
   const query = useRead('/dashboard', filters, { placeholderData: keepPreviousData });
   const { data: settings } = useRead('/settings');
   const isEmpty = query.data?.students === 0 && !isFiltered && !query.isPlaceholderData;
@@ -24,7 +24,7 @@ const DashboardScreen = () => {
       headerEnd={<SyncLink />}
       onRefresh={refresh}
     >
-      {!isEmpty && <DashboardFilters filters={filters} onChange={setFilters} />}
+      {!isEmpty && <DashboardFilters filters={filters} onChange={setFilters} onClear={clearFilters} />}
       <Loaded query={query}>
         {(figures) => (
           <>

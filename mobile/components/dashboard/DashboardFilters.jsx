@@ -8,16 +8,16 @@ import PlaceFilter from '../places/PlaceFilter';
 export const DASHBOARD_FILTERS = ['regionId', 'cooperativeId', 'specialtyId', 'gender'];
 
 // What narrows the programme's figures. `onChange` gets the filters that changed, null for one removed.
-const DashboardFilters = ({ filters, onChange }) => {
+const DashboardFilters = ({ filters, onChange, onClear, children }) => {
   const bind = bindFilters(filters, onChange);
-  const clear = () => onChange(Object.fromEntries(DASHBOARD_FILTERS.map((name) => [name, null])));
 
   return (
-    <ListFilters onClear={clear}>
+    <ListFilters onClear={onClear}>
       <PlaceFilter {...bind('regionId')} />
       <CooperativeFilter {...bind('cooperativeId')} regionId={filters.regionId} />
       <SpecialtyFilter {...bind('specialtyId')} />
       <GenderFilter {...bind('gender')} />
+      {children}
     </ListFilters>
   );
 };

@@ -1,0 +1,39 @@
+import { readFile } from 'node:fs/promises';
+import { pdfText } from '../backend/__tests__/support/files.js';
+import { day } from '../dev/records.js';
+import { expect, signIn, test } from './support/fixtures.js';
+
+test('the quarter’s report opens from the dashboard, names its people, downloads and is kept', async ({
+  page,
+  backend,
+}) => {
+  const students = [
+    await backend.make.student({ fullName: 'Awa Ba' }),
+    await backend.make.student({ fullName: 'Oumar Sy', gender: 'male' }),
+  ];
+  await backend.make.session(await backend.make.course({ students }), day(0), students, ['present', 'present']);
+  await signIn(page, backend, 'clerk');
+
+  await page.getByRole('button', { name: /^Period report/ }).click();
+  await page.getByRole('button', { name: '1 Women' }).click();
+  await expect(page.getByText('Awa Ba')).toBeVisible();
+  await expect(page.getByText('Oumar Sy')).toHaveCount(0);
+  await page.goBack();
+  await page.getByRole('button', { name: 'Men 1', exact: true }).click();
+  await expect(page.getByText('Oumar Sy')).toBeVisible();
+  await page.goBack();
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Download PDF' }).click();
+  expect(await pdfText(await readFile(await (await download).path()))).toMatch(/2 People 1 Women/);
+
+  await page.getByRole('button', { name: 'Keep this report' }).click();
+  await page.waitForURL(/reports\/kept\/./);
+  await backend.admin.delete(`/students/${students[0].id}`).expect(204);
+  await page.reload();
+  await expect(page.getByText('People', { exact: true }).first().locator('..')).toHaveText('2People');
+  await page.getByRole('button', { name: 'See today’s figures' }).click();
+  await expect(page.getByRole('button', { name: '1 People' })).toBeVisible();
+  await page.getByRole('button', { name: 'Earlier period' }).click();
+  await expect(page.getByText('Nobody attended in this period')).toBeVisible();
+});

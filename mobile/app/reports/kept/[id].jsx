@@ -1,0 +1,62 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { filterNames, periodName } from '../../../../common/locales/reportWording.js';
+import { useDeletion } from '../../../components/records/useDeletion';
+import ReportActions from '../../../components/reports/ReportActions';
+import ReportFigures from '../../../components/reports/ReportFigures';
+import { ActionRow, Loaded, Notice, Screen, useLanguage } from '../../../components/ui';
+import { useCan } from '../../../hooks/useCan';
+import { useRead } from '../../../hooks/useRead';
+import { send } from '../../../stores/register';
+
+// A report as it stood when it was kept.
+const KeptReportScreen = () => {
+  const wording = useLanguage();
+  const { t, format } = wording;
+  const { id } = useLocalSearchParams();
+  const query = useRead('/reports/kept/:id', { id });
+  const title = query.data ? periodName(query.data, wording) : t('reports.title');
+  const mayDelete = useCan('administer');
+  const deletion = useDeletion({
+    name: title,
+    list: '/reports/kept',
+    describe: () => t('reports.deleteKeptMessage'),
+    remove: () => send('delete', `/reports/kept/${id}`),
+  });
+
+  return (
+    <Screen
+      title={title}
+      subtitle={query.data && format.parts(...filterNames(query.data, wording))}
+      back="/reports/kept"
+      actions={[mayDelete && query.data && deletion]}
+    >
+      <Loaded query={query}>
+        {(report) => (
+          <>
+            <Notice
+              icon="bookmark-outline"
+              title={format.parts(report.keptBy, format.dateTime(report.keptAt))}
+              message={t('reports.keptNotice')}
+            />
+            <ReportFigures report={report}>
+              <ReportActions url={`/reports/kept/${id}/report`}>
+                <ActionRow
+                  icon="refresh-outline"
+                  title={t('reports.showCurrent')}
+                  onPress={() =>
+                    router.push({
+                      pathname: '/reports',
+                      params: { ...report.filters, from: report.from, to: report.to },
+                    })
+                  }
+                />
+              </ReportActions>
+            </ReportFigures>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+};
+
+export default KeptReportScreen;

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { periodName } from '../../../common/locales/reportWording.js';
+import { periodAround, spanOf } from '../../../common/rules/periodReport.js';
+import { Card, ChoiceField, Columns, IconButton, Text, useLanguage } from '../ui';
+import PeriodDates from './PeriodDates';
+
+const SPANS = ['quarter', 'year', 'dates'];
+
+// Chooses a quarter, a year or any two dates, as `{ from, to }`.
+const PeriodChooser = ({ period, onChange }) => {
+  const wording = useLanguage();
+  const { t } = wording;
+  const [wantsDates, setWantsDates] = useState(spanOf(period) === 'dates');
+  const span = wantsDates ? 'dates' : spanOf(period);
+  const step = (steps) => onChange(periodAround(span, period.from, steps));
+
+  const chooseSpan = (next) => {
+    setWantsDates(next === 'dates');
+    if (next !== 'dates') onChange(periodAround(next, period.from));
+  };
+
+  const stepper = (
+    <View style={styles.stepper}>
+      <IconButton icon="chevron-back" label={t('reports.earlier')} onPress={() => step(-1)} />
+      <Text variant="heading" center aria-live="polite" style={styles.name}>
+        {periodName(period, wording)}
+      </Text>
+      <IconButton icon="chevron-forward" label={t('reports.later')} onPress={() => step(1)} />
+    </View>
+  );
+
+  return (
+    <Card>
+      <Columns
+        start={
+          <ChoiceField
+            aria-label={t('reports.period')}
+            options={SPANS.map((value) => ({ value, label: t(`reports.span.${value}`) }))}
+            value={span}
+            onChange={chooseSpan}
+          />
+        }
+        end={span === 'dates' ? <PeriodDates period={period} onChange={onChange} /> : stepper}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ stepper: { flexDirection: 'row', alignItems: 'center' }, name: { flex: 1 } });
+
+export default PeriodChooser;

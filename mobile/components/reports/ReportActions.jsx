@@ -1,0 +1,24 @@
+import { Children } from 'react';
+import DownloadRow from '../documents/DownloadRow';
+import { Grid, Rows, useIsWide, useLanguage } from '../ui';
+
+// A report's two downloads, at `url` plus an extension, and any further row: stacked on a phone, abreast at a desk.
+const ReportActions = ({ url, params, children }) => {
+  const { t } = useLanguage();
+  const rows = [
+    <DownloadRow key="pdf" icon="document-text-outline" title={t('reports.pdf')} url={`${url}.pdf`} params={params} />,
+    <DownloadRow key="xlsx" icon="grid-outline" title={t('reports.spreadsheet')} url={`${url}.xlsx`} params={params} />,
+    ...Children.toArray(children),
+  ];
+  return useIsWide() ? (
+    <Grid wideColumns={3}>
+      {rows.map((row) => (
+        <Rows key={row.key}>{row}</Rows>
+      ))}
+    </Grid>
+  ) : (
+    <Rows>{rows}</Rows>
+  );
+};
+
+export default ReportActions;

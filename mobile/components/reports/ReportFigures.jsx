@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import { definitions, headCountFigures } from '../../../common/locales/reportWording.js';
+import { FIGURES } from '../../../common/rules/periodReport.js';
+import { Card, EmptyState, Fact, Grid, Text, Tile, useLanguage } from '../ui';
+import ReportCharts from './ReportCharts';
+
+const ICONS = {
+  people: 'people-outline',
+  women: 'woman-outline',
+  youth: 'leaf-outline',
+  firstTime: 'person-add-outline',
+  participations: 'checkmark-done-outline',
+  completions: 'ribbon-outline',
+};
+
+// A whole report, current or kept, with its actions as children. `onOpen` is told which figure was pressed.
+const ReportFigures = ({ report, onOpen, children }) => {
+  const wording = useLanguage();
+  const { t, format } = wording;
+  const { totals } = report;
+
+  return (
+    <>
+      <Grid wideColumns={3}>
+        {FIGURES.map((figure) => (
+          <Tile
+            key={figure}
+            icon={ICONS[figure]}
+            figure={format.number(totals[figure])}
+            label={t(`reports.figure.${figure}`)}
+            onPress={onOpen && (() => onOpen({ figure }))}
+          />
+        ))}
+      </Grid>
+      {children}
+      {totals.people + totals.completions > 0 ? (
+        <ReportCharts report={report} onOpen={onOpen} />
+      ) : (
+        <Card>
+          <EmptyState icon="calendar-outline" title={t('reports.empty')} message={onOpen && t('reports.emptyHint')} />
+        </Card>
+      )}
+      {report.headCounts.courses > 0 && (
+        <Card title={t('reports.figure.headCounts')}>
+          {headCountFigures(report, wording).map(({ label, value }) => (
+            <Fact key={label} label={label} value={format.number(value)} />
+          ))}
+        </Card>
+      )}
+      <Card title={t('reports.definitions')}>
+        {definitions(report, wording).map(({ label, value }) => (
+          <View key={label}>
+            <Text variant="label">{label}</Text>
+            <Text variant="note" tone="quiet">
+              {value}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    </>
+  );
+};
+
+export default ReportFigures;
