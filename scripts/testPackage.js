@@ -12,6 +12,9 @@ import { smokeTest } from './smokeTest.js';
 const env = Object.fromEntries(
   Object.entries(process.env).filter(([name]) => !/^npm_(package|config_local)/.test(name)),
 );
+// Where SQLite has to be compiled, optimising it takes minutes that this test has no use for.
+Object.assign(env, { CFLAGS: '-O0', CXXFLAGS: '-O0' });
+
 const npm = (cwd, ...args) =>
   execFileSync(process.execPath, [env.npm_execpath, ...args], { cwd, env, stdio: 'inherit' });
 
