@@ -15,11 +15,10 @@ jest.mock('expo-device', () =>
   }),
 );
 
-jest.mock('../stores/register', () => ({ read: async () => ({ needsSetup: false }) }));
-
 const SERVER = 'https://sanara.test';
 const BODIES = {
   '/health': { status: 'ok' },
+  '/auth/options': { needsSetup: false },
   '/auth/login': { token: 'token', user: { role: 'clerk' }, serverId: 'server' },
 };
 

@@ -1,4 +1,4 @@
-import { useFreshRead } from '../../hooks/useFreshRead';
+import { usePublicRead } from '../../hooks/usePublicRead';
 
 /** Whether the server still needs its first administrator, and whether it sends mail. */
-export const useEntryOptions = () => useFreshRead('/auth/options');
+export const useEntryOptions = () => usePublicRead('/auth/options');

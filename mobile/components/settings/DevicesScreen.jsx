@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { FRESH } from '../../hooks/useFreshRead';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import { Notice, RecordList, Row, Screen, Text, useLanguage } from '../ui';
 import DeviceStatus from './DeviceStatus';
@@ -45,7 +44,7 @@ const layoutsIn = (t, format) => {
 // Every device that is signed in, or may still hold the register.
 const DevicesScreen = () => {
   const { t, format } = useLanguage();
-  const devices = usePagedRead('/devices', {}, FRESH);
+  const devices = usePagedRead('/devices');
   const layouts = useMemo(() => layoutsIn(t, format), [format, t]);
 
   return (

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useRead } from '../../hooks/useRead';
+import { usePublicRead } from '../../hooks/usePublicRead';
 import { Field, Loaded, OptionList, PickerBox, Sheet, useLanguage } from '../ui';
 
 // One of the server's time zones, found by its city or by its country in the user's language.
 const TimeZoneField = ({ ref, label, hint, error, value, onChange }) => {
   const { language, format } = useLanguage();
   const [isOpen, setOpen] = useState(false);
-  const zones = useRead('/time-zones', { lang: language });
+  const zones = usePublicRead('/time-zones', { lang: language });
   const optionOf = ({ id, country }) => ({ value: id, label: format.parts(id.replaceAll('_', ' '), country) });
   const pick = (id) => {
     onChange(id);

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { ROLES } from '../../../common/rules/permissions.js';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
-import { FRESH } from '../../hooks/useFreshRead';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import ListFilters from '../filters/ListFilters';
 import { EmptyState, FilterPill, RecordList, Row, Screen, Text, useLanguage } from '../ui';
@@ -41,7 +40,7 @@ const layoutsIn = (t) => ({
 const UsersScreen = () => {
   const { t } = useLanguage();
   const { filters, setFilters, clearFilters } = useAddressFilters(['search', 'role']);
-  const users = usePagedRead('/users', filters, FRESH);
+  const users = usePagedRead('/users', filters);
   const layouts = useMemo(() => layoutsIn(t), [t]);
   const add = { label: t('users.add'), icon: 'add', onPress: () => router.push('/settings/users/new') };
   const roles = ROLES.map((value) => ({ value, label: t(`role.${value}`) }));
