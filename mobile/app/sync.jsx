@@ -25,7 +25,7 @@ const HOUR = 3_600_000;
 // How this device stands with the server.
 const Sync = () => {
   const { t, format } = useLanguage();
-  const { copy, unsent, problem, isOnline, clockOffset } = useSync();
+  const { copy, unsent, problem, isOnline, isPersistent, clockOffset } = useSync();
   const toReview = useReviewCases().length;
   const lastSync = copy?.syncedAt ? format.relative(Date.parse(copy.syncedAt) - clockOffset) : t('sync.never');
 
@@ -69,6 +69,7 @@ const Sync = () => {
           <WriteRows writes={unsent} atFirst={10} />
         </Card>
       )}
+      {copy && !isPersistent && <Notice message={t('sync.field.mayBeCleared')} />}
     </Screen>
   );
 };

@@ -1,5 +1,12 @@
 import { useAction } from './useAction';
 
+/** Puts a refusal's codes on those of its fields that the form has. Gives whether there were any. */
+export const showFaults = (form, fieldCodes = {}) => {
+  const faults = Object.entries(fieldCodes).filter(([field]) => form.getValues(field) !== undefined);
+  faults.forEach(([field, code], index) => form.setError(field, { message: code }, { shouldFocus: index === 0 }));
+  return faults.length > 0;
+};
+
 /** Gives `[submit, busy]` for a react-hook-form form. A refusal goes on the fields that it names, or else in a toast. */
 export const useSubmit = (form, onValid) =>
   useAction((...args) =>
@@ -7,9 +14,7 @@ export const useSubmit = (form, onValid) =>
       try {
         await onValid(values, ...args);
       } catch (error) {
-        const faults = Object.entries(error?.fieldCodes ?? {}).filter(([field]) => form.getValues(field) !== undefined);
-        if (faults.length === 0) throw error;
-        faults.forEach(([field, code], index) => form.setError(field, { message: code }, { shouldFocus: index === 0 }));
+        if (!showFaults(form, error?.fieldCodes)) throw error;
       }
     })(),
   );

@@ -41,7 +41,7 @@ const Comparison = ({ writes }) => {
 
 const styles = StyleSheet.create({
   table: { borderWidth: 1, borderColor: colors.line, borderRadius: radius.control, overflow: 'hidden' },
-  row: { flexDirection: 'row', gap: space.sm, padding: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
+  row: { flexDirection: 'row', gap: space.md, padding: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
   heads: { borderTopWidth: 0, backgroundColor: colors.page },
   cell: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { percentOf, progressOf } from './standing';
 // Whether this device can be taken where there is no signal, and if not, why.
 const FieldReadiness = () => {
   const { t } = useLanguage();
-  const { storage, copy, isOnline, isInstalled, isPersistent } = useSync();
+  const { storage, copy, isOnline, isInstalled } = useSync();
 
   if (storage && storage !== 'local') {
     return <Notice tone="warning" title={t('sync.field.notReady')} message={t(`sync.field.${storage}`)} />;
@@ -23,12 +23,7 @@ const FieldReadiness = () => {
     );
   }
   if (!isInstalled) return <Notice title={t('sync.field.almost')} message={t('sync.field.installing')} />;
-  return (
-    <>
-      <Notice tone="success" title={t('sync.field.ready')} message={t('sync.field.readyMessage')} />
-      {!isPersistent && <Notice message={t('sync.field.mayBeCleared')} />}
-    </>
-  );
+  return <Notice tone="success" title={t('sync.field.ready')} message={t('sync.field.readyMessage')} />;
 };
 
 export default FieldReadiness;

@@ -1,22 +1,24 @@
 import { useEffect } from 'react';
-import { useSubmit } from '../../hooks/useSubmit';
+import { showFaults, useSubmit } from '../../hooks/useSubmit';
+import { overServers } from '../../services/offline/review.js';
 import { confirmDiscard } from '../../stores/confirmDiscard';
 import { fixStudent } from '../../stores/reviewStore';
 import StudentFields from '../students/StudentFields';
 import { useStudentForm } from '../students/useStudentForm';
-import { Button, Form, Sheet, useLanguage } from '../ui';
+import { Button, Form, Notice, Sheet, useLanguage } from '../ui';
 import { announceSent } from './announceSent';
+import { describeObjection } from './describeWrite';
 
 // The student form, opened on a held registration or edit with the server's objection on its field.
 const FixStudentSheet = ({ reviewCase, title, onClose }) => {
   const { t } = useLanguage();
-  const { input, refusal } = reviewCase.cause;
-  const form = useStudentForm(input);
+  const { refusal } = reviewCase.cause;
+  const form = useStudentForm(overServers(reviewCase.cause).input);
   const { isDirty } = form.formState;
   const [submit, busy] = useSubmit(form, (values) => fixStudent(reviewCase, values).then(announceSent).then(onClose));
 
   useEffect(() => {
-    for (const [field, code] of Object.entries(refusal.fieldCodes ?? {})) form.setError(field, { message: code });
+    showFaults(form, refusal.fieldCodes);
   }, [form, refusal.fieldCodes]);
 
   return (
@@ -27,6 +29,7 @@ const FixStudentSheet = ({ reviewCase, title, onClose }) => {
       footer={<Button label={t('actions.save')} loading={busy} onPress={submit} />}
     >
       <Form onSubmit={submit}>
+        {refusal.fieldCodes && <Notice tone="warning" message={describeObjection(refusal)} />}
         <StudentFields form={form} />
       </Form>
     </Sheet>

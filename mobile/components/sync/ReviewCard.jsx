@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
 import { useCan } from '../../hooks/useCan';
 import { applyMine, enrollAgain, sendAgain } from '../../stores/reviewStore';
-import { ActionRow, Card, describeError, Notice, Text, useLanguage } from '../ui';
+import { ActionRow, Card, Notice, Text, useLanguage } from '../ui';
 import Comparison from './Comparison';
 import DateDecision from './DateDecision';
 import Decision from './Decision';
-import { describeWrite } from './describeWrite';
+import { describeObjection, describeWrite } from './describeWrite';
 import { useSituation } from './useSituation';
 import WriteRows from './WriteRows';
 
@@ -39,7 +39,6 @@ const ReviewCard = ({ reviewCase }) => {
 
   const isFixable = Boolean(input.fullName && refusal.fieldCodes);
   const way = mayEdit ? (WAYS_OUT[situation] ?? (isFixable ? FIX : RETRY)) : {};
-  const objection = describeError({ ...refusal, code: Object.values(refusal.fieldCodes ?? {})[0] ?? refusal.code });
   const advice = t(isFixable ? 'review.correctIt' : 'review.goesByItself');
 
   return (
@@ -48,7 +47,7 @@ const ReviewCard = ({ reviewCase }) => {
       <View style={styles.section}>
         <Notice
           tone="warning"
-          title={t(`review.why.${situation}.title`, { defaultValue: objection })}
+          title={t(`review.why.${situation}.title`, { defaultValue: describeObjection(refusal) })}
           message={t(`review.why.${situation}.message`, { defaultValue: advice, date: format.date(input.sessionDate) })}
         />
         {isConflict && <Comparison writes={writes} />}

@@ -1,4 +1,5 @@
 import { studentsOf } from '../../services/offline/writeKinds.js';
+import { describeError } from '../ui';
 
 const ICONS = {
   createStudent: 'person-add-outline',
@@ -12,15 +13,23 @@ const ICONS = {
 /** The one person that a queued write is about, by the name that they had when it was saved. */
 export const personIn = (write) => {
   const { input, names } = write;
-  return input.records?.length > 1 ? null : (input.fullName ?? names[input.teacherId ?? studentsOf(write)[0]]);
+  return input.records?.length > 1 ? null : (input.fullName ?? names[input.teacherId ?? studentsOf(write)[0]]?.name);
 };
+
+/** The word for a mark of the first student on a queued sheet. */
+export const markWord = (t, write, { status }) =>
+  t(write.names[studentsOf(write)[0]]?.gender === 'female' ? `attendance.feminineMark.${status}` : `mark.${status}`);
+
+/** A refusal in words. Its first field at fault says more than "some fields need correcting". */
+export const describeObjection = (refusal) =>
+  describeError({ ...refusal, code: Object.values(refusal.fieldCodes ?? {})[0] ?? refusal.code });
 
 /** A queued write in words, as the `icon`, `title` and `note` of a row. */
 export const describeWrite = (write, { t, format }) => {
   const { courseId, sessionDate, records } = write.input;
   const marks =
-    records && (records.length > 1 ? t('sync.marks', { count: records.length }) : t(`mark.${records[0].status}`));
-  const [title, course] = [personIn(write), write.names[courseId]].filter(Boolean);
+    records && (records.length > 1 ? t('sync.marks', { count: records.length }) : markWord(t, write, records[0]));
+  const [title, course] = [personIn(write), write.names[courseId]?.name].filter(Boolean);
   const kind = t(`sync.kind.${write.kind}`);
   return {
     icon: ICONS[write.kind],

@@ -1,4 +1,5 @@
-import { personIn } from './describeWrite';
+import { overServers } from '../../services/offline/review.js';
+import { markWord, personIn } from './describeWrite';
 
 const studentFacts = (student, { t, format }, { nameOf }) => ({
   fullName: student.fullName,
@@ -20,11 +21,11 @@ export const differencesIn = (writes, language, reference) =>
     const { t } = language;
     const { current } = write.refusal;
     if (write.kind === 'saveAttendance') {
-      const [mine, theirs] = [write.input.records[0], current].map((mark) => mark && t(`mark.${mark.status}`));
+      const [mine, theirs] = [write.input.records[0], current].map((mark) => mark && markWord(t, write, mark));
       return { key: write.id, label: personIn(write), mine, theirs };
     }
     if (!FACTS[write.kind]) return [];
-    const [mine, theirs] = [write.input, current].map(
+    const [mine, theirs] = [overServers(write).input, current].map(
       (record) => record && FACTS[write.kind](record, language, reference),
     );
     return Object.keys(mine)

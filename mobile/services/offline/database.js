@@ -3,7 +3,6 @@ import { expoDialect } from './expoDialect.js';
 import { MIGRATIONS } from './migrations.js';
 
 const PRAGMAS = [
-  'locking_mode = exclusive',
   'journal_mode = truncate',
   'synchronous = full',
   'secure_delete = fast',

@@ -53,9 +53,11 @@ export const openEngine = async ({ onUser, requestSync, formPatience = 8000, ...
     return hasWork;
   });
 
+  /** Gives the failure of a server that did answer, since other requests may still work. */
+  const tryToPush = () => push().catch((error) => (error.status === 0 ? Promise.reject(error) : error));
+
   const sync = async (round = 1) => {
-    const failure = await push().catch((error) => error);
-    if (failure?.status === 0) throw failure;
+    const failure = await tryToPush();
     if ((await pull()) && round < MOST_ROUNDS) return sync(round + 1);
     if (failure) throw failure;
   };
@@ -122,7 +124,7 @@ export const openEngine = async ({ onUser, requestSync, formPatience = 8000, ...
     },
 
     async send(config) {
-      await push();
+      await tryToPush();
       try {
         return await sendNow({ ...config, headers: { 'Sanara-Epoch': device.copy.epoch, ...config.headers } });
       } finally {

@@ -1,4 +1,5 @@
 import { matching } from '../../../common/queries/conditions.js';
+import { findRow } from '../../../common/queries/rows.js';
 import { todayOf } from '../../../common/queries/settings.js';
 import { QUEUED_WRITES } from '../../../common/writes/index.js';
 import { changeCopyState, readCopyState } from './copyState.js';
@@ -9,19 +10,30 @@ import { ensureLaid } from './replay.js';
 import { localVersion, noteEdits, withCopyVersions, withLocalVersions } from './versions.js';
 import { studentsOf, WRITE_KINDS } from './writeKinds.js';
 
+const BIRTH = ['birthDate', 'birthYearOnly'];
+
 /** Kept with the write, so that it can still be explained once its records are gone. */
 const namesIn = async (db, write) => {
   const { courseId, teacherId } = write.input;
   const names = {};
-  for (const [table, column, id] of [
-    ['students', 'fullName', studentsOf(write)],
-    ['courses', 'title', courseId],
-    ['teachers', 'name', teacherId],
+  for (const [table, columns, id] of [
+    ['students', ['fullName as name', 'gender'], studentsOf(write)],
+    ['courses', ['title as name'], courseId],
+    ['teachers', ['name'], teacherId],
   ]) {
-    const rows = id ? await db.selectFrom(table).select(['id', column]).where(matching({ id })).execute() : [];
-    for (const row of rows) names[row.id] = row[column];
+    const rows = id ? await db.selectFrom(table).select('id').select(columns).where(matching({ id })).execute() : [];
+    for (const { id: key, ...named } of rows) names[key] = named;
   }
   return names;
+};
+
+/** The fields that an edit leaves as it found them, if the copy still shows what it was made on. */
+const untouchedBy = async (db, { fullName, id, updatedAt, ...fields }) => {
+  const stored = fullName && updatedAt && (await findRow(db, 'students', { id, updatedAt }));
+  if (!stored) return null;
+  const edited = { fullName, ...fields, birthYearOnly: Number(fields.birthYearOnly) };
+  const isKept = (field) => edited[field] === stored[field];
+  return Object.keys(edited).filter((field) => (BIRTH.includes(field) ? BIRTH : [field]).every(isKept));
 };
 
 /** Gives the cleaned `values`, with the `refusal` if it is one that belongs under review. Any other is thrown. */
@@ -57,6 +69,7 @@ export const enqueue = async (tx, { kind, input, position }) => {
       names: await namesIn(tx.db, { input: single }),
       version: localVersion(tx.now, next),
       savedAt: tx.now,
+      untouched: await untouchedBy(tx.db, single),
       clock: input.dateFromClock ? { offset: tx.clockOffset, syncedAt } : null,
     });
     await noteEdits(tx, write);

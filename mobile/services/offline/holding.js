@@ -87,7 +87,8 @@ export const foldIntoHeld = async (tx, write) => {
       const later = followers.find((part) => subjectOf(part) === subjectOf(earlier));
       return left.delete(later) ? { ...later, updatedAt: earlier.updatedAt } : earlier;
     });
-    await changeWrite(tx, held, { input });
+    const untouched = held.untouched?.filter((field) => write.untouched?.includes(field));
+    await changeWrite(tx, held, { input, untouched });
   }
   if (left.size === partsOf(write).length) return write;
   await changeCopyState(tx, { isLaid: false, isReviewed: false });

@@ -24,6 +24,7 @@ const createFirstTables = async (db) => {
       version: required(WORD),
       savedAt: required(INSTANT),
       clock: TEXT,
+      untouched: TEXT,
       refusal: TEXT,
       stamp: 'bigint',
       sentAt: INSTANT,

@@ -5,7 +5,7 @@ import { matching } from '../../../common/queries/conditions.js';
 export const UNSENT = ['pending', 'held'];
 export const ACCEPTED = ['sent', 'landed'];
 
-const JSON_COLUMNS = ['input', 'names', 'clock', 'refusal'];
+const JSON_COLUMNS = ['input', 'names', 'clock', 'untouched', 'refusal'];
 
 const converting = (convert) => (row) =>
   Object.fromEntries(

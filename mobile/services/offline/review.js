@@ -30,11 +30,14 @@ export const replaceHeld = async (tx, ids, change) => {
 
 // The changes that `replaceHeld` can be given.
 
-/** The same write, made on the server's copy that the user was shown. */
-export const overServers = ({ kind, input, refusal }) => ({
-  kind,
-  input: mapParts({ input }, (part) => ({ ...part, updatedAt: refusal.current?.updatedAt ?? null })),
-});
+/** The same write, made on the server's copy that the user was shown. Fields that it left alone keep the server's values. */
+export const overServers = ({ kind, input, untouched, refusal: { current } }) => {
+  const theirs = current && untouched && Object.fromEntries(untouched.map((field) => [field, current[field]]));
+  return {
+    kind,
+    input: mapParts({ input }, (part) => ({ ...part, ...theirs, updatedAt: current?.updatedAt ?? null })),
+  };
+};
 
 export const onDate = (sessionDate) => (write) => ({
   kind: write.kind,

@@ -120,6 +120,21 @@ test('an edit does not take its version from a pull that its user has not seen',
   expect(await field.names()).toContain('Awa Latest');
 });
 
+test('applying mine keeps what someone else put in the fields that I left alone', async () => {
+  const phone = await field.phone('down');
+  await editStudent(phone, field.awa, { fullName: 'Awa Mine' });
+  await editStudent(phone, field.awa, { phone: '22334455' });
+  await amend(field, `/students/${field.awa.id}`, { fullName: 'Awa Theirs', nationalId: '77' });
+  await phone.reconnect();
+  await phone.replace(phone.heldIds(), overServers);
+
+  expect(await bodyOf(field.admin.get(`/students/${field.awa.id}`))).toMatchObject({
+    fullName: 'Awa Mine',
+    phone: '22334455',
+    nationalId: '77',
+  });
+});
+
 test('a changed mark whose session was deleted meanwhile is a conflict, not a new session', async () => {
   const { awa, course } = field;
   await field.make.session(course, day(), [awa], ['absent']);

@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { backendPerTest } from '../../../../../backend/__tests__/support/backend.js';
 import { startSignIn } from '../../../../../backend/services/accounts/signIns.js';
+import { withArchive } from '../../../../../backend/services/backups/readArchive.js';
+import { restoreArchive } from '../../../../../backend/services/backups/restore.js';
+import { archiveChunks } from '../../../../../backend/services/backups/writeArchive.js';
 import { COPIED_TABLES, rowKeyOf } from '../../../../../common/schema/tables.js';
-import { insertRows } from '../../../../../common/writes/writer.js';
 import { bodyOf } from '../../../../../dev/apiClient.js';
 import { day } from '../../../../../dev/records.js';
 import { createPhone } from './phone.js';
@@ -30,8 +34,8 @@ export const expectSameAsServer = async ({ site }, phone) => {
 };
 
 /** Changes a record at the office. */
-export const amend = async ({ admin }, path, change) =>
-  bodyOf(admin.put(path, { ...(await bodyOf(admin.get(path))), ...change }));
+export const amend = async ({ admin }, url, change) =>
+  bodyOf(admin.put(url, { ...(await bodyOf(admin.get(url))), ...change }));
 
 /** Saves `{ studentId: status }` as the screen would, with the versions that the phone shows. Null leaves a row unmarked. */
 export const takeAttendance = async (phone, course, statuses, { sessionDate = day(), ...more } = {}) => {
@@ -85,19 +89,11 @@ export const fieldPerTest = () => {
         return Object.fromEntries(items.map((mark) => [mark.studentId, mark.marked ? mark.status : null]));
       },
       names: async () => (await bodyOf(admin.get('/students'))).items.map((student) => student.fullName),
-      /** Gives the function that puts the database back as it is now, under a new epoch and with no sign-ins. */
+      /** Gives the function that restores this backup. */
       async backUp() {
-        const tables = [];
-        for (const { name } of await site.db.introspection.getTables()) {
-          tables.push([name, name === 'signIns' ? [] : await site.db.selectFrom(name).selectAll().execute()]);
-        }
-        return async () => {
-          for (const [name, rows] of tables) {
-            await site.db.deleteFrom(name).execute();
-            await insertRows(site.db, name, rows);
-          }
-          await site.db.updateTable('serverState').set({ epoch: randomUUID() }).execute();
-        };
+        const file = path.join(site.dataDir, 'backup.zip');
+        await writeFile(file, archiveChunks(site));
+        return () => withArchive(file, (archive) => restoreArchive(site, archive, { replace: true }));
       },
     });
   });
