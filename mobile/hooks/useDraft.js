@@ -10,6 +10,7 @@ const TYPING_PAUSE = 250;
  * Leaving the form drops it. Gives whether a draft was restored.
  * Name it `student:new`, `student:<id>` or `sheet:<courseId>`. Put the `updatedAt` that was read in `value`, and key
  * a sheet's rows by student id, or give each a `studentId`, so that a deleted student can be taken out.
+ * A new student's draft holds their `newId`, so that it is not restored once they are saved.
  */
 export const useDraft = (name, { value, isDirty, onRestore }) => {
   const [loaded, setLoaded] = useState(null);

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { COPIED_TABLES } from '../../../common/schema/tables.js';
+import { COPIED_TABLES, keyFromText } from '../../../common/schema/tables.js';
 import { changeCopyState, NO_COPY } from './copyState.js';
 
 // Rows cross to SQLite as one JSON text: a statement for each would be fifteen times slower in a browser.
@@ -21,7 +21,9 @@ export const deleteRows = async (db, named) => {
   const tables = Object.keys(COPIED_TABLES).filter((table) => named.some(({ entity }) => entity === table));
   for (const table of tables) {
     const { key } = COPIED_TABLES[table];
-    const keys = named.filter(({ entity }) => entity === table).map(({ rowKey }) => rowKey.split('/'));
+    const keys = named
+      .filter(({ entity }) => entity === table)
+      .map(({ rowKey }) => Object.values(keyFromText(table, rowKey)));
     await sql`delete from ${sql.id(table)} where (${list(key)}) in (${selectFrom(keys, [...key.keys()])})`.execute(db);
   }
   return tables;

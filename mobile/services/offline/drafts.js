@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { matching } from '../../../common/queries/conditions.js';
 import { findRows } from '../../../common/queries/rows.js';
 
@@ -13,3 +14,9 @@ export const keepDraft = ({ db, owner }, name, value) =>
     .execute();
 
 export const dropDraft = ({ db, owner }, name) => db.deleteFrom('drafts').where(matching({ owner, name })).execute();
+
+/** An app killed while a form waited for the server leaves both the registration and its draft. */
+export const dropSavedDrafts = ({ db }) =>
+  sql`delete from drafts where value ->> 'newId' in (select input ->> 'id' from queue where kind = 'createStudent')`.execute(
+    db,
+  );

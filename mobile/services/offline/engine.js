@@ -1,7 +1,8 @@
+import { COPIED_TABLES } from '../../../common/schema/tables.js';
 import { clearCopy } from './copy.js';
 import { readCopyState } from './copyState.js';
 import { createDevice } from './device.js';
-import { dropDraft, keepDraft, loadDraft } from './drafts.js';
+import { dropDraft, dropSavedDrafts, keepDraft, loadDraft } from './drafts.js';
 import { enqueue } from './enqueue.js';
 import { settleOutcome } from './outcome.js';
 import { pullChanges } from './pull.js';
@@ -35,6 +36,8 @@ export const openEngine = async ({ onUser, requestSync, formPatience = 8000, ...
   link.recallOffset(clockOffset);
   // Whatever the tables hold is then another user's.
   if (!cursor) await device.transact((tx) => clearCopy(tx.db));
+  // Full storage must not keep the register shut.
+  await dropSavedDrafts(device).catch(ignore);
   await device.reportStatus();
 
   const push = oneAtATime(() => {
@@ -129,8 +132,9 @@ export const openEngine = async ({ onUser, requestSync, formPatience = 8000, ...
         return await sendNow({ ...config, headers: { 'Sanara-Epoch': device.copy.epoch, ...config.headers } });
       } finally {
         // Screens that read from the server need telling even when the copy does not change.
-        device.touch([SERVER_ROWS]);
-        if (await (isCurrent() ? pull() : device.report()).catch(() => true)) requestSync();
+        device.touch(device.copy.isComplete ? [SERVER_ROWS] : Object.keys(COPIED_TABLES));
+        const isBehind = await (isCurrent() ? pull() : device.report().then(() => true)).catch(() => true);
+        if (isBehind) requestSync();
       }
     },
 

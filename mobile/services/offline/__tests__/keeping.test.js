@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import Database from 'better-sqlite3';
 import { prepareDatabase } from '../database.js';
 import { MIGRATIONS } from '../migrations.js';
@@ -81,6 +82,17 @@ test.each(['at the next pull', 'after signing in again'])(
     expect(await phone.loadDraft(`sheet:${course.id}`)).toEqual({ [day()]: { edits: { [binta.id]: 'absent' } } });
   },
 );
+
+test('the draft of a new student outlives a kill, unless they had already been saved', async () => {
+  const [phone, newId] = [await field.phone('down'), randomUUID()];
+  await phone.keepDraft('student:new', { newId });
+  await phone.start();
+  expect(await phone.loadDraft('student:new')).toEqual({ newId });
+
+  await phone.save('createStudent', await field.make.studentFields({ id: newId }));
+  await phone.start();
+  expect(await phone.loadDraft('student:new')).toBeUndefined();
+});
 
 test('sent writes are kept for 30 days', async () => {
   const phone = await field.phone();

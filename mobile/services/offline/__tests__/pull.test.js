@@ -51,6 +51,12 @@ test('during the first download, a second edit neither hides nor conflicts with 
   expect(phone.held).toEqual([]);
 });
 
+test('during the first download, a change to a reference list has that list read again', async () => {
+  const phone = await createPhone(field.url).start(await field.signIn('admin'));
+  await phone.send({ method: 'post', url: '/specialties', data: { name: 'Smoking' } });
+  expect(phone.changes.flat()).toContain('specialties');
+});
+
 test('a later pull lands whole or not at all', async () => {
   const phone = await field.phone();
   await field.make.students(5);
