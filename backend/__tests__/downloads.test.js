@@ -3,7 +3,7 @@ import { findRows } from '../../common/queries/rows.js';
 import { bodyOf } from '../../dev/apiClient.js';
 import { attachDocument } from '../../dev/sampleFiles.js';
 import { runWrite } from '../services/writes/runWrite.js';
-import { backendPerTest } from './support/backend.js';
+import { backendPerTest, startBackend } from './support/backend.js';
 import { eventually } from './support/eventually.js';
 import { bytesOf, sheetsOf } from './support/files.js';
 
@@ -76,6 +76,19 @@ test('a download does not wait for a long write, and history then notes it with 
     ]);
     expect(JSON.stringify(notes)).not.toContain('Diallo');
   });
+});
+
+test('a server that stops just after a download still notes it', async () => {
+  const errors = [];
+  const { site, clerk, stop } = await startBackend({ sqliteFile: undefined });
+  site.log.error = (message) => errors.push(message);
+  let stopping;
+  await runWrite(site, null, async () => {
+    await clerk.get(EXPORT).expect(200);
+    stopping = stop();
+  });
+  await stopping;
+  expect([errors, site.unfinished.size]).toEqual([[], 0]);
 });
 
 test('a title becomes a safe file name, and an unknown language is refused', async () => {

@@ -18,11 +18,21 @@ export const openSite = async (settings, log = createLogger(settings.logLevel)) 
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
   await requireWritable(config);
   const database = openDatabase(config);
-  const close = () => closeDatabase(database);
+  // The promises of writes that no request waits for.
+  const unfinished = new Set();
+  const close = () => Promise.allSettled(unfinished).then(() => closeDatabase(database));
   try {
     await migrate(database);
     const { secret } = await database.db.selectFrom('serverState').select('secret').executeTakeFirstOrThrow();
-    return { ...database, config, dataDir: config.dataDir, log, tokenKey: createSecretKey(secret, 'hex'), close };
+    return {
+      ...database,
+      config,
+      dataDir: config.dataDir,
+      log,
+      tokenKey: createSecretKey(secret, 'hex'),
+      unfinished,
+      close,
+    };
   } catch (error) {
     await close();
     throw error;

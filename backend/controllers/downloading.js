@@ -12,11 +12,13 @@ import { runWrite } from '../services/writes/runWrite.js';
 
 const languageSchema = object({ lang: choice(LANGUAGES) });
 
-// Nothing waits for this: a download must not queue behind an import.
-const noteInHistory = ({ site, user }, entity, about) =>
-  runWrite(site, user, (tx) => tx.note('download', entity, about)).catch((error) =>
-    site.log.error('download not noted', describeForLog(error)),
-  );
+// Only a shutdown waits for this: a download must not queue behind an import.
+const noteInHistory = ({ site, user }, entity, about) => {
+  const noting = runWrite(site, user, (tx) => tx.note('download', entity, about))
+    .catch((error) => site.log.error('download not noted', describeForLog(error)))
+    .finally(() => site.unfinished.delete(noting));
+  site.unfinished.add(noting);
+};
 
 const describeFile = (req, res, { name, size }) => {
   const dot = name.lastIndexOf('.');

@@ -61,7 +61,7 @@ const serve = ({ status = 200, headers = PDF, content = '%PDF', pauses = [], bre
 beforeEach(() => {
   jest.clearAllMocks();
   mockDisk.clear();
-  useSync.setState({ isOnline: true, unsent: [] });
+  useSync.setState({ isOnline: true, unsent: [], held: [] });
   pointApiAt('https://sanara.test', 'secret');
 });
 
@@ -128,7 +128,8 @@ describe('with unsent writes', () => {
     expect([refresh, shareAsync].map(({ mock }) => mock.calls.length)).toEqual([1, 1]);
   });
 
-  test('the user is asked when some cannot be sent', async () => {
+  test.each(['unsent', 'held'])('the user is asked when some remain %s', async (list) => {
+    useSync.setState({ unsent: [], [list]: [{ kind: 'createStudent', input: {} }] });
     const downloading = download();
     await jest.advanceTimersByTimeAsync(0);
     const { question } = useDialogs.getState();

@@ -6,14 +6,12 @@ import { useLanguage } from './languageStore';
 import { refresh, send } from './register';
 import { useSync } from './syncStore';
 
-const hasUnsent = () => useSync.getState().unsent.length > 0;
-
-/** Resolves to whether the server now has all that was saved on this device. */
+/** Resolves to whether the server now has all that was saved on this device, with nothing held for review. */
 const sendUnsent = async () => {
-  if (!hasUnsent()) return true;
-  await refresh();
-  if (!useSync.getState().isOnline) throw new Refusal(0, 'no_connection');
-  return !hasUnsent();
+  if (useSync.getState().unsent.length > 0) await refresh();
+  const { unsent, held, isOnline } = useSync.getState();
+  if (unsent.length > 0 && !isOnline) throw new Refusal(0, 'no_connection');
+  return unsent.length + held.length === 0;
 };
 
 const agreesToShortFile = (t) =>
