@@ -1,4 +1,4 @@
-import { ActionRow, Rows, useLanguage } from '../ui';
+import { ActionRow, Icon, Rows, useLanguage } from '../ui';
 
 // The snapshots that the server could restore, newest first.
 const SnapshotList = ({ snapshots }) => {
@@ -10,7 +10,7 @@ const SnapshotList = ({ snapshots }) => {
       {snapshots.map(({ file, createdAt, students, documents }) => (
         <ActionRow
           key={file}
-          icon="archive-outline"
+          start={<Icon name="moon-outline" size={22} tone="quiet" />}
           title={format.dateTime(createdAt)}
           note={format.parts(counted('backups.students', students), counted('backups.documents', documents))}
         />
