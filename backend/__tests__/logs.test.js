@@ -1,9 +1,10 @@
+import { once } from 'node:events';
 import { sql } from 'kysely';
 import { apiClient, bodyOf } from '../../dev/apiClient.js';
 import { TEST_PASSWORD, TEST_USERS } from '../../dev/logins.js';
 import { attachDocument } from '../../dev/sampleFiles.js';
 import { describeForLog } from '../config/logger.js';
-import { backendOnDisk, serverProcess } from './support/operator.js';
+import { backendOnDisk, emptyFolder, sanara, serverProcess } from './support/operator.js';
 
 test('the log tells each request and failure, but no password, token, code, name or national ID', async () => {
   const { site, settings, make } = await backendOnDisk();
@@ -45,4 +46,14 @@ test('a line of an error’s message is left out even when it looks like a line 
   const described = describeForLog(new Error('Bad comment: met\n  at Zeinabou’s, 10:30:15\nand left'));
   expect(described.frames[0]).toContain('logs.test.js');
   expect(JSON.stringify(described)).not.toContain('Zeinabou');
+});
+
+test('the server goes on when its log can no longer be written', async () => {
+  const serving = sanara({ SANARA_DATA: await emptyFolder() }, 'serve');
+  const [greeting] = await once(serving.child.stdout, 'data');
+  serving.child.stdout.destroy();
+  const nobody = apiClient(greeting.match(/http:[^,]+/)[0]);
+  for (let call = 0; call < 3; call++) await nobody.get('/health').expect(200);
+  serving.child.kill();
+  expect((await serving).code).toBe(0);
 });

@@ -4,6 +4,8 @@ import { setupLink } from '../../services/accounts/setup.js';
 import { startUpkeep } from '../../services/upkeep.js';
 
 export default async (config) => {
+  // A log that cannot be written, as on a full disk, must not stop the server.
+  process.stdout.on('error', () => {});
   const site = await openSite(config);
   const { url, stop } = await startServer(site);
   const stopUpkeep = startUpkeep(site);
