@@ -1,4 +1,3 @@
-import { completedCondition, hasCompleted } from '../../common/rules/completion.js';
 import { bodyOf } from '../../dev/apiClient.js';
 import { endedCourse } from '../../dev/endedCourse.js';
 import { day } from '../../dev/records.js';
@@ -27,18 +26,6 @@ describe('completion', () => {
   it('waits for the day after the course, and for a session', async () => {
     expect(await completions(await endedCourse(api.make, { Awa: 'p' }, { endDate: day(0) }))).toEqual([false]);
     expect(await completions(await endedCourse(api.make, { Awa: '' }))).toEqual([false]);
-  });
-
-  it('is the same in SQL and in JavaScript at every threshold', async () => {
-    await endedCourse(api.make, { Awa: 'ppppppp', Binta: 'pppppae', Coumba: 'paaaaaa', Dado: 'eeeeeee' });
-    const joined = api.site.db.selectFrom('enrollments').innerJoin('courses', 'courses.id', 'courseId');
-    const ordered = joined.select(['studentId', 'presentCount', 'sessionCount', 'endDate']).orderBy('studentId');
-    const rows = await ordered.execute();
-    for (let completionPercent = 1; completionPercent <= 100; completionPercent++) {
-      const terms = { today: day(0), completionPercent };
-      const expected = rows.filter((row) => hasCompleted(row, row, terms));
-      expect(await ordered.where(completedCondition(terms)).execute()).toEqual(expected);
-    }
   });
 });
 

@@ -1,7 +1,5 @@
-import { sql } from 'kysely';
-
 // Completion counts presence against every recorded session. Unlike in the attendance rate, an excuse is a miss.
-// `terms` is `{ today, completionPercent }`. Both forms compare whole numbers, so no rounding can tip a result.
+// `terms` is `{ today, completionPercent }`.
 
 /** True once a course has ended with at least one session. Until then nobody has completed it, or failed to. */
 export const completionIsSettled = ({ endDate, sessionCount }, { today }) => endDate < today && sessionCount > 0;
@@ -11,11 +9,6 @@ export const sessionsNeeded = ({ sessionCount }, { completionPercent }) =>
 
 export const hasCompleted = (course, { presentCount }, terms) =>
   completionIsSettled(course, terms) && presentCount >= sessionsNeeded(course, terms);
-
-/** `hasCompleted` as a condition, for a query that joins `courses` and `enrollments`. */
-export const completedCondition = ({ today, completionPercent }) =>
-  sql`(courses.endDate < ${today} and courses.sessionCount > 0
-    and enrollments.presentCount * 100 >= courses.sessionCount * ${completionPercent})`;
 
 const toHundredths = (value) => Math.round(value * 100) / 100 || 0;
 
