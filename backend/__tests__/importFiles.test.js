@@ -29,6 +29,7 @@ describe('a text file', () => {
     ['UTF-16 with tabs', iconv.encode(FRENCH.replaceAll(';', '\t'), 'utf-16le', { addBOM: true })],
     ['commas and a byte-order mark', Buffer.from(`\ufeff${FRENCH.replaceAll(';', ', ')}`)],
     ['a line that names the separator', Buffer.from(`sep=|\n${FRENCH.replaceAll(';', '|')}`)],
+    ['many rows of bare separators', Buffer.from(FRENCH + '\r\n;;;;;;;'.repeat(60_000))],
     ['a title with commas', Buffer.from(`Boghé, Brakna, mars, 2026\r${FRENCH.replaceAll('\r\n', '\r')}`)],
   ])('is read the same with %s', async (_, file) => {
     expect(namesOf(await preview(file))).toEqual(['Aïssata N’Diaye', 'Sékou Bâ']);
@@ -49,7 +50,13 @@ describe('a text file', () => {
   test('may have titles, numbered empty rows, repeated headings, totals and signatures', async () => {
     const answer = await preview([
       ...['Liste des bénéficiaires', 'Village :;Thidé', '', `N°;${HEADINGS}`, `1;${line()}`, ';;;', `N°;${HEADINGS}`],
-      ...['2;Demba Sow', '3;;;', ';Total;1;;;22000001', 'Source : registre du village', ';Fait à Boghé, le 3 mars'],
+      ...[
+        '2;Demba Sow',
+        '3;;;',
+        ';Total;Femmes;1;;22000001',
+        'Source : registre du village',
+        ';Fait à Boghé, le 3 mars',
+      ],
     ]);
     expect(answer).toMatchObject({ created: 1, failed: 1, layout: { headerRow: 4 } });
     expect(answer.problems[0]).toMatchObject({ row: 8, name: 'Demba Sow', code: 'required' });
@@ -59,6 +66,13 @@ describe('a text file', () => {
   test('keeps a person whose row starts like a total', async () => {
     const answer = await preview([`Groupe;${HEADINGS}`, `Ensemble;${line({ gender: '2' })}`]);
     expect(causesOf(answer)).toEqual([[2, 'gender_coded']]);
+  });
+
+  test('never gives half a name', async () => {
+    const rows = [line({ name: 'Sy;Awa' })];
+    expect(namesOf(await preview([HEADINGS.replace(';', ';;'), ...rows]))).toEqual(['Sy Awa']);
+    const { layout } = await preview([HEADINGS.replace('Nom complet', 'Clan;Prénom'), ...rows]);
+    expect(layout.missing).toEqual(['fullName']);
   });
 
   test('with no headings loses no row once its columns are chosen', async () => {
@@ -182,6 +196,7 @@ describe('a file is refused', () => {
       () => [HEADINGS, line({ name: '"Awa' }), line()],
     ],
     ['over 20 MB', 413, 'file_too_large', () => Buffer.alloc(20 * 1024 * 1024 + 1, 'a')],
+    ['with millions of empty lines', 413, 'import_too_many_rows', () => Buffer.alloc(2e6, '\n')],
     ['over 50,000 rows', 413, 'import_too_many_rows', () => [HEADINGS, ...Array(50_001).fill(line())]],
     [
       'when it unpacks to a huge size',

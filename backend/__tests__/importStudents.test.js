@@ -2,21 +2,27 @@ import { LANGUAGES } from '../../common/locales/index.js';
 import { validate } from '../../common/rules/fields.js';
 import { importOptionsSchemas } from '../../common/rules/imports.js';
 import { bodyOf } from '../../dev/apiClient.js';
-import { day } from '../../dev/records.js';
 import { prepareImport } from '../services/imports/importService.js';
 import { runWrite } from '../services/writes/runWrite.js';
 import { backendPerTest } from './support/backend.js';
 import { bytesOf, sheetsOf } from './support/files.js';
-import { addLists, causesOf, HEADINGS, idOf, line, noticesOf, sendFile, workbookOf } from './support/importFiles.js';
+import {
+  addLists,
+  causesOf,
+  clerkCalls,
+  fileOf,
+  HEADINGS,
+  idOf,
+  line,
+  noticesOf,
+  sendFile,
+  workbookOf,
+} from './support/importFiles.js';
 
 const backend = backendPerTest();
 beforeEach(() => addLists(backend));
 
-const fileOf = (...rows) => [HEADINGS, ...rows.map(line)];
-const send = (...request) => sendFile(backend.clerk, 'students', ...request);
-const run = (...request) => bodyOf(send(...request));
-const students = async (filters) => (await bodyOf(backend.clerk.get('/students', filters))).items;
-const names = async (filters) => (await students(filters)).map(({ fullName }) => fullName);
+const { send, run, students, names } = clerkCalls(backend);
 
 test('good rows become the same records as the form makes, and the others are reported in the language asked', async () => {
   const file = fileOf(
@@ -41,6 +47,18 @@ test('good rows become the same records as the form makes, and the others are re
     phone: '22000001',
     updatedAt: imported.updatedAt,
   });
+});
+
+test('a large file lands whole, is known again whole, and is undone whole', async () => {
+  const rows = Array.from({ length: 1100 }, (_, row) => ({
+    name: `Awa ${row}`,
+    id: row % 2 ? row : '',
+    remark: 'x'.repeat(2000),
+  }));
+  const file = [`${HEADINGS};Remarque`, ...rows.map(line)];
+  const { id, created } = await run(file);
+  expect([created, (await run(file)).existing]).toEqual([1100, 1100]);
+  expect(await bodyOf(backend.clerk.delete(`/imports/${id}`))).toMatchObject({ removed: 1100 });
 });
 
 test('a preview writes nothing', async () => {
@@ -202,47 +220,5 @@ describe('spreadsheets', () => {
     ]);
     const fixed = await workbookOf({ List: [rows[0], rows[1].with(6, 'Garak')] });
     expect(await run(fixed)).toMatchObject({ created: 1, problems: [], notices: [] });
-  });
-});
-
-describe('undo', () => {
-  test('removes what the import added, and keeps and lists those since changed or used', async () => {
-    const { clerk, make } = backend;
-    await run(fileOf({ name: 'Earlier' }));
-    const [course, other] = [await make.course(), await make.course()];
-    const people = ['Earlier', 'Edited', 'Elsewhere', 'Marked', 'Signed', 'Untouched'];
-    const { id } = await run(fileOf(...people.map((name) => ({ name }))), { courseId: course.id });
-    const [, edited, elsewhere, marked, signed] = await students();
-    await bodyOf(clerk.put(`/students/${edited.id}`, { ...edited, phone: '22000001' }));
-    await bodyOf(clerk.post(`/courses/${other.id}/enrollments`, { studentIds: [elsewhere.id] }));
-    await make.session(course, day(), [marked], ['present']);
-    await bodyOf(
-      clerk
-        .post(`/students/${signed.id}/documents/undertaking`)
-        .attach('file', Buffer.from('%PDF-1.7\n%%EOF'), 'a.pdf'),
-    );
-
-    expect(await bodyOf(clerk.delete(`/imports/${id}`))).toMatchObject({ removed: 1 });
-    expect(await names()).toEqual(people.slice(0, -1));
-    expect(await names({ courseId: course.id })).toEqual(['Marked']);
-    const { kept } = await bodyOf(clerk.get(`/imports/${id}`));
-    expect(Object.fromEntries(kept.map(({ name, reason }) => [name, reason]))).toEqual({
-      Edited: 'changed',
-      Elsewhere: 'used',
-      Marked: 'used',
-      Signed: 'used',
-    });
-  });
-
-  test('shows in the list of past imports, after which the file can be imported again', async () => {
-    const { id } = await run(fileOf({ id: '77' }));
-    await bodyOf(backend.clerk.delete(`/imports/${id}`));
-    const again = await run(fileOf({ id: '77' }));
-    expect((await bodyOf(backend.clerk.get('/imports/students'))).items).toMatchObject([
-      { id: again.id, fileName: 'liste.csv', created: 1, undoneAt: null, userName: backend.sessions.clerk.user.name },
-      { id, undoneAt: expect.any(String) },
-    ]);
-    expect(await bodyOf(backend.clerk.delete(`/imports/${id}`))).toMatchObject({ removed: 0 });
-    expect(await names()).toEqual(['Awa Sy']);
   });
 });

@@ -45,3 +45,14 @@ export const workbookOf = async (sheets, adjust) => {
 export const causesOf = ({ problems }) => problems.map(({ row, code }) => [row, code]);
 
 export const noticesOf = ({ notices }) => Object.fromEntries(notices.map(({ code, rows }) => [code, rows ?? true]));
+
+export const fileOf = (...rows) => [HEADINGS, ...rows.map(line)];
+
+/** What a clerk does in these tests: import students, and list them. */
+export const clerkCalls = (backend) => {
+  const send = (...request) => sendFile(backend.clerk, 'students', ...request);
+  const run = (...request) => bodyOf(send(...request));
+  const students = async (filters) => (await bodyOf(backend.clerk.get('/students', filters))).items;
+  const names = async (filters) => (await students(filters)).map(({ fullName }) => fullName);
+  return { send, run, students, names };
+};

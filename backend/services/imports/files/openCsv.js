@@ -1,11 +1,14 @@
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-import { ENCODINGS } from '../../../../common/rules/imports.js';
+import { ENCODINGS, tooManyRows } from '../../../../common/rules/imports.js';
 import { Refusal } from '../../../../common/rules/refusal.js';
+import { countFilled } from '../tables/records.js';
 import { addRow } from './rowList.js';
 
 const SAMPLE_BYTES = 64 * 1024;
+// A spreadsheet may save all its million empty rows.
+const MOST_LINES = 1_100_000;
 const SUPERSETS = { ASCII: 'UTF-8', 'ISO-8859-1': 'windows-1252' };
 const SEPARATORS = [',', ';', '\t', '|'];
 // Excel obeys this first line and does not show it.
@@ -33,7 +36,7 @@ const readRows = (text, delimiter, preview) => {
     // Fast mode splits the whole text first, however many lines it has.
     fastMode: false,
     step: ({ data, errors }) => {
-      number += 1;
+      if (++number > MOST_LINES) throw tooManyRows();
       if (errors.length > 0) reading.refusal ??= new Refusal(400, 'import_open_quote', { values: { row: number } });
       addRow(
         reading.rows,
@@ -51,14 +54,14 @@ export const openCsv = (bytes, options) => {
   if (WEB_PAGE.test(text)) throw new Refusal(415, 'import_old_excel');
 
   // A title above the table misleads the library's own guess, so the caller judges each separator by its headings.
-  const filledCells = (separator) =>
-    readRows(text.slice(0, SAMPLE_BYTES), separator, 60).rows.flatMap(({ cells }) => cells.filter(Boolean)).length;
-  const ranked = SEPARATORS.map((separator) => ({ separator, count: filledCells(separator) })).sort(
-    (a, b) => b.count - a.count,
+  const widthWith = (separator) =>
+    Math.max(0, ...readRows(text.slice(0, SAMPLE_BYTES), separator, 60).rows.map(({ cells }) => countFilled(cells)));
+  const ranked = SEPARATORS.map((separator) => ({ separator, width: widthWith(separator) })).sort(
+    (a, b) => b.width - a.width,
   );
   function* readings() {
-    for (const [rank, { separator, count }] of ranked.entries())
-      if (rank === 0 || count > ranked.at(-1).count) yield readRows(text, separator);
+    for (const [rank, { separator, width }] of ranked.entries())
+      if (rank === 0 || width > 1) yield readRows(text, separator);
   }
   return { sheets: [], encoding, readings: readings() };
 };

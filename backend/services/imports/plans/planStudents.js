@@ -1,6 +1,6 @@
 import { NAME_PARTS } from '../../../../common/rules/imports.js';
 import { LEVELS } from '../../../../common/rules/reference.js';
-import { fillPlacesDown, hasLetters, readRecords, startsAsRemark } from '../tables/records.js';
+import { fillPlacesDown, hasLetters, isTotal, readRecords, startsAsRemark } from '../tables/records.js';
 import { detectDateOrder, readBirth } from '../values/births.js';
 import { readGender } from '../values/genders.js';
 import { readNationalId, readPhone } from '../values/numbers.js';
@@ -8,13 +8,6 @@ import { checkRecords } from './findings.js';
 import { studentChecker } from './studentChecker.js';
 import { choiceReader } from './studentChoices.js';
 
-const NEEDED_COLUMNS = {
-  fullName: ['fullName', ...NAME_PARTS],
-  gender: ['gender'],
-  birthDate: ['birthDate', 'age'],
-  village: ['village'],
-  specialty: ['specialty'],
-};
 const NOT_A_NAME = /[:=\p{Nd}]|^[([]/u;
 
 const nameIn = (texts) =>
@@ -29,7 +22,9 @@ const classify = (row) => {
   const details = [gender, birthDate, age, nationalId, phone].filter(Boolean);
   // A person's row can start like a remark too, as with a cooperative named "Ensemble".
   const isPerson = () =>
-    hasLetters(name) && (readGender(gender ?? '').value || (birthDate && hasLetters(row.texts.village ?? '')));
+    hasLetters(name) &&
+    !isTotal(name) &&
+    (readGender(gender ?? '').value || (birthDate && hasLetters(row.texts.village ?? '')));
   if (startsAsRemark(row) && !isPerson()) return 'remark';
   if (name) return details.length === 0 && !row.texts.village && NOT_A_NAME.test(name) ? 'remark' : 'record';
   const ownDetails = details.filter((text) => row.cells.includes(text));
@@ -45,10 +40,14 @@ const noticeShortIds = (students, findings) => {
   for (const { row, fields } of numbered) if (fields.nationalId.length < usual) findings.notice('short_ids', row);
 };
 
-export const missingStudentColumns = ({ fields }, { defaults }) =>
-  Object.keys(NEEDED_COLUMNS).filter(
-    (needed) => !defaults[needed] && !NEEDED_COLUMNS[needed].some((field) => fields.includes(field)),
+export const missingStudentColumns = ({ fields }, { defaults }) => {
+  const has = (field) => fields.includes(field);
+  // One part alone would save half of everybody's name.
+  const givenOtherwise = { ...defaults, fullName: NAME_PARTS.filter(has).length > 1, birthDate: has('age') };
+  return ['fullName', 'gender', 'birthDate', 'village', 'specialty'].filter(
+    (field) => !has(field) && !givenOtherwise[field],
   );
+};
 
 /** Gives the rows that pass every rule, as `students` of `{ row, fields }`, and reports the others to `findings`. */
 export const planStudents = (table, findings, { options, lists, today }) => {

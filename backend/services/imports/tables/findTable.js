@@ -38,6 +38,15 @@ const findHeader = (rows, kind, chosenRow) => {
   return hasFigures(first) ? asHeader(0, [], kind) : asHeader(first.number, first.cells, kind);
 };
 
+/** A heading such as "Nom et prénoms" may span two columns, the second of which then has none. */
+const withSpanningName = ({ fields, headings, rows }) => {
+  const column = fields.indexOf('fullName');
+  if (column < 0 || headings[column + 1]) return fields;
+  const named = rows.filter(({ cells }) => cells[column]);
+  const continued = named.filter(({ cells }) => /\p{L}{2}/u.test(cells[column + 1] ?? ''));
+  return continued.length > named.length / 2 ? fields.toSpliced(column, 2, 'givenName', 'familyName') : fields;
+};
+
 /** Picks the reading of a file that has the best header. Gives it with `headings`, `fields` and the `rows` below. */
 export const findTable = async ({ readings, ...file }, kind, options) => {
   let table;
@@ -55,7 +64,7 @@ export const findTable = async ({ readings, ...file }, kind, options) => {
     (most, { cells }) => Math.max(most, cells.findLastIndex(Boolean) + 1),
     table.headings.findLastIndex(Boolean) + 1,
   );
-  const chosen = options.columns ?? table.fields;
+  const chosen = options.columns ?? withSpanningName(table);
   const perColumn = (valueAt) => Array.from({ length: width }, (_, column) => valueAt(column));
   return {
     ...table,

@@ -22,7 +22,9 @@ export const STUDENT_HEADINGS = {
   name: list('Name, Nom, الاسم, الأسماء'),
   givenName: list('Given name, First name, Forename, Prénom, الاسم الأول, الاسم الشخصي'),
   fatherName: list('Middle name, اسم الأب, الاسم الأوسط'),
-  familyName: list('Family name, Last name, Surname, Nom de famille, اللقب, اسم العائلة, الاسم العائلي, النسب'),
+  familyName: list(
+    'Family name, Last name, Surname, Nom de famille, Patronyme, اللقب, اسم العائلة, الاسم العائلي, النسب',
+  ),
   gender: list('Gender, Sex, Sexe, Genre, H F, M F, الجنس, النوع, Civilité'),
   birthDate: list(`Birth date, Date de naissance, Date naiss, Né le, Née le, Lieu et date de naissance, DOB, DDN, Born,
     Date and place of birth, Naissance, تاريخ الميلاد, تاريخ الازدياد, تاريخ الولادة, تاريخ ومكان الميلاد,
