@@ -1,1 +1,10 @@
-export default [];
+import * as duplicates from '../controllers/duplicateController.js';
+import { get, post } from './route.js';
+
+export default [
+  get('/likely-matches', 'read', duplicates.matches),
+  get('/duplicates', 'administer', duplicates.pairs),
+  get('/duplicates/:id/:otherId', 'administer', duplicates.compare),
+  post('/duplicates/:id/:otherId/dismiss', 'administer', duplicates.dismiss),
+  post('/duplicates/:id/:otherId/merge', 'administer', duplicates.merge),
+];

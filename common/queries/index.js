@@ -3,7 +3,7 @@ import { listMarks, listSessions } from './attendance.js';
 import { CERTIFICATE_READS } from './certificates.js';
 import { getCourse, listCourses } from './courses.js';
 import { getDashboard } from './dashboard.js';
-import { DUPLICATE_READS } from './duplicates.js';
+import { listLikelyMatches } from './duplicates.js';
 import { listEnrollments } from './enrollments.js';
 import { getEvaluation, listEvaluations } from './evaluations.js';
 import { getItemOf, getReference, listItemsOf } from './reference.js';
@@ -27,6 +27,7 @@ export const SHARED_READS = {
   '/dashboard': getDashboard,
   '/students': listStudents,
   '/students/:id': getStudent,
+  '/likely-matches': listLikelyMatches,
   '/teachers': listTeachers,
   '/teachers/:id': getTeacher,
   '/qualifications': listQualifications,
@@ -38,5 +39,4 @@ export const SHARED_READS = {
   '/courses/:id/evaluations': listEvaluations,
   '/courses/:id/evaluations/:teacherId': getEvaluation,
   ...CERTIFICATE_READS,
-  ...DUPLICATE_READS,
 };

@@ -18,13 +18,23 @@ export const sorted = (query, sorts, { sort, order }) =>
 export const byNameOf = (table, column) =>
   sql`(select ${sql.ref('nameKey')} from ${sql.table(table)} where id = ${sql.ref(column)})`;
 
+const boundsOf = (params) => {
+  const pageSize = params.pageSize ?? PAGE_SIZE;
+  return { pageSize, offset: ((params.page ?? 1) - 1) * pageSize };
+};
+
+/** One page of a list that is already in memory. */
+export const pageOfList = (items, params) => {
+  const { pageSize, offset } = boundsOf(params);
+  return { items: items.slice(offset, offset + pageSize), total: items.length };
+};
+
 /**
  * One page of `query`, which has its filters but no columns or order yet. `readItems` gets it with the page's bounds.
  * A short page tells the total, which spares a second scan.
  */
 export const pageOf = async (query, params, readItems) => {
-  const pageSize = params.pageSize ?? PAGE_SIZE;
-  const offset = ((params.page ?? 1) - 1) * pageSize;
+  const { pageSize, offset } = boundsOf(params);
   const items = await readItems(query.limit(pageSize).offset(offset));
   const isLastPage = items.length < pageSize && (items.length > 0 || offset === 0);
   return { items, total: isLastPage ? offset + items.length : await countOf(query) };

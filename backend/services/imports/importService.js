@@ -1,6 +1,7 @@
 import { translator } from '../../../common/locales/index.js';
 import { importFieldLabel } from '../../../common/rules/imports.js';
 import { Refusal } from '../../../common/rules/refusal.js';
+import { likelyAmongRows } from '../duplicates/likelyPairs.js';
 import { recordImport } from './pastImports.js';
 import { savePlaces, settlePlaces } from './placeImport.js';
 import { planImport } from './planImport.js';
@@ -40,6 +41,7 @@ export const previewImport = async (site, request) => {
     id: null,
     ...answer,
     ...outcome.preview,
+    likely: await likelyAmongRows(site.reader, request.kind === 'students' ? outcome.newcomers : []),
     layout,
     unknown: unknown
       .sort((a, b) => b.count - a.count)

@@ -1,6 +1,5 @@
-import { findRow, findRows } from '../../../common/queries/rows.js';
+import { findRow, findRows, pageOfList } from '../../../common/queries/rows.js';
 import { validate } from '../../../common/rules/fields.js';
-import { PAGE_SIZE } from '../../../common/rules/filters.js';
 import { BREAKDOWNS, figureSchema, monthsBetween, periodSchema } from '../../../common/rules/periodReport.js';
 import { levelBelow } from '../../../common/rules/reference.js';
 import { requireExisting } from '../../../common/writes/checks.js';
@@ -95,9 +94,7 @@ export const listFigureNames = async (db, query, now) => {
     .map((record) => [orderOf(record), record])
     .sort(([first], [second]) => (first < second ? -1 : 1));
 
-  const size = pageSize ?? PAGE_SIZE;
-  const start = ((page ?? 1) - 1) * size;
-  const items = listed.slice(start, start + size).map(
+  const names = listed.map(
     ([
       ,
       {
@@ -112,5 +109,5 @@ export const listFigureNames = async (db, query, now) => {
       ...(!countsPeople(figure) && { courseId: course.id, courseTitle: course.title }),
     }),
   );
-  return { items, total: listed.length };
+  return pageOfList(names, { page, pageSize });
 };

@@ -61,7 +61,7 @@ const WalkIn = ({ course, roll, onEnrolled, onClose }) => {
       {freeSeats(course) === 0 && !isAdmitting && <CourseFullNotice />}
       {isNew ? (
         <Form onSubmit={register}>
-          <StudentFields form={form} autoFocus />
+          <StudentFields form={form} autoFocus onPickMatch={admit} />
         </Form>
       ) : (
         <WalkInSearch

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ActionRow, Columns, describeError, IconButton, Notice, Rows, useIsWide, useLanguage } from '../ui';
 import Adjustments from './Adjustments';
 import Figures from './Figures';
+import LikelyRows from './LikelyRows';
 import MissingColumns from './MissingColumns';
 import Notices from './Notices';
 import RowTabs from './RowTabs';
@@ -39,6 +40,7 @@ const ImportPreview = ({ flow }) => {
           isComplete ? (
             <>
               <UnknownValues flow={flow} />
+              <LikelyRows rows={preview.likely} />
               <RowTabs flow={flow} answer={preview} />
             </>
           ) : (

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useReference } from '../../hooks/useReference';
+import LikelyMatches from '../duplicates/LikelyMatches';
 import { referenceOptions } from '../places/referenceOptions';
 import VillageField from '../places/VillageField';
 import { ChoiceField, Columns, FormField, SelectField, useLanguage } from '../ui';
@@ -8,7 +9,7 @@ import CooperativeField from './CooperativeField';
 import { genderOptions } from './genderOptions';
 
 // The inputs of a `useStudentForm`, to go in a Form. What changes from one person to the next comes first.
-const StudentFields = ({ form: { control, getFieldState, setFocus, trigger }, autoFocus }) => {
+const StudentFields = ({ form: { control, getFieldState, setFocus, trigger }, autoFocus, studentId, onPickMatch }) => {
   const { t } = useLanguage();
   const reference = useReference();
   const villageId = useWatch({ control, name: 'villageId' });
@@ -35,6 +36,7 @@ const StudentFields = ({ form: { control, getFieldState, setFocus, trigger }, au
         start={field('gender', 'field.gender', { as: ChoiceField, options: genderOptions(t) })}
         end={field('birthDate', 'students.birth', { as: BirthField })}
       />
+      <LikelyMatches control={control} studentId={studentId} onPick={onPickMatch} />
       <Columns
         start={field('villageId', 'field.village', { as: VillageField })}
         end={field('cooperativeId', 'field.cooperative', { as: CooperativeField, villageId })}

@@ -75,7 +75,7 @@ const StudentForm = ({ student }) => {
       />
       <UpdatedElsewhere theirs={version.theirs} />
       <Form onSubmit={finish}>
-        <StudentFields form={form} autoFocus={!student} />
+        <StudentFields form={form} autoFocus={!student} studentId={id} />
       </Form>
     </Screen>
   );

@@ -30,7 +30,7 @@ const FixStudentSheet = ({ reviewCase, title, onClose }) => {
     >
       <Form onSubmit={submit}>
         {refusal.fieldCodes && <Notice tone="warning" message={describeObjection(refusal)} />}
-        <StudentFields form={form} />
+        <StudentFields form={form} studentId={reviewCase.cause.input.id} />
       </Form>
     </Sheet>
   );

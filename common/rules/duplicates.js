@@ -1,0 +1,72 @@
+import { object } from 'yup';
+import { choice, GENDERS, reference, text } from './fields.js';
+import { namesAlike, parseName } from './nameLikeness.js';
+import { cleanNationalId, cleanPhone, latinDigits, searchKey } from './text.js';
+
+// A birth year is often a guess.
+const YEARS_APART = 2;
+const MOST_MATCHES = 5;
+
+/** A person as far as they have been typed. `studentId` is their own record, if they have one. */
+export const typedPersonSchema = object({
+  fullName: text().required().max(200),
+  gender: choice(GENDERS),
+  birthDate: text(latinDigits).max(40),
+  villageId: reference(),
+  phone: text(cleanPhone).max(40),
+  nationalId: text(cleanNationalId).max(40),
+  studentId: reference(),
+});
+
+const differ = (first, second) => Boolean(first && second) && first !== second;
+
+const describe = (person) => ({
+  person,
+  name: parseName(person.fullName),
+  year: Number(person.birthDate?.match(/^\d{4}\b/)?.[0]),
+});
+
+const canBeOnePerson = (first, second) =>
+  !(Math.abs(first.year - second.year) > YEARS_APART) &&
+  !differ(first.person.gender, second.person.gender) &&
+  !differ(first.person.nationalId, second.person.nationalId) &&
+  namesAlike(first.name, second.name);
+
+// Namesakes are common, so two people are compared only if they share a village, a phone or the very day of their birth.
+// Like names always share their first word, which keeps a town's thousands from each meeting all the others.
+const cluesOf = ({ fullName, villageId, phone, birthDate, birthYearOnly }, words) =>
+  [
+    ...(villageId ? words.map(({ consonants }) => villageId + consonants) : []),
+    phone,
+    birthDate?.length === 10 && !birthYearOnly && birthDate + searchKey(fullName),
+  ].filter(Boolean);
+
+/** Remembers people, and tells which of them someone is likely to be. */
+export const createMatcher = () => {
+  const byClue = new Map();
+
+  const remember = (described) => {
+    for (const clue of cluesOf(described.person, described.name.words)) {
+      if (!byClue.has(clue)) byClue.set(clue, []);
+      byClue.get(clue).push(described);
+    }
+  };
+
+  return {
+    remember: (person) => remember(describe(person)),
+
+    /** Gives the likely matches among those met so far, then remembers this person too. */
+    meet(person) {
+      const described = describe(person);
+      const matches = new Set();
+      for (const clue of cluesOf(person, described.name.words.slice(0, 1))) {
+        for (const other of byClue.get(clue) ?? []) {
+          if (matches.size === MOST_MATCHES) break;
+          if (canBeOnePerson(described, other)) matches.add(other.person);
+        }
+      }
+      remember(described);
+      return [...matches];
+    },
+  };
+};

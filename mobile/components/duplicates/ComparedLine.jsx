@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, sizes, space } from '../../config/theme';
+import { Icon, Text, Touchable } from '../ui';
+
+export const SIDES = ['kept', 'other'];
+
+// One value of two records, side by side. Where they clash, each side is a choice.
+const ComparedLine = ({ line, choice, isMissed, onChoose }) => (
+  <View style={styles.line}>
+    <Text variant="label" tone={isMissed ? 'danger' : 'quiet'}>
+      {line.label}
+    </Text>
+    <View
+      role={line.isClash ? 'radiogroup' : undefined}
+      aria-label={line.isClash ? line.label : undefined}
+      style={styles.sides}
+    >
+      {SIDES.map((side) =>
+        line.isClash ? (
+          <Touchable
+            key={side}
+            role="radio"
+            aria-checked={side === choice}
+            onPress={() => onChoose(side)}
+            style={[styles.side, styles.choice, isMissed && styles.missed, side === choice && styles.chosen]}
+          >
+            <Icon
+              name={side === choice ? 'radio-button-on' : 'radio-button-off'}
+              tone={side === choice ? 'primary' : 'quiet'}
+            />
+            <Text style={styles.side}>{line[side]}</Text>
+          </Touchable>
+        ) : (
+          <Text key={side} style={styles.side}>
+            {line[side] || '–'}
+          </Text>
+        ),
+      )}
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  line: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
+  sides: { flexDirection: 'row', gap: space.sm },
+  side: { flex: 1, minWidth: 0 },
+  choice: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    padding: space.sm,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+  },
+  missed: { borderColor: colors.danger },
+  chosen: { borderColor: colors.primary, backgroundColor: colors.infoTint },
+});
+
+export default ComparedLine;

@@ -1,0 +1,61 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius } from '../../config/theme';
+import { useRead } from '../../hooks/useRead';
+import { useReference } from '../../hooks/useReference';
+import { identityOf } from '../courses/courseWords';
+import { fromFormValues } from '../students/useStudentForm';
+import { ActionRow, Notice, useLanguage } from '../ui';
+import StudentPeek from './StudentPeek';
+
+// Warns, while a student is typed, of those already registered whom they are likely to be. It never blocks a save.
+const LikelyMatches = ({ control, studentId, onPick }) => {
+  const { t, format } = useLanguage();
+  const reference = useReference();
+  const [openId, setOpenId] = useState(null);
+  const { fullName, gender, birthDate, villageId, phone, nationalId } = fromFormValues(useWatch({ control }));
+  // Once saved, the person would match their own new record.
+  const isAsking = !useFormState({ control }).isSubmitting && fullName.trim().length > 2;
+  const person = { fullName, gender, birthDate, villageId, phone, nationalId, studentId };
+  const { data } = useRead('/likely-matches', person, {
+    enabled: isAsking,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  if (!isAsking || !data?.total) return null;
+
+  const action = onPick
+    ? { label: t('duplicates.pickThis'), onPress: onPick }
+    : { label: t('duplicates.openRecord'), onPress: ({ id }) => router.push(`/students/${id}`) };
+
+  return (
+    <View style={styles.warning}>
+      <Notice tone="warning" icon="people-outline" title={t('duplicates.warning')} style={styles.notice} />
+      {data.items.map((student) => (
+        <ActionRow
+          key={student.id}
+          title={student.fullName}
+          note={identityOf(reference, format, student)}
+          onPress={() => setOpenId(student.id)}
+        />
+      ))}
+      {openId && <StudentPeek id={openId} action={action} onClose={() => setOpenId(null)} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  warning: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  notice: { borderRadius: 0 },
+});
+
+export default LikelyMatches;
