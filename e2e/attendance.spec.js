@@ -3,11 +3,9 @@ import { bodyOf } from '../dev/apiClient.js';
 import { day } from '../dev/records.js';
 import { button, openCourse } from './support/coursePages.js';
 import { expect, test } from './support/fixtures.js';
+import { markOf } from './support/offline.js';
 
 const format = formatter('en');
-
-const markOf = (page, { fullName }, name) =>
-  page.getByRole('radiogroup', { name: fullName, exact: true }).getByRole('radio', { name });
 
 const storedMarks = async (backend, course, sessionDate = day()) => {
   const { items } = await bodyOf(backend.admin.get(`/courses/${course.id}/attendance`, { sessionDate }));
