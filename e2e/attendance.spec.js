@@ -156,10 +156,7 @@ test('a walk-in who finds the course full is still registered, once', async ({ p
   expect(items).toMatchObject([{ courseCount: 0 }]);
 });
 
-test('a mark made elsewhere wins, the other rows are saved, and mine waits for review', async ({
-  page,
-  backend,
-}) => {
+test('a mark made elsewhere wins, the other rows are saved, and mine waits for review', async ({ page, backend }) => {
   const { course, students } = await openSheet(page, backend, 2);
   const [first, second] = students.map(({ id }) => id);
   await button(page, 'All present').click();

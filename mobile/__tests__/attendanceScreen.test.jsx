@@ -1,21 +1,22 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, waitFor, within } from 'expo-router/testing-library';
+import { courseStatus } from '../../common/rules/courses.js';
 import AttendanceScreen from '../app/courses/[id]/attendance';
 import Overlays from '../components/ui/Overlays';
 import { useToday } from '../hooks/useToday';
+import { queryClient } from '../stores/queryClient';
 import { read, saveAll } from '../stores/register';
 
 jest.mock('../stores/register', () => ({ read: jest.fn(), saveAll: jest.fn() }));
 jest.mock('../hooks/useCan', () => ({ useCan: () => true }));
 jest.mock('../hooks/useDraft', () => ({ useDraft: () => false }));
-jest.mock('../hooks/useToday', () => ({ useToday: jest.fn() }));
+jest.mock('../hooks/useToday', () => ({ useToday: require('zustand').create(() => '') }));
 
-const COURSE = { id: 'pond', title: 'Ponds', status: 'active', startDate: '2027-01-04', endDate: '2027-01-09' };
+const COURSE = { id: 'pond', title: 'Ponds', startDate: '2027-01-04', endDate: '2027-01-09' };
 const READS = {
   '/settings': {},
   '/reference': { regions: [], cooperatives: [], specialties: [], subjects: [] },
-  '/courses/:id': COURSE,
   '/courses/:id/enrollments': { items: ['Awa', 'Baba'].map((name) => ({ studentId: name, fullName: name })) },
 };
 
@@ -26,15 +27,19 @@ const press = async (text, scope = screen) => {
 
 const savedSheet = () => saveAll.mock.lastCall[0][0][1];
 
-beforeEach(() => {
-  const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-  read.mockImplementation(async (route) => READS[route] ?? { items: [] });
+const openSheetOn = (today) => {
+  queryClient.clear();
+  read.mockImplementation(async (route) =>
+    route === '/courses/:id'
+      ? { ...COURSE, status: courseStatus(COURSE, useToday.getState()) }
+      : (READS[route] ?? { items: [] }),
+  );
   saveAll.mockReset().mockResolvedValue([{ queued: true }]);
-  useToday.mockReturnValue('2027-01-06');
+  useToday.setState(today);
   renderRouter(
     {
       _layout: () => (
-        <QueryClientProvider client={client}>
+        <QueryClientProvider client={queryClient}>
           <Stack screenOptions={{ headerShown: false }} />
           <Overlays />
         </QueryClientProvider>
@@ -44,11 +49,12 @@ beforeEach(() => {
     },
     { initialUrl: '/courses/pond/attendance' },
   );
-});
+};
 
 test('a sheet keeps the date that it took from the clock, even past midnight, and says so', async () => {
+  openSheetOn('2027-01-06');
   await press('All present');
-  useToday.mockReturnValue('2027-01-07');
+  await act(async () => useToday.setState('2027-01-07'));
   await press('Absent', within(screen.getByLabelText('Baba')));
   await press('Save');
 
@@ -61,6 +67,7 @@ test('a sheet keeps the date that it took from the clock, even past midnight, an
 });
 
 test('marks moved to a chosen date no longer depend on the clock', async () => {
+  openSheetOn('2027-01-06');
   await press('All present');
   await press('6 Jan 2027');
   await press('Tue 5 Jan');
@@ -69,6 +76,15 @@ test('marks moved to a chosen date no longer depend on the clock', async () => {
   await press('Save');
 
   expect(savedSheet()).toMatchObject({ sessionDate: '2027-01-05', dateFromClock: false });
+});
+
+test('a course left open overnight starts on its first day', async () => {
+  openSheetOn('2027-01-03');
+  await screen.findByText('Attendance can be taken from 4 Jan 2027.');
+  await act(async () => useToday.setState('2027-01-04'));
+
+  expect(await screen.findByLabelText('Session date: 4 Jan 2027')).toBeOnTheScreen();
+  expect(screen.getByText('All present')).toBeOnTheScreen();
 });
 
 test('a save that fails keeps every mark on the screen', async () => {

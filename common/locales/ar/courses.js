@@ -24,6 +24,8 @@ export default {
     form: {
       newTitle: 'دورة جديدة',
       editTitle: 'تعديل الدورة',
+      needsConnection: 'لا يمكن حفظ الدورة دون اتصال.',
+      noSpecialties: 'لا توجد تخصصات بعد. يضيفها المسؤول من الإعدادات.',
       specialtyFirst: 'اختر التخصص أولًا',
       noSubjects: 'لا توجد مواد لهذا التخصص. يضيفها المسؤول من الإعدادات.',
       foreignSubjects: 'مواد بقيت من تخصص آخر: %{names}',
@@ -142,7 +144,6 @@ export default {
     },
     evaluation: {
       action: 'تقييم',
-      score: '%{score} من 5',
       scale: 'من 1 (ضعيف) إلى 5 (ممتاز)',
       removeNamed: 'حذف تقييم %{name}',
       removeTitle: 'هل تريد حذف تقييم %{name}؟',

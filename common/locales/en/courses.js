@@ -17,6 +17,8 @@ export default {
     form: {
       newTitle: 'New course',
       editTitle: 'Edit course',
+      needsConnection: 'A course can be saved only with a connection.',
+      noSpecialties: 'No specialties yet. An administrator adds them in Settings.',
       specialtyFirst: 'Choose the specialty first',
       noSubjects: 'This specialty has no subjects. An administrator adds them in Settings.',
       foreignSubjects: 'Kept from another specialty: %{names}',
@@ -85,7 +87,6 @@ export default {
     },
     evaluation: {
       action: 'Evaluate',
-      score: '%{score} of 5',
       scale: '1 is poor, 5 is excellent',
       removeNamed: 'Delete the evaluation of %{name}',
       removeTitle: 'Delete the evaluation of %{name}?',

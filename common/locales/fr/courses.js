@@ -23,6 +23,8 @@ export default {
     form: {
       newTitle: 'Nouvelle formation',
       editTitle: 'Modifier la formation',
+      needsConnection: 'Il faut une connexion pour enregistrer une formation.',
+      noSpecialties: 'Aucune spécialité pour l’instant. Un administrateur les ajoute dans les Réglages.',
       specialtyFirst: 'Choisissez d’abord la spécialité',
       noSubjects: 'Cette spécialité n’a aucune matière. Un administrateur les ajoute dans les Réglages.',
       foreignSubjects: 'Conservé d’une autre spécialité : %{names}',
@@ -92,7 +94,6 @@ export default {
     },
     evaluation: {
       action: 'Évaluer',
-      score: '%{score} sur 5',
       scale: 'De 1 (insuffisant) à 5 (excellent)',
       removeNamed: 'Supprimer l’évaluation de %{name}',
       removeTitle: 'Supprimer l’évaluation de %{name} ?',

@@ -52,6 +52,7 @@ const CourseFields = ({ form, staff, theirs, autoFocus }) => {
         start={field('specialtyId', 'specialty', {
           as: SelectField,
           options: referenceOptions(reference, reference.specialties),
+          hint: reference.specialties.length === 0 && t('courses.form.noSpecialties'),
         })}
         end={field('subjectIds', 'subjects', { as: SubjectsField, specialtyId })}
       />

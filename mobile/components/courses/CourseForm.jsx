@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { courseSchema } from '../../../common/rules/courses.js';
 import { useSubmit } from '../../hooks/useSubmit';
 import { newId, send } from '../../stores/register';
+import { useSync } from '../../stores/syncStore';
 import { recordSaver } from '../records/recordSaver';
 import { useOpenedVersion } from '../records/useOpenedVersion';
 import { Button, Form, Notice, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
@@ -26,6 +27,7 @@ const saveCourse = recordSaver('/courses/:id', {
 // The form of a new course, or of `course` as it was when the form opened.
 const CourseForm = ({ frame, course }) => {
   const { t } = useLanguage();
+  const isOnline = useSync((state) => state.isOnline);
   const [id] = useState(course?.id ?? newId);
   const [staff, setStaff] = useState(course?.staff);
   const form = useForm({ defaultValues: toFormValues(course), resolver: yupResolver(courseSchema) });
@@ -48,6 +50,7 @@ const CourseForm = ({ frame, course }) => {
 
   return (
     <Screen {...frame} footer={<Button label={t('actions.save')} loading={isSaving} onPress={submit} />}>
+      {!isOnline && <Notice icon="cloud-offline-outline" message={t('courses.form.needsConnection')} />}
       {theirs && <Notice tone="warning" title={t('errors.updated_elsewhere')} message={t('staleForm.message')} />}
       <Form onSubmit={submit}>
         <CourseFields form={form} staff={staff} theirs={theirs ?? {}} autoFocus={!course} />
