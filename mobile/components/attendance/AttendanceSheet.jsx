@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { useMayChange } from '../courses/useMayChange';
 import { Button, Row, Screen, useLanguage, useLeaveGuard } from '../ui';
 import MarkList from './MarkList';
@@ -28,6 +28,12 @@ const AttendanceSheet = ({ frame, course, roll, sessions }) => {
     setAdding(false);
   };
 
+  const datePill = course.status !== 'planned' && (
+    <SessionDatePill course={course} sessions={sessions.items} sheet={sheet} />
+  );
+  // Enlarged text leaves it no room beside the title.
+  const isPillInHeader = PixelRatio.getFontScale() <= 1;
+
   const footer = mayMark && sheet.query.data && (
     <Row>
       <Button
@@ -47,15 +53,8 @@ const AttendanceSheet = ({ frame, course, roll, sessions }) => {
   );
 
   return (
-    <Screen
-      {...frame}
-      subtitle={course.title}
-      scroll={false}
-      headerEnd={
-        course.status !== 'planned' && <SessionDatePill course={course} sessions={sessions.items} sheet={sheet} />
-      }
-      footer={footer}
-    >
+    <Screen {...frame} subtitle={course.title} scroll={false} headerEnd={isPillInHeader && datePill} footer={footer}>
+      {!isPillInHeader && <Row>{datePill}</Row>}
       {/* A new key clears the search and scrolls to the top, where the newest walk-in is. */}
       <MarkList
         key={`${sheet.date} ${walkInIds.length}`}
