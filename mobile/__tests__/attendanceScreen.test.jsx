@@ -22,7 +22,8 @@ const READS = {
 
 const press = async (text, scope = screen) => {
   const target = await scope.findByText(text);
-  await act(async () => fireEvent.press(target));
+  // A handler's promise is not awaited: it may be waiting for the next press.
+  await act(async () => void fireEvent.press(target));
 };
 
 const savedSheet = () => saveAll.mock.lastCall[0][0][1];
