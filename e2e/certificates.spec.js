@@ -8,6 +8,7 @@ import { endedCourse } from '../dev/endedCourse.js';
 import { plainPng } from '../dev/plainPng.js';
 import { day } from '../dev/records.js';
 import { expect, signIn, test } from './support/fixtures.js';
+import { getReadyForField } from './support/offline.js';
 
 const button = (page, name) => page.getByRole('button', { name }).last();
 
@@ -47,11 +48,14 @@ test('the QR on a printed certificate opens its page, which follows a revocation
   await expect(phone.getByRole('heading')).toHaveText('Ce certificat a été révoqué');
 });
 
-test('a clerk sees a certificate flagged, and is told who sets the public address', async ({ page, backend }) => {
+test('a clerk sees a flag while offline, and is told who sets the public address', async ({ page, backend }) => {
   const course = await endedCourse(backend.make, { 'Awa Sy': 'p', 'Binta Ba': 'p' });
   await backend.admin.post(`/courses/${course.id}/certificates`);
   await backend.make.session(course, day(-2), course.students, ['present', 'absent']);
-  await signIn(page, backend, 'clerk');
+  await getReadyForField(page, backend);
+  await page.context().setOffline(true);
+  await page.goto(`/students/${course.students[1].id}`);
+  await expect(button(page, 'To review')).toContainText(course.title);
   await page.goto(`/courses/${course.id}/results`);
   await expect(button(page, 'Binta Ba')).toContainText('To review');
   await button(page, 'Print certificates').click();

@@ -67,6 +67,7 @@ dd {
   font-size: 1.15rem;
   font-weight: 600;
   overflow-wrap: anywhere;
+  text-wrap: balance;
 }
 p {
   padding: 1rem 1.5rem;

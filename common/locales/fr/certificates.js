@@ -9,7 +9,7 @@ export default {
     attended: 'Présence : %{part} sur %{whole}',
     rule: 'Pour achever la formation, il faut assister à %{percent} % des séances. Une absence excusée ne compte pas.',
     ruleInSessions:
-      'Pour achever la formation, il faut assister à %{percent} % des séances, soit %{part} sur %{whole}. Une absence excusée ne compte pas.',
+      'Pour achever la formation, il faut assister à %{percent} % des séances, soit %{part} sur %{whole}. Une absence excusée ne compte pas.',
     notEnded: 'Les certificats pourront être délivrés à la fin de la formation, après le %{date}.',
     noSessions: 'Aucune présence n’a été relevée : personne n’a achevé cette formation.',
     empty: 'Personne n’est inscrit',

@@ -51,13 +51,16 @@ const ScoreSheet = ({ frame, course, results: { items: roll } }) => {
       scroll={false}
       footer={<Button label={t('actions.save')} loading={isSaving} onPress={save} />}
     >
+      <Text variant="caption" tone="quiet" style={styles.hint}>
+        {t('scores.hint')}
+      </Text>
       <View style={styles.table}>
         <View aria-hidden style={scoreStyles.line}>
           <Text variant="label" tone="quiet" style={scoreStyles.name}>
             {t('field.name')}
           </Text>
           {SCORE_FIELDS.map((field) => (
-            <Text key={field} variant="label" tone="quiet" center style={scoreStyles.cell}>
+            <Text key={field} variant="label" tone="quiet" style={[scoreStyles.cell, styles.heading]}>
               {t(`scores.${field}`)}
             </Text>
           ))}
@@ -71,11 +74,6 @@ const ScoreSheet = ({ frame, course, results: { items: roll } }) => {
           // Android takes the focus from an input whose row it clips.
           removeClippedSubviews={false}
           keyboardShouldPersistTaps="handled"
-          ListHeaderComponent={
-            <Text variant="caption" tone="quiet" style={scoreStyles.note}>
-              {t('scores.hint')}
-            </Text>
-          }
         />
       </View>
     </Screen>
@@ -83,7 +81,9 @@ const ScoreSheet = ({ frame, course, results: { items: roll } }) => {
 };
 
 const styles = StyleSheet.create({
-  table: { ...cardSurface, flexShrink: 1, marginVertical: space.md, overflow: 'hidden' },
+  hint: { marginVertical: space.sm },
+  heading: { paddingStart: space.md },
+  table: { ...cardSurface, flexShrink: 1, marginBottom: space.md, overflow: 'hidden' },
 });
 
 export default ScoreSheet;
