@@ -1,7 +1,6 @@
 import { bodyOf } from '../../dev/apiClient.js';
 import { endedCourse } from '../../dev/endedCourse.js';
 import { day } from '../../dev/records.js';
-import { runWrite } from '../services/writes/runWrite.js';
 import { backendPerFile } from './support/backend.js';
 import { bytesOf, pdfPages } from './support/files.js';
 
@@ -118,13 +117,12 @@ describe('a certificate', () => {
     expect((await verify(code)).body.valid).toBe(false);
   });
 
-  it('stays valid beside another on the same enrollment, and only one is printed', async () => {
+  it('survives a merge beside the other record’s, and only the one with the kept name is printed', async () => {
     const course = await endedCourse(api.make, { 'Awa Si': 'p', 'Awa Sy': 'p' });
     const [moved, kept] = await issue(course);
-    await runWrite(api.site, null, async (tx) => {
-      await tx.derive('certificates', { code: moved.code }, { studentId: kept.studentId });
-      await tx.remove('enrollments', { studentId: moved.studentId });
-    });
+    const pair = `/duplicates/${kept.studentId}/${moved.studentId}`;
+    const { version } = await bodyOf(api.admin.get(pair));
+    await bodyOf(api.admin.post(`${pair}/merge`, { version, choices: { fullName: 'kept' } }));
     expect(await issue(course)).toEqual([kept]);
     for (const { code } of [moved, kept]) expect((await verify(code)).body.valid).toBe(true);
   });
