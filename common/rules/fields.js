@@ -82,6 +82,8 @@ export const validate = (schema, input, context) => {
       context,
     });
   } catch (error) {
+    // yup trips over a key that every object inherits, such as `constructor` or `toString`.
+    if (error instanceof TypeError) throw new Refusal(400, 'unreadable_request');
     if (!ValidationError.isError(error)) throw error;
     const fieldCodes = {};
     for (const fault of error.inner) fieldCodes[fault.path || 'body'] ??= fault.message;

@@ -1,0 +1,28 @@
+import Ajv from 'ajv';
+import { ROUTES } from '../routes/index.js';
+import { OPERATIONS, verdict } from './support/apiDescription.js';
+import { backendPerFile } from './support/backend.js';
+import { makeOneOfEverything } from './support/oneOfEverything.js';
+
+const api = backendPerFile();
+const ajv = new Ajv({ strict: false, validateFormats: false });
+let addressOf;
+
+beforeAll(async () => ({ addressOf } = await makeOneOfEverything(api)));
+
+it('is valid OpenAPI, and describes exactly the routes that exist', () => {
+  expect(verdict).toEqual({ valid: true });
+  expect(OPERATIONS.map(({ name }) => name).sort()).toEqual(
+    ROUTES.map(({ method, path }) => `${method} ${path}`).sort(),
+  );
+});
+
+it.each(OPERATIONS.filter(({ method }) => method === 'get'))(
+  '$name answers as described',
+  async ({ path, query, responses }) => {
+    const { type, body } = await api.admin.get(addressOf(path), query).expect(200);
+    expect(Object.keys(responses[200].content)).toContain(type);
+    ajv.validate(responses[200].content[type].schema ?? {}, body);
+    expect(ajv.errors).toBeNull();
+  },
+);

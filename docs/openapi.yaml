@@ -1,0 +1,2758 @@
+openapi: 3.1.0
+info:
+  title: Sanara
+  version: 0.1.0
+  description: 'x-access names the least role that may call a route: anyone, signed in (a temporary password will do),
+    viewer, clerk or admin. A change sends the updatedAt that was read; fields left out stay as they are, and read-only
+    ones are ignored.'
+servers: [{ url: /api }]
+security: [{ token: [] }]
+paths:
+  /auth/login:
+    post:
+      summary: Sign in
+      x-access: anyone
+      security: []
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, password]
+              properties:
+                device: { type: [string, 'null'], maxLength: 200 }
+                sharedComputer: { type: boolean }
+                previousToken: { type: [string, 'null'], maxLength: 1000 }
+                email: { type: string, maxLength: 190 }
+                password: { type: string, maxLength: 1000 }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/SignIn' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /auth/logout:
+    post:
+      summary: End this sign-in
+      x-access: signed in
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /auth/me:
+    get:
+      summary: Read the signed-in user
+      x-access: signed in
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /auth/options:
+    get:
+      summary: Tell whether the site awaits set-up, and whether it sends mail
+      x-access: anyone
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties: { needsSetup: { type: boolean }, sendsMail: { type: boolean } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /auth/password:
+    post:
+      summary: Change one’s password, which ends one’s other sign-ins
+      x-access: signed in
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [currentPassword, newPassword]
+              properties:
+                currentPassword: { type: string, maxLength: 1000 }
+                newPassword: { type: string, minLength: 8 }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /auth/recovery:
+    post:
+      summary: Mail a code, if the address has an account
+      x-access: anyone
+      security: []
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email]
+              properties:
+                lang: { type: string, enum: [ar, fr, en] }
+                email: { type: string, maxLength: 190 }
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /auth/recovery/check:
+    post:
+      summary: Check a mailed code
+      x-access: anyone
+      security: []
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, code]
+              properties: { email: { type: string, maxLength: 190 }, code: { type: string } }
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /auth/recovery/password:
+    post:
+      summary: Set a password with a mailed code
+      x-access: anyone
+      security: []
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, code, newPassword]
+              properties:
+                email: { type: string, maxLength: 190 }
+                code: { type: string }
+                newPassword: { type: string, minLength: 8 }
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /auth/setup:
+    post:
+      summary: Create the first administrator
+      x-access: anyone
+      security: []
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [organisationName, name, email, password, key]
+              properties:
+                timeZone: { type: string, maxLength: 64 }
+                organisationName: { type: string, maxLength: 150 }
+                name: { type: string, minLength: 2, maxLength: 100 }
+                email: { type: string, maxLength: 190 }
+                password: { type: string, minLength: 8 }
+                key: { type: string, description: From the set-up link }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/SignIn' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /backups:
+    get:
+      summary: List the nightly snapshots, or tell why the last failed
+      x-access: admin
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Backups' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /backups/archive.zip:
+    get:
+      summary: Download a full archive
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/lang' }]
+      responses:
+        '200': { description: OK, content: { application/zip: {} } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /backups/snapshots:
+    post:
+      summary: Start a snapshot that is due
+      x-access: admin
+      responses:
+        '202':
+          description: Accepted
+          content: { application/json: { schema: { $ref: '#/components/schemas/Backups' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /certificates/{code}:
+    get:
+      summary: Verify a certificate
+      x-access: anyone
+      security: []
+      parameters: [{ $ref: '#/components/parameters/codeInPath' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  valid: { type: boolean }
+                  fullName: { type: string }
+                  courseTitle: { type: [string, 'null'] }
+                  startDate: { type: string, format: date }
+                  endDate: { type: string, format: date }
+        default: { $ref: '#/components/responses/Refusal' }
+  /certificates/{code}/certificate.pdf:
+    get:
+      summary: Print one certificate
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/codeInPath' }, { $ref: '#/components/parameters/lang' }]
+      responses:
+        '200': { description: OK, content: { application/pdf: {} } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /certificates/{code}/replace:
+    post:
+      summary: Revoke a certificate, and issue another with today’s facts
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/codeInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { type: object, properties: { code: { type: string } } } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /certificates/{code}/revoke:
+    post:
+      summary: Revoke a certificate
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/codeInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties: { code: { type: string }, revokedAt: { type: string, format: date-time } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /changes:
+    get:
+      summary: Give what changed after a cursor. Only cursor and more are stable; the rest is the app’s own.
+      x-access: viewer
+      parameters:
+        - { name: cursor, in: query, schema: { type: string } }
+        - { name: limit, in: query, schema: { type: integer, maximum: 20000, default: 5000 } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { type: object, properties: { cursor: { type: string }, more: { type: boolean } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /cooperatives:
+    get:
+      summary: List cooperatives
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/search' }
+        - { $ref: '#/components/parameters/regionId' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Cooperative' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Add a cooperative
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name, villageId]
+              properties:
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+                villageId: { type: string, format: uuid }
+                id: { type: string, format: uuid }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Cooperative' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /cooperatives/{id}:
+    get:
+      summary: Read a cooperative
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Cooperative' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change a cooperative
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [updatedAt]
+              properties:
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+                villageId: { type: string, format: uuid }
+                updatedAt: { type: string, description: As last read }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Cooperative' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a cooperative that is not in use
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /courses:
+    get:
+      summary: List courses
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/search' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/specialtyId' }
+        - { $ref: '#/components/parameters/kind' }
+        - { $ref: '#/components/parameters/archived' }
+        - name: sort
+          in: query
+          schema: { type: string, enum: [title, kind, startDate, village, specialty, enrolledCount] }
+        - { $ref: '#/components/parameters/order' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Course' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Add a course
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [title, kind, specialtyId, villageId, startDate, endDate, capacity]
+              properties:
+                title: { type: string, maxLength: 200 }
+                kind: { type: string, enum: [awareness, training, rehabilitation] }
+                specialtyId: { type: string, format: uuid }
+                subjectIds: { type: array, maxItems: 100, items: { type: string, format: uuid } }
+                villageId: { type: string, format: uuid }
+                startDate: { type: string, format: date }
+                endDate: { type: string, format: date }
+                capacity: { type: integer, minimum: 1, maximum: 500 }
+                leadTeacherId: { type: [string, 'null'], format: uuid }
+                assistantIds: { type: array, maxItems: 50, items: { type: string, format: uuid } }
+                id: { type: string, format: uuid }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Course' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}:
+    get:
+      summary: Read a course
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Course' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change a course
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [updatedAt]
+              properties:
+                title: { type: string, maxLength: 200 }
+                kind: { type: string, enum: [awareness, training, rehabilitation] }
+                specialtyId: { type: string, format: uuid }
+                subjectIds: { type: array, maxItems: 100, items: { type: string, format: uuid } }
+                villageId: { type: string, format: uuid }
+                startDate: { type: string, format: date }
+                endDate: { type: string, format: date }
+                capacity: { type: integer, minimum: 1, maximum: 500 }
+                leadTeacherId: { type: [string, 'null'], format: uuid }
+                assistantIds: { type: array, maxItems: 50, items: { type: string, format: uuid } }
+                updatedAt: { type: string, description: As last read }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Course' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a course that is not archived, with its enrollments, marks and evaluations
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /courses/{id}/archive:
+    post:
+      summary: Archive a finished course
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Course' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/attendance:
+    get:
+      summary: List a course’s marks
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/sessionDate' }
+        - { $ref: '#/components/parameters/studentId' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/AttendanceRecord' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Save a session, all or none. A row with marked false is the default absence, and replaces no mark.
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [sessionDate, records]
+              properties:
+                sessionDate: { type: string, format: date }
+                records:
+                  type: array
+                  minItems: 1
+                  maxItems: 500
+                  items:
+                    type: object
+                    required: [studentId, status]
+                    properties:
+                      studentId: { type: string, format: uuid }
+                      status: { type: string, enum: [present, absent, excused] }
+                      marked: { type: boolean }
+                      updatedAt: { type: [string, 'null'], format: date-time }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/AttendanceRecord' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a session
+      x-access: clerk
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - name: sessionDate
+          in: query
+          schema: { type: string, format: date }
+          required: true
+        - { $ref: '#/components/parameters/writeKey' }
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /courses/{id}/certificates:
+    get:
+      summary: List a course’s certificates
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Certificate' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Issue certificates to all who completed. Again gives the same codes.
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties: { studentId: { type: string, format: uuid }, code: { type: string } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/certificates.pdf:
+    get:
+      summary: Print a course’s certificates
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/lang' }]
+      responses:
+        '200': { description: OK, content: { application/pdf: {} } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/documents.zip:
+    get:
+      summary: Download a course’s documents, with a list of those missing
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/lang' }]
+      responses:
+        '200': { description: OK, content: { application/zip: {} } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/enrollments:
+    get:
+      summary: 'List a course’s students: all of them, unless pageSize is given'
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Enrollment' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Enroll students, all or none
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                studentIds: { type: array, maxItems: 500, minItems: 1, items: { type: string, format: uuid } }
+              required: [studentIds]
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Enrollment' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/enrollments/{studentId}:
+    delete:
+      summary: Remove an enrollment, with its marks
+      x-access: clerk
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/studentIdInPath' }
+        - { $ref: '#/components/parameters/writeKey' }
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /courses/{id}/evaluations:
+    get:
+      summary: List a course’s evaluations
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Evaluation' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/evaluations/{teacherId}:
+    get:
+      summary: Read an evaluation
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/teacherIdInPath' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Evaluation' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Evaluate a teacher. Changing an evaluation needs its updatedAt.
+      x-access: clerk
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/teacherIdInPath' }
+        - { $ref: '#/components/parameters/writeKey' }
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [score]
+              properties:
+                score: { type: integer, minimum: 1, maximum: 5 }
+                comment: { type: [string, 'null'], maxLength: 2000 }
+                updatedAt: { type: [string, 'null'], format: date-time }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Evaluation' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete an evaluation
+      x-access: clerk
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/teacherIdInPath' }
+        - { $ref: '#/components/parameters/writeKey' }
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /courses/{id}/head-count:
+    put:
+      summary: Record an awareness course’s crowd
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                headCountFemale: { type: [integer, 'null'], minimum: 0, maximum: 100000 }
+                headCountMale: { type: [integer, 'null'], minimum: 0, maximum: 100000 }
+                updatedAt: { type: string, description: As last read }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Course' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/history:
+    get:
+      summary: List the changes to a course
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - name: batch
+          in: query
+          schema: { type: integer }
+          description: The id of an entry whose batchSize is over 1, to list its rows
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/HistoryEntry' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/report.pdf:
+    get:
+      summary: Download a course’s report
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/lang' }]
+      responses:
+        '200': { description: OK, content: { application/pdf: {} } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/results:
+    get:
+      summary: Read each student’s completion, scores and certificates
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  settled: { type: boolean }
+                  completionPercent: { type: integer }
+                  sessionCount: { type: integer }
+                  sessionsNeeded: { type: integer }
+                  meanScores: { type: [object, 'null'] }
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        studentId: { type: string, format: uuid }
+                        fullName: { type: string }
+                        gender: { type: string }
+                        presentCount: { type: integer }
+                        completed: { type: boolean }
+                        scoreBefore: { type: [number, 'null'] }
+                        scoreAfter: { type: [number, 'null'] }
+                        gain: { type: [number, 'null'] }
+                        standing: { type: [string, 'null'] }
+                        certificates: { type: array, items: { $ref: '#/components/schemas/Certificate' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/scores:
+    put:
+      summary: Save test scores, all or none. seen holds the scores as last read.
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [records]
+              properties:
+                records:
+                  type: array
+                  minItems: 1
+                  maxItems: 500
+                  items:
+                    type: object
+                    required: [studentId]
+                    properties:
+                      studentId: { type: string, format: uuid }
+                      scoreBefore: { type: [number, 'null'] }
+                      scoreAfter: { type: [number, 'null'] }
+                      seen:
+                        type: object
+                        properties: { scoreBefore: { type: [number, 'null'] }, scoreAfter: { type: [number, 'null'] } }
+      responses:
+        '200': { description: OK, content: { application/json: { schema: { type: object } } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/sessions:
+    get:
+      summary: List the dates of attendance, with their counts
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        sessionDate: { type: string, format: date }
+                        present: { type: integer }
+                        absent: { type: integer }
+                        excused: { type: integer }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/sign-in-sheet.pdf:
+    get:
+      summary: Print a sign-in sheet
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/lang' }]
+      responses:
+        '200': { description: OK, content: { application/pdf: {} } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/unarchive:
+    post:
+      summary: Return an archived course to finished
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Course' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/undertakings.pdf:
+    get:
+      summary: Print the undertakings, or one student’s
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/studentId' }
+        - { $ref: '#/components/parameters/lang' }
+      responses:
+        '200': { description: OK, content: { application/pdf: {} } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /dashboard:
+    get:
+      summary: Count the programme
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/cooperativeId' }
+        - { $ref: '#/components/parameters/specialtyId' }
+        - { $ref: '#/components/parameters/gender' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  students: { type: integer }
+                  courses: { type: object, properties: { active: { type: integer }, archived: { type: integer } } }
+                  teachers: { type: integer }
+                  bySpecialty:
+                    type: array
+                    items:
+                      type: object
+                      properties: { specialtyId: { type: string, format: uuid }, count: { type: integer } }
+                  byGender: { type: object, properties: { male: { type: integer }, female: { type: integer } } }
+                  attendanceRate: { type: [number, 'null'] }
+        default: { $ref: '#/components/responses/Refusal' }
+  /devices:
+    get:
+      summary: List signed-in devices
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/page' }, { $ref: '#/components/parameters/pageSize' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id: { type: string, format: uuid }
+                        device: { type: [string, 'null'] }
+                        userId: { type: [string, 'null'], format: uuid }
+                        userName: { type: [string, 'null'] }
+                        status: { type: string }
+                        current: { type: boolean }
+                        sharedComputer: { type: boolean }
+                        createdAt: { type: string, format: date-time }
+                        lastUsedAt: { type: string, format: date-time }
+                        lastSyncAt: { type: [string, 'null'], format: date-time }
+                        revokedAt: { type: [string, 'null'], format: date-time }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /devices/{id}:
+    delete:
+      summary: Sign a lost device out
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /download-links:
+    post:
+      summary: Get a link to a download, good once and for a minute
+      x-access: viewer
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [url]
+              properties: { url: { type: string, description: 'The download’s path and query, without /api' } }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  url: { type: string }
+                  ticket: { type: string }
+                  expiresAt: { type: string, format: date-time }
+        default: { $ref: '#/components/responses/Refusal' }
+  /duplicates:
+    get:
+      summary: List likely pairs
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/page' }, { $ref: '#/components/parameters/pageSize' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id: { type: string, format: uuid }
+                        first:
+                          type: object
+                          properties:
+                            id: { type: string, format: uuid }
+                            fullName: { type: string }
+                            gender: { type: string }
+                            birthDate: { type: string, format: date }
+                            birthYearOnly: { type: integer }
+                            villageId: { type: string, format: uuid }
+                            phone: { type: [string, 'null'] }
+                            nationalId: { type: [string, 'null'] }
+                        second:
+                          type: object
+                          properties:
+                            id: { type: string, format: uuid }
+                            fullName: { type: string }
+                            gender: { type: string }
+                            birthDate: { type: string, format: date }
+                            birthYearOnly: { type: integer }
+                            villageId: { type: string, format: uuid }
+                            phone: { type: [string, 'null'] }
+                            nationalId: { type: [string, 'null'] }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /duplicates/{id}/{otherId}:
+    get:
+      summary: Compare two students, and list where they clash
+      x-access: admin
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/otherIdInPath' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  kept: { $ref: '#/components/schemas/Student' }
+                  other: { $ref: '#/components/schemas/Student' }
+                  version: { type: integer }
+                  clashes:
+                    type: array
+                    items:
+                      type: object
+                      properties: { key: { type: string }, field: { type: string }, kept: {}, other: {} }
+        default: { $ref: '#/components/responses/Refusal' }
+  /duplicates/{id}/{otherId}/dismiss:
+    post:
+      summary: Mark two students as different people
+      x-access: admin
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/otherIdInPath' }
+        - { $ref: '#/components/parameters/writeKey' }
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /duplicates/{id}/{otherId}/merge:
+    post:
+      summary: Merge otherId into id
+      x-access: admin
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/otherIdInPath' }
+        - { $ref: '#/components/parameters/writeKey' }
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [version]
+              properties:
+                version: { type: integer, description: From the comparison }
+                choices:
+                  type: object
+                  description: By the key of each clash
+                  additionalProperties: { enum: [kept, other] }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Student' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /health:
+    get:
+      summary: Tell that the server and its database answer
+      x-access: anyone
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties: { status: { type: string }, serverId: { type: string, format: uuid } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /history:
+    get:
+      summary: List changes, sign-ins and downloads
+      x-access: admin
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { name: userId, in: query, schema: { type: string, format: uuid } }
+        - { name: action, in: query, schema: { type: string } }
+        - { name: entity, in: query, schema: { type: string } }
+        - name: from
+          in: query
+          schema: { type: string }
+          description: A date or an instant, in UTC
+        - { name: before, in: query, schema: { type: string } }
+        - name: batch
+          in: query
+          schema: { type: integer }
+          description: The id of an entry whose batchSize is over 1, to list its rows
+        - { $ref: '#/components/parameters/studentId' }
+        - { $ref: '#/components/parameters/courseId' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/HistoryEntry' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /imports/{id}:
+    get:
+      summary: Read a past import
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/PastImport' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Undo an import, except for records since changed or used. Regions need an administrator.
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id: { type: string, format: uuid }
+                  removed: { type: integer }
+                  kept:
+                    type: array
+                    items:
+                      type: object
+                      properties: { id: { type: string, format: uuid }, reason: { type: string } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /imports/regions:
+    get:
+      summary: List past imports of regions
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/page' }, { $ref: '#/components/parameters/pageSize' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/PastImport' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Import regions from .xlsx or .csv. A preview writes nothing, and answers 200.
+      x-access: admin
+      parameters:
+        - { name: preview, in: query, schema: { type: boolean } }
+        - { $ref: '#/components/parameters/lang' }
+        - { $ref: '#/components/parameters/writeKey' }
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, contentMediaType: application/octet-stream }
+                options: { type: string, description: 'JSON, as docs/importing.md lists' }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/ImportResult' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /imports/regions/failed-rows.xlsx:
+    post:
+      summary: Download the rows of a file that cannot be imported
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/lang' }]
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, contentMediaType: application/octet-stream }
+                options: { type: string, description: 'JSON, as docs/importing.md lists' }
+      responses:
+        '200':
+          description: OK
+          content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {} }
+        default: { $ref: '#/components/responses/Refusal' }
+  /imports/regions/template.xlsx:
+    get:
+      summary: Download a template
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/lang' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {} }
+        default: { $ref: '#/components/responses/Refusal' }
+  /imports/students:
+    get:
+      summary: List past imports of students
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/page' }, { $ref: '#/components/parameters/pageSize' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/PastImport' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Import students from .xlsx or .csv. A preview writes nothing, and answers 200.
+      x-access: clerk
+      parameters:
+        - { name: preview, in: query, schema: { type: boolean } }
+        - { $ref: '#/components/parameters/lang' }
+        - { $ref: '#/components/parameters/writeKey' }
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, contentMediaType: application/octet-stream }
+                options: { type: string, description: 'JSON, as docs/importing.md lists' }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/ImportResult' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /imports/students/failed-rows.xlsx:
+    post:
+      summary: Download the rows of a file that cannot be imported
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/lang' }]
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, contentMediaType: application/octet-stream }
+                options: { type: string, description: 'JSON, as docs/importing.md lists' }
+      responses:
+        '200':
+          description: OK
+          content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {} }
+        default: { $ref: '#/components/responses/Refusal' }
+  /imports/students/template.xlsx:
+    get:
+      summary: Download a template
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/lang' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {} }
+        default: { $ref: '#/components/responses/Refusal' }
+  /likely-matches:
+    get:
+      summary: List the students whom a person is likely to be
+      x-access: viewer
+      parameters:
+        - name: fullName
+          in: query
+          schema: { type: string }
+          required: true
+          example: Awa Ba
+        - { $ref: '#/components/parameters/gender' }
+        - { name: birthDate, in: query, schema: { type: string } }
+        - { name: villageId, in: query, schema: { type: string, format: uuid } }
+        - { name: phone, in: query, schema: { type: string } }
+        - { name: nationalId, in: query, schema: { type: string } }
+        - { $ref: '#/components/parameters/studentId' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id: { type: string, format: uuid }
+                        fullName: { type: string }
+                        gender: { type: string }
+                        birthDate: { type: string, format: date }
+                        birthYearOnly: { type: integer }
+                        villageId: { type: string, format: uuid }
+                        phone: { type: [string, 'null'] }
+                        nationalId: { type: [string, 'null'] }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /qualifications:
+    get:
+      summary: List the qualifications that teachers hold
+      x-access: viewer
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties: { items: { type: array, items: { type: string } }, total: { type: integer } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /reference:
+    get:
+      summary: Read all four reference lists whole
+      x-access: viewer
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  regions: { type: array, items: { $ref: '#/components/schemas/Region' } }
+                  cooperatives: { type: array, items: { $ref: '#/components/schemas/Cooperative' } }
+                  specialties: { type: array, items: { $ref: '#/components/schemas/Specialty' } }
+                  subjects: { type: array, items: { $ref: '#/components/schemas/Subject' } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /regions:
+    get:
+      summary: List regions
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/search' }
+        - { $ref: '#/components/parameters/level' }
+        - { $ref: '#/components/parameters/parentId' }
+        - { $ref: '#/components/parameters/regionId' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Region' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Add a region
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name, level]
+              properties:
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+                level: { type: string, enum: [state, department, municipality, village] }
+                parentId: { type: [string, 'null'], format: uuid }
+                id: { type: string, format: uuid }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Region' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /regions/{id}:
+    get:
+      summary: Read a region
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Region' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change a region
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [updatedAt]
+              properties:
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+                level: { type: string, enum: [state, department, municipality, village] }
+                parentId: { type: [string, 'null'], format: uuid }
+                updatedAt: { type: string, description: As last read }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Region' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a region that is not in use
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /reports/kept:
+    get:
+      summary: List kept reports
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/page' }, { $ref: '#/components/parameters/pageSize' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/PeriodReport' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Freeze a period’s report
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [from, to]
+              properties:
+                regionId: { type: [string, 'null'], format: uuid }
+                cooperativeId: { type: [string, 'null'], format: uuid }
+                specialtyId: { type: [string, 'null'], format: uuid }
+                gender: { type: [string, 'null'], enum: [female, male] }
+                kind: { type: [string, 'null'], enum: [awareness, training, rehabilitation] }
+                from: { type: string, format: date }
+                to: { type: string, format: date }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/PeriodReport' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /reports/kept/{id}:
+    get:
+      summary: Read a kept report
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/PeriodReport' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a kept report
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /reports/kept/{id}/report.pdf:
+    get:
+      summary: Download a kept report
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/lang' }]
+      responses:
+        '200': { description: OK, content: { application/pdf: {} } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /reports/kept/{id}/report.xlsx:
+    get:
+      summary: Download a kept report
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/lang' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {} }
+        default: { $ref: '#/components/responses/Refusal' }
+  /reports/period:
+    get:
+      summary: Count a period
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/from' }
+        - { $ref: '#/components/parameters/to' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/cooperativeId' }
+        - { $ref: '#/components/parameters/specialtyId' }
+        - { $ref: '#/components/parameters/gender' }
+        - { $ref: '#/components/parameters/kind' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/PeriodReport' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /reports/period.pdf:
+    get:
+      summary: Download a period’s report
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/from' }
+        - { $ref: '#/components/parameters/to' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/cooperativeId' }
+        - { $ref: '#/components/parameters/specialtyId' }
+        - { $ref: '#/components/parameters/gender' }
+        - { $ref: '#/components/parameters/kind' }
+        - { $ref: '#/components/parameters/lang' }
+      responses:
+        '200': { description: OK, content: { application/pdf: {} } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /reports/period.xlsx:
+    get:
+      summary: Download a period’s report
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/from' }
+        - { $ref: '#/components/parameters/to' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/cooperativeId' }
+        - { $ref: '#/components/parameters/specialtyId' }
+        - { $ref: '#/components/parameters/gender' }
+        - { $ref: '#/components/parameters/kind' }
+        - { $ref: '#/components/parameters/lang' }
+      responses:
+        '200':
+          description: OK
+          content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {} }
+        default: { $ref: '#/components/responses/Refusal' }
+  /reports/period/names:
+    get:
+      summary: List the names behind a figure
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/from' }
+        - { $ref: '#/components/parameters/to' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/cooperativeId' }
+        - { $ref: '#/components/parameters/specialtyId' }
+        - { $ref: '#/components/parameters/gender' }
+        - { $ref: '#/components/parameters/kind' }
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - name: figure
+          in: query
+          schema:
+            type: string
+            enum: [people, women, youth, firstTime, participations, completions]
+          required: true
+          example: people
+        - name: breakdown
+          in: query
+          schema: { type: string, enum: [byMonth, byGender, byAge, byPlace, bySpecialty, byKind] }
+        - name: key
+          in: query
+          schema: { type: string }
+          description: The group, within that breakdown
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        studentId: { type: string, format: uuid }
+                        fullName: { type: string }
+                        gender: { type: string }
+                        villageId: { type: string, format: uuid }
+                        courseId: { type: string, format: uuid }
+                        courseTitle: { type: [string, 'null'] }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /settings:
+    get:
+      summary: Read the settings
+      x-access: viewer
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Settings' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change the settings that are sent
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                organisationName: { type: [string, 'null'], maxLength: 150 }
+                timeZone: { type: string, maxLength: 64 }
+                publicUrl: { type: [string, 'null'], maxLength: 200 }
+                completionPercent: { type: integer, minimum: 1, maximum: 100 }
+                youthMinAge: { type: integer, minimum: 10, maximum: 100 }
+                youthMaxAge: { type: integer, minimum: 10, maximum: 100 }
+                signatoryName: { type: [string, 'null'], maxLength: 100 }
+                signatoryTitle: { type: [string, 'null'], maxLength: 150 }
+                undertakingAr: { type: [string, 'null'], maxLength: 5000 }
+                undertakingFr: { type: [string, 'null'], maxLength: 5000 }
+                undertakingEn: { type: [string, 'null'], maxLength: 5000 }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Settings' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /settings/email:
+    get:
+      summary: Read the mail settings, without the password
+      x-access: admin
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/MailSettings' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Set the SMTP server
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [host, port, sender]
+              properties:
+                host: { type: string, maxLength: 253 }
+                port: { type: integer, minimum: 1, maximum: 65535 }
+                security: { type: string, enum: [starttls, tls, none] }
+                username: { type: [string, 'null'], maxLength: 200 }
+                password: { type: [string, 'null'], maxLength: 1000 }
+                sender: { type: string, maxLength: 190 }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/MailSettings' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Stop sending mail
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /settings/email/test:
+    post:
+      summary: Send a test message to oneself with these settings
+      x-access: admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [host, port, sender]
+              properties:
+                host: { type: string, maxLength: 253 }
+                port: { type: integer, minimum: 1, maximum: 65535 }
+                security: { type: string, enum: [starttls, tls, none] }
+                username: { type: [string, 'null'], maxLength: 200 }
+                password: { type: [string, 'null'], maxLength: 1000 }
+                sender: { type: string, maxLength: 190 }
+      responses:
+        '200': { description: OK, content: { application/json: { schema: { type: object } } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /settings/logo:
+    get:
+      summary: Read the logo as a data address
+      x-access: viewer
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { type: object, properties: { dataUrl: { type: [string, 'null'] } } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: 'Set the logo: PNG or JPEG, up to 2 MB'
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties: { file: { type: string, contentMediaType: application/octet-stream } }
+      responses:
+        '200': { description: OK, content: { application/json: { schema: { type: object } } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Remove the logo
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /specialties:
+    get:
+      summary: List specialties
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/search' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Specialty' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Add a specialty
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name]
+              properties:
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+                id: { type: string, format: uuid }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Specialty' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /specialties/{id}:
+    get:
+      summary: Read a specialty
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Specialty' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change a specialty
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [updatedAt]
+              properties:
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+                updatedAt: { type: string, description: As last read }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Specialty' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a specialty that is not in use
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /specialties/training-fields:
+    post:
+      summary: Add those of the five training fields that are missing
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Specialty' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /students:
+    get:
+      summary: List students
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/search' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/cooperativeId' }
+        - { $ref: '#/components/parameters/specialtyId' }
+        - { $ref: '#/components/parameters/extraSpecialtyId' }
+        - { $ref: '#/components/parameters/courseId' }
+        - { $ref: '#/components/parameters/gender' }
+        - name: sort
+          in: query
+          schema: { type: string, enum: [name, gender, birthDate, village, specialty, courseCount] }
+        - { $ref: '#/components/parameters/order' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Student' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Add a student
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [fullName, gender, birthDate, villageId, specialtyId]
+              properties:
+                fullName: { type: string, minLength: 2, maxLength: 100 }
+                gender: { type: string, enum: [female, male] }
+                birthDate: { type: string, description: 'YYYY-MM-DD, or a year alone' }
+                birthYearOnly: { type: boolean }
+                nationalId: { type: [string, 'null'], maxLength: 40 }
+                phone: { type: [string, 'null'] }
+                villageId: { type: string, format: uuid }
+                cooperativeId: { type: [string, 'null'], format: uuid }
+                specialtyId: { type: string, format: uuid }
+                extraSpecialtyId: { type: [string, 'null'], format: uuid }
+                id: { type: string, format: uuid }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Student' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /students/{id}:
+    get:
+      summary: Read a student
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Student' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change a student
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [updatedAt]
+              properties:
+                fullName: { type: string, minLength: 2, maxLength: 100 }
+                gender: { type: string, enum: [female, male] }
+                birthDate: { type: string, description: 'YYYY-MM-DD, or a year alone' }
+                birthYearOnly: { type: boolean }
+                nationalId: { type: [string, 'null'], maxLength: 40 }
+                phone: { type: [string, 'null'] }
+                villageId: { type: string, format: uuid }
+                cooperativeId: { type: [string, 'null'], format: uuid }
+                specialtyId: { type: string, format: uuid }
+                extraSpecialtyId: { type: [string, 'null'], format: uuid }
+                updatedAt: { type: string, description: As last read }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Student' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a student, with their enrollments, marks, documents and certificates
+      x-access: clerk
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - name: updatedAt
+          in: query
+          schema: { type: string }
+          description: When given, a student changed since is not deleted
+        - { $ref: '#/components/parameters/writeKey' }
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /students/{id}/certificates:
+    get:
+      summary: List a student’s certificates
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Certificate' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /students/{id}/documents/{kind}:
+    post:
+      summary: 'Upload or replace a document: PDF, JPEG or PNG, up to 10 MB'
+      x-access: clerk
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/kindInPath' }
+        - { $ref: '#/components/parameters/writeKey' }
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties: { file: { type: string, contentMediaType: application/octet-stream } }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/StudentDocument' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    get:
+      summary: Download a document
+      x-access: clerk
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/kindInPath' }
+        - { $ref: '#/components/parameters/lang' }
+      responses:
+        '200': { description: OK, content: { application/pdf: {}, image/jpeg: {}, image/png: {} } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a document
+      x-access: clerk
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/kindInPath' }
+        - { $ref: '#/components/parameters/writeKey' }
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /students/{id}/history:
+    get:
+      summary: List the changes to a student
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - name: batch
+          in: query
+          schema: { type: integer }
+          description: The id of an entry whose batchSize is over 1, to list its rows
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/HistoryEntry' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /students/export.xlsx:
+    get:
+      summary: Download the filtered students
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/search' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/cooperativeId' }
+        - { $ref: '#/components/parameters/specialtyId' }
+        - { $ref: '#/components/parameters/extraSpecialtyId' }
+        - { $ref: '#/components/parameters/courseId' }
+        - { $ref: '#/components/parameters/gender' }
+        - name: sort
+          in: query
+          schema: { type: string, enum: [name, gender, birthDate, village, specialty, courseCount] }
+        - { $ref: '#/components/parameters/order' }
+        - { $ref: '#/components/parameters/lang' }
+      responses:
+        '200':
+          description: OK
+          content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {} }
+        default: { $ref: '#/components/responses/Refusal' }
+  /subjects:
+    get:
+      summary: List subjects
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/search' }
+        - { $ref: '#/components/parameters/specialtyId' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Subject' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Add a subject
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name, specialtyId]
+              properties:
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+                specialtyId: { type: string, format: uuid }
+                id: { type: string, format: uuid }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Subject' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /subjects/{id}:
+    get:
+      summary: Read a subject
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Subject' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change a subject
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [updatedAt]
+              properties:
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+                specialtyId: { type: string, format: uuid }
+                updatedAt: { type: string, description: As last read }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Subject' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a subject that is not in use
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /teachers:
+    get:
+      summary: List teachers
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/search' }
+        - { $ref: '#/components/parameters/specialtyId' }
+        - { $ref: '#/components/parameters/gender' }
+        - { $ref: '#/components/parameters/role' }
+        - { $ref: '#/components/parameters/qualification' }
+        - { $ref: '#/components/parameters/active' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/courseId' }
+        - name: sort
+          in: query
+          schema: { type: string, enum: [name, gender, role, courseCount, averageScore] }
+        - { $ref: '#/components/parameters/order' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Teacher' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Add a teacher
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name, gender, role]
+              properties:
+                name: { type: string, minLength: 2, maxLength: 100 }
+                gender: { type: string, enum: [female, male] }
+                role: { type: string, enum: [teacher, assistant] }
+                phone: { type: [string, 'null'] }
+                specialtyIds: { type: array, maxItems: 100, items: { type: string, format: uuid } }
+                qualifications: { type: array, maxItems: 30, items: { type: string } }
+                active: { type: boolean }
+                id: { type: string, format: uuid }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Teacher' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /teachers/{id}:
+    get:
+      summary: Read a teacher
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Teacher' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change a teacher
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [updatedAt]
+              properties:
+                name: { type: string, minLength: 2, maxLength: 100 }
+                gender: { type: string, enum: [female, male] }
+                role: { type: string, enum: [teacher, assistant] }
+                phone: { type: [string, 'null'] }
+                specialtyIds: { type: array, maxItems: 100, items: { type: string, format: uuid } }
+                qualifications: { type: array, maxItems: 30, items: { type: string } }
+                active: { type: boolean }
+                updatedAt: { type: string, description: As last read }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Teacher' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a teacher who has no courses
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /time-zones:
+    get:
+      summary: List time zones
+      x-access: anyone
+      security: []
+      parameters: [{ $ref: '#/components/parameters/lang' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties: { id: { type: string, format: uuid }, country: { type: [string, 'null'] } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /users:
+    get:
+      summary: List users
+      x-access: admin
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/search' }
+        - { $ref: '#/components/parameters/role' }
+        - { $ref: '#/components/parameters/active' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/User' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Add a user, with a temporary password
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name, role, email, password]
+              properties:
+                name: { type: string, minLength: 2, maxLength: 100 }
+                role: { type: string, enum: [admin, clerk, viewer] }
+                email: { type: string, maxLength: 190 }
+                password: { type: string, minLength: 8 }
+                id: { type: string, format: uuid }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /users/{id}:
+    get:
+      summary: Read a user
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change a user
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [updatedAt]
+              properties:
+                name: { type: string, minLength: 2, maxLength: 100 }
+                role: { type: string, enum: [admin, clerk, viewer] }
+                active: { type: boolean }
+                updatedAt: { type: string, description: As last read }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a user, unless they are the last administrator
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /users/{id}/password:
+    post:
+      summary: Give a user a temporary password
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [password]
+              properties: { password: { type: string, minLength: 8 } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+components:
+  securitySchemes: { token: { type: http, scheme: bearer } }
+  parameters:
+    page: { name: page, in: query, schema: { type: integer, minimum: 1, maximum: 1000000 } }
+    pageSize:
+      name: pageSize
+      in: query
+      schema: { type: integer, minimum: 1, maximum: 500, default: 50 }
+    search:
+      name: search
+      in: query
+      schema: { type: string, maxLength: 200 }
+      description: Ignores case, accents, apostrophes, hamza forms, vowel marks and word order
+    order: { name: order, in: query, schema: { type: string, enum: [asc, desc] } }
+    regionId:
+      name: regionId
+      in: query
+      schema: { type: string, format: uuid }
+      description: A place at any level
+    cooperativeId: { name: cooperativeId, in: query, schema: { type: string, format: uuid } }
+    specialtyId: { name: specialtyId, in: query, schema: { type: string, format: uuid } }
+    extraSpecialtyId: { name: extraSpecialtyId, in: query, schema: { type: string, format: uuid } }
+    courseId: { name: courseId, in: query, schema: { type: string, format: uuid } }
+    studentId: { name: studentId, in: query, schema: { type: string, format: uuid } }
+    parentId: { name: parentId, in: query, schema: { type: string, format: uuid } }
+    gender: { name: gender, in: query, schema: { type: string, enum: [female, male] } }
+    role:
+      name: role
+      in: query
+      schema: { type: string, enum: [teacher, assistant, admin, clerk, viewer] }
+    kind:
+      name: kind
+      in: query
+      schema: { type: string, enum: [awareness, training, rehabilitation] }
+    level:
+      name: level
+      in: query
+      schema: { type: string, enum: [state, department, municipality, village] }
+    qualification: { name: qualification, in: query, schema: { type: string, maxLength: 200 } }
+    archived: { name: archived, in: query, schema: { type: boolean } }
+    active: { name: active, in: query, schema: { type: boolean } }
+    sessionDate: { name: sessionDate, in: query, schema: { type: string, format: date } }
+    lang:
+      name: lang
+      in: query
+      schema: { type: string, enum: [ar, fr, en], default: en }
+    writeKey:
+      name: Idempotency-Key
+      in: header
+      description: A repeat by the same user gets the first answer, and changes nothing.
+      schema: { type: string, maxLength: 200 }
+    from:
+      name: from
+      in: query
+      required: true
+      example: '2020-01-01'
+      schema: { type: string, format: date }
+    to:
+      name: to
+      in: query
+      required: true
+      example: '2099-12-31'
+      schema: { type: string, format: date }
+    idInPath: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    otherIdInPath: { name: otherId, in: path, required: true, schema: { type: string, format: uuid } }
+    studentIdInPath: { name: studentId, in: path, required: true, schema: { type: string, format: uuid } }
+    teacherIdInPath: { name: teacherId, in: path, required: true, schema: { type: string, format: uuid } }
+    codeInPath: { name: code, in: path, required: true, schema: { type: string } }
+    kindInPath:
+      name: kind
+      in: path
+      required: true
+      schema: { type: string, enum: [undertaking, certificate] }
+  responses:
+    Refusal:
+      description:
+        400 bad input, 401 not signed in, 403 not allowed, 404 not found, 409 refused by a record’s state, 413 too
+        large, 415 wrong type of file, 429 too many tries, 507 disk full
+      content: { application/json: { schema: { $ref: '#/components/schemas/Error' } } }
+  schemas:
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: { type: string, description: Stable. Programs should read this. }
+        message: { type: string, description: In English }
+        fields:
+          type: object
+          additionalProperties: { type: string }
+          description: A message for each field at fault
+        fieldCodes: { type: object, additionalProperties: { type: string } }
+        values: { type: object, description: The figures in the message }
+        current: { type: [object, 'null'], description: 'With updated_elsewhere, the copy on the server' }
+        rows:
+          type: array
+          description: The rows of a sheet that are at fault
+          items:
+            type: object
+            properties:
+              studentId: { type: string, format: uuid }
+              code: { type: string }
+              current: { type: [object, 'null'] }
+    User:
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        authId: { type: string, format: uuid }
+        name: { type: string }
+        email: { type: string }
+        role: { type: string }
+        active: { type: boolean }
+        mustChangePassword: { type: boolean }
+        createdAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time }
+    Region:
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        nameAr: { type: [string, 'null'] }
+        nameFr: { type: [string, 'null'] }
+        nameEn: { type: [string, 'null'] }
+        level: { type: string }
+        parentId: { type: [string, 'null'], format: uuid }
+        updatedAt: { type: string, format: date-time }
+    Cooperative:
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        nameAr: { type: [string, 'null'] }
+        nameFr: { type: [string, 'null'] }
+        nameEn: { type: [string, 'null'] }
+        villageId: { type: string, format: uuid }
+        updatedAt: { type: string, format: date-time }
+    Specialty:
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        nameAr: { type: [string, 'null'] }
+        nameFr: { type: [string, 'null'] }
+        nameEn: { type: [string, 'null'] }
+        updatedAt: { type: string, format: date-time }
+    Subject:
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        nameAr: { type: [string, 'null'] }
+        nameFr: { type: [string, 'null'] }
+        nameEn: { type: [string, 'null'] }
+        specialtyId: { type: string, format: uuid }
+        updatedAt: { type: string, format: date-time }
+    Student:
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        fullName: { type: string }
+        gender: { type: string }
+        birthDate: { type: string, format: date }
+        birthYearOnly: { type: boolean }
+        nationalId: { type: [string, 'null'] }
+        phone: { type: [string, 'null'] }
+        villageId: { type: string, format: uuid }
+        stateId: { type: string, format: uuid }
+        departmentId: { type: string, format: uuid }
+        municipalityId: { type: string, format: uuid }
+        cooperativeId: { type: [string, 'null'], format: uuid }
+        specialtyId: { type: string, format: uuid }
+        extraSpecialtyId: { type: [string, 'null'], format: uuid }
+        presentCount: { type: integer }
+        absentCount: { type: integer }
+        excusedCount: { type: integer }
+        createdBy: { type: [string, 'null'] }
+        updatedAt: { type: string, format: date-time }
+        courseCount: { type: integer }
+        documentKinds: { type: array, items: { type: string } }
+        attendanceRate: { type: [number, 'null'] }
+        enrollments:
+          type: array
+          items:
+            type: object
+            properties:
+              courseId: { type: string, format: uuid }
+              studentId: { type: string, format: uuid }
+              id: { type: string, format: uuid }
+              enrolledAt: { type: string, format: date-time }
+              presentCount: { type: integer }
+              absentCount: { type: integer }
+              excusedCount: { type: integer }
+              firstPresentOn: { type: [string, 'null'], format: date }
+              lastPresentOn: { type: [string, 'null'], format: date }
+              scoreBefore: { type: [number, 'null'] }
+              scoreAfter: { type: [number, 'null'] }
+              title: { type: string }
+              kind: { type: string }
+              startDate: { type: string, format: date }
+              endDate: { type: string, format: date }
+              archivedAt: { type: [string, 'null'], format: date-time }
+              sessionCount: { type: integer }
+              attendanceRate: { type: [number, 'null'] }
+              status: { type: string }
+        documents: { type: array, items: { $ref: '#/components/schemas/StudentDocument' } }
+      description: Lists add courseCount and documentKinds. Reading one adds enrollments and documents.
+    Teacher:
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        gender: { type: string }
+        role: { type: string }
+        phone: { type: [string, 'null'] }
+        specialtyIds: { type: array, items: { type: string, format: uuid } }
+        qualifications: { type: array, items: { type: string } }
+        active: { type: boolean }
+        updatedAt: { type: string, format: date-time }
+        courseCount: { type: integer }
+        averageScore: { type: [number, 'null'] }
+        history:
+          type: array
+          items:
+            type: object
+            properties:
+              courseId: { type: string, format: uuid }
+              title: { type: string }
+              kind: { type: string }
+              villageId: { type: string, format: uuid }
+              role: { type: string }
+              startDate: { type: string, format: date }
+              endDate: { type: string, format: date }
+              archivedAt: { type: [string, 'null'], format: date-time }
+              score: { type: [integer, 'null'] }
+              comment: { type: [string, 'null'] }
+              status: { type: string }
+      description: Lists leave out history.
+    Course:
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        kind: { type: string }
+        specialtyId: { type: string, format: uuid }
+        subjectIds: { type: array, items: { type: string } }
+        villageId: { type: string, format: uuid }
+        stateId: { type: string, format: uuid }
+        departmentId: { type: string, format: uuid }
+        municipalityId: { type: string, format: uuid }
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+        capacity: { type: integer }
+        sessionCount: { type: integer }
+        headCountFemale: { type: [integer, 'null'] }
+        headCountMale: { type: [integer, 'null'] }
+        archivedAt: { type: [string, 'null'], format: date-time }
+        updatedAt: { type: string, format: date-time }
+        status: { type: string }
+        enrolledCount: { type: integer }
+        attendanceRate: { type: [number, 'null'] }
+        leadTeacherId: { type: [string, 'null'], format: uuid }
+        assistantIds: { type: array, items: { type: string } }
+        staff:
+          type: array
+          items:
+            type: object
+            properties:
+              courseId: { type: string, format: uuid }
+              teacherId: { type: string, format: uuid }
+              role: { type: string }
+              name: { type: string }
+              gender: { type: string }
+              evaluation: { oneOf: [{ $ref: '#/components/schemas/Evaluation' }, { type: 'null' }] }
+    Enrollment:
+      type: object
+      properties:
+        courseId: { type: string, format: uuid }
+        studentId: { type: string, format: uuid }
+        id: { type: string, format: uuid }
+        enrolledAt: { type: string, format: date-time }
+        presentCount: { type: integer }
+        absentCount: { type: integer }
+        excusedCount: { type: integer }
+        firstPresentOn: { type: [string, 'null'], format: date }
+        lastPresentOn: { type: [string, 'null'], format: date }
+        scoreBefore: { type: [number, 'null'] }
+        scoreAfter: { type: [number, 'null'] }
+        fullName: { type: string }
+        gender: { type: string }
+        birthDate: { type: string, format: date }
+        birthYearOnly: { type: boolean }
+        nationalId: { type: [string, 'null'] }
+        phone: { type: [string, 'null'] }
+        villageId: { type: string, format: uuid }
+        attendanceRate: { type: [number, 'null'] }
+    AttendanceRecord:
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        enrollmentId: { type: string, format: uuid }
+        studentId: { type: string, format: uuid }
+        sessionDate: { type: string, format: date }
+        status: { type: string }
+        marked: { type: boolean }
+        updatedAt: { type: string, format: date-time }
+    Evaluation:
+      type: object
+      properties:
+        courseId: { type: string, format: uuid }
+        teacherId: { type: string, format: uuid }
+        id: { type: string, format: uuid }
+        score: { type: [integer, 'null'] }
+        comment: { type: [string, 'null'] }
+        createdBy: { type: [string, 'null'] }
+        updatedAt: { type: string, format: date-time }
+    StudentDocument:
+      type: object
+      properties:
+        studentId: { type: string, format: uuid }
+        kind: { type: string }
+        id: { type: string, format: uuid }
+        mimeType: { type: string }
+        sizeBytes: { type: integer }
+        uploadedAt: { type: string, format: date-time }
+    Certificate:
+      type: object
+      properties:
+        code: { type: string }
+        courseId: { type: string, format: uuid }
+        studentId: { type: string, format: uuid }
+        facts:
+          type: object
+          properties:
+            fullName: { type: string }
+            gender: { type: string }
+            title: { type: string }
+            kind: { type: string }
+            startDate: { type: string, format: date }
+            endDate: { type: string, format: date }
+            specialty:
+              type: object
+              properties:
+                name: { type: string }
+                nameAr: { type: [string, 'null'] }
+                nameFr: { type: [string, 'null'] }
+                nameEn: { type: [string, 'null'] }
+            place:
+              type: object
+              properties:
+                name: { type: string }
+                nameAr: { type: [string, 'null'] }
+                nameFr: { type: [string, 'null'] }
+                nameEn: { type: [string, 'null'] }
+            organisationName: { type: [string, 'null'] }
+            signatoryName: { type: [string, 'null'] }
+            signatoryTitle: { type: [string, 'null'] }
+            issuedOn: { type: string, format: date }
+        issuedAt: { type: string, format: date-time }
+        revokedAt: { type: [string, 'null'], format: date-time }
+        completed: { type: boolean }
+        status: { type: string }
+    Settings:
+      type: object
+      properties:
+        undertakingEn: { type: [string, 'null'] }
+        undertakingFr: { type: [string, 'null'] }
+        undertakingAr: { type: [string, 'null'] }
+        signatoryTitle: { type: [string, 'null'] }
+        signatoryName: { type: [string, 'null'] }
+        youthMaxAge: { type: integer }
+        youthMinAge: { type: integer }
+        completionPercent: { type: integer }
+        publicUrl: { type: [string, 'null'] }
+        timeZone: { type: string }
+        organisationName: { type: [string, 'null'] }
+    PeriodReport:
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        keptAt: { type: string, format: date-time }
+        keptBy: { type: string }
+        from: { type: string, format: date }
+        to: { type: string, format: date }
+        filters: { type: [object, 'null'] }
+        terms:
+          type: object
+          properties:
+            today: { type: string, format: date }
+            completionPercent: { type: integer }
+            youthMinAge: { type: integer }
+            youthMaxAge: { type: integer }
+        placeLevel: { type: string }
+        totals: { $ref: '#/components/schemas/Figures' }
+        byMonth: { type: array, items: { $ref: '#/components/schemas/Figures' } }
+        byGender: { type: array, items: { $ref: '#/components/schemas/Figures' } }
+        byAge: { type: array, items: { $ref: '#/components/schemas/Figures' } }
+        byPlace: { type: array, items: { $ref: '#/components/schemas/Figures' } }
+        bySpecialty: { type: array, items: { $ref: '#/components/schemas/Figures' } }
+        byKind: { type: array, items: { $ref: '#/components/schemas/Figures' } }
+        headCounts:
+          type: object
+          properties: { courses: { type: integer }, female: { type: integer }, male: { type: integer } }
+        names: { type: [object, 'null'] }
+      description: Only a kept report has id, keptAt and keptBy.
+    HistoryEntry:
+      type: object
+      properties:
+        id: { type: integer }
+        at: { type: string, format: date-time }
+        userId: { type: [string, 'null'], format: uuid }
+        userName: { type: [string, 'null'] }
+        action: { type: string }
+        entity: { type: string }
+        rowKey: { type: [string, 'null'] }
+        studentId: { type: [string, 'null'], format: uuid }
+        courseId: { type: [string, 'null'], format: uuid }
+        oldValues: { type: [object, 'null'] }
+        newValues: { type: [object, 'null'] }
+        batchSize: { type: integer }
+        studentName: { type: [string, 'null'] }
+        courseTitle: { type: [string, 'null'] }
+        personName: { type: [string, 'null'] }
+    PastImport:
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        kind: { type: string }
+        fileName: { type: string }
+        userName: { type: [string, 'null'] }
+        importedAt: { type: string, format: date-time }
+        undoneAt: { type: [string, 'null'], format: date-time }
+        courseId: { type: [string, 'null'], format: uuid }
+        created: { type: integer }
+        existing: { type: integer }
+        failed: { type: integer }
+        enrolled: { type: integer }
+        keptCount: { type: integer }
+        kept: { type: array, items: { type: object } }
+    ImportResult:
+      type: object
+      properties:
+        id: { type: [string, 'null'], format: uuid }
+        created: { type: integer }
+        enrolled: { type: integer }
+        existing: { type: integer }
+        failed: { type: integer }
+        problems:
+          type: array
+          items:
+            type: object
+            properties:
+              row: { type: integer }
+              column: { type: string }
+              code: { type: string }
+              message: { type: string }
+        notices: { type: array, items: { type: object } }
+        skipped: { type: array, items: { type: object } }
+    Backups:
+      type: object
+      properties:
+        running: { type: boolean }
+        failure: { type: [object, 'null'] }
+        due: { type: boolean }
+        folder: { type: string }
+        kept: { type: integer }
+        snapshots:
+          type: array
+          items:
+            type: object
+            properties:
+              file: { type: string }
+              createdAt: { type: string, format: date-time }
+              students: { type: integer }
+              documents: { type: integer }
+              lostFiles: { type: integer }
+    MailSettings:
+      type: object
+      properties:
+        configured: { type: boolean }
+        host: { type: string }
+        port: { type: integer }
+        security: { type: string }
+        username: { type: [string, 'null'] }
+        sender: { type: string }
+        hasPassword: { type: boolean }
+    Figures:
+      type: object
+      properties:
+        key: { type: string }
+        people: { type: integer }
+        women: { type: integer }
+        youth: { type: integer }
+        firstTime: { type: integer }
+        participations: { type: integer }
+        completions: { type: integer }
+    SignIn:
+      type: object
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+        serverId: { type: string, format: uuid }
