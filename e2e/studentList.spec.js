@@ -1,0 +1,79 @@
+import { day } from '../dev/records.js';
+import { DESK, expect, signIn, test } from './support/fixtures.js';
+import { button, expectStored, pickFrom, listedNames, shown } from './support/people.js';
+
+test.use({ viewport: DESK });
+
+test('search ignores accents, apostrophes, hamza forms, spacing and word order', async ({ page, backend }) => {
+  const searches = {
+    'diallo aissata': 'Aïssata Diallo',
+    ndiaye: 'Coumba N’Diaye',
+    احمد: 'أحمد سالم',
+    عبدالله: 'عبد الله الشيخ',
+  };
+  for (const fullName of Object.values(searches)) await backend.make.student({ fullName });
+  await backend.make.student({ fullName: 'Oumar Kane', nationalId: '0012345678' });
+  await signIn(page, backend, 'clerk');
+  await button(page, 'Students').click();
+
+  for (const [typed, name] of Object.entries({ ...searches, '٠٠١٢٣': 'Oumar Kane' })) {
+    await page.getByRole('searchbox').clear();
+    await page.getByRole('searchbox').pressSequentially(typed);
+    await expect(listedNames(page)).toHaveText([name]);
+    await expect(page.getByRole('searchbox')).toHaveValue(typed);
+  }
+});
+
+test('filters, search and sort stay in the address through a reload and Back', async ({ page, backend }) => {
+  const { make } = backend;
+  const { id: extraSpecialtyId } = await make.specialty('Smoking');
+  const students = [
+    await make.student({ fullName: 'Awa Sow', birthDate: '1999', extraSpecialtyId }),
+    await make.student({ fullName: 'Binta Sow', birthDate: '1970', extraSpecialtyId }),
+    await make.student({ fullName: 'Coumba Sow' }),
+    await make.student({ fullName: 'Demba Sow', gender: 'male', extraSpecialtyId }),
+    await make.student({ fullName: 'Fatou Kane', extraSpecialtyId }),
+  ];
+  await make.student({ fullName: 'Hawa Sow', extraSpecialtyId });
+  await make.course({ title: 'Pond basics', students });
+  await signIn(page, backend, 'clerk');
+  await page.goto('/students?gender=other&regionId=mistyped');
+  await expect(listedNames(page)).toHaveCount(6);
+
+  await pickFrom(page, 'Gender', 'Female');
+  await pickFrom(page, 'Course', 'Pond basics');
+  await pickFrom(page, 'Additional specialty', 'Smoking');
+  await button(page, 'Born').click();
+  await page.getByRole('searchbox').fill('sow');
+  await expect(page).toHaveURL(/search=sow/);
+  await page.reload();
+  await expect(listedNames(page)).toHaveText(['Binta Sow', 'Awa Sow']);
+
+  await shown(page, 'Awa Sow').click();
+  await expect(page.getByRole('heading', { name: 'Awa Sow' })).toBeVisible();
+  await page.goBack();
+  await expect(listedNames(page)).toHaveText(['Binta Sow', 'Awa Sow']);
+  await expect(page.getByRole('searchbox')).toHaveValue('sow');
+
+  await button(page, 'Clear filters').click();
+  await expect(listedNames(page)).toHaveCount(6);
+  await expect(page).toHaveURL('/students?sort=birthDate');
+  await button(page, 'Teachers').click();
+  await expect(page).toHaveURL('/teachers');
+});
+
+test('a student’s page shows their attendance, and deleting names what goes with them', async ({ page, backend }) => {
+  const student = await backend.make.student({ fullName: 'Awa Sow' });
+  const course = await backend.make.course({ title: 'Pond basics', students: [student] });
+  await backend.make.session(course, day(-1), [student], ['present']);
+  await backend.make.session(course, day(), [student], ['absent']);
+  await signIn(page, backend, 'clerk');
+  await page.goto(`/students/${student.id}`);
+  await expect(button(page, /^Pond basics 50\.0%.*1 present 1 absent$/)).toBeVisible();
+
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('dialog')).toContainText(/1 enrollment\s+• 2 attendance records/);
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await expect(shown(page, 'No students yet – add the first one')).toBeVisible();
+  await expectStored(backend, '/students').toMatchObject({ total: 0 });
+});
