@@ -4,7 +4,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { Notice, useLanguage } from '../ui';
 
 // Keeps the half-filled form on the device, and says when it was brought back. Apart, so that only it is drawn on each key.
-const StudentDraft = ({ control, studentId = 'new', version, onStartOver }) => {
+const StudentDraft = ({ control, studentId = 'new', newId, version, onStartOver }) => {
   const { t } = useLanguage();
   const { isDirty, defaultValues } = useFormState({ control });
   const values = useWatch({ control });
@@ -18,7 +18,7 @@ const StudentDraft = ({ control, studentId = 'new', version, onStartOver }) => {
 
   useDraft(`student:${studentId}`, {
     isDirty,
-    value: { values, opened: defaultValues, updatedAt: version.updatedAt },
+    value: { values, opened: defaultValues, updatedAt: version.updatedAt, newId },
     onRestore: (draft) => {
       version.reopen(draft);
       setRestored(true);

@@ -70,6 +70,7 @@ const StudentForm = ({ student }) => {
       <StudentDraft
         control={form.control}
         studentId={student?.id}
+        newId={student ? undefined : id}
         version={version}
         onStartOver={() => openOn(student)}
       />
