@@ -9,8 +9,8 @@ import { useProgress } from './useProgress';
  */
 export const useDownload = () => {
   const [track, progress] = useProgress();
-  const [download, busy] = useAction((url, params, { large } = {}) =>
-    track((onProgress) => downloadFile(url, params, { large, onProgress })),
+  const [download, busy] = useAction((url, params, options) =>
+    track((onProgress) => downloadFile(url, params, { ...options, onProgress })),
   );
   return [download, busy, progress];
 };
