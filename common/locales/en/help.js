@@ -1,1 +1,151 @@
-export default {};
+// A [key] stands for that label of the app.
+export default {
+  help: {
+    search: 'What do you want to do?',
+    forRole: 'For your role: %{role}',
+    open: 'Open: %{screen}',
+    noMatchesHint: 'Try one word, such as “password” or “report”.',
+    group: { edit: 'Keeping the register', read: 'Finding and reporting', administer: 'Running Sanara' },
+    topic: {
+      register: {
+        title: 'Register a student',
+        steps: [
+          'In [tabs.students], press [students.add] (the + button on a phone).',
+          'A name, a gender, a birth year, a village and a specialty are enough.',
+          'With people waiting, press [students.saveAndAdd]: the village and specialty stay filled in.',
+          'If you see [duplicates.warning], look at that record before you save.',
+        ],
+      },
+      import: {
+        title: 'Import a list from Excel',
+        steps: [
+          'In [tabs.students], press [actions.import], then [imports.choose].',
+          'Check the preview. Nothing is saved until you confirm.',
+          'Rows with a fault are left out: press [imports.downloadFailed], correct them and import that file.',
+          'A wrong import can be undone under [imports.past.title].',
+        ],
+      },
+      course: {
+        title: 'Create a course and enroll students',
+        steps: [
+          'First add whoever teaches it, in [tabs.teachers].',
+          'In [tabs.courses], press [courses.add]. This needs a connection.',
+          'Open the course, press [courses.enroll.action] and tick the names.',
+        ],
+      },
+      attendance: {
+        title: 'Take attendance',
+        steps: [
+          'Open the course and press [attendance.take]. Press the date to fill in an earlier day.',
+          'Everyone starts as [mark.absent]. [attendance.allPresent] marks the whole sheet at once.',
+          '[attendance.walkIn.action] adds someone who is not on the list.',
+          'Press [actions.save]. Marks of [mark.excused] are left out of the attendance rate.',
+        ],
+      },
+      offline: {
+        title: 'Work with no signal',
+        steps: [
+          'Before you leave, open [tabs.settings], then [settings.sync], and wait for [sync.field.ready].',
+          'Offline you can register and enroll students, take attendance and evaluate teachers.',
+          'Work marked [sync.unsent] is kept on the device, and goes by itself when you open Sanara with a connection.',
+          'Uploads and downloads need a connection.',
+        ],
+      },
+      review: {
+        title: 'Settle a change that was not accepted',
+        steps: [
+          '[errors.updated_elsewhere] means that someone changed the same record before you.',
+          'Your change waits under [review.title], with the reason.',
+          'Compare the two, then press [review.applyMine] or [review.keepTheirs].',
+        ],
+      },
+      documents: {
+        title: 'Attach an undertaking or a certificate',
+        steps: [
+          'On a course, [paper.title] prints undertakings that are ready to sign.',
+          'Open the student. Under [field.documents], press [documents.attach], then take a photo or choose a file of up to 10 MB.',
+          'On the course, [downloads.documents] gives one ZIP file, with a list of what is missing.',
+        ],
+      },
+      closing: {
+        title: 'Close a course: evaluations, certificates, archive',
+        steps: [
+          'Open the course and press [courses.evaluation.action] to give each teacher a score from 1 to 5.',
+          'After the end date, open [results.title] and press [certificates.issue].',
+          'Press [courses.archive.action] last. Only an administrator can then reopen the course.',
+        ],
+      },
+      find: {
+        title: 'Find students and export a list',
+        steps: [
+          'In [tabs.students], type part of a name or a national ID.',
+          'The filters narrow the list by place, specialty, course or gender.',
+          '[actions.exportSpreadsheet] gives exactly the listed students, as an Excel file.',
+        ],
+      },
+      dashboard: {
+        title: 'Read the dashboard',
+        steps: [
+          'Choose a place, from a state down to a village, or a cooperative, a specialty or a gender.',
+          'Press a bar to see the students behind it. [actions.clearFilters] shows the whole programme again.',
+          '[field.attendanceRate] is presences out of presences and absences. Excused absences are left out.',
+        ],
+      },
+      report: {
+        title: 'Prepare a report',
+        steps: [
+          'On the [tabs.dashboard], open [dashboard.report] and choose a quarter, a year or two dates.',
+          'Press a figure to see who is counted in it.',
+          'Press [reports.pdf] or [reports.spreadsheet]. Figures that were sent earlier are under [reports.kept].',
+          'For one course, open it and press [downloads.report].',
+        ],
+      },
+      account: {
+        title: 'Change your language or password',
+        steps: [
+          'In [tabs.settings], open [field.language] or [password.change].',
+          'If you cannot sign in, press [recovery.title] or ask an administrator for a temporary password.',
+          'On someone else’s computer, tick [signIn.shared] as you sign in.',
+        ],
+      },
+      lists: {
+        title: 'Set up places and specialties',
+        steps: [
+          'In [tabs.settings], open [settings.regions]. Add a state, then open it to add its departments, municipalities and villages.',
+          '[settings.importPlaces] adds them all from a spreadsheet.',
+          '[field.specialties], [field.subjects] and [settings.cooperatives] are beside it. An item in use can be renamed but not deleted.',
+        ],
+      },
+      users: {
+        title: 'Add a user or reset a password',
+        steps: [
+          'In [users.title], press [users.add], choose a role and hand over the temporary password.',
+          'For a forgotten password, open the user and press [users.setTemporary].',
+          'When someone leaves, press [users.deactivate]. What they entered stays.',
+        ],
+      },
+      lostPhone: {
+        title: 'Sign out a lost phone',
+        steps: [
+          'In [devices.title], press [devices.lost] beside that phone.',
+          'It loses access at once, and clears its copy of the register when it next connects.',
+        ],
+      },
+      duplicates: {
+        title: 'Merge two records of one person',
+        steps: [
+          'In [tabs.settings], open [settings.duplicates], then a pair.',
+          'Choose what to keep wherever they differ, then press [duplicates.merge]. This cannot be undone.',
+          'For namesakes, press [duplicates.dismiss].',
+        ],
+      },
+      backups: {
+        title: 'Back up the register',
+        steps: [
+          '[settings.backups] shows whether last night’s copy was made.',
+          'Press [backups.download] regularly, and keep the file locked away in another building.',
+        ],
+      },
+    },
+  },
+};

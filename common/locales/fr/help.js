@@ -1,1 +1,150 @@
-export default {};
+export default {
+  help: {
+    search: 'Que voulez-vous faire ?',
+    forRole: 'Pour votre rôle : %{role}',
+    open: 'Ouvrir : %{screen}',
+    noMatchesHint: 'Essayez un seul mot, par exemple « langue » ou « rapport ».',
+    group: { edit: 'Tenir le registre', read: 'Consulter et rendre compte', administer: 'Administrer Sanara' },
+    topic: {
+      register: {
+        title: 'Enregistrer un apprenant',
+        steps: [
+          'Dans [tabs.students], appuyez sur [students.add] (le bouton + sur téléphone).',
+          'Un nom, un sexe, une année de naissance, un village et une spécialité suffisent.',
+          'Si d’autres personnes attendent, appuyez sur [students.saveAndAdd] : le village et la spécialité restent remplis.',
+          'Si le message [duplicates.warning] s’affiche, regardez cette fiche avant d’enregistrer.',
+        ],
+      },
+      import: {
+        title: 'Importer une liste Excel',
+        steps: [
+          'Dans [tabs.students], appuyez sur [actions.import], puis sur [imports.choose].',
+          'Vérifiez l’aperçu. Rien n’est enregistré avant votre confirmation.',
+          'Les lignes erronées sont laissées de côté : appuyez sur [imports.downloadFailed], corrigez-les et importez ce fichier.',
+          'Un import fait par erreur s’annule dans [imports.past.title].',
+        ],
+      },
+      course: {
+        title: 'Créer une formation et y inscrire des apprenants',
+        steps: [
+          'Ajoutez d’abord les personnes qui l’animent, dans [tabs.teachers].',
+          'Dans [tabs.courses], appuyez sur [courses.add]. Il faut une connexion.',
+          'Ouvrez la formation, appuyez sur [courses.enroll.action] et cochez les noms.',
+        ],
+      },
+      attendance: {
+        title: 'Faire l’appel',
+        steps: [
+          'Ouvrez la formation et appuyez sur [attendance.take]. Appuyez sur la date pour saisir un jour passé.',
+          'Chacun est d’abord noté [mark.absent]. [attendance.allPresent] pointe toute la feuille d’un coup.',
+          '[attendance.walkIn.action] ajoute une personne qui n’est pas sur la liste.',
+          'Appuyez sur [actions.save]. Les pointages [mark.excused] ne comptent pas dans le taux de présence.',
+        ],
+      },
+      offline: {
+        title: 'Travailler sans réseau',
+        steps: [
+          'Avant de partir, ouvrez [tabs.settings], puis [settings.sync], et attendez le message [sync.field.ready].',
+          'Hors ligne, vous pouvez enregistrer et inscrire des apprenants, faire l’appel et évaluer les formateurs.',
+          'Ce qui est marqué [sync.unsent] reste sur l’appareil, et part tout seul quand vous ouvrez Sanara avec une connexion.',
+          'Il faut une connexion pour joindre ou télécharger un fichier.',
+        ],
+      },
+      review: {
+        title: 'Régler une saisie qui n’a pas été acceptée',
+        steps: [
+          '[errors.updated_elsewhere] signifie que quelqu’un a modifié la même fiche avant vous.',
+          'Votre saisie attend dans [review.title], avec son motif.',
+          'Comparez les deux, puis appuyez sur [review.applyMine] ou sur [review.keepTheirs].',
+        ],
+      },
+      documents: {
+        title: 'Joindre un engagement ou un certificat',
+        steps: [
+          'Dans une formation, [paper.title] donne les engagements prêts à signer.',
+          'Ouvrez la fiche de l’apprenant. Sous [field.documents], appuyez sur [documents.attach], puis prenez une photo ou choisissez un fichier de 10 Mo au plus.',
+          'Dans la formation, [downloads.documents] donne un seul fichier ZIP, avec la liste de ce qui manque.',
+        ],
+      },
+      closing: {
+        title: 'Clore une formation : évaluations, certificats, archivage',
+        steps: [
+          'Ouvrez la formation et appuyez sur [courses.evaluation.action] pour noter chaque formateur de 1 à 5.',
+          'Après la date de fin, ouvrez [results.title] et appuyez sur [certificates.issue].',
+          'Terminez par [courses.archive.action]. Seul un administrateur pourra rouvrir la formation.',
+        ],
+      },
+      find: {
+        title: 'Chercher des apprenants et exporter une liste',
+        steps: [
+          'Dans [tabs.students], saisissez une partie du nom ou du numéro national.',
+          'Les filtres réduisent la liste par lieu, spécialité, formation ou sexe.',
+          '[actions.exportSpreadsheet] donne exactement les apprenants de la liste, dans un fichier Excel.',
+        ],
+      },
+      dashboard: {
+        title: 'Lire le tableau de bord',
+        steps: [
+          'Choisissez un lieu, de la région au village, ou bien une coopérative, une spécialité ou un sexe.',
+          'Appuyez sur une barre pour voir ses apprenants. [actions.clearFilters] ramène à tout le programme.',
+          'Le [field.attendanceRate] est la part des présences parmi les présences et les absences. Les absences excusées ne comptent pas.',
+        ],
+      },
+      report: {
+        title: 'Préparer un rapport',
+        steps: [
+          'Dans le [tabs.dashboard], ouvrez [dashboard.report] et choisissez un trimestre, une année ou deux dates.',
+          'Appuyez sur un chiffre pour voir qui y est compté.',
+          'Appuyez sur [reports.pdf] ou sur [reports.spreadsheet]. Les chiffres déjà envoyés sont dans [reports.kept].',
+          'Pour une seule formation, ouvrez-la et appuyez sur [downloads.report].',
+        ],
+      },
+      account: {
+        title: 'Changer de langue ou de mot de passe',
+        steps: [
+          'Dans [tabs.settings], ouvrez [field.language] ou [password.change].',
+          'Si vous ne pouvez plus vous connecter, appuyez sur [recovery.title] ou demandez un mot de passe temporaire à un administrateur.',
+          'Sur l’ordinateur de quelqu’un d’autre, cochez [signIn.shared] en vous connectant.',
+        ],
+      },
+      lists: {
+        title: 'Préparer les lieux et les spécialités',
+        steps: [
+          'Dans [tabs.settings], ouvrez [settings.regions]. Ajoutez une région, puis ouvrez-la pour ajouter ses départements, communes et villages.',
+          '[settings.importPlaces] les ajoute tous à partir d’un tableur.',
+          '[field.specialties], [field.subjects] et [settings.cooperatives] sont juste à côté. Un élément utilisé peut être renommé, mais pas supprimé.',
+        ],
+      },
+      users: {
+        title: 'Ajouter un utilisateur ou remplacer son mot de passe',
+        steps: [
+          'Dans [users.title], appuyez sur [users.add], choisissez un rôle et transmettez le mot de passe temporaire.',
+          'Pour un mot de passe oublié, ouvrez le compte et appuyez sur [users.setTemporary].',
+          'Quand une personne s’en va, appuyez sur [users.deactivate]. Ses saisies restent.',
+        ],
+      },
+      lostPhone: {
+        title: 'Déconnecter un téléphone perdu',
+        steps: [
+          'Dans [devices.title], appuyez sur [devices.lost] à côté de ce téléphone.',
+          'Il perd l’accès aussitôt, et efface sa copie du registre à son prochain contact.',
+        ],
+      },
+      duplicates: {
+        title: 'Fusionner deux fiches d’une même personne',
+        steps: [
+          'Dans [tabs.settings], ouvrez [settings.duplicates], puis une paire.',
+          'Choisissez quoi garder là où elles diffèrent, puis appuyez sur [duplicates.merge]. C’est définitif.',
+          'Pour des homonymes, appuyez sur [duplicates.dismiss].',
+        ],
+      },
+      backups: {
+        title: 'Sauvegarder le registre',
+        steps: [
+          'La page [settings.backups] indique si la copie de la nuit a été faite.',
+          'Appuyez régulièrement sur [backups.download], et gardez le fichier sous clé dans un autre bâtiment.',
+        ],
+      },
+    },
+  },
+};

@@ -6,7 +6,20 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 // A line in a Rows card. `end` is part of the line; `controls` sit beside it and take their own presses.
-const ActionRow = ({ icon, start, title, note, end, controls, danger, loading, disabled, onPress, ...props }) => {
+const ActionRow = ({
+  icon,
+  start,
+  title,
+  note,
+  end,
+  arrow = 'chevron-forward',
+  controls,
+  danger,
+  loading,
+  disabled,
+  onPress,
+  ...props
+}) => {
   const Frame = onPress ? Touchable : View;
   const pressing = onPress && { disabled, 'aria-busy': loading, onPress: () => !loading && onPress() };
   return (
@@ -25,7 +38,7 @@ const ActionRow = ({ icon, start, title, note, end, controls, danger, loading, d
           </View>
           {end}
         </View>
-        {loading ? <Spinner aria-hidden /> : onPress && !controls && <Icon name="chevron-forward" size={18} />}
+        {loading ? <Spinner aria-hidden /> : onPress && !controls && <Icon name={arrow} size={18} />}
       </Frame>
       {controls && <View style={[styles.line, styles.controls]}>{controls}</View>}
     </View>

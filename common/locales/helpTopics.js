@@ -1,0 +1,60 @@
+import { can } from '../rules/permissions.js';
+import { searchWords } from '../rules/text.js';
+
+// By the permission that they need: the path and the title of the screen that each links to, then its icon.
+const TOPICS = {
+  edit: {
+    register: ['/students/new', 'students.newTitle', 'person-add-outline'],
+    import: ['/import/students', 'imports.students.title', 'push-outline'],
+    course: ['/courses/new', 'courses.form.newTitle', 'book-outline'],
+    attendance: ['/courses', 'tabs.courses', 'checkbox-outline'],
+    offline: ['/sync', 'sync.title', 'cloud-offline-outline'],
+    review: ['/review', 'review.title', 'git-compare-outline'],
+    documents: ['/students', 'tabs.students', 'document-attach-outline'],
+    closing: ['/courses', 'tabs.courses', 'ribbon-outline'],
+  },
+  read: {
+    find: ['/students', 'tabs.students', 'search-outline'],
+    dashboard: ['/', 'tabs.dashboard', 'stats-chart-outline'],
+    report: ['/reports', 'reports.title', 'document-text-outline'],
+    account: ['/settings', 'tabs.settings', 'key-outline'],
+  },
+  administer: {
+    lists: ['/settings/regions', 'settings.regions', 'location-outline'],
+    users: ['/settings/users', 'users.title', 'people-circle-outline'],
+    lostPhone: ['/settings/devices', 'devices.title', 'phone-portrait-outline'],
+    duplicates: ['/duplicates', 'duplicates.title', 'copy-outline'],
+    backups: ['/settings/backups', 'settings.backups', 'server-outline'],
+  },
+};
+
+// Quoting labels by key keeps the help true when a screen is reworded.
+const partsOf = (step, t) =>
+  step.split(/\[([\w.]+)\]/).map((text, index) => (index % 2 ? { text: t(text), isLabel: true } : { text }));
+
+const wordTopic = ([name, [path, screen, icon]], t) => ({
+  name,
+  icon,
+  path,
+  screen: t(screen),
+  title: t(`help.topic.${name}.title`),
+  steps: t(`help.topic.${name}.steps`).map((step) => partsOf(step, t)),
+});
+
+// Word by word: a whole text's key is cut short, and would match across the gaps between words.
+const mentions = ({ title, steps }, sought) => {
+  const words = searchWords([title, ...steps.flat().map(({ text }) => text)].join(' '));
+  return sought.every((part) => words.some((word) => word.includes(part)));
+};
+
+/** A role's help that matches a search, as groups of `{ title, topics }`. A step is a list of `{ text, isLabel }`. */
+export const findHelp = (role, search, t) =>
+  Object.entries(TOPICS)
+    .filter(([permission]) => can(role, permission))
+    .map(([permission, topics]) => ({
+      title: t(`help.group.${permission}`),
+      topics: Object.entries(topics)
+        .map((topic) => wordTopic(topic, t))
+        .filter((topic) => mentions(topic, searchWords(search))),
+    }))
+    .filter(({ topics }) => topics.length > 0);
