@@ -42,3 +42,7 @@ it('gives every Arabic plural its dual and its forms for 3–10 and 11–99', ()
 it('writes digits as 0–9 in Arabic', () => {
   expect([...texts.ar].filter(([, text]) => /[٠-٩]/.test(JSON.stringify(text)))).toEqual([]);
 });
+
+it('never lets a line break part French punctuation from its word', () => {
+  expect([...texts.fr].filter(([, text]) => / [?:;!»]|« /.test(JSON.stringify(text)))).toEqual([]);
+});

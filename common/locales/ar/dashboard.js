@@ -11,7 +11,7 @@ export default {
     activeCourses: 'الدورات النشطة',
     archived: {
       zero: 'لا دورات مؤرشفة',
-      one: 'دورة مؤرشفة',
+      one: 'دورة مؤرشفة واحدة',
       two: 'دورتان مؤرشفتان',
       few: '%{number} دورات مؤرشفة',
       many: '%{number} دورة مؤرشفة',

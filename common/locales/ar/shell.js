@@ -22,7 +22,6 @@ export default {
     retry: 'إعادة المحاولة',
     save: 'حفظ',
     search: 'بحث',
-    upload: 'رفع',
     view: 'عرض',
   },
   tabs: {
@@ -43,7 +42,7 @@ export default {
     female: 'أنثى',
   },
   role: {
-    admin: 'مدير النظام',
+    admin: 'مسؤول',
     clerk: 'مُدخل بيانات',
     viewer: 'مشرف',
   },
@@ -131,7 +130,6 @@ export default {
     saved: 'تم الحفظ',
     yes: 'نعم',
     no: 'لا',
-    all: 'الكل',
     none: 'لا يوجد',
     optional: 'اختياري',
     choose: 'اختر…',

@@ -53,7 +53,7 @@ export default {
       many: '%{count} سنة',
       other: '%{count} سنة',
     },
-    history: 'سجل التعديلات',
+    history: 'سجل التغييرات',
     noCourses: { female: 'لم تُسجَّل في أي دورة بعد', male: 'لم يُسجَّل في أي دورة بعد' },
     noCoursesHint: 'افتح دورة لتسجيل المتدربين فيها.',
     marks: { present: 'حضور: %{count}', absent: 'غياب: %{count}', excused: 'بعذر: %{count}' },

@@ -22,7 +22,6 @@ export default {
     retry: 'Try again',
     save: 'Save',
     search: 'Search',
-    upload: 'Upload',
     view: 'View',
   },
   tabs: {
@@ -131,7 +130,6 @@ export default {
     saved: 'Saved',
     yes: 'Yes',
     no: 'No',
-    all: 'All',
     none: 'None',
     optional: 'Optional',
     choose: 'Choose…',

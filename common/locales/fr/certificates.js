@@ -66,7 +66,8 @@ export default {
     besideArabic: 'Langue à côté de l’arabe',
     addressNeeded: 'Il faut d’abord l’adresse publique',
     addressWhy: 'Chaque certificat porte un code QR, qui ouvre sa page à votre adresse publique.',
-    askAdministrator: 'Demandez à un administrateur de la saisir dans Réglages › Certificats. Les codes QR y mènent.',
+    askAdministrator:
+      'Demandez à un administrateur de la saisir dans Réglages › Certificats et rapports. Les codes QR y mènent.',
     revoke: 'Révoquer',
     revokeQuestion: 'Révoquer le certificat délivré à %{name} ?',
     revokeWarning: 'Quiconque le scanne verra qu’il est révoqué. C’est définitif.',

@@ -22,7 +22,7 @@ export default {
   },
   downloads: {
     report: 'Télécharger le rapport PDF',
-    students: 'Exporter le tableau des apprenants',
+    students: 'Exporter le tableur des apprenants',
     documents: 'Télécharger tous les documents',
     started: 'Le téléchargement a commencé',
     unsent: {
@@ -79,7 +79,7 @@ export default {
   history: {
     entity: {
       courseReport: 'Rapport de formation',
-      studentSpreadsheet: 'Tableau des apprenants',
+      studentSpreadsheet: 'Tableur des apprenants',
       documentArchive: 'Archive des documents d’une formation',
     },
   },

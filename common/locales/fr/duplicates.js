@@ -1,14 +1,14 @@
 export default {
   duplicates: {
     title: 'Doublons possibles',
-    warning: 'Cette personne est peut-être déjà inscrite',
+    warning: 'Cette personne est peut-être déjà au registre',
     pickThis: 'Utiliser cette fiche',
     openRecord: 'Ouvrir la fiche',
-    likelyRows: 'Peut-être déjà au registre : %{number}',
+    likelyRows: 'Peut-être déjà au registre : %{number}',
     likelyRowsNote: 'Ces lignes seront tout de même ajoutées. Un administrateur pourra fusionner deux fiches ensuite.',
     row: 'Ligne %{row}',
     resembles: 'Ressemble à %{name}',
-    none: 'Aucun doublon probable',
+    none: 'Aucun doublon repéré',
     method:
       'Deux fiches figurent ici quand leurs noms se ressemblent et qu’elles partagent un village, un téléphone ou une date de naissance.',
     pairs: {
@@ -24,9 +24,9 @@ export default {
     dismiss: 'Deux personnes',
     dismissed: 'Cette paire ne sera plus proposée',
     merge: 'Fusionner',
-    confirmMerge: 'Fusionner ces deux fiches ?',
+    confirmMerge: 'Fusionner ces deux fiches ?',
     mergeMessage:
-      'Elles n’en formeront plus qu’une, avec les formations, présences et certificats des deux. Toute valeur ou tout document non choisi sera supprimé. C’est irréversible.',
+      'Elles n’en formeront plus qu’une, avec les formations, présences et certificats des deux. Toute valeur ou tout document non choisi sera supprimé. Cette action est définitive.',
     merged: 'Les deux fiches n’en font plus qu’une',
   },
   errors: {

@@ -18,7 +18,7 @@ export default {
     name_taken: 'Ce nom figure déjà dans la liste',
     id_taken: 'Cet identifiant a déjà été utilisé',
     end_before_start: 'La date de fin ne peut pas précéder la date de début',
-    capacity_range: 'La capacité va de 1 à 500',
+    capacity_range: 'Le nombre de places va de 1 à 500',
     score_range: 'Choisissez une note de 1 à 5',
     percent_range: 'Saisissez un pourcentage de 1 à 100',
     youth_range: 'Saisissez des âges de 10 à 100 ans, le plus jeune d’abord',

@@ -46,7 +46,7 @@ export default {
       device: 'Appareil',
       headCountFemale: 'Femmes comptées',
       headCountMale: 'Hommes comptés',
-      mustChangePassword: 'Mot de passe provisoire',
+      mustChangePassword: 'Mot de passe temporaire',
       revokedAt: 'Révocation',
       scoreBefore: 'Test d’entrée',
       scoreAfter: 'Test de sortie',

@@ -22,7 +22,6 @@ export default {
     retry: 'Réessayer',
     save: 'Enregistrer',
     search: 'Rechercher',
-    upload: 'Joindre',
     view: 'Voir',
   },
   tabs: {
@@ -131,7 +130,6 @@ export default {
     saved: 'Enregistré',
     yes: 'Oui',
     no: 'Non',
-    all: 'Tout',
     none: 'Sans objet',
     optional: 'Facultatif',
     choose: 'Choisir…',

@@ -112,7 +112,7 @@ export default {
       },
       course_full: {
         message:
-          'La dernière place a été prise entre-temps. Augmentez la capacité ou libérez une place, et l’envoi se fera tout seul.',
+          'La dernière place a été prise entre-temps. Ajoutez une place ou libérez-en une, et l’envoi se fera tout seul.',
       },
       course_archived: {
         message: 'Demandez à un administrateur de désarchiver la formation. L’envoi se fera alors tout seul.',
