@@ -1,4 +1,4 @@
-import { formatter } from '../services/format';
+import { formatter } from '../../common/locales/format.js';
 import { tidyTyped, typedToDay } from '../services/typedDate';
 
 test.each([

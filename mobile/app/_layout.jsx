@@ -1,9 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
+import DayWatch from '../components/shell/DayWatch';
 import Shell from '../components/shell/Shell';
 import { useLaunch } from '../components/shell/useLaunch';
 import SessionGuard from '../components/sync/SessionGuard';
 import { queryClient } from '../stores/queryClient';
+import { useSession } from '../stores/sessionStore';
 
 export { default as ErrorBoundary } from '../components/shell/CrashScreen';
 
@@ -12,10 +14,12 @@ const guarded = ({ route, children }) => <SessionGuard routeName={route.name}>{c
 // Every route sits in one stack, inside the shell.
 const RootLayout = () => {
   const isLaunched = useLaunch();
+  const mayRead = useSession(({ user }) => Boolean(user) && !user.mustChangePassword);
   if (!isLaunched) return null;
 
   return (
     <QueryClientProvider client={queryClient}>
+      {mayRead && <DayWatch />}
       <Shell>
         <Stack screenOptions={{ headerShown: false }} screenLayout={guarded} />
       </Shell>

@@ -28,7 +28,8 @@
       #root:empty {
         background: #0a1628 url('/icon-192.png') center / 160px no-repeat;
       }
-      :focus-visible {
+      /* :where() has no specificity, so a component's own outline wins. */
+      :where(:focus-visible) {
         outline: 2px solid #0b93d5;
         outline-offset: 1px;
       }

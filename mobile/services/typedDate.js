@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns/isExists';
+import { isCalendarDate } from '../../common/rules/dates.js';
 import { latinDigits } from '../../common/rules/text.js';
 
 export const dayToTyped = (day) => (day ? day.split('-').reverse().join('/') : '');
@@ -14,7 +14,6 @@ export const tidyTyped = (text) =>
 /** Gives YYYY-MM-DD, or null while the text isn't a whole, real date. */
 export const typedToDay = (text) => {
   const [, day, month, year] = /^(\d\d?)\/(\d\d?)\/(\d{4})$/.exec(text) ?? [];
-  return isExists(Number(year), month - 1, Number(day))
-    ? `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
-    : null;
+  const date = year && `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  return isCalendarDate(date) ? date : null;
 };

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
+import { formatter } from '../../common/locales/format.js';
 import { isRightToLeft, translator } from '../../common/locales/index.js';
-import { formatter } from '../services/format';
 import { loadLanguage, saveLanguage } from '../services/language';
 
 const stateFor = (language) => ({

@@ -9,7 +9,6 @@ import { EmptyState, RecordList, Screen, Tabs, useLanguage } from '../../compone
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { useCan } from '../../hooks/useCan';
 import { usePagedRead } from '../../hooks/usePagedRead';
-import { useReadAgainEachDay } from '../../hooks/useReadAgainEachDay';
 
 const SHELVES = ['active', 'archived'];
 
@@ -23,7 +22,6 @@ const CoursesScreen = () => {
   const archived = filters.archived === 'true';
   const shelf = archived ? 'archived' : 'active';
   const { total, ...list } = usePagedRead('/courses', { ...filters, archived });
-  useReadAgainEachDay();
   const bind = bindFilters(filters, setFilters);
   const add = useCan('edit') && { label: t('courses.add'), icon: 'add', onPress: () => router.push('/courses/new') };
 

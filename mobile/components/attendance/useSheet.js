@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { sessionDateFault } from '../../../common/rules/attendance.js';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { useRead } from '../../hooks/useRead';
-import { useReadAgainEachDay } from '../../hooks/useReadAgainEachDay';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useToday } from '../../hooks/useToday';
 import { latestSessionDate, sheetRows, withMarks } from './sheet';
@@ -13,7 +12,6 @@ const NO_EDITS = {};
 /** The sheet of the date in the address, or else of the latest date on which attendance can be taken. */
 export const useSheet = (course, roll) => {
   const today = useToday();
-  useReadAgainEachDay();
   // Midnight, or a corrected clock, must not turn the page under the user's hand.
   const [openedOn] = useState(today < course.startDate ? course.startDate : today);
   const { filters, setFilters } = useAddressFilters([], ['sessionDate']);

@@ -1,11 +1,10 @@
-import { FRESH } from '../../hooks/useFreshRead';
 import { useRead } from '../../hooks/useRead';
 import { Loaded, Screen, useLanguage } from '../ui';
 import ArchiveCard from './ArchiveCard';
 import SnapshotCard from './SnapshotCard';
 import SnapshotList from './SnapshotList';
 
-const WATCHING = { ...FRESH, refetchInterval: ({ state }) => (state.data?.running ? 1000 : 60_000) };
+const WATCHING = { refetchInterval: ({ state }) => (state.data?.running ? 1000 : 60_000) };
 
 // How the nightly snapshots are doing, and a full copy to take away.
 const BackupsScreen = () => {

@@ -3,18 +3,18 @@ import { useMayChange } from '../courses/useMayChange';
 import { ActionRow, Columns, Notice, Rows, useLanguage } from '../ui';
 import CompletionCard from './CompletionCard';
 import HeadCountRow from './HeadCountRow';
-import { gainText, scoreText } from './scoreWords';
+import { gainText } from './scoreWords';
 
 // A course's results as a whole, above its roll.
 const ResultsSummary = ({ course, results, flaggedCount }) => {
-  const { t, language } = useLanguage();
+  const { t, format } = useLanguage();
   const mayChange = useMayChange(course);
 
   const describeMeans = ({ gain, before, after }) =>
     t('scores.means', {
-      gain: gainText(gain, language),
-      before: scoreText(before, language),
-      after: scoreText(after, language),
+      gain: gainText(gain, format),
+      before: format.score(before),
+      after: format.score(after),
     });
 
   const measures = (

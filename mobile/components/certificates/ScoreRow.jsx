@@ -4,11 +4,10 @@ import { SCORE_FIELDS } from '../../../common/rules/results.js';
 import { colors, space } from '../../config/theme';
 import { Text, TextField, useLanguage } from '../ui';
 import { faultyFields } from './scoreEdits';
-import { scoreText } from './scoreWords';
 
 // One student's two scores. `onInput` is handed each input, and `onMove` the cell to go to next.
 const ScoreRow = ({ student, index, edit, onType, onInput, onMove }) => {
-  const { t, language, format } = useLanguage();
+  const { t, format } = useLanguage();
   const faults = faultyFields(edit);
 
   const note = (tone, words) => (
@@ -17,7 +16,7 @@ const ScoreRow = ({ student, index, edit, onType, onInput, onMove }) => {
     </Text>
   );
   const describeTheirs = ({ scoreBefore, scoreAfter }) =>
-    t('scores.savedElsewhere', { before: scoreText(scoreBefore, language), after: scoreText(scoreAfter, language) });
+    t('scores.savedElsewhere', { before: format.score(scoreBefore), after: format.score(scoreAfter) });
 
   return (
     <View style={scoreStyles.row}>
@@ -33,7 +32,7 @@ const ScoreRow = ({ student, index, edit, onType, onInput, onMove }) => {
             blurOnSubmit={false}
             maxLength={6}
             invalid={faults.includes(field)}
-            value={edit?.[field] ?? scoreText(student[field], language, '')}
+            value={edit?.[field] ?? (student[field] === null ? '' : format.score(student[field]))}
             onChange={(typed) => onType(student, field, typed)}
             onSubmitEditing={() => onMove(index + 1, field)}
             style={scoreStyles.cell}

@@ -20,6 +20,7 @@ const UndertakingField = ({ language, value, onChange, ...input }) => {
         {...input}
         multiline
         rows={12}
+        language={language}
         aria-label={t('certificateSettings.undertaking')}
         hint={t('certificateSettings.placeholders')}
         value={value}

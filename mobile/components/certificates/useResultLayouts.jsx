@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { SCORE_FIELDS } from '../../../common/rules/results.js';
 import { Badge, useLanguage } from '../ui';
-import { gainText, scoreText } from './scoreWords';
+import { gainText } from './scoreWords';
 import StandingBadge from './StandingBadge';
 
 /** The `card` and `columns` of a course's results. Scores get columns only once there are some. */
 export const useResultLayouts = ({ settled, sessionCount, items }) => {
-  const { t, language, format } = useLanguage();
+  const { t, format } = useLanguage();
   const hasScores = items.some((item) => SCORE_FIELDS.some((field) => item[field] !== null));
 
   return useMemo(() => {
@@ -18,7 +18,7 @@ export const useResultLayouts = ({ settled, sessionCount, items }) => {
     const scoreColumn = (key) => ({
       key,
       title: t(`scores.${key}`),
-      render: (item) => (key === 'gain' ? gainText : scoreText)(item[key], language),
+      render: (item) => (key === 'gain' ? gainText(item.gain, format) : format.score(item[key])),
     });
 
     return {
@@ -26,7 +26,7 @@ export const useResultLayouts = ({ settled, sessionCount, items }) => {
         title: item.fullName,
         note: format.parts(
           t('results.attended', share(item)),
-          item.gain !== null && `${t('scores.gain')}\u00A0${gainText(item.gain, language)}`,
+          item.gain !== null && `${t('scores.gain')}\u00A0${gainText(item.gain, format)}`,
         ),
         end: outcome(item),
       }),
@@ -37,5 +37,5 @@ export const useResultLayouts = ({ settled, sessionCount, items }) => {
         { key: 'standing', title: t('documentKind.certificate'), flex: 2, render: outcome },
       ],
     };
-  }, [t, language, format, settled, sessionCount, hasScores]);
+  }, [t, format, settled, sessionCount, hasScores]);
 };

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
-import { useReadAgainEachDay } from '../../hooks/useReadAgainEachDay';
 import { refresh } from '../../stores/register';
 import InterruptedSheets from '../attendance/InterruptedSheets';
 import { Button, Columns, Notice, Screen, Tabs, useIsWide, useLanguage } from '../ui';
@@ -20,7 +19,6 @@ const TABS = [
 // A course's facts, its people and sessions, and what can be done with it.
 const CourseDetail = ({ course }) => {
   const { t, format } = useLanguage();
-  useReadAgainEachDay();
   const isWide = useIsWide();
   const mayChange = useMayChange(course);
   const { filters, setFilters } = useAddressFilters([], ['tab']);

@@ -17,9 +17,7 @@ const PAPER_SETTINGS = { icon: ({ name, size, color }) => <Icon name={name} size
 // What surrounds every screen: themes, direction, the sidebar at desk width, questions and toasts.
 const Shell = ({ children }) => {
   const isWide = useIsWide();
-  const [group, tab = 'index'] = useSegments();
-  const isSigningIn = group === '(auth)';
-  const isAboveTabs = group !== '(tabs)';
+  const isSigningIn = useSegments()[0] === '(auth)';
 
   return (
     <GestureRoot style={styles.page}>
@@ -28,7 +26,7 @@ const Shell = ({ children }) => {
           <ThemeProvider value={navigationTheme}>
             <StatusBar style={isDark || isSigningIn ? 'light' : 'dark'} />
             <View style={styles.columns}>
-              {isWide && !isSigningIn && <Sidebar current={isAboveTabs ? group : tab} isAboveTabs={isAboveTabs} />}
+              {isWide && !isSigningIn && <Sidebar />}
               <View role="main" style={styles.page}>
                 {children}
                 <UpdateNotice />

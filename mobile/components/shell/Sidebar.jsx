@@ -1,13 +1,16 @@
-import { router } from 'expo-router';
+import { router, useGlobalSearchParams, useSegments } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { Brand, Icon, Text, Touchable, useLanguage } from '../ui';
-import { SECTIONS } from './sections';
+import { sectionOf, SECTIONS } from './sections';
 
 // The sections at desk width.
-const Sidebar = ({ current, isAboveTabs }) => {
+const Sidebar = () => {
   const { t } = useLanguage();
+  const segments = useSegments();
+  const current = sectionOf(segments, useGlobalSearchParams());
+  const isAboveTabs = segments[0] !== '(tabs)';
   // Closing the screens above the tabs lets a form with unsaved changes ask first.
   const open = (path) => (isAboveTabs ? router.dismissTo(path) : router.navigate(path));
 

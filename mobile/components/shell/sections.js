@@ -11,3 +11,13 @@ export const SECTIONS = [
   { route: 'teachers', path: '/teachers', label: 'tabs.teachers', icon: 'school-outline' },
   { route: 'settings', path: '/settings', label: 'tabs.settings', icon: 'settings-outline' },
 ];
+
+/** The section that a screen belongs to, from its address: the one that it is opened from. */
+export const sectionOf = ([first, second], { studentId, courseId }) => {
+  if (first === '(tabs)') return second ?? 'index';
+  if (first === 'reports') return 'index';
+  if (first === 'import' && second === 'students') return 'students';
+  if (first === 'history' && studentId) return 'students';
+  if (first === 'history' && courseId) return 'courses';
+  return ['duplicates', 'help', 'history', 'import', 'review', 'sync'].includes(first) ? 'settings' : first;
+};

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { toDate, toDay } from '../../services/format';
+import { toDate, toDay } from '../../../common/locales/format.js';
 import { useLanguage } from '../../stores/languageStore';
 import Calendar from './Calendar';
 import Field from './Field';

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { isRightToLeft } from '../../../common/locales/index.js';
 import { colors, shadows, sizes, space } from '../../config/theme';
 import { useLanguage } from '../../stores/languageStore';
 import Icon from './Icon';
 import { inputStyles } from './inputStyles';
 
-// The outlined box that every typed input shares.
-const InputBox = ({ icon, end, invalid, disabled, multiline, onFocus, onBlur, style, ...props }) => {
-  const { isRtl } = useLanguage();
+// The outlined box that every typed input shares. `language` is that of its text, when not the screen's.
+const InputBox = ({ icon, end, invalid, disabled, multiline, language, onFocus, onBlur, style, ...props }) => {
+  const isRtl = useLanguage((screen) => isRightToLeft(language ?? screen.language));
   const [isFocused, setFocused] = useState(false);
 
   const track = (focused, listener) => (event) => {

@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useLanguage } from '../../stores/languageStore';
 import Button from './Button';
+import { goBack } from './goBack';
 import IconButton from './IconButton';
 import Text from './Text';
-
-const goBack = (fallback) => (router.canGoBack() ? router.back() : router.replace(fallback));
 
 // The top of a Screen: a white bar with icons on a phone, a page heading with labelled buttons at desk width.
 const ScreenHeader = ({ title, subtitle, back, actions, primaryAction, end, style }) => {

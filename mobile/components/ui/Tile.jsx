@@ -21,12 +21,12 @@ const Tile = ({ icon, figure, label, note, onPress }) => {
         <Text variant="note" tone="quiet">
           {label}
         </Text>
-        {Boolean(note) && (
-          <Text variant="caption" tone="quiet">
-            {note}
-          </Text>
-        )}
       </View>
+      {Boolean(note) && (
+        <Text variant="caption" tone="quiet" style={styles.note}>
+          {note}
+        </Text>
+      )}
     </Frame>
   );
 };
@@ -37,14 +37,16 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    gap: 10,
+    alignContent: 'flex-start',
+    alignItems: 'flex-start',
+    columnGap: 10,
+    rowGap: space.xs,
     padding: space.md,
   },
-  wideTile: { gap: space.lg, padding: space.lg },
-  plate: { padding: 9, borderRadius: 10, backgroundColor: colors.infoTint },
+  wideTile: { columnGap: space.lg, padding: space.lg },
+  plate: { marginTop: 6, padding: 9, borderRadius: 10, backgroundColor: colors.infoTint },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
+  note: { width: '100%' },
 });
 
 export default Tile;

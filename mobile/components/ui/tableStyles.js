@@ -11,5 +11,5 @@ export const tableStyles = StyleSheet.create({
     padding: 10,
     outlineOffset: -2,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });
