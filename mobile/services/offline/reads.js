@@ -1,9 +1,12 @@
 import { SHARED_READS } from '../../../common/queries/index.js';
 import { findRow } from '../../../common/queries/rows.js';
+import { typedPersonSchema } from '../../../common/rules/duplicates.js';
 import { validate } from '../../../common/rules/fields.js';
 import { filterSchema } from '../../../common/rules/filters.js';
 
 const READS_OF_MARKS = ['/courses/:id/sessions', '/courses/:id/attendance'];
+// Every other read takes a list's filters.
+const QUERY_SCHEMAS = { '/likely-matches': typedPersonSchema };
 
 const splitParams = (route, params) => {
   const [named, query] = [{}, { ...params }];
@@ -22,7 +25,7 @@ export const readFromServer = async (request, route, params) => {
 
 export const readFromCopy = async (db, route, params, now) => {
   const { named, query } = splitParams(route, params);
-  return SHARED_READS[route](db, { ...validate(filterSchema, query), ...named }, now);
+  return SHARED_READS[route](db, { ...validate(QUERY_SCHEMAS[route] ?? filterSchema, query), ...named }, now);
 };
 
 /** A device has no marks for an archived course. */
