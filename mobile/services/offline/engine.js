@@ -13,7 +13,7 @@ import { ensureLaid } from './replay.js';
 import { replaceHeld, retryHeld } from './review.js';
 import { createSender } from './sender.js';
 import { ignore, oneAtATime, waitAtMost } from './tasks.js';
-import { withNewIds } from './writeKinds.js';
+import { partsOf, withNewIds } from './writeKinds.js';
 
 const SERVER_ROWS = 'rows that only the server has';
 const WRITES_PER_REPORT = 10;
@@ -122,7 +122,7 @@ export const openEngine = async ({ onUser, requestSync, formPatience = 8000, ...
         for (const write of writes) positions.push(await enqueue(tx, write));
         return positions;
       };
-      const queued = await submit(queueAll, { hasForm: true });
+      const queued = await submit(queueAll, { partsInForm: writes.flatMap(partsOf).length });
       return writes.map(({ input }) => ({ id: input.id, queued }));
     },
 

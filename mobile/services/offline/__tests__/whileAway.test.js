@@ -36,6 +36,19 @@ test('its course is archived: only that sheet waits, and it goes when the course
   expect(await field.marks(day(-1), finished)).toEqual({ [awa.id]: 'present' });
 });
 
+test('its course is archived: a refused sheet that corrects a waiting one stays under review with it', async () => {
+  const { awa, binta } = field;
+  const finished = await field.make.course({ students: [awa, binta], endDate: day(-1) });
+  const phone = await field.phone('serverError');
+  const mark = (statuses) => takeAttendance(phone, finished, statuses, { sessionDate: day(-1) });
+  await mark({ [awa.id]: 'present' });
+  await bodyOf(field.admin.post(`/courses/${finished.id}/archive`));
+  phone.network = 'up';
+
+  await expect(mark({ [awa.id]: 'excused', [binta.id]: 'absent' })).rejects.toMatchObject({ held: true });
+  expect(phone.held.flatMap(({ input }) => input.records)).toMatchObject([{ status: 'excused' }, { status: 'absent' }]);
+});
+
 test('a village is deleted: its walk-in waits as one case, and choosing another village sends all of it', async () => {
   const { village } = await field.make.place();
   const phone = await field.phone('down');
