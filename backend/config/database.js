@@ -9,6 +9,9 @@ const WRITER_PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
   'secure_delete = FAST',
+  // Each write has a savepoint, whose journal would otherwise go to a file.
+  'temp_store = MEMORY',
+  'cache_size = -96000',
   // Or the log would keep for good the size that an import or a restore gave it.
   'journal_size_limit = 67108864',
 ];

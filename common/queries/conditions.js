@@ -35,7 +35,10 @@ export const hasWords = (column, search) => {
 export const inRegion = async (db, table, regionId) => {
   const region = await db.selectFrom('regions').select('level').where('id', '=', regionId).executeTakeFirst();
   if (!region || (table === 'regions' && region.level === 'village')) return NOTHING;
-  return sql`${sql.ref(`${table}.${region.level}Id`)} = ${regionId}`;
+  const liesIn = (rows) => sql`${sql.ref(`${rows}.${region.level}Id`)} = ${regionId}`;
+  // Students are indexed by state and by village only, since each index slows an import and a first download.
+  const isIndexed = table !== 'students' || ['state', 'village'].includes(region.level);
+  return isIndexed ? liesIn(table) : sql`students.villageId in (select id from regions where ${liesIn('regions')})`;
 };
 
 /** Adds the conditions that are present, so that a list of them can be written with `&&`. */

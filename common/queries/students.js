@@ -49,8 +49,14 @@ export const studentConditions = async (
 export const inListOrder = (query, params) =>
   sorted(query, SORTS, params).orderBy('students.nameKey').orderBy('students.id');
 
+// The + keeps SQLite off the specialty's index, from which it would fetch and sort a fifth of the register.
+const listConditions = async (db, { specialtyId, ...params }) => [
+  ...(await studentConditions(db, params)),
+  specialtyId && (params.regionId ? sql`specialtyId = ${specialtyId}` : sql`+specialtyId = ${specialtyId}`),
+];
+
 export const listStudents = async (db, params) =>
-  pageOf(whereAll(db.selectFrom('students'), await studentConditions(db, params)), params, async (page) => {
+  pageOf(whereAll(db.selectFrom('students'), await listConditions(db, params)), params, async (page) => {
     // Ids first: sorting whole rows, each with its subqueries, is several times slower.
     const ids = inListOrder(page, params).select('students.id').as('page');
     const rows = await inListOrder(db.selectFrom(ids).innerJoin('students', 'students.id', 'page.id'), params)

@@ -90,13 +90,13 @@ const TABLES = {
       updatedAt,
     },
     indexes: [
+      // A name search scans the narrow one. The wide one pages and filters a list without touching the table.
       ['nameKey'],
+      ['nameKey', 'id', 'nationalId', 'gender', 'specialtyId', 'extraSpecialtyId'],
       // Not unique: a device shows its unsent student even after a pull brings another with that ID.
       ['nationalId'],
       ['phone'],
       ['villageId'],
-      ['municipalityId'],
-      ['departmentId'],
       ['cooperativeId'],
       // The dashboard reads these two without touching the table.
       ['specialtyId', 'gender', 'presentCount', 'absentCount'],
