@@ -15,7 +15,7 @@ const NO_LISTS = { items: [], regions: [], cooperatives: [], specialties: [], su
 const LAYOUT = { sheets: [], encoding: 'UTF-8', headerRow: 1, dateOrder: 'dmy', columns: [], missing: [] };
 
 const answerOf = (created) => ({
-  ...{ created, existing: 0, failed: 1, notices: [], skipped: [], unknown: [], layout: LAYOUT },
+  ...{ created, existing: 0, failed: 1, notices: [], skipped: [], unknown: [], likely: [], layout: LAYOUT },
   problems: [{ row: 3, column: '', field: null, message: 'Too many cells' }],
 });
 
