@@ -6,6 +6,7 @@ import { findRow } from '../../../common/queries/rows.js';
  */
 export const NO_COPY = {
   cursor: null,
+  stamp: 0,
   isComplete: false,
   isLaid: false,
   isReviewed: false,

@@ -37,10 +37,10 @@ const untouchedBy = async (db, { fullName, id, updatedAt, ...fields }) => {
 };
 
 /** Gives the cleaned `values`, with the `refusal` if it is one that belongs under review. Any other is thrown. */
-const checkOnCopy = async (tx, { kind, input }, isComplete) => {
+const checkOnCopy = async (tx, { kind, input }, canVouch) => {
   const clean = async (fields) => WRITE_KINDS[kind].clean(fields, await todayOf(tx.db, tx.now));
-  const current = await withCopyVersions(tx, { kind, input }, isComplete);
-  if (!isComplete) return { values: await clean(current) };
+  const current = await withCopyVersions(tx, { kind, input }, canVouch);
+  if (!canVouch) return { values: await clean(current) };
   try {
     return { values: await QUEUED_WRITES[kind].check(tx, current) };
   } catch (refusal) {
@@ -53,10 +53,10 @@ const checkOnCopy = async (tx, { kind, input }, isComplete) => {
 const oneByOne = (values) => values.studentIds?.map((id) => ({ ...values, studentIds: [id] })) ?? [values];
 
 /** Checks a write, queues it last or at its given `position`, and shows it in the copy. Gives that position. */
-export const enqueue = async (tx, { kind, input, position }) => {
+export const enqueue = async (tx, { kind, input, position, isCopyBehind }) => {
   const { isComplete, syncedAt, lastPosition } = await readCopyState(tx);
   if (isComplete) await ensureLaid(tx);
-  const { values, refusal } = await checkOnCopy(tx, { kind, input }, isComplete);
+  const { values, refusal } = await checkOnCopy(tx, { kind, input }, isComplete && !isCopyBehind);
   const next = lastPosition + 1;
   await changeCopyState(tx, { lastPosition: next, isLaid: isComplete });
 

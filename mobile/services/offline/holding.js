@@ -1,6 +1,6 @@
 import { Refusal } from '../../../common/rules/refusal.js';
 import { QUEUED_WRITES } from '../../../common/writes/index.js';
-import { changeCopyState } from './copyState.js';
+import { changeCopyState, readCopyState } from './copyState.js';
 import { changeWrite, insertWrite, listWrites, narrowWrite } from './queue.js';
 import { readEdits, runUpTo, withCopyVersions } from './versions.js';
 import { mapParts, partsOf } from './writeKinds.js';
@@ -10,7 +10,8 @@ export const CONFLICT = 'updated_elsewhere';
 // The copy cannot tell when these are put right.
 const LEFT_TO_THE_USER = ['date_unconfirmed', 'not_in_backup', 'id_taken'];
 
-const reasonOf = ({ status = 409, code, values, fieldCodes, current, rows }) => ({
+const reasonOf = ({ status = 409, code, values, fieldCodes, current, rows, stamp }) => ({
+  stamp,
   status,
   code,
   values,
@@ -59,10 +60,13 @@ const refusalByCopy = async (tx, write) => {
   }
 };
 
+/** Until a pull reaches a refusal, the copy cannot see its cause. */
+export const isAheadOfCopy = async (tx, { refusal }) => refusal.stamp > (await readCopyState(tx)).stamp;
+
 /** Releases a held write once the copy shows that its cause is gone. A conflict only learns the server's latest. */
 export const reconsiderWrite = async (tx, write) => {
   const { code } = write.refusal;
-  if (LEFT_TO_THE_USER.includes(code)) return write;
+  if (LEFT_TO_THE_USER.includes(code) || (await isAheadOfCopy(tx, write))) return write;
   const refusal = await refusalByCopy(tx, write);
   if (code === CONFLICT) return refusal ? changeWrite(tx, write, { refusal: reasonOf(refusal) }) : write;
   return refusal?.code === code ? write : releaseWrite(tx, write);

@@ -16,7 +16,15 @@ const land = async (tx, batches, { cursor, stamp, user }) => {
   const isNewDay = before.syncedAt?.slice(0, 10) !== tx.now.slice(0, 10);
   const isDue = isNewDay || !before.isReviewed || before.role !== user.role;
   const { now: syncedAt, clockOffset } = tx;
-  await changeCopyState(tx, { cursor, syncedAt, clockOffset, role: user.role, isComplete: true, isReviewed: true });
+  await changeCopyState(tx, {
+    cursor,
+    stamp,
+    syncedAt,
+    clockOffset,
+    role: user.role,
+    isComplete: true,
+    isReviewed: true,
+  });
   if (batches.length === 0 && reached.length === 0 && !isDue) return 0;
 
   await liftOverlay(tx);

@@ -1,6 +1,7 @@
+import { Refusal } from '../../../common/rules/refusal.js';
 import { changeCopyState, readCopyState } from './copyState.js';
 import { enqueue } from './enqueue.js';
-import { releaseWrite } from './holding.js';
+import { CONFLICT, isAheadOfCopy, releaseWrite } from './holding.js';
 import { liftOverlay } from './overlay.js';
 import { deleteWrites, listWrites } from './queue.js';
 import { replayQueue } from './replay.js';
@@ -16,12 +17,16 @@ export const retryHeld = async (tx, ids) => {
 
 /** Queues `change(write)`, one `{ kind, input }` or several, instead of each held write. What waited on them follows. */
 export const replaceHeld = async (tx, ids, change) => {
+  const writes = await listWrites(tx, { id: ids, state: 'held' });
+  // A pull has just released one, so this change could only be lost.
+  if (writes.length < ids.length) throw new Refusal(409, CONFLICT);
   const positions = [];
-  for (const held of await listWrites(tx, { id: ids, state: 'held' })) {
+  for (const held of writes) {
+    const isCopyBehind = await isAheadOfCopy(tx, held);
     await deleteWrites(tx, { id: held.id });
     // A registration stays ahead of the writes that name its student.
     const position = held.kind === 'createStudent' ? held.position : undefined;
-    for (const write of [change(held)].flat()) positions.push(await enqueue(tx, { ...write, position }));
+    for (const write of [change(held)].flat()) positions.push(await enqueue(tx, { ...write, position, isCopyBehind }));
   }
   await liftOverlay(tx);
   await replayQueue(tx, { reconsider: (await readCopyState(tx)).isComplete });

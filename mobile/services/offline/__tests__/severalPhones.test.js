@@ -135,6 +135,22 @@ test('applying mine keeps what someone else put in the fields that I left alone'
   });
 });
 
+test('mine can be applied before a pull has brought the other edit, and that releases nothing else', async () => {
+  const phone = await field.phone('down');
+  await editStudent(phone, field.awa, { fullName: 'Awa Mine' });
+  await editStudent(phone, field.binta, { nationalId: '77' });
+  await amend(field, `/students/${field.awa.id}`, { fullName: 'Awa Theirs', nationalId: '77' });
+  phone.network = ({ url }) => (url === '/changes' ? 'down' : 'up');
+  await expect(phone.sync()).rejects.toMatchObject({ code: 'no_connection' });
+
+  const conflict = phone.heldIds().slice(0, 1);
+  await phone.replace(conflict, overServers);
+  expect(phone.reasons()).toEqual(['updateStudent: national_id_taken']);
+  await expect(phone.replace(conflict, overServers)).rejects.toMatchObject({ code: 'updated_elsewhere' });
+  await phone.reconnect();
+  expect(await field.names()).toContain('Awa Mine');
+});
+
 test('a changed mark whose session was deleted meanwhile is a conflict, not a new session', async () => {
   const { awa, course } = field;
   await field.make.session(course, day(), [awa], ['absent']);
