@@ -35,7 +35,8 @@ export const pageOfList = (items, params) => {
  */
 export const pageOf = async (query, params, readItems) => {
   const { pageSize, offset } = boundsOf(params);
-  const items = await readItems(query.limit(pageSize).offset(offset));
+  // SQLite plans a statement anew each time that its limit is a parameter.
+  const items = await readItems(query.limit(sql.lit(Number(pageSize))).offset(offset));
   const isLastPage = items.length < pageSize && (items.length > 0 || offset === 0);
   return { items, total: isLastPage ? offset + items.length : await countOf(query) };
 };

@@ -27,10 +27,27 @@ const matchesSearch = (search) => {
   return sql`(${byName} or ${contains('students.nationalId', nationalId)})`;
 };
 
-export const presentStudent = ({ nameKey, stamp, ...row }) => ({
-  ...row,
+export const presentStudent = (row) => ({
+  id: row.id,
+  fullName: row.fullName,
+  gender: row.gender,
+  birthDate: row.birthDate,
   birthYearOnly: Boolean(row.birthYearOnly),
+  nationalId: row.nationalId,
+  phone: row.phone,
+  villageId: row.villageId,
+  stateId: row.stateId,
+  departmentId: row.departmentId,
+  municipalityId: row.municipalityId,
+  cooperativeId: row.cooperativeId,
+  specialtyId: row.specialtyId,
+  extraSpecialtyId: row.extraSpecialtyId,
+  presentCount: row.presentCount,
+  absentCount: row.absentCount,
+  excusedCount: row.excusedCount,
   attendanceRate: attendanceRate(row.presentCount, row.absentCount),
+  createdBy: row.createdBy,
+  updatedAt: row.updatedAt,
 });
 
 export const presentDocument = ({ fileKey, stamp, ...document }) => document;
@@ -64,7 +81,10 @@ export const listStudents = async (db, params) =>
       .select([courseCount.as('courseCount'), documentKinds.as('documentKinds')])
       .execute();
     return rows.map((row) =>
-      Object.assign(presentStudent(row), { documentKinds: row.documentKinds?.split(',') ?? [] }),
+      Object.assign(presentStudent(row), {
+        courseCount: row.courseCount,
+        documentKinds: row.documentKinds?.split(',') ?? [],
+      }),
     );
   });
 

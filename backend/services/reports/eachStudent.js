@@ -1,7 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { whereAll } from '../../../common/queries/conditions.js';
 import { inListOrder, studentConditions } from '../../../common/queries/students.js';
+import { giveWayToWrites } from '../../config/givingWay.js';
 
 const PAGE_ROWS = 1000;
 
@@ -11,7 +11,7 @@ const laterById = ({ id }) => sql`id > ${id}`;
 async function* pagesOf(query, later, pageRows) {
   let page = [];
   do {
-    await nextTurn();
+    await giveWayToWrites();
     page = await whereAll(query, page.slice(-1).map(later)).limit(pageRows).execute();
     yield page;
   } while (page.length === pageRows);

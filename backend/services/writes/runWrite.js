@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { createWriter, perStatement } from '../../../common/writes/writer.js';
-import { givingWay } from '../../config/givingWay.js';
+import { givingWay, withRightOfWay } from '../../config/givingWay.js';
 import { removeReleasedFiles } from '../fileStore.js';
 import { eraseFromHistory, recordHistory } from './history.js';
 import { eraseFromAnswers, findAnswer, storeAnswer } from './storedAnswers.js';
@@ -38,38 +38,38 @@ const attempt = async (tx, status, work) => {
   }
 };
 
+const writeOnce = async (db, { user, writeKey, epoch, status = 200 }, work) => {
+  const state = await takeStamp(db);
+  if (epoch && epoch !== state.epoch) throw new Refusal(409, 'other_epoch');
+  const earlier = writeKey && (await findAnswer(db, user, writeKey));
+  if (earlier) return earlier;
+
+  const events = [];
+  const writer = createWriter(db, {
+    stamp: state.stamp,
+    now: new Date().toISOString(),
+    userId: user?.id ?? null,
+    newId: randomUUID,
+  });
+  const tx = {
+    ...writer,
+    user,
+    events,
+    note: (action, entity, details) => events.push({ action, entity, ...details }),
+  };
+  const outcome = { ...(await attempt(tx, status, work)), stamp: state.stamp };
+  if (writeKey) await storeAnswer(db, user, writeKey, outcome);
+  return outcome;
+};
+
 /**
  * Every write on the server goes through here, so that none can miss its stamp, tombstones, history or key.
  * `work(tx)` gets the writer of `common/writes`, with `user` and `note(action, entity, details)` for what changes no row.
  * Gives `{ status, body, stamp }`.
  */
-export const answerWrite = async (site, { user, writeKey, epoch, status = 200 }, work) => {
-  const { changes = [], ...answer } = await site.db
-    .withPlugin(givingWay())
-    .transaction()
-    .execute(async (db) => {
-      const state = await takeStamp(db);
-      if (epoch && epoch !== state.epoch) throw new Refusal(409, 'other_epoch');
-      const earlier = writeKey && (await findAnswer(db, user, writeKey));
-      if (earlier) return earlier;
-
-      const events = [];
-      const writer = createWriter(db, {
-        stamp: state.stamp,
-        now: new Date().toISOString(),
-        userId: user?.id ?? null,
-        newId: randomUUID,
-      });
-      const tx = {
-        ...writer,
-        user,
-        events,
-        note: (action, entity, details) => events.push({ action, entity, ...details }),
-      };
-      const outcome = { ...(await attempt(tx, status, work)), stamp: state.stamp };
-      if (writeKey) await storeAnswer(db, user, writeKey, outcome);
-      return outcome;
-    });
+export const answerWrite = async (site, request, work) => {
+  const transaction = site.db.withPlugin(givingWay()).transaction();
+  const { changes = [], ...answer } = await withRightOfWay(transaction.execute((db) => writeOnce(db, request, work)));
   await removeReleasedFiles(site, changes);
   return answer;
 };
