@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRead } from '../../hooks/useRead';
+import { useReference } from '../../hooks/useReference';
 import { describeError, EmptyState, Loaded, Screen, useLanguage } from '../ui';
 
 // Reads the record that the address names, for `children(record)`. A form `outlives` its record, to keep what was typed.
@@ -7,12 +8,18 @@ const RecordLoader = ({ section, outlives, children }) => {
   const { t } = useLanguage();
   const { id } = useLocalSearchParams();
   const query = useRead(`/${section}/:id`, { id });
+  // Without the lists, a village or specialty would read as left blank.
+  const lists = useReference().query;
   const isGone = query.error?.code === 'not_found';
-  if (query.data && (outlives || !isGone)) return children(query.data);
+  if (query.data && lists.data && (outlives || !isGone)) return children(query.data);
 
   return (
     <Screen title={t(`tabs.${section}`)} back={`/${section}`} width="detail">
-      {isGone ? <EmptyState icon="search-outline" title={describeError(query.error)} /> : <Loaded query={query} />}
+      {isGone ? (
+        <EmptyState icon="search-outline" title={describeError(query.error)} />
+      ) : (
+        <Loaded query={query.data ? lists : query} />
+      )}
     </Screen>
   );
 };
