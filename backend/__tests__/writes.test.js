@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { findRows } from '../../common/queries/rows.js';
 import { bodyOf } from '../../dev/apiClient.js';
+import { createItem } from '../services/referenceService.js';
+import { runWrite } from '../services/writes/runWrite.js';
 import { backendPerTest } from './support/backend.js';
 
 const api = backendPerTest();
@@ -35,6 +37,25 @@ describe('an Idempotency-Key', () => {
     expect(await bodyOf(keyed(api.clerk.post('/students', fields), 'shared'))).toEqual(mine);
     await keyed(api.clerk.post('/students', fields), 'new').expect(403);
   });
+});
+
+it('keeps the writes that share a commit apart: each has its stamp, and a fault undoes only its own', async () => {
+  const add = (name, fault) =>
+    runWrite(api.site, null, async (tx) => {
+      await createItem(tx, 'specialties', { name });
+      if (fault) throw fault;
+      return tx.stamp;
+    });
+  const [first, broken, refused, last] = await Promise.allSettled([
+    add('First'),
+    add('Broken', new Error('bug')),
+    add('first'),
+    add('Last'),
+  ]);
+
+  expect([broken.reason.message, refused.reason.code, last.value - first.value]).toEqual(['bug', 'name_taken', 3]);
+  expect(await bodyOf(api.viewer.get('/changes'))).toMatchObject({ stamp: last.value, total: 2 });
+  expect(await findRows(api.site.db, 'history', { entity: 'specialties' })).toHaveLength(2);
 });
 
 it('applies nothing that comes from another epoch', async () => {

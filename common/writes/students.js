@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import { findRow, findRows } from '../queries/rows.js';
 import { todayOf } from '../queries/settings.js';
-import { presentStudent, survivorsOf } from '../queries/students.js';
+import { presentStudent } from '../queries/students.js';
 import { validate } from '../rules/fields.js';
 import { ancestryUnder } from '../rules/reference.js';
 import { found, requireVersion, conflictOnField } from '../rules/refusal.js';
@@ -9,7 +10,12 @@ import { searchKey } from '../rules/text.js';
 import { requireExisting, requireVillage } from './checks.js';
 import { recountSessions } from './counters.js';
 
-const findSurvivor = async (db, id) => findRow(db, 'students', { id: (await survivorsOf(db, [id]))(id) });
+const findSurvivor = async (db, id) =>
+  (
+    await sql`select * from students where id = coalesce((select studentId from merges where id = ${id}), ${id})`.execute(
+      db,
+    )
+  ).rows[0];
 
 const checkFields = async ({ db, now }, input, stored) => {
   const values = validate(studentSchema, input, { today: await todayOf(db, now), storedBirthDate: stored?.birthDate });
