@@ -83,3 +83,17 @@ test('several subjects are added in a row under one specialty', async ({ page, b
   await expect(button(page, 'Rename Ponds')).toBeVisible();
   expect((await bodyOf(backend.admin.get('/subjects', { specialtyId: specialty.id }))).total).toBe(2);
 });
+
+test('a list is in the order of the names that it shows, and is searched in every language', async ({
+  page,
+  backend,
+}) => {
+  await backend.admin.post('/specialties', { name: 'Fumage', nameEn: 'Smoking' }).expect(201);
+  await backend.admin.post('/specialties', { name: 'Séchage', nameEn: 'Drying' }).expect(201);
+  await signIn(page, backend, 'admin');
+  await page.goto('/settings/specialties');
+  const names = page.getByText(/^(Smoking|Drying)$/);
+  await expect(names).toHaveText(['Drying', 'Smoking']);
+  await page.getByRole('searchbox').fill('sechage');
+  await expect(names).toHaveText(['Drying']);
+});

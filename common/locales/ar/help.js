@@ -126,7 +126,7 @@ export default {
       lostPhone: {
         title: 'تسجيل خروج هاتف مفقود',
         steps: [
-          'في صفحة [devices.title] اضغط [devices.lost] بجانب ذلك الهاتف.',
+          'في صفحة [devices.title] اضغط الزر الأحمر بجانب ذلك الهاتف، ثم [devices.revoke].',
           'يفقد حق الوصول فورًا، ويمسح نسخته من السجل عند اتصاله التالي.',
         ],
       },

@@ -127,7 +127,7 @@ export default {
       lostPhone: {
         title: 'Sign out a lost phone',
         steps: [
-          'In [devices.title], press [devices.lost] beside that phone.',
+          'In [devices.title], press the red button beside that phone, then [devices.revoke].',
           'It loses access at once, and clears its copy of the register when it next connects.',
         ],
       },

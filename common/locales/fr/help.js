@@ -126,7 +126,7 @@ export default {
       lostPhone: {
         title: 'Déconnecter un téléphone perdu',
         steps: [
-          'Dans [devices.title], appuyez sur [devices.lost] à côté de ce téléphone.',
+          'Dans [devices.title], appuyez sur le bouton rouge de ce téléphone, puis sur [devices.revoke].',
           'Il perd l’accès aussitôt, et efface sa copie du registre à son prochain contact.',
         ],
       },

@@ -8,7 +8,7 @@ import { useRead } from '../../hooks/useRead';
 const CertificateSettingsScreen = () => {
   const { t } = useLanguage();
   const queries = { settings: useRead('/settings') };
-  const frame = { title: t('certificates.title'), back: '/settings', width: 'detail' };
+  const frame = { title: t('settings.certificates'), back: '/settings', width: 'detail' };
   return (
     <RequirePermission permission="administer">
       <LoadedScreen as={CertificateSettings} frame={frame} queries={queries} />

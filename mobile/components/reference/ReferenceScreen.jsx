@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { cardSurface, sizes, space } from '../../config/theme';
-import { usePagedRead } from '../../hooks/usePagedRead';
+import { useReference } from '../../hooks/useReference';
 import RequirePermission from '../accounts/RequirePermission';
 import { EmptyState, Loaded, Screen, SearchBox, useIsWide, useLanguage } from '../ui';
 import ItemRow from './ItemRow';
 import ItemSheet from './ItemSheet';
+import { listedItems } from './listedItems';
 
 // A reference list with search, add, rename and delete. `noun` picks its words; `filters` hold until a search is typed.
 const ReferenceScreen = ({
@@ -27,7 +28,7 @@ const ReferenceScreen = ({
   const [search, setSearch] = useState('');
   const [edited, setEdited] = useState(null);
   const isSearching = Boolean(search.trim());
-  const { query, records, onEndReached } = usePagedRead(`/${table}`, isSearching ? { search } : filters);
+  const reference = useReference();
   const addAction = { label: t(`reference.add.${noun}`), icon: 'add', onPress: () => setEdited(newItem) };
 
   const empty = isSearching ? (
@@ -55,7 +56,7 @@ const ReferenceScreen = ({
           <SearchBox value={search} onChange={setSearch} placeholder={searchLabel ?? t('actions.search')} />
           {!isSearching && header}
           <FlatList
-            data={records}
+            data={listedItems(reference, table, search, filters)}
             renderItem={({ item }) => (
               <ItemRow
                 table={table}
@@ -66,8 +67,7 @@ const ReferenceScreen = ({
               />
             )}
             ItemSeparatorComponent={Separator}
-            ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-            onEndReached={onEndReached}
+            ListEmptyComponent={<Loaded query={reference.query}>{() => empty}</Loaded>}
             keyboardShouldPersistTaps="handled"
             style={styles.list}
           />
