@@ -1,0 +1,67 @@
+import { expect } from './fixtures.js';
+
+const MOST_TAB_STOPS = 80;
+
+// Runs in the page.
+const keyTowards = (target) => {
+  if (target === document.activeElement) return null;
+  const isAhead = document.activeElement.compareDocumentPosition(target) & Node.DOCUMENT_POSITION_FOLLOWING;
+  return isAhead ? 'Tab' : 'Shift+Tab';
+};
+
+const tabTo = async (control) => {
+  await expect(control).toBeEnabled();
+  const target = await control.elementHandle();
+  for (let stops = 0; stops < MOST_TAB_STOPS; stops++) {
+    const key = await target.evaluate(keyTowards);
+    if (!key) return control.page().keyboard;
+    await control.page().keyboard.press(key);
+  }
+  throw new Error(`The keyboard cannot reach ${control}`);
+};
+
+export const BY_POINTER = {
+  activate: (control) => control.click(),
+  write: (control, text) => control.fill(text),
+  select: (control, label) => control.selectOption({ label }),
+};
+
+export const BY_KEYBOARD = {
+  activate: async (control) => (await tabTo(control)).press('Enter'),
+  write: async (control, text) => (await tabTo(control)).insertText(text),
+  select: async (control, label) => (await tabTo(control)).type(label.split(' ')[0]),
+};
+
+/** Someone who uses the app with these `hands`. Controls are named by their label's key, or by a pattern. */
+export const personAt = (page, t, hands) => {
+  const find = (role, label, values) =>
+    page.getByRole(role, { name: label instanceof RegExp ? label : t(label, values), exact: true }).last();
+  const press = (label, values) => hands.activate(find('button', label, values));
+
+  return {
+    press,
+    choose: (label, role = 'radio', values) => hands.activate(find(role, label, values)),
+    write: (label, text) => hands.write(find('textbox', label), text),
+    select: (label, option) => hands.select(find('combobox', label), option),
+    open: (name) => hands.activate(find('row', name).or(find('button', name)).first()),
+    confirm: async (label) => {
+      await hands.activate(page.getByRole('dialog').getByRole('button', { name: t(label), exact: true }));
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+    },
+    sees: (label, values) => expect(page.getByText(t(label, values)).filter({ visible: true }).first()).toBeVisible(),
+    download: async (label) => (await Promise.all([page.waitForEvent('download'), press(label)]))[0].path(),
+
+    // A phone shows its tabs only once the screens above them are closed.
+    goTo: async (section) => {
+      const sections = page.getByLabel(t('shell.sections'), { exact: true }).filter({ visible: true });
+      while (!(await sections.isVisible())) {
+        const address = page.url();
+        await press('actions.back');
+        await expect(page).not.toHaveURL(address);
+      }
+      const name = t(`tabs.${section}`);
+      await hands.activate(sections.getByRole('tab', { name }).or(sections.getByRole('button', { name })));
+      await expect(page.getByRole('heading', { level: 1 })).toHaveText(name);
+    },
+  };
+};
