@@ -2,18 +2,36 @@ import { sql } from 'kysely';
 import { COPIED_TABLES, keyFromText } from '../../../common/schema/tables.js';
 import { changeCopyState, NO_COPY } from './copyState.js';
 
+// More come at once only from a download or an import, whose rows are new.
+const MOST_COMPARED = 2000;
+
 // Rows cross to SQLite as one JSON text: a statement for each would be fifteen times slower in a browser.
 const selectFrom = (rows, positions) =>
   sql`select ${sql.raw(positions.map((position) => `value ->> ${position}`).join())} from json_each(${JSON.stringify(rows)})`;
 
 const list = (columns) => sql.join(columns.map((column) => sql.id(column)));
 
+/** The columns in which any of the rows differs from the one stored. `valueOf` reads a column of a `given` row. */
+const differingColumns = async (db, table, rows, columns, valueOf) => {
+  const stored = (column) => sql.id(table, column);
+  const tests = columns.map((column) => sql`max(${stored(column)} is not ${valueOf(column)}) as ${sql.id(column)}`);
+  const sameKey = COPIED_TABLES[table].key.map((column) => sql`${stored(column)} = ${valueOf(column)}`);
+  const compared = await sql`select ${sql.join(tests)} from json_each(${JSON.stringify(rows)}) as given
+    cross join ${sql.id(table)} on ${sql.join(sameKey, sql` and `)}`.execute(db);
+  return columns.filter((column) => compared.rows[0][column]);
+};
+
 /** Adds or replaces rows given as arrays. Columns that only a newer server has are left out. */
 export const putRows = async (db, table, columns, rows) => {
   const known = (await sql`select name from pragma_table_info(${table})`.execute(db)).rows.map(({ name }) => name);
   const kept = columns.filter((column) => known.includes(column));
   const positions = kept.map((column) => columns.indexOf(column));
-  await sql`replace into ${sql.id(table)} (${list(kept)}) ${selectFrom(rows, positions)}`.execute(db);
+  const valueOf = (column) => sql.raw(`given.value ->> ${columns.indexOf(column)}`);
+  // Setting a column rewrites its indexes even when its value stays, and most changes move only counters.
+  const changed = rows.length > MOST_COMPARED ? kept : await differingColumns(db, table, rows, kept, valueOf);
+  const updates = changed.map((column) => sql`${sql.id(column)} = ${sql.id('excluded', column)}`);
+  await sql`insert into ${sql.id(table)} (${list(kept)}) ${selectFrom(rows, positions)} where true
+    on conflict do ${updates.length > 0 ? sql`update set ${sql.join(updates)}` : sql`nothing`}`.execute(db);
 };
 
 /** Deletes rows named as `{ entity, rowKey }`. Gives the tables touched. */

@@ -3,6 +3,8 @@ import { expoDialect } from './expoDialect.js';
 import { MIGRATIONS } from './migrations.js';
 
 const PRAGMAS = [
+  // In a browser, the cost of reading or writing lies in each call more than in its size.
+  'page_size = 16384',
   'journal_mode = truncate',
   'synchronous = full',
   'secure_delete = fast',

@@ -1,11 +1,13 @@
 import { CompiledQuery, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { Refusal } from '../../../common/rules/refusal.js';
+import { statementRunner } from './statements.js';
 
 const createDriver = (sqlite) => {
+  const run = statementRunner(sqlite);
   const connection = {
     async executeQuery({ sql, parameters, query }) {
       try {
-        return { rows: await sqlite.getAllAsync(sql, [...parameters]) };
+        return { rows: await run(sql, [...parameters]) };
       } catch (cause) {
         // A browser doesn't tell a full disk from any other failure to write.
         throw query.kind === 'SelectQueryNode' ? cause : new Refusal(507, 'device_storage', { cause });

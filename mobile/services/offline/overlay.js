@@ -49,7 +49,9 @@ export const layWrite = async ({ db, userId, touch }, { kind, input, savedAt, ve
 /** Puts the server's rows back. */
 export const liftOverlay = async ({ db, touch }) => {
   const covered = await db.selectFrom('coveredRows').selectAll().execute();
-  const tables = await deleteRows(db, covered);
+  const tables = [...new Set(covered.map((row) => row.entity))];
+  const added = covered.filter((row) => !row.serverRow);
+  await deleteRows(db, added);
   for (const table of tables) {
     const rows = covered.filter((row) => row.entity === table && row.serverRow).map((row) => JSON.parse(row.serverRow));
     if (rows.length > 0) await putRows(db, table, Object.keys(rows[0]), rows.map(Object.values));
