@@ -16,7 +16,9 @@ const LONG_ROLL = 12;
 
 const namesakesIn = (roll) => {
   const names = roll.map(({ fullName }) => searchKey(fullName));
-  return new Set(roll.filter((_, index) => names.indexOf(names[index]) !== names.lastIndexOf(names[index])));
+  const counts = new Map();
+  for (const name of names) counts.set(name, (counts.get(name) ?? 0) + 1);
+  return new Set(roll.filter((_, index) => counts.get(names[index]) > 1));
 };
 
 const keyOf = (row) => row.student.studentId;

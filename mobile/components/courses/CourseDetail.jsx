@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { refresh } from '../../stores/register';
 import InterruptedSheets from '../attendance/InterruptedSheets';
-import { Button, Columns, Notice, Screen, Tabs, useIsWide, useLanguage } from '../ui';
+import { BelowFold, Button, Columns, Notice, Screen, Tabs, useIsWide, useLanguage } from '../ui';
 import CourseActions from './CourseActions';
 import CourseSummary from './CourseSummary';
 import RollTab from './RollTab';
@@ -61,7 +61,11 @@ const CourseDetail = ({ course }) => {
             <tab.Content course={course} mayChange={mayChange} />
           </>
         }
-        end={<CourseActions course={course} mayChange={mayChange} />}
+        end={
+          <BelowFold>
+            <CourseActions course={course} mayChange={mayChange} />
+          </BelowFold>
+        }
       />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useCan } from '../../hooks/useCan';
-import { describeError, EmptyState, Loaded, Screen } from '../ui';
+import { describeError, EmptyState, Screen, WaitingScreen } from '../ui';
 
 // Draws `as` with its `frame` and each query's data once all have some. Unless `readable`, it is for those who may change the course.
 const LoadedScreen = ({ as: Content, frame, queries, readable }) => {
@@ -10,15 +10,12 @@ const LoadedScreen = ({ as: Content, frame, queries, readable }) => {
   const awaited = Object.values(queries).find((query) => query.data === undefined);
   const refusal = mayEdit ? data.course?.archivedAt && 'course_archived' : 'forbidden';
 
+  if (awaited) return <WaitingScreen {...frame} query={awaited} />;
   // A form that is already open stays open, so that a pull never takes away what was typed.
-  if (awaited || (refusal && !readable && !isOpen)) {
+  if (refusal && !readable && !isOpen) {
     return (
       <Screen {...frame}>
-        {awaited ? (
-          <Loaded query={awaited} />
-        ) : (
-          <EmptyState icon="lock-closed-outline" title={describeError({ code: refusal })} />
-        )}
+        <EmptyState icon="lock-closed-outline" title={describeError({ code: refusal })} />
       </Screen>
     );
   }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
-import { describeError, EmptyState, Loaded, Screen, useLanguage } from '../ui';
+import { describeError, EmptyState, Screen, useLanguage, WaitingScreen } from '../ui';
 
 // Reads the record that the address names, for `children(record)`. A form `outlives` its record, to keep what was typed.
 const RecordLoader = ({ section, outlives, children }) => {
@@ -13,13 +13,11 @@ const RecordLoader = ({ section, outlives, children }) => {
   const isGone = query.error?.code === 'not_found';
   if (query.data && lists.data && (outlives || !isGone)) return children(query.data);
 
+  const frame = { title: t(`tabs.${section}`), back: `/${section}`, width: 'detail' };
+  if (!isGone) return <WaitingScreen {...frame} query={query.data ? lists : query} />;
   return (
-    <Screen title={t(`tabs.${section}`)} back={`/${section}`} width="detail">
-      {isGone ? (
-        <EmptyState icon="search-outline" title={describeError(query.error)} />
-      ) : (
-        <Loaded query={query.data ? lists : query} />
-      )}
+    <Screen {...frame}>
+      <EmptyState icon="search-outline" title={describeError(query.error)} />
     </Screen>
   );
 };

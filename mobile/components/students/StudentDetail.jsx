@@ -4,7 +4,7 @@ import { refresh, save } from '../../stores/register';
 import StudentCertificates from '../certificates/StudentCertificates';
 import StudentDocuments from '../documents/StudentDocuments';
 import { useDeletion } from '../records/useDeletion';
-import { ActionRow, Columns, Rows, Screen, useLanguage } from '../ui';
+import { ActionRow, BelowFold, Columns, Rows, Screen, useLanguage } from '../ui';
 import { describeDeletion } from './describeDeletion';
 import StudentCourses from './StudentCourses';
 import StudentFacts from './StudentFacts';
@@ -38,7 +38,7 @@ const StudentDetail = ({ student }) => {
           </>
         }
         end={
-          <>
+          <BelowFold>
             <StudentCourses student={student} />
             <StudentCertificates student={student} />
             <Rows>
@@ -48,7 +48,7 @@ const StudentDetail = ({ student }) => {
                 onPress={() => router.push(`/history?studentId=${id}`)}
               />
             </Rows>
-          </>
+          </BelowFold>
         }
       />
     </Screen>

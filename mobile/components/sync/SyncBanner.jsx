@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, sizes, space, tones } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -66,4 +67,4 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
 });
 
-export default SyncBanner;
+export default memo(SyncBanner);

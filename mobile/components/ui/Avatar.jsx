@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar as PaperAvatar } from 'react-native-paper';
 import { colors, typography } from '../../config/theme';
@@ -20,4 +21,4 @@ const Avatar = ({ name, size = 40 }) => {
 
 const styles = StyleSheet.create({ circle: { backgroundColor: colors.infoTint }, initial: typography.strong });
 
-export default Avatar;
+export default memo(Avatar);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, tones } from '../../config/theme';
 import Icon from './Icon';
@@ -35,4 +36,4 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
 });
 
-export default Badge;
+export default memo(Badge);

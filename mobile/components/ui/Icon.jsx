@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../config/theme';
 import { useLanguage } from '../../stores/languageStore';
@@ -21,4 +22,4 @@ const Icon = ({ name, size = 20, tone = 'quiet', color = colors[tone], style }) 
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
 
-export default Icon;
+export default memo(Icon);

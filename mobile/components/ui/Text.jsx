@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { alignStart, colors, typography } from '../../config/theme';
 
@@ -10,4 +11,4 @@ const variants = StyleSheet.create(typography);
 const inks = StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])));
 const styles = StyleSheet.create({ start: { textAlign: alignStart }, center: { textAlign: 'center' } });
 
-export default Text;
+export default memo(Text);

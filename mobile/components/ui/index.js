@@ -2,6 +2,7 @@ export { default as ActionRow } from './ActionRow';
 export { default as Avatar } from './Avatar';
 export { default as Badge } from './Badge';
 export { default as BarList } from './BarList';
+export { default as BelowFold } from './BelowFold';
 export { default as Brand } from './Brand';
 export { default as Button } from './Button';
 export { default as Card } from './Card';
@@ -43,6 +44,7 @@ export { default as Text } from './Text';
 export { default as TextField } from './TextField';
 export { default as Tile } from './Tile';
 export { default as Touchable } from './Touchable';
+export { default as WaitingScreen } from './WaitingScreen';
 
 export { useAction } from '../../hooks/useAction';
 export { useIsWide } from '../../hooks/useIsWide';
