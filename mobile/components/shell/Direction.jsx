@@ -1,16 +1,15 @@
 import { LocaleDirContext } from '@react-navigation/native';
 import { router, usePathname } from 'expo-router';
 import { useLayoutEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { applyDirection } from '../../services/languageDirection';
 import { notify, useLanguage } from '../ui';
+import Directed from '../ui/Directed';
 
-// Lays out everything inside it in the language's writing direction.
+// Turns the whole app, its navigation included, to the language's writing direction.
 const Direction = ({ children }) => {
   const { language, isRtl } = useLanguage();
   const pathname = usePathname();
-  const direction = isRtl ? 'rtl' : 'ltr';
 
   const turn = useStableCallback(async () => {
     const pathBeforeReload = await applyDirection(language, pathname);
@@ -22,12 +21,10 @@ const Direction = ({ children }) => {
   }, [language, turn]);
 
   return (
-    <View dir={direction} style={styles.fill}>
-      <LocaleDirContext.Provider value={direction}>{children}</LocaleDirContext.Provider>
-    </View>
+    <Directed>
+      <LocaleDirContext.Provider value={isRtl ? 'rtl' : 'ltr'}>{children}</LocaleDirContext.Provider>
+    </Directed>
   );
 };
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 export default Direction;

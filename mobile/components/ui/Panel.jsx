@@ -4,13 +4,14 @@ import { colors, radius, shadows, space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useLanguage } from '../../stores/languageStore';
 import ButtonBar from './ButtonBar';
+import Directed from './Directed';
 import IconButton from './IconButton';
 import Text from './Text';
 import { useReturnFocus } from './useReturnFocus';
 
 // The frame under Sheet and the confirm dialog. React Native's Modal, unlike Paper's, traps focus and closes on Escape.
 const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, above, children }) => {
-  const { t, isRtl } = useLanguage();
+  const { t } = useLanguage();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   useReturnFocus();
@@ -23,40 +24,42 @@ const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, above
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" dir={isRtl ? 'rtl' : 'ltr'} style={styles.scrim}>
-        <View style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xxl }]}>
-          <View
-            aria-hidden
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={closeFromOutside}
-            style={StyleSheet.absoluteFill}
-          />
-          <View
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.panel,
-              isWide ? [styles.dialog, { maxWidth: width }] : { paddingBottom: insets.bottom },
-              tall && styles.tall,
-            ]}
-          >
-            <View style={styles.header}>
-              <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" tone="quiet" label={t('actions.close')} onPress={onClose} />
+      <Directed>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <View style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xxl }]}>
+            <View
+              aria-hidden
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={closeFromOutside}
+              style={StyleSheet.absoluteFill}
+            />
+            <View
+              onAccessibilityEscape={onClose}
+              style={[
+                styles.panel,
+                isWide ? [styles.dialog, { maxWidth: width }] : { paddingBottom: insets.bottom },
+                tall && styles.tall,
+              ]}
+            >
+              <View style={styles.header}>
+                <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton icon="close" tone="quiet" label={t('actions.close')} onPress={onClose} />
+              </View>
+              {scroll ? (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                  {children}
+                </ScrollView>
+              ) : (
+                <View style={[styles.body, styles.fitted]}>{children}</View>
+              )}
+              {footer && <ButtonBar style={styles.footer}>{footer}</ButtonBar>}
             </View>
-            {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.body, styles.fitted]}>{children}</View>
-            )}
-            {footer && <ButtonBar style={styles.footer}>{footer}</ButtonBar>}
           </View>
-        </View>
-        {above}
-      </KeyboardAvoidingView>
+          {above}
+        </KeyboardAvoidingView>
+      </Directed>
     </Modal>
   );
 };
