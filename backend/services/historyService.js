@@ -8,18 +8,16 @@ import { found } from '../../common/rules/refusal.js';
 // A date alone, or an instant, in UTC.
 const moment = () => text().matches(/^\d{4}-\d\d-\d\d(T[\d:.]+Z)?$/, 'date_invalid');
 
-const historyFilterSchema = filterSchema
-  .pick(['page', 'pageSize', 'studentId', 'courseId'])
-  .concat(
-    object({
-      userId: reference(),
-      action: text(),
-      entity: text(),
-      from: moment(),
-      before: moment(),
-      batch: wholeNumber(1, Number.MAX_SAFE_INTEGER),
-    }),
-  );
+const historyFilterSchema = filterSchema.pick(['page', 'pageSize', 'studentId', 'courseId']).concat(
+  object({
+    userId: reference(),
+    action: text(),
+    entity: text(),
+    from: moment(),
+    before: moment(),
+    batch: wholeNumber(1, Number.MAX_SAFE_INTEGER),
+  }),
+);
 
 const TEACHER_ENTITIES = ['teachers', 'courseStaff', 'evaluations'];
 

@@ -1,12 +1,11 @@
-import { findRow } from '../../common/queries/rows.js';
 import { presentStudent } from '../../common/queries/students.js';
 import { checkAndApply } from '../../common/writes/index.js';
 import { createStudent, deleteStudent, updateStudent } from '../../common/writes/students.js';
 import { claimId } from './writes/tombstones.js';
 
 const saveStudent = async (tx, write, input) => {
-  const { id } = await checkAndApply(tx, write, input);
-  return presentStudent(await findRow(tx.db, 'students', { id }));
+  await checkAndApply(tx, write, input);
+  return presentStudent({ presentCount: 0, absentCount: 0, excusedCount: 0, ...tx.changes.at(-1).after });
 };
 
 export const registerStudent = async (tx, input) =>

@@ -25,12 +25,12 @@ export const allNames = (item) => [...new Set([item.name, item.nameAr, item.name
 
 /** The ancestry columns of a record that lies in `region`. */
 export const ancestryUnder = (region) => {
-  const {
-    stateId = null,
-    departmentId = null,
-    municipalityId = null,
-  } = region ? { ...region, [`${region.level}Id`]: region.id } : {};
-  return { stateId, departmentId, municipalityId };
+  const at = (level, ancestorId = null) => (region?.level === level ? region.id : ancestorId);
+  return {
+    stateId: at('state', region?.stateId),
+    departmentId: at('department', region?.departmentId),
+    municipalityId: at('municipality', region?.municipalityId),
+  };
 };
 
 /** Turns the four lists into look-ups by id, with names in one language. */

@@ -1,19 +1,42 @@
-import { countRows, findRow } from '../queries/rows.js';
+import { sql } from 'kysely';
+import { findRow } from '../queries/rows.js';
 import { found, invalidField, Refusal } from '../rules/refusal.js';
 
-/** Refuses a field that points at a record which is not there. `ids` is one id, a list, or null. */
-export const requireExisting = async (db, table, field, ids) => {
+// A rule is `{ holds, refusal }`: a condition in SQL, and what to throw when it is false.
+
+/** The field points at records that are there. `ids` is one id, a list, or null. */
+export const pointsAt = (table, field, ids) => {
   const wanted = [ids ?? []].flat();
-  if (wanted.length > 0 && (await countRows(db, table, { id: wanted })) < wanted.length) {
-    throw invalidField(field, `missing_${table}`);
-  }
+  return (
+    wanted.length > 0 && {
+      holds: sql`(select count(*) from ${sql.table(table)} where id in (${sql.join(wanted)})) = ${wanted.length}`,
+      refusal: () => invalidField(field, `missing_${table}`),
+    }
+  );
 };
 
+export const liesInVillage = (villageId) => [
+  pointsAt('regions', 'villageId', villageId),
+  {
+    holds: sql`(select level from regions where id = ${villageId}) = 'village'`,
+    refusal: () => invalidField('villageId', 'not_a_village'),
+  },
+];
+
+/** Throws the refusal of the first rule that is broken. It takes one query, since other writes wait meanwhile. */
+export const requireAll = async (db, ...given) => {
+  const rules = given.flat().filter(Boolean);
+  if (rules.length === 0) return;
+  const cases = rules.map(({ holds }, index) => sql`when not (${holds}) then ${sql.lit(index)}`);
+  const [{ broken }] = (await sql`select case ${sql.join(cases, sql` `)} end as broken`.execute(db)).rows;
+  if (broken !== null) throw rules[broken].refusal();
+};
+
+export const requireExisting = (db, table, field, ids) => requireAll(db, pointsAt(table, field, ids));
+
 export const requireVillage = async (db, villageId) => {
-  const region = await findRow(db, 'regions', { id: villageId });
-  if (!region) throw invalidField('villageId', 'missing_regions');
-  if (region.level !== 'village') throw invalidField('villageId', 'not_a_village');
-  return region;
+  await requireAll(db, liesInVillage(villageId));
+  return findRow(db, 'regions', { id: villageId });
 };
 
 /** Gives the course's row, unless it is archived and so read-only. */

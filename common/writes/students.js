@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { findRow, findRows } from '../queries/rows.js';
+import { findRow } from '../queries/rows.js';
 import { todayOf } from '../queries/settings.js';
 import { presentStudent } from '../queries/students.js';
 import { validate } from '../rules/fields.js';
@@ -7,7 +7,7 @@ import { ancestryUnder } from '../rules/reference.js';
 import { found, requireVersion, conflictOnField } from '../rules/refusal.js';
 import { studentSchema } from '../rules/students.js';
 import { searchKey } from '../rules/text.js';
-import { requireExisting, requireVillage } from './checks.js';
+import { liesInVillage, pointsAt, requireAll } from './checks.js';
 import { recountSessions } from './counters.js';
 
 const findSurvivor = async (db, id) =>
@@ -19,12 +19,17 @@ const findSurvivor = async (db, id) =>
 
 const checkFields = async ({ db, now }, input, stored) => {
   const values = validate(studentSchema, input, { today: await todayOf(db, now), storedBirthDate: stored?.birthDate });
-  await requireVillage(db, values.villageId);
-  await requireExisting(db, 'cooperatives', 'cooperativeId', values.cooperativeId);
-  await requireExisting(db, 'specialties', 'specialtyId', values.specialtyId);
-  await requireExisting(db, 'specialties', 'extraSpecialtyId', values.extraSpecialtyId);
-  const holders = values.nationalId ? await findRows(db, 'students', { nationalId: values.nationalId }) : [];
-  if (holders.some((holder) => holder.id !== stored?.id)) throw conflictOnField('nationalId', 'national_id_taken');
+  await requireAll(
+    db,
+    liesInVillage(values.villageId),
+    pointsAt('cooperatives', 'cooperativeId', values.cooperativeId),
+    pointsAt('specialties', 'specialtyId', values.specialtyId),
+    pointsAt('specialties', 'extraSpecialtyId', values.extraSpecialtyId),
+    values.nationalId && {
+      holds: sql`not exists (select 1 from students where nationalId = ${values.nationalId} and id <> ${stored?.id ?? ''})`,
+      refusal: () => conflictOnField('nationalId', 'national_id_taken'),
+    },
+  );
   return values;
 };
 

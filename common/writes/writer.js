@@ -1,3 +1,4 @@
+import { CompiledQuery } from 'kysely';
 import { matching } from '../queries/conditions.js';
 import { findRows } from '../queries/rows.js';
 import { nextVersion } from '../rules/dates.js';
@@ -11,8 +12,20 @@ export const perStatement = (items) =>
     items.slice(part * ROWS_PER_STATEMENT, (part + 1) * ROWS_PER_STATEMENT),
   );
 
+/** Kysely builds the statement for one row only, since its cost goes by the value. */
 export const insertRows = async (db, table, rows) => {
-  for (const some of perStatement(rows)) await db.insertInto(table).values(some).execute();
+  for (const some of perStatement(rows)) {
+    const columns = Object.keys(Object.assign({}, ...some));
+    const forOne = db
+      .insertInto(table)
+      .values(Object.fromEntries(columns.map((column) => [column, null])))
+      .compile().sql;
+    const values = [];
+    for (const row of some) for (const column of columns) values.push(row[column] ?? null);
+    await db.executeQuery(
+      CompiledQuery.raw(forOne + `, ${forOne.slice(forOne.lastIndexOf('('))}`.repeat(some.length - 1), values),
+    );
+  }
 };
 
 /**
