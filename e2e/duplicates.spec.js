@@ -12,10 +12,11 @@ test('a clerk with no connection is warned of a likely match, and can look at it
   await getReadyForField(page, backend);
   await context.setOffline(true);
 
+  await page.setViewportSize({ width: 360, height: 480 });
   await page.goto('/students/new');
   await page.getByLabel('Full name').fill('Med Ahmed');
   await page.getByLabel('Phone').fill('22 00 00 01');
-  await expect(page.getByText('This person may already be registered')).toBeVisible();
+  await expect(page.getByText('This person may already be registered')).toBeInViewport();
   await page.getByRole('button', { name: /^Mohamed Ould Ahmed/ }).click();
   await page.getByRole('button', { name: 'Open the record' }).click();
   await expect(page).toHaveURL(/students\/[\da-f-]{36}/);

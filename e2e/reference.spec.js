@@ -4,7 +4,7 @@ import { expect, signIn, test } from './support/fixtures.js';
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 const add = async (page, action, name) => {
-  await button(page, action).click();
+  await button(page, action).first().click();
   await page.getByLabel('Name', { exact: true }).fill(name);
   await button(page, 'Save').click();
 };
@@ -73,7 +73,7 @@ test('several subjects are added in a row under one specialty', async ({ page, b
   const specialty = await backend.make.specialty('Fish farming');
   await signIn(page, backend, 'admin');
   await page.goto('/settings/subjects');
-  await button(page, 'Add a subject').click();
+  await button(page, 'Add a subject').first().click();
   const name = page.getByLabel('Name', { exact: true });
   await name.fill('Feeding');
   await page.getByLabel('Specialty').selectOption({ label: 'Fish farming' });

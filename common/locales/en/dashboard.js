@@ -2,7 +2,7 @@ export default {
   dashboard: {
     filtersSet: { one: '1 filter on', other: '%{count} filters on' },
     activeCourses: 'Courses',
-    archived: { one: '+ 1 archived', other: '+ %{number} archived' },
+    archived: { zero: 'None archived', one: '+ 1 archived', other: '+ %{number} archived' },
     notBy: {
       cooperative: 'Not filtered by cooperative',
       gender: 'Not filtered by gender',

@@ -2,7 +2,7 @@ export default {
   dashboard: {
     filtersSet: { one: '1 filtre actif', other: '%{count} filtres actifs' },
     activeCourses: 'Formations',
-    archived: { one: '+ %{number} archivée', other: '+ %{number} archivées' },
+    archived: { zero: 'Aucune archivée', one: '+ %{number} archivée', other: '+ %{number} archivées' },
     notBy: {
       cooperative: 'Sans filtre par coopérative',
       gender: 'Sans filtre par sexe',

@@ -1,93 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import ComparedLine, { SIDES } from '../../components/duplicates/ComparedLine';
-import { comparedLines } from '../../components/duplicates/comparedLines';
-import { Button, confirm, Grid, Loaded, notify, Rows, Screen, Text, useAction, useLanguage } from '../../components/ui';
-import { goBack } from '../../components/ui/goBack';
-import { useRead } from '../../hooks/useRead';
-import { useReference } from '../../hooks/useReference';
-import { send } from '../../stores/register';
+import RequirePermission from '../../components/accounts/RequirePermission';
+import Comparison from '../../components/duplicates/Comparison';
 
-// Two records side by side, to merge or to mark as different people.
-const CompareScreen = () => {
-  const { t, format } = useLanguage();
-  const reference = useReference();
-  const { id, otherId } = useLocalSearchParams();
-  const [isDeciding, setDeciding] = useState(false);
-  const query = useRead('/duplicates/:id/:otherId', { id, otherId }, { enabled: !isDeciding });
-  const { version, clashes } = query.data ?? {};
-  const [chosen, setChosen] = useState({});
-  const [hasTried, setHasTried] = useState(false);
-  // A choice holds only for the values that it was made on.
-  const choices = chosen.version === version ? (chosen.choices ?? {}) : {};
-
-  const decide = async (decision, body, done) => {
-    setDeciding(true);
-    try {
-      await send('post', `/duplicates/${id}/${otherId}/${decision}`, body);
-    } catch (error) {
-      setDeciding(false);
-      throw error;
-    }
-    notify.success(t(done));
-    goBack('/duplicates');
-  };
-
-  const [dismiss, isDismissing] = useAction(() => decide('dismiss', {}, 'duplicates.dismissed'));
-  const [merge, isMerging] = useAction(async () => {
-    setHasTried(true);
-    if (clashes.some(({ key }) => !choices[key])) return notify.error(t('errors.merge_undecided'));
-    const question = {
-      title: t('duplicates.confirmMerge'),
-      message: t('duplicates.mergeMessage'),
-      confirmLabel: t('duplicates.merge'),
-    };
-    if (await confirm(question)) await decide('merge', { version, choices }, 'duplicates.merged');
-  });
-
-  const footer = query.data && (
-    <>
-      <Button variant="outline" label={t('duplicates.dismiss')} loading={isDismissing} onPress={dismiss} />
-      <Button label={t('duplicates.merge')} loading={isMerging} onPress={merge} />
-    </>
-  );
-
-  return (
-    <Screen title={t('duplicates.compare')} back="/duplicates" width="form" footer={footer}>
-      <Loaded query={query}>
-        {(preview) => (
-          <>
-            {clashes.length > 0 && (
-              <Text variant="note" tone="quiet">
-                {t('duplicates.choose')}
-              </Text>
-            )}
-            <Grid wideColumns={2}>
-              {SIDES.map((side) => (
-                <Button
-                  key={side}
-                  variant="outline"
-                  label={t(`duplicates.side.${side}`)}
-                  onPress={() => router.push(`/students/${preview[side].id}`)}
-                />
-              ))}
-            </Grid>
-            <Rows>
-              {comparedLines(preview, { t, format, ...reference }).map((line) => (
-                <ComparedLine
-                  key={line.key}
-                  line={line}
-                  choice={choices[line.key]}
-                  isMissed={hasTried && line.isClash && !choices[line.key]}
-                  onChoose={(side) => setChosen({ version, choices: { ...choices, [line.key]: side } })}
-                />
-              ))}
-            </Rows>
-          </>
-        )}
-      </Loaded>
-    </Screen>
-  );
-};
+// Compares the two records that the address names.
+const CompareScreen = () => (
+  <RequirePermission permission="administer">
+    <Comparison />
+  </RequirePermission>
+);
 
 export default CompareScreen;

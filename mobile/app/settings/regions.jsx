@@ -43,7 +43,6 @@ const RegionsScreen = () => {
       opener={(region) => levelBelow(region.level) && (() => open(region.id))}
       back={parent ? () => open(parent.parentId) : '/settings'}
       actions={[importAction]}
-      emptyAction={parent ? undefined : importAction}
     />
   );
 };

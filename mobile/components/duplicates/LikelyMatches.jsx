@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { cleanNationalId, cleanPhone } from '../../../common/rules/text.js';
 import { colors, radius } from '../../config/theme';
 import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
@@ -12,7 +13,8 @@ import { ActionRow, Notice, useLanguage } from '../ui';
 import StudentPeek from './StudentPeek';
 
 // Warns, while a student is typed, of those already registered whom they are likely to be. It never blocks a save.
-const LikelyMatches = ({ control, studentId, onPick }) => {
+// Those found `byNumber`, a phone or national ID, are shown apart, since those fields are a screen below the name.
+const LikelyMatches = ({ control, studentId, byNumber = false, onPick }) => {
   const { t, format } = useLanguage();
   const reference = useReference();
   const [openId, setOpenId] = useState(null);
@@ -25,7 +27,9 @@ const LikelyMatches = ({ control, studentId, onPick }) => {
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  if (!isAsking || !data?.total) return null;
+  const sharesNumber = (other) => other.phone === cleanPhone(phone) || other.nationalId === cleanNationalId(nationalId);
+  const matches = data?.items.filter((other) => sharesNumber(other) === byNumber) ?? [];
+  if (!isAsking || matches.length === 0) return null;
 
   const action = onPick
     ? { label: t('duplicates.pickThis'), onPress: onPick }
@@ -34,7 +38,7 @@ const LikelyMatches = ({ control, studentId, onPick }) => {
   return (
     <View style={styles.warning}>
       <Notice tone="warning" icon="people-outline" title={t('duplicates.warning')} style={styles.notice} />
-      {data.items.map((student) => (
+      {matches.map((student) => (
         <ActionRow
           key={student.id}
           title={student.fullName}

@@ -24,7 +24,7 @@ const wordClash = ({ field, kind, courseTitle, sessionDate }, { t, format }) => 
       t(`documentKind.${kind}`),
       ({ uploadedAt, sizeBytes }) => format.parts(format.date(uploadedAt), format.fileSize(sizeBytes)),
     ];
-  return [format.parts(courseTitle, t(`history.field.${field}`)), String];
+  return [format.parts(courseTitle, t(`history.field.${field}`)), format.score];
 };
 
 /** A merge's preview as lines of `{ key, label, kept, other, isClash }`: each field, then the marks, scores and documents that clash. */

@@ -38,7 +38,7 @@ const ReferenceScreen = ({
       icon="list-outline"
       title={t(`reference.empty.${noun}`)}
       message={t(`reference.purpose.${table}`)}
-      action={emptyAction}
+      action={emptyAction ?? addAction}
     />
   );
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { periodName } from '../../../common/locales/reportWording.js';
 import { periodAround, spanOf } from '../../../common/rules/periodReport.js';
-import { Card, ChoiceField, Columns, IconButton, Text, useLanguage } from '../ui';
+import { Card, ChoiceField, Columns, IconButton, Text, useIsWide, useLanguage } from '../ui';
 import PeriodDates from './PeriodDates';
 
 const SPANS = ['quarter', 'year', 'dates'];
@@ -11,6 +11,7 @@ const SPANS = ['quarter', 'year', 'dates'];
 const PeriodChooser = ({ period, onChange }) => {
   const wording = useLanguage();
   const { t } = wording;
+  const isWide = useIsWide();
   const [wantsDates, setWantsDates] = useState(spanOf(period) === 'dates');
   const span = wantsDates ? 'dates' : spanOf(period);
   const step = (steps) => onChange(periodAround(span, period.from, steps));
@@ -35,6 +36,8 @@ const PeriodChooser = ({ period, onChange }) => {
       <Columns
         start={
           <ChoiceField
+            // Beside the two labelled dates, a label keeps the three in line.
+            label={isWide && span === 'dates' ? t('reports.period') : undefined}
             aria-label={t('reports.period')}
             options={SPANS.map((value) => ({ value, label: t(`reports.span.${value}`) }))}
             value={span}

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { groupName } from '../../../common/locales/reportWording.js';
 import { FIGURES } from '../../../common/rules/periodReport.js';
+import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { BarList, Card, Columns, Pill, PillRow, useLanguage } from '../ui';
 import MonthlyTrend from './MonthlyTrend';
 
@@ -8,7 +8,8 @@ import MonthlyTrend from './MonthlyTrend';
 const ReportCharts = ({ report, onOpen }) => {
   const wording = useLanguage();
   const { t } = wording;
-  const [figure, setFigure] = useState('people');
+  const { filters, setFilters } = useAddressFilters([], ['chart']);
+  const figure = FIGURES.includes(filters.chart) ? filters.chart : 'people';
 
   const chart = (breakdown) => {
     const Chart = breakdown === 'byMonth' ? MonthlyTrend : BarList;
@@ -32,7 +33,7 @@ const ReportCharts = ({ report, onOpen }) => {
             key={name}
             label={t(`reports.figure.${name}`)}
             active={name === figure}
-            onPress={() => setFigure(name)}
+            onPress={() => setFilters({ chart: name })}
           />
         ))}
       </PillRow>

@@ -49,6 +49,7 @@ const StudentFields = ({ form: { control, getFieldState, setFocus, trigger }, au
           placeholder: t('students.noExtraSpecialty'),
         })}
       />
+      <LikelyMatches byNumber control={control} studentId={studentId} onPick={onPickMatch} />
       <Columns
         start={field('nationalId', 'field.nationalId', {
           optional: true,

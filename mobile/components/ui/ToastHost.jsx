@@ -2,14 +2,12 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { shadows } from '../../config/theme';
+import { shadows, space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { clearToast, useDialogs } from '../../stores/dialogStore';
 import Notice from './Notice';
 
-const BELOW_HEADER = 68;
-
-// Shows the toast clear of the header's actions and of Save, and lets presses through it.
+// Shows the toast clear of Save and, on a phone, of the field being typed in, and lets presses through it.
 const ToastHost = () => {
   const toast = useDialogs((state) => state.toast);
   const insets = useSafeAreaInsets();
@@ -29,7 +27,7 @@ const ToastHost = () => {
         config={{ notice }}
         swipeable={false}
         position={isWide ? 'bottom' : 'top'}
-        topOffset={insets.top + BELOW_HEADER}
+        topOffset={insets.top + space.xs}
         bottomOffset={96}
       />
     </View>
@@ -38,7 +36,7 @@ const ToastHost = () => {
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFillObject, overflow: 'hidden', pointerEvents: 'none' },
-  toast: { width: '92%', maxWidth: 440, boxShadow: shadows.raised, pointerEvents: 'none' },
+  toast: { width: '96%', maxWidth: 440, minHeight: 50, boxShadow: shadows.raised, pointerEvents: 'none' },
 });
 
 export default ToastHost;
