@@ -1,7 +1,8 @@
 import { bodyOf } from '../dev/apiClient.js';
 import { day } from '../dev/records.js';
 import { expect, signIn, test } from './support/fixtures.js';
-import { getReadyForField } from './support/offline.js';
+import { faultsOf } from './support/inspection.js';
+import { getReadyForField, markOf, press } from './support/offline.js';
 
 test('a clerk with no connection is warned of a likely match, and can look at it', async ({
   page,
@@ -20,6 +21,22 @@ test('a clerk with no connection is warned of a likely match, and can look at it
   await page.getByRole('button', { name: /^Mohamed Ould Ahmed/ }).click();
   await page.getByRole('button', { name: 'Open the record' }).click();
   await expect(page).toHaveURL(/students\/[\da-f-]{36}/);
+});
+
+test('a walk-in who is already registered is marked present under their own record', async ({ page, backend }) => {
+  const student = await backend.make.student({ fullName: 'Mohamed Ould Ahmed', gender: 'male' });
+  const course = await backend.make.course({ students: [await backend.make.student()] });
+  await getReadyForField(page, backend);
+
+  await page.goto(`/courses/${course.id}/attendance`);
+  await press(page, 'Walk-in');
+  await press(page, 'Register a new person');
+  await page.getByLabel('Full name').fill('Med Ahmed');
+  await press(page, /^Mohamed Ould Ahmed/);
+  await expect(page.getByRole('button', { name: 'Use this record' })).toBeVisible();
+  expect(await faultsOf(page)).toEqual([]);
+  await press(page, 'Use this record');
+  await expect(markOf(page, student, 'Present')).toBeChecked();
 });
 
 test('an administrator merges one pair side by side, and dismisses another', async ({ page, backend }) => {

@@ -11,6 +11,7 @@ test('a student’s history shows the old and new values, and a course’s opens
   await signIn(page, backend, 'viewer');
   await page.goto(`/history?studentId=${students[0].id}`);
   await expect(page.getByRole('img', { name: 'changed to' }).locator('..')).toHaveText(/Breun.*Guiraye/);
+  await expect(page.getByRole('main')).toContainText(/Full name.*Gender.*Specialty/);
 
   await page.goto(`/history?courseId=${course.id}`);
   await page.getByRole('button', { name: 'See all 2' }).first().click();

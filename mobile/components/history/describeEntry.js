@@ -12,6 +12,8 @@ const ENUM_WORDS = {
   'regions.level': 'level',
 };
 const FLAGS = ['active', 'birthYearOnly', 'mustChangePassword'];
+// These lead an entry, in the order of their forms.
+const FIRST = ['fullName', 'name', 'title', 'kind', 'gender', 'birthDate', 'startDate', 'endDate'];
 const RENAMED = { specialtyIds: 'specialties', subjectIds: 'subjects', parentId: 'place' };
 
 // A column with no label is bookkeeping, and is not shown.
@@ -46,7 +48,7 @@ const wordValues = ({ entity, rowKey, action }, stored, wording) => {
 /** An entry's fields as `{ label, before, after }`, worded through `{ t, format, nameOf }`. */
 export const describeFields = (entry, wording) => {
   const [before, after] = [entry.oldValues, entry.newValues].map((values) => wordValues(entry, values, wording));
-  return Object.keys({ ...before, ...after })
+  return [...new Set([...FIRST, ...Object.keys({ ...before, ...after })])]
     .map((column) => ({ label: labelOf(column, wording.t), before: before[column], after: after[column] }))
     .filter((field) => field.label && (field.before || field.after));
 };

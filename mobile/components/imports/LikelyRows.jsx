@@ -16,10 +16,10 @@ const LikelyRows = ({ rows }) => {
     <ActionRow
       key={row}
       title={name}
-      note={format.parts(
+      note={[
         t('duplicates.resembles', { name: match.fullName }),
         match.id ? identityOf(reference, format, match) : t('duplicates.row', match),
-      )}
+      ].join('\n')}
       end={<Badge label={t('duplicates.row', { row })} />}
       onPress={match.id && (() => setOpenId(match.id))}
     />
@@ -33,6 +33,7 @@ const LikelyRows = ({ rows }) => {
           icon="people-outline"
           title={t('duplicates.likelyRows', { number: format.number(rows.length) })}
           message={t('duplicates.likelyRowsNote')}
+          style={{ borderRadius: 0 }}
         />
       </LongRows>
       {openId && <StudentPeek id={openId} onClose={() => setOpenId(null)} />}

@@ -2,13 +2,13 @@ import { useSync } from '../../stores/syncStore';
 import { Badge, useLanguage } from '../ui';
 import { percentOf } from './standing';
 
-const lookOf = ({ storage, isOnline, copy, unsent, held, problem }) => {
+const lookOf = ({ isOnline, copy, unsent, held, problem }) => {
   if (!isOnline) return ['offline', 'warning', 'cloud-offline-outline'];
   if (held.length > 0) return ['toReview', 'danger', 'alert-circle-outline'];
   if (problem) return ['notSynced', 'warning', 'sync-outline'];
   if (copy && !copy.isComplete) return ['downloading', 'info', 'cloud-download-outline'];
   if (unsent.length > 0) return ['sending', 'info', 'cloud-upload-outline'];
-  return [storage === 'local' ? 'upToDate' : 'online', 'success', 'cloud-done-outline'];
+  return [copy ? 'upToDate' : 'online', 'success', 'cloud-done-outline'];
 };
 
 // The state of this device in a word, for a header or a row that leads to /sync.

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -10,7 +10,7 @@ import Text from './Text';
 import { useReturnFocus } from './useReturnFocus';
 
 // The frame under Sheet and the confirm dialog. React Native's Modal, unlike Paper's, traps focus and closes on Escape.
-const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, above, children }) => {
+const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, isCovered, above, children }) => {
   const { t } = useLanguage();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
@@ -23,7 +23,15 @@ const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, above
   };
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      // On a phone the upper sheet is inside this one, and would be hidden with it.
+      aria-hidden={Platform.OS === 'web' && isCovered}
+      onRequestClose={onClose}
+    >
       <Directed>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
           <View style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xxl }]}>

@@ -1,0 +1,76 @@
+import { bodyOf } from '../../dev/apiClient.js';
+import { addDemoProgramme } from '../../dev/demoProgramme.js';
+import { day } from '../../dev/records.js';
+
+export const SIGNED_OUT_SCREENS = ['/sign-in', '/recover', '/setup'];
+
+export const NEW_PASSWORD_SCREEN = '/new-password';
+
+/** The address of every screen behind the sign-in, given the ids of the records to show. */
+export const signedInScreens = ({ student, twin, teacher, course, endedCourse, user, report }) => [
+  '/',
+  '/students',
+  '/students/new',
+  `/students/${student}`,
+  `/students/${student}/edit`,
+  '/teachers',
+  '/teachers/new',
+  `/teachers/${teacher}`,
+  `/teachers/${teacher}/edit`,
+  '/courses',
+  '/courses/new',
+  ...['', '/edit', '/enroll', '/attendance'].map((page) => `/courses/${course}${page}`),
+  ...['/evaluate', '/results', '/scores'].map((page) => `/courses/${endedCourse}${page}`),
+  `/reports?from=${day(-360)}&to=${day(0)}`,
+  `/reports/names?figure=women&from=${day(-360)}&to=${day(0)}`,
+  '/reports/kept',
+  `/reports/kept/${report}`,
+  '/duplicates',
+  `/duplicates/compare?id=${student}&otherId=${twin}`,
+  '/import/students',
+  '/import/places',
+  '/history',
+  '/sync',
+  '/review',
+  '/help',
+  '/settings',
+  ...['regions', 'cooperatives', 'specialties', 'subjects'].map((list) => `/settings/${list}`),
+  ...['language', 'password', 'organisation', 'certificates', 'devices', 'email', 'backups'].map(
+    (page) => `/settings/${page}`,
+  ),
+  '/settings/users',
+  '/settings/users/new',
+  `/settings/users/${user}`,
+  '/+not-found',
+];
+
+/** Adds the demo programme, a duplicate and a kept report, and gives the ids that `signedInScreens` takes. */
+export const fillScreens = async ({ admin, sessions }) => {
+  await addDemoProgramme(admin);
+  const list = async (path, filters) => (await bodyOf(admin.get(path, filters))).items;
+  const courses = await list('/courses');
+  const course = courses.find(({ status }) => status === 'active');
+  const [{ id: studentId }] = await list('/students', { courseId: course.id });
+  const { fullName, gender, birthDate, villageId, specialtyId } = await bodyOf(admin.get(`/students/${studentId}`));
+  const twin = await bodyOf(
+    admin.post('/students', {
+      fullName: fullName.split(' ').reverse().join(' '),
+      phone: '22000001',
+      gender,
+      birthDate,
+      villageId,
+      specialtyId,
+    }),
+  );
+  const report = await bodyOf(admin.post('/reports/kept', { from: day(-90), to: day(0) }));
+
+  return {
+    student: studentId,
+    twin: twin.id,
+    teacher: (await list('/teachers'))[0].id,
+    course: course.id,
+    endedCourse: courses.find(({ status }) => status === 'finished').id,
+    user: sessions.clerk.user.id,
+    report: report.id,
+  };
+};
