@@ -11,17 +11,21 @@ const WRITER_PRAGMAS = [
   'secure_delete = FAST',
   // Each write has a savepoint, whose journal would otherwise go to a file.
   'temp_store = MEMORY',
-  'cache_size = -96000',
+  'cache_size = -64000',
   // Or the log would keep for good the size that an import or a restore gave it.
   'journal_size_limit = 67108864',
 ];
 
 const sqliteConnection = (source) => new Database(source, { timeout: 20_000 });
 
+// A plain insert copies each page that it touches, so as to undo just itself: a gigabyte in a large import.
+// Here a failed statement always undoes its whole write.
+const withoutOwnJournal = (text) => text.replace(/^insert into/, 'insert or fail into');
+
 const overSqlite = (connection, pragmas) => {
   for (const pragma of ['cache_size = -32000', ...pragmas]) connection.pragma(pragma);
   // Kysely prepares every statement anew, which costs more than most of our queries.
-  const statements = new LRUCache({ max: 300, memoMethod: (text) => connection.prepare(text) });
+  const statements = new LRUCache({ max: 300, memoMethod: (text) => connection.prepare(withoutOwnJournal(text)) });
   const database = {
     prepare: (text) => statements.memo(text),
     close: () => connection.close(),
@@ -37,8 +41,8 @@ const openSqlite = (file) => {
   const connection = sqliteConnection(file);
   const db = overSqlite(connection, WRITER_PRAGMAS);
   // A database in memory has a single connection, so another can only read a copy.
-  const openReader = () =>
-    overSqlite(sqliteConnection(connection.memory ? connection.serialize() : file), ['query_only = ON']);
+  const openReader = (...pragmas) =>
+    overSqlite(sqliteConnection(connection.memory ? connection.serialize() : file), ['query_only = ON', ...pragmas]);
   return { engine: 'sqlite', db, reader: connection.memory ? db : openReader(), openReader };
 };
 
@@ -70,7 +74,8 @@ export const readSnapshot = ({ reader }, read) =>
 
 /** Like `readSnapshot`, but on a connection of its own, so that other requests are answered between its statements. */
 export const readAtLength = ({ openReader }, read) => {
-  const reader = openReader();
+  // A new SQLite connection has an empty cache, so it reads the system's instead.
+  const reader = openReader('mmap_size = 2000000000');
   return readSnapshot({ reader: reader.withPlugin(givingWay()) }, read).finally(() => reader.destroy());
 };
 

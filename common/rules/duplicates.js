@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { choice, GENDERS, reference, text } from './fields.js';
-import { namesAlike, parseName } from './nameLikeness.js';
+import { nameParser, namesAlike } from './nameLikeness.js';
 import { cleanNationalId, cleanPhone, latinDigits, searchKey } from './text.js';
 
 // A birth year is often a guess.
@@ -20,12 +20,6 @@ export const typedPersonSchema = object({
 
 const differ = (first, second) => Boolean(first && second) && first !== second;
 
-const describe = (person) => ({
-  person,
-  name: parseName(person.fullName),
-  year: Number(person.birthDate?.match(/^\d{4}\b/)?.[0]),
-});
-
 const canBeOnePerson = (first, second) =>
   !(Math.abs(first.year - second.year) > YEARS_APART) &&
   !differ(first.person.gender, second.person.gender) &&
@@ -34,22 +28,30 @@ const canBeOnePerson = (first, second) =>
 
 // Namesakes are common, so two people are compared only if they share a village, a phone or the very day of their birth.
 // Like names always share their first word, which keeps a town's thousands from each meeting all the others.
-const cluesOf = ({ fullName, villageId, phone, birthDate, birthYearOnly }, words) =>
+const cluesOf = ({ fullName, nameKey = searchKey(fullName), villageId, phone, birthDate, birthYearOnly }, words) =>
   [
-    ...(villageId ? words.map(({ consonants }) => villageId + consonants) : []),
-    phone,
-    birthDate?.length === 10 && !birthYearOnly && birthDate + searchKey(fullName),
+    ...(villageId ? words.map(({ consonants }) => [villageId, consonants]) : []),
+    phone && ['phone', phone],
+    birthDate?.length === 10 && !birthYearOnly && [birthDate, nameKey],
   ].filter(Boolean);
 
 /** Remembers people, and tells which of them someone is likely to be. */
 export const createMatcher = () => {
-  const byClue = new Map();
+  const parseName = nameParser();
+  const describe = (person) => ({
+    person,
+    name: parseName(person.fullName),
+    year: Number(person.birthDate?.match(/^\d{4}\b/)?.[0]),
+  });
+  const shelves = new Map();
+
+  const sharing = ([shelf, place]) => {
+    const places = shelves.get(shelf) ?? shelves.set(shelf, new Map()).get(shelf);
+    return places.get(place) ?? places.set(place, []).get(place);
+  };
 
   const remember = (described) => {
-    for (const clue of cluesOf(described.person, described.name.words)) {
-      if (!byClue.has(clue)) byClue.set(clue, []);
-      byClue.get(clue).push(described);
-    }
+    for (const clue of cluesOf(described.person, described.name.words)) sharing(clue).push(described);
   };
 
   return {
@@ -60,7 +62,7 @@ export const createMatcher = () => {
       const described = describe(person);
       const matches = new Set();
       for (const clue of cluesOf(person, described.name.words.slice(0, 1))) {
-        for (const other of byClue.get(clue) ?? []) {
+        for (const other of sharing(clue)) {
           if (matches.size === MOST_MATCHES) break;
           if (canBeOnePerson(described, other)) matches.add(other.person);
         }

@@ -1,4 +1,4 @@
-import { searchWords } from './text.js';
+import { searchKey } from './text.js';
 
 const LINEAGE = new Set([
   'ould',
@@ -76,16 +76,26 @@ const soundOf = (word) => {
   return { isArabic, spelling, consonants: letters.replace(/(.)\1+/g, '$1').replace(/(.)h$/, '$1') };
 };
 
-export const parseName = (fullName) => {
-  // "O/" and "M/" stand for Ould and Mint.
-  const typed = searchWords(fullName.replace(/(^|\s)(o|mt?)\s?\//gi, ' ould ').replace(/\./g, ' '));
-  const words = [];
-  for (const word of typed.filter((part) => !LINEAGE.has(part) && !ARTICLES.has(part))) {
-    words.push(OPENS_A_NAME.has(words.at(-1)) ? words.pop() + word : word);
-  }
-  return {
-    words: words.map((word) => soundOf(SHORT_FORMS.get(word) ?? word)),
-    hasLineage: typed.some((part) => LINEAGE.has(part)),
+const remembering = (compute) => {
+  const known = new Map();
+  return (word) => known.get(word) ?? known.set(word, compute(word)).get(word);
+};
+
+/** Gives `parseName(fullName)`. A register's names are made of few words, so it works each out once. */
+export const nameParser = () => {
+  const fold = remembering(searchKey);
+  const hear = remembering((word) => soundOf(SHORT_FORMS.get(word) ?? word));
+  return (fullName) => {
+    // "O/" and "M/" stand for Ould and Mint.
+    const typed = fullName
+      .replace(/(^|\s)(o|mt?)\s?\//gi, ' ould ')
+      .split(/[\s.,،-]+/)
+      .map(fold);
+    const words = [];
+    for (const word of typed.filter((part) => part && !LINEAGE.has(part) && !ARTICLES.has(part))) {
+      words.push(OPENS_A_NAME.has(words.at(-1)) ? words.pop() + word : word);
+    }
+    return { words: words.map(hear), hasLineage: typed.some((part) => LINEAGE.has(part)) };
   };
 };
 

@@ -86,6 +86,7 @@ const TABLES = {
       specialtyId: id,
       extraSpecialtyId: ID,
       ...markCounts,
+      firstPresentEver: DATE,
       createdBy: ID,
       updatedAt,
     },

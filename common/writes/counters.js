@@ -14,9 +14,12 @@ const ENROLLMENT_COUNTERS = {
   lastPresentOn: ofMarks('max(sessionDate)', 'present'),
 };
 
-const STUDENT_COUNTERS = counters((status) =>
-  sql.raw(`(select coalesce(sum(enrollments.${status}Count), 0) from enrollments where studentId = students.id)`),
-);
+const ofEnrollments = (figure) => sql.raw(`(select ${figure} from enrollments where studentId = students.id)`);
+
+const STUDENT_COUNTERS = {
+  ...counters((status) => ofEnrollments(`coalesce(sum(enrollments.${status}Count), 0)`)),
+  firstPresentEver: ofEnrollments('min(firstPresentOn)'),
+};
 
 const COURSE_COUNTERS = {
   sessionCount: sql`(select count(distinct sessionDate) from attendance where courseId = courses.id)`,

@@ -34,12 +34,11 @@ const checkFields = async ({ db, now }, input, stored) => {
 };
 
 /** The columns that follow from a student's checked fields and the row of their village. */
-export const studentColumns = (fields, village) => ({
-  ...fields,
-  birthYearOnly: Number(fields.birthYearOnly),
-  nameKey: searchKey(fields.fullName),
-  ...ancestryUnder(village),
-});
+export const studentColumns = (fields, village) =>
+  Object.assign(ancestryUnder(village), fields, {
+    birthYearOnly: Number(fields.birthYearOnly),
+    nameKey: searchKey(fields.fullName),
+  });
 
 const columnsFor = async (db, fields) => studentColumns(fields, await findRow(db, 'regions', { id: fields.villageId }));
 

@@ -12,7 +12,11 @@ const pairId = (first, second) => [first.id, second.id].sort().join('/');
 /** The pairs of records that are likely to be one person, less those that an administrator has dismissed. */
 export const listLikelyPairs = async (db, params) => {
   const dismissed = byKey(await findRows(db, 'dismissedPairs', {}), 'id');
-  const students = db.selectFrom('students').select(PERSON_COLUMNS).orderBy('id').limit(STUDENTS_PER_READ);
+  const students = db
+    .selectFrom('students')
+    .select([...PERSON_COLUMNS, 'nameKey'])
+    .orderBy('id')
+    .limit(STUDENTS_PER_READ);
   const matcher = createMatcher();
   const pairs = [];
   for (

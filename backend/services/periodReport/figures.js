@@ -2,7 +2,7 @@ import { FIGURES } from '../../../common/rules/periodReport.js';
 
 const COUNTED_IN = {
   people: ({ attended }) => attended,
-  women: ({ attended, student }) => attended && student.gender === 'female',
+  women: ({ attended, isWoman }) => attended && isWoman,
   youth: ({ attended, isYouth }) => attended && isYouth,
   firstTime: ({ isFirstTime }) => isFirstTime,
   participations: ({ attended }) => attended,
@@ -16,7 +16,7 @@ export const recordsBehind = (figure, records) => {
   const counted = records.filter(COUNTED_IN[figure]);
   if (!countsPeople(figure)) return counted;
   const seen = new Set();
-  return counted.filter(({ studentId }) => seen.size < seen.add(studentId).size);
+  return counted.filter(({ person }) => seen.size < seen.add(person).size);
 };
 
 export const figuresOf = (records) =>
@@ -25,11 +25,12 @@ export const figuresOf = (records) =>
 // A record is attended in each month with a presence, completed in its course's last, and a first time in one at most.
 const splitByMonth = (record) => {
   const [endMonth, firstMonth] = [record.course.endDate.slice(0, 7), record.student.firstPresentEver.slice(0, 7)];
-  return [...new Set([...record.months, endMonth])].map((month) => {
+  const months = record.completed && !record.months.includes(endMonth) ? [...record.months, endMonth] : record.months;
+  return months.map((month) => {
     const attended = record.months.includes(month);
     return {
       ...record,
-      month,
+      months: [month],
       attended,
       completed: record.completed && month === endMonth,
       isFirstTime: record.isFirstTime && attended && month === firstMonth,
@@ -38,8 +39,8 @@ const splitByMonth = (record) => {
 };
 
 const GROUP_KEYS = {
-  byMonth: ({ month }) => month,
-  byGender: ({ student }) => student.gender,
+  byMonth: ({ months }) => months[0],
+  byGender: ({ isWoman }) => (isWoman ? 'female' : 'male'),
   byAge: ({ isYouth }) => (isYouth ? 'youth' : 'other'),
   byPlace: ({ course }, placeLevel) => course[`${placeLevel}Id`],
   bySpecialty: ({ course }) => course.specialtyId,

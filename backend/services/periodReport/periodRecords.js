@@ -6,8 +6,6 @@ import { hasCompleted } from '../../../common/rules/completion.js';
 import { ageOn } from '../../../common/rules/dates.js';
 import { perStatement } from '../../../common/writes/writer.js';
 
-const firstPresentEver = sql`(select min(firstPresentOn) from enrollments as own where own.studentId = students.id)`;
-
 // The counters settle an enrollment whose presences all lie in one month of the period, which spares most of the marks.
 const monthsPresent = ({ from, to }) => sql`case
   when firstPresentOn >= ${from} and lastPresentOn <= ${to} and substr(firstPresentOn, 1, 7) = substr(lastPresentOn, 1, 7)
@@ -31,23 +29,21 @@ const readEnrollments = (db, courseIds, { gender, cooperativeId, ...period }, st
   )
     .where('courseId', 'in', courseIds)
     .select(['courseId', 'studentId', 'enrollments.presentCount', 'gender', 'birthDate', ...studentColumns])
-    .select([firstPresentEver.as('firstPresentEver'), monthsPresent(period).as('months')])
+    .select(['firstPresentEver', monthsPresent(period).as('months')])
     .execute();
 
 /** Youth goes by a person's age at the start of their first course in the period, so it is the same in all their records. */
 const settleYouth = (records, { youthMinAge, youthMaxAge }) => {
-  const firstOf = new Map();
+  const firstOf = [];
   for (const record of records) {
-    const known = firstOf.get(record.studentId);
+    const known = firstOf[record.person] ?? record;
     const comesFirst =
-      !known ||
-      (record.attended === known.attended ? record.course.startDate < known.course.startDate : record.attended);
-    if (comesFirst) firstOf.set(record.studentId, record);
+      record.attended === known.attended ? record.course.startDate < known.course.startDate : record.attended;
+    firstOf[record.person] = comesFirst ? record : known;
   }
-  for (const record of records) {
-    const age = ageOn(firstOf.get(record.studentId).course.startDate, record.student.birthDate);
-    record.isYouth = age >= youthMinAge && age <= youthMaxAge;
-  }
+  const ages = firstOf.map(({ course, student }) => ageOn(course.startDate, student.birthDate));
+  for (const record of records)
+    record.isYouth = ages[record.person] >= youthMinAge && ages[record.person] <= youthMaxAge;
 };
 
 /** Every enrollment that was attended or completed in the period: what all of a report's figures count. */
@@ -56,6 +52,8 @@ export const readPeriodRecords = async (db, params, now, studentColumns = []) =>
   const terms = { today: await todayOf(db, now), completionPercent, youthMinAge, youthMaxAge };
   const courses = new Map((await readCourses(db, params)).map((course) => [course.id, course]));
   const records = [];
+  // People get numbers, which are told apart far more quickly than ids.
+  const people = new Map();
   for (const courseIds of perStatement([...courses.keys()])) {
     for (const row of await readEnrollments(db, courseIds, params, studentColumns)) {
       const course = courses.get(row.courseId);
@@ -63,8 +61,10 @@ export const readPeriodRecords = async (db, params, now, studentColumns = []) =>
       const completed = course.endDate <= params.to && hasCompleted(course, row, terms);
       if (!attended && !completed) continue;
       const isFirstTime = attended && row.firstPresentEver >= params.from;
+      if (!people.has(row.studentId)) people.set(row.studentId, people.size);
       records.push({
-        studentId: row.studentId,
+        person: people.get(row.studentId),
+        isWoman: row.gender === 'female',
         student: row,
         course,
         months: row.months?.split(',') ?? [],

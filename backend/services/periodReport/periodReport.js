@@ -89,7 +89,7 @@ export const listFigureNames = async (db, query, now) => {
   const group = breakdown
     ? groupRecords(breakdown, records, await placeLevelUnder(db, params.regionId)).get(key)
     : records;
-  const orderOf = ({ student, studentId, course }) => `${student.nameKey} ${studentId} ${course.id}`;
+  const orderOf = ({ student, course }) => `${student.nameKey} ${student.studentId} ${course.id}`;
   const listed = recordsBehind(figure, group ?? [])
     .map((record) => [orderOf(record), record])
     .sort(([first], [second]) => (first < second ? -1 : 1));

@@ -40,20 +40,20 @@ const inBatches = (entries) => {
 };
 
 export const recordHistory = async ({ db, stamp, now, user, changes, events }) => {
-  const asRow = ({ action, entity, before, after, values = after, ...entry }) => {
+  const asRow = ({ action, entity, before, after, values = after, rowKey, studentId, courseId, batchSize = 0 }) => {
     const columns = after || before ? changedColumns({ before, after }) : undefined;
     return {
       at: now,
-      userId: user?.id ?? null,
-      userName: user?.name ?? null,
+      userId: user?.id,
+      userName: user?.name,
       action,
       entity,
-      rowKey: columns ? rowKeyOf(entity, after ?? before) : (entry.rowKey ?? null),
-      studentId: entry.studentId ?? null,
-      courseId: entry.courseId ?? null,
-      oldValues: JSON.stringify(before, columns) ?? null,
-      newValues: JSON.stringify(values, columns) ?? null,
-      batchSize: entry.batchSize ?? 0,
+      rowKey: columns ? rowKeyOf(entity, after ?? before) : rowKey,
+      studentId,
+      courseId,
+      oldValues: JSON.stringify(before, columns),
+      newValues: JSON.stringify(values, columns),
+      batchSize,
       stamp,
     };
   };
