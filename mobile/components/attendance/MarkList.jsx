@@ -68,7 +68,7 @@ const MarkList = ({ course, roll, sheet, walkInIds, mayMark }) => {
         data={shown}
         keyExtractor={keyOf}
         renderItem={renderItem}
-        initialNumToRender={7}
+        initialNumToRender={6}
         maxToRenderPerBatch={5}
         windowSize={5}
         keyboardShouldPersistTaps="handled"

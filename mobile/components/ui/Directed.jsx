@@ -5,7 +5,8 @@ import { useLanguage } from '../../stores/languageStore';
 const ContentContext = createContext(null);
 const Content = () => use(ContentContext);
 
-// In a browser, rendering a view that has `dir` renders every view and text inside it. So its content goes around it.
+// In a browser, rendering a view that has `dir` renders every view and text inside it again.
+// The content comes through a context, so that only a change of direction renders this one.
 const DirectedView = ({ dir }) => (
   <View dir={dir} style={styles.fill}>
     <Content />
