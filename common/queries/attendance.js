@@ -4,7 +4,7 @@ import { found } from '../rules/refusal.js';
 import { givenFilters, whereAll } from './conditions.js';
 import { findRow } from './rows.js';
 
-export const countOfMark = (status) => sql`count(case when status = ${sql.lit(status)} then 1 end)`;
+const countOfMark = (status) => sql`count(case when status = ${sql.lit(status)} then 1 end)`;
 
 /** A course's marks, all of them or those of one date or student. */
 export const readMarks = async (db, { courseId, sessionDate, studentId }) => {

@@ -86,9 +86,3 @@ const listCertificatesOf =
 
 export const listCourseCertificates = listCertificatesOf('courses', 'courseId');
 export const listStudentCertificates = listCertificatesOf('students', 'studentId');
-
-export const CERTIFICATE_READS = {
-  '/courses/:id/results': getResults,
-  '/courses/:id/certificates': listCourseCertificates,
-  '/students/:id/certificates': listStudentCertificates,
-};

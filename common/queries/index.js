@@ -1,6 +1,6 @@
 import { REFERENCE_TABLES } from '../rules/reference.js';
 import { listMarks, listSessions } from './attendance.js';
-import { CERTIFICATE_READS } from './certificates.js';
+import { getResults, listCourseCertificates, listStudentCertificates } from './certificates.js';
 import { getCourse, listCourses } from './courses.js';
 import { getDashboard } from './dashboard.js';
 import { listLikelyMatches } from './duplicates.js';
@@ -38,5 +38,7 @@ export const SHARED_READS = {
   '/courses/:id/attendance': listMarks,
   '/courses/:id/evaluations': listEvaluations,
   '/courses/:id/evaluations/:teacherId': getEvaluation,
-  ...CERTIFICATE_READS,
+  '/courses/:id/results': getResults,
+  '/courses/:id/certificates': listCourseCertificates,
+  '/students/:id/certificates': listStudentCertificates,
 };

@@ -27,7 +27,7 @@ const COURSE_COUNTERS = {
 
 // Counters are counted again, never moved by a difference, so applying a write twice cannot skew them.
 
-export const recountStudents = (tx, studentIds) => tx.derive('students', { id: studentIds }, STUDENT_COUNTERS);
+const recountStudents = (tx, studentIds) => tx.derive('students', { id: studentIds }, STUDENT_COUNTERS);
 
 export const recountSessions = (tx, courseIds) => tx.derive('courses', { id: courseIds }, COURSE_COUNTERS);
 

@@ -13,7 +13,7 @@ import { findActiveUser, presentUser } from './userQueries.js';
 const TOUCH_EVERY_MS = 60 * 1000;
 
 /** A token only names its row. */
-export const tokenFor = (site, signInId) => jwt.sign({}, site.tokenKey, { jwtid: signInId });
+const tokenFor = (site, signInId) => jwt.sign({}, site.tokenKey, { jwtid: signInId });
 
 const idIn = (readClaims) => {
   try {

@@ -2,7 +2,7 @@ import { PERSON_COLUMNS } from '../../../common/queries/duplicates.js';
 import { findRow, findRows, pageOfList } from '../../../common/queries/rows.js';
 import { createMatcher } from '../../../common/rules/duplicates.js';
 import { searchKey } from '../../../common/rules/text.js';
-import { byKey, inBatches, rowsAmong } from '../imports/batches.js';
+import { byKey, inBatches, rowsAmong } from '../batches.js';
 import { requireTwoStudents } from './mergePlan.js';
 
 const STUDENTS_PER_READ = 1000;

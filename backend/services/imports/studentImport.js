@@ -5,7 +5,7 @@ import { searchKey } from '../../../common/rules/text.js';
 import { requireOpenCourse } from '../../../common/writes/checks.js';
 import { studentColumns } from '../../../common/writes/students.js';
 import { enroll } from '../enrollmentService.js';
-import { byKey, inBatches, rowsAmong } from './batches.js';
+import { byKey, inBatches, rowsAmong } from '../batches.js';
 
 const SAMPLE_SIZE = 5;
 const VILLAGE_COLUMNS = ['id', 'level', 'stateId', 'departmentId', 'municipalityId'];

@@ -16,15 +16,11 @@ const SEPARATOR_LINE = /^"?sep=."?\n/i;
 const WEB_PAGE = /^\s*<(\?xml|!doctype|html|table)/i;
 const QUOTED_AFTER_SPACE = /^ +"([^"]*)" *$/;
 
-// The library rates a short text in sound UTF-8 below Latin-1, which any bytes would fit.
-const weightOf = ({ name, confidence }) => confidence * (name === 'UTF-8' ? 2 : 1);
-
 const detectEncoding = (bytes) =>
   chardet
     .analyse(bytes.subarray(0, SAMPLE_BYTES))
-    .sort((a, b) => weightOf(b) - weightOf(a))
     .map(({ name }) => SUPERSETS[name] ?? name)
-    .find((name) => ENCODINGS.includes(name)) ?? 'windows-1252';
+    .find((name) => ENCODINGS.includes(name));
 
 const readRows = (text, delimiter, preview) => {
   const reading = { rows: [], isText: true };
@@ -50,6 +46,7 @@ const readRows = (text, delimiter, preview) => {
 
 export const openCsv = (bytes, options) => {
   const encoding = options.encoding ?? detectEncoding(bytes);
+  if (!encoding) throw new Refusal(415, 'import_wrong_type');
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n').replace(SEPARATOR_LINE, '');
   if (WEB_PAGE.test(text)) throw new Refusal(415, 'import_old_excel');
 
