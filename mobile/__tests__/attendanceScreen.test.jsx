@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, waitFor, within } from 'expo-router/testing-library';
 import { courseStatus } from '../../common/rules/courses.js';
 import AttendanceScreen from '../app/courses/[id]/attendance';
+import DayWatch from '../components/shell/DayWatch';
 import Overlays from '../components/ui/Overlays';
 import { useToday } from '../hooks/useToday';
 import { queryClient } from '../stores/queryClient';
@@ -43,6 +44,7 @@ const openSheetOn = (today) => {
         <QueryClientProvider client={queryClient}>
           <Stack screenOptions={{ headerShown: false }} />
           <Overlays />
+          <DayWatch />
         </QueryClientProvider>
       ),
       'courses/[id]/index': () => null,
@@ -89,6 +91,7 @@ test('a course left open overnight starts on its first day', async () => {
 });
 
 test('a save that fails keeps every mark on the screen', async () => {
+  openSheetOn('2027-01-06');
   saveAll.mockRejectedValue({ code: 'no_connection' });
   await press('All present');
   await press('Save');

@@ -21,7 +21,7 @@ const answerOf = (created) => ({
 
 const tap = async (text) => {
   const target = await screen.findByText(text);
-  await act(async () => fireEvent.press(target));
+  await act(async () => void fireEvent.press(target));
 };
 
 test('a slow preview never replaces a later one, and the import goes with the options last chosen', async () => {
