@@ -77,3 +77,19 @@ test('a student’s page shows their attendance, and deleting names what goes wi
   await expect(shown(page, 'No students yet – add the first one')).toBeVisible();
   await expectStored(backend, '/students').toMatchObject({ total: 0 });
 });
+
+test('the results of a search scroll on through every page', async ({ page, backend }) => {
+  await backend.make.students(60, { fullName: 'Awa Diallo' });
+  for (const fullName of ['Zeinab Diallo', 'Oumar Kane']) await backend.make.student({ fullName });
+  await signIn(page, backend, 'clerk');
+  await button(page, 'Students').click();
+  await expect(page.getByText('62 students')).toBeVisible();
+  await page.getByRole('searchbox').fill('diallo');
+  await expect(page.getByText('61 students')).toBeVisible();
+
+  await page.getByRole('rowgroup').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(listedNames(page).last()).toHaveText('Zeinab Diallo', { timeout: 200 });
+  }).toPass({ intervals: [200] });
+});
