@@ -1,4 +1,4 @@
-import { Appearance, Platform } from 'react-native';
+import { Appearance, PixelRatio, Platform } from 'react-native';
 
 const BRAND = { navy: '#0A1628', navyRaised: '#122F41', aqua: '#44DBE9', onNavy: '#FFFFFF', onNavyQuiet: '#B4BFCC' };
 
@@ -77,6 +77,9 @@ export const sizes = {
   detail: 1080,
   full: 1440,
 };
+/** How much a phone enlarges text, at launch. A browser zooms the whole page instead. */
+export const textScale = PixelRatio.getFontScale();
+export const isTextLarge = textScale > 1.3;
 export const shadows = {
   card: '0 1px 3px rgba(10, 22, 40, 0.12)',
   raised: '0 6px 20px rgba(10, 22, 40, 0.24)',

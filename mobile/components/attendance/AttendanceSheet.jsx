@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { textScale } from '../../config/theme';
 import { useMayChange } from '../courses/useMayChange';
 import { Button, Row, Screen, useLanguage, useLeaveGuard } from '../ui';
 import MarkList from './MarkList';
@@ -32,7 +33,7 @@ const AttendanceSheet = ({ frame, course, roll, sessions }) => {
     <SessionDatePill course={course} sessions={sessions.items} sheet={sheet} />
   );
   // Enlarged text leaves it no room beside the title.
-  const isPillInHeader = PixelRatio.getFontScale() <= 1;
+  const isPillInHeader = textScale <= 1;
 
   const footer = mayMark && sheet.query.data && (
     <Row>

@@ -60,7 +60,13 @@ const ScoreSheet = ({ frame, course, results: { items: roll } }) => {
             {t('field.name')}
           </Text>
           {SCORE_FIELDS.map((field) => (
-            <Text key={field} variant="label" tone="quiet" style={[scoreStyles.cell, styles.heading]}>
+            <Text
+              key={field}
+              variant="label"
+              tone="quiet"
+              maxFontSizeMultiplier={1.4}
+              style={[scoreStyles.cell, styles.heading]}
+            >
               {t(`scores.${field}`)}
             </Text>
           ))}

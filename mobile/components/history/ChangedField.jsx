@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../config/theme';
+import { isTextLarge, space } from '../../config/theme';
 import { Icon, Text, useLanguage } from '../ui';
 
 // One field of a history entry. An edit shows the old value struck out, then the new one.
@@ -30,9 +30,9 @@ const ChangedField = ({ label, before, after, isEdit }) => {
 };
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', columnGap: space.sm },
-  label: { width: '38%', maxWidth: 200 },
-  values: { flex: 1, flexWrap: 'wrap', alignItems: 'center' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  label: isTextLarge ? { width: '100%' } : { width: '38%', maxWidth: 200 },
+  values: { flex: 1, minWidth: '50%', alignItems: 'center' },
   value: { flexShrink: 1 },
   replaced: { flexShrink: 1, textDecorationLine: 'line-through' },
 });

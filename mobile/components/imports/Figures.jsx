@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { LEVELS } from '../../../common/rules/reference.js';
-import { space } from '../../config/theme';
+import { space, textScale } from '../../config/theme';
 import { Badge, Row, Text, useLanguage } from '../ui';
 
 // How many rows are new, known or at fault.
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   frame: { alignSelf: 'stretch', gap: space.md },
   padded: { padding: space.lg },
   figures: { alignItems: 'flex-start' },
-  figure: { flexGrow: 1, flexBasis: 80 },
+  figure: { flexGrow: 1, flexBasis: 80 * textScale },
   details: { justifyContent: 'center' },
 });
 

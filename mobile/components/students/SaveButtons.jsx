@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { isTextLarge } from '../../config/theme';
 import { Button, Row, useLanguage } from '../ui';
 
 // A new student's two ways to save, on one line to leave room above the keyboard. The filled one is what Enter does.
@@ -23,7 +24,7 @@ const SaveButtons = ({ isSeries, busy, onSave }) => {
 };
 
 const styles = StyleSheet.create({
-  line: { flexWrap: 'nowrap', alignItems: 'stretch' },
+  line: { flexWrap: isTextLarge ? 'wrap' : 'nowrap', alignItems: 'stretch' },
   button: { flexGrow: 1, flexShrink: 1 },
 });
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../config/theme';
+import { space, textScale } from '../../config/theme';
 import Icon from './Icon';
 import Spinner from './Spinner';
 import Text from './Text';
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * textScale },
   controls: { paddingEnd: space.xs },
 });
 

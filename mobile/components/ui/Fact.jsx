@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../config/theme';
+import { isTextLarge, space } from '../../config/theme';
 import Text from './Text';
 
 // A label and its value, which is `value` as text or the children. A missing one shows as a dash.
@@ -19,9 +19,9 @@ const Fact = ({ label, value, children }) => (
 );
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', gap: space.md },
-  label: { flex: 2, maxWidth: 220 },
-  value: { flex: 3, alignItems: 'flex-start', gap: space.xs },
+  fact: isTextLarge ? {} : { flexDirection: 'row', gap: space.md },
+  label: isTextLarge ? {} : { flex: 2, maxWidth: 220 },
+  value: { flex: isTextLarge ? undefined : 3, alignItems: 'flex-start', gap: space.xs },
   text: { alignSelf: 'stretch' },
 });
 

@@ -1,13 +1,11 @@
 import { Children } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
-import { space } from '../../config/theme';
+import { StyleSheet, View } from 'react-native';
+import { isTextLarge, space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
-
-const LARGE_TEXT = 1.3;
 
 // Equal columns: `columns` on a phone (one when its text is large), `wideColumns` at desk width.
 const Grid = ({ columns = 2, wideColumns = 4, children }) => {
-  const narrowColumns = PixelRatio.getFontScale() > LARGE_TEXT ? 1 : columns;
+  const narrowColumns = isTextLarge ? 1 : columns;
   const width = `${100 / (useIsWide() ? wideColumns : narrowColumns)}%`;
   return (
     <View style={styles.grid}>

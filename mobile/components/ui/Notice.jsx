@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, tones } from '../../config/theme';
+import { radius, space, textScale, tones } from '../../config/theme';
 import Button from './Button';
 import Icon from './Icon';
 import Text from './Text';
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: space.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 * textScale, paddingVertical: space.md },
   action: { marginEnd: -space.sm },
 });
 

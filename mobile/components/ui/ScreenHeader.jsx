@@ -23,7 +23,13 @@ const ScreenHeader = ({ title, subtitle, back, actions, primaryAction, end, styl
         />
       )}
       <View style={[styles.titles, isWide && styles.wideTitles]}>
-        <Text role="heading" aria-level={1} variant={isWide ? 'display' : 'title'} numberOfLines={2}>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={isWide ? 'display' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (

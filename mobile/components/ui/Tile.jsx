@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { cardSurface, colors, space } from '../../config/theme';
+import { cardSurface, colors, space, textScale } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import Icon from './Icon';
 import Text from './Text';
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   },
   wideTile: { columnGap: space.lg, padding: space.lg },
   plate: { marginTop: 6, padding: 9, borderRadius: 10, backgroundColor: colors.infoTint },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 84 * textScale },
   note: { width: '100%' },
 });
 
