@@ -1,7 +1,7 @@
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { detect } from 'jschardet';
 import Papa from 'papaparse';
-import { ENCODINGS, tooManyRows } from '../../../../common/rules/imports.js';
+import { tooManyRows } from '../../../../common/rules/imports.js';
 import { Refusal } from '../../../../common/rules/refusal.js';
 import { countFilled } from '../tables/records.js';
 import { addRow } from './rowList.js';
@@ -9,18 +9,20 @@ import { addRow } from './rowList.js';
 const SAMPLE_BYTES = 64 * 1024;
 // A spreadsheet may save all its million empty rows.
 const MOST_LINES = 1_100_000;
-const SUPERSETS = { ASCII: 'UTF-8', 'ISO-8859-1': 'windows-1252' };
+const DETECTED = ['UTF-8', 'UTF-8-SIG', 'windows-1252', 'windows-1256', 'UTF-16LE', 'UTF-16BE'];
 const SEPARATORS = [',', ';', '\t', '|'];
 // Excel obeys this first line and does not show it.
 const SEPARATOR_LINE = /^"?sep=."?\n/i;
 const WEB_PAGE = /^\s*<(\?xml|!doctype|html|table)/i;
 const QUOTED_AFTER_SPACE = /^ +"([^"]*)" *$/;
 
-const detectEncoding = (bytes) =>
-  chardet
-    .analyse(bytes.subarray(0, SAMPLE_BYTES))
-    .map(({ name }) => SUPERSETS[name] ?? name)
-    .find((name) => ENCODINGS.includes(name));
+// The library spells the names its own way, as in utf-8-sig and utf-16-le.
+const bare = (name) => name?.toLowerCase().replace(/-sig|-/g, '');
+
+const detectEncoding = (bytes) => {
+  const { encoding } = detect(bytes, { detectEncodings: DETECTED });
+  return DETECTED.find((name) => bare(name) === bare(encoding));
+};
 
 const readRows = (text, delimiter, preview) => {
   const reading = { rows: [], isText: true };
