@@ -15,8 +15,8 @@ export const countsPeople = (figure) => !['participations', 'completions'].inclu
 export const recordsBehind = (figure, records) => {
   const counted = records.filter(COUNTED_IN[figure]);
   if (!countsPeople(figure)) return counted;
-  const seen = new Set();
-  return counted.filter(({ person }) => seen.size < seen.add(person).size);
+  const times = new Uint32Array(counted.reduce((most, { person }) => Math.max(most, person), 0) + 1);
+  return counted.filter(({ person }) => times[person]++ === 0);
 };
 
 export const figuresOf = (records) =>

@@ -22,15 +22,31 @@ const readCourses = async (db, { from, to, regionId, specialtyId, kind }) =>
     .orderBy('id')
     .execute();
 
-const readEnrollments = (db, courseIds, { gender, cooperativeId, ...period }, studentColumns) =>
-  whereAll(
+const readEnrollments = async (db, courseIds, { gender, cooperativeId, ...period }, studentColumns) => {
+  // As one text, since fetching a row costs by the column.
+  const facts = sql`concat_ws('/', courseId, studentId, enrollments.presentCount, gender, birthDate, firstPresentEver, ${monthsPresent(period)})`;
+  const rows = await whereAll(
     db.selectFrom('enrollments').innerJoin('students', 'students.id', 'enrollments.studentId'),
     givenFilters({ gender, cooperativeId }),
   )
     .where('courseId', 'in', courseIds)
-    .select(['courseId', 'studentId', 'enrollments.presentCount', 'gender', 'birthDate', ...studentColumns])
-    .select(['firstPresentEver', monthsPresent(period).as('months')])
+    .where('firstPresentOn', '<=', period.to)
+    .select([facts.as('facts'), ...studentColumns])
     .execute();
+  return rows.map((columns) => {
+    const [courseId, studentId, present, ownGender, birthDate, firstPresentEver, months] = columns.facts.split('/');
+    return {
+      courseId,
+      studentId,
+      presentCount: Number(present),
+      gender: ownGender,
+      birthDate,
+      firstPresentEver,
+      months,
+      columns,
+    };
+  });
+};
 
 /** Youth goes by a person's age at the start of their first course in the period, so it is the same in all their records. */
 const settleYouth = (records, { youthMinAge, youthMaxAge }) => {

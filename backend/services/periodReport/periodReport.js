@@ -89,25 +89,17 @@ export const listFigureNames = async (db, query, now) => {
   const group = breakdown
     ? groupRecords(breakdown, records, await placeLevelUnder(db, params.regionId)).get(key)
     : records;
-  const orderOf = ({ student, course }) => `${student.nameKey} ${student.studentId} ${course.id}`;
+  const orderOf = ({ student, course }) => `${student.columns.nameKey} ${student.studentId} ${course.id}`;
   const listed = recordsBehind(figure, group ?? [])
     .map((record) => [orderOf(record), record])
     .sort(([first], [second]) => (first < second ? -1 : 1));
 
-  const names = listed.map(
-    ([
-      ,
-      {
-        student: { studentId, fullName, gender, villageId },
-        course,
-      },
-    ]) => ({
-      studentId,
-      fullName,
-      gender,
-      villageId,
-      ...(!countsPeople(figure) && { courseId: course.id, courseTitle: course.title }),
-    }),
-  );
+  const names = listed.map(([, { student, course }]) => ({
+    studentId: student.studentId,
+    fullName: student.columns.fullName,
+    gender: student.gender,
+    villageId: student.columns.villageId,
+    ...(!countsPeople(figure) && { courseId: course.id, courseTitle: course.title }),
+  }));
   return pageOfList(names, { page, pageSize });
 };
