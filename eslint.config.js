@@ -34,7 +34,7 @@ export default [
   },
   {
     files: ['{backend,bench,dev,e2e,scripts}/**', '*.js', 'mobile/*.js', 'mobile/scripts/**'],
-    languageOptions: { globals: globals.node },
+    languageOptions: { globals: globals.node, ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
     rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },

@@ -9,6 +9,8 @@ import { addDemoProgramme } from './demoProgramme.js';
 import { day } from './records.js';
 import { startStandIn } from './standIn.js';
 
+const SETTLING_MS = 1500;
+
 const standIn = await startStandIn();
 const admin = apiClient(standIn.url, standIn.sessions.admin.token);
 await addDemoProgramme(admin);
@@ -26,8 +28,9 @@ for (const [name, locale, viewport, address] of PICTURES) {
   const page = await browser.newPage({ locale, viewport, deviceScaleFactor: 1.5 });
   await signIn(page, standIn, 'clerk');
   await page.getByText(translator(locale)('sync.badge.upToDate')).waitFor();
-  await page.goto(standIn.url + address, { waitUntil: 'networkidle' });
-  await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+  await page.goto(standIn.url + address);
+  await page.getByRole('heading').first().waitFor();
+  await page.waitForTimeout(SETTLING_MS);
   await page.screenshot({ path: fileURLToPath(new URL(`../docs/images/${name}.png`, import.meta.url)) });
 }
 await browser.close();

@@ -25,7 +25,7 @@ export const useStudentRows = () => {
         sortable('name', 'field.name', 2.2, ({ id, fullName }) => (
           <NameCell name={fullName}>{isUnsent(id) && <UnsentBadge iconOnly />}</NameCell>
         )),
-        sortable('gender', 'field.gender', 0.9, ({ gender }) => t(`gender.${gender}`)),
+        sortable('gender', 'field.gender', 1.15, ({ gender }) => t(`gender.${gender}`)),
         sortable('birthDate', 'students.born', 1.35, format.birth),
         sortable('village', 'field.village', 1.4, ({ villageId }) => nameOf(villageId)),
         sortable('specialty', 'field.specialty', 2.65, ({ specialtyId }) => nameOf(specialtyId)),

@@ -32,7 +32,7 @@ export const useTeacherRows = () => {
         {
           key: 'gender',
           title: t('field.gender'),
-          flex: 0.85,
+          flex: 1.2,
           sortable: true,
           render: ({ gender }) => t(`gender.${gender}`),
         },
