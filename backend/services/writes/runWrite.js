@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../../common/rules/refusal.js';
-import { createWriter, perStatement } from '../../../common/writes/writer.js';
+import { createWriter } from '../../../common/writes/writer.js';
+import { inBatches } from '../batches.js';
 import { removeReleasedFiles } from '../fileStore.js';
 import { inTurn } from './commitGroups.js';
 import { eraseFromHistory, recordHistory } from './history.js';
@@ -11,10 +12,11 @@ const recordChanges = async (tx) => {
   await recordTombstones(tx);
   await recordHistory(tx);
   const erased = tx.changes.filter(({ table, after }) => table === 'students' && !after);
-  for (const studentIds of perStatement(erased.map(({ before }) => before.id))) {
+  await inBatches(erased, async (some) => {
+    const studentIds = some.map(({ before }) => before.id);
     await eraseFromHistory(tx.db, studentIds);
     await eraseFromAnswers(tx.db, studentIds);
-  }
+  });
 };
 
 /** A refusal undoes the work, but is an answer like any other, to be stored under its key. */
