@@ -3,7 +3,7 @@ import { QUEUED_WRITES } from '../../../common/writes/index.js';
 import { changeCopyState, readCopyState } from './copyState.js';
 import { changeWrite, insertWrite, listWrites, narrowWrite } from './queue.js';
 import { readEdits, runUpTo, withCopyVersions } from './versions.js';
-import { mapParts, partsOf } from './writeKinds.js';
+import { mapParts, partsOf, WRITE_KINDS } from './writeKinds.js';
 
 export const CONFLICT = 'updated_elsewhere';
 
@@ -68,6 +68,7 @@ export const reconsiderWrite = async (tx, write) => {
   const { code } = write.refusal;
   if (LEFT_TO_THE_USER.includes(code) || (await isAheadOfCopy(tx, write))) return write;
   const refusal = await refusalByCopy(tx, write);
+  if (refusal && refusal.code === WRITE_KINDS[write.kind].doneCode) return releaseWrite(tx, write);
   if (code === CONFLICT) return refusal ? changeWrite(tx, write, { refusal: reasonOf(refusal) }) : write;
   return refusal?.code === code ? write : releaseWrite(tx, write);
 };

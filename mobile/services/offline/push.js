@@ -3,6 +3,7 @@ import { changeCopyState, readCopyState } from './copyState.js';
 import { eraseFromWrites } from './erasure.js';
 import { foldIntoHeld, holdWrite } from './holding.js';
 import { stampOf } from './httpClient.js';
+import { retireHeld, yieldToHeld } from './overtaking.js';
 import { changeWrite, changeWrites, firstWrite, listWrites, UNSENT } from './queue.js';
 import { likelierDate } from './sheetDates.js';
 import { noteReply, withServerVersions } from './versions.js';
@@ -69,6 +70,11 @@ const accept = async (tx, write, stamp, reply) => {
   await eraseFromWrites(tx, earlier, new Set([write.input.id]));
 };
 
+const refuse = async (tx, write, refusal) => {
+  await holdWrite(tx, write, refusal);
+  await yieldToHeld(tx, write);
+};
+
 const deliver = async (device, write) => {
   const input = await withServerVersions(device, write);
   const { epoch } = await readCopyState(device);
@@ -77,7 +83,7 @@ const deliver = async (device, write) => {
     (refusal) => {
       if (!isVerdict(refusal)) throw refusal;
       const isDone = refusal.code === WRITE_KINDS[write.kind].doneCode;
-      return (tx) => (isDone ? accept(tx, write, refusal.stamp) : holdWrite(tx, write, refusal));
+      return (tx) => (isDone ? accept(tx, write, refusal.stamp) : refuse(tx, write, refusal));
     },
   );
   await device.transact(record);
@@ -90,7 +96,12 @@ export const pushQueue = async (device, onProgress) => {
     const next = await firstWrite(device, { state: 'pending' });
     if (!next) return;
     if (next.clock && !device.link.isClockFresh()) await device.request({ url: '/health' });
-    const write = await device.transact((tx) => prepare(tx, next.id));
+    const write = await device.transact(async (tx) => {
+      const prepared = await prepare(tx, next.id);
+      // A form that is waiting may yet take its write back.
+      if (prepared && !device.awaited.has(prepared.position)) await retireHeld(tx, [prepared]);
+      return prepared;
+    });
     if (write) await deliver(device, write);
     await onProgress();
   }

@@ -26,6 +26,9 @@ const inOrder = ({ db, owner }, match) =>
 
 export const listWrites = async (tx, match) => (await inOrder(tx, match).execute()).map(fromRow);
 
+export const listWritesAfter = async (tx, { position }, match) =>
+  (await inOrder(tx, match).where('position', '>', position).execute()).map(fromRow);
+
 export const firstWrite = async (tx, match) => (await inOrder(tx, match).limit(1).execute()).map(fromRow)[0];
 
 export const insertWrite = async ({ db, owner, newId }, fields) => {

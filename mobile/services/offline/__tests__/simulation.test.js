@@ -64,6 +64,19 @@ const expectPromisesKept = async ({ site, promised, erased }) => {
   }
 };
 
+/** A mark under review is the last that its phone made for that student and day, unless a kill cut that save short. */
+const expectNoStaleMarks = ({ phones, promised }) => {
+  for (const phone of phones) {
+    for (const { courseId, sessionDate, records = [] } of phone.held.map(({ input }) => input)) {
+      for (const { studentId, status } of records.filter((row) => row.marked)) {
+        const record = `${courseId}/${studentId}/${sessionDate}`;
+        const { value } = promised.findLast((fact) => fact.phone === phone && fact.record === record);
+        if (value && value !== status) throw new Error(`Stale under review: ${record} ${status}`);
+      }
+    }
+  }
+};
+
 const expectCountersTrue = async ({ site }) => {
   const all = (table) => site.db.selectFrom(table).selectAll().execute();
   const marks = await all('attendance');
@@ -90,6 +103,7 @@ const simulate = (sabotage) =>
       await settle(world);
 
       await expectPromisesKept(world);
+      expectNoStaleMarks(world);
       await expectCountersTrue(world);
       for (const phone of world.phones) {
         await expectSameAsServer(world, phone);

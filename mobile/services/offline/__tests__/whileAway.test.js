@@ -83,6 +83,18 @@ test('a student is deleted: only their writes wait, and registering them again s
   expect(await field.marks()).toEqual({ [id]: 'present', [binta.id]: 'absent' });
 });
 
+test('a student is edited, then deleted: the deletion that was held for that edit is done', async () => {
+  const phone = await field.phone('down');
+  await phone.save('deleteStudent', field.awa);
+  await amend(field, `/students/${field.awa.id}`, { fullName: 'Awa Sow' });
+  await phone.reconnect();
+  expect(phone.reasons()).toEqual(['deleteStudent: updated_elsewhere']);
+
+  await bodyOf(field.admin.delete(`/students/${field.awa.id}`));
+  await phone.sync();
+  expect(phone.held).toEqual([]);
+});
+
 test('a national ID is taken: that student waits, and goes when the ID is freed', async () => {
   const phone = await field.phone('down');
   await phone.save('createStudent', await field.make.studentFields({ fullName: 'Coumba Dia', nationalId: '77' }));

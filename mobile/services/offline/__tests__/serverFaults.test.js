@@ -1,0 +1,76 @@
+import { sql } from 'kysely';
+import { casesOf } from '../reviewCases.js';
+import { admitWalkIn, editStudent, expectSameAsServer, fieldPerTest, takeAttendance } from './support/field.js';
+
+const HOUR = 3_600_000;
+const field = fieldPerTest();
+
+const syncOften = async (phone) => {
+  for (let round = 0; round < 6; round++) await phone.sync().catch((error) => expect(error.status).toBeDefined());
+};
+
+describe('the server fails on one write and takes others', () => {
+  const mendServer = () => sql`drop trigger fault`.execute(field.site.db);
+  let phone, walkIn;
+
+  beforeEach(async () => {
+    field.site.log.silent = true;
+    // Repeats a primary key, which both engines refuse.
+    await sql`create trigger fault after insert on students for each row
+      begin insert into snapshotLock (id) select id from serverState where new.fullName = 'Coumba Dia'; end`.execute(
+      field.site.db,
+    );
+    phone = await field.phone('down');
+    walkIn = await admitWalkIn(phone, field.course, await field.make.studentFields({ fullName: 'Coumba Dia' }));
+    await takeAttendance(phone, field.course, { [field.awa.id]: 'present', [walkIn]: 'excused' });
+    await editStudent(phone, field.binta, { fullName: 'Binta Sow' });
+    phone.network = 'up';
+    await syncOften(phone);
+  });
+
+  test('it waits under review with what depends on it, and the rest is sent', async () => {
+    expect(await field.names()).toEqual(['Awa Sy', 'Binta Sow']);
+    expect(await field.marks()).toEqual({ [field.awa.id]: 'present' });
+    expect(casesOf(phone.held)).toMatchObject([
+      { cause: { kind: 'createStudent', refusal: { code: 'server_error' } } },
+    ]);
+    await expectSameAsServer(field, phone);
+  });
+
+  test('it is tried again only now and then, and goes by itself once the server is mended', async () => {
+    await field.make.teacher();
+    phone.requests = [];
+    await phone.sync();
+    expect(phone.requests.map(({ url }) => url)).toEqual(['/changes']);
+
+    await mendServer();
+    await phone.start();
+    phone.link.now = () => new Date(Date.now() + HOUR).toISOString();
+    await phone.sync();
+    expect(phone.held).toEqual([]);
+    expect(await field.marks()).toEqual({ [field.awa.id]: 'present', [walkIn]: 'excused' });
+  });
+
+  test('its user can try it again, and hears at once if it still fails', async () => {
+    await expect(phone.retry(phone.heldIds())).rejects.toMatchObject({ code: 'server_error', held: true });
+    await mendServer();
+    await phone.retry(phone.heldIds());
+    expect(await field.names()).toEqual(['Awa Sy', 'Binta Sow', 'Coumba Dia']);
+  });
+});
+
+test.each([
+  ['every request', () => 'serverError'],
+  ['every write', ({ method }) => (method === 'get' ? 'up' : 'serverError')],
+  ['whatever needs room on its disk', ({ data }) => (data ? 'diskFull' : 'up')],
+  ['a write that it has in fact applied', ({ data }) => (data ? 'appliedThenError' : 'up')],
+])('the server fails on %s: the queue only waits', async (_what, network) => {
+  const phone = await field.phone(network);
+  await admitWalkIn(phone, field.course, await field.make.studentFields({ fullName: 'Coumba Dia' }));
+  await syncOften(phone);
+  expect([phone.unsent.length, phone.held.length]).toEqual([3, 0]);
+
+  await phone.reconnect();
+  expect(await field.names()).toEqual(['Awa Sy', 'Binta Ba', 'Coumba Dia']);
+  expect(phone.held).toEqual([]);
+});
