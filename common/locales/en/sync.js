@@ -113,6 +113,11 @@ export default {
       },
       not_enrolled: { message: 'Enroll the student again to keep these marks.' },
       not_in_backup: { message: 'You sent this after the backup was made, so the server no longer has it.' },
+      server_error: {
+        title: 'The server keeps failing on this change',
+        message:
+          'Your other changes go on without it, and Sanara tries it again from time to time. If it stays here, tell your administrator.',
+      },
       student_deleted: {
         title: 'This student is not in the register',
         message: 'The record was deleted before your change arrived.',

@@ -123,6 +123,11 @@ export default {
       },
       not_enrolled: { message: 'Réinscrivez cette personne pour garder ces pointages.' },
       not_in_backup: { message: 'Votre envoi est postérieur à la sauvegarde : le serveur ne l’a plus.' },
+      server_error: {
+        title: 'Le serveur n’arrive pas à enregistrer cette saisie',
+        message:
+          'Vos autres saisies partent sans elle, et Sanara réessaie de temps en temps. Si elle reste ici, prévenez votre administrateur.',
+      },
       student_deleted: {
         title: 'Cette personne n’est pas dans le registre',
         message: 'Sa fiche a été supprimée avant l’arrivée de votre saisie.',

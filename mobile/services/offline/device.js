@@ -21,6 +21,8 @@ export const createDevice = ({ db, client, link, newId, owner, userId, signal, o
     copy: null,
     /** The positions of writes whose form is waiting, and will show their refusal itself. */
     awaited: new Set(),
+    /** How often the server has failed on each write, by its id. */
+    faults: new Map(),
 
     async request(config) {
       requireRunning();

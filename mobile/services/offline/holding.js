@@ -2,6 +2,7 @@ import { Refusal } from '../../../common/rules/refusal.js';
 import { QUEUED_WRITES } from '../../../common/writes/index.js';
 import { changeCopyState, readCopyState } from './copyState.js';
 import { changeWrite, insertWrite, listWrites, narrowWrite } from './queue.js';
+import { isDueAgain, keepWatching, SERVER_FAULT } from './serverFaults.js';
 import { readEdits, runUpTo, withCopyVersions } from './versions.js';
 import { mapParts, partsOf, WRITE_KINDS } from './writeKinds.js';
 
@@ -67,6 +68,7 @@ export const isAheadOfCopy = async (tx, { refusal }) => refusal.stamp > (await r
 export const reconsiderWrite = async (tx, write) => {
   const { code } = write.refusal;
   if (LEFT_TO_THE_USER.includes(code) || (await isAheadOfCopy(tx, write))) return write;
+  if (code === SERVER_FAULT && !isDueAgain(tx, write)) return keepWatching(tx).then(() => write);
   const refusal = await refusalByCopy(tx, write);
   if (refusal && refusal.code === WRITE_KINDS[write.kind].doneCode) return releaseWrite(tx, write);
   if (code === CONFLICT) return refusal ? changeWrite(tx, write, { refusal: reasonOf(refusal) }) : write;

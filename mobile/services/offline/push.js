@@ -5,6 +5,7 @@ import { foldIntoHeld, holdWrite } from './holding.js';
 import { stampOf } from './httpClient.js';
 import { retireHeld, yieldToHeld } from './overtaking.js';
 import { changeWrite, changeWrites, firstWrite, listWrites, UNSENT } from './queue.js';
+import { countFault, keepWatching, SERVER_FAULT } from './serverFaults.js';
 import { likelierDate } from './sheetDates.js';
 import { noteReply, withServerVersions } from './versions.js';
 import { WRITE_KINDS } from './writeKinds.js';
@@ -15,15 +16,15 @@ const PAUSING_CODES = ['password_change_required', 'other_epoch', 'unreadable_re
 export const isVerdict = ({ status, code }) =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status) && !PAUSING_CODES.includes(code);
 
-const call = (device, { kind, input, writeKey }, epoch) =>
-  device.request({
-    ...QUEUED_WRITES[kind].request(input),
-    headers: { 'Idempotency-Key': writeKey, 'Sanara-Epoch': epoch },
-  });
+const call = (device, request, { writeKey }, epoch) =>
+  device.request({ ...request, headers: { 'Idempotency-Key': writeKey, 'Sanara-Epoch': epoch } });
+
+// The server finds an answer by its key alone, so asking needs nothing of a write that it may fail on.
+const EMPTY_WRITE = QUEUED_WRITES.createStudent.request();
 
 /** Under an epoch that is not its own, the server repeats an answer that it has and applies nothing. */
 const isOnServer = (device, write) =>
-  call(device, write, 'none').then(
+  call(device, EMPTY_WRITE, write, 'none').then(
     () => true,
     (refusal) => {
       if (refusal.code !== 'other_epoch' && !isVerdict(refusal)) throw refusal;
@@ -75,12 +76,22 @@ const refuse = async (tx, write, refusal) => {
   await yieldToHeld(tx, write);
 };
 
+/** A server that is failing as a whole cannot say that it lacks the write, and one that has it will say so next time. */
+const keepsFailing = async (device, write, { code }) =>
+  code === SERVER_FAULT && !(await isOnServer(device, write)) && countFault(device, write);
+
+const setAside = async (tx, write, { status, code }) => {
+  await refuse(tx, write, { status, code, values: { triedAt: tx.now } });
+  await keepWatching(tx);
+};
+
 const deliver = async (device, write) => {
   const input = await withServerVersions(device, write);
   const { epoch } = await readCopyState(device);
-  const record = await call(device, { ...write, input }, epoch).then(
+  const record = await call(device, QUEUED_WRITES[write.kind].request(input), write, epoch).then(
     (reply) => (tx) => accept(tx, write, stampOf(reply), reply.data),
-    (refusal) => {
+    async (refusal) => {
+      if (await keepsFailing(device, write, refusal)) return (tx) => setAside(tx, write, refusal);
       if (!isVerdict(refusal)) throw refusal;
       const isDone = refusal.code === WRITE_KINDS[write.kind].doneCode;
       return (tx) => (isDone ? accept(tx, write, refusal.stamp) : refuse(tx, write, refusal));

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import winston from 'winston';
 import { startBackend } from '../../../../backend/__tests__/support/backend.js';
 import { MARKS } from '../../../../common/rules/attendance.js';
+import { SERVER_FAULT } from '../serverFaults.js';
 import { expectSameAsServer } from './support/field.js';
 import { createWorld, play, stories } from './support/simulation.js';
 
@@ -42,7 +43,11 @@ const settle = async ({ phones, site }) => {
   const readStamp = async () => (await site.db.selectFrom('serverState').select('stamp').executeTakeFirst()).stamp;
   for (let round = 0; round < 10; round++) {
     const before = await readStamp();
-    for (const phone of phones) await phone.reconnect();
+    for (const phone of phones) {
+      await phone.reconnect();
+      const setAside = phone.held.filter(({ refusal }) => refusal.code === SERVER_FAULT);
+      await phone.retry(setAside.map(({ id }) => id)).catch((refusal) => expect(refusal.held).toBe(true));
+    }
     if (before === (await readStamp())) return;
   }
   throw new Error('The phones never stop sending.');

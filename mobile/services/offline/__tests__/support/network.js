@@ -7,7 +7,7 @@ const drop = (config) => Promise.reject(new AxiosError('Network Error', AxiosErr
 const answer = (status, headers, data) => async (config) => ({ status, headers: headers(), data, config });
 const ours = () => ({ 'sanara-time': String(Date.now()) });
 
-/** What can happen to a request, each as an axios adapter. */
+/** What can happen to any request, each as an axios adapter. */
 export const NETWORKS = {
   up: deliver,
   down: drop,
@@ -17,4 +17,10 @@ export const NETWORKS = {
   proxyError: answer(404, () => ({}), 'No such site'),
   serverError: answer(500, ours, { code: 'server_error' }),
   busy: answer(429, ours, { code: 'too_many_requests' }),
+};
+
+/** What can happen to a write alone. */
+export const WRITE_FAULTS = {
+  appliedThenError: (config) => deliver(config).then(() => NETWORKS.serverError(config)),
+  diskFull: answer(507, ours, { code: 'disk_full' }),
 };

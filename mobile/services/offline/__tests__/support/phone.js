@@ -5,11 +5,13 @@ import { openEngine, ownerOf } from '../../engine.js';
 import { clearDevice } from '../../erasure.js';
 import { createHttpClient } from '../../httpClient.js';
 import { createLink } from '../../link.js';
-import { NETWORKS } from './network.js';
+import { NETWORKS, WRITE_FAULTS } from './network.js';
 import { asExpoDatabase } from './nodeSqlite.js';
 
+const ADAPTERS = { ...NETWORKS, ...WRITE_FAULTS };
+
 /**
- * The app's engine on an in-memory database. A test sets `network` (a name in NETWORKS, or a function from a request
+ * The app's engine on an in-memory database. A test sets `network` (a name in ADAPTERS, or a function from a request
  * to one), `clockError`, `pageSize`, and `statementsToLive`, after which the app is killed.
  */
 export const createPhone = (url, database = new Database(':memory:')) => {
@@ -39,7 +41,7 @@ export const createPhone = (url, database = new Database(':memory:')) => {
       const adapter = async (config) => {
         if (config.url === '/changes') config.params.limit = phone.pageSize;
         phone.requests.push(config);
-        return NETWORKS[typeof phone.network === 'function' ? await phone.network(config) : phone.network](config);
+        return ADAPTERS[typeof phone.network === 'function' ? await phone.network(config) : phone.network](config);
       };
       const link = createLink({ deviceTime: () => Date.now() + phone.clockError });
       const client = createHttpClient({

@@ -23,6 +23,17 @@ const promising = async ({ promised }, phone, facts, saving) => {
   for (const [record, value] of facts) promised.push({ phone, record, value: wasKilled ? null : value });
 };
 
+/** Syncs a few times with a server that always fails on one of the queued writes, before or after applying it. */
+const syncPastFault = async (phone, number) => {
+  const key = pick(phone.unsent, number >> 2)?.writeKey;
+  const fault = pick(['serverError', 'serverError', 'serverError', 'appliedThenError'], number >> 8);
+  phone.network = ({ headers }) =>
+    key && headers['Idempotency-Key'] === key && headers['Sanara-Epoch'] !== 'none' ? fault : 'up';
+  await Promise.allSettled([phone.sync()]);
+  await Promise.allSettled([phone.sync()]);
+  await phone.sync();
+};
+
 // Each takes the world, a phone, and what the step's numbers chose. A `tag` is a value that no other write has.
 const ACTIONS = {
   async walkIn(world, phone, { tag, number }) {
@@ -76,7 +87,7 @@ const ACTIONS = {
       phone.held.filter(({ refusal }) => refusal.code === 'updated_elsewhere').map(({ id }) => id),
       overServers,
     ),
-  sync: (_world, phone) => phone.sync(),
+  sync: (_world, phone, { number }) => (number % 3 === 0 ? syncPastFault(phone, number) : phone.sync()),
   syncWhileSaving: (world, phone, chosen) =>
     Promise.allSettled([phone.sync(), ACTIONS.editOwn(world, phone, chosen), ACTIONS.mark(world, phone, chosen)]),
   signOut: (_world, phone) => phone.clear(),
