@@ -1,0 +1,68 @@
+import Database from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+const WRITER_PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'secure_delete = FAST',
+  // Each write has a savepoint, whose journal would otherwise go to a file.
+  'temp_store = MEMORY',
+  'cache_size = -64000',
+  // Or the log would keep for good the size that an import or a restore gave it.
+  'journal_size_limit = 67108864',
+];
+
+const connect = (source) => new Database(source, { timeout: 20_000 });
+
+// A plain insert copies each page that it touches, so as to undo just itself: a gigabyte in a large import.
+// Here a failed statement always undoes its whole write.
+const withoutOwnJournal = (text) => text.replace(/^insert into/, 'insert or fail into');
+
+// The library gives rows three times as fast in arrays as in objects, so their columns are named here.
+const withQuickRows = (statement) => {
+  let [names, blank] = [[], {}];
+  const asObject = (values) => {
+    // At first, and once a migration has added a column.
+    if (values.length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
+    const row = { ...blank };
+    for (let column = 0; column < names.length; column++) row[names[column]] = values[column];
+    return row;
+  };
+  return {
+    reader: true,
+    all: (parameters) => statement.raw(true).all(parameters).map(asObject),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+  };
+};
+
+const kyselyOver = (connection, pragmas) => {
+  for (const pragma of ['cache_size = -32000', ...pragmas]) connection.pragma(pragma);
+  const prepare = (text) => {
+    const statement = connection.prepare(withoutOwnJournal(text));
+    return statement.reader ? withQuickRows(statement) : statement;
+  };
+  // Kysely prepares every statement anew, which costs more than most of our queries.
+  const statements = new LRUCache({ max: 300, memoMethod: prepare });
+  const database = {
+    prepare: (text) => statements.memo(text),
+    close: () => connection.close(),
+    // On a full disk SQLite rolls back by itself. Unless Kysely sees that, its own rollback fails and hides the cause.
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+  };
+  return new Kysely({ dialect: new SqliteDialect({ database }) });
+};
+
+export const openSqlite = (file) => {
+  const connection = connect(file);
+  const db = kyselyOver(connection, WRITER_PRAGMAS);
+  // A database in memory has a single connection, so another can only read a copy.
+  const openReader = (...pragmas) =>
+    kyselyOver(connect(connection.memory ? connection.serialize() : file), ['query_only = ON', ...pragmas]);
+  return { engine: 'sqlite', db, reader: connection.memory ? db : openReader(), openReader };
+};
