@@ -49,6 +49,20 @@ test('good rows become the same records as the form makes, and the others are re
   });
 });
 
+test('a list of ages with no IDs adds nobody a year later, but a namesake of another age is new', async () => {
+  const listOf = (...ages) => [
+    'Nom complet;Sexe;Âge;Village;Spécialité',
+    ...ages.map((age) => `Awa Sy;F;${age};Thidé;Pisciculture`),
+  ];
+  const yearBefore = (date) => date.replace(/^\d{4}/, (year) => year - 1);
+  await run(listOf(30, 31));
+  for (const { id, birthDate, updatedAt } of await students()) {
+    const asOfLastYear = { birthDate: yearBefore(birthDate), updatedAt: yearBefore(updatedAt) };
+    await backend.site.db.updateTable('students').set(asOfLastYear).where('id', '=', id).execute();
+  }
+  expect(await run(listOf(31, 30, 27))).toMatchObject({ created: 1, skipped: [{ row: 2 }, { row: 3 }] });
+});
+
 test('a large file lands whole, is known again whole, and is undone whole', async () => {
   const rows = Array.from({ length: 1100 }, (_, row) => ({
     name: `Awa ${row}`,

@@ -30,6 +30,16 @@ it('tells real dates from the rest', () => {
   ]);
 });
 
+it('knows each day of a leap year, and no other month or day', () => {
+  const twoDigits = Array.from({ length: 100 }, (_, number) => String(number).padStart(2, '0'));
+  expect(
+    twoDigits.flatMap((month) => twoDigits.map((day) => `2024-${month}-${day}`)).filter(isCalendarDate),
+  ).toHaveLength(366);
+});
+
+it('cleans a line alike with or without an invisible mark in it', () =>
+  holds(fc.property(anyText, (text) => expect(cleanLine(text)).toBe(cleanLine(`\u200f${text}`)))));
+
 it('gives the date in a time zone', () => {
   const zones = ['Pacific/Pago_Pago', 'UTC', 'Pacific/Kiritimati'];
   expect(zones.map((zone) => dateIn(zone, '2027-01-01T10:30:00Z'))).toEqual(['2026-12-31', '2027-01-01', '2027-01-02']);

@@ -27,7 +27,8 @@ export const dateIn = (timeZone, instant) => {
 
 // Checked in UTC: some zones have skipped whole days.
 export const isCalendarDate = (text) =>
-  /^[12]\d{3}-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
+  /^[12]\d{3}-(0[1-9]|1[0-2])-(?!00)\d\d$/.test(text) &&
+  (text.slice(8) <= '28' || new Date(text).getUTCDate() === Number(text.slice(8)));
 
 export const ageOn = (date, birthDate) =>
   date.slice(0, 4) - birthDate.slice(0, 4) - (date.slice(5) < birthDate.slice(5) ? 1 : 0);

@@ -18,6 +18,14 @@ export const typedPersonSchema = object({
   studentId: reference(),
 });
 
+const yearOf = (birthDate) => Number(birthDate?.match(/^\d{4}\b/)?.[0]);
+
+/** The birth years that another record of this person may have. */
+export const yearsNear = (birthDate) => {
+  const earliest = yearOf(birthDate) - YEARS_APART;
+  return Array.from({ length: 2 * YEARS_APART + 1 }, (_, later) => earliest + later);
+};
+
 const differ = (first, second) => Boolean(first && second) && first !== second;
 
 const canBeOnePerson = (first, second) =>
@@ -41,7 +49,7 @@ export const createMatcher = () => {
   const describe = (person) => ({
     person,
     name: parseName(person.fullName),
-    year: Number(person.birthDate?.match(/^\d{4}\b/)?.[0]),
+    year: yearOf(person.birthDate),
   });
   const shelves = new Map();
 

@@ -2,7 +2,10 @@ const KEY_LENGTH = 250;
 // Control characters, direction marks and halves of broken characters: pasted text is full of them.
 const INVISIBLE =
   /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ud800-\udfff]/gu;
+// Most text is plain letters between single spaces, and is spared the cleaning.
+const MAY_BE_UNCLEAN = /[^ -~À-ÿء-ي]|^ | $| {2}/;
 const ACCENTS_AND_VOWEL_MARKS = /[\u0300-\u036f\u064b-\u0652\u0670\u0640]/g;
+const ARABIC_DIGITS = /[٠-٩۰-۹]/g;
 const NOT_SEARCHED = /[^\p{Ll}\p{Lo}\p{Nd}]|ء/gu;
 const SAME_LETTERS = {
   ة: 'ه',
@@ -23,9 +26,11 @@ const VARIANT_LETTERS = new RegExp(`[${Object.keys(SAME_LETTERS).join('')}]`, 'g
 // Folding can lengthen text, and keys are indexed columns of a fixed width.
 const fitKey = (key) => (key.length > KEY_LENGTH ? [...key].slice(0, KEY_LENGTH).join('') : key);
 
-export const latinDigits = (text) => text.replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16);
+export const latinDigits = (text) =>
+  text.search(ARABIC_DIGITS) < 0 ? text : text.replace(ARABIC_DIGITS, (digit) => digit.charCodeAt(0) % 16);
 
-export const cleanLine = (text) => text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+export const cleanLine = (text) =>
+  MAY_BE_UNCLEAN.test(text) ? text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim() : text;
 
 export const cleanLines = (text) => text.split('\n').map(cleanLine).join('\n').trim();
 

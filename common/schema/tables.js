@@ -20,11 +20,15 @@ export const COPIED_TABLES = {
   attendance: { key: ['courseId', 'studentId', 'sessionDate'], serverOnly: ['id'] },
 };
 
-export const keyOf = (table, row) =>
-  Object.fromEntries((COPIED_TABLES[table]?.key ?? ['id']).map((column) => [column, row[column]]));
+const keyColumns = (table) => COPIED_TABLES[table]?.key ?? ['id'];
+
+export const keyOf = (table, row) => Object.fromEntries(keyColumns(table).map((column) => [column, row[column]]));
 
 /** A row's key as one text, which is how tombstones and history name it. */
-export const rowKeyOf = (table, row) => Object.values(keyOf(table, row)).join('/');
+export const rowKeyOf = (table, row) =>
+  keyColumns(table)
+    .map((column) => row[column])
+    .join('/');
 
 export const keyFromText = (table, rowKey) => {
   const values = rowKey.split('/');

@@ -7,15 +7,19 @@ import { keyOf } from '../schema/tables.js';
 const ROWS_PER_STATEMENT = 200;
 
 /** Splits a long list, so that no statement nears an engine's limit on parameters. */
-export const perStatement = (items) =>
-  Array.from({ length: Math.ceil(items.length / ROWS_PER_STATEMENT) }, (_, part) =>
-    items.slice(part * ROWS_PER_STATEMENT, (part + 1) * ROWS_PER_STATEMENT),
-  );
+export const perStatement = (items, size = ROWS_PER_STATEMENT) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, part) => items.slice(part * size, (part + 1) * size));
+
+const columnsIn = (rows) => {
+  const columns = new Set();
+  for (const row of rows) for (const column in row) columns.add(column);
+  return [...columns];
+};
 
 /** Kysely builds the statement for one row only, since its cost goes by the value. */
 export const insertRows = async (db, table, rows) => {
   for (const some of perStatement(rows)) {
-    const columns = Object.keys(Object.assign({}, ...some));
+    const columns = columnsIn(some);
     const forOne = db
       .insertInto(table)
       .values(Object.fromEntries(columns.map((column) => [column, null])))

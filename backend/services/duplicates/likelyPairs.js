@@ -1,22 +1,20 @@
+import { sql } from 'kysely';
 import { PERSON_COLUMNS } from '../../../common/queries/duplicates.js';
 import { findRow, findRows, pageOfList } from '../../../common/queries/rows.js';
-import { createMatcher } from '../../../common/rules/duplicates.js';
+import { createMatcher, yearsNear } from '../../../common/rules/duplicates.js';
 import { searchKey } from '../../../common/rules/text.js';
-import { byKey, inBatches, rowsAmong } from '../batches.js';
+import { byKey, inBatches, rowsAmong, rowsAmongPairs } from '../batches.js';
 import { requireTwoStudents } from './mergePlan.js';
 
 const STUDENTS_PER_READ = 1000;
+const COMPARED_COLUMNS = [...PERSON_COLUMNS, 'nameKey'];
 
 const pairId = (first, second) => [first.id, second.id].sort().join('/');
 
 /** The pairs of records that are likely to be one person, less those that an administrator has dismissed. */
 export const listLikelyPairs = async (db, params) => {
   const dismissed = byKey(await findRows(db, 'dismissedPairs', {}), 'id');
-  const students = db
-    .selectFrom('students')
-    .select([...PERSON_COLUMNS, 'nameKey'])
-    .orderBy('id')
-    .limit(STUDENTS_PER_READ);
+  const students = db.selectFrom('students').select(COMPARED_COLUMNS).orderBy('id').limit(STUDENTS_PER_READ);
   const matcher = createMatcher();
   const pairs = [];
   for (
@@ -42,12 +40,23 @@ export const dismissPair = async (tx, ids) => {
 /** For an import's new rows: those likely to be a registered student, or an earlier row, each with that `match`. */
 export const likelyAmongRows = async (db, rows) => {
   const people = rows.map(({ row, fields }) => ({ row, ...fields }));
-  const sharing = (column, valueOf = (person) => person[column]) =>
-    rowsAmong(db, 'students', column, people.map(valueOf), PERSON_COLUMNS);
+  const sharing = async (columns, pairsOf) =>
+    rowsAmongPairs(db, 'students', columns, await inBatches(people, (some) => some.flatMap(pairsOf)), COMPARED_COLUMNS);
   const candidates = [
-    await sharing('villageId'),
-    await sharing('phone'),
-    await sharing('nameKey', ({ fullName }) => searchKey(fullName)),
+    await sharing(['villageId', sql`concat(gender, substr(birthDate, 1, 4))`], ({ villageId, gender, birthDate }) =>
+      yearsNear(birthDate).map((year) => `${villageId}/${gender}${year}`),
+    ),
+    await rowsAmong(
+      db,
+      'students',
+      'phone',
+      people.map(({ phone }) => phone),
+      COMPARED_COLUMNS,
+    ),
+    await sharing(
+      ['nameKey', sql.ref('birthDate')],
+      ({ fullName, birthDate }) => `${searchKey(fullName)}/${birthDate}`,
+    ),
   ];
 
   const matcher = createMatcher();

@@ -16,6 +16,13 @@ const changedColumns = ({ before, after }) =>
 
 const isRecorded = (change) => !change.before || !change.after || changedColumns(change).length > 0;
 
+const textOf = (row, columns) => {
+  if (!row || !columns) return JSON.stringify(row);
+  const values = {};
+  for (const column of columns) values[column] = row[column];
+  return JSON.stringify(values);
+};
+
 const describeChange = ({ table, before, after }) => {
   const row = after ?? before;
   return {
@@ -23,44 +30,48 @@ const describeChange = ({ table, before, after }) => {
     entity: table,
     studentId: table === 'students' ? row.id : row.studentId,
     courseId: table === 'courses' ? row.id : row.courseId,
+    rowKey: rowKeyOf(table, row),
     before,
     after,
   };
 };
 
 /** Like entries of one write, such as a session's marks, form a batch: a list shows its first row, with its size. */
-const inBatches = (entries) => {
+const batchSizesOf = (entries) => {
   const batches = new Map();
   for (const entry of entries) {
     const likeness = `${entry.action} ${entry.entity} ${entry.courseId}`;
-    if (!batches.has(likeness)) batches.set(likeness, []);
-    batches.get(likeness).push(entry);
+    const batch = batches.get(likeness) ?? batches.set(likeness, { first: entry, size: 0 }).get(likeness);
+    batch.size += 1;
   }
-  return [...batches.values()].flatMap(([first, ...others]) => [{ ...first, batchSize: others.length + 1 }, ...others]);
+  return new Map([...batches.values()].map(({ first, size }) => [first, size]));
 };
 
-export const recordHistory = async ({ db, stamp, now, user, changes, events }) => {
-  const asRow = ({ action, entity, before, after, values = after, rowKey, studentId, courseId, batchSize = 0 }) => {
-    const columns = after || before ? changedColumns({ before, after }) : undefined;
+/** `erasedIds` are the students whom this write deletes: their entries get no values. */
+export const recordHistory = async ({ db, stamp, now, user, changes, events }, erasedIds = new Set()) => {
+  const entries = [...changes.filter(isRecorded).map(describeChange), ...events];
+  const batchSizes = batchSizesOf(entries);
+  const asRow = (entry) => {
+    const { action, entity, rowKey, studentId, courseId } = entry;
+    const { before, after, values = after } = erasedIds.has(studentId) ? {} : entry;
+    const columns = (after || before) && changedColumns(entry);
     return {
       at: now,
       userId: user?.id,
       userName: user?.name,
       action,
       entity,
-      rowKey: columns ? rowKeyOf(entity, after ?? before) : rowKey,
+      rowKey,
       studentId,
       courseId,
-      oldValues: JSON.stringify(before, columns),
-      newValues: JSON.stringify(values, columns),
-      batchSize,
+      oldValues: textOf(before, columns),
+      newValues: textOf(values, columns),
+      batchSize: batchSizes.get(entry) ?? 0,
       stamp,
     };
   };
   // Rows are worded a statement at a time, which lets an import give way to other requests.
-  for (const entries of perStatement(inBatches([...changes.filter(isRecorded).map(describeChange), ...events]))) {
-    await insertRows(db, 'history', entries.map(asRow));
-  }
+  for (const some of perStatement(entries)) await insertRows(db, 'history', some.map(asRow));
 };
 
 /** Keeps who did what and when to deleted students, but none of the values. */

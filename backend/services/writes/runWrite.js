@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v7 as timeOrderedId } from 'uuid';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { createWriter } from '../../../common/writes/writer.js';
 import { inBatches } from '../batches.js';
@@ -9,14 +9,15 @@ import { eraseFromAnswers, findAnswer, storeAnswer } from './storedAnswers.js';
 import { recordTombstones } from './tombstones.js';
 
 const recordChanges = async (tx) => {
-  await recordTombstones(tx);
-  await recordHistory(tx);
-  const erased = tx.changes.filter(({ table, after }) => table === 'students' && !after);
-  await inBatches(erased, async (some) => {
-    const studentIds = some.map(({ before }) => before.id);
+  const erasedIds = tx.changes
+    .filter(({ table, after }) => table === 'students' && !after)
+    .map(({ before }) => before.id);
+  await inBatches(erasedIds, async (studentIds) => {
     await eraseFromHistory(tx.db, studentIds);
     await eraseFromAnswers(tx.db, studentIds);
   });
+  await recordTombstones(tx);
+  await recordHistory(tx, new Set(erasedIds));
 };
 
 /** A refusal undoes the work, but is an answer like any other, to be stored under its key. */
@@ -44,7 +45,8 @@ const writeOnce =
       stamp: state.stamp,
       now: new Date().toISOString(),
       userId: user?.id ?? null,
-      newId: randomUUID,
+      // New rows then fill an index page after page, instead of touching all of it.
+      newId: () => timeOrderedId(),
     });
     const tx = {
       ...writer,

@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { readSheet } from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import yazl from 'yazl';
@@ -17,6 +16,14 @@ const refuseAsDamaged = (error) => {
   throw error instanceof Refusal ? error : new Refusal(400, 'import_damaged');
 };
 
+// Straight into place: gathering the chunks first would take three times the memory.
+const readPart = async (zip, entry) => {
+  const part = Buffer.alloc(entry.uncompressedSize);
+  let filled = 0;
+  for await (const chunk of await zip.openReadStreamPromise(entry)) filled += chunk.copy(part, filled);
+  return part;
+};
+
 /** yauzl holds each part to the size that it declares, so the sum can be trusted. */
 const unpack = async (bytes) => {
   const zip = await yauzl.fromBufferPromise(bytes);
@@ -26,7 +33,7 @@ const unpack = async (bytes) => {
   if (entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0) > MOST_UNPACKED_BYTES)
     throw new Refusal(413, 'import_too_large');
   const parts = new Map();
-  for (const entry of entries) parts.set(entry.fileName, await buffer(await zip.openReadStreamPromise(entry)));
+  for (const entry of entries) parts.set(entry.fileName, await readPart(zip, entry));
   if (!parts.has('xl/workbook.xml')) throw new Refusal(415, 'import_wrong_type');
   return { parts, ...describeWorkbook(parts) };
 };

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { StringDecoder } from 'node:string_decoder';
 import { Parser } from 'saxen';
 import { tooManyRows } from '../../../../common/rules/imports.js';
 import { Refusal } from '../../../../common/rules/refusal.js';
@@ -10,16 +11,23 @@ import { MOST_FILLED_ROWS } from './rowList.js';
 // The library fills the whole rectangle up to the furthest cell.
 const MOST_CELLS = 25_000_000;
 
+// A large sheet is never held as one text.
+const BYTES_AT_A_TIME = 4 * 1024 * 1024;
+
 const eachTag = (part, handlers) => {
-  const parser = new Parser();
-  parser.on('openTag', (name, attributes, decode) => handlers[name.slice(name.indexOf(':') + 1)]?.(attributes, decode));
-  if (part) parser.parse(part.toString().trimStart());
+  const [parser, decoder, handlerOf] = [new Parser(), new StringDecoder(), new Map(Object.entries(handlers))];
+  parser.on('openTag', (name, attributes, decode) =>
+    handlerOf.get(name.slice(name.indexOf(':') + 1))?.(attributes, decode),
+  );
+  for (let start = 0; start < part?.length; start += BYTES_AT_A_TIME)
+    parser.write(decoder.write(part.subarray(start, start + BYTES_AT_A_TIME)));
 };
 
 const positionOf = (address) => {
   const [, letters, row] = /^([A-Z]+)(\d+)$/.exec(address);
-  const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0) - 1;
-  return { row: Number(row), column };
+  let column = 0;
+  for (let at = 0; at < letters.length; at++) column = column * 26 + letters.charCodeAt(at) - 64;
+  return { row: Number(row), column: column - 1 };
 };
 
 /** For each cell style, the number of digits that it pads to, if it does. */

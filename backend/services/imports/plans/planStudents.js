@@ -49,7 +49,7 @@ export const missingStudentColumns = ({ fields }, { defaults }) => {
   );
 };
 
-/** Gives the rows that pass every rule, as `students` of `{ row, fields }`, and reports the others to `findings`. */
+/** Gives the rows that pass every rule, as `students` of `{ row, fields, age }`, and reports the others to `findings`. */
 export const planStudents = (table, findings, { options, lists, today }) => {
   const records = readRecords(table, findings, classify);
   if (options.fillDown) fillPlacesDown(records, findings, () => LEVELS.length);
@@ -81,7 +81,7 @@ export const planStudents = (table, findings, { options, lists, today }) => {
     }
     if (fields.nationalId) rowOfId.set(fields.nationalId, row);
     if (birthDate.notice) findings.notice(birthDate.notice, row);
-    students.push({ row, fields });
+    students.push({ row, fields, age: birthDate.age });
     return faults;
   };
 

@@ -32,7 +32,8 @@ export const detectDateOrder = (texts) => {
 
 const fromAge = (age, { today }) => {
   const year = today.slice(0, 4) - age;
-  return { value: String(ageOn(today, `${year}-07-01`) < age ? year - 1 : year), notice: 'year_from_age' };
+  const value = String(ageOn(today, `${year}-07-01`) < age ? year - 1 : year);
+  return { value, age: Number(age), notice: 'year_from_age' };
 };
 
 const fromThreeNumbers = ([first, second, third], { today, dateOrder, isProven }) => {
