@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { countRows } from '../../common/queries/rows.js';
 import { describeForLog } from '../config/logger.js';
+import { digestOf } from './accounts/digest.js';
 
 // Far longer than a write can wait for its turn, so a younger file may still get its record from another backend.
 const SWEEP_AFTER_MS = 60 * 60 * 1000;
@@ -12,18 +12,32 @@ export const documentsDir = (site) => path.join(site.dataDir, 'documents');
 /** A stored file never changes: a replacement gets a new key. */
 export const documentPath = (site, fileKey) => path.join(documentsDir(site), fileKey);
 
-// Keys start like their database's epoch, so a server started on the wrong database sweeps none of them.
-const keyPrefix = async ({ reader }) =>
-  (await reader.selectFrom('serverState').select('epoch').executeTakeFirstOrThrow()).epoch.slice(0, 8);
+// While a write decides whether a file has a record, an empty file beside it marks it as loose. Only marked files are
+// ever swept, and only by the database that marked them, so a wrong, empty or older one removes no document.
+const markEnding = (site) => `.${digestOf(site, 'loose files').slice(0, 8)}.loose`;
+
+const markPath = (site, fileKey) => documentPath(site, fileKey) + markEnding(site);
+
+export const recordedFileKeys = async (db) =>
+  (await db.selectFrom('documents').select('fileKey').execute()).map(({ fileKey }) => fileKey);
 
 export const unlessGone = (error) => {
   if (error.code !== 'ENOENT') throw error;
 };
 
-export const removeFile = (site, fileKey) =>
-  rm(documentPath(site, fileKey), { force: true }).catch((error) =>
-    site.log.error('file not removed', describeForLog(error)),
-  );
+export const markLoose = async (site, fileKeys) => {
+  for (const fileKey of fileKeys) await writeFile(markPath(site, fileKey), '', { mode: 0o600 }).catch(unlessGone);
+};
+
+/** Ends the doubt over a file, which stays only if it has a record. What this fails to do is left to the sweep. */
+export const settleFile = async (site, fileKey, { isRecorded }) => {
+  try {
+    if (!isRecorded) await rm(documentPath(site, fileKey), { force: true });
+    await rm(markPath(site, fileKey), { force: true });
+  } catch (error) {
+    site.log.error('file not removed', describeForLog(error));
+  }
+};
 
 // A new name survives a power cut only once its folder is flushed too. Windows cannot flush a folder.
 export const flushFolder = async (folder) => {
@@ -32,16 +46,17 @@ export const flushFolder = async (folder) => {
   await handle.sync().finally(() => handle.close());
 };
 
-/** Gives the key of a new file that is safely on disk. */
+/** Gives the key of a new file that is safely on disk, and loose until it is settled. */
 export const storeFile = async (site, bytes) => {
-  const fileKey = (await keyPrefix(site)) + randomUUID().slice(8);
+  const fileKey = randomUUID();
   try {
     if (await mkdir(documentsDir(site), { recursive: true, mode: 0o700 })) await flushFolder(site.dataDir);
+    await markLoose(site, [fileKey]);
     await writeFile(documentPath(site, fileKey), bytes, { mode: 0o600, flush: true });
     await flushFolder(documentsDir(site));
     return fileKey;
   } catch (error) {
-    await removeFile(site, fileKey);
+    await settleFile(site, fileKey, { isRecorded: false });
     throw error;
   }
 };
@@ -49,32 +64,35 @@ export const storeFile = async (site, bytes) => {
 /** Gives a handle that stays readable even if the file is then removed, or nothing when it already has been. */
 export const openFile = (site, fileKey) => open(documentPath(site, fileKey)).catch(unlessGone);
 
-/** Asks the database first, since a commit can succeed and still report a failure. */
-export const removeUnlessRecorded = async (site, fileKey) => {
-  if (!(await countRows(site.reader, 'documents', { fileKey }))) await removeFile(site, fileKey);
+/** Asks the database, since a commit can succeed and still report a failure. Gives the number of files removed. */
+export const settleByRecords = async (site, fileKeys) => {
+  const recorded = new Set(await recordedFileKeys(site.reader));
+  for (const fileKey of fileKeys) await settleFile(site, fileKey, { isRecorded: recorded.has(fileKey) });
+  return fileKeys.filter((fileKey) => !recorded.has(fileKey)).length;
 };
 
-/** Removes the files that a committed write left without a record. */
-export const removeReleasedFiles = async (site, changes) => {
+/** The keys of the files that a write leaves without a record. */
+const releasedBy = (changes) => {
   const documents = changes.filter(({ table }) => table === 'documents');
   const kept = new Set(documents.map(({ after }) => after?.fileKey));
-  for (const { before } of documents) {
-    if (before && !kept.has(before.fileKey)) await removeFile(site, before.fileKey);
-  }
+  return documents.map(({ before }) => before?.fileKey).filter((fileKey) => fileKey && !kept.has(fileKey));
+};
+
+export const markReleasedFiles = (site, changes) => markLoose(site, releasedBy(changes));
+
+/** For after the write has committed. */
+export const removeReleasedFiles = async (site, changes) => {
+  for (const fileKey of releasedBy(changes)) await settleFile(site, fileKey, { isRecorded: false });
 };
 
 /** Removes the files that a crash left without a record, and gives their number. */
 export const sweepStrayFiles = async (site, now = Date.now()) => {
-  const prefix = await keyPrefix(site);
-  const onDisk = (await readdir(documentsDir(site)).catch(unlessGone)) ?? [];
-  const records = await site.reader.selectFrom('documents').select('fileKey').execute();
-  const recorded = new Set(records.map(({ fileKey }) => fileKey));
-  let removed = 0;
-  for (const fileKey of onDisk.filter((key) => key.startsWith(prefix) && !recorded.has(key))) {
-    const file = await stat(documentPath(site, fileKey)).catch(unlessGone);
-    if (!file || now - file.ctimeMs < SWEEP_AFTER_MS) continue;
-    await removeFile(site, fileKey);
-    removed++;
+  const ending = markEnding(site);
+  const names = (await readdir(documentsDir(site)).catch(unlessGone)) ?? [];
+  const abandoned = [];
+  for (const fileKey of names.filter((name) => name.endsWith(ending)).map((name) => path.basename(name, ending))) {
+    const mark = await stat(markPath(site, fileKey)).catch(unlessGone);
+    if (mark && now - mark.mtimeMs >= SWEEP_AFTER_MS) abandoned.push(fileKey);
   }
-  return removed;
+  return settleByRecords(site, abandoned);
 };

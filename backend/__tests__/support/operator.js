@@ -13,6 +13,7 @@ import { writeWholeFile } from '../../services/backups/wholeFiles.js';
 import { archiveChunks } from '../../services/backups/writeArchive.js';
 import { documentPath, documentsDir } from '../../services/fileStore.js';
 import { startBackend } from './backend.js';
+import { addSmallRegister } from './smallRegister.js';
 
 // Whatever these start or create is gone when the test ends.
 const endings = [];
@@ -34,6 +35,11 @@ export const backendOnDisk = async (options) => {
   atTheEnd(backend.stop);
   const { dataDir, databaseUrl = '' } = backend.site.config;
   return { ...backend, settings: { SANARA_DATA: dataDir, DATABASE_URL: databaseUrl } };
+};
+
+export const filledBackend = async (options) => {
+  const backend = await backendOnDisk(options);
+  return { ...backend, ...(await addSmallRegister(backend)) };
 };
 
 export const serverProcess = async (settings) => {

@@ -1,7 +1,7 @@
 import { link } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
-import { documentPath, unlessGone } from '../fileStore.js';
+import { documentPath, recordedFileKeys, unlessGone } from '../fileStore.js';
 import { makeScratchFolder, removeFolder } from './scratch.js';
 
 /** Runs `work(db, serverState)` in a transaction that every write, on any backend, must wait for. */
@@ -13,9 +13,6 @@ export const betweenWrites = (site, work) =>
 
 export const readServerState = (db) =>
   db.selectFrom('serverState').select(['serverId', 'epoch', 'stamp']).executeTakeFirstOrThrow();
-
-export const recordedFileKeys = async (db) =>
-  (await db.selectFrom('documents').select('fileKey').execute()).map(({ fileKey }) => fileKey);
 
 /**
  * Holds one moment of a site while work on it goes on. `db` reads the records of that moment until `releaseRecords()`,

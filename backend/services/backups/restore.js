@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { utimes } from 'node:fs/promises';
+import { access } from 'node:fs/promises';
 import { insertRows } from '../../../common/writes/writer.js';
 import { closeDatabase, openDatabase } from '../../config/database.js';
 import { OperatorError } from '../../config/environment.js';
 import { knownMigrations, migrate } from '../../config/migrate.js';
-import { documentPath, removeFile, storeFile } from '../fileStore.js';
+import { documentPath, markLoose, recordedFileKeys, settleByRecords, storeFile } from '../fileStore.js';
 import { recordHistory } from '../writes/history.js';
-import { betweenWrites, readServerState, recordedFileKeys } from './freeze.js';
+import { betweenWrites, readServerState } from './freeze.js';
 import { fileKeysOf } from './readArchive.js';
 import { makeScratchFolder, removeFolder } from './scratch.js';
 import { describeTables, readBatches } from './tables.js';
@@ -78,12 +78,12 @@ export const restoreArchive = async (site, archive, { replace = false } = {}) =>
         formerKeys = await recordedFileKeys(db);
         await replaceRecords(db, withFileKeys(batchesOf, newKeys));
         await beginEpoch(db);
-        // A running server sweeps old files that have no record. This makes them new, or fails if one is gone.
-        for (const fileKey of newKeys.values()) await utimes(documentPath(site, fileKey), new Date(), new Date());
+        // A running server sweeps files that have long been loose, so the new ones are marked afresh, then checked.
+        await markLoose(site, [...formerKeys, ...newKeys.values()]);
+        for (const fileKey of newKeys.values()) await access(documentPath(site, fileKey));
       }),
     );
   } finally {
-    const recorded = new Set(await recordedFileKeys(site.reader));
-    for (const key of [...formerKeys, ...newKeys.values()]) if (!recorded.has(key)) await removeFile(site, key);
+    await settleByRecords(site, [...formerKeys, ...newKeys.values()]);
   }
 };
