@@ -199,6 +199,28 @@ test('signing out warns of unsent work and clears the register; the work waits f
   await expect.poll(() => nameOnServer(backend, awa)).toBe('Awa Sow');
 });
 
+test('signing out in a second tab warns of the first tab’s unsent work, until it is sent', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const awa = await backend.make.student();
+  await getReadyForField(page, backend);
+  await context.setOffline(true);
+  await rename(page, backend, awa, 'Awa Sow');
+  const second = await context.newPage();
+  await second.goto('/settings');
+  await press(second, 'Sign out');
+  await expect(second.getByRole('dialog')).toContainText(/1 change has not reached.*need a connection/);
+  await press(second, 'Cancel');
+
+  await context.setOffline(false);
+  await expect(bannerOf(page)).toHaveCount(0);
+  await expect(bannerOf(second)).toHaveCount(0);
+  await press(second, 'Sign out');
+  await second.waitForURL('/sign-in');
+});
+
 for (const hasExpired of [false, true]) {
   test(`a lost device clears its register at the next contact${hasExpired ? ', even after its sign-in expired' : ''}`, async ({
     page,

@@ -1,6 +1,6 @@
-import { activeRegister } from '../stores/activeRegister';
 import { confirm } from '../stores/dialogStore';
 import { useLanguage } from '../stores/languageStore';
+import { countUnsent } from '../stores/register';
 import { signOut } from '../stores/sessionStore';
 import { useSync } from '../stores/syncStore';
 import { useAction } from './useAction';
@@ -10,11 +10,10 @@ export const useSignOut = () => {
   const { t } = useLanguage();
 
   return useAction(async () => {
-    // The counts are known only once the register is open.
-    await activeRegister().catch(() => {});
-    const { unsent, held, isOnline, copy } = useSync.getState();
-    const count = unsent.length + held.length;
-    const warnings = [count > 0 && t('sync.signOut.unsent', { count }), copy && !isOnline && t('sync.signOut.offline')];
+    const count = await countUnsent();
+    const { storage, isOnline } = useSync.getState();
+    const losesCopy = ['local', 'otherTab'].includes(storage) && !isOnline;
+    const warnings = [count > 0 && t('sync.signOut.unsent', { count }), losesCopy && t('sync.signOut.offline')];
     const message = warnings.filter(Boolean).join(' ');
     const question = { title: t('sync.signOut.title'), message, confirmLabel: t('sync.signOut.confirm'), danger: true };
     if (!message || (await confirm(question))) await signOut();

@@ -30,3 +30,5 @@ export const send = async (method, url, data, options) =>
 
 /** For a new student whom later writes of the same `saveAll` must name. */
 export { newId };
+
+export { countUnsent } from './unsentCount';
