@@ -120,11 +120,16 @@ export default {
       },
       student_deleted: {
         title: 'This student is not in the register',
-        message: 'The record was deleted before your change arrived.',
+        message:
+          'Their record was deleted before your change arrived, and this can’t be saved without it. If that was a mistake, register them again and enter this anew. Then discard it here.',
+      },
+      edited_after_deletion: {
+        title: 'This student is not in the register',
+        message: 'Their record was deleted before your change arrived. Register them again to keep what you entered.',
       },
       course_deleted: {
         title: 'This course is not in the register',
-        message: 'It was deleted before your change arrived.',
+        message: 'It was deleted before your change arrived, so this can no longer be saved.',
       },
       date_unconfirmed: {
         title: 'This device’s clock was wrong',

@@ -130,11 +130,17 @@ export default {
       },
       student_deleted: {
         title: 'Cette personne n’est pas dans le registre',
-        message: 'Sa fiche a été supprimée avant l’arrivée de votre saisie.',
+        message:
+          'Sa fiche a été supprimée avant l’arrivée de votre saisie, qui ne peut pas être enregistrée sans elle. Si c’est une erreur, recréez la fiche et refaites la saisie. Abandonnez ensuite celle-ci.',
+      },
+      edited_after_deletion: {
+        title: 'Cette personne n’est pas dans le registre',
+        message:
+          'Sa fiche a été supprimée avant l’arrivée de votre saisie. Recréez-la pour garder ce que vous avez saisi.',
       },
       course_deleted: {
         title: 'Cette formation n’est pas dans le registre',
-        message: 'Elle a été supprimée avant l’arrivée de votre saisie.',
+        message: 'Elle a été supprimée avant l’arrivée de votre saisie, qui ne peut donc plus être enregistrée.',
       },
       date_unconfirmed: {
         title: 'L’horloge de cet appareil était déréglée',

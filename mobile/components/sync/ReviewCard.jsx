@@ -10,15 +10,19 @@ import { describeObjection, describeWrite } from './describeWrite';
 import { useSituation } from './useSituation';
 import WriteRows from './WriteRows';
 
+const FIX = { fix: 'review.fix' };
+const RETRY = { send: 'actions.retry', onSend: sendAgain };
+const DISCARD_ONLY = {};
 const WAYS_OUT = {
   updated_elsewhere: { send: 'review.applyMine', onSend: applyMine, discard: 'review.keepTheirs', fix: 'actions.edit' },
   edited_before_deletion: { send: 'review.deleteAnyway', onSend: applyMine, discard: 'review.keepTheirs' },
   not_in_backup: { send: 'review.sendAgain', onSend: sendAgain },
   not_enrolled: { send: 'review.enrollAgain', onSend: enrollAgain },
-  student_deleted: { fix: 'review.registerAgain' },
+  server_error: { ...RETRY, fix: 'actions.edit' },
+  edited_after_deletion: { fix: 'review.registerAgain' },
+  student_deleted: DISCARD_ONLY,
+  course_deleted: DISCARD_ONLY,
 };
-const FIX = { fix: 'review.fix' };
-const RETRY = { send: 'actions.retry', onSend: sendAgain };
 
 // Rows that were split off one sheet read better as that sheet.
 const asOneSheet = (writes) => ({
@@ -34,11 +38,13 @@ const ReviewCard = ({ reviewCase }) => {
   const { cause, writes } = reviewCase;
   const { input, refusal } = cause;
   const situation = useSituation(cause);
+  if (!situation) return null;
+
   const isConflict = situation === 'updated_elsewhere';
   const others = isConflict ? [] : writes.filter((write) => write !== cause);
 
   const isFixable = Boolean(input.fullName && refusal.fieldCodes);
-  const way = mayEdit ? (WAYS_OUT[situation] ?? (isFixable ? FIX : RETRY)) : {};
+  const way = mayEdit ? (WAYS_OUT[situation] ?? (isFixable ? FIX : RETRY)) : DISCARD_ONLY;
   const advice = t(isFixable ? 'review.correctIt' : 'review.goesByItself');
 
   return (
