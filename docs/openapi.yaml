@@ -852,7 +852,13 @@ paths:
     get:
       summary: List signed-in devices
       x-access: admin
-      parameters: [{ $ref: '#/components/parameters/page' }, { $ref: '#/components/parameters/pageSize' }]
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - name: sort
+          in: query
+          schema: { type: string, enum: [userName, device, createdAt, lastSyncAt, status] }
+        - { $ref: '#/components/parameters/order' }
       responses:
         '200':
           description: OK
@@ -2171,6 +2177,10 @@ paths:
         - { $ref: '#/components/parameters/search' }
         - { $ref: '#/components/parameters/role' }
         - { $ref: '#/components/parameters/active' }
+        - name: sort
+          in: query
+          schema: { type: string, enum: [name, email, role, status] }
+        - { $ref: '#/components/parameters/order' }
       responses:
         '200':
           description: OK

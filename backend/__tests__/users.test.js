@@ -115,3 +115,26 @@ test('when ten administrators step down at once, one remains', async () => {
   expect(outcomes.filter((outcome) => !outcome.startsWith('20'))).toEqual(['409 last_administrator']);
   expect(await countAdministrators(backend.site.db)).toBe(1);
 });
+
+test('users and devices sort by each of their columns, either way', async () => {
+  const valuesOf = async (path, sort, field = sort) => {
+    const inOrder = async (order) =>
+      (await bodyOf(backend.admin.get(path, { sort, order }))).items.map((item) => item[field]);
+    const ascending = await inOrder('asc');
+    expect((await inOrder('desc')).reverse()).toEqual(ascending);
+    return ascending;
+  };
+  await backend.admin.post('/users', AISSATA).expect(201);
+  await backend.nobody.post('/auth/login', { ...AISSATA, device: 'itel A60' }).expect(200);
+  await backend.nobody.post('/auth/login', { ...AISSATA, device: 'TECNO KG5' }).expect(200);
+  await backend.admin.put(pathOf('viewer'), { ...backend.sessions.viewer.user, active: false }).expect(200);
+
+  expect((await valuesOf('/users', 'name'))[0]).toBe(AISSATA.name);
+  expect((await valuesOf('/users', 'email'))[1]).toBe(AISSATA.email);
+  expect(await valuesOf('/users', 'role')).toEqual(['admin', 'clerk', 'clerk', 'viewer']);
+  expect(await valuesOf('/users', 'status', 'mustChangePassword')).toEqual([false, false, true, false]);
+  expect((await valuesOf('/devices', 'userName'))[0]).toBe(AISSATA.name);
+  expect((await valuesOf('/devices', 'device')).slice(3)).toEqual(['itel A60', 'TECNO KG5']);
+  expect((await valuesOf('/devices', 'createdAt', 'device')).at(-1)).toBe('TECNO KG5');
+  expect((await valuesOf('/devices', 'status')).slice(3)).toEqual(['signedIn', 'ended']);
+});

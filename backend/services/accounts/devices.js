@@ -1,11 +1,21 @@
-import { findRow, pageOf } from '../../../common/queries/rows.js';
+import { sql } from 'kysely';
+import { findRow, pageOf, sorted } from '../../../common/queries/rows.js';
 import { found } from '../../../common/rules/refusal.js';
-import { isLive, isWorthListing } from './lifetimes.js';
+import { isLive, isLiveRow, isWorthListing } from './lifetimes.js';
 
 const statusOf = (row) => {
   if (row.revokedAt) return row.toldAt ? 'cleared' : 'revoked';
   return isLive(row) ? 'signedIn' : 'ended';
 };
+
+const sortsFor = (currentSignInId) => ({
+  userName: sql`coalesce(users.nameKey, lower(userName))`,
+  device: sql`lower(device)`,
+  createdAt: 'signIns.createdAt',
+  lastSyncAt: 'lastSyncAt',
+  status: sql`case when signIns.id = ${currentSignInId} then 0 when toldAt is not null then 4
+    when revokedAt is not null then 3 when ${isLiveRow()} then 1 else 2 end`,
+});
 
 const presentDevice = (row, currentSignInId) => ({
   id: row.id,
@@ -23,7 +33,7 @@ const presentDevice = (row, currentSignInId) => ({
 
 export const listDevices = (db, paging, currentSignInId) =>
   pageOf(db.selectFrom('signIns').where(isWorthListing()), paging, async (page) => {
-    const rows = await page
+    const rows = await sorted(page, sortsFor(currentSignInId), paging)
       .leftJoin('users', 'users.id', 'signIns.userId')
       .selectAll('signIns')
       .select('users.name as presentName')

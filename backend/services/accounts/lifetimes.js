@@ -8,6 +8,8 @@ const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString()
 
 export const isLive = ({ endedAt, lastUsedAt }) => !endedAt && lastUsedAt > daysAgo(SIGN_IN_DAYS);
 
+export const isLiveRow = () => sql`(endedAt is null and lastUsedAt > ${daysAgo(SIGN_IN_DAYS)})`;
+
 /** A device leaves the list some time after it has been told to clear itself. */
 export const isWorthListing = () => sql`(toldAt is null or toldAt > ${daysAgo(CLEARED_DEVICE_DAYS)})`;
 

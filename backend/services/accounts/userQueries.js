@@ -1,6 +1,14 @@
+import { sql } from 'kysely';
 import { givenFilters, hasWords, whereAll } from '../../../common/queries/conditions.js';
-import { countRows, findRow, pageOf } from '../../../common/queries/rows.js';
+import { countRows, findRow, pageOf, sorted } from '../../../common/queries/rows.js';
 import { found } from '../../../common/rules/refusal.js';
+
+const SORTS = {
+  name: 'nameKey',
+  email: 'email',
+  role: 'role',
+  status: sql`case when active = 1 then mustChangePassword else 2 end`,
+};
 
 export const presentUser = ({ id, authId, name, email, role, active, mustChangePassword, createdAt, updatedAt }) => ({
   id,
@@ -24,7 +32,8 @@ export const getUser = async (db, { id }) => presentUser(await requireUser(db, i
 
 export const listUsers = (db, { role, active, search, ...paging }) => {
   const conditions = [...givenFilters({ role, active }), search && hasWords('nameKey', search)];
-  return pageOf(whereAll(db.selectFrom('users'), conditions), paging, async (page) =>
-    (await page.selectAll().orderBy('active', 'desc').orderBy('nameKey').orderBy('id').execute()).map(presentUser),
-  );
+  return pageOf(whereAll(db.selectFrom('users'), conditions), paging, async (page) => {
+    const inOrder = sorted(page, SORTS, paging).orderBy('active', 'desc').orderBy('nameKey').orderBy('id');
+    return (await inOrder.selectAll().execute()).map(presentUser);
+  });
 };

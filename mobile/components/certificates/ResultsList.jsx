@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { PRINTED_STANDINGS } from '../../../common/rules/certificates.js';
+import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { useCan } from '../../hooks/useCan';
 import { refresh } from '../../stores/register';
 import { Button, EmptyState, RecordList, Screen, useIsWide, useLanguage } from '../ui';
@@ -8,10 +9,10 @@ import { issueCertificates } from './certificateCalls';
 import CertificateSheet from './CertificateSheet';
 import PrintSheet from './PrintSheet';
 import ResultsSummary from './ResultsSummary';
+import { sortResults } from './sortResults';
 import { useResultLayouts } from './useResultLayouts';
 
 const keyOf = (item) => item.studentId;
-const isFlagged = (item) => item.standing === 'flagged';
 
 // A course's roll with each student's outcome, those to review first, and the one action that issues and prints.
 const ResultsList = ({ frame, course, results }) => {
@@ -19,10 +20,11 @@ const ResultsList = ({ frame, course, results }) => {
   const isWide = useIsWide();
   const mayIssue = useCan('edit');
   const layouts = useResultLayouts(results);
+  const { sorting } = useAddressFilters([]);
   const [openedId, setOpenedId] = useState(null);
   const [isPrinting, setPrinting] = useState(false);
   const { items } = results;
-  const flagged = items.filter(isFlagged);
+  const flaggedCount = items.filter((item) => item.standing === 'flagged').length;
   const opened = items.find((item) => item.studentId === openedId);
   const dueCount = mayIssue ? items.filter((item) => item.standing === 'due').length : 0;
 
@@ -45,12 +47,13 @@ const ResultsList = ({ frame, course, results }) => {
     >
       <RecordList
         {...layouts}
+        {...sorting}
         label={frame.title}
-        records={[...flagged, ...items.filter((item) => !isFlagged(item))]}
+        records={sortResults(items, sorting.sort)}
         keyOf={keyOf}
         onOpen={open}
         onRefresh={refresh}
-        header={<ResultsSummary course={course} results={results} flaggedCount={flagged.length} />}
+        header={<ResultsSummary course={course} results={results} flaggedCount={flaggedCount} />}
         empty={<EmptyState icon="ribbon-outline" title={t('results.empty')} message={t('results.emptyHint')} />}
       />
       {opened && <CertificateSheet certificates={opened.certificates} onClose={() => setOpenedId(null)} />}

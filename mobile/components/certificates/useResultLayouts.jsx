@@ -35,7 +35,7 @@ export const useResultLayouts = ({ settled, sessionCount, items }) => {
         { key: 'presence', title: t('results.presence'), flex: 2, render: (item) => t('results.outOf', share(item)) },
         ...(hasScores ? [...SCORE_FIELDS, 'gain'].map(scoreColumn) : []),
         { key: 'standing', title: t('documentKind.certificate'), flex: 2, render: outcome },
-      ],
+      ].map((column) => ({ ...column, sortable: true })),
     };
   }, [t, format, settled, sessionCount, hasScores]);
 };

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import { Notice, RecordList, Row, Screen, Text, useLanguage } from '../ui';
 import DeviceStatus from './DeviceStatus';
@@ -36,15 +37,16 @@ const layoutsIn = (t, format) => {
         render: ({ lastSyncAt }) => format.relative(lastSyncAt),
       },
       { key: 'status', title: t('field.status'), flex: 3, render: (device) => <DeviceStatus device={device} /> },
-      { key: 'revoke', title: t('devices.lost'), flex: 1.5, render: revokeButton },
-    ],
+      { key: 'revoke', title: t('devices.lost'), flex: 1.5, render: revokeButton, sortable: false },
+    ].map((column) => ({ sortable: true, ...column })),
   };
 };
 
 // Every device that is signed in, or may still hold the register.
 const DevicesScreen = () => {
   const { t, format } = useLanguage();
-  const devices = usePagedRead('/devices');
+  const { filters, sorting } = useAddressFilters([]);
+  const devices = usePagedRead('/devices', filters);
   const layouts = useMemo(() => layoutsIn(t, format), [format, t]);
 
   return (
@@ -52,6 +54,7 @@ const DevicesScreen = () => {
       <RecordList
         {...devices}
         {...layouts}
+        {...sorting}
         label={t('devices.title')}
         header={<Notice message={t('devices.intro')} />}
       />

@@ -4,7 +4,8 @@ import { ROLES } from '../../../common/rules/permissions.js';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import ListFilters from '../filters/ListFilters';
-import { EmptyState, FilterPill, RecordList, Row, Screen, Text, useLanguage } from '../ui';
+import NoMatches from '../records/NoMatches';
+import { FilterPill, RecordList, Row, Screen, Text, useLanguage } from '../ui';
 import UserStatus from './UserStatus';
 
 const layoutsIn = (t) => ({
@@ -33,13 +34,13 @@ const layoutsIn = (t) => ({
         </Row>
       ),
     },
-  ],
+  ].map((column) => ({ ...column, sortable: true })),
 });
 
 // Everyone who has an account.
 const UsersScreen = () => {
   const { t } = useLanguage();
-  const { filters, setFilters, clearFilters } = useAddressFilters(['search', 'role']);
+  const { filters, setFilters, clearFilters, sorting } = useAddressFilters(['search', 'role']);
   const users = usePagedRead('/users', filters);
   const layouts = useMemo(() => layoutsIn(t), [t]);
   const add = { label: t('users.add'), icon: 'add', onPress: () => router.push('/settings/users/new') };
@@ -50,6 +51,7 @@ const UsersScreen = () => {
       <RecordList
         {...users}
         {...layouts}
+        {...sorting}
         label={t('users.title')}
         header={
           <ListFilters
@@ -67,13 +69,7 @@ const UsersScreen = () => {
             />
           </ListFilters>
         }
-        empty={
-          <EmptyState
-            icon="search-outline"
-            title={t('shell.noMatches')}
-            action={{ label: t('actions.clearFilters'), variant: 'outline', onPress: clearFilters }}
-          />
-        }
+        empty={<NoMatches title={t('shell.noMatches')} onClear={clearFilters} />}
         onOpen={({ id }) => router.push(`/settings/users/${id}`)}
       />
     </Screen>
