@@ -83,7 +83,7 @@ test('a score sheet shows what someone else saved before it replaces it', async 
   await button(page, 'Head count').click();
   await page.getByLabel('Women').fill('120');
   await page.keyboard.press('Enter');
-  await expect(button(page, 'Head count')).toContainText('Women 120');
+  await expect(button(page, 'Head count')).toContainText('120 women');
 });
 
 test('an administrator’s own text is printed on a student’s undertaking', async ({ page, backend }) => {

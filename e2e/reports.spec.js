@@ -15,7 +15,7 @@ test('the quarter’s report opens from the dashboard, names its people, downloa
   await signIn(page, backend, 'clerk');
 
   await page.getByRole('button', { name: /^Period report/ }).click();
-  await page.getByRole('button', { name: '1 Women' }).click();
+  await page.getByRole('button', { name: '1 Woman' }).click();
   await expect(page.getByText('Awa Ba')).toBeVisible();
   await expect(page.getByText('Oumar Sy')).toHaveCount(0);
   await page.goBack();
@@ -33,7 +33,7 @@ test('the quarter’s report opens from the dashboard, names its people, downloa
   await page.reload();
   await expect(page.getByText('People', { exact: true }).first().locator('..')).toHaveText('2People');
   await page.getByRole('button', { name: 'See today’s figures' }).click();
-  await expect(page.getByRole('button', { name: '1 People' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '1 Person' })).toBeVisible();
   await page.getByRole('button', { name: 'Earlier period' }).click();
   await expect(page.getByText('Nobody attended in this period')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { i18n, LANGUAGES, translator } from '../locales/index.js';
+import { totalFigures } from '../locales/reportWording.js';
 
 const isPlural = (node) => typeof node.other === 'string' && 'one' in node;
 
@@ -37,6 +38,15 @@ it('gives every Arabic plural its dual and its forms for 3–10 and 11–99', ()
     'مستخدم في 11 سجلًا',
     'مستخدم في 100 سجل',
   ]);
+});
+
+it.each([
+  ['en', ['People', 'Person', 'People', 'People', 'People', 'People']],
+  ['fr', ['Personne', 'Personne', 'Personnes', 'Personnes', 'Personnes', 'Personnes']],
+  ['ar', ['شخص', 'شخص', 'شخصان', 'أشخاص', 'شخصًا', 'شخص']],
+])('makes the word under a figure agree with it in %s', (language, words) => {
+  const wordUnder = (people) => totalFigures({ totals: { people } }, { t: translator(language) })[0].unit;
+  expect([0, 1, 2, 3, 11, 1_000_000].map(wordUnder)).toEqual(words);
 });
 
 it('writes digits as 0–9 in Arabic', () => {

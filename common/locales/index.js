@@ -14,7 +14,9 @@ export const i18n = new I18n({}, { defaultLocale: 'en', enableFallback: true });
 
 for (const language of LANGUAGES) {
   for (const texts of FEATURE_TEXTS[language]) i18n.store({ [language]: texts });
-  i18n.pluralization.register(language, pluralizerFrom({ pluralizer: PLURAL_RULES[language] }));
+  const formsFor = pluralizerFrom({ pluralizer: PLURAL_RULES[language] });
+  // French has a form for whole millions, which no text gives.
+  i18n.pluralization.register(language, (_i18n, count) => [...formsFor(i18n, count), 'other']);
 }
 
 export const isRightToLeft = (language) => language === 'ar';

@@ -30,8 +30,19 @@ export const definitions = ({ terms }, { t }) =>
     value: t(`reports.definition.${name}`, terms),
   }));
 
+/** `label` heads the figure's column, and `unit` goes under the figure itself, agreeing with it. */
+const wordedFigure = (t, name, labelKey, value) => ({
+  name,
+  value,
+  label: t(labelKey),
+  unit: t(`reports.underFigure.${name}`, { count: value }),
+});
+
+export const totalFigures = ({ totals }, { t }) =>
+  FIGURES.map((name) => wordedFigure(t, name, `reports.figure.${name}`, totals[name]));
+
 export const headCountFigures = ({ headCounts }, { t }) => [
-  { label: t('reports.awarenessCourses'), value: headCounts.courses },
-  { label: t('reports.gender.female'), value: headCounts.female },
-  { label: t('reports.gender.male'), value: headCounts.male },
+  wordedFigure(t, 'awarenessCourses', 'reports.awarenessCourses', headCounts.courses),
+  wordedFigure(t, 'women', 'reports.gender.female', headCounts.female),
+  wordedFigure(t, 'men', 'reports.gender.male', headCounts.male),
 ];

@@ -1,7 +1,10 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { translator } from '../../common/locales/index.js';
+import ImportPlacesScreen from '../app/import/places';
 import ImportStudentsScreen from '../app/import/students';
+import { useLanguage } from '../stores/languageStore';
 import { read } from '../stores/register';
 import { uploadFile } from '../stores/transfers';
 
@@ -24,17 +27,18 @@ const tap = async (text) => {
   await act(async () => void fireEvent.press(target));
 };
 
+const open = (index) => {
+  getDocumentAsync.mockResolvedValue({ assets: [FILE] });
+  read.mockResolvedValue(NO_LISTS);
+  const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  renderRouter({ index }, { wrapper: (props) => <QueryClientProvider client={client} {...props} /> });
+};
+
 test('a slow preview never replaces a later one, and the import goes with the options last chosen', async () => {
   const waiting = [];
   const answer = (index, created) => act(async () => waiting[index](answerOf(created)));
   uploadFile.mockImplementation(() => new Promise((resolve) => waiting.push(resolve)));
-  getDocumentAsync.mockResolvedValue({ assets: [FILE] });
-  read.mockResolvedValue(NO_LISTS);
-  const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-  renderRouter(
-    { index: ImportStudentsScreen },
-    { wrapper: (props) => <QueryClientProvider client={client} {...props} /> },
-  );
+  open(ImportStudentsScreen);
 
   await tap('Choose a file');
   await answer(0, 5);
@@ -51,4 +55,17 @@ test('a slow preview never replaces a later one, and the import goes with the op
   expect([file, params]).toEqual([FILE, { lang: 'en' }]);
   expect(JSON.parse(fields.options)).toMatchObject({ dateOrder: 'mdy', fillDown: true });
   expect(screen.getByText('7 students added')).toBeTruthy();
+});
+
+test.each([
+  [1, 'Ignoré'],
+  [2, 'Ignorés'],
+])('in French, the figure and the tab of %i skipped row say "%s"', async (existing, word) => {
+  const skipped = Array.from({ length: existing }, (_, row) => ({ row, name: 'Breun' }));
+  uploadFile.mockResolvedValue({ ...answerOf(1), existing, skipped });
+  useLanguage.setState({ t: translator('fr') });
+  open(ImportPlacesScreen);
+
+  await tap('Choisir un fichier');
+  expect(await screen.findAllByText(word)).toHaveLength(2);
 });

@@ -27,6 +27,24 @@ export default {
   headCount: {
     title: 'عدد الجمهور',
     hint: 'من حضروا دون تسجيل. تعرضهم التقارير منفصلين عن المتدربين المسجَّلين بأسمائهم.',
+    counted: {
+      headCountFemale: {
+        zero: 'لا نساء',
+        one: 'امرأة واحدة',
+        two: 'امرأتان',
+        few: '%{number} نساء',
+        many: '%{number} امرأة',
+        other: '%{number} امرأة',
+      },
+      headCountMale: {
+        zero: 'لا رجال',
+        one: 'رجل واحد',
+        two: 'رجلان',
+        few: '%{number} رجال',
+        many: '%{number} رجلًا',
+        other: '%{number} رجل',
+      },
+    },
     headCountFemale: 'النساء',
     headCountMale: 'الرجال',
     none: 'لم يُسجَّل بعد',

@@ -50,7 +50,7 @@ export default {
       run: counted('استيراد', PLACES),
       done: counted('تمت إضافة', PLACES),
       undone: counted('تم حذف', PLACES),
-      existing: 'متجاوَزة',
+      existing: 'تم التجاوز',
       skipped: 'هذه الأماكن موجودة في السجل أو سبقت في الملف.',
       open: 'عرض الأماكن',
     },

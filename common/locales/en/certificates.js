@@ -28,6 +28,10 @@ export default {
   headCount: {
     title: 'Head count',
     hint: 'People who came without being enrolled. Reports show them apart from named students.',
+    counted: {
+      headCountFemale: { one: '1 woman', other: '%{number} women' },
+      headCountMale: { one: '1 man', other: '%{number} men' },
+    },
     headCountFemale: 'Women',
     headCountMale: 'Men',
     none: 'Not recorded',

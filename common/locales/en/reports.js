@@ -32,6 +32,16 @@ export default {
       headCounts: 'Awareness crowds',
       groups: 'Groups',
     },
+    underFigure: {
+      people: { one: 'Person', other: 'People' },
+      women: { one: 'Woman', other: 'Women' },
+      men: { one: 'Man', other: 'Men' },
+      youth: { one: 'Young person', other: 'Young people' },
+      firstTime: { one: 'First-timer', other: 'First-timers' },
+      participations: { one: 'Participation', other: 'Participations' },
+      completions: { one: 'Completion', other: 'Completions' },
+      awarenessCourses: { one: 'Awareness course', other: 'Awareness courses' },
+    },
     definition: {
       people: 'Those with at least one participation, each counted once.',
       women: 'The women among those people.',

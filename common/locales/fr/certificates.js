@@ -29,6 +29,10 @@ export default {
   headCount: {
     title: 'Public compté',
     hint: 'Les personnes venues sans être inscrites. Les rapports les présentent à part des apprenants nommés.',
+    counted: {
+      headCountFemale: { one: '%{number} femme', other: '%{number} femmes' },
+      headCountMale: { one: '%{number} homme', other: '%{number} hommes' },
+    },
     headCountFemale: 'Femmes',
     headCountMale: 'Hommes',
     none: 'Pas encore saisi',

@@ -32,6 +32,16 @@ export default {
       headCounts: 'Public sensibilisé',
       groups: 'Ventilations',
     },
+    underFigure: {
+      people: { one: 'Personne', other: 'Personnes' },
+      women: { one: 'Femme', other: 'Femmes' },
+      men: { one: 'Homme', other: 'Hommes' },
+      youth: { one: 'Jeune', other: 'Jeunes' },
+      firstTime: { one: 'Nouveau', other: 'Nouveaux' },
+      participations: { one: 'Participation', other: 'Participations' },
+      completions: { one: 'Achèvement', other: 'Achèvements' },
+      awarenessCourses: { one: 'Sensibilisation', other: 'Sensibilisations' },
+    },
     definition: {
       people: 'Celles qui comptent au moins une participation, chacune comptée une seule fois.',
       women: 'Les femmes parmi ces personnes.',

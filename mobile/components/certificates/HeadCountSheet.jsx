@@ -10,7 +10,9 @@ const FIELDS = Object.keys(headCountSchema.fields);
 
 export const describeHeadCount = (t, format, course) =>
   format.parts(
-    ...FIELDS.map((field) => course[field] !== null && `${t(`headCount.${field}`)} ${format.number(course[field])}`),
+    ...FIELDS.filter((field) => course[field] !== null).map((field) =>
+      t(`headCount.counted.${field}`, { count: course[field], number: format.number(course[field]) }),
+    ),
   ) || t('headCount.none');
 
 // Takes the number of women and of men in a crowd.

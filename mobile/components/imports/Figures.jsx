@@ -7,8 +7,8 @@ import { Badge, Row, Text, useLanguage } from '../ui';
 const Figures = ({ kind, createdLabel, flush, answer: { created, existing, failed, enrolled, byLevel = {} } }) => {
   const { t, format } = useLanguage();
   const figures = [
-    { count: created, label: createdLabel ?? t('imports.added'), tone: 'success' },
-    { count: existing, label: t(`imports.${kind}.existing`), tone: 'text' },
+    { count: created, label: createdLabel ?? t('imports.added', { count: created }), tone: 'success' },
+    { count: existing, label: t(`imports.${kind}.existing`, { count: existing }), tone: 'text' },
     { count: failed, label: t('imports.toFix'), tone: 'danger' },
   ];
   const details = [

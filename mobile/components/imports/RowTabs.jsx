@@ -47,7 +47,12 @@ const RowTabs = ({ flow: { kind, downloadFailed, isDownloading }, answer: { prob
       rows: sample.map(kind === 'students' ? describeStudent : describePlace),
       intro: t('imports.firstRows'),
     },
-    { value: 'skipped', label: t(`imports.${kind}.existing`), rows: skipped, intro: t(`imports.${kind}.skipped`) },
+    {
+      value: 'skipped',
+      label: t(`imports.${kind}.existing`, { count: skipped.length }),
+      rows: skipped,
+      intro: t(`imports.${kind}.skipped`),
+    },
   ].filter(({ rows }) => rows.length > 0);
   const tab = tabs.find(({ value }) => value === chosen) ?? tabs[0];
   if (!tab) return null;

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
-import { definitions, headCountFigures } from '../../../common/locales/reportWording.js';
-import { FIGURES } from '../../../common/rules/periodReport.js';
+import { definitions, headCountFigures, totalFigures } from '../../../common/locales/reportWording.js';
 import { Card, EmptyState, Fact, Grid, Text, Tile, useLanguage } from '../ui';
 import ReportCharts from './ReportCharts';
 
@@ -22,12 +21,12 @@ const ReportFigures = ({ report, onOpen, children }) => {
   return (
     <>
       <Grid wideColumns={3}>
-        {FIGURES.map((figure) => (
+        {totalFigures(report, wording).map(({ name: figure, value, unit }) => (
           <Tile
             key={figure}
             icon={ICONS[figure]}
-            figure={format.number(totals[figure])}
-            label={t(`reports.figure.${figure}`)}
+            figure={format.number(value)}
+            label={unit}
             onPress={onOpen && (() => onOpen({ figure }))}
           />
         ))}
