@@ -5,17 +5,15 @@ import { PNG } from 'pngjs';
 import { pdfPages } from '../backend/__tests__/support/files.js';
 import { bodyOf } from '../dev/apiClient.js';
 import { endedCourse } from '../dev/endedCourse.js';
-import { plainPng } from '../dev/plainPng.js';
+import { greyPng } from '../dev/sampleFiles.js';
 import { day } from '../dev/records.js';
+import { downloadBy, pickFileBy } from './support/files.js';
 import { expect, signIn, test } from './support/fixtures.js';
 import { getReadyForField } from './support/offline.js';
 
 const button = (page, name) => page.getByRole('button', { name }).last();
 
-const downloadBy = async (page, control) => {
-  const [download] = await Promise.all([page.waitForEvent('download'), control.click()]);
-  return download.path();
-};
+const fileFrom = async (control) => (await downloadBy(control.page(), () => control.click())).path();
 
 /** What a phone would read from the first page. Needs pdftoppm, from Poppler. */
 const scanQr = (pdfPath) => {
@@ -31,7 +29,7 @@ test('the QR on a printed certificate opens its page, which follows a revocation
   await button(page, 'Issue certificates').click();
   await page.getByLabel('Public address').fill(backend.url);
   await button(page, 'Continue').click();
-  const address = scanQr(await downloadBy(page, button(page, 'Issue and download')));
+  const address = scanQr(await fileFrom(button(page, 'Issue and download')));
 
   const phone = await page.context().newPage();
   await phone.goto(address);
@@ -95,8 +93,8 @@ test('an administrator’s own text is printed on a student’s undertaking', as
   await text.pressSequentially('Promised by ');
   await button(page, /^name$/).click();
 
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add a logo').click()]);
-  await chooser.setFiles({ name: 'logo.png', mimeType: 'image/png', buffer: plainPng(60, 20) });
+  const logo = { name: 'logo.png', mimeType: 'image/png', buffer: greyPng(60, 20) };
+  await pickFileBy(page, () => button(page, 'Add a logo').click(), logo);
   await expect(button(page, 'Replace')).toBeVisible();
   await Promise.all([
     page.waitForResponse((reply) => reply.request().method() === 'PUT'),
@@ -110,6 +108,6 @@ test('an administrator’s own text is printed on a student’s undertaking', as
   await page.goto(`/courses/${course.id}`);
   await button(page, 'Paper for the field').click();
   await button(page, 'One student’s undertaking').click();
-  const file = await downloadBy(page, page.getByRole('radio', { name: 'Binta Ba' }));
+  const file = await fileFrom(page.getByRole('radio', { name: 'Binta Ba' }));
   expect(await pdfPages(await readFile(file))).toEqual([expect.stringContaining('Promised by Binta Ba')]);
 });

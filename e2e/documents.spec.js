@@ -2,20 +2,18 @@ import { buffer } from 'node:stream/consumers';
 import { PNG } from 'pngjs';
 import { bytesOf, pdfText, sheetsOf, zipEntries } from '../backend/__tests__/support/files.js';
 import { attachDocument, greyPng, pdfOfSize } from '../dev/sampleFiles.js';
+import { downloadBy, pickFileBy } from './support/files.js';
 import { expect, signIn, test } from './support/fixtures.js';
+import { button } from './support/people.js';
 
 const MEGABYTE = 1024 * 1024;
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const pdf = (bytes) => ({ name: 'scan.pdf', mimeType: 'application/pdf', buffer: bytes });
 
-const pick = async (page, source, file) => {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, source).click()]);
-  await chooser.setFiles(file);
-};
+const pick = (page, source, file) => pickFileBy(page, () => button(page, source).click(), file);
 
-const downloadBy = async (page, name) => {
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
+const fileFrom = async (page, name) => {
+  const download = await downloadBy(page, () => button(page, name).click());
   return {
     name: download.suggestedFilename(),
     url: download.url(),
@@ -38,7 +36,7 @@ test('acceptance 7: an 11 MB undertaking is rejected, and a 2 MB one is shown an
   const scan = pdfOfSize(2 * MEGABYTE);
   await pick(page, 'Choose a file', pdf(scan));
   await button(page, /Undertaking.*2 MB/).click();
-  const { name, bytes } = await downloadBy(page, 'Download');
+  const { name, bytes } = await fileFrom(page, 'Download');
   expect(name).toBe('Undertaking - Aissata Diallo.pdf');
   expect(bytes.equals(scan)).toBe(true);
 });
@@ -54,14 +52,14 @@ test('acceptance 8: three students, one with no certificate, give five files and
   await signIn(page, backend, 'clerk');
   await page.goto(`/courses/${course.id}`);
 
-  const archive = await downloadBy(page, 'Download all documents');
+  const archive = await fileFrom(page, 'Download all documents');
   const files = await zipEntries(archive.bytes);
   expect(files.map(({ name }) => name.split('.').pop())).toEqual(['pdf', 'pdf', 'pdf', 'pdf', 'pdf', 'txt']);
   expect(String(files[5].bytes)).toContain(`${students[0].fullName} - Certificate`);
   await expect(page.getByText('The download has started')).toBeVisible();
   expect((await page.request.get(archive.url)).status()).toBe(401);
 
-  const report = await downloadBy(page, 'Download PDF report');
+  const report = await fileFrom(page, 'Download PDF report');
   expect(await pdfText(report.bytes)).toContain(course.title);
 });
 
@@ -79,7 +77,7 @@ test('acceptance 9: the export of women in fish farming holds only those rows', 
     await button(page, filter).click();
     await page.getByRole('radio', { name }).click();
   }
-  const { Students } = await sheetsOf((await downloadBy(page, 'Export spreadsheet')).bytes);
+  const { Students } = await sheetsOf((await fileFrom(page, 'Export spreadsheet')).bytes);
   expect(Students.map(([name]) => name)).toEqual(['Full name', 'Aïssata Diallo', 'خديجة منت سالم']);
 });
 

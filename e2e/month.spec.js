@@ -6,6 +6,7 @@ import { TEST_PASSWORD, TEST_USERS } from '../dev/logins.js';
 import { day } from '../dev/records.js';
 import { pdfOfSize } from '../dev/sampleFiles.js';
 import { startServerProcess } from '../dev/serverProcess.js';
+import { pickFileBy } from './support/files.js';
 import { expect, test as base } from './support/fixtures.js';
 import { BY_KEYBOARD, BY_POINTER, personAt } from './support/person.js';
 import { READERS } from './support/readers.js';
@@ -131,8 +132,8 @@ const holdCourse = async ({ page, me }, { places, specialty, teacher, students, 
   await me.choose('tabs.students', 'tab');
   await me.open(new RegExp(`^${students[0]}`));
   await me.press('documents.upload.undertaking');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), me.press('documents.source.file')]);
-  await chooser.setFiles({ name: 'scan.pdf', mimeType: 'application/pdf', buffer: pdfOfSize(2000) });
+  const scan = { name: 'scan.pdf', mimeType: 'application/pdf', buffer: pdfOfSize(2000) };
+  await pickFileBy(page, () => me.press('documents.source.file'), scan);
   await me.sees('documents.saved');
   await me.press('actions.back');
   const archive = await zipEntries(await readFile(await me.download('downloads.documents')));

@@ -1,7 +1,6 @@
 import { bodyOf } from '../dev/apiClient.js';
 import { expect, signIn, test } from './support/fixtures.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button } from './support/people.js';
 
 const add = async (page, action, name) => {
   await button(page, action).first().click();

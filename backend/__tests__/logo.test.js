@@ -1,12 +1,12 @@
 import { MAX_LOGO_BYTES } from '../../common/rules/certificates.js';
 import { bodyOf } from '../../dev/apiClient.js';
 import { endedCourse } from '../../dev/endedCourse.js';
-import { plainPng } from '../../dev/plainPng.js';
+import { greyPng } from '../../dev/sampleFiles.js';
 import { backendPerFile } from './support/backend.js';
 import { bytesOf } from './support/files.js';
 
 const api = backendPerFile();
-const LOGO = plainPng(123, 45);
+const LOGO = greyPng(123, 45);
 const DATA_URL = `data:image/png;base64,${LOGO.toString('base64')}`;
 // The markers of an 8 × 8 JPEG, with no picture after them.
 const HOLLOW_JPEG = Buffer.from('ffd8ffe000104a46494600010100000100010000ffc0000b080008000801011100ffd9', 'hex');
@@ -29,7 +29,7 @@ it.each([
   ['a PNG cut short', LOGO.subarray(0, 60), 415, 'logo_damaged'],
   ['a PNG signature alone', LOGO.subarray(0, 12), 415, 'logo_damaged'],
   ['a JPEG without a picture', HOLLOW_JPEG, 415, 'logo_damaged'],
-  ['too many pixels', plainPng(3001, 1), 413, 'logo_too_large'],
+  ['too many pixels', greyPng(3001, 1), 413, 'logo_too_large'],
   ['too many bytes', Buffer.concat([LOGO, Buffer.alloc(MAX_LOGO_BYTES)]), 413, 'file_too_large'],
 ])('stays as it is when offered %s', async (_what, bytes, status, code) => {
   expect(await upload(bytes)).toMatchObject({ status, body: { code } });

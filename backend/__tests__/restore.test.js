@@ -9,8 +9,8 @@ import { TEST_USERS } from '../../dev/logins.js';
 import { closeDatabase, openDatabase } from '../config/database.js';
 import { OperatorError } from '../config/environment.js';
 import { migrate } from '../config/migrate.js';
-import { readServerState } from '../services/backups/freeze.js';
 import { checkArchive, withArchive } from '../services/backups/readArchive.js';
+import { readServerState } from '../services/serverState.js';
 import { eventually } from './support/eventually.js';
 import { bytesOf, zipEntries } from './support/files.js';
 import {

@@ -1,16 +1,14 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { object } from 'yup';
 import { formatter } from '../../common/locales/format.js';
-import { LANGUAGES, translator } from '../../common/locales/index.js';
-import { choice, validate } from '../../common/rules/fields.js';
+import { translator } from '../../common/locales/index.js';
+import { languageSchema } from '../../common/rules/accounts.js';
+import { validate } from '../../common/rules/fields.js';
 import { describeForLog } from '../config/logger.js';
 import { LINK_LIFETIME_MS } from '../services/downloadLinks.js';
 import { fileName } from '../services/fileNames.js';
 import { runWrite } from '../services/writes/runWrite.js';
-
-const languageSchema = object({ lang: choice(LANGUAGES) });
 
 // Only a shutdown waits for this: a download must not queue behind an import.
 const noteInHistory = ({ site, user }, entity, about) => {
@@ -38,7 +36,7 @@ const unlessClientLeft = (error) => {
  * `body` is a buffer or a stream. History gets `entity` and `about`, the `{ courseId, studentId }` concerned.
  */
 export const downloading = (entity, prepare) => async (req, res) => {
-  const language = validate(languageSchema, { ...req.query }).lang ?? 'en';
+  const language = validate(languageSchema, { ...req.query }).lang;
   const wording = { language, t: translator(language), format: formatter(language) };
   const { name, body, size = body.length, about } = await prepare(req, wording);
   const stream = Buffer.isBuffer(body) ? Readable.from(body) : body;

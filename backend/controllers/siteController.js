@@ -4,13 +4,14 @@ import { getSettings } from '../../common/queries/settings.js';
 import { text, validate, wholeNumber } from '../../common/rules/fields.js';
 import { touchSignIn } from '../services/accounts/signIns.js';
 import { readChanges } from '../services/changeFeed.js';
+import { readServerState } from '../services/serverState.js';
 import { changeSettings } from '../services/settingsService.js';
 import { reading, writing } from './answers.js';
 
 const pullSchema = object({ cursor: text().max(1000), limit: wholeNumber(1, 20_000).required().default(5000) });
 
 export const health = async (req, res) => {
-  const { serverId } = await req.site.reader.selectFrom('serverState').select('serverId').executeTakeFirstOrThrow();
+  const { serverId } = await readServerState(req.site.reader);
   res.json({ status: 'ok', serverId });
 };
 

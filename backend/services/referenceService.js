@@ -20,8 +20,8 @@ const TRAINING_FIELDS = [
   ['Responsible fishing', 'Pêche responsable', 'الصيد المسؤول'],
 ];
 
-const pointsAt = (table, column) => (db, id) => db.selectFrom(table).where(matching({ [column]: id }));
-const lists = (table, column) => (db, id) => db.selectFrom(table).where(contains(column, id));
+const rowsNaming = (table, column) => (db, id) => db.selectFrom(table).where(matching({ [column]: id }));
+const rowsListing = (table, column) => (db, id) => db.selectFrom(table).where(contains(column, id));
 
 /** For each list: the column that siblings share, the check of that parent, and what can use an item. */
 const LISTS = {
@@ -36,26 +36,26 @@ const LISTS = {
       return ancestryUnder(parent);
     },
     uses: [
-      pointsAt('regions', 'parentId'),
-      ...['students', 'courses', 'cooperatives'].map((table) => pointsAt(table, 'villageId')),
+      rowsNaming('regions', 'parentId'),
+      ...['students', 'courses', 'cooperatives'].map((table) => rowsNaming(table, 'villageId')),
     ],
   },
   cooperatives: {
     parent: 'villageId',
     place: async (db, { villageId }) => ancestryUnder(await requireVillage(db, villageId)),
-    uses: [pointsAt('students', 'cooperativeId')],
+    uses: [rowsNaming('students', 'cooperativeId')],
   },
   specialties: {
     uses: [
-      ...['students', 'courses', 'subjects'].map((table) => pointsAt(table, 'specialtyId')),
-      pointsAt('students', 'extraSpecialtyId'),
-      lists('teachers', 'specialtyIds'),
+      ...['students', 'courses', 'subjects'].map((table) => rowsNaming(table, 'specialtyId')),
+      rowsNaming('students', 'extraSpecialtyId'),
+      rowsListing('teachers', 'specialtyIds'),
     ],
   },
   subjects: {
     parent: 'specialtyId',
     place: (db, { specialtyId }) => requireExisting(db, 'specialties', 'specialtyId', specialtyId),
-    uses: [lists('courses', 'subjectIds')],
+    uses: [rowsListing('courses', 'subjectIds')],
   },
 };
 

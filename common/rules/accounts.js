@@ -17,7 +17,11 @@ export const password = () =>
 
 const secret = () => string().strict().nullable().max(1000);
 
-export const languageSchema = object({ lang: choice(LANGUAGES).required().default('en') });
+export const languageSchema = object({
+  lang: choice(LANGUAGES)
+    .transform((lang) => lang ?? 'en')
+    .default('en'),
+});
 
 export const deviceSchema = object({ device: text().max(200), sharedComputer: flag(false), previousToken: secret() });
 

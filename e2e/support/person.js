@@ -1,3 +1,4 @@
+import { downloadBy } from './files.js';
 import { expect } from './fixtures.js';
 
 const MOST_TAB_STOPS = 80;
@@ -49,7 +50,7 @@ export const personAt = (page, t, hands) => {
       await expect(page.getByRole('dialog')).toHaveCount(0);
     },
     sees: (label, values) => expect(page.getByText(t(label, values)).filter({ visible: true }).first()).toBeVisible(),
-    download: async (label) => (await Promise.all([page.waitForEvent('download'), press(label)]))[0].path(),
+    download: async (label) => (await downloadBy(page, () => press(label))).path(),
 
     // A phone shows its tabs only once the screens above them are closed.
     goTo: async (section) => {

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useShowMore } from '../components/records/useShowMore';
 import ReviewCard from '../components/sync/ReviewCard';
 import { useReviewCases } from '../components/sync/standing';
-import { Button, EmptyState, Screen, Spinner, Text, useLanguage } from '../components/ui';
+import { EmptyState, Screen, Spinner, Text, useLanguage } from '../components/ui';
 import { refresh } from '../stores/register';
 import { useSync } from '../stores/syncStore';
 
@@ -12,7 +12,7 @@ const NeedsReview = () => {
   const { t } = useLanguage();
   const cases = useReviewCases();
   const isOpening = useSync(({ storage, copy }) => !storage || (storage === 'local' && !copy));
-  const [limit, setLimit] = useState(AT_A_TIME);
+  const [shown, showMore] = useShowMore(cases, AT_A_TIME, AT_A_TIME);
   const empty = (
     <EmptyState icon="checkmark-done-outline" title={t('review.empty')} message={t('review.emptyMessage')} />
   );
@@ -21,16 +21,10 @@ const NeedsReview = () => {
   return (
     <Screen title={t('review.title')} back="/sync" width="form" onRefresh={refresh}>
       {cases.length > 0 ? <Text tone="quiet">{t('review.intro')}</Text> : placeholder}
-      {cases.slice(0, limit).map((reviewCase) => (
+      {shown.map((reviewCase) => (
         <ReviewCard key={reviewCase.id} reviewCase={reviewCase} />
       ))}
-      {cases.length > limit && (
-        <Button
-          variant="text"
-          label={t('sync.showMore', { number: cases.length - limit })}
-          onPress={() => setLimit(limit + AT_A_TIME)}
-        />
-      )}
+      {showMore}
     </Screen>
   );
 };

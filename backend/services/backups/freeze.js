@@ -2,6 +2,7 @@ import { link } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
 import { documentPath, recordedFileKeys, unlessGone } from '../fileStore.js';
+import { readServerState } from '../serverState.js';
 import { makeScratchFolder, removeFolder } from './scratch.js';
 
 /** Runs `work(db, serverState)` in a transaction that every write, on any backend, must wait for. */
@@ -10,9 +11,6 @@ export const betweenWrites = (site, work) =>
     await sql`update serverState set stamp = stamp`.execute(db);
     return work(db, await readServerState(db));
   });
-
-export const readServerState = (db) =>
-  db.selectFrom('serverState').select(['serverId', 'epoch', 'stamp']).executeTakeFirstOrThrow();
 
 /**
  * Holds one moment of a site while work on it goes on. `db` reads the records of that moment until `releaseRecords()`,

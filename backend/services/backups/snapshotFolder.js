@@ -1,9 +1,9 @@
 import { readdir, rm, statfs } from 'node:fs/promises';
 import path from 'node:path';
 import { unlessGone } from '../fileStore.js';
+import { readServerState } from '../serverState.js';
 import { openPool, poolFolder, prunePool, siteMark } from './documentPool.js';
 import { DOCUMENTS } from './format.js';
-import { readServerState } from './freeze.js';
 import { DamagedArchive, withArchive } from './readArchive.js';
 import { isUnfinished, writeWholeFile } from './wholeFiles.js';
 import { archiveChunks } from './writeArchive.js';

@@ -4,8 +4,9 @@ import { finished } from 'node:stream/promises';
 import yazl from 'yazl';
 import { appliedMigrations } from '../../config/migrate.js';
 import { VERSION } from '../../config/version.js';
+import { readServerState } from '../serverState.js';
 import { CHECKSUMS, DOCUMENTS, FORMAT, HEADER, newChecksum, recordsFolder } from './format.js';
-import { freezeSite, readServerState } from './freeze.js';
+import { freezeSite } from './freeze.js';
 import { describeTables, readBatches } from './tables.js';
 
 const jsonEntry = (name, value) => ({ name, chunks: [Buffer.from(JSON.stringify(value))], compressionLevel: 3 });

@@ -2,6 +2,7 @@ import { findRow, findRows } from '../../../common/queries/rows.js';
 import { presentDocument, presentStudent } from '../../../common/queries/students.js';
 import { strongerMark } from '../../../common/rules/attendance.js';
 import { found, invalidField } from '../../../common/rules/refusal.js';
+import { SCORE_FIELDS } from '../../../common/rules/results.js';
 
 const PLAIN_FIELDS = [
   'fullName',
@@ -13,7 +14,6 @@ const PLAIN_FIELDS = [
   'specialtyId',
   'extraSpecialtyId',
 ];
-const SCORES = ['scoreBefore', 'scoreAfter'];
 
 export const requireTwoStudents = async (db, { id, otherId }) => {
   const students = [
@@ -74,7 +74,7 @@ export const planMerge = async (db, ids, choices = {}) => {
       table: 'enrollments',
       own,
       row,
-      values: settleFields(SCORES, own, row, { courseId: row.courseId }),
+      values: settleFields(SCORE_FIELDS, own, row, { courseId: row.courseId }),
     })),
     ...counterparts(kept, other, 'attendance', ['courseId', 'sessionDate']).map(([own, row]) => {
       const { status, marked } = strongerMark(own ?? row, row);

@@ -92,7 +92,6 @@ export default {
     },
     // The mark keeps a list of Latin names in reading order.
     comma: '\u200f، ',
-    showMore: 'عرض المزيد (%{number})',
     goodToKnow: 'للمراجعة',
     adjust: 'ضبط الاستيراد',
     columns: {

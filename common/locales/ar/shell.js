@@ -10,6 +10,7 @@ export default {
     confirm: 'تأكيد',
     continue: 'متابعة',
     delete: 'حذف',
+    showMore: 'عرض المزيد (%{number})',
     discard: 'تجاهل',
     done: 'تم',
     download: 'تنزيل',

@@ -6,7 +6,6 @@ export default {
     openRecord: 'Open the record',
     likelyRows: 'May already be registered: %{number}',
     likelyRowsNote: 'They will be added all the same. An administrator can merge two records later.',
-    row: 'Row %{row}',
     resembles: 'Resembles %{name}',
     none: 'No likely duplicates',
     method: 'Two records show here when their names are alike and they share a village, a phone or a birth date.',

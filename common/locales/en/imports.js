@@ -73,7 +73,6 @@ export default {
     row: 'Row %{row}',
     whichRows: { one: 'Row %{rows}', other: '%{count} rows (%{rows})' },
     comma: ', ',
-    showMore: 'Show more (%{number})',
     goodToKnow: 'Worth a look',
     adjust: 'Adjust',
     columns: {

@@ -10,6 +10,7 @@ export default {
     confirm: 'Confirm',
     continue: 'Continue',
     delete: 'Delete',
+    showMore: 'Show more (%{number})',
     discard: 'Discard',
     done: 'Done',
     download: 'Download',

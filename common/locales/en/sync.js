@@ -17,7 +17,6 @@ export default {
     partial: 'only part of the register is here',
     useOtherTab: 'use the Sanara tab that you opened first',
     unsent: 'Not sent',
-    showMore: 'Show more (%{number})',
     waiting: { one: '1 change to send', other: '%{count} changes to send' },
     toReview: { one: '1 needs review', other: '%{count} need review' },
     marks: { one: '1 mark', other: '%{count} marks' },

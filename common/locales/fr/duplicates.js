@@ -6,7 +6,6 @@ export default {
     openRecord: 'Ouvrir la fiche',
     likelyRows: 'Peut-être déjà au registre : %{number}',
     likelyRowsNote: 'Ces lignes seront tout de même ajoutées. Un administrateur pourra fusionner deux fiches ensuite.',
-    row: 'Ligne %{row}',
     resembles: 'Ressemble à %{name}',
     none: 'Aucun doublon repéré',
     method:

@@ -76,7 +76,6 @@ export default {
     row: 'Ligne %{row}',
     whichRows: { one: 'Ligne %{rows}', other: '%{count} lignes (%{rows})' },
     comma: ', ',
-    showMore: 'Afficher la suite (%{number})',
     goodToKnow: 'À vérifier',
     adjust: 'Ajuster',
     columns: {

@@ -10,6 +10,7 @@ export default {
     confirm: 'Confirmer',
     continue: 'Continuer',
     delete: 'Supprimer',
+    showMore: 'Afficher la suite (%{number})',
     discard: 'Abandonner',
     done: 'Terminé',
     download: 'Télécharger',

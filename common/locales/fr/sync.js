@@ -19,7 +19,6 @@ export default {
     partial: 'registre incomplet sur cet appareil',
     useOtherTab: 'utilisez le premier onglet Sanara ouvert',
     unsent: 'Non envoyé',
-    showMore: 'Afficher la suite (%{number})',
     waiting: { one: '%{count} saisie à envoyer', other: '%{count} saisies à envoyer' },
     toReview: { one: '%{count} à vérifier', other: '%{count} à vérifier' },
     marks: { one: '%{count} pointage', other: '%{count} pointages' },

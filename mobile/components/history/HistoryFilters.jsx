@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { MAX_PAGE_SIZE } from '../../../common/rules/filters.js';
 import { COPIED_TABLES } from '../../../common/schema/tables.js';
 import { useRead } from '../../hooks/useRead';
+import { bindFilters } from '../filters/bindFilters';
 import { Button, DateField, FilterPill, Form, Pill, PillRow, Sheet, useLanguage } from '../ui';
 
 const ACTIONS = ['create', 'update', 'delete', 'signIn', 'download'];
@@ -14,7 +15,7 @@ const HistoryFilters = ({ filters, onChange }) => {
   const [dates, setDates] = useState(null);
   const { from, to } = filters;
   const worded = (values, group) => values.map((value) => ({ value, label: t(`history.${group}.${value}`) }));
-  const bound = (name) => ({ value: filters[name], onChange: (value) => onChange({ [name]: value }) });
+  const bound = bindFilters(filters, onChange);
 
   const applyDates = () => {
     onChange({ from: dates.from, to: dates.to });

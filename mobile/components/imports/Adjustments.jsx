@@ -39,7 +39,6 @@ const Adjustments = ({ flow, openSheet, onOpen }) => {
         {Object.entries(notes).map(([name, note]) => (
           <ActionRow
             key={name}
-            testID={`adjust-${name}`}
             icon={ICONS[name]}
             title={t(`imports.${name}.title`)}
             note={note}

@@ -22,7 +22,7 @@ const Figures = ({ kind, createdLabel, flush, answer: { created, existing, faile
     <View style={[styles.frame, !flush && styles.padded]}>
       <Row style={styles.figures}>
         {figures.map(({ count, label, tone }) => (
-          <View key={tone} testID="import-figure" style={styles.figure}>
+          <View key={tone} style={styles.figure}>
             <Text variant="display" tone={count > 0 ? tone : 'quiet'} center>
               {format.number(count)}
             </Text>

@@ -18,9 +18,9 @@ const LikelyRows = ({ rows }) => {
       title={name}
       note={[
         t('duplicates.resembles', { name: match.fullName }),
-        match.id ? identityOf(reference, format, match) : t('duplicates.row', match),
+        match.id ? identityOf(reference, format, match) : t('imports.row', match),
       ].join('\n')}
-      end={<Badge label={t('duplicates.row', { row })} />}
+      end={<Badge label={t('imports.row', { row })} />}
       onPress={match.id && (() => setOpenId(match.id))}
     />
   );

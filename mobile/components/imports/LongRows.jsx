@@ -1,24 +1,17 @@
-import { useState } from 'react';
-import { Button, Rows, useLanguage } from '../ui';
+import { useShowMore } from '../records/useShowMore';
+import { Rows } from '../ui';
 
-const [SHOWN_AT_FIRST, SHOWN_NEXT] = [5, 50];
+const SHOWN_AT_FIRST = 5;
 
 // A card of rows that starts with a few of `items` and grows on request. `children` come first.
 const LongRows = ({ items, renderItem, children, ...card }) => {
-  const { t, format } = useLanguage();
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const [shown, showMore] = useShowMore(items, SHOWN_AT_FIRST);
 
   return (
     <Rows {...card}>
       {children}
-      {items.slice(0, shown).map(renderItem)}
-      {items.length > shown && (
-        <Button
-          variant="text"
-          label={t('imports.showMore', { number: format.number(items.length - shown) })}
-          onPress={() => setShown(shown + SHOWN_NEXT)}
-        />
-      )}
+      {shown.map(renderItem)}
+      {showMore}
     </Rows>
   );
 };

@@ -9,11 +9,7 @@ const OptionsSheet = ({ title, onApply, onClose, children }) => {
   };
 
   return (
-    <Sheet
-      title={title}
-      footer={<Button testID="options-done" label={t('actions.done')} onPress={finish} />}
-      onClose={finish}
-    >
+    <Sheet title={title} footer={<Button label={t('actions.done')} onPress={finish} />} onClose={finish}>
       <Form onSubmit={finish}>{children}</Form>
     </Sheet>
   );

@@ -67,7 +67,6 @@ const RowTabs = ({ flow: { kind, downloadFailed, isDownloading }, answer: { prob
           </Text>
           {tab.value === 'failed' && (
             <Button
-              testID="download-failed"
               variant="outline"
               icon="download-outline"
               label={t('imports.downloadFailed')}

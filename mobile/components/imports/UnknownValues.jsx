@@ -24,7 +24,7 @@ const UnknownValues = ({ flow: { preview, options, adjust } }) => {
   const renderValue = (entry) => (
     <ActionRow
       key={`${entry.field} ${entry.value}`}
-      testID="unknown-value"
+
       title={entry.value}
       note={format.parts(importFieldLabel(t, entry.field), t('imports.unknown.rows', { count: entry.count }))}
       end={

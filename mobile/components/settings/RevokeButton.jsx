@@ -1,17 +1,22 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { send } from '../../stores/register';
-import { confirm, IconButton, notify, useAction, useLanguage } from '../ui';
+import { useConfirmedAction } from '../courses/useConfirmedAction';
+import { IconButton, useLanguage } from '../ui';
 
 // Signs a lost device out, after naming it.
 const RevokeButton = ({ device, name }) => {
   const { t, format } = useLanguage();
   const whose = format.parts(device.userName, name);
-  const [revoke, isRevoking] = useAction(async () => {
-    const question = { title: t('devices.revokeTitle'), message: `${whose}\n\n${t('devices.revokeMessage')}` };
-    if (!(await confirm({ ...question, confirmLabel: t('devices.revoke'), danger: true }))) return;
-    await send('delete', `/devices/${device.id}`);
-    notify.success(t('devices.revoked'));
+  const [revoke, isRevoking] = useConfirmedAction({
+    question: {
+      title: t('devices.revokeTitle'),
+      message: `${whose}\n\n${t('devices.revokeMessage')}`,
+      confirmLabel: t('devices.revoke'),
+      danger: true,
+    },
+    act: () => send('delete', `/devices/${device.id}`),
+    done: t('devices.revoked'),
   });
 
   if (device.current || device.revokedAt) return null;

@@ -3,10 +3,10 @@ import { space } from '../../config/theme';
 import { useCan } from '../../hooks/useCan';
 import { applyMine, enrollAgain, sendAgain } from '../../stores/reviewStore';
 import { ActionRow, Card, Notice, Text, useLanguage } from '../ui';
-import Comparison from './Comparison';
 import DateDecision from './DateDecision';
 import Decision from './Decision';
 import { describeObjection, describeWrite } from './describeWrite';
+import MineAndTheirs from './MineAndTheirs';
 import { useSituation } from './useSituation';
 import WriteRows from './WriteRows';
 
@@ -56,7 +56,7 @@ const ReviewCard = ({ reviewCase }) => {
           title={t(`review.why.${situation}.title`, { defaultValue: describeObjection(refusal) })}
           message={t(`review.why.${situation}.message`, { defaultValue: advice, date: format.date(input.sessionDate) })}
         />
-        {isConflict && <Comparison writes={writes} />}
+        {isConflict && <MineAndTheirs writes={writes} />}
       </View>
       {others.length > 0 && (
         <View style={styles.others}>

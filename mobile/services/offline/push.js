@@ -1,53 +1,18 @@
 import { QUEUED_WRITES } from '../../../common/writes/index.js';
-import { changeCopyState, readCopyState } from './copyState.js';
+import { readCopyState } from './copyState.js';
 import { eraseFromWrites } from './erasure.js';
 import { foldIntoHeld, holdWrite } from './holding.js';
 import { stampOf } from './httpClient.js';
+import { findLostWrites } from './lostWrites.js';
 import { retireHeld, yieldToHeld } from './overtaking.js';
-import { changeWrite, changeWrites, firstWrite, listWrites, UNSENT } from './queue.js';
+import { changeWrite, firstWrite, listWrites, UNSENT } from './queue.js';
 import { countFault, keepWatching, SERVER_FAULT } from './serverFaults.js';
 import { likelierDate } from './sheetDates.js';
+import { callUnderKey, isOnServer, isVerdict } from './verdicts.js';
 import { noteReply, withServerVersions } from './versions.js';
 import { WRITE_KINDS } from './writeKinds.js';
 
-const PAUSING_CODES = ['password_change_required', 'other_epoch', 'unreadable_request'];
-
-/** Anything else says nothing about the write, which is sent again later under the same key. */
-export const isVerdict = ({ status, code }) =>
-  status >= 400 && status < 500 && ![401, 408, 429].includes(status) && !PAUSING_CODES.includes(code);
-
-const call = (device, request, { writeKey }, epoch) =>
-  device.request({ ...request, headers: { 'Idempotency-Key': writeKey, 'Sanara-Epoch': epoch } });
-
-// The server finds an answer by its key alone, so asking needs nothing of a write that it may fail on.
-const EMPTY_WRITE = QUEUED_WRITES.createStudent.request();
-
-/** Under an epoch that is not its own, the server repeats an answer that it has and applies nothing. */
-const isOnServer = (device, write) =>
-  call(device, EMPTY_WRITE, write, 'none').then(
-    () => true,
-    (refusal) => {
-      if (refusal.code !== 'other_epoch' && !isVerdict(refusal)) throw refusal;
-      return Boolean(refusal.stamp);
-    },
-  );
-
-/** After a rebuild, offers again the sent writes that the server lacks. A backup that has one has all before it. */
-const findLostWrites = async (device) => {
-  const doubted = await listWrites(device, { doubted: 1 });
-  if (doubted.length === 0) return;
-  for (const write of doubted.sort((first, second) => second.stamp - first.stamp)) {
-    if (await isOnServer(device, write)) break;
-    await device.transact(async (tx) => {
-      await noteReply(tx, write, null);
-      await holdWrite(tx, write, { code: 'not_in_backup' });
-    });
-  }
-  await device.transact(async (tx) => {
-    await changeWrites(tx, { doubted: 1 }, { doubted: 0 });
-    await changeCopyState(tx, { isReviewed: false });
-  });
-};
+export { isVerdict };
 
 /** Gives the write as it should leave, or null if all of it now waits under review. */
 const prepare = async (tx, id) => {
@@ -88,7 +53,7 @@ const setAside = async (tx, write, { status, code }) => {
 const deliver = async (device, write) => {
   const input = await withServerVersions(device, write);
   const { epoch } = await readCopyState(device);
-  const record = await call(device, QUEUED_WRITES[write.kind].request(input), write, epoch).then(
+  const record = await callUnderKey(device, QUEUED_WRITES[write.kind].request(input), write, epoch).then(
     (reply) => (tx) => accept(tx, write, stampOf(reply), reply.data),
     async (refusal) => {
       if (await keepsFailing(device, write, refusal)) return (tx) => setAside(tx, write, refusal);

@@ -7,7 +7,7 @@ import { differencesIn } from './differences';
 const NOTHING = '–';
 
 // What the user typed beside what the server has.
-const Comparison = ({ writes }) => {
+const MineAndTheirs = ({ writes }) => {
   const language = useLanguage();
   const { t } = language;
   const differences = differencesIn(writes, language, useReference());
@@ -46,4 +46,4 @@ const styles = StyleSheet.create({
   cell: { flex: 1 },
 });
 
-export default Comparison;
+export default MineAndTheirs;

@@ -1,0 +1,2 @@
+export const readServerState = (db) =>
+  db.selectFrom('serverState').select(['serverId', 'epoch', 'stamp']).executeTakeFirstOrThrow();
