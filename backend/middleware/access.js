@@ -25,7 +25,7 @@ const requireOwnPassword = (req, _res, next) => {
 const repeatStoredAnswer = async (req, res, next) => {
   req.writeKey = req.get('Idempotency-Key');
   if (req.writeKey?.length > 200) throw invalidField('Idempotency-Key', 'too_long');
-  const stored = req.writeKey && (await findAnswer(req.site.reader, req.user, req.writeKey));
+  const stored = await findAnswer(req.site.reader, req);
   if (stored) sendAnswer(res, stored);
   else next();
 };

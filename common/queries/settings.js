@@ -7,8 +7,17 @@ export const getSettings = async (db) => {
   return { ...DEFAULT_SETTINGS, ...Object.fromEntries(rows.map(({ id, value }) => [id, JSON.parse(value)])) };
 };
 
+const readTimeZone = async (db) => {
+  const zone = await findRow(db, 'settings', { id: 'timeZone' });
+  return zone ? JSON.parse(zone.value) : DEFAULT_SETTINGS.timeZone;
+};
+
+// The writes that share a transaction ask only once.
+const zoneOfTransaction = new WeakMap();
+
 /** The date at the instant `now` in the organisation's time zone. */
 export const todayOf = async (db, now) => {
-  const zone = await findRow(db, 'settings', { id: 'timeZone' });
-  return dateIn(zone ? JSON.parse(zone.value) : DEFAULT_SETTINGS.timeZone, now);
+  const zone = zoneOfTransaction.get(db) ?? (await readTimeZone(db));
+  if (db.isTransaction) zoneOfTransaction.set(db, zone);
+  return dateIn(zone, now);
 };

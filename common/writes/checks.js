@@ -15,28 +15,31 @@ export const pointsAt = (table, field, ids) => {
   );
 };
 
-export const liesInVillage = (villageId) => [
-  pointsAt('regions', 'villageId', villageId),
-  {
-    holds: sql`(select level from regions where id = ${villageId}) = 'village'`,
-    refusal: () => invalidField('villageId', 'not_a_village'),
-  },
-];
+const firstBroken = (rules) => {
+  const cases = rules.map(({ holds }, index) => sql`when not (${holds}) then ${sql.lit(index)}`);
+  return sql`case ${sql.join(cases, sql` `)} end as broken`;
+};
 
 /** Throws the refusal of the first rule that is broken. It takes one query, since other writes wait meanwhile. */
 export const requireAll = async (db, ...given) => {
-  const rules = given.flat().filter(Boolean);
+  const rules = given.filter(Boolean);
   if (rules.length === 0) return;
-  const cases = rules.map(({ holds }, index) => sql`when not (${holds}) then ${sql.lit(index)}`);
-  const [{ broken }] = (await sql`select case ${sql.join(cases, sql` `)} end as broken`.execute(db)).rows;
+  const [{ broken }] = (await sql`select ${firstBroken(rules)}`.execute(db)).rows;
   if (broken !== null) throw rules[broken].refusal();
 };
 
 export const requireExisting = (db, table, field, ids) => requireAll(db, pointsAt(table, field, ids));
 
-export const requireVillage = async (db, villageId) => {
-  await requireAll(db, liesInVillage(villageId));
-  return findRow(db, 'regions', { id: villageId });
+/** Gives the village's row. The same query checks the `others`, which are rules. */
+export const requireVillage = async (db, villageId, ...others) => {
+  const isVillage = { holds: sql`level = 'village'`, refusal: () => invalidField('villageId', 'not_a_village') };
+  const rules = [isVillage, ...others.filter(Boolean)];
+  const [row] = (await sql`select regions.*, ${firstBroken(rules)} from regions where id = ${villageId}`.execute(db))
+    .rows;
+  if (!row) throw invalidField('villageId', 'missing_regions');
+  const { broken, ...village } = row;
+  if (broken !== null) throw rules[broken].refusal();
+  return village;
 };
 
 /** Gives the course's row, unless it is archived and so read-only. */

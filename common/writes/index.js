@@ -19,8 +19,9 @@ export const QUEUED_WRITES = {
   saveEvaluation,
 };
 
-export const checkAndApply = async (tx, write, input) => {
-  const values = await write.check(tx, input);
-  await write.apply(tx, values);
+/** In `known`, `check` may leave the rows that it read, so that `apply` need not read them again. */
+export const checkAndApply = async (tx, write, input, known = {}) => {
+  const values = await write.check(tx, input, known);
+  await write.apply(tx, values, known);
   return values;
 };

@@ -7,7 +7,7 @@ import { ancestryUnder } from '../rules/reference.js';
 import { found, requireVersion, conflictOnField } from '../rules/refusal.js';
 import { studentSchema } from '../rules/students.js';
 import { searchKey } from '../rules/text.js';
-import { liesInVillage, pointsAt, requireAll } from './checks.js';
+import { pointsAt, requireVillage } from './checks.js';
 import { recountSessions } from './counters.js';
 
 const findSurvivor = async (db, id) =>
@@ -17,11 +17,12 @@ const findSurvivor = async (db, id) =>
     )
   ).rows[0];
 
-const checkFields = async ({ db, now }, input, stored) => {
+const checkFields = async ({ db, now }, input, known) => {
+  const stored = known.student;
   const values = validate(studentSchema, input, { today: await todayOf(db, now), storedBirthDate: stored?.birthDate });
-  await requireAll(
+  known.village = await requireVillage(
     db,
-    liesInVillage(values.villageId),
+    values.villageId,
     pointsAt('cooperatives', 'cooperativeId', values.cooperativeId),
     pointsAt('specialties', 'specialtyId', values.specialtyId),
     pointsAt('specialties', 'extraSpecialtyId', values.extraSpecialtyId),
@@ -40,33 +41,35 @@ export const studentColumns = (fields, village) =>
     nameKey: searchKey(fields.fullName),
   });
 
-const columnsFor = async (db, fields) => studentColumns(fields, await findRow(db, 'regions', { id: fields.villageId }));
+const columnsFor = async (db, fields, known) =>
+  studentColumns(fields, known?.village ?? (await findRow(db, 'regions', { id: fields.villageId })));
 
 export const createStudent = {
   request: (student) => ({ method: 'post', url: '/students', data: student }),
-  check: async (tx, input) => ({ ...(await checkFields(tx, input)), id: input.id }),
-  async apply(tx, { id, ...fields }) {
-    if (await findSurvivor(tx.db, id)) return;
+  check: async (tx, input, known = {}) => ({ ...(await checkFields(tx, input, known)), id: input.id }),
+  async apply(tx, { id, ...fields }, known) {
+    if (!known?.isNewId && (await findSurvivor(tx.db, id))) return;
     await tx.insert('students', [
-      { id, ...(await columnsFor(tx.db, fields)), createdBy: tx.userId, updatedAt: tx.now },
+      { id, ...(await columnsFor(tx.db, fields, known)), createdBy: tx.userId, updatedAt: tx.now },
     ]);
   },
 };
 
 export const updateStudent = {
   request: ({ id, ...student }) => ({ method: 'put', url: `/students/${id}`, data: student }),
-  async check(tx, input) {
-    const current = presentStudent(found(await findSurvivor(tx.db, input.id)));
+  async check(tx, input, known = {}) {
+    known.student = found(await findSurvivor(tx.db, input.id));
+    const current = presentStudent(known.student);
     requireVersion(current, input.updatedAt);
     // A full date given for someone known only by their year replaces that year.
     const dayGiven =
       typeof input.birthDate === 'string' && current.birthYearOnly && /-(?!07-01)\d\d-\d\d$/.test(input.birthDate);
     const edited = { ...current, ...input, ...(dayGiven && { birthYearOnly: false }) };
-    return { ...(await checkFields(tx, edited, current)), id: current.id, updatedAt: input.updatedAt };
+    return { ...(await checkFields(tx, edited, known)), id: current.id, updatedAt: input.updatedAt };
   },
-  async apply(tx, { id, updatedAt, ...fields }) {
-    const stored = await findSurvivor(tx.db, id);
-    if (stored) await tx.update('students', stored, await columnsFor(tx.db, fields));
+  async apply(tx, { id, updatedAt, ...fields }, known) {
+    const stored = known?.student ?? (await findSurvivor(tx.db, id));
+    if (stored) await tx.update('students', stored, await columnsFor(tx.db, fields, known));
   },
 };
 

@@ -33,8 +33,7 @@ export const mergeStudents = async (tx, ids, input) => {
     for (const row of await findRows(tx.db, table, from)) await tx.update(table, row, to);
   }
   // The past of both records is now one person's, to be shown with them and erased with them.
-  for (const table of ['history', 'storedAnswers'])
-    await tx.db.updateTable(table).set(to).where('studentId', '=', other.id).execute();
+  await tx.ledger.refile(other.id, kept.id);
 
   await tx.remove('students', { id: other.id });
   await tx.update(

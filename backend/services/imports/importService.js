@@ -18,7 +18,7 @@ const MOST_UNKNOWN_VALUES = 500;
 /** `withDetails` adds names and values from the file. Only a preview has them, since it is never stored. */
 const settle = async (db, plan, { kind, options, language }, withDetails) => {
   const t = translator(language);
-  const findings = createFindings(plan);
+  const findings = createFindings(structuredClone({ problems: plan.problems, notices: plan.notices }));
   const outcome = await KINDS[kind].settle(db, plan, findings, options);
   const answer = {
     ...outcome.counts,

@@ -47,31 +47,45 @@ const batchSizesOf = (entries) => {
   return new Map([...batches.values()].map(({ first, size }) => [first, size]));
 };
 
-/** `erasedIds` are the students whom this write deletes: their entries get no values. */
-export const recordHistory = async ({ db, stamp, now, user, changes, events }, erasedIds = new Set()) => {
-  const entries = [...changes.filter(isRecorded).map(describeChange), ...events];
-  const batchSizes = batchSizesOf(entries);
-  const asRow = (entry) => {
-    const { action, entity, rowKey, studentId, courseId } = entry;
-    const { before, after, values = after } = erasedIds.has(studentId) ? {} : entry;
-    const columns = (after || before) && changedColumns(entry);
-    return {
-      at: now,
-      userId: user?.id,
-      userName: user?.name,
-      action,
-      entity,
-      rowKey,
-      studentId,
-      courseId,
-      oldValues: textOf(before, columns),
-      newValues: textOf(values, columns),
-      batchSize: batchSizes.get(entry) ?? 0,
-      stamp,
-    };
+export const studentsErasedBy = ({ changes }) =>
+  changes.filter(({ table, after }) => table === 'students' && !after).map(({ before }) => before.id);
+
+const entriesOf = (write) => {
+  const entries = [...write.changes.filter(isRecorded).map(describeChange), ...write.events];
+  const [batchSizes, erasedIds] = [batchSizesOf(entries), new Set(studentsErasedBy(write))];
+  return entries.map((entry) => ({
+    write,
+    entry,
+    batchSize: batchSizes.get(entry),
+    isErased: erasedIds.has(entry.studentId),
+  }));
+};
+
+const asRow = ({ write: { now, user, stamp }, entry, batchSize = 0, isErased }) => {
+  const { action, entity, rowKey, studentId, courseId } = entry;
+  const { before, after, values = after } = isErased ? {} : entry;
+  const columns = (after || before) && changedColumns(entry);
+  return {
+    at: now,
+    userId: user?.id,
+    userName: user?.name,
+    action,
+    entity,
+    rowKey,
+    studentId,
+    courseId,
+    oldValues: textOf(before, columns),
+    newValues: textOf(values, columns),
+    batchSize,
+    stamp,
   };
+};
+
+/** Saves the history of writes that share a transaction. */
+export const recordHistory = async (...writes) => {
   // Rows are worded a statement at a time, which lets an import give way to other requests.
-  for (const some of perStatement(entries)) await insertRows(db, 'history', some.map(asRow));
+  for (const entries of perStatement(writes.flatMap(entriesOf)))
+    await insertRows(writes[0].db, 'history', entries.map(asRow));
 };
 
 /** Keeps who did what and when to deleted students, but none of the values. */

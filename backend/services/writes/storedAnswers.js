@@ -1,17 +1,20 @@
 import { sql } from 'kysely';
+import { findRows } from '../../../common/queries/rows.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 
 // The first answer to each Idempotency-Key. Keys go by e-mail, as a device's queue does, and never expire.
 
-export const findAnswer = async (db, user, writeKey) => {
-  const stored = await db
-    .selectFrom('storedAnswers')
-    .select(['status', 'body', 'stamp'])
-    .where('email', '=', user.email)
-    .where('writeKey', '=', writeKey)
-    .executeTakeFirst();
-  return stored && { ...stored, body: JSON.parse(stored.body) };
+/** The rows that may hold the answers to these requests. */
+export const findAnswerRows = async (db, requests) => {
+  const keyed = requests.filter(({ writeKey }) => writeKey);
+  if (keyed.length === 0) return [];
+  const email = [...new Set(keyed.map(({ user }) => user.email))];
+  return findRows(db, 'storedAnswers', { email, writeKey: keyed.map(({ writeKey }) => writeKey) });
 };
+
+export const presentAnswer = (row) => row && { status: row.status, body: JSON.parse(row.body), stamp: row.stamp };
+
+export const findAnswer = async (db, request) => presentAnswer((await findAnswerRows(db, [request]))[0]);
 
 /** An answer may hold the personal details of one student at most, or they could not be erased. */
 const studentIn = (body) => {
@@ -19,11 +22,14 @@ const studentIn = (body) => {
   return record?.studentId ?? (record?.fullName ? record.id : null);
 };
 
-export const storeAnswer = (db, user, writeKey, { status, body = null, stamp }) =>
-  db
-    .insertInto('storedAnswers')
-    .values({ email: user.email, writeKey, status, body: JSON.stringify(body), studentId: studentIn(body), stamp })
-    .execute();
+export const answerRow = ({ user, writeKey }, { status, body = null, stamp }) => ({
+  email: user.email,
+  writeKey,
+  status,
+  body: JSON.stringify(body),
+  studentId: studentIn(body),
+  stamp,
+});
 
 export const eraseFromAnswers = (db, studentIds) => {
   const gone = JSON.stringify(new Refusal(409, 'missing_students'));

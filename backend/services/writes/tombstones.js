@@ -1,7 +1,8 @@
-import { countRows } from '../../../common/queries/rows.js';
+import { sql } from 'kysely';
 import { newRecordSchema, validate } from '../../../common/rules/fields.js';
 import { conflictOnField } from '../../../common/rules/refusal.js';
 import { rowKeyOf } from '../../../common/schema/tables.js';
+import { requireAll } from '../../../common/writes/checks.js';
 import { insertRows } from '../../../common/writes/writer.js';
 
 export const recordTombstones = ({ db, stamp, changes }) => {
@@ -17,8 +18,10 @@ export const recordTombstones = ({ db, stamp, changes }) => {
 export const claimId = async ({ db, newId }, table, input) => {
   const { id } = validate(newRecordSchema, input);
   if (!id) return newId();
-  if ((await countRows(db, table, { id })) || (await countRows(db, 'tombstones', { entity: table, rowKey: id }))) {
-    throw conflictOnField('id', 'id_taken');
-  }
+  await requireAll(db, {
+    holds: sql`not exists (select 1 from ${sql.table(table)} where id = ${id})
+      and not exists (select 1 from tombstones where entity = ${table} and rowKey = ${id})`,
+    refusal: () => conflictOnField('id', 'id_taken'),
+  });
   return id;
 };

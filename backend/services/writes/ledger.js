@@ -1,0 +1,46 @@
+import { insertRows } from '../../../common/writes/writer.js';
+import { inBatches } from '../batches.js';
+import { eraseFromHistory, recordHistory, studentsErasedBy } from './history.js';
+import { answerRow, eraseFromAnswers, findAnswerRows, presentAnswer } from './storedAnswers.js';
+import { recordTombstones } from './tombstones.js';
+
+/** Gathers the history and the answers of the `requests` that share a commit, so that one statement saves each kind. */
+export const openLedger = async (db, requests) => {
+  const answers = await findAnswerRows(db, requests);
+  const unsaved = { writes: [], answers: [] };
+
+  const save = async () => {
+    await recordHistory(...unsaved.writes.splice(0));
+    await insertRows(db, 'storedAnswers', unsaved.answers.splice(0));
+  };
+
+  return {
+    save,
+
+    answerTo: ({ user, writeKey }) =>
+      presentAnswer(answers.find((row) => row.writeKey === writeKey && row.email === user.email)),
+
+    addAnswer(request, answer) {
+      const row = answerRow(request, answer);
+      answers.push(row);
+      unsaved.answers.push(row);
+    },
+
+    async addChanges(tx) {
+      await inBatches(studentsErasedBy(tx), async (studentIds) => {
+        await save();
+        await eraseFromHistory(db, studentIds);
+        await eraseFromAnswers(db, studentIds);
+      });
+      await recordTombstones(tx);
+      unsaved.writes.push(tx);
+    },
+
+    /** Files under one student what was filed under another, who is being merged into them. */
+    async refile(studentId, survivorId) {
+      await save();
+      for (const table of ['history', 'storedAnswers'])
+        await db.updateTable(table).set({ studentId: survivorId }).where('studentId', '=', studentId).execute();
+    },
+  };
+};
