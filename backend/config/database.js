@@ -32,8 +32,7 @@ export const readSnapshot = ({ reader }, read) =>
 
 /** Like `readSnapshot`, but on a connection of its own, so that other requests are answered between its statements. */
 export const readAtLength = ({ openReader }, read) => {
-  // A new SQLite connection has an empty cache, so it reads the system's instead.
-  const reader = openReader('mmap_size = 2000000000');
+  const reader = openReader();
   return readSnapshot({ reader: reader.withPlugin(givingWay()) }, read).finally(() => reader.destroy());
 };
 

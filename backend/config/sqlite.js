@@ -62,7 +62,6 @@ export const openSqlite = (file) => {
   const connection = connect(file);
   const db = kyselyOver(connection, WRITER_PRAGMAS);
   // A database in memory has a single connection, so another can only read a copy.
-  const openReader = (...pragmas) =>
-    kyselyOver(connect(connection.memory ? connection.serialize() : file), ['query_only = ON', ...pragmas]);
+  const openReader = () => kyselyOver(connect(connection.memory ? connection.serialize() : file), ['query_only = ON']);
   return { engine: 'sqlite', db, reader: connection.memory ? db : openReader(), openReader };
 };

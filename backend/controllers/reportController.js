@@ -5,7 +5,8 @@ import { reportPdf, reportSpreadsheet } from '../services/periodReport/reportFil
 import { reading, writing } from './answers.js';
 import { downloading } from './downloading.js';
 
-const count = (site, query, params) => readAtLength(site, (db) => query(db, { ...params }, new Date().toISOString()));
+const count = (site, query, params) =>
+  readAtLength(site, (db) => query(db, { ...params }, { now: new Date().toISOString(), engine: site.engine }));
 
 const currentReport = ({ site, query }) => count(site, buildPeriodReport, query);
 const keptReport = ({ site, params }) => getKeptReport(site.reader, params);

@@ -5,6 +5,9 @@ import { getSettings, todayOf } from '../../../common/queries/settings.js';
 import { hasCompleted } from '../../../common/rules/completion.js';
 import { ageOn } from '../../../common/rules/dates.js';
 import { perStatement } from '../../../common/writes/writer.js';
+import { byKey } from '../batches.js';
+
+const COURSES_PER_READ = 50;
 
 // The counters settle an enrollment whose presences all lie in one month of the period, which spares most of the marks.
 const monthsPresent = ({ from, to }) => sql`case
@@ -22,75 +25,61 @@ const readCourses = async (db, { from, to, regionId, specialtyId, kind }) =>
     .orderBy('id')
     .execute();
 
-const readEnrollments = async (db, courseIds, { gender, cooperativeId, ...period }, studentColumns) => {
+const readEnrollments = (db, engine, courseIds, { gender, cooperativeId, ...period }, studentColumns) => {
+  // SQLite would rather take the primary key, and then visit the table.
+  const students = engine === 'sqlite' ? sql`students indexed by students_reported` : 'students';
   // As one text, since fetching a row costs by the column.
   const facts = sql`concat_ws('/', courseId, studentId, enrollments.presentCount, gender, birthDate, firstPresentEver, ${monthsPresent(period)})`;
-  const rows = await whereAll(
-    db.selectFrom('enrollments').innerJoin('students', 'students.id', 'enrollments.studentId'),
+  return whereAll(
+    db.selectFrom('enrollments').innerJoin(students, 'students.id', 'enrollments.studentId'),
     givenFilters({ gender, cooperativeId }),
   )
     .where('courseId', 'in', courseIds)
     .where('firstPresentOn', '<=', period.to)
     .select([facts.as('facts'), ...studentColumns])
     .execute();
-  return rows.map((columns) => {
-    const [courseId, studentId, present, ownGender, birthDate, firstPresentEver, months] = columns.facts.split('/');
-    return {
-      courseId,
-      studentId,
-      presentCount: Number(present),
-      gender: ownGender,
-      birthDate,
-      firstPresentEver,
-      months,
-      columns,
-    };
-  });
 };
 
-/** Youth goes by a person's age at the start of their first course in the period, so it is the same in all their records. */
+/** Youth goes by a person's age at the start of their first course in the period. */
 const settleYouth = (records, { youthMinAge, youthMaxAge }) => {
   const firstOf = [];
   for (const record of records) {
-    const known = firstOf[record.person] ?? record;
+    const known = firstOf[record.person.number] ?? record;
     const comesFirst =
       record.attended === known.attended ? record.course.startDate < known.course.startDate : record.attended;
-    firstOf[record.person] = comesFirst ? record : known;
+    firstOf[record.person.number] = comesFirst ? record : known;
   }
-  const ages = firstOf.map(({ course, student }) => ageOn(course.startDate, student.birthDate));
-  for (const record of records)
-    record.isYouth = ages[record.person] >= youthMinAge && ages[record.person] <= youthMaxAge;
+  for (const { course, person } of firstOf) {
+    const age = ageOn(course.startDate, person.birthDate);
+    person.isYouth = age >= youthMinAge && age <= youthMaxAge;
+  }
 };
 
 /** Every enrollment that was attended or completed in the period: what all of a report's figures count. */
-export const readPeriodRecords = async (db, params, now, studentColumns = []) => {
+export const readPeriodRecords = async (db, params, { now, engine }, studentColumns = []) => {
   const { completionPercent, youthMinAge, youthMaxAge } = await getSettings(db);
   const terms = { today: await todayOf(db, now), completionPercent, youthMinAge, youthMaxAge };
-  const courses = new Map((await readCourses(db, params)).map((course) => [course.id, course]));
-  const records = [];
-  // People get numbers, which are told apart far more quickly than ids.
-  const people = new Map();
-  for (const courseIds of perStatement([...courses.keys()])) {
-    for (const row of await readEnrollments(db, courseIds, params, studentColumns)) {
-      const course = courses.get(row.courseId);
-      const attended = Boolean(row.months);
-      const completed = course.endDate <= params.to && hasCompleted(course, row, terms);
-      if (!attended && !completed) continue;
-      const isFirstTime = attended && row.firstPresentEver >= params.from;
-      if (!people.has(row.studentId)) people.set(row.studentId, people.size);
-      records.push({
-        person: people.get(row.studentId),
-        isWoman: row.gender === 'female',
-        student: row,
-        course,
-        months: row.months?.split(',') ?? [],
-        attended,
-        completed,
-        isFirstTime,
-        isYouth: false,
-      });
+  const courses = byKey(await readCourses(db, params), 'id');
+  const [records, people] = [[], new Map()];
+
+  const addRecord = (columns) => {
+    const [courseId, id, present, gender, birthDate, firstPresentEver, months] = columns.facts.split('/');
+    const course = courses.get(courseId);
+    const attended = Boolean(months);
+    const completed = course.endDate <= params.to && hasCompleted(course, { presentCount: Number(present) }, terms);
+    if (!attended && !completed) return;
+    let person = people.get(id);
+    if (!person) {
+      // Numbers are told apart far more quickly than ids.
+      const [number, isWoman] = [people.size, gender === 'female'];
+      people.set(id, (person = { id, number, isWoman, isYouth: false, birthDate, firstPresentEver, columns }));
     }
-  }
+    const isFirstTime = attended && firstPresentEver >= params.from;
+    records.push({ person, course, months: months?.split(',') ?? [], attended, completed, isFirstTime });
+  };
+
+  for (const courseIds of perStatement([...courses.keys()], COURSES_PER_READ))
+    (await readEnrollments(db, engine, courseIds, params, studentColumns)).forEach(addRecord);
   settleYouth(records, terms);
   return { records, courses: [...courses.values()], terms };
 };

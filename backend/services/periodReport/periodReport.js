@@ -57,13 +57,13 @@ const namesOf = async (db, ids) => {
   return names;
 };
 
-export const buildPeriodReport = async (db, query, now) => {
+export const buildPeriodReport = async (db, query, context) => {
   const params = validate(periodSchema, query);
   const { from, to, ...asked } = params;
   const filters = Object.fromEntries(Object.entries(asked).filter(([, value]) => value));
   for (const [filter, table] of Object.entries(FILTER_TABLES)) await requireExisting(db, table, filter, params[filter]);
 
-  const { records, courses, terms } = await readPeriodRecords(db, params, now);
+  const { records, courses, terms } = await readPeriodRecords(db, params, context);
   const placeLevel = await placeLevelUnder(db, params.regionId);
   const breakdowns = Object.fromEntries(
     BREAKDOWNS.map((name) => [name, breakdownOf(name, records, placeLevel, params)]),
@@ -83,22 +83,22 @@ export const buildPeriodReport = async (db, query, now) => {
 };
 
 /** One page of the names behind a figure. A participation or a completion also names its course. */
-export const listFigureNames = async (db, query, now) => {
+export const listFigureNames = async (db, query, context) => {
   const { figure, breakdown, key, page, pageSize, ...params } = validate(figureSchema, query);
-  const { records } = await readPeriodRecords(db, params, now, ['fullName', 'nameKey', 'villageId']);
+  const { records } = await readPeriodRecords(db, params, context, ['fullName', 'nameKey', 'gender', 'villageId']);
   const group = breakdown
     ? groupRecords(breakdown, records, await placeLevelUnder(db, params.regionId)).get(key)
     : records;
-  const orderOf = ({ student, course }) => `${student.columns.nameKey} ${student.studentId} ${course.id}`;
+  const orderOf = ({ person, course }) => `${person.columns.nameKey} ${person.id} ${course.id}`;
   const listed = recordsBehind(figure, group ?? [])
     .map((record) => [orderOf(record), record])
     .sort(([first], [second]) => (first < second ? -1 : 1));
 
-  const names = listed.map(([, { student, course }]) => ({
-    studentId: student.studentId,
-    fullName: student.columns.fullName,
-    gender: student.gender,
-    villageId: student.columns.villageId,
+  const names = listed.map(([, { person, course }]) => ({
+    studentId: person.id,
+    fullName: person.columns.fullName,
+    gender: person.columns.gender,
+    villageId: person.columns.villageId,
     ...(!countsPeople(figure) && { courseId: course.id, courseTitle: course.title }),
   }));
   return pageOfList(names, { page, pageSize });
