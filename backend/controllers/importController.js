@@ -2,11 +2,11 @@ import { object } from 'yup';
 import { LANGUAGES } from '../../common/locales/index.js';
 import { choice, flag, validate } from '../../common/rules/fields.js';
 import { importOptionsSchemas } from '../../common/rules/imports.js';
-import { prepareImport, previewImport } from '../services/imports/importService.js';
+import { previewImport, runImport } from '../services/imports/importService.js';
 import { writeFailedRows, writeTemplate } from '../services/imports/importSheets.js';
 import { getImport, listImports } from '../services/imports/pastImports.js';
 import { undoImport } from '../services/imports/undoImport.js';
-import { reading, writing } from './answers.js';
+import { reading, sendAnswer, writeFor, writing } from './answers.js';
 import { downloading } from './downloading.js';
 
 const querySchema = object({ lang: choice(LANGUAGES), preview: flag(false) });
@@ -20,7 +20,7 @@ const requestOf = (kind, { file, body, query }) => {
 export const run = (kind) => async (req, res) => {
   const request = requestOf(kind, req);
   if (request.preview) res.json(await previewImport(req.site, request));
-  else await writing(201, await prepareImport(req.site, request))(req, res);
+  else sendAnswer(res, await runImport(req.site, request, (work) => writeFor(req, 201, work)));
 };
 
 export const template = (kind) =>

@@ -1,6 +1,8 @@
 import { translator } from '../../../common/locales/index.js';
 import { importFieldLabel } from '../../../common/rules/imports.js';
 import { Refusal } from '../../../common/rules/refusal.js';
+import { refreshStatistics } from '../../config/database.js';
+import { describeForLog } from '../../config/logger.js';
 import { likelyAmongRows } from '../duplicates/likelyPairs.js';
 import { recordImport } from './pastImports.js';
 import { savePlaces, settlePlaces } from './placeImport.js';
@@ -71,4 +73,12 @@ export const prepareImport = async (site, request) => {
     });
     return { id, ...answer };
   };
+};
+
+/** Imports a file through `write(work)`, and gives its answer. */
+export const runImport = async (site, request, write) => {
+  const answer = await write(await prepareImport(site, request));
+  // Or SQLite would go on planning for the near-empty tables of a new register.
+  await refreshStatistics(site).catch((error) => site.log.error('statistics not refreshed', describeForLog(error)));
+  return answer;
 };
