@@ -170,6 +170,18 @@ describe('finding students', () => {
     expect(await namesFound({ regionId: randomUUID() })).toEqual([]);
   });
 
+  it('counts all the matches of a search, wherever among namesakes its page ends', async () => {
+    for (const given of ['Awa', 'Binta', 'Binta', 'Binta', 'Coumba'])
+      await api.make.student({ fullName: `${given} Zerbo` });
+    const pages = [1, 2, 3, 4, 5].flatMap((pageSize) => [
+      { pageSize },
+      { pageSize, page: 2 },
+      { pageSize, sort: 'name', order: 'desc' },
+    ]);
+    for (const page of pages)
+      expect(await bodyOf(api.viewer.get('/students', { search: 'zerbo', ...page }))).toMatchObject({ total: 5 });
+  });
+
   it('pages namesakes without repeating or skipping any', async () => {
     const specialty = await api.make.specialty();
     const students = await api.make.students(5, { fullName: 'Same Name', specialtyId: specialty.id });

@@ -18,7 +18,7 @@ export const givenFilters = (filters) =>
     .filter(([, value]) => value != null)
     .map(([column, value]) => sql`${sql.ref(column)} = ${typeof value === 'boolean' ? Number(value) : value}`);
 
-export const contains = (column, text) => sql`instr(${sql.ref(column)}, ${text}) > 0`;
+export const contains = (column, text) => sql`instr(${sql.ref(column)}, ${text})`;
 
 /** `column` holds a `searchKey`. A search with no letter or digit in it finds nothing. */
 export const hasWords = (column, search) => {

@@ -33,10 +33,10 @@ export const pageOfList = (items, params) => {
  * One page of `query`, which has its filters but no columns or order yet. `readItems` gets it with the page's bounds.
  * A short page tells the total, which spares a second scan.
  */
-export const pageOf = async (query, params, readItems) => {
+export const pageOf = async (query, params, readItems, countAll = () => countOf(query)) => {
   const { pageSize, offset } = boundsOf(params);
   // SQLite plans a statement anew each time that its limit is a parameter.
   const items = await readItems(query.limit(sql.lit(Number(pageSize))).offset(offset));
   const isLastPage = items.length < pageSize && (items.length > 0 || offset === 0);
-  return { items, total: isLastPage ? offset + items.length : await countOf(query) };
+  return { items, total: isLastPage ? offset + items.length : await countAll(items, offset) };
 };

@@ -5,7 +5,7 @@ import { found } from '../rules/refusal.js';
 import { cleanNationalId } from '../rules/text.js';
 import { contains, givenFilters, hasWords, inRegion, whereAll } from './conditions.js';
 import { presentEnrollment } from './enrollments.js';
-import { byNameOf, findRow, findRows, pageOf, sorted } from './rows.js';
+import { byNameOf, countOf, findRow, findRows, pageOf, sorted } from './rows.js';
 import { todayOf } from './settings.js';
 
 const courseCount = sql`(select count(*) from enrollments where studentId = students.id)`;
@@ -72,21 +72,34 @@ const listConditions = async (db, { specialtyId, ...params }) => [
   specialtyId && (params.regionId ? sql`specialtyId = ${specialtyId}` : sql`+specialtyId = ${specialtyId}`),
 ];
 
-export const listStudents = async (db, params) =>
-  pageOf(whereAll(db.selectFrom('students'), await listConditions(db, params)), params, async (page) => {
-    // Ids first: sorting whole rows, each with its subqueries, is several times slower.
-    const ids = inListOrder(page, params).select('students.id').as('page');
-    const rows = await inListOrder(db.selectFrom(ids).innerJoin('students', 'students.id', 'page.id'), params)
-      .selectAll('students')
-      .select([courseCount.as('courseCount'), documentKinds.as('documentKinds')])
-      .execute();
-    return rows.map((row) =>
-      Object.assign(presentStudent(row), {
-        courseCount: row.courseCount,
-        documentKinds: row.documentKinds?.split(',') ?? [],
-      }),
-    );
+const readPage = (db, page, params) => {
+  // Ids first: sorting whole rows, each with its subqueries, is several times slower.
+  const ids = inListOrder(page, params).select('students.id').as('page');
+  return inListOrder(db.selectFrom(ids).innerJoin('students', 'students.id', 'page.id'), params)
+    .selectAll('students')
+    .select([courseCount.as('courseCount'), documentKinds.as('documentKinds')])
+    .execute();
+};
+
+const presentListed = (row) =>
+  Object.assign(presentStudent(row), {
+    courseCount: row.courseCount,
+    documentKinds: row.documentKinds?.split(',') ?? [],
   });
+
+/** A search has read every name down to the end of its first page, so its count goes on from there. */
+const countOnFrom = async (query, firstPage) => {
+  const keys = firstPage.map(({ nameKey }) => nameKey);
+  return keys.indexOf(keys.at(-1)) + (await countOf(query.where('students.nameKey', '>=', keys.at(-1))));
+};
+
+export const listStudents = async (db, params) => {
+  const query = whereAll(db.selectFrom('students'), await listConditions(db, params));
+  const countAll = (rows, offset) =>
+    params.search && !params.sort && offset === 0 ? countOnFrom(query, rows) : countOf(query);
+  const { items, total } = await pageOf(query, params, (page) => readPage(db, page, params), countAll);
+  return { items: items.map(presentListed), total };
+};
 
 export const getStudent = async (db, { id }, now) => {
   const student = presentStudent(found(await findRow(db, 'students', { id })));

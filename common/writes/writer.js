@@ -16,18 +16,18 @@ const columnsIn = (rows) => {
   return [...columns];
 };
 
-/** Kysely builds the statement for one row only, since its cost goes by the value. */
+// Both engines take MySQL's quotes.
+const quoted = (name) => `\`${name.replace(/`/g, '``')}\``;
+
+/** Words the statement itself, since Kysely's cost goes by the value. */
 export const insertRows = async (db, table, rows) => {
   for (const some of perStatement(rows)) {
     const columns = columnsIn(some);
-    const forOne = db
-      .insertInto(table)
-      .values(Object.fromEntries(columns.map((column) => [column, null])))
-      .compile().sql;
     const values = [];
     for (const row of some) for (const column of columns) values.push(row[column] ?? null);
+    const places = Array(some.length).fill(`(${columns.map(() => '?')})`);
     await db.executeQuery(
-      CompiledQuery.raw(forOne + `, ${forOne.slice(forOne.lastIndexOf('('))}`.repeat(some.length - 1), values),
+      CompiledQuery.raw(`insert into ${quoted(table)} (${columns.map(quoted)}) values ${places}`, values),
     );
   }
 };

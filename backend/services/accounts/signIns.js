@@ -1,4 +1,5 @@
 import jwt from 'jsonwebtoken';
+import { sql } from 'kysely';
 import { signInSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
 import { Refusal } from '../../../common/rules/refusal.js';
@@ -94,13 +95,9 @@ export const touchSignIn = (site, signInRow, column) => {
 
 /** Read on every request, so that a sign-out or a change of role holds at once. */
 export const readSignInById = async (site, id) => {
-  const row = await site.reader
-    .selectFrom('signIns')
-    .leftJoin('users', 'users.id', 'signIns.userId')
-    .selectAll('users')
-    .select(['lastUsedAt', 'lastSyncAt', 'endedAt', 'revokedAt', 'toldAt'])
-    .where('signIns.id', '=', id)
-    .executeTakeFirst();
+  const query = sql`select users.*, lastUsedAt, lastSyncAt, endedAt, revokedAt, toldAt
+    from signIns left join users on users.id = signIns.userId where signIns.id = ${id}`;
+  const [row] = (await query.execute(site.reader)).rows;
   if (row?.revokedAt) {
     touchSignIn(site, { id, toldAt: row.toldAt }, 'toldAt');
     throw new Refusal(401, 'device_revoked');
