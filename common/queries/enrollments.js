@@ -10,7 +10,6 @@ export const presentEnrollment = ({ stamp, ...row }) => ({
 
 /** A course's roll by name: all of it, unless a page is asked for. */
 export const listEnrollments = async (db, { id, page, pageSize }) => {
-  found(await findRow(db, 'courses', { id }));
   const roll = db
     .selectFrom('enrollments')
     .innerJoin('students', 'students.id', 'enrollments.studentId')
@@ -22,6 +21,7 @@ export const listEnrollments = async (db, { id, page, pageSize }) => {
       .orderBy('nameKey')
       .orderBy('studentId')
       .execute();
+    if (rows.length === 0) found(await findRow(db, 'courses', { id }));
     return rows.map((row) => ({ ...presentEnrollment(row), birthYearOnly: Boolean(row.birthYearOnly) }));
   });
 };

@@ -1,8 +1,9 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { filterSchema } from '../../common/rules/filters.js';
+import { useStableCallback } from './useStableCallback';
 
-const TYPING_PAUSE = 250;
+const PAUSE = 250;
 
 // Anyone can edit an address, so a value that no query would accept is left out.
 const isUsable = (name, value) =>
@@ -16,19 +17,21 @@ const isUsable = (name, value) =>
 export const useAddressFilters = (filterNames, viewNames = []) => {
   const navigation = useNavigation();
   const address = useLocalSearchParams();
-  // A change of address draws every open screen again, so the search reaches it only once typing pauses.
-  const [typed, setTyped] = useState(null);
+  // A change of address renders every navigator again, so a filter reaches it after a pause, once its results are drawn.
+  const [waiting, setWaiting] = useState(null);
+
+  const writeAddress = useStableCallback((params) => {
+    navigation.setParams({ ...waiting, ...params });
+    setWaiting(null);
+  });
 
   useEffect(() => {
-    if (typed === null) return;
-    const timer = setTimeout(() => {
-      navigation.setParams({ search: typed || undefined });
-      setTyped(null);
-    }, TYPING_PAUSE);
+    if (!waiting) return;
+    const timer = setTimeout(writeAddress, PAUSE);
     return () => clearTimeout(timer);
-  }, [navigation, typed]);
+  }, [waiting, writeAddress]);
 
-  const values = { ...address, search: typed ?? address.search };
+  const values = { ...address, ...waiting };
   const filters = Object.fromEntries(
     [...filterNames, ...viewNames, 'sort', 'order']
       .filter((name) => isUsable(name, values[name]))
@@ -37,10 +40,9 @@ export const useAddressFilters = (filterNames, viewNames = []) => {
 
   const setFilters = (changes) => {
     const names = Object.keys(changes);
-    const isTyping = names.length === 1 && Boolean(changes.search);
-    if ('search' in changes) setTyped(isTyping ? changes.search : null);
-    if (isTyping) return;
-    navigation.setParams(Object.fromEntries(names.map((name) => [name, changes[name]?.toString() || undefined])));
+    const params = Object.fromEntries(names.map((name) => [name, changes[name]?.toString() || undefined]));
+    if (names.every((name) => filterNames.includes(name))) setWaiting((earlier) => ({ ...earlier, ...params }));
+    else writeAddress(params);
   };
 
   return {

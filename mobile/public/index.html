@@ -33,6 +33,40 @@
         outline: 2px solid #0b93d5;
         outline-offset: 1px;
       }
+      /* A Box and a PlainText start out as React Native's View and Text do. */
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        box-sizing: border-box;
+        min-width: 0;
+        min-height: 0;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+      }
+      :where(.text) {
+        box-sizing: border-box;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      /* A Touchable. The grey shows on light, dark and navy grounds alike. */
+      .touchable {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      @media (hover: hover) {
+        .touchable:hover {
+          background-image: linear-gradient(#7c8ca31f 0 0);
+        }
+      }
+      .touchable:active {
+        background-image: linear-gradient(#7c8ca352 0 0);
+      }
     </style>
   </head>
   <body>

@@ -3,9 +3,15 @@ import { formatter } from '../../common/locales/format.js';
 import { isRightToLeft, translator } from '../../common/locales/index.js';
 import { loadLanguage, saveLanguage } from '../services/language';
 
+// Most texts take no values, and a screen asks for dozens each time that it renders.
+const remembering = (t) => {
+  const texts = {};
+  return (key, values) => (values ? t(key, values) : (texts[key] ??= t(key)));
+};
+
 const stateFor = (language) => ({
   language,
-  t: translator(language),
+  t: remembering(translator(language)),
   isRtl: isRightToLeft(language),
   format: formatter(language),
 });

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { SHARED_READS } from '../../common/queries/index.js';
 import { REFERENCE_TABLES } from '../../common/rules/reference.js';
 import { useSync } from './syncStore';
@@ -6,11 +6,14 @@ import { useSync } from './syncStore';
 // Nearly every screen reads these, and they seldom change. Any other route may depend on any table.
 const TABLES_OF = { '/reference': REFERENCE_TABLES, '/settings': ['settings'] };
 
+// By default a result waits for a timer, behind whatever else the device has to do.
+notifyManager.setScheduler(queueMicrotask);
+
 export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false } },
 });
 
-const isLocal = (route) => route in SHARED_READS && Boolean(useSync.getState().copy?.isComplete);
+export const isLocal = (route) => route in SHARED_READS && Boolean(useSync.getState().copy?.isComplete);
 
 /** A result from the copy stays fresh until a save or a pull. One from the server goes with its screen. */
 export const cachingOf = (route) => (isLocal(route) || route in TABLES_OF ? { staleTime: Infinity } : { gcTime: 0 });

@@ -5,6 +5,7 @@ import ListFilters from '../../components/filters/ListFilters';
 import SpecialtyFilter from '../../components/filters/SpecialtyFilter';
 import PlaceFilter from '../../components/places/PlaceFilter';
 import NoMatches from '../../components/records/NoMatches';
+import { useOpenRecord } from '../../components/records/useOpenRecord';
 import { EmptyState, RecordList, Screen, Tabs, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { useCan } from '../../hooks/useCan';
@@ -21,6 +22,7 @@ const CoursesScreen = () => {
   );
   const archived = filters.archived === 'true';
   const shelf = archived ? 'archived' : 'active';
+  const open = useOpenRecord('courses');
   const { total, ...list } = usePagedRead('/courses', { ...filters, archived });
   const bind = bindFilters(filters, setFilters);
   const add = useCan('edit') && { label: t('courses.add'), icon: 'add', onPress: () => router.push('/courses/new') };
@@ -37,7 +39,7 @@ const CoursesScreen = () => {
         {...sorting}
         {...useCourseLayouts()}
         label={t('tabs.courses')}
-        onOpen={({ id }) => router.push(`/courses/${id}`)}
+        onOpen={({ id }) => open(id)}
         header={
           <>
             <Tabs

@@ -1,4 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import DashboardCharts from '../../components/dashboard/DashboardCharts';
 import DashboardFilters, { DASHBOARD_FILTERS } from '../../components/dashboard/DashboardFilters';
 import DashboardTiles from '../../components/dashboard/DashboardTiles';
@@ -16,6 +17,7 @@ const DashboardScreen = () => {
   const query = useRead('/dashboard', filters, { placeholderData: keepPreviousData });
   const { data: settings } = useRead('/settings');
   const isEmpty = query.data?.students === 0 && !isFiltered && !query.isPlaceholderData;
+  const openFiltered = (pathname, params) => router.navigate({ pathname, params: { ...filters, ...params } });
 
   return (
     <Screen
@@ -29,7 +31,7 @@ const DashboardScreen = () => {
         {(figures) => (
           <>
             <DashboardTiles figures={figures} filters={filters} />
-            {isEmpty ? <FirstSteps /> : <DashboardCharts figures={figures} filters={filters} />}
+            {isEmpty ? <FirstSteps /> : <DashboardCharts figures={figures} onOpen={openFiltered} />}
           </>
         )}
       </Loaded>

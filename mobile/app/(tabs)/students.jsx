@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import NoMatches from '../../components/records/NoMatches';
+import { useOpenRecord } from '../../components/records/useOpenRecord';
 import StudentFilters, { STUDENT_FILTERS } from '../../components/students/StudentFilters';
 import { useStudentRows } from '../../components/students/useStudentRows';
 import { EmptyState, RecordList, Screen, useLanguage } from '../../components/ui';
@@ -15,6 +16,7 @@ const StudentsScreen = () => {
   const mayEdit = useCan('edit');
   const { nameOf } = useReference();
   const { filters, setFilters, clearFilters, isFiltered, sorting } = useAddressFilters(STUDENT_FILTERS);
+  const open = useOpenRecord('students');
   const { total, ...students } = usePagedRead('/students', filters);
   const rows = useStudentRows();
   const [download, isExporting] = useDownload();
@@ -57,7 +59,7 @@ const StudentsScreen = () => {
         label={t('tabs.students')}
         header={<StudentFilters filters={filters} onChange={setFilters} onClear={clearFilters} />}
         empty={empty}
-        onOpen={({ id }) => router.push(`/students/${id}`)}
+        onOpen={({ id }) => open(id)}
       />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import NoMatches from '../../components/records/NoMatches';
+import { useOpenRecord } from '../../components/records/useOpenRecord';
 import TeacherFilters, { TEACHER_FILTERS } from '../../components/teachers/TeacherFilters';
 import { useTeacherRows } from '../../components/teachers/useTeacherRows';
 import { EmptyState, RecordList, Screen, useLanguage } from '../../components/ui';
@@ -11,6 +12,7 @@ import { usePagedRead } from '../../hooks/usePagedRead';
 const TeachersScreen = () => {
   const { t, format } = useLanguage();
   const { filters, setFilters, clearFilters, isFiltered, sorting } = useAddressFilters(TEACHER_FILTERS);
+  const open = useOpenRecord('teachers');
   const { total, ...teachers } = usePagedRead('/teachers', filters);
   const rows = useTeacherRows();
   const add = useCan('edit') && { label: t('teachers.add'), icon: 'add', onPress: () => router.push('/teachers/new') };
@@ -40,7 +42,7 @@ const TeachersScreen = () => {
         label={t('tabs.teachers')}
         header={<TeacherFilters filters={filters} onChange={setFilters} onClear={clearFilters} />}
         empty={empty}
-        onOpen={({ id }) => router.push(`/teachers/${id}`)}
+        onOpen={({ id }) => open(id)}
       />
     </Screen>
   );

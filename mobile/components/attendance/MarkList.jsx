@@ -1,12 +1,10 @@
 import { useMemo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { searchKey } from '../../../common/rules/text.js';
 import { space } from '../../config/theme';
-import { useReference } from '../../hooks/useReference';
 import { useUnsent } from '../../hooks/useUnsent';
-import { identityOf } from '../courses/courseWords';
 import { useRollSearch } from '../courses/useRollSearch';
-import { Button, confirm, SearchBox, useLanguage } from '../ui';
+import { Button, confirm, LongList, SearchBox, useLanguage } from '../ui';
 import EmptySheet from './EmptySheet';
 import MarkRow from './MarkRow';
 import SheetTally from './SheetTally';
@@ -26,7 +24,6 @@ const keyOf = (row) => row.student.studentId;
 // A sheet's rows under its tally: walk-ins first, then by name. A sheet that is only read leaves out those with no record.
 const MarkList = ({ course, roll, sheet, walkInIds, mayMark }) => {
   const { t, format } = useLanguage();
-  const reference = useReference();
   const unsent = useUnsent();
   const { searchBox, isFound } = useRollSearch(roll);
   const namesakes = useMemo(() => namesakesIn(roll), [roll]);
@@ -47,7 +44,7 @@ const MarkList = ({ course, roll, sheet, walkInIds, mayMark }) => {
   const renderItem = ({ item: { student, status, marked, edit } }) => (
     <MarkRow
       student={student}
-      note={namesakes.has(student) && identityOf(reference, format, student)}
+      hasNamesake={namesakes.has(student)}
       status={status}
       marked={marked}
       theirs={edit?.theirs}
@@ -64,25 +61,19 @@ const MarkList = ({ course, roll, sheet, walkInIds, mayMark }) => {
           <UnsavedNotice key={date} date={date} onOpen={date !== sheet.date && sheet.open} style={styles.notice} />
         ))}
       {rows.length > 0 && <SheetTally rows={rows} onEdit={mayMark && sheet.edit} />}
-      <FlatList
+      <LongList
         data={shown}
         keyExtractor={keyOf}
         renderItem={renderItem}
-        initialNumToRender={6}
+        screenful={6}
         maxToRenderPerBatch={5}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
         tabIndex={mayMark ? undefined : 0}
-        ListHeaderComponent={roll.length > LONG_ROLL ? <SearchBox {...searchBox} style={styles.search} /> : null}
-        ListEmptyComponent={
-          <EmptySheet course={course} sheet={sheet} mayMark={mayMark} isSearching={rows.length > 0} />
-        }
-        ListFooterComponent={
-          <View>
-            {sheet.unsavedDates.includes(sheet.date) && (
-              <Button variant="text" label={t('attendance.draft.discard')} onPress={discard} />
-            )}
-          </View>
+        header={roll.length > LONG_ROLL && <SearchBox {...searchBox} style={styles.search} />}
+        empty={<EmptySheet course={course} sheet={sheet} mayMark={mayMark} isSearching={rows.length > 0} />}
+        footer={
+          sheet.unsavedDates.includes(sheet.date) && (
+            <Button variant="text" label={t('attendance.draft.discard')} onPress={discard} />
+          )
         }
         style={styles.list}
         contentContainerStyle={styles.rows}

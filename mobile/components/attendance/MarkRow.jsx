@@ -1,13 +1,21 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MARKS } from '../../../common/rules/attendance.js';
 import { cardSurface, space } from '../../config/theme';
+import { useReference } from '../../hooks/useReference';
+import { identityOf } from '../courses/courseWords';
 import UnsentBadge from '../sync/UnsentBadge';
-import { Badge, ChoiceField, Text, useIsWide, useLanguage } from '../ui';
+import { Badge, Box, ChoiceField, Text, useIsWide, useLanguage } from '../ui';
 import { MARK_LOOKS } from './markLooks';
 
+const Identity = ({ student }) => (
+  <Text variant="note" tone="quiet">
+    {identityOf(useReference(), useLanguage().format, student)}
+  </Text>
+);
+
 // One student's mark. Without `onMark` it is only read. Absent by default is grey, so that rows not yet called stand out.
-const MarkRow = ({ student, note, status, marked, theirs, isUnsent, onMark }) => {
+const MarkRow = ({ student, hasNamesake, status, marked, theirs, isUnsent, onMark }) => {
   const { t } = useLanguage();
   const isOneLine = useIsWide() || !onMark;
   const wordFor = (mark) => t(student.gender === 'female' ? `attendance.feminineMark.${mark}` : `mark.${mark}`);
@@ -18,18 +26,14 @@ const MarkRow = ({ student, note, status, marked, theirs, isUnsent, onMark }) =>
   });
 
   return (
-    <View style={[styles.card, isOneLine && styles.line]}>
-      <View style={[styles.line, isOneLine && styles.fill]}>
-        <View style={styles.fill}>
+    <Box style={[styles.card, isOneLine && styles.line]}>
+      <Box style={[styles.line, isOneLine && styles.fill]}>
+        <Box style={styles.fill}>
           <Text variant="strong">{student.fullName}</Text>
-          {Boolean(note) && (
-            <Text variant="note" tone="quiet">
-              {note}
-            </Text>
-          )}
-        </View>
+          {hasNamesake && <Identity student={student} />}
+        </Box>
         {isUnsent && <UnsentBadge iconOnly />}
-      </View>
+      </Box>
       {onMark ? (
         <ChoiceField
           aria-label={student.fullName}
@@ -42,7 +46,7 @@ const MarkRow = ({ student, note, status, marked, theirs, isUnsent, onMark }) =>
       ) : (
         <Badge {...MARK_LOOKS[status]} label={wordFor(status)} />
       )}
-    </View>
+    </Box>
   );
 };
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
-import { Card, Row, Text, useLanguage } from '../ui';
+import { Box, Card, Row, Text, useLanguage } from '../ui';
 import CourseStatusBadge from './CourseStatusBadge';
 import { placeOf } from './courseWords';
 import IconLine from './IconLine';
@@ -18,13 +18,13 @@ const CourseSummary = ({ course }) => {
 
   return (
     <Card>
-      <View>
-        <View style={styles.top}>
+      <Box>
+        <Box style={styles.top}>
           <Text role="heading" aria-level={2} variant="heading" selectable style={styles.title}>
             {course.title}
           </Text>
           <CourseStatusBadge status={course.status} />
-        </View>
+        </Box>
         <IconLine
           icon="calendar-outline"
           text={format.parts(format.dateRange(course.startDate, course.endDate), t(`courseKind.${course.kind}`))}
@@ -34,7 +34,7 @@ const CourseSummary = ({ course }) => {
           icon="fish-outline"
           text={format.parts(...[course.specialtyId, ...course.subjectIds].map(reference.nameOf))}
         />
-      </View>
+      </Box>
       <Row testID="course-figures">
         {figures.map(([label, figure]) => (
           <View key={label} accessible style={styles.figure}>

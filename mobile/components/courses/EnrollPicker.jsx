@@ -104,7 +104,7 @@ const EnrollPicker = ({ frame, course, roll }) => {
             onToggle={toggle}
           />
         )}
-        ListHeaderComponent={allFit && !isReviewing ? tickAll : null}
+        header={allFit && !isReviewing && tickAll}
         style={styles.list}
         contentContainerStyle={styles.rows}
       />

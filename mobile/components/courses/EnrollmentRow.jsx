@@ -1,13 +1,10 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
-import { useReference } from '../../hooks/useReference';
-import { useUnsent } from '../../hooks/useUnsent';
 import UnsentBadge from '../sync/UnsentBadge';
 import { ActionRow, Text, useLanguage } from '../ui';
 import RemoveButton from './RemoveButton';
 
 // One student on a course's roll, with their attendance rate in it.
-const EnrollmentRow = ({ enrollment, mayChange }) => {
+const EnrollmentRow = ({ enrollment, village, isUnsent, mayChange, onOpen }) => {
   const { t, format } = useLanguage();
   const { courseId, studentId, fullName: name, gender, attendanceRate } = enrollment;
   const count = enrollment.presentCount + enrollment.absentCount + enrollment.excusedCount;
@@ -20,13 +17,15 @@ const EnrollmentRow = ({ enrollment, mayChange }) => {
   return (
     <ActionRow
       title={name}
-      note={useReference().nameOf(enrollment.villageId)}
-      onPress={() => router.push(`/students/${studentId}`)}
+      note={village}
+      onPress={() => onOpen(studentId)}
       end={
-        <>
-          {useUnsent().enrollment(courseId, studentId) && <UnsentBadge iconOnly />}
-          {attendanceRate !== null && <Text variant="label">{format.percent(attendanceRate)}</Text>}
-        </>
+        (isUnsent || attendanceRate !== null) && (
+          <>
+            {isUnsent && <UnsentBadge iconOnly />}
+            {attendanceRate !== null && <Text variant="label">{format.percent(attendanceRate)}</Text>}
+          </>
+        )
       }
       controls={
         mayChange && (

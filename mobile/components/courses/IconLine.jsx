@@ -1,15 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
-import { Icon, Text } from '../ui';
+import { Box, Icon, Text } from '../ui';
 
 // One quiet fact about a course, behind the icon that names it.
 const IconLine = ({ icon, text }) => (
-  <View style={styles.line}>
+  <Box style={styles.line}>
     <Icon name={icon} size={16} style={styles.icon} />
     <Text variant="note" tone="quiet" style={styles.text}>
       {text}
     </Text>
-  </View>
+  </Box>
 );
 
 const styles = StyleSheet.create({

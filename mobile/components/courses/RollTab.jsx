@@ -1,5 +1,8 @@
 import { router } from 'expo-router';
 import { useRead } from '../../hooks/useRead';
+import { useReference } from '../../hooks/useReference';
+import { useUnsent } from '../../hooks/useUnsent';
+import { useOpenRecord } from '../records/useOpenRecord';
 import { ActionRow, Loaded, useLanguage } from '../ui';
 import EnrollmentRow from './EnrollmentRow';
 import FoldedRows from './FoldedRows';
@@ -10,6 +13,9 @@ const NOBODY = [];
 // The students enrolled in a course.
 const RollTab = ({ course, mayChange }) => {
   const { t } = useLanguage();
+  const { nameOf } = useReference();
+  const unsent = useUnsent();
+  const openStudent = useOpenRecord('students');
   const query = useRead('/courses/:id/enrollments', { id: course.id });
   const roll = query.data?.items ?? NOBODY;
   const { searchBox, isFound } = useRollSearch(roll);
@@ -20,7 +26,14 @@ const RollTab = ({ course, mayChange }) => {
         <FoldedRows
           items={roll.filter(isFound)}
           renderRow={(enrollment) => (
-            <EnrollmentRow key={enrollment.studentId} enrollment={enrollment} mayChange={mayChange} />
+            <EnrollmentRow
+              key={enrollment.studentId}
+              enrollment={enrollment}
+              village={nameOf(enrollment.villageId)}
+              isUnsent={unsent.enrollment(course.id, enrollment.studentId)}
+              mayChange={mayChange}
+              onOpen={openStudent}
+            />
           )}
           search={searchBox}
           emptyMessage={t(roll.length > 0 ? 'shell.noMatches' : 'courses.roll.empty')}

@@ -1,18 +1,16 @@
-import { FlatList } from 'react-native';
-import { EmptyState, Loaded, useLanguage } from '../ui';
+import { EmptyState, Loaded, LongList, useLanguage } from '../ui';
 
 // The students that a `usePagedRead` of the register has found, as rows to pick from.
-const StudentResults = ({ results: { query, records, onEndReached }, renderStudent, ...list }) => {
+const StudentResults = ({ results: { query, records, resultKey, onEndReached }, renderStudent, ...list }) => {
   const { t } = useLanguage();
   return (
-    <FlatList
+    <LongList
       data={records}
       renderItem={({ item }) => renderStudent(item)}
-      initialNumToRender={9}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
+      resultKey={resultKey}
+      screenful={9}
       onEndReached={onEndReached}
-      ListEmptyComponent={
+      empty={
         <Loaded query={query}>{() => <EmptyState icon="search-outline" title={t('students.noMatches')} />}</Loaded>
       }
       {...list}

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { GENDERS } from '../../../common/rules/fields.js';
 import { useReference } from '../../hooks/useReference';
-import { ActionRow, BarList, Card, Columns, Rows, SplitBar, Text, useLanguage } from '../ui';
+import { ActionRow, BarList, Card, Columns, memoBesides, Rows, SplitBar, Text, useLanguage } from '../ui';
 
 // Students by specialty and by gender. A bar opens the students that it counts.
-const DashboardCharts = ({ figures: { bySpecialty, byGender }, filters }) => {
+const DashboardCharts = ({ figures: { bySpecialty, byGender }, onOpen }) => {
   const { t } = useLanguage();
   const { nameOf } = useReference();
   const bars = bySpecialty.map(({ specialtyId, count }) => ({
@@ -12,14 +11,13 @@ const DashboardCharts = ({ figures: { bySpecialty, byGender }, filters }) => {
     label: nameOf(specialtyId),
     value: count,
   }));
-  const openBar = ({ key }) => router.navigate({ pathname: '/students', params: { ...filters, specialtyId: key } });
 
   return (
     <Columns
       start={
         <Card title={t('dashboard.bySpecialty')}>
           {bars.length > 0 ? (
-            <BarList items={bars} onPress={openBar} />
+            <BarList items={bars} onPress={({ key }) => onOpen('/students', { specialtyId: key })} />
           ) : (
             <Text tone="quiet">{t('students.noMatches')}</Text>
           )}
@@ -37,7 +35,7 @@ const DashboardCharts = ({ figures: { bySpecialty, byGender }, filters }) => {
               icon="document-text-outline"
               title={t('dashboard.report')}
               note={t('dashboard.reportHint')}
-              onPress={() => router.push({ pathname: '/reports', params: filters })}
+              onPress={() => onOpen('/reports')}
             />
           </Rows>
         </>
@@ -46,4 +44,4 @@ const DashboardCharts = ({ figures: { bySpecialty, byGender }, filters }) => {
   );
 };
 
-export default DashboardCharts;
+export default memoBesides('onOpen', DashboardCharts);

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, sizes } from '../../config/theme';
 import SyncBadge from '../sync/SyncBadge';
@@ -15,4 +16,4 @@ const styles = StyleSheet.create({
   link: { minHeight: sizes.touch, justifyContent: 'center', borderRadius: radius.badge },
 });
 
-export default SyncLink;
+export default memo(SyncLink);

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useReference } from '../../hooks/useReference';
 import { cooperativeOptions } from '../places/referenceOptions';
-import { FilterPill, useLanguage } from '../ui';
+import { FilterPill, memoBesides, useLanguage } from '../ui';
 
 // The filter by cooperative. Those nearest to the place chosen come first.
 const CooperativeFilter = ({ regionId, ...filter }) => {
@@ -11,4 +11,4 @@ const CooperativeFilter = ({ regionId, ...filter }) => {
   return <FilterPill label={t('field.cooperative')} options={options} {...filter} />;
 };
 
-export default CooperativeFilter;
+export default memoBesides('onChange', CooperativeFilter);

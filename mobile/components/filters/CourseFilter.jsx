@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useRead } from '../../hooks/useRead';
-import { Sheet, useLanguage } from '../ui';
+import { memoBesides, Sheet, useLanguage } from '../ui';
 import CourseOptions from './CourseOptions';
 import NamedPill from './NamedPill';
 
@@ -31,4 +31,4 @@ const CourseFilter = ({ value, onChange }) => {
   );
 };
 
-export default CourseFilter;
+export default memoBesides('onChange', CourseFilter);

@@ -1,22 +1,22 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import { useReference } from '../../hooks/useReference';
-import { EmptyState, Loaded, OptionRow, SearchBox, useLanguage } from '../ui';
+import { EmptyState, Loaded, LongList, OptionRow, SearchBox, useLanguage } from '../ui';
 
 // Every course, archived ones too, newest first. Years of them are too many to load at once.
 const CourseOptions = ({ value, onPick }) => {
   const { t, format } = useLanguage();
   const { nameOf } = useReference();
   const [search, setSearch] = useState('');
-  const { query, records, onEndReached } = usePagedRead('/courses', { search: search.trim() });
+  const { query, records, resultKey, onEndReached } = usePagedRead('/courses', { search: search.trim() });
 
   return (
     <>
       <SearchBox value={search} maxLength={100} onChange={setSearch} />
-      <FlatList
+      <LongList
         data={records}
-        keyboardShouldPersistTaps="handled"
+        resultKey={resultKey}
+        screenful={10}
         onEndReached={onEndReached}
         renderItem={({ item: course }) => (
           <OptionRow
@@ -26,7 +26,7 @@ const CourseOptions = ({ value, onPick }) => {
             onPress={() => onPick(course.id)}
           />
         )}
-        ListEmptyComponent={
+        empty={
           <Loaded query={query}>
             {() => <EmptyState icon="book-outline" title={t(search ? 'shell.noMatches' : 'shell.noOptions')} />}
           </Loaded>

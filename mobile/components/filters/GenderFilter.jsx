@@ -1,5 +1,5 @@
 import { genderOptions } from '../students/genderOptions';
-import { FilterPill, useLanguage } from '../ui';
+import { FilterPill, memoBesides, useLanguage } from '../ui';
 
 // The filter by gender.
 const GenderFilter = (filter) => {
@@ -7,4 +7,4 @@ const GenderFilter = (filter) => {
   return <FilterPill label={t('field.gender')} options={genderOptions(t)} {...filter} />;
 };
 
-export default GenderFilter;
+export default memoBesides('onChange', GenderFilter);

@@ -1,6 +1,6 @@
 import { useReference } from '../../hooks/useReference';
 import { referenceOptions } from '../places/referenceOptions';
-import { FilterPill, useLanguage } from '../ui';
+import { FilterPill, memoBesides, useLanguage } from '../ui';
 
 // The filter by specialty.
 const SpecialtyFilter = (filter) => {
@@ -11,4 +11,4 @@ const SpecialtyFilter = (filter) => {
   );
 };
 
-export default SpecialtyFilter;
+export default memoBesides('onChange', SpecialtyFilter);

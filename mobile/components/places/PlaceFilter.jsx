@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useReference } from '../../hooks/useReference';
 import NamedPill from '../filters/NamedPill';
-import { Button, Sheet, useLanguage } from '../ui';
+import { Button, memoBesides, Sheet, useLanguage } from '../ui';
 import PlacePickers from './PlacePickers';
 
 // The filter by place: a pill that opens the four pickers. Its value is the id of a region at any level, or null.
@@ -34,4 +34,4 @@ const PlaceFilter = ({ value, onChange }) => {
   );
 };
 
-export default PlaceFilter;
+export default memoBesides('onChange', PlaceFilter);

@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
-import { Icon, Text, Touchable, useLanguage } from '../ui';
+import { Box, Icon, Text, Touchable, useLanguage } from '../ui';
 
 // A course in a person's record: its title and dates, one `figure`, and what the person did there as children.
 const CourseEntry = ({ course, note, figure, children }) => {
   const { format } = useLanguage();
   return (
     <Touchable onPress={() => router.push(`/courses/${course.courseId}`)} style={styles.entry}>
-      <View style={styles.head}>
+      <Box style={styles.head}>
         <Text variant="strong" style={styles.title}>
           {course.title}
         </Text>
         {figure}
         <Icon name="chevron-forward" size={18} />
-      </View>
+      </Box>
       <Text variant="note" tone="quiet">
         {format.parts(format.dateRange(course.startDate, course.endDate), note)}
       </Text>

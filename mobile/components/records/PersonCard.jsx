@@ -1,13 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, space } from '../../config/theme';
-import { Avatar, Card, Row, Text } from '../ui';
+import { Avatar, Box, Card, Row, Text } from '../ui';
 
 // A person's name, with a line about them and any badge, above their facts.
 const PersonCard = ({ name, note, badge, children }) => (
   <Card>
-    <View style={styles.head}>
+    <Box style={styles.head}>
       <Avatar name={name} size={56} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text role="heading" aria-level={2} variant="title" selectable>
           {name}
         </Text>
@@ -17,8 +17,8 @@ const PersonCard = ({ name, note, badge, children }) => (
           </Text>
           {badge}
         </Row>
-      </View>
-    </View>
+      </Box>
+    </Box>
     {children}
   </Card>
 );

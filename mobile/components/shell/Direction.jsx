@@ -6,9 +6,9 @@ import { applyDirection } from '../../services/languageDirection';
 import { notify, useLanguage } from '../ui';
 import Directed from '../ui/Directed';
 
-// Turns the whole app, its navigation included, to the language's writing direction.
-const Direction = ({ children }) => {
-  const { language, isRtl } = useLanguage();
+// Apart, since it renders at every change of address.
+const PlatformDirection = () => {
+  const { language } = useLanguage();
   const pathname = usePathname();
 
   const turn = useStableCallback(async () => {
@@ -20,11 +20,15 @@ const Direction = ({ children }) => {
     turn().catch(notify.failure);
   }, [language, turn]);
 
-  return (
-    <Directed>
-      <LocaleDirContext.Provider value={isRtl ? 'rtl' : 'ltr'}>{children}</LocaleDirContext.Provider>
-    </Directed>
-  );
+  return null;
 };
+
+// Turns the whole app, its navigation included, to the language's writing direction.
+const Direction = ({ children }) => (
+  <Directed>
+    <LocaleDirContext.Provider value={useLanguage().isRtl ? 'rtl' : 'ltr'}>{children}</LocaleDirContext.Provider>
+    <PlatformDirection />
+  </Directed>
+);
 
 export default Direction;

@@ -14,31 +14,37 @@ import UpdateNotice from './UpdateNotice';
 
 const PAPER_SETTINGS = { icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} /> };
 
-// What surrounds every screen: themes, direction, the sidebar at desk width, questions and toasts.
-const Shell = ({ children }) => {
+// Apart, since they render at every change of address.
+const Bars = () => {
   const isWide = useIsWide();
   const isSigningIn = useSegments()[0] === '(auth)';
-
   return (
-    <GestureRoot style={styles.page}>
-      <Direction>
-        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-          <ThemeProvider value={navigationTheme}>
-            <StatusBar style={isDark || isSigningIn ? 'light' : 'dark'} />
-            <View style={styles.columns}>
-              {isWide && !isSigningIn && <Sidebar />}
-              <View role="main" style={styles.page}>
-                {children}
-                <UpdateNotice />
-              </View>
-            </View>
-            <Overlays />
-          </ThemeProvider>
-        </PaperProvider>
-      </Direction>
-    </GestureRoot>
+    <>
+      <StatusBar style={isDark || isSigningIn ? 'light' : 'dark'} />
+      {isWide && !isSigningIn && <Sidebar />}
+    </>
   );
 };
+
+// What surrounds every screen: themes, direction, the sidebar at desk width, questions and toasts.
+const Shell = ({ children }) => (
+  <GestureRoot style={styles.page}>
+    <Direction>
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+        <ThemeProvider value={navigationTheme}>
+          <View style={styles.columns}>
+            <Bars />
+            <View role="main" style={styles.page}>
+              {children}
+              <UpdateNotice />
+            </View>
+          </View>
+          <Overlays />
+        </ThemeProvider>
+      </PaperProvider>
+    </Direction>
+  </GestureRoot>
+);
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },

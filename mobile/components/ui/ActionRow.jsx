@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { space, textScale } from '../../config/theme';
+import { Box } from './elements';
 import Icon from './Icon';
 import Spinner from './Spinner';
 import Text from './Text';
@@ -22,26 +23,34 @@ const ActionRow = ({
 }) => {
   const Frame = onPress ? Touchable : View;
   const pressing = onPress && { disabled, 'aria-busy': loading, onPress: () => !loading && onPress() };
+  const words = (
+    <Box style={end ? styles.wordsBesideEnd : styles.words}>
+      <Text tone={danger ? 'danger' : 'text'}>{title}</Text>
+      {Boolean(note) && (
+        <Text variant="note" tone="quiet">
+          {note}
+        </Text>
+      )}
+    </Box>
+  );
+
   return (
-    <View style={styles.line}>
+    <Box style={[styles.line, controls && styles.withControls]}>
       <Frame {...pressing} {...props} style={styles.body}>
         {icon && <Icon name={icon} size={22} tone={danger ? 'danger' : 'primary'} />}
         {start}
-        <View style={styles.middle}>
-          <View style={styles.words}>
-            <Text tone={danger ? 'danger' : 'text'}>{title}</Text>
-            {Boolean(note) && (
-              <Text variant="note" tone="quiet">
-                {note}
-              </Text>
-            )}
-          </View>
-          {end}
-        </View>
+        {end ? (
+          <Box style={styles.middle}>
+            {words}
+            {end}
+          </Box>
+        ) : (
+          words
+        )}
         {loading ? <Spinner aria-hidden /> : onPress && !controls && <Icon name={arrow} size={18} />}
       </Frame>
-      {controls && <View style={[styles.line, styles.controls]}>{controls}</View>}
-    </View>
+      {controls}
+    </Box>
   );
 };
 
@@ -65,8 +74,9 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * textScale },
-  controls: { paddingEnd: space.xs },
+  words: { flex: 1 },
+  wordsBesideEnd: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * textScale },
+  withControls: { paddingEnd: space.xs },
 });
 
 export default ActionRow;

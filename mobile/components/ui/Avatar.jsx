@@ -1,24 +1,37 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar as PaperAvatar } from 'react-native-paper';
-import { colors, typography } from '../../config/theme';
+import { colors, fonts } from '../../config/theme';
+import { PlainText } from './elements';
+
+const USUAL_SIZE = 40;
+
+const circleOf = (size) => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+  fontSize: size * 0.4,
+  lineHeight: size,
+});
 
 // The first letter of a name, in a circle.
-const Avatar = ({ name, size = 40 }) => {
+const Avatar = ({ name, size }) => {
   const [initial = ''] = name?.trim() ?? '';
   return (
-    <PaperAvatar.Text
-      aria-hidden
-      label={initial.toUpperCase()}
-      size={size}
-      color={colors.info}
-      maxFontSizeMultiplier={1}
-      style={styles.circle}
-      labelStyle={[styles.initial, { fontSize: size * 0.4, lineHeight: size }]}
-    />
+    <PlainText aria-hidden allowFontScaling={false} style={[styles.avatar, size && circleOf(size)]}>
+      {initial.toUpperCase()}
+    </PlainText>
   );
 };
 
-const styles = StyleSheet.create({ circle: { backgroundColor: colors.infoTint }, initial: typography.strong });
+const styles = StyleSheet.create({
+  avatar: {
+    ...circleOf(USUAL_SIZE),
+    flexShrink: 0,
+    backgroundColor: colors.infoTint,
+    color: colors.info,
+    fontFamily: fonts.bold,
+    textAlign: 'center',
+  },
+});
 
 export default memo(Avatar);

@@ -1,14 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, tones } from '../../config/theme';
+import { Box } from './elements';
 import Icon from './Icon';
 import Text from './Text';
 
 // A short status: a word, an icon or both. With `iconOnly` the label is only spoken.
 const Badge = ({ label, icon, iconOnly, tone = 'neutral', style }) => {
   const { color, tint } = tones[tone];
+  const Host = iconOnly ? View : Box;
   return (
-    <View
+    <Host
       {...(iconOnly && { accessible: true, role: 'img', 'aria-label': label })}
       style={[styles.badge, { backgroundColor: tint }, style]}
     >
@@ -18,7 +20,7 @@ const Badge = ({ label, icon, iconOnly, tone = 'neutral', style }) => {
           {label}
         </Text>
       )}
-    </View>
+    </Host>
   );
 };
 

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, sizes, space } from '../../config/theme';
 import { useLanguage } from '../../stores/languageStore';
+import { Box } from './elements';
 import ProgressBar from './ProgressBar';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -9,22 +10,22 @@ import Touchable from './Touchable';
 const BarList = ({ items, onPress }) => {
   const { format } = useLanguage();
   const largest = Math.max(...items.map(({ value }) => value));
-  const Frame = onPress ? Touchable : View;
+  const Frame = onPress ? Touchable : Box;
 
   return (
-    <View style={styles.chart}>
+    <Box style={styles.chart}>
       {items.map((item) => (
         <Frame key={item.key ?? item.label} onPress={onPress && (() => onPress(item))} style={styles.bar}>
-          <View style={styles.caption}>
+          <Box style={styles.caption}>
             <Text variant="note" style={styles.label}>
               {item.label}
             </Text>
             <Text variant="label">{format.number(item.value)}</Text>
-          </View>
+          </Box>
           <ProgressBar value={item.value / largest} />
         </Frame>
       ))}
-    </View>
+    </Box>
   );
 };
 

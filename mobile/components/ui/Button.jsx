@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, radius, sizes, space } from '../../config/theme';
 import Icon from './Icon';
+import { memoBesides } from './memoBesides';
 import Spinner from './Spinner';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -43,4 +44,4 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
 });
 
-export default Button;
+export default memoBesides('onPress', Button);

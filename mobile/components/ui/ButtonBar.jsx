@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { Box } from './elements';
 
 // The buttons under a form or sheet: stacked on a phone, at the end side at desk width. The main one comes last.
 const ButtonBar = ({ style, children }) => (
-  <View style={[styles.bar, useIsWide() && styles.wideBar, style]}>{children}</View>
+  <Box style={[styles.bar, useIsWide() && styles.wideBar, style]}>{children}</Box>
 );
 
 const styles = StyleSheet.create({

@@ -1,23 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { cardSurface, space } from '../../config/theme';
 import Button from './Button';
+import { Box } from './elements';
 import Text from './Text';
 
 // A raised panel. `flush` lets rows run to its edges.
 const Card = ({ title, action, flush, style, children }) => (
-  <View style={[styles.card, flush ? styles.flush : styles.padded, style]}>
+  <Box style={[styles.card, flush ? styles.flush : styles.padded, style]}>
     {Boolean(title || action) && (
-      <View style={[styles.header, flush && styles.flushHeader]}>
+      <Box style={[styles.header, flush && styles.flushHeader]}>
         {Boolean(title) && (
           <Text role="heading" aria-level={2} variant="strong" style={styles.title}>
             {title}
           </Text>
         )}
         {action && <Button variant="text" {...action} style={styles.action} />}
-      </View>
+      </Box>
     )}
     {children}
-  </View>
+  </Box>
 );
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Box } from './elements';
 import Icon from './Icon';
 import { tableStyles } from './tableStyles';
 import Text from './Text';
@@ -10,7 +11,7 @@ const ColumnHeads = ({ columns, sort, onSort }) => (
     {columns.map(({ key, title, flex = 1, sortable }) => {
       const isSorted = sort?.key === key;
       const [order, arrow] = sort?.descending ? ['descending', 'arrow-down'] : ['ascending', 'arrow-up'];
-      const Frame = sortable ? Touchable : View;
+      const Frame = sortable ? Touchable : Box;
       return (
         <View key={key} role="columnheader" aria-sort={isSorted ? order : undefined} style={{ flex }}>
           <Frame onPress={() => onSort({ key, descending: isSorted && !sort.descending })} style={tableStyles.cell}>

@@ -1,12 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import Button from './Button';
+import { Box } from './elements';
 import Icon from './Icon';
 import Text from './Text';
 
 // What a list or page shows when it has nothing, with the next step.
 const EmptyState = ({ icon = 'file-tray-outline', title, message, action }) => (
-  <View style={styles.empty}>
+  <Box style={styles.empty}>
     <Icon name={icon} size={64} tone="pale" />
     <Text variant="heading" center>
       {title}
@@ -17,7 +18,7 @@ const EmptyState = ({ icon = 'file-tray-outline', title, message, action }) => (
       </Text>
     )}
     {action && <Button {...action} style={styles.action} />}
-  </View>
+  </Box>
 );
 
 const styles = StyleSheet.create({

@@ -1,21 +1,22 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isTextLarge, space } from '../../config/theme';
+import { Box } from './elements';
 import Text from './Text';
 
 // A label and its value, which is `value` as text or the children. A missing one shows as a dash.
 const Fact = ({ label, value, children }) => (
-  <View style={styles.fact}>
+  <Box style={styles.fact}>
     <Text tone="quiet" style={styles.label}>
       {label}
     </Text>
-    <View style={styles.value}>
+    <Box style={styles.value}>
       {children ?? (
         <Text selectable style={styles.text}>
           {value == null || value === '' ? '–' : value}
         </Text>
       )}
-    </View>
-  </View>
+    </Box>
+  </Box>
 );
 
 const styles = StyleSheet.create({

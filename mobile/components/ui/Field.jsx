@@ -1,15 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { useLanguage } from '../../stores/languageStore';
+import { Box } from './elements';
 import Text from './Text';
 
 // The label above an input and the error or hint below it.
 const Field = ({ label, optional, error, hint, noteId, style, children }) => {
   const { t } = useLanguage();
   return (
-    <View style={[styles.field, style]}>
+    <Box style={[styles.field, style]}>
       {Boolean(label) && (
-        <View style={styles.labels}>
+        <Box style={styles.labels}>
           <Text variant="label" style={styles.label}>
             {label}
           </Text>
@@ -18,7 +19,7 @@ const Field = ({ label, optional, error, hint, noteId, style, children }) => {
               {t('shell.optional')}
             </Text>
           )}
-        </View>
+        </Box>
       )}
       {children}
       {Boolean(error || hint) && (
@@ -32,7 +33,7 @@ const Field = ({ label, optional, error, hint, noteId, style, children }) => {
           {error || hint}
         </Text>
       )}
-    </View>
+    </Box>
   );
 };
 

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { Box } from './elements';
 import PillRow from './PillRow';
 import SearchBox from './SearchBox';
 
@@ -12,10 +13,10 @@ const FilterBar = ({ search, children }) =>
       {children}
     </PillRow>
   ) : (
-    <View style={styles.stack}>
+    <Box style={styles.stack}>
       {search && <SearchBox {...search} />}
       {children && <PillRow>{children}</PillRow>}
-    </View>
+    </Box>
   );
 
 const styles = StyleSheet.create({ stack: { gap: space.md }, search: { flexGrow: 1, flexBasis: 240, maxWidth: 360 } });

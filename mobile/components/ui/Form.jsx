@@ -1,14 +1,15 @@
 import { createContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { Box } from './elements';
 
 export const SubmitContext = createContext(null);
 
 // Spaces its fields, and calls `onSubmit` when Enter is pressed in one.
 const Form = ({ onSubmit, style, children }) => (
   <SubmitContext.Provider value={useStableCallback(() => onSubmit?.())}>
-    <View style={[styles.form, style]}>{children}</View>
+    <Box style={[styles.form, style]}>{children}</Box>
   </SubmitContext.Provider>
 );
 

@@ -1,20 +1,21 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isTextLarge, space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { Box } from './elements';
 
 // Equal columns: `columns` on a phone (one when its text is large), `wideColumns` at desk width.
 const Grid = ({ columns = 2, wideColumns = 4, children }) => {
   const narrowColumns = isTextLarge ? 1 : columns;
   const width = `${100 / (useIsWide() ? wideColumns : narrowColumns)}%`;
   return (
-    <View style={styles.grid}>
+    <Box style={styles.grid}>
       {Children.toArray(children).map((child) => (
-        <View key={child.key} style={[styles.cell, { width }]}>
+        <Box key={child.key} style={[styles.cell, { width }]}>
           {child}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 };
 

@@ -1,25 +1,37 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors } from '../../config/theme';
 import { useLanguage } from '../../stores/languageStore';
+import { PlainText } from './elements';
+import { inks } from './inks';
 
 const POINTS_SIDEWAYS = /-(back|forward|undo|redo)|^(log-|enter|exit|send)/;
+const USUAL_SIZES = [14, 16, 18, 20, 22, 24];
 
-// An Ionicon. Those that point sideways are mirrored in Arabic.
-const Icon = ({ name, size = 20, tone = 'quiet', color = colors[tone], style }) => {
+// An Ionicon, as a letter of the font that the launch loads. Those that point sideways are mirrored in Arabic.
+const Icon = ({ name, size = 20, tone = 'quiet', color, style }) => {
   const { isRtl } = useLanguage();
   return (
-    <Ionicons
+    <PlainText
       aria-hidden
-      name={name}
-      size={size}
-      color={color}
-      style={[isRtl && POINTS_SIDEWAYS.test(name) && styles.mirrored, style]}
-    />
+      allowFontScaling={false}
+      style={[
+        styles.icon,
+        fontSizes[size] ?? { fontSize: size },
+        color ? { color } : inks[tone],
+        isRtl && POINTS_SIDEWAYS.test(name) && styles.mirrored,
+        style,
+      ]}
+    >
+      {name in Ionicons.glyphMap && String.fromCodePoint(Ionicons.glyphMap[name])}
+    </PlainText>
   );
 };
 
-const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
+const fontSizes = StyleSheet.create(Object.fromEntries(USUAL_SIZES.map((fontSize) => [fontSize, { fontSize }])));
+const styles = StyleSheet.create({
+  icon: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});
 
 export default memo(Icon);

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../config/theme';
 import Icon from './Icon';
+import { memoBesides } from './memoBesides';
 import Spinner from './Spinner';
 import Touchable from './Touchable';
 
@@ -27,4 +28,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default IconButton;
+export default memoBesides('onPress', IconButton);

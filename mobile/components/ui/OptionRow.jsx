@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, sizes, space } from '../../config/theme';
+import { Box } from './elements';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -12,14 +13,14 @@ const OptionRow = ({ label, note, checked, multiple, style, ...props }) => {
   return (
     <Touchable role={role} aria-checked={Boolean(checked)} style={[styles.row, style]} {...props}>
       <Icon name={MARKS[role][checked ? 1 : 0]} size={24} tone={checked ? 'primary' : 'quiet'} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text>{label}</Text>
         {Boolean(note) && (
           <Text variant="note" tone="quiet">
             {note}
           </Text>
         )}
-      </View>
+      </Box>
     </Touchable>
   );
 };

@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useLanguage } from '../../stores/languageStore';
+import AboveKeyboard from './AboveKeyboard';
 import ButtonBar from './ButtonBar';
 import Directed from './Directed';
 import IconButton from './IconButton';
@@ -33,7 +34,7 @@ const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, isCov
       onRequestClose={onClose}
     >
       <Directed>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <AboveKeyboard style={styles.scrim}>
           <View style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xxl }]}>
             <View
               aria-hidden
@@ -66,7 +67,7 @@ const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, isCov
             </View>
           </View>
           {above}
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </Directed>
     </Modal>
   );

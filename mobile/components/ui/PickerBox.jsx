@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, sizes, space } from '../../config/theme';
 import { useLanguage } from '../../stores/languageStore';
+import { Box } from './elements';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import { inputStyles } from './inputStyles';
@@ -12,7 +13,7 @@ const PickerBox = ({ label, text, placeholder, icon = 'chevron-down', invalid, d
   const { t } = useLanguage();
   const isClearable = Boolean(text && onClear) && !disabled;
   return (
-    <View style={[inputStyles.box, invalid && inputStyles.invalid, disabled && inputStyles.disabled]}>
+    <Box style={[inputStyles.box, invalid && inputStyles.invalid, disabled && inputStyles.disabled]}>
       <Touchable
         aria-label={text ? `${label}: ${text}` : label}
         aria-haspopup="dialog"
@@ -34,7 +35,7 @@ const PickerBox = ({ label, text, placeholder, icon = 'chevron-down', invalid, d
           onPress={onClear}
         />
       )}
-    </View>
+    </Box>
   );
 };
 

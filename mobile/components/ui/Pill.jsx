@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
   },
   activeGround: { backgroundColor: colors.primary },
   body: {
+    position: 'relative',
     minHeight: sizes.touch,
     minWidth: sizes.touch,
     flexShrink: 1,
@@ -68,7 +69,7 @@ const styles = StyleSheet.create({
   },
   bodyBeforeClear: { paddingEnd: 0 },
   label: { flexShrink: 1 },
-  clear: { marginStart: -space.sm, marginEnd: -space.xs },
+  clear: { position: 'relative', marginStart: -space.sm, marginEnd: -space.xs },
 });
 
 export default Pill;

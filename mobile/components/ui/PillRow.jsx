@@ -1,11 +1,12 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { Box } from './elements';
 
 // A line of pills: it scrolls sideways on a phone, and wraps at desk width or with `wrap`.
 const PillRow = ({ wrap, children }) =>
   useIsWide() || wrap ? (
-    <View style={styles.wrapping}>{children}</View>
+    <Box style={styles.wrapping}>{children}</Box>
   ) : (
     <ScrollView
       horizontal

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { cardSurface, sizes, space } from '../../config/theme';
 import Avatar from './Avatar';
+import { Box } from './elements';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -8,12 +9,12 @@ import Touchable from './Touchable';
 // One record of a RecordList on a phone.
 const RecordCard = ({ record, card, onOpen }) => {
   const { title, note, avatar, end, body } = card(record);
-  const Frame = onOpen ? Touchable : View;
+  const Frame = onOpen ? Touchable : Box;
 
   return (
     <Frame onPress={onOpen && (() => onOpen(record))} style={styles.card}>
       {Boolean(avatar) && <Avatar name={avatar} />}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="strong">{title}</Text>
         {Boolean(note) && (
           <Text variant="note" tone="quiet">
@@ -21,8 +22,8 @@ const RecordCard = ({ record, card, onOpen }) => {
           </Text>
         )}
         {body}
-      </View>
-      {end ? <View style={styles.end}>{end}</View> : onOpen && <Icon name="chevron-forward" size={18} />}
+      </Box>
+      {end ? <Box style={styles.end}>{end}</Box> : onOpen && <Icon name="chevron-forward" size={18} />}
     </Frame>
   );
 };

@@ -1,11 +1,13 @@
-import { memo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { memo, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { cardSurface, sizes, space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import Card from './Card';
 import ColumnHeads from './ColumnHeads';
+import { Box } from './elements';
 import Loaded from './Loaded';
+import LongList from './LongList';
 import RecordCard from './RecordCard';
 import RecordRow from './RecordRow';
 import Spinner from './Spinner';
@@ -23,6 +25,7 @@ const RecordList = ({
   columns,
   card,
   keyOf = idOf,
+  resultKey,
   onOpen,
   sort,
   onSort,
@@ -38,27 +41,37 @@ const RecordList = ({
   const stableOpen = useStableCallback(onOpen);
   const open = onOpen ? stableOpen : undefined;
   const placeholder = query ? <Loaded query={query}>{() => empty}</Loaded> : empty;
-  const top = header ? <View style={styles.header}>{header}</View> : null;
+  const top = header ? <Box style={styles.header}>{header}</Box> : null;
+
+  const isTable = isWide && Boolean(columns);
+  const renderItem = useCallback(
+    ({ item }) =>
+      isTable ? (
+        <MemoRow record={item} columns={columns} onOpen={open} />
+      ) : (
+        <MemoCard record={item} card={card} onOpen={open} />
+      ),
+    [card, columns, isTable, open],
+  );
 
   const list = {
     data: records,
     keyExtractor: keyOf,
+    resultKey,
+    renderItem,
     refreshControl,
-    initialNumToRender: isWide ? 14 : 9,
+    screenful: isWide ? 14 : 9,
     maxToRenderPerBatch: isWide ? 10 : 5,
-    windowSize: 5,
-    keyboardShouldPersistTaps: 'handled',
-    onEndReached: () => records.length > 0 && !loadingMore && onEndReached?.(),
-    ListFooterComponent: loadingMore ? <Spinner aria-hidden style={styles.more} /> : null,
+    onEndReached: useStableCallback(() => records.length > 0 && !loadingMore && onEndReached?.()),
+    footer: loadingMore ? <Spinner aria-hidden style={styles.more} /> : null,
   };
 
-  if (!isWide || !columns) {
+  if (!isTable) {
     return (
-      <FlatList
+      <LongList
         {...list}
-        renderItem={({ item }) => <MemoCard record={item} card={card} onOpen={open} />}
-        ListHeaderComponent={top}
-        ListEmptyComponent={<View>{placeholder}</View>}
+        header={top}
+        empty={placeholder}
         style={styles.cards}
         contentContainerStyle={styles.cardsContent}
       />
@@ -66,22 +79,17 @@ const RecordList = ({
   }
 
   return (
-    <View style={styles.desk}>
+    <Box style={styles.desk}>
       {top}
       {records.length === 0 ? (
         <Card>{placeholder}</Card>
       ) : (
         <View role="table" aria-label={label} style={styles.table}>
           <ColumnHeads columns={columns} sort={sort} onSort={onSort} />
-          <FlatList
-            {...list}
-            role="rowgroup"
-            tabIndex={onOpen ? undefined : 0}
-            renderItem={({ item }) => <MemoRow record={item} columns={columns} onOpen={open} />}
-          />
+          <LongList {...list} role="rowgroup" tabIndex={onOpen ? undefined : 0} />
         </View>
       )}
-    </View>
+    </Box>
   );
 };
 

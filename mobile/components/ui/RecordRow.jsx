@@ -1,6 +1,7 @@
 import { isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../config/theme';
+import { Box } from './elements';
 import { tableStyles } from './tableStyles';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -14,7 +15,7 @@ const RecordRow = ({ record, columns, onOpen }) => {
         const content = render ? render(record) : record[key];
         return (
           <View key={key} role="cell" style={{ flex }}>
-            <View style={tableStyles.cell}>
+            <Box style={tableStyles.cell}>
               {isValidElement(content) ? (
                 content
               ) : (
@@ -22,7 +23,7 @@ const RecordRow = ({ record, columns, onOpen }) => {
                   {content ?? '–'}
                 </Text>
               )}
-            </View>
+            </Box>
           </View>
         );
       })}

@@ -1,21 +1,23 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
-import { space } from '../../config/theme';
+import { colors, space } from '../../config/theme';
 import Card from './Card';
+import { Box } from './elements';
 
 // A card of rows with a line between them.
 const Rows = ({ children, ...card }) => (
   <Card flush {...card}>
     {Children.toArray(children).map((row, index) => (
       <Fragment key={row.key}>
-        {index > 0 && <Divider style={styles.divider} />}
+        {index > 0 && DIVIDER}
         {row}
       </Fragment>
     ))}
   </Card>
 );
 
-const styles = StyleSheet.create({ divider: { height: 1, marginHorizontal: space.lg } });
+const styles = StyleSheet.create({ divider: { height: 1, marginHorizontal: space.lg, backgroundColor: colors.line } });
+
+const DIVIDER = <Box style={styles.divider} />;
 
 export default Rows;

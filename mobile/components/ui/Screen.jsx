@@ -1,12 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { FAB } from 'react-native-paper';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import SyncBanner from '../sync/SyncBanner';
+import AboveKeyboard from './AboveKeyboard';
 import ButtonBar from './ButtonBar';
+import { Box } from './elements';
+import FloatingButton from './FloatingButton';
 import Page from './Page';
 import ScreenHeader from './ScreenHeader';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -35,8 +37,8 @@ const Screen = ({
 
   return (
     <Page title={title} style={[styles.page, { paddingHorizontal: Math.max(insets.left, insets.right) }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[!isWide && styles.bar, { paddingTop: insets.top }]}>
+      <AboveKeyboard style={styles.fill}>
+        <Box style={[!isWide && styles.bar, { paddingTop: insets.top }]}>
           <ScreenHeader
             title={title}
             subtitle={subtitle}
@@ -46,7 +48,7 @@ const Screen = ({
             end={headerEnd}
             style={isWide && column}
           />
-        </View>
+        </Box>
         <SyncBanner style={isWide && column} />
         <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
           {scroll ? (
@@ -66,25 +68,16 @@ const Screen = ({
               {children}
             </ScrollView>
           ) : (
-            <View style={[styles.fill, column]}>{children}</View>
+            <Box style={[styles.fill, column]}>{children}</Box>
           )}
-          {hasFloatingButton && (
-            <FAB
-              icon={primaryAction.icon ?? 'add'}
-              accessibilityLabel={primaryAction.label}
-              loading={primaryAction.loading}
-              disabled={primaryAction.disabled}
-              onPress={() => primaryAction.onPress()}
-              style={styles.floatingButton}
-            />
-          )}
+          {hasFloatingButton && <FloatingButton {...primaryAction} />}
         </View>
         {footer && (
-          <View style={[styles.footer, { paddingBottom: space.md + bottomInset }]}>
+          <Box style={[styles.footer, { paddingBottom: space.md + bottomInset }]}>
             <ButtonBar style={column}>{footer}</ButtonBar>
-          </View>
+          </Box>
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Page>
   );
 };
@@ -98,7 +91,6 @@ const styles = StyleSheet.create({
   content: { gap: space.md, paddingTop: space.md, paddingBottom: space.xl },
   wideContent: { paddingTop: space.xs },
   clearOfButton: { paddingBottom: sizes.floatingButton + space.xxl },
-  floatingButton: { position: 'absolute', end: space.lg, bottom: space.lg, borderRadius: sizes.floatingButton / 2 },
   footer: { paddingTop: space.md, backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },
 });
 

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useLanguage } from '../../stores/languageStore';
 import Button from './Button';
+import { Box } from './elements';
 import { goBack } from './goBack';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -13,7 +14,7 @@ const ScreenHeader = ({ title, subtitle, back, actions, primaryAction, end, styl
   const isWide = useIsWide();
 
   return (
-    <View style={[styles.header, isWide ? styles.wideHeader : styles.narrowHeader, style]}>
+    <Box style={[styles.header, isWide ? styles.wideHeader : styles.narrowHeader, style]}>
       {back && (
         <IconButton
           icon="arrow-back"
@@ -22,7 +23,7 @@ const ScreenHeader = ({ title, subtitle, back, actions, primaryAction, end, styl
           style={styles.back}
         />
       )}
-      <View style={[styles.titles, isWide && styles.wideTitles]}>
+      <Box style={[styles.titles, isWide && styles.wideTitles]}>
         <Text
           role="heading"
           aria-level={1}
@@ -37,8 +38,8 @@ const ScreenHeader = ({ title, subtitle, back, actions, primaryAction, end, styl
             {subtitle}
           </Text>
         )}
-      </View>
-      {end && <View style={!isWide && styles.end}>{end}</View>}
+      </Box>
+      {end && <Box style={!isWide && styles.end}>{end}</Box>}
       {actions.map(({ danger, ...action }) =>
         isWide ? (
           <Button key={action.label} variant={danger ? 'danger' : 'outline'} {...action} />
@@ -47,7 +48,7 @@ const ScreenHeader = ({ title, subtitle, back, actions, primaryAction, end, styl
         ),
       )}
       {isWide && primaryAction && <Button icon="add" {...primaryAction} />}
-    </View>
+    </Box>
   );
 };
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useLanguage } from '../../stores/languageStore';
 import IconButton from './IconButton';
 import InputBox from './InputBox';
+import { memoBesides } from './memoBesides';
 
 // A search input with a button that empties it.
 const SearchBox = ({ value, onChange, placeholder, ...props }) => {
@@ -47,4 +48,4 @@ const SearchBox = ({ value, onChange, placeholder, ...props }) => {
   );
 };
 
-export default SearchBox;
+export default memoBesides('onChange', SearchBox);

@@ -1,14 +1,24 @@
 import { memo } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
-import { alignStart, colors, typography } from '../../config/theme';
+import { alignStart, typography } from '../../config/theme';
+import { PlainText } from './elements';
+import { inks } from './inks';
 
 // All text. It sits on the screen's start side whatever script it is written in.
-const Text = ({ variant = 'body', tone = 'text', center, style, ...props }) => (
-  <NativeText {...props} style={[variants[variant], inks[tone], center ? styles.center : styles.start, style]} />
-);
+const Text = ({ variant = 'body', tone = 'text', center, selectable, style, children, ...props }) => {
+  const Host = Object.keys(props).length > 0 ? NativeText : PlainText;
+  return (
+    <Host
+      {...props}
+      selectable={selectable}
+      style={[variants[variant], inks[tone], center ? styles.center : styles.start, style]}
+    >
+      {children}
+    </Host>
+  );
+};
 
 const variants = StyleSheet.create(typography);
-const inks = StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])));
 const styles = StyleSheet.create({ start: { textAlign: alignStart }, center: { textAlign: 'center' } });
 
 export default memo(Text);

@@ -1,27 +1,29 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { cardSurface, colors, space, textScale } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { Box } from './elements';
 import Icon from './Icon';
+import { memoBesides } from './memoBesides';
 import Text from './Text';
 import Touchable from './Touchable';
 
 // One headline figure.
 const Tile = ({ icon, figure, label, note, onPress }) => {
   const isWide = useIsWide();
-  const Frame = onPress ? Touchable : View;
+  const Frame = onPress ? Touchable : Box;
   return (
     <Frame onPress={onPress} style={[styles.tile, isWide && styles.wideTile]}>
       {icon && (
-        <View style={styles.plate}>
+        <Box style={styles.plate}>
           <Icon name={icon} tone="info" />
-        </View>
+        </Box>
       )}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant={isWide ? 'display' : 'title'}>{figure}</Text>
         <Text variant="note" tone="quiet">
           {label}
         </Text>
-      </View>
+      </Box>
       {Boolean(note) && (
         <Text variant="caption" tone="quiet" style={styles.note}>
           {note}
@@ -49,4 +51,4 @@ const styles = StyleSheet.create({
   note: { width: '100%' },
 });
 
-export default Tile;
+export default memoBesides('onPress', Tile);

@@ -7,6 +7,9 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { clearToast, useDialogs } from '../../stores/dialogStore';
 import Notice from './Notice';
 
+// The library's spring goes on rendering for a second after it looks still.
+const SLIDE = { type: 'timing', duration: 180 };
+
 // Shows the toast clear of Save and, on a phone, of the field being typed in, and lets presses through it.
 const ToastHost = () => {
   const toast = useDialogs((state) => state.toast);
@@ -19,17 +22,20 @@ const ToastHost = () => {
     AccessibilityInfo.announceForAccessibility(toast.text);
   }, [toast]);
 
-  const notice = () => toast && <Notice tone={toast.tone} message={toast.text} style={styles.toast} />;
+  const notice = () => <Notice tone={toast.tone} message={toast.text} style={styles.toast} />;
 
   return (
     <View aria-live="polite" style={styles.layer}>
-      <Toast
-        config={{ notice }}
-        swipeable={false}
-        position={isWide ? 'bottom' : 'top'}
-        topOffset={insets.top + space.xs}
-        bottomOffset={96}
-      />
+      {toast && (
+        <Toast
+          animationConfig={SLIDE}
+          config={{ notice }}
+          swipeable={false}
+          position={isWide ? 'bottom' : 'top'}
+          topOffset={insets.top + space.xs}
+          bottomOffset={96}
+        />
+      )}
     </View>
   );
 };

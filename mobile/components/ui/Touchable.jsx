@@ -2,14 +2,7 @@ import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { colors } from '../../config/theme';
 
-// A browser presses only buttons with the space bar.
-const pressOnSpace = (onPress) => (event) => {
-  if (event.key !== ' ' || event.target !== event.currentTarget) return;
-  event.preventDefault();
-  onPress?.();
-};
-
-// Anything that can be pressed, with Paper's ripple and hover. `onPress` gets no event.
+// Anything that can be pressed, with Paper's ripple. `onPress` gets no event.
 const Touchable = ({ role = 'button', onPress, disabled, style, children, ...props }) => (
   <TouchableRipple
     borderless
@@ -17,7 +10,6 @@ const Touchable = ({ role = 'button', onPress, disabled, style, children, ...pro
     rippleColor={colors.pressed}
     disabled={disabled}
     onPress={onPress && (() => onPress())}
-    onKeyDown={role === 'button' || disabled ? undefined : pressOnSpace(onPress)}
     style={[style, disabled && styles.disabled]}
     {...props}
   >

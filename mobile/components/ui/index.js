@@ -21,6 +21,7 @@ export { default as Grid } from './Grid';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as Loaded } from './Loaded';
+export { default as LongList } from './LongList';
 export { default as MultiSelectField } from './MultiSelectField';
 export { default as Notice } from './Notice';
 export { default as OptionList } from './OptionList';
@@ -46,6 +47,8 @@ export { default as Tile } from './Tile';
 export { default as Touchable } from './Touchable';
 export { default as WaitingScreen } from './WaitingScreen';
 
+export { Box } from './elements';
+export { memoBesides } from './memoBesides';
 export { useAction } from '../../hooks/useAction';
 export { useIsWide } from '../../hooks/useIsWide';
 export { useLeaveGuard } from '../../hooks/useLeaveGuard';

@@ -25,7 +25,8 @@ export const readFromServer = async (request, route, params) => {
 
 export const readFromCopy = async (db, route, params, now) => {
   const { named, query } = splitParams(route, params);
-  return SHARED_READS[route](db, { ...validate(QUERY_SCHEMAS[route] ?? filterSchema, query), ...named }, now);
+  const schema = QUERY_SCHEMAS[route] ?? filterSchema.pick(Object.keys(query));
+  return SHARED_READS[route](db, { ...validate(schema, query), ...named }, now);
 };
 
 /** A device has no marks for an archived course. */
