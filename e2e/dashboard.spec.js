@@ -51,7 +51,7 @@ test('acceptance 12: a viewer sees no add or edit button, and a crafted write ge
   };
 
   await signIn(page, backend, 'viewer');
-  await expectReadOnly(button(page, /^1 Students/));
+  await expectReadOnly(button(page, /^1 Student$/));
   for (const [name, record] of Object.entries({ Students: /^Aïssata/, Courses: /^Pond basics/, Teachers: /^Oumar/ })) {
     await page.getByRole('tab', { name }).click();
     await expectReadOnly(button(page, record));
@@ -98,7 +98,7 @@ test('places cascade, and a bar opens the students that it counts', async ({ pag
   await expect(button(page, /^3 Students/)).toBeVisible();
   await pickFrom(page, 'Cooperative', 'Bamtaare');
   await pickFrom(page, 'Gender', 'Female');
-  await expect(button(page, /^1 Courses.*Not filtered by cooperative or gender/)).toBeVisible();
+  await expect(button(page, /^1 Course .*Not filtered by cooperative or gender/)).toBeVisible();
 
   await button(page, 'Net mending 1').click();
   await expect(listedNames(page)).toHaveText(['Aïssata Diallo']);
@@ -107,7 +107,7 @@ test('places cascade, and a bar opens the students that it counts', async ({ pag
   }
 
   await page.goBack();
-  await expect(button(page, /^1 Students/)).toBeVisible();
+  await expect(button(page, /^1 Student$/)).toBeVisible();
   await button(page, 'Clear filters').click();
   await button(page, 'Net mending 4').click();
   await expect(listedNames(page)).toHaveCount(4);

@@ -13,6 +13,10 @@ export default {
     },
     enrolled: 'المسجّلون',
     sessions: 'الحصص',
+    underFigure: {
+      enrolled: { one: 'مسجّل', two: 'مسجّلان', few: 'مسجّلين', many: 'مسجّلًا', other: 'مسجّل' },
+      sessions: { one: 'حصة', two: 'حصتان', few: 'حصص', many: 'حصة', other: 'حصة' },
+    },
     seats: '%{enrolled} من %{capacity}',
     seatsTaken: 'المسجّلون: %{enrolled} من %{capacity}',
     showMore: 'عرض المزيد (%{count})',

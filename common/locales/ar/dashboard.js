@@ -8,7 +8,9 @@ export default {
       many: 'تصفية بـ%{count} معيارًا',
       other: 'تصفية بـ%{count} معيار',
     },
-    activeCourses: 'الدورات النشطة',
+    students: { one: 'متدرب', two: 'متدربان', few: 'متدربين', many: 'متدربًا', other: 'متدرب' },
+    teachers: { one: 'مدرب', two: 'مدربان', few: 'مدربين', many: 'مدربًا', other: 'مدرب' },
+    activeCourses: { one: 'دورة نشطة', two: 'دورتان نشطتان', few: 'دورات نشطة', many: 'دورة نشطة', other: 'دورة نشطة' },
     archived: {
       zero: 'لا دورات مؤرشفة',
       one: 'دورة مؤرشفة واحدة',

@@ -21,6 +21,7 @@ export default {
       lead: { female: 'مدربة رئيسية', male: 'مدرب رئيسي' },
       assistant: { female: 'مدربة مساعدة', male: 'مدرب مساعد' },
     },
+    coursesTaught: { one: 'دورة', two: 'دورتان', few: 'دورات', many: 'دورة', other: 'دورة' },
     average: 'المعدل',
     outOfFive: '%{score} من 5',
     history: 'سجل النشاط',

@@ -6,6 +6,7 @@ export default {
     count: { one: '1 course', other: '%{count} courses' },
     enrolled: 'Enrolled',
     sessions: 'Sessions',
+    underFigure: { enrolled: 'Enrolled', sessions: { one: 'Session', other: 'Sessions' } },
     seats: '%{enrolled} / %{capacity}',
     seatsTaken: '%{enrolled} of %{capacity} enrolled',
     showMore: 'Show more (%{count})',

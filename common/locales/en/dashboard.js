@@ -1,7 +1,9 @@
 export default {
   dashboard: {
     filtersSet: { one: '1 filter on', other: '%{count} filters on' },
-    activeCourses: 'Courses',
+    students: { one: 'Student', other: 'Students' },
+    teachers: { one: 'Teacher', other: 'Teachers' },
+    activeCourses: { one: 'Course', other: 'Courses' },
     archived: { zero: 'None archived', one: '+ 1 archived', other: '+ %{number} archived' },
     notBy: {
       cooperative: 'Not filtered by cooperative',

@@ -14,6 +14,7 @@ export default {
       lead: { female: 'Lead teacher', male: 'Lead teacher' },
       assistant: { female: 'Assistant', male: 'Assistant' },
     },
+    coursesTaught: { one: 'Course', other: 'Courses' },
     average: 'Average',
     outOfFive: '%{score} out of 5',
     history: 'Activity history',

@@ -6,6 +6,7 @@ export default {
     count: { one: '%{count} formation', other: '%{count} formations' },
     enrolled: 'Inscrits',
     sessions: 'Séances',
+    underFigure: { enrolled: { one: 'Inscrit', other: 'Inscrits' }, sessions: { one: 'Séance', other: 'Séances' } },
     seats: '%{enrolled} / %{capacity}',
     seatsTaken: 'Inscrits : %{enrolled} sur %{capacity}',
     showMore: 'Afficher la suite (%{count})',

@@ -1,7 +1,9 @@
 export default {
   dashboard: {
     filtersSet: { one: '1 filtre actif', other: '%{count} filtres actifs' },
-    activeCourses: 'Formations',
+    students: { one: 'Apprenant', other: 'Apprenants' },
+    teachers: { one: 'Formateur', other: 'Formateurs' },
+    activeCourses: { one: 'Formation', other: 'Formations' },
     archived: { zero: 'Aucune archivée', one: '+ %{number} archivée', other: '+ %{number} archivées' },
     notBy: {
       cooperative: 'Sans filtre par coopérative',

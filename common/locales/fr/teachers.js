@@ -14,6 +14,7 @@ export default {
       lead: { female: 'Formatrice principale', male: 'Formateur principal' },
       assistant: { female: 'Assistante', male: 'Assistant' },
     },
+    coursesTaught: { one: 'Formation', other: 'Formations' },
     average: 'Moyenne',
     outOfFive: '%{score} sur 5',
     history: 'Historique d’activité',

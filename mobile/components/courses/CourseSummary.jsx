@@ -10,10 +10,11 @@ import IconLine from './IconLine';
 const CourseSummary = ({ course }) => {
   const { t, format } = useLanguage();
   const reference = useReference();
+  const { enrolledCount: enrolled, capacity, sessionCount } = course;
   const figures = [
-    ['courses.enrolled', t('courses.seats', { enrolled: course.enrolledCount, capacity: course.capacity })],
-    ['courses.sessions', format.number(course.sessionCount)],
-    ['field.attendance', format.percent(course.attendanceRate)],
+    [t('courses.underFigure.enrolled', { count: enrolled }), t('courses.seats', { enrolled, capacity })],
+    [t('courses.underFigure.sessions', { count: sessionCount }), format.number(sessionCount)],
+    [t('field.attendance'), format.percent(course.attendanceRate)],
   ];
 
   return (
@@ -42,7 +43,7 @@ const CourseSummary = ({ course }) => {
               {figure}
             </Text>
             <Text variant="note" tone="quiet" center>
-              {t(label)}
+              {label}
             </Text>
           </View>
         ))}

@@ -14,14 +14,14 @@ const DashboardTiles = ({ figures: { students, courses, teachers, attendanceRate
       <Tile
         icon="people-outline"
         figure={format.number(students)}
-        label={t('tabs.students')}
+        label={t('dashboard.students', { count: students })}
         onPress={open('/students', filters)}
       />
       <Tile icon="checkmark-done-outline" figure={format.percent(attendanceRate)} label={t('field.attendance')} />
       <Tile
         icon="book-outline"
         figure={format.number(courses.active)}
-        label={t('dashboard.activeCourses')}
+        label={t('dashboard.activeCourses', { count: courses.active })}
         note={[
           t('dashboard.archived', { count: courses.archived, number: format.number(courses.archived) }),
           gender ? t(`dashboard.notBy.${cooperativeId ? 'either' : 'gender'}`) : allCooperatives,
@@ -33,7 +33,7 @@ const DashboardTiles = ({ figures: { students, courses, teachers, attendanceRate
       <Tile
         icon="school-outline"
         figure={format.number(teachers)}
-        label={t('tabs.teachers')}
+        label={t('dashboard.teachers', { count: teachers })}
         note={allCooperatives}
         onPress={open('/teachers', ofTeachers)}
       />

@@ -45,7 +45,11 @@ const TeacherDetail = ({ teacher }) => {
               <Fact label={t('field.qualifications')} value={teacher.qualifications.join('\n')} />
             </PersonCard>
             <Grid wideColumns={2}>
-              <Tile icon="book-outline" figure={format.number(teacher.courseCount)} label={t('tabs.courses')} />
+              <Tile
+                icon="book-outline"
+                figure={format.number(teacher.courseCount)}
+                label={t('teachers.coursesTaught', { count: teacher.courseCount })}
+              />
               <Tile icon="star-outline" figure={format.decimal(teacher.averageScore)} label={t('teachers.average')} />
             </Grid>
           </>
