@@ -35,6 +35,7 @@ export { default as RecordList } from './RecordList';
 export { default as Row } from './Row';
 export { default as Rows } from './Rows';
 export { default as Screen } from './Screen';
+export { default as ScreenLoader } from './ScreenLoader';
 export { default as SearchBox } from './SearchBox';
 export { default as SelectField } from './SelectField';
 export { default as Sheet } from './Sheet';

@@ -5,7 +5,7 @@ import StudentForm from '../../../components/students/StudentForm';
 // Edits a student.
 const EditStudentScreen = () => (
   <RequirePermission permission="edit">
-    <RecordLoader section="students" outlives>
+    <RecordLoader section="students" staysOpen>
       {(student) => <StudentForm key={student.id} student={student} />}
     </RecordLoader>
   </RequirePermission>

@@ -5,7 +5,7 @@ import TeacherForm from '../../../components/teachers/TeacherForm';
 // Edits a teacher.
 const EditTeacherScreen = () => (
   <RequirePermission permission="edit">
-    <RecordLoader section="teachers" outlives>
+    <RecordLoader section="teachers" staysOpen>
       {(teacher) => <TeacherForm key={teacher.id} teacher={teacher} />}
     </RecordLoader>
   </RequirePermission>
