@@ -170,6 +170,13 @@ describe('finding students', () => {
     expect(await namesFound({ regionId: randomUUID() })).toEqual([]);
   });
 
+  it('finds a name in two scripts by a word in either, and one in a third', async () => {
+    const mixed = ['Kolomou زغلول', 'زغلول Kolomou'];
+    for (const fullName of [...mixed, 'Ольга Ким']) await api.make.student({ fullName });
+    for (const search of ['kolomou', 'زغ', 'لول', 'زغلول kolo']) expect(await namesFound({ search })).toEqual(mixed);
+    expect(await namesFound({ search: 'ольга' })).toEqual(['Ольга Ким']);
+  });
+
   it('counts all the matches of a search, wherever among namesakes its page ends', async () => {
     for (const given of ['Awa', 'Binta', 'Binta', 'Binta', 'Coumba'])
       await api.make.student({ fullName: `${given} Zerbo` });

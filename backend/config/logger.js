@@ -18,7 +18,7 @@ export const describeForLog = (error) => ({
 
 /** Logs each call of the API by its route's pattern, since an address can hold a name, a national ID or a code. */
 export const requestLogger = (log) => (req, res) => {
-  if (!req.url.startsWith('/api/')) return;
+  if (!log.isLevelEnabled('http') || !req.url.startsWith('/api/')) return;
   const started = performance.now();
   res.once('close', () =>
     log.http('request', {

@@ -1,10 +1,19 @@
-// These spare SQLite visits to the table. On MySQL, which stores a table by its key, such visits are cheaper.
+import { sql } from 'kysely';
+import { NAME_SCRIPTS } from '../../common/schema/nameScripts.js';
+
+// For SQLite only: MySQL has no partial indexes, and reaches a row by its id in one step.
 export const up = async ({ schema }, engine) => {
   if (engine !== 'sqlite') return;
-  const addIndex = (name, columns) => schema.createIndex(name).on('students').columns(columns).execute();
+  const index = (name, columns) => schema.createIndex(`students_${name}`).on('students').columns(columns);
+
   // All that a period report asks of a student.
-  await addIndex('students_reported', ['id', 'gender', 'birthDate', 'firstPresentEver']);
+  await index('reported', ['id', 'gender', 'birthDate', 'firstPresentEver']).execute();
+
   // With the name in it, the dashboard's index also pages a state's list.
   await schema.dropIndex('students_state_specialty_gender_present_absent').execute();
-  await addIndex('students_state', ['stateId', 'specialtyId', 'gender', 'nameKey', 'presentCount', 'absentCount']);
+  await index('state', ['stateId', 'specialtyId', 'gender', 'nameKey', 'presentCount', 'absentCount']).execute();
+
+  await schema.dropIndex('students_nameKey').execute();
+  for (const [script, { inName }] of Object.entries(NAME_SCRIPTS))
+    await index(script, ['nameKey', 'id']).where(sql.raw(inName)).execute();
 };

@@ -22,13 +22,9 @@ export const contains = (column, text) => sql`instr(${sql.ref(column)}, ${text})
 
 /** `column` holds a `searchKey`. A search with no letter or digit in it finds nothing. */
 export const hasWords = (column, search) => {
-  const words = searchWords(search);
-  return words.length > 0
-    ? sql`(${sql.join(
-        words.map((word) => contains(column, word)),
-        sql` and `,
-      )})`
-    : NOTHING;
+  // `like` is quicker than `instr`, and a folded word holds no wildcard.
+  const tests = searchWords(search).map((word) => sql`${sql.ref(column)} like concat('%', ${word}, '%')`);
+  return tests.length > 0 ? sql`(${sql.join(tests, sql` and `)})` : NOTHING;
 };
 
 /** The row lies in the region, at any level, by the ancestry columns of `table`. */

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { attendanceRate } from '../rules/attendance.js';
 import { courseStatus } from '../rules/courses.js';
 import { found } from '../rules/refusal.js';
-import { cleanNationalId } from '../rules/text.js';
+import { cleanNationalId, searchKey } from '../rules/text.js';
+import { NAME_SCRIPTS } from '../schema/nameScripts.js';
 import { contains, givenFilters, hasWords, inRegion, whereAll } from './conditions.js';
 import { presentEnrollment } from './enrollments.js';
 import { byNameOf, countOf, findRow, findRows, pageOf, sorted } from './rows.js';
@@ -20,11 +21,12 @@ const SORTS = {
   courseCount,
 };
 
-const matchesSearch = (search) => {
+const searchConditions = (search) => {
   const nationalId = cleanNationalId(search);
   const byName = hasWords('students.nameKey', search);
-  if (!/\d/.test(nationalId)) return byName;
-  return sql`(${byName} or ${contains('students.nationalId', nationalId)})`;
+  if (/\d/.test(nationalId)) return [sql`(${byName} or ${contains('students.nationalId', nationalId)})`];
+  const script = Object.values(NAME_SCRIPTS).find(({ inWord }) => inWord.test(searchKey(search)));
+  return [byName, script && sql.raw(script.inName)];
 };
 
 export const presentStudent = (row) => ({
@@ -60,7 +62,7 @@ export const studentConditions = async (
   ...givenFilters({ gender, cooperativeId, specialtyId, extraSpecialtyId }),
   regionId && (await inRegion(db, 'students', regionId)),
   courseId && sql`students.id in (select studentId from enrollments where courseId = ${courseId})`,
-  search && matchesSearch(search),
+  ...(search ? searchConditions(search) : []),
 ];
 
 export const inListOrder = (query, params) =>

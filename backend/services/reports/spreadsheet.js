@@ -15,7 +15,7 @@ const workers = new Piscina({
   concurrentTasksPerWorker: 100,
   atomics: 'disabled',
   idleTimeout: 60_000,
-  resourceLimits: { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 256 },
+  resourceLimits: { maxYoungGenerationSizeMb: 48, maxOldGenerationSizeMb: 256 },
 });
 
 async function* stepsOf(sheets) {

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { findRows } from '../../../common/queries/rows.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 
 // The first answer to each Idempotency-Key. Keys go by e-mail, as a device's queue does, and never expire.
@@ -8,8 +7,9 @@ import { Refusal } from '../../../common/rules/refusal.js';
 export const findAnswerRows = async (db, requests) => {
   const keyed = requests.filter(({ writeKey }) => writeKey);
   if (keyed.length === 0) return [];
-  const email = [...new Set(keyed.map(({ user }) => user.email))];
-  return findRows(db, 'storedAnswers', { email, writeKey: keyed.map(({ writeKey }) => writeKey) });
+  const emails = sql.join([...new Set(keyed.map(({ user }) => user.email))]);
+  const keys = sql.join(keyed.map(({ writeKey }) => writeKey));
+  return (await sql`select * from storedAnswers where email in (${emails}) and writeKey in (${keys})`.execute(db)).rows;
 };
 
 export const presentAnswer = (row) => row && { status: row.status, body: JSON.parse(row.body), stamp: row.stamp };
