@@ -34,6 +34,10 @@ export const putRows = async (db, table, columns, rows) => {
     on conflict do ${updates.length > 0 ? sql`update set ${sql.join(updates)}` : sql`nothing`}`.execute(db);
 };
 
+/** Adds rows given as arrays, but for those whose key is taken. */
+export const addNewRows = (db, table, columns, rows) =>
+  sql`insert or ignore into ${sql.id(table)} (${list(columns)}) ${selectFrom(rows, [...columns.keys()])}`.execute(db);
+
 /** Deletes rows named as `{ entity, rowKey }`. Gives the tables touched. */
 export const deleteRows = async (db, named) => {
   const tables = Object.keys(COPIED_TABLES).filter((table) => named.some(({ entity }) => entity === table));

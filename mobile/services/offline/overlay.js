@@ -2,7 +2,7 @@ import { findRows } from '../../../common/queries/rows.js';
 import { rowKeyOf } from '../../../common/schema/tables.js';
 import { QUEUED_WRITES } from '../../../common/writes/index.js';
 import { createWriter } from '../../../common/writes/writer.js';
-import { deleteRows, putRows } from './copy.js';
+import { addNewRows, deleteRows, putRows } from './copy.js';
 
 // Queued writes are applied to the copy itself, so every query sees them. The server's rows wait in `coveredRows`.
 
@@ -43,7 +43,7 @@ export const layWrite = async ({ db, userId, touch }, { kind, input, savedAt, ve
   await QUEUED_WRITES[kind].apply(coveringWriter, input);
   touch(covered.map((row) => row.entity));
   // Only the first cover of a row is the server's.
-  if (covered.length > 0) await db.insertInto('coveredRows').orIgnore().values(covered).execute();
+  if (covered.length > 0) await addNewRows(db, 'coveredRows', Object.keys(covered[0]), covered.map(Object.values));
 };
 
 /** Puts the server's rows back. */
