@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { isRightToLeft } from '../../../common/locales/index.js';
 import { colors, shadows, sizes, space } from '../../config/theme';
 import { useLanguage } from '../../stores/languageStore';
@@ -27,22 +27,24 @@ const InputBox = ({ icon, end, invalid, disabled, multiline, language, onFocus, 
       ]}
     >
       {icon && <Icon name={icon} style={styles.icon} />}
-      <TextInput
-        aria-invalid={invalid}
-        readOnly={disabled}
-        multiline={multiline}
-        placeholderTextColor={colors.quiet}
-        onFocus={track(true, onFocus)}
-        onBlur={track(false, onBlur)}
-        // Unlike Text, an input takes left and right literally on every platform.
-        style={[
-          inputStyles.value,
-          styles.input,
-          { textAlign: isRtl ? 'right' : 'left' },
-          multiline && styles.multiline,
-        ]}
-        {...props}
-      />
+      <View style={styles.slot}>
+        <TextInput
+          aria-invalid={invalid}
+          readOnly={disabled}
+          multiline={multiline}
+          placeholderTextColor={colors.quiet}
+          onFocus={track(true, onFocus)}
+          onBlur={track(false, onBlur)}
+          // Unlike Text, an input takes left and right literally on every platform.
+          style={[
+            inputStyles.value,
+            styles.input,
+            { textAlign: isRtl ? 'right' : 'left' },
+            multiline ? styles.multiline : styles.oneLine,
+          ]}
+          {...props}
+        />
+      </View>
       {end}
     </View>
   );
@@ -51,7 +53,13 @@ const InputBox = ({ icon, end, invalid, disabled, multiline, language, onFocus, 
 const styles = StyleSheet.create({
   focused: { borderColor: colors.primary, boxShadow: shadows.focus },
   icon: { marginStart: space.md, marginEnd: -space.xs },
+  slot: { flex: 1, minHeight: sizes.touch, flexDirection: 'row' },
   input: { outlineWidth: 0 },
+  // Contained, so that a browser lays out nothing else for a typed letter.
+  oneLine: Platform.select({
+    web: { position: 'absolute', width: '100%', height: sizes.touch, contain: 'strict' },
+    default: {},
+  }),
   multiline: { minHeight: 2.25 * sizes.touch, textAlignVertical: 'top' },
 });
 

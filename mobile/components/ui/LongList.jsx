@@ -1,5 +1,8 @@
 import { createContext, use, useDeferredValue, useEffect, useRef } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, Platform } from 'react-native';
+
+// A browser lays out and paints every kept row again when one changes.
+const SCREENS_KEPT = Platform.OS === 'web' ? 3 : 5;
 
 const Surroundings = createContext(null);
 
@@ -26,7 +29,7 @@ const LongList = ({ data, resultKey, screenful, header, empty, footer, ...props 
         ref={list}
         data={isNew ? [...data.slice(0, screenful), ...former.slice(screenful, data.length)] : data}
         initialNumToRender={screenful}
-        windowSize={5}
+        windowSize={SCREENS_KEPT}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={Header}
         ListEmptyComponent={Empty}

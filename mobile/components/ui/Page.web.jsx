@@ -25,6 +25,10 @@ const Page = ({ title, style, children }) => {
   );
 };
 
-const styles = StyleSheet.create({ page: { outlineWidth: 0 }, behind: { visibility: 'hidden' } });
+const styles = StyleSheet.create({
+  // Contained, so that a change inside lays out none of the navigators around it.
+  page: { ...StyleSheet.absoluteFillObject, contain: 'strict', outlineWidth: 0 },
+  behind: { visibility: 'hidden' },
+});
 
 export default Page;
