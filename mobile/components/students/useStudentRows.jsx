@@ -26,10 +26,10 @@ export const useStudentRows = () => {
           <NameCell name={fullName}>{isUnsent(id) && <UnsentBadge iconOnly />}</NameCell>
         )),
         sortable('gender', 'field.gender', 1.15, ({ gender }) => t(`gender.${gender}`)),
-        sortable('birthDate', 'students.born', 1.35, format.birth),
+        sortable('birthDate', 'students.born', 1.5, format.birth),
         sortable('village', 'field.village', 1.4, ({ villageId }) => nameOf(villageId)),
-        sortable('specialty', 'field.specialty', 2.65, ({ specialtyId }) => nameOf(specialtyId)),
-        sortable('courseCount', 'tabs.courses', 1.4, ({ courseCount }) => format.number(courseCount)),
+        sortable('specialty', 'field.specialty', 2.3, ({ specialtyId }) => nameOf(specialtyId)),
+        sortable('courseCount', 'tabs.courses', 1.6, ({ courseCount }) => format.number(courseCount)),
         {
           key: 'documents',
           title: t('field.documents'),
