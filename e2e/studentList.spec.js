@@ -78,7 +78,7 @@ test('a student’s page shows their attendance, and deleting names what goes wi
   await expectStored(backend, '/students').toMatchObject({ total: 0 });
 });
 
-test('the results of a search scroll on through every page', async ({ page, backend }) => {
+test('a search scrolls through every page, and the next starts at the top', async ({ page, backend }) => {
   await backend.make.students(60, { fullName: 'Awa Diallo' });
   for (const fullName of ['Zeinab Diallo', 'Oumar Kane']) await backend.make.student({ fullName });
   await signIn(page, backend, 'clerk');
@@ -92,4 +92,32 @@ test('the results of a search scroll on through every page', async ({ page, back
     await page.mouse.wheel(0, 1500);
     await expect(listedNames(page).last()).toHaveText('Zeinab Diallo', { timeout: 200 });
   }).toPass({ intervals: [200] });
+
+  await page.getByRole('searchbox').fill('awa');
+  await expect(page.getByText('60 students')).toBeVisible();
+  await expect(page.getByRole('rowgroup')).toHaveJSProperty('scrollTop', 0);
+  await expect(listedNames(page).first()).toBeInViewport();
+});
+
+test('a row opens once for two quick clicks, from the keyboard, and not for a selection', async ({ page, backend }) => {
+  await backend.make.student({ fullName: 'Awa Sow' });
+  await signIn(page, backend, 'clerk');
+  await page.getByText('Up to date').waitFor();
+  await button(page, 'Students').click();
+  const row = page.getByRole('row', { name: /Awa Sow/ });
+
+  const { x, y, width } = await row.getByText('Awa Sow').boundingBox();
+  await page.mouse.move(x + 1, y + 10);
+  await page.mouse.down();
+  await page.mouse.move(x + width, y + 10, { steps: 3 });
+  await page.mouse.up();
+  await button(page, 'Name').click();
+  await expect(page).toHaveURL('/students?sort=name');
+
+  const clickTwice = () => row.evaluate((element) => [element.click(), element.click()]);
+  for (const open of [clickTwice, () => row.press('Enter'), () => row.press('Space')]) {
+    await open();
+    await button(page, 'Back').click();
+    await expect(row).toBeVisible();
+  }
 });

@@ -81,6 +81,7 @@ export const listCourses = async (db, params, now) =>
 /** The course as a list gives it, with each member of its staff's evaluation, or null. */
 export const getCourse = async (db, { id }, now) => {
   const [course] = await presentCourses(db, [found(await findRow(db, 'courses', { id }))], now);
+  if (course.staff.length === 0) return course;
   const evaluations = (await findRows(db, 'evaluations', { courseId: id })).map(presentEvaluation);
   const evaluationOf = (member) => evaluations.find(({ teacherId }) => teacherId === member.teacherId) ?? null;
   return { ...course, staff: course.staff.map((member) => ({ ...member, evaluation: evaluationOf(member) })) };

@@ -4,10 +4,12 @@ import DayWatch from '../components/shell/DayWatch';
 import Shell from '../components/shell/Shell';
 import { useLaunch } from '../components/shell/useLaunch';
 import SessionGuard from '../components/sync/SessionGuard';
-import { queryClient } from '../stores/queryClient';
+import { queryClient, refreshShown } from '../stores/queryClient';
 import { useSession } from '../stores/sessionStore';
 
 export { default as ErrorBoundary } from '../components/shell/CrashScreen';
+
+const LISTENERS = { state: () => refreshShown() };
 
 const guarded = ({ route, children }) => <SessionGuard routeName={route.name}>{children}</SessionGuard>;
 
@@ -21,7 +23,7 @@ const RootLayout = () => {
     <QueryClientProvider client={queryClient}>
       {mayRead && <DayWatch />}
       <Shell>
-        <Stack screenOptions={{ headerShown: false }} screenLayout={guarded} />
+        <Stack screenOptions={{ headerShown: false }} screenLayout={guarded} screenListeners={LISTENERS} />
       </Shell>
     </QueryClientProvider>
   );

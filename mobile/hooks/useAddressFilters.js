@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { filterSchema } from '../../common/rules/filters.js';
 import { useStableCallback } from './useStableCallback';
 
-const PAUSE = 250;
+const TYPING_PAUSE = 250;
 
 // Anyone can edit an address, so a value that no query would accept is left out.
 const isUsable = (name, value) =>
@@ -17,7 +17,7 @@ const isUsable = (name, value) =>
 export const useAddressFilters = (filterNames, viewNames = []) => {
   const navigation = useNavigation();
   const address = useLocalSearchParams();
-  // A change of address renders every navigator again, so a filter reaches it after a pause, once its results are drawn.
+  // A change of address renders every navigator again, so a filter reaches it once it is drawn, or typing pauses.
   const [waiting, setWaiting] = useState(null);
 
   const writeAddress = useStableCallback((params) => {
@@ -27,8 +27,12 @@ export const useAddressFilters = (filterNames, viewNames = []) => {
 
   useEffect(() => {
     if (!waiting) return;
-    const timer = setTimeout(writeAddress, PAUSE);
-    return () => clearTimeout(timer);
+    let timer;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(writeAddress, waiting.search ? TYPING_PAUSE : 0)));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [waiting, writeAddress]);
 
   const values = { ...address, ...waiting };

@@ -1,31 +1,39 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { hashKey, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { cachingOf } from '../stores/queryClient';
 import { read, refresh } from '../stores/register';
+import { useReaderMeta } from './useRead';
 
 const nextPage = (last, pages) => {
   const loaded = pages.reduce((count, page) => count + page.items.length, 0);
   return last.items.length > 0 && loaded < last.total ? pages.length + 1 : undefined;
 };
 
+export const pagedQueryOf = (route, params = {}) => ({
+  queryKey: [route, params, 'pages'],
+  queryFn: async ({ pageParam }) => ({
+    ...(await read(route, { ...params, page: pageParam })),
+    key: hashKey([params]),
+  }),
+  initialPageParam: 1,
+  getNextPageParam: nextPage,
+  ...cachingOf(route),
+});
+
 /** A list that grows as it is scrolled, to spread on RecordList. The last result stays while a new filter runs. */
-export const usePagedRead = (route, params = {}, options = {}) => {
+export const usePagedRead = (route, params, options) => {
   const query = useInfiniteQuery({
-    queryKey: [route, params, 'pages'],
-    queryFn: async ({ pageParam }) => ({ ...(await read(route, { ...params, page: pageParam })), params }),
-    initialPageParam: 1,
-    getNextPageParam: nextPage,
+    ...pagedQueryOf(route, params),
     placeholderData: keepPreviousData,
-    ...cachingOf(route),
+    meta: useReaderMeta(),
     ...options,
   });
   const pages = query.data?.pages;
-  const records = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
 
   return {
     query,
-    records,
-    resultKey: JSON.stringify(pages?.[0].params),
+    records: useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]),
+    resultKey: pages?.[0].key,
     total: pages?.[0].total,
     onEndReached: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
     loadingMore: query.isFetchingNextPage,

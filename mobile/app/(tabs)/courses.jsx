@@ -39,7 +39,7 @@ const CoursesScreen = () => {
         {...sorting}
         {...useCourseLayouts()}
         label={t('tabs.courses')}
-        onOpen={({ id }) => open(id)}
+        onOpen={open}
         header={
           <>
             <Tabs

@@ -7,8 +7,10 @@ import FirstSteps from '../../components/dashboard/FirstSteps';
 import SyncLink from '../../components/dashboard/SyncLink';
 import { Loaded, Screen, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
-import { useRead } from '../../hooks/useRead';
+import { queryOf, useRead } from '../../hooks/useRead';
 import { refresh } from '../../stores/register';
+
+const figuresFor = (filters) => queryOf('/dashboard', filters);
 
 // The programme in figures.
 const DashboardScreen = () => {
@@ -26,7 +28,9 @@ const DashboardScreen = () => {
       headerEnd={<SyncLink />}
       onRefresh={refresh}
     >
-      {!isEmpty && <DashboardFilters filters={filters} onChange={setFilters} onClear={clearFilters} />}
+      {!isEmpty && (
+        <DashboardFilters filters={filters} queryFor={figuresFor} onChange={setFilters} onClear={clearFilters} />
+      )}
       <Loaded query={query}>
         {(figures) => (
           <>

@@ -59,7 +59,7 @@ const StudentsScreen = () => {
         label={t('tabs.students')}
         header={<StudentFilters filters={filters} onChange={setFilters} onClear={clearFilters} />}
         empty={empty}
-        onOpen={({ id }) => open(id)}
+        onOpen={open}
       />
     </Screen>
   );

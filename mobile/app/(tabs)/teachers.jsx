@@ -42,7 +42,7 @@ const TeachersScreen = () => {
         label={t('tabs.teachers')}
         header={<TeacherFilters filters={filters} onChange={setFilters} onClear={clearFilters} />}
         empty={empty}
-        onOpen={({ id }) => open(id)}
+        onOpen={open}
       />
     </Screen>
   );

@@ -18,7 +18,7 @@ const EnrollmentRow = ({ enrollment, village, isUnsent, mayChange, onOpen }) => 
     <ActionRow
       title={name}
       note={village}
-      onPress={() => onOpen(studentId)}
+      onPress={() => onOpen({ id: studentId })}
       end={
         (isUnsent || attendanceRate !== null) && (
           <>

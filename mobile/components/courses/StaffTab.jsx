@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useUnsent } from '../../hooks/useUnsent';
+import { useOpenRecord } from '../records/useOpenRecord';
 import UnsentBadge from '../sync/UnsentBadge';
 import ScoreBadge from '../teachers/ScoreBadge';
 import { ActionRow, useLanguage } from '../ui';
@@ -10,13 +11,14 @@ import RemoveButton from './RemoveButton';
 const StaffTab = ({ course: { id, staff }, mayChange }) => {
   const { t, format } = useLanguage();
   const unsent = useUnsent();
+  const openTeacher = useOpenRecord('teachers');
 
   const renderRow = ({ teacherId, name, evaluation, role, gender }) => (
     <ActionRow
       key={teacherId}
       title={name}
       note={format.parts(t(`teachers.role.${role}.${gender}`), evaluation?.comment)}
-      onPress={() => router.push(`/teachers/${teacherId}`)}
+      onPress={() => openTeacher({ id: teacherId })}
       end={
         evaluation && (
           <>

@@ -8,15 +8,15 @@ import PlaceFilter from '../places/PlaceFilter';
 export const DASHBOARD_FILTERS = ['regionId', 'cooperativeId', 'specialtyId', 'gender'];
 
 // What narrows the programme's figures. `onChange` gets the filters that changed, null for one removed.
-const DashboardFilters = ({ filters, onChange, onClear, children }) => {
+const DashboardFilters = ({ filters, queryFor, onChange, onClear, children }) => {
   const bind = bindFilters(filters, onChange);
 
   return (
     <ListFilters onClear={onClear}>
       <PlaceFilter {...bind('regionId')} />
-      <CooperativeFilter {...bind('cooperativeId')} regionId={filters.regionId} />
-      <SpecialtyFilter {...bind('specialtyId')} />
-      <GenderFilter {...bind('gender')} />
+      <CooperativeFilter {...bind('cooperativeId', queryFor)} regionId={filters.regionId} />
+      <SpecialtyFilter {...bind('specialtyId', queryFor)} />
+      <GenderFilter {...bind('gender', queryFor)} />
       {children}
     </ListFilters>
   );

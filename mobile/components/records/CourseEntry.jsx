@@ -1,13 +1,14 @@
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { Box, Icon, Text, Touchable, useLanguage } from '../ui';
+import { useOpenRecord } from './useOpenRecord';
 
 // A course in a person's record: its title and dates, one `figure`, and what the person did there as children.
 const CourseEntry = ({ course, note, figure, children }) => {
   const { format } = useLanguage();
+  const open = useOpenRecord('courses');
   return (
-    <Touchable onPress={() => router.push(`/courses/${course.courseId}`)} style={styles.entry}>
+    <Touchable onPress={() => open({ id: course.courseId })} style={styles.entry}>
       <Box style={styles.head}>
         <Text variant="strong" style={styles.title}>
           {course.title}

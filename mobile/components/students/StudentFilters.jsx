@@ -1,3 +1,4 @@
+import { pagedQueryOf } from '../../hooks/usePagedRead';
 import { bindFilters } from '../filters/bindFilters';
 import CooperativeFilter from '../filters/CooperativeFilter';
 import CourseFilter from '../filters/CourseFilter';
@@ -17,20 +18,22 @@ export const STUDENT_FILTERS = [
   'extraSpecialtyId',
 ];
 
+const listFor = (filters) => pagedQueryOf('/students', filters);
+
 // The search and pills above the students. A cooperative shows only when the dashboard hands one over.
 const StudentFilters = ({ filters, onChange, onClear }) => {
   const { t } = useLanguage();
   const bind = bindFilters(filters, onChange);
 
   return (
-    <ListFilters onClear={onClear} search={{ ...bind('search'), placeholder: t('students.search') }}>
+    <ListFilters onClear={onClear} search={{ ...bind('search', listFor), placeholder: t('students.search') }}>
       <PlaceFilter {...bind('regionId')} />
-      {filters.cooperativeId && <CooperativeFilter {...bind('cooperativeId')} regionId={filters.regionId} />}
-      <SpecialtyFilter {...bind('specialtyId')} />
+      {filters.cooperativeId && <CooperativeFilter {...bind('cooperativeId', listFor)} regionId={filters.regionId} />}
+      <SpecialtyFilter {...bind('specialtyId', listFor)} />
       <CourseFilter {...bind('courseId')} />
-      <GenderFilter {...bind('gender')} />
+      <GenderFilter {...bind('gender', listFor)} />
       <SpecialtyFilter
-        {...bind('extraSpecialtyId')}
+        {...bind('extraSpecialtyId', listFor)}
         label={t('field.extraSpecialty')}
         icon={filters.extraSpecialtyId && 'add'}
       />

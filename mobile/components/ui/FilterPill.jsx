@@ -9,9 +9,11 @@ const FilterPill = ({ label, icon, value, options, onChange }) => {
   const isSet = value != null && value !== '';
   const chosen = options.find((option) => option.value === value);
 
-  const choose = (next) => {
+  const choose = async (next) => {
+    // Closing together with the results spares drawing the old ones.
+    const results = onChange(next);
+    if (results) await results;
     setOpen(false);
-    onChange(next);
   };
 
   return (
