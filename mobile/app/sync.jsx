@@ -44,8 +44,8 @@ const Sync = () => {
       onRefresh={refresh}
       footer={<Button icon="sync-outline" label={t('sync.now')} loading={isBusy} onPress={syncNow} />}
     >
-      <FieldReadiness />
       {problem && isOnline && <Notice tone="danger" title={t('sync.failed')} message={describeError(problem)} />}
+      <FieldReadiness />
       {Math.abs(clockOffset) > HOUR && <Notice tone="warning" icon="time-outline" message={t('sync.wrongClock')} />}
       <Card>
         <Fact label={t('field.status')}>

@@ -2,7 +2,7 @@ export default {
   results: {
     title: 'النتائج والشهادات',
     withHeadCount: 'عدد الجمهور والنتائج',
-    completedCount: 'أتمّوا الدورة',
+    completedCount: 'إتمام الدورة',
     notCompleted: { female: 'لم تُتمّ', male: 'لم يُتمّ' },
     outOf: '%{part} من %{whole}',
     presence: 'حصص الحضور',

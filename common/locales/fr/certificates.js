@@ -2,7 +2,7 @@ export default {
   results: {
     title: 'Résultats et certificats',
     withHeadCount: 'Public compté et résultats',
-    completedCount: 'Ont achevé la formation',
+    completedCount: { one: 'A achevé la formation', other: 'Ont achevé la formation' },
     notCompleted: { female: 'N’a pas achevé', male: 'N’a pas achevé' },
     outOf: '%{part} sur %{whole}',
     presence: 'Séances suivies',

@@ -17,13 +17,14 @@ const CompletionCard = ({ course, results }) => {
   }
 
   const completed = items.filter((item) => item.completed).length;
+  const label = t('results.completedCount', { count: completed });
   return (
     <Card>
       <Row spread>
-        <Text variant="strong">{t('results.completedCount')}</Text>
+        <Text variant="strong">{label}</Text>
         <Text variant="title">{t('results.outOf', { part: completed, whole: total })}</Text>
       </Row>
-      <ProgressBar value={completed / total} label={t('results.completedCount')} />
+      <ProgressBar value={completed / total} label={label} />
       <Text variant="note" tone="quiet">
         {t('results.ruleInSessions', { percent, part: sessionsNeeded, whole: sessionCount })}
       </Text>

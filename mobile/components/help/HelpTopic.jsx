@@ -49,7 +49,7 @@ const HelpTopic = ({ topic: { icon, title, steps, screen, path } }) => {
 };
 
 const styles = StyleSheet.create({
-  answer: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  answer: { gap: space.md, padding: space.lg, paddingTop: space.sm },
   step: { flexDirection: 'row', gap: space.md },
   number: { minWidth: 22 },
   words: { flex: 1 },

@@ -28,12 +28,12 @@ const layoutsIn = (t, format) => {
     }),
     columns: [
       { key: 'userName', title: t('users.one'), flex: 3 },
-      { key: 'device', title: t('devices.one'), flex: 4, render: nameOf },
-      { key: 'createdAt', title: t('devices.since'), flex: 2, render: ({ createdAt }) => format.date(createdAt) },
+      { key: 'device', title: t('devices.one'), flex: 3.5, render: nameOf },
+      { key: 'createdAt', title: t('devices.since'), flex: 2.25, render: ({ createdAt }) => format.date(createdAt) },
       {
         key: 'lastSyncAt',
         title: t('devices.lastSync'),
-        flex: 3,
+        flex: 3.5,
         render: ({ lastSyncAt }) => format.relative(lastSyncAt),
       },
       { key: 'status', title: t('field.status'), flex: 3, render: (device) => <DeviceStatus device={device} /> },
