@@ -4,14 +4,10 @@ import { dismissPair, listLikelyPairs } from '../services/duplicates/likelyPairs
 import { previewMerge } from '../services/duplicates/mergePlan.js';
 import { mergeStudents } from '../services/duplicates/mergeStudents.js';
 import { paramsOf, reading, writing } from './answers.js';
-import { releasingFiles } from './releasingFiles.js';
 
 export const matches = async ({ site, query }, res) => res.json(await listLikelyMatches(site.reader, { ...query }));
 export const pairs = async (req, res) =>
   res.json(await readAtLength(req.site, (db) => listLikelyPairs(db, paramsOf(req))));
 export const compare = reading(previewMerge);
 export const dismiss = writing(204, (tx, { params }) => dismissPair(tx, params));
-export const merge = writing(
-  200,
-  releasingFiles((tx, { params, body }) => mergeStudents(tx, params, body)),
-);
+export const merge = writing(200, (tx, { params, body }) => mergeStudents(tx, params, body));

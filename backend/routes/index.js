@@ -15,12 +15,13 @@ import siteRoutes from './siteRoutes.js';
 import studentRoutes from './studentRoutes.js';
 import teacherRoutes from './teacherRoutes.js';
 
-// Fixed paths such as /students/export.xlsx come before /students/:id.
+// They are tried in turn, so the busiest come early. Fixed paths such as /students/export.xlsx come before /students/:id.
 export const ROUTES = [
   ...siteRoutes,
-  ...accountRoutes,
   ...exportRoutes,
   ...duplicateRoutes,
+  ...studentRoutes,
+  ...accountRoutes,
   ...importRoutes,
   ...documentRoutes,
   ...certificateRoutes,
@@ -28,7 +29,6 @@ export const ROUTES = [
   ...historyRoutes,
   ...backupRoutes,
   ...referenceRoutes,
-  ...studentRoutes,
   ...teacherRoutes,
   ...courseRoutes,
 ];

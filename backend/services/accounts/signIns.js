@@ -1,5 +1,6 @@
 import jwt from 'jsonwebtoken';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { signInSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
 import { Refusal } from '../../../common/rules/refusal.js';
@@ -24,7 +25,16 @@ const idIn = (readClaims) => {
   }
 };
 
-const signInIdOf = (site, token) => idIn(() => jwt.verify(token, site.tokenKey, { algorithms: ['HS256'] }));
+// A token carries no expiry, so its signature need be checked only once.
+const verifiedTokens = new LRUCache({ max: 1000 });
+
+const signInIdOf = ({ tokenKey }, token) => {
+  const known = verifiedTokens.get(token);
+  if (known?.tokenKey === tokenKey) return known.id;
+  const id = idIn(() => jwt.verify(token, tokenKey, { algorithms: ['HS256'] }));
+  if (id) verifiedTokens.set(token, { tokenKey, id });
+  return id;
+};
 
 export const signOut = ({ db }, signInId) =>
   db.deleteFrom('signIns').where('id', '=', signInId).where('revokedAt', 'is', null).execute();
