@@ -1,17 +1,8 @@
-import { LRUCache } from 'lru-cache';
-import { validate } from '../../common/rules/fields.js';
-import { filterSchema } from '../../common/rules/filters.js';
+import { validateFilters } from '../../common/rules/filters.js';
 import { answerWrite } from '../services/writes/runWrite.js';
 
-const FILTERS = Object.keys(filterSchema.fields);
-// A request gives few of the filters, and checking the absent ones would take as long as reading a list.
-const narrowSchemas = new LRUCache({ max: 200, memoMethod: (names) => filterSchema.pick(names.split(',')) });
-
 /** The route's parameters, with the filters that the query gives. */
-export const paramsOf = ({ query, params }) => {
-  const schema = narrowSchemas.memo(FILTERS.filter((name) => name in query).join());
-  return { ...validate(schema, { ...query }), ...params };
-};
+export const paramsOf = (req) => ({ ...validateFilters(req.query), ...req.params });
 
 export const sendAnswer = (res, { status, body, stamp }) => res.status(status).set('Sanara-Stamp', stamp).json(body);
 

@@ -4,7 +4,6 @@ import { deleteDocument, documentFile, recordDocument } from '../services/docume
 import { settleByRecords, settleFile, storeFile } from '../services/fileStore.js';
 import { sendAnswer, writeFor, writing } from './answers.js';
 import { downloading } from './downloading.js';
-import { releasingFiles } from './releasingFiles.js';
 
 export const receive = uploading({
   maxBytes: MAX_DOCUMENT_BYTES,
@@ -19,20 +18,13 @@ export const save = async (req, res) => {
   let record;
   let answer;
   try {
-    answer = await writeFor(
-      req,
-      201,
-      releasingFiles(async (tx) => (record = await recordDocument(tx, params, stored))),
-    );
+    answer = await writeFor(req, 201, async (tx) => (record = await recordDocument(tx, params, stored)));
   } finally {
-    if (record && answer) await settleFile(site, stored.fileKey, { isRecorded: true });
+    if (record && answer?.body === record) await settleFile(site, stored.fileKey, { isRecorded: true });
     else await settleByRecords(site, [stored.fileKey]);
   }
   sendAnswer(res, answer);
 };
 
 export const show = downloading('documents', ({ site, params }, wording) => documentFile(site, params, wording));
-export const remove = writing(
-  204,
-  releasingFiles((tx, { params }) => deleteDocument(tx, params)),
-);
+export const remove = writing(204, (tx, { params }) => deleteDocument(tx, params));

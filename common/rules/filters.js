@@ -1,6 +1,6 @@
 import { boolean, object } from 'yup';
 import { COURSE_KINDS } from './courses.js';
-import { calendarDate, choice, GENDERS, reference, text, wholeNumber } from './fields.js';
+import { calendarDate, choice, GENDERS, reference, text, validate, wholeNumber } from './fields.js';
 import { ROLES } from './permissions.js';
 import { LEVELS } from './reference.js';
 import { TEACHER_ROLES } from './teachers.js';
@@ -31,3 +31,7 @@ export const filterSchema = object({
   active: boolean(),
   sessionDate: calendarDate(),
 });
+
+/** Cleans only the filters that are given: going through all of them takes as long as reading a list. */
+export const validateFilters = (query) =>
+  validate(filterSchema.pick(Object.keys(filterSchema.fields).filter((name) => name in query)), { ...query });

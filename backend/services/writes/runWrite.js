@@ -1,7 +1,7 @@
 import { v7 as timeOrderedId } from 'uuid';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { createWriter } from '../../../common/writes/writer.js';
-import { removeReleasedFiles } from '../fileStore.js';
+import { markReleasedFiles, removeReleasedFiles } from '../fileStore.js';
 import { inTurn } from './commitGroups.js';
 
 const openWrite = ({ db, ledger, stamp }, user) => {
@@ -47,7 +47,13 @@ const writeOnce = async (turn, request, work) => {
  * It may be run twice, so it must change nothing but the database. Gives `{ status, body, stamp }`.
  */
 export const answerWrite = async (site, request, work) => {
-  const { changes = [], ...answer } = await inTurn(site, request, (turn) => writeOnce(turn, request, work));
+  const workAndMarkFiles = async (tx) => {
+    const body = await work(tx);
+    // So that they go even if the server dies as it commits.
+    await markReleasedFiles(site, tx.changes);
+    return body;
+  };
+  const { changes = [], ...answer } = await inTurn(site, request, (turn) => writeOnce(turn, request, workAndMarkFiles));
   await removeReleasedFiles(site, changes);
   return answer;
 };

@@ -6,13 +6,14 @@ import { dropDraft, dropSavedDrafts, keepDraft, loadDraft } from './drafts.js';
 import { enqueue } from './enqueue.js';
 import { settleOutcome } from './outcome.js';
 import { pullChanges } from './pull.js';
-import { isVerdict, pushQueue } from './push.js';
+import { pushQueue } from './push.js';
 import { deleteWrites } from './queue.js';
 import { isInCopy, readFromCopy, readFromServer } from './reads.js';
 import { ensureLaid } from './replay.js';
 import { replaceHeld, retryHeld } from './review.js';
 import { createSender } from './sender.js';
 import { ignore, oneAtATime, waitAtMost } from './tasks.js';
+import { isVerdict } from './verdicts.js';
 import { partsOf, withNewIds } from './writeKinds.js';
 
 const SERVER_ROWS = 'rows that only the server has';

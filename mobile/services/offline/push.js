@@ -12,8 +12,6 @@ import { callUnderKey, isOnServer, isVerdict } from './verdicts.js';
 import { noteReply, withServerVersions } from './versions.js';
 import { WRITE_KINDS } from './writeKinds.js';
 
-export { isVerdict };
-
 /** Gives the write as it should leave, or null if all of it now waits under review. */
 const prepare = async (tx, id) => {
   const stored = await firstWrite(tx, { id, state: 'pending' });

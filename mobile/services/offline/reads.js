@@ -2,7 +2,7 @@ import { SHARED_READS } from '../../../common/queries/index.js';
 import { findRow } from '../../../common/queries/rows.js';
 import { typedPersonSchema } from '../../../common/rules/duplicates.js';
 import { validate } from '../../../common/rules/fields.js';
-import { filterSchema } from '../../../common/rules/filters.js';
+import { validateFilters } from '../../../common/rules/filters.js';
 
 const READS_OF_MARKS = ['/courses/:id/sessions', '/courses/:id/attendance'];
 // Every other read takes a list's filters.
@@ -25,8 +25,8 @@ export const readFromServer = async (request, route, params) => {
 
 export const readFromCopy = async (db, route, params, now) => {
   const { named, query } = splitParams(route, params);
-  const schema = QUERY_SCHEMAS[route] ?? filterSchema.pick(Object.keys(query));
-  return SHARED_READS[route](db, { ...validate(schema, query), ...named }, now);
+  const asked = QUERY_SCHEMAS[route] ? validate(QUERY_SCHEMAS[route], query) : validateFilters(query);
+  return SHARED_READS[route](db, { ...asked, ...named }, now);
 };
 
 /** A device has no marks for an archived course. */
