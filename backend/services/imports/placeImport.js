@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v7 as timeOrderedId } from 'uuid';
 import { findRows } from '../../../common/queries/rows.js';
 import { allNames, ancestryUnder, levelBelow, LEVELS } from '../../../common/rules/reference.js';
 import { searchKey, uniqueKey } from '../../../common/rules/text.js';
@@ -34,7 +34,7 @@ const createTree = () => {
 };
 
 const newRegion = (names, parent) => ({
-  id: randomUUID(),
+  id: timeOrderedId(),
   ...names,
   ...nameKeys(names),
   level: levelBelow(parent?.level),
