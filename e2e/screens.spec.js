@@ -1,8 +1,8 @@
 import { readdirSync } from 'node:fs';
 import { translator } from '../common/locales/index.js';
 import { TEST_PASSWORD, TEST_USERS } from '../dev/logins.js';
-import { DESK, expect, signIn, test } from './support/fixtures.js';
-import { faultsOf, waitForScreen } from './support/inspection.js';
+import { DESK, expect, PHONE, signIn, test } from './support/fixtures.js';
+import { faultsOf, layoutFaultsOf, waitForScreen } from './support/inspection.js';
 import { READERS } from './support/readers.js';
 import { fillScreens, NEW_PASSWORD_SCREEN, SIGNED_OUT_SCREENS, signedInScreens } from './support/screens.js';
 
@@ -54,6 +54,25 @@ for (const { language, browser } of READERS) {
     });
   });
 }
+
+test.describe('in French, whose words are the longest, on a phone', () => {
+  test.use({ locale: 'fr-FR', viewport: PHONE });
+
+  test('every screen keeps its words whole and within its width', async ({ page, backend }) => {
+    test.setTimeout(480_000);
+    const t = translator('fr');
+    const ids = await fillScreens(backend);
+    await signIn(page, backend, 'admin');
+    await page.getByText(t('sync.badge.upToDate'), { exact: true }).waitFor({ timeout: 60_000 });
+    const faults = [];
+    for (const address of signedInScreens(ids)) {
+      await page.goto(address);
+      await waitForScreen(page, t);
+      faults.push(...(await layoutFaultsOf(page)).map((fault) => `${address} ${fault}`));
+    }
+    expect(faults).toEqual([]);
+  });
+});
 
 test('the sidebar marks the section that a screen is opened from', async ({ page, backend }) => {
   const student = await backend.make.student();

@@ -36,6 +36,8 @@ export const waitForScreen = async (page, t) => {
   await expect(page.getByRole('progressbar', { name: t('shell.loading') })).toHaveCount(0);
 };
 
+export const layoutFaultsOf = (page) => page.evaluate(measureLayout);
+
 /** What is wrong with the screen in view: serious axe findings, small targets, ill-fitting or missing text. */
 export const faultsOf = async (page) => {
   const { violations } = await new AxeBuilder({ page })
@@ -46,6 +48,6 @@ export const faultsOf = async (page) => {
     ...violations
       .filter(({ impact }) => ['serious', 'critical'].includes(impact))
       .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`),
-    ...(await page.evaluate(measureLayout)),
+    ...(await layoutFaultsOf(page)),
   ];
 };
