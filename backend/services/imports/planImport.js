@@ -12,7 +12,7 @@ const workerKeptFor = (idleTimeout) =>
     maxThreads: 1,
     idleTimeout,
     // Stops a file that no other check caught.
-    resourceLimits: { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 24 },
+    resourceLimits: { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 48 },
   });
 
 // One stays up between a preview and its import. The other gives its memory back before the write begins.

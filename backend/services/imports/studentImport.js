@@ -70,7 +70,9 @@ export const saveStudents = async (tx, { newcomers, villages, seats }) => {
       createdBy: tx.userId,
       updatedAt: tx.now,
     });
-  const ids = await inBatches(newcomers, async (batch) => {
+  // By name, rows pass through the largest indexes once, instead of hopping about them.
+  const byName = newcomers.toSorted((first, second) => (first.fields.fullName < second.fields.fullName ? -1 : 1));
+  const ids = await inBatches(byName, async (batch) => {
     const rows = batch.map(rowOf);
     await tx.insert('students', rows);
     return rows.map(({ id }) => id);
