@@ -1,5 +1,5 @@
 import { found } from '../rules/refusal.js';
-import { findRow, findRows } from './rows.js';
+import { findRow } from './rows.js';
 
 export const presentEvaluation = ({ stamp, ...evaluation }) => evaluation;
 
@@ -8,6 +8,7 @@ export const getEvaluation = async (db, { id, teacherId }) =>
 
 export const listEvaluations = async (db, { id }) => {
   found(await findRow(db, 'courses', { id }));
-  const items = (await findRows(db, 'evaluations', { courseId: id })).map(presentEvaluation);
+  const rows = await db.selectFrom('evaluations').selectAll().where('courseId', '=', id).orderBy('teacherId').execute();
+  const items = rows.map(presentEvaluation);
   return { items, total: items.length };
 };

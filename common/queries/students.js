@@ -6,7 +6,7 @@ import { cleanNationalId, searchKey } from '../rules/text.js';
 import { NAME_SCRIPTS } from '../schema/nameScripts.js';
 import { contains, givenFilters, hasWords, inRegion, whereAll } from './conditions.js';
 import { presentEnrollment } from './enrollments.js';
-import { byNameOf, countOf, findRow, findRows, pageOf, sorted } from './rows.js';
+import { byNameOf, countOf, findRow, pageOf, sorted } from './rows.js';
 import { todayOf } from './settings.js';
 
 const courseCount = sql`(select count(*) from enrollments where studentId = students.id)`;
@@ -86,7 +86,7 @@ const readPage = (db, page, params) => {
 const presentListed = (row) =>
   Object.assign(presentStudent(row), {
     courseCount: row.courseCount,
-    documentKinds: row.documentKinds?.split(',') ?? [],
+    documentKinds: row.documentKinds?.split(',').sort() ?? [],
   });
 
 /** A search has read every name down to the end of its first page, so its count goes on from there. */
@@ -115,10 +115,11 @@ export const getStudent = async (db, { id }, now) => {
     .orderBy('startDate', 'desc')
     .orderBy('courseId')
     .execute();
+  const documents = await db.selectFrom('documents').selectAll().where('studentId', '=', id).orderBy('kind').execute();
   return {
     ...student,
     enrollments: enrollments.map((row) => ({ ...presentEnrollment(row), status: courseStatus(row, today) })),
-    documents: (await findRows(db, 'documents', { studentId: id })).map(presentDocument),
+    documents: documents.map(presentDocument),
   };
 };
 
