@@ -6,7 +6,7 @@ import { cleanNationalId, searchKey } from '../rules/text.js';
 import { NAME_SCRIPTS } from '../schema/nameScripts.js';
 import { contains, givenFilters, hasWords, inRegion, whereAll } from './conditions.js';
 import { presentEnrollment } from './enrollments.js';
-import { byNameOf, countOf, findRow, pageOf, sorted } from './rows.js';
+import { byNameOf, countOf, findRow, findRows, pageOf, sorted } from './rows.js';
 import { todayOf } from './settings.js';
 
 const courseCount = sql`(select count(*) from enrollments where studentId = students.id)`;
