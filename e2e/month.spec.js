@@ -163,7 +163,8 @@ const report = async ({ page, me, t }) => {
   await me.press(new RegExp(`^${t('dashboard.report')}`));
   await me.choose('reports.span.dates');
   await me.write('field.startDate', typedDay(-30));
-  await expect(page.getByRole('button', { name: `2 ${t('reports.figure.completions')}` })).toBeVisible();
+  const completions = t('reports.underFigure.completions', { count: 2 });
+  await expect(page.getByRole('button', { name: `2 ${completions}` })).toBeVisible();
   const sheets = await sheetsOf(await readFile(await me.download('reports.spreadsheet')));
   expect(JSON.stringify(sheets)).toContain(`"${t('reports.figure.women')}",2`);
   await me.press('reports.keep');
