@@ -1,5 +1,5 @@
 import { hashKey, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { cachingOf } from '../stores/queryClient';
 import { read, refresh } from '../stores/register';
 import { useReaderMeta } from './useRead';
@@ -29,13 +29,26 @@ export const usePagedRead = (route, params, options) => {
     ...options,
   });
   const pages = query.data?.pages;
+  const { fetchNextPage } = query;
+
+  // A list reports its end only once, and a pull can displace the read of the next page.
+  const [endReached, setEndReached] = useState(null);
+  const end = `${pages?.[0].key} ${pages?.length}`;
+  const isPageOwed = endReached === end && query.hasNextPage && !query.isFetching && !query.isError;
+  useEffect(() => {
+    if (isPageOwed) fetchNextPage({ cancelRefetch: false });
+  });
 
   return {
     query,
     records: useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]),
     resultKey: pages?.[0].key,
     total: pages?.[0].total,
-    onEndReached: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
+    onEndReached: () => {
+      if (!query.hasNextPage) return;
+      setEndReached(end);
+      fetchNextPage({ cancelRefetch: false });
+    },
     loadingMore: query.isFetchingNextPage,
     onRefresh: refresh,
   };
