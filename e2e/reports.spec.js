@@ -25,7 +25,7 @@ test('the quarter’s report opens from the dashboard, names its people, downloa
 
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Download PDF' }).click();
-  expect(await pdfText(await readFile(await (await download).path()))).toMatch(/2 People 1 Women/);
+  expect(await pdfText(await readFile(await (await download).path()))).toMatch(/2 People 1 Woman/);
 
   await page.getByRole('button', { name: 'Keep this report' }).click();
   await page.waitForURL(/reports\/kept\/./);

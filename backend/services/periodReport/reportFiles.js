@@ -4,6 +4,7 @@ import {
   groupName,
   headCountFigures,
   periodName,
+  totalFigures,
 } from '../../../common/locales/reportWording.js';
 import { BREAKDOWNS, FIGURES } from '../../../common/rules/periodReport.js';
 import { readLogo } from '../certificates/logoStore.js';
@@ -26,7 +27,7 @@ const contentsOf = (report, wording) => {
       },
       { label: t(report.keptAt ? 'reports.keptOn' : 'reports.countedOn'), value: format.date(report.terms.today) },
     ],
-    totals: FIGURES.map((figure) => ({ label: t(`reports.figure.${figure}`), value: report.totals[figure] })),
+    totals: totalFigures(report, wording),
     tables: BREAKDOWNS.map((breakdown) => ({
       title: t(`reports.breakdown.${breakdown}`),
       rows: report[breakdown].map((row) => [
@@ -45,7 +46,7 @@ const contentsOf = (report, wording) => {
 export const reportPdf = async (db, report, wording) => {
   const { number } = wording.format;
   const { totals, tables, headCounts, ...contents } = contentsOf(report, wording);
-  const worded = (items) => items.map(({ label, value }) => ({ label, value: number(value) }));
+  const worded = (items) => items.map(({ label, unit, value }) => ({ label, unit, value: number(value) }));
   const data = {
     ...(await readLetterhead(db, wording)),
     ...contents,

@@ -20,13 +20,14 @@
 
 #facts(data.scope)
 #v(2mm)
-#for three in data.totals.chunks(3) { block(spacing: 3mm, tiles(three)) }
+#let counted-tiles(items) = tiles(items.map(item => (label: item.unit, value: item.value)))
+#for three in data.totals.chunks(3) { block(spacing: 3mm, counted-tiles(three)) }
 
 #for table in data.tables { breakdown(table) }
 
 #if data.headCounts.items.len() > 0 {
   heading(data.headCounts.title)
-  block(breakable: false, tiles(data.headCounts.items))
+  block(breakable: false, counted-tiles(data.headCounts.items))
 }
 
 #block(breakable: false, above: 7mm, {
