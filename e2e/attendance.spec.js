@@ -1,10 +1,10 @@
 import { formatter } from '../common/locales/format.js';
 import { bodyOf } from '../dev/apiClient.js';
 import { day } from '../dev/records.js';
+import { button } from './support/controls.js';
 import { openCourse } from './support/coursePages.js';
 import { expect, test } from './support/fixtures.js';
 import { markOf } from './support/offline.js';
-import { button } from './support/people.js';
 
 const format = formatter('en');
 

@@ -1,8 +1,8 @@
 import { bodyOf } from '../dev/apiClient.js';
 import { day } from '../dev/records.js';
+import { button } from './support/controls.js';
 import { openCourse } from './support/coursePages.js';
 import { DESK, expect, signIn, test } from './support/fixtures.js';
-import { button } from './support/people.js';
 
 const storedCourse = (backend, { id }) => bodyOf(backend.admin.get(`/courses/${id}`));
 

@@ -1,7 +1,7 @@
 import { apiClient, bodyOf } from '../dev/apiClient.js';
 import { day } from '../dev/records.js';
+import { button, listedNames, pickFrom, select, shown } from './support/controls.js';
 import { DESK, expect, signIn, test } from './support/fixtures.js';
-import { button, pickFrom, listedNames, select, shown } from './support/people.js';
 
 const EDIT_CONTROL =
   /^(Add|Edit|Delete|Import|Upload|Replace|Remove|Enroll|Take attendance|Evaluate|Archive|Mark|Save)\b/;

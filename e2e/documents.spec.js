@@ -2,9 +2,9 @@ import { buffer } from 'node:stream/consumers';
 import { PNG } from 'pngjs';
 import { bytesOf, pdfText, sheetsOf, zipEntries } from '../backend/__tests__/support/files.js';
 import { attachDocument, greyPng, pdfOfSize } from '../dev/sampleFiles.js';
+import { button } from './support/controls.js';
 import { downloadBy, pickFileBy } from './support/files.js';
 import { expect, signIn, test } from './support/fixtures.js';
-import { button } from './support/people.js';
 
 const MEGABYTE = 1024 * 1024;
 

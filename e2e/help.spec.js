@@ -1,6 +1,6 @@
+import { button } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { getReadyForField } from './support/offline.js';
-import { button } from './support/people.js';
 
 test('a clerk with no connection searches the help, and follows a topic to its screen', async ({ page, backend }) => {
   await getReadyForField(page, backend);

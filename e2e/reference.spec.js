@@ -1,6 +1,6 @@
 import { bodyOf } from '../dev/apiClient.js';
+import { button } from './support/controls.js';
 import { expect, signIn, test } from './support/fixtures.js';
-import { button } from './support/people.js';
 
 const add = async (page, action, name) => {
   await button(page, action).first().click();

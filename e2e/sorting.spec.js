@@ -1,8 +1,8 @@
 import { bodyOf } from '../dev/apiClient.js';
 import { endedCourse } from '../dev/endedCourse.js';
 import { TEST_USERS } from '../dev/logins.js';
+import { button, listedNames } from './support/controls.js';
 import { DESK, expect, signIn, test } from './support/fixtures.js';
-import { button, listedNames } from './support/people.js';
 
 test.use({ viewport: DESK });
 

@@ -1,6 +1,7 @@
 import { bodyOf } from '../dev/apiClient.js';
-import { DESK, expect, signIn, test } from './support/fixtures.js';
-import { button, expectStored, fillBasics, fillPerson, pickFrom, input, select, shown } from './support/people.js';
+import { button, input, pickFrom, select, shown } from './support/controls.js';
+import { DESK, expect, expectStored, signIn, test } from './support/fixtures.js';
+import { fillBasics, fillPerson } from './support/forms.js';
 
 const openForm = async (page, backend) => {
   await backend.make.basics();

@@ -1,6 +1,6 @@
 import { day } from '../dev/records.js';
-import { DESK, expect, signIn, test } from './support/fixtures.js';
-import { button, expectStored, pickFrom, listedNames, shown } from './support/people.js';
+import { button, listedNames, pickFrom, shown } from './support/controls.js';
+import { DESK, expect, expectStored, signIn, test } from './support/fixtures.js';
 
 test.use({ viewport: DESK });
 

@@ -1,7 +1,7 @@
 import { bodyOf } from '../dev/apiClient.js';
 import { day } from '../dev/records.js';
-import { DESK, expect, signIn, test } from './support/fixtures.js';
-import { button, choose, expectStored, pickFrom, input, listedNames, shown } from './support/people.js';
+import { button, choose, input, listedNames, pickFrom, shown } from './support/controls.js';
+import { DESK, expect, expectStored, signIn, test } from './support/fixtures.js';
 
 test('acceptance 10: evaluations of 4 and 5 show as both courses, newest first, and a 4.5 average', async ({
   page,

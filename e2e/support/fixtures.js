@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { apiClient } from '../../dev/apiClient.js';
+import { apiClient, bodyOf } from '../../dev/apiClient.js';
 import { TEST_PASSWORD, TEST_USERS } from '../../dev/logins.js';
 import { recordMaker } from '../../dev/records.js';
 import { startStandIn } from '../../dev/standIn.js';
@@ -17,6 +17,9 @@ export const signIn = async (page, backend, role) => {
   await page.getByTestId('password').press('Enter');
   await page.waitForURL(`${backend.url}/`);
 };
+
+/** Polls the server, since a queued save reaches it a moment after the screen moves on. */
+export const expectStored = (backend, path) => expect.poll(() => bodyOf(backend.admin.get(path)));
 
 /** Each test has a backend of its own, with an `admin` client and `make`, and fails on an uncaught error in the page. */
 export const test = base.extend({

@@ -1,6 +1,3 @@
-import { bodyOf } from '../../dev/apiClient.js';
-import { expect } from './fixtures.js';
-
 /** Screens stay in the page behind the current one, so text is looked for only where it shows. */
 export const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
@@ -19,18 +16,3 @@ export const pickFrom = async (page, pill, option) => {
 
 /** The first cell of each row of a table. */
 export const listedNames = (page) => page.getByRole('rowgroup').getByRole('row').locator('> :first-child');
-
-export const fillPerson = async (page, name, gender, birth) => {
-  await input(page, 'Full name').fill(name);
-  await choose(page, gender);
-  await input(page, 'Birth year or date').pressSequentially(birth);
-};
-
-/** Picks the village and specialty of `make.basics()`. */
-export const fillBasics = async (page) => {
-  await pickFrom(page, 'Village', 'Breun');
-  await select(page, 'Main specialty', 'Net mending');
-};
-
-/** Polls the server, since a queued save reaches it a moment after the screen moves on. */
-export const expectStored = (backend, path) => expect.poll(() => bodyOf(backend.admin.get(path)));
