@@ -1,3 +1,4 @@
+import { endedCourse } from '../../dev/endedCourse.js';
 import { day } from '../../dev/records.js';
 import { greyPng } from '../../dev/sampleFiles.js';
 import { storeLogo } from '../services/certificates/logoStore.js';
@@ -60,6 +61,18 @@ describe('a finished course', () => {
     await Promise.all([score(students[0], 0, 9.75), score(students[1], 12, 11.25), score(students[2], 20, null)]);
     expectLines(await textOf(course), ['Diallo 0 9.75 +9.75', 'Bâ 12 11.25 -0.75', 'Total 2 6 10.5 +4.5']);
   });
+});
+
+test.each([
+  ['en', 1, ['1 Enrolled 1 Session 100.0%', '1 Completed']],
+  ['en', 2, ['2 Enrolled 2 Sessions 100.0%', '2 Completed']],
+  ['fr', 1, ['1 Inscrit 1 Séance 100,0 %', '1 Parcours achevé Participation']],
+  ['fr', 2, ['2 Inscrits 2 Séances 100,0 %', '2 Parcours achevés']],
+  ['ar', 1, ['حصة']],
+  ['ar', 2, ['حصتان', 'أتما']],
+])('in %s, the words under a figure of %i agree with it', async (lang, count, lines) => {
+  const marks = ['Awa Sy', 'Binta Ba'].slice(0, count).map((name) => [name, 'p'.repeat(count)]);
+  expectLines(await textOf(await endedCourse(backend.make, Object.fromEntries(marks)), lang), lines);
 });
 
 test('an awareness course with no students says so, and gives its head count', async () => {

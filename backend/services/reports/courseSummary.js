@@ -28,15 +28,13 @@ const headCountOf = ({ kind, headCountFemale: female, headCountMale: male }) =>
 const tilesOf = (records, { t, format }) => {
   const { course, roll, terms } = records;
   const [crowd, means] = [headCountOf(course), meanScores(roll)];
+  const counted = (key, count) => ({ label: t(key, { count }), value: format.number(count) });
   return [
     crowd && { label: t('courseReport.headCount'), value: format.number(crowd.all) },
-    { label: t('courseReport.enrolled'), value: format.number(roll.length) },
-    { label: t('courseReport.sessions'), value: format.number(course.sessionCount) },
+    counted('courses.underFigure.enrolled', roll.length),
+    counted('courses.underFigure.sessions', course.sessionCount),
     { label: t('field.attendanceRate'), value: format.percent(course.attendanceRate) },
-    completionIsSettled(course, terms) && {
-      label: t('courseReport.completed'),
-      value: format.number(countCompleted(records, roll)),
-    },
+    completionIsSettled(course, terms) && counted('courseReport.underFigure.completed', countCompleted(records, roll)),
     means && { label: t('courseReport.meanGain'), value: signed(means.gain, format) },
   ].filter(Boolean);
 };

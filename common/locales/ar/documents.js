@@ -46,8 +46,16 @@ export default {
   courseReport: {
     title: 'تقرير الدورة',
     enrolled: 'المسجلون',
-    sessions: 'الحصص',
     completed: 'أتموا الدورة',
+    underFigure: {
+      completed: {
+        one: 'أتم الدورة',
+        two: 'أتما الدورة',
+        few: 'أتموا الدورة',
+        many: 'أتموا الدورة',
+        other: 'أتموا الدورة',
+      },
+    },
     completedNote: 'إتمام الدورة: حضور %{percent} في المائة من الحصص على الأقل.',
     staff: 'فريق التدريب',
     noStaff: 'لم يتم تعيين أي مدرب لهذه الدورة.',

@@ -39,8 +39,8 @@ export default {
   courseReport: {
     title: 'Course report',
     enrolled: 'Enrolled',
-    sessions: 'Sessions',
     completed: 'Completed',
+    underFigure: { completed: 'Completed' },
     completedNote: 'Completed: present at %{percent}% or more of the sessions.',
     staff: 'Teaching staff',
     noStaff: 'No teacher has been assigned to this course.',

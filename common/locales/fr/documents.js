@@ -42,8 +42,8 @@ export default {
   courseReport: {
     title: 'Rapport de formation',
     enrolled: 'Inscrits',
-    sessions: 'Séances',
     completed: 'Parcours achevés',
+    underFigure: { completed: { one: 'Parcours achevé', other: 'Parcours achevés' } },
     completedNote: 'Parcours achevé : présence à %{percent} % des séances au moins.',
     staff: 'Équipe pédagogique',
     noStaff: 'Aucun formateur n’est affecté à cette formation.',
