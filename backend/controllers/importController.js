@@ -1,6 +1,6 @@
 import { object } from 'yup';
-import { LANGUAGES } from '../../common/locales/index.js';
-import { choice, flag, validate } from '../../common/rules/fields.js';
+import { languageSchema } from '../../common/rules/accounts.js';
+import { flag, validate } from '../../common/rules/fields.js';
 import { importOptionsSchemas } from '../../common/rules/imports.js';
 import { previewImport, runImport } from '../services/imports/importService.js';
 import { writeFailedRows, writeTemplate } from '../services/imports/importSheets.js';
@@ -9,12 +9,12 @@ import { undoImport } from '../services/imports/undoImport.js';
 import { reading, sendAnswer, writeFor, writing } from './answers.js';
 import { downloading } from './downloading.js';
 
-const querySchema = object({ lang: choice(LANGUAGES), preview: flag(false) });
+const querySchema = languageSchema.shape({ preview: flag(false) });
 
 const requestOf = (kind, { file, body, query }) => {
   const { lang, preview } = validate(querySchema, { ...query });
   const { options } = validate(object({ options: importOptionsSchemas[kind].json() }), { options: body.options || {} });
-  return { kind, file, options, preview, language: lang ?? 'en' };
+  return { kind, file, options, preview, language: lang };
 };
 
 export const run = (kind) => async (req, res) => {

@@ -7,8 +7,9 @@ import { invalidField, Refusal } from '../../common/rules/refusal.js';
 /**
  * Reads the multipart `file` into `req.file.buffer`, so that a refused or interrupted upload never touches the disk.
  * With `types`, the content must be one of them, whatever the sender calls it, and `req.file.mimeType` says which.
+ * Any other is refused with the code `wrongType`.
  */
-export const uploading = ({ maxBytes, types, wrongType = 'wrong_file_type' }) => {
+export const uploading = ({ maxBytes, types, wrongType }) => {
   const limits = { fileSize: maxBytes, files: 1, fields: 10, parts: 11, fieldNestingDepth: 0 };
   const receive = promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'));
 

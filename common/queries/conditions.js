@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { searchWords } from '../rules/text.js';
 
-export const NOTHING = sql`1 = 0`;
+const NOTHING = sql`1 = 0`;
 
 /** Each column equals its value, is one of a list, or is null. */
 export const matching = (match) => (eb) =>

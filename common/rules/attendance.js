@@ -1,5 +1,5 @@
-import { array, object } from 'yup';
-import { MAX_CAPACITY } from './courses.js';
+import { object } from 'yup';
+import { sheetRows } from './courses.js';
 import { calendarDate, choice, flag, reference, text } from './fields.js';
 
 export const MARKS = ['present', 'absent', 'excused'];
@@ -11,14 +11,7 @@ const rowSchema = object({
   updatedAt: text(),
 });
 
-export const sheetSchema = object({
-  sessionDate: calendarDate().required(),
-  records: array(rowSchema.required())
-    .required()
-    .min(1)
-    .max(MAX_CAPACITY)
-    .test('once', 'student_repeated', (rows) => new Set(rows.map((row) => row?.studentId)).size === rows.length),
-});
+export const sheetSchema = object({ sessionDate: calendarDate().required(), records: sheetRows(rowSchema) });
 
 /** Present ÷ (present + absent) as a percentage to one decimal, or null with nothing to count. */
 export const attendanceRate = (present, absent) =>

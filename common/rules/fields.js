@@ -57,8 +57,16 @@ export const decimal = () =>
 export const wholeNumber = (least, most, code = 'invalid') =>
   decimal().typeError(code).integer(code).min(least, code).max(most, code);
 
-export const calendarDate = (clean = latinDigits) =>
-  text(clean).test({ name: 'date', message: 'date_invalid', skipAbsent: true, test: isCalendarDate });
+export const calendarDate = () =>
+  text(latinDigits).test({ name: 'date', message: 'date_invalid', skipAbsent: true, test: isCalendarDate });
+
+/** A date that may not come before the one in the field `start`. */
+export const dateNotBefore = (start) =>
+  calendarDate().test(
+    'order',
+    'end_before_start',
+    (date, { parent }) => !date || typeof parent[start] !== 'string' || date >= parent[start],
+  );
 
 export const personName = () => text().required().min(2, 'name_length').max(100, 'name_length');
 

@@ -1,5 +1,5 @@
 import { daysAfter } from './dates.js';
-import { calendarDate, choice, text } from './fields.js';
+import { calendarDate, choice, dateNotBefore, text } from './fields.js';
 import { filterSchema } from './filters.js';
 
 export const FIGURES = ['people', 'women', 'youth', 'firstTime', 'participations', 'completions'];
@@ -10,13 +10,7 @@ const MONTHS_IN = { quarter: 3, year: 12 };
 
 export const periodSchema = filterSchema.pick(REPORT_FILTERS).shape({
   from: calendarDate().required(),
-  to: calendarDate()
-    .required()
-    .test(
-      'order',
-      'end_before_start',
-      (to, { parent }) => typeof parent.from !== 'string' || typeof to !== 'string' || to >= parent.from,
-    ),
+  to: dateNotBefore('from').required(),
 });
 
 /** Names one figure: a total, or that of the group `key` in a breakdown. */

@@ -1,5 +1,5 @@
-import { array, object } from 'yup';
-import { MAX_CAPACITY } from './courses.js';
+import { object } from 'yup';
+import { sheetRows } from './courses.js';
 import { decimal, reference, wholeNumber } from './fields.js';
 
 export const SCORE_FIELDS = ['scoreBefore', 'scoreAfter'];
@@ -22,17 +22,7 @@ const scoreRowSchema = object({
   seen: object({ scoreBefore: decimal(), scoreAfter: decimal() }),
 });
 
-export const scoreSheetSchema = object({
-  records: array(scoreRowSchema.required())
-    .required()
-    .min(1)
-    .max(MAX_CAPACITY)
-    .test(
-      'once',
-      'student_repeated',
-      (rows) => !rows || new Set(rows.map((row) => row?.studentId)).size === rows.length,
-    ),
-});
+export const scoreSheetSchema = object({ records: sheetRows(scoreRowSchema) });
 
 /** The fields in which saving `row` would change the stored enrollment. */
 export const changedScores = (row, stored) =>

@@ -98,7 +98,6 @@ export default {
   errors: {
     file_required: 'اختر ملفًا',
     file_too_large: 'حجم هذا الملف يتجاوز %{megabytes} ميغابايت',
-    wrong_file_type: 'هذا النوع من الملفات غير مقبول هنا',
     wrong_document_type: 'يجب أن تكون الوثيقة ملف PDF أو JPEG أو PNG',
     camera_denied: 'لم يُسمح لصنّارة باستخدام الكاميرا',
     library_denied: 'لم يُسمح لصنّارة بفتح صورك',

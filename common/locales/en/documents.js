@@ -83,7 +83,6 @@ export default {
   errors: {
     file_required: 'Choose a file',
     file_too_large: 'This file is larger than %{megabytes} MB',
-    wrong_file_type: 'This kind of file is not accepted here',
     wrong_document_type: 'A document must be a PDF, JPEG or PNG file',
     camera_denied: 'Sanara isn’t allowed to use the camera',
     library_denied: 'Sanara isn’t allowed to open your photos',

@@ -86,7 +86,6 @@ export default {
   errors: {
     file_required: 'Choisissez un fichier',
     file_too_large: 'Ce fichier dépasse %{megabytes} Mo',
-    wrong_file_type: 'Ce type de fichier n’est pas accepté ici',
     wrong_document_type: 'Un document doit être un fichier PDF, JPEG ou PNG',
     camera_denied: 'Sanara n’a pas accès à l’appareil photo',
     library_denied: 'Sanara n’a pas accès à vos photos',
