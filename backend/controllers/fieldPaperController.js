@@ -5,7 +5,7 @@ import { downloading } from './downloading.js';
 const printing = (paper, render) =>
   downloading(paper, async (req, wording) => {
     const { id, studentId } = paramsOf(req);
-    const courseRoll = await readCourseRoll(req.site.reader, id, new Date().toISOString());
+    const courseRoll = await readCourseRoll(req.site.reader, id, wording.language);
     return {
       body: await render(req.site.reader, courseRoll, wording, studentId),
       name: `${wording.t(`paper.${paper}`)} - ${courseRoll.course.title}.pdf`,

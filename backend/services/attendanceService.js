@@ -1,4 +1,5 @@
 import { readMarks } from '../../common/queries/attendance.js';
+import { byKey } from '../../common/queries/rows.js';
 import { survivorsOf } from '../../common/queries/students.js';
 import { sheetSchema } from '../../common/rules/attendance.js';
 import { validate } from '../../common/rules/fields.js';
@@ -17,7 +18,7 @@ export const saveSheet = async (tx, courseId, input) => {
     tx.db,
     records.map((row) => row.studentId),
   );
-  const stored = new Map((await readMarks(tx.db, { courseId, sessionDate })).map((mark) => [mark.studentId, mark]));
+  const stored = byKey(await readMarks(tx.db, { courseId, sessionDate }), 'studentId');
   return { items: records.map(({ studentId }) => ({ ...stored.get(survivorOf(studentId)), studentId })) };
 };
 

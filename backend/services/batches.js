@@ -31,5 +31,3 @@ export const rowsAmongPairs = (db, table, [column, other], pairs, columns) =>
       .where(sql`concat(${sql.ref(column)}, '/', ${other})`, 'in', batch)
       .execute(),
   );
-
-export const byKey = (rows, key) => new Map(rows.map((row) => [row[key], row]));

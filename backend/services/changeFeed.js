@@ -4,6 +4,7 @@ import { countOf } from '../../common/queries/rows.js';
 import { invalidField, Refusal } from '../../common/rules/refusal.js';
 import { COPIED_TABLES } from '../../common/schema/tables.js';
 import { readSnapshot } from '../config/database.js';
+import { readServerState } from './serverState.js';
 
 // A pull is made of passes. A pass sends each table's rows stamped after `since` and up to `upTo`, deletions first.
 // A row written meanwhile is left to the next pass, and the pull ends when a pass ends with nothing newer.
@@ -75,10 +76,7 @@ const countAll = async (db, upTo) => {
 /** One page of what changed after `cursor`. The first page of all also tells the `total` of rows to come. */
 export const readChanges = (site, { cursor: text, limit }) =>
   readSnapshot(site, async (db) => {
-    const { serverId, epoch, stamp } = await db
-      .selectFrom('serverState')
-      .select(['serverId', 'epoch', 'stamp'])
-      .executeTakeFirstOrThrow();
+    const { serverId, epoch, stamp } = await readServerState(db);
     let cursor = text ? decodeCursor(text) : { epoch, since: 0 };
     // A cursor from the future means that the database was put back by hand, without a new epoch.
     if (cursor.epoch !== epoch || Math.max(cursor.since, cursor.upTo ?? 0) > stamp)

@@ -1,5 +1,5 @@
 import { getCourse } from '../../common/queries/courses.js';
-import { countRows, findRow, findRows } from '../../common/queries/rows.js';
+import { byKey, countRows, findRow, findRows } from '../../common/queries/rows.js';
 import { todayOf } from '../../common/queries/settings.js';
 import { courseSchema, courseStatus } from '../../common/rules/courses.js';
 import { validate } from '../../common/rules/fields.js';
@@ -31,9 +31,7 @@ const checkedCourse = async (db, courseId, input) => {
 };
 
 const setStaff = async (tx, courseId, staff) => {
-  const former = new Map(
-    (await findRows(tx.db, 'courseStaff', { courseId })).map((member) => [member.teacherId, member]),
-  );
+  const former = byKey(await findRows(tx.db, 'courseStaff', { courseId }), 'teacherId');
   for (const member of staff) {
     const stored = former.get(member.teacherId);
     if (former.delete(member.teacherId)) {

@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { givenFilters, matching, whereAll } from '../../common/queries/conditions.js';
-import { findRow, pageOf } from '../../common/queries/rows.js';
+import { byKey, findRow, pageOf } from '../../common/queries/rows.js';
 import { reference, text, validate, wholeNumber } from '../../common/rules/fields.js';
 import { filterSchema } from '../../common/rules/filters.js';
 import { found } from '../../common/rules/refusal.js';
@@ -21,40 +21,31 @@ const historyFilterSchema = filterSchema.pick(['page', 'pageSize', 'studentId', 
 
 const TEACHER_ENTITIES = ['teachers', 'courseStaff', 'evaluations'];
 
-const namesIn = async (db, table, column, ids) => {
-  const rows = await db
-    .selectFrom(table)
-    .select(['id', column])
-    .where(matching({ id: ids.filter(Boolean) }))
-    .execute();
-  return new Map(rows.map((row) => [row.id, row[column]]));
-};
+const teacherIdOf = ({ entity, rowKey }) => TEACHER_ENTITIES.includes(entity) && rowKey?.split('/').at(-1);
+const userIdOf = ({ entity, rowKey }) => entity === 'users' && rowKey;
 
 // Names are looked up, not stored, so a deleted student's is gone from every entry.
 const presentEntries = async (db, rows) => {
-  const teacherIdOf = ({ entity, rowKey }) => TEACHER_ENTITIES.includes(entity) && rowKey?.split('/').at(-1);
-  const userIdOf = ({ entity, rowKey }) => entity === 'users' && rowKey;
-  const students = await namesIn(
-    db,
-    'students',
-    'fullName',
-    rows.map((row) => row.studentId),
-  );
-  const courses = await namesIn(
-    db,
-    'courses',
-    'title',
-    rows.map((row) => row.courseId),
-  );
-  const teachers = await namesIn(db, 'teachers', 'name', rows.map(teacherIdOf));
-  const users = await namesIn(db, 'users', 'name', rows.map(userIdOf));
+  const namesIn = async (table, column, idOf) => {
+    const named = await db
+      .selectFrom(table)
+      .select(['id', column])
+      .where(matching({ id: rows.map(idOf).filter(Boolean) }))
+      .execute();
+    const byId = byKey(named, 'id');
+    return (row) => byId.get(idOf(row))?.[column] ?? null;
+  };
+  const studentName = await namesIn('students', 'fullName', (row) => row.studentId);
+  const courseTitle = await namesIn('courses', 'title', (row) => row.courseId);
+  const teacherName = await namesIn('teachers', 'name', teacherIdOf);
+  const userName = await namesIn('users', 'name', userIdOf);
   return rows.map(({ stamp, ...row }) => ({
     ...row,
     oldValues: JSON.parse(row.oldValues),
     newValues: JSON.parse(row.newValues),
-    studentName: students.get(row.studentId) ?? null,
-    courseTitle: courses.get(row.courseId) ?? null,
-    personName: teachers.get(teacherIdOf(row)) ?? users.get(userIdOf(row)) ?? null,
+    studentName: studentName(row),
+    courseTitle: courseTitle(row),
+    personName: teacherName(row) ?? userName(row),
   }));
 };
 

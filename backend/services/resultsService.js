@@ -1,5 +1,5 @@
 import { getCourse } from '../../common/queries/courses.js';
-import { findRows } from '../../common/queries/rows.js';
+import { byKey, findRows } from '../../common/queries/rows.js';
 import { validate } from '../../common/rules/fields.js';
 import { Refusal, requireVersion } from '../../common/rules/refusal.js';
 import { changedScores, headCountSchema, scoresConflict, scoreSheetSchema } from '../../common/rules/results.js';
@@ -14,7 +14,7 @@ const refuseRows = (code, rows) => {
 export const saveScores = async (tx, courseId, input) => {
   await requireOpenCourse(tx.db, courseId);
   const { records } = validate(scoreSheetSchema, input);
-  const roll = new Map((await findRows(tx.db, 'enrollments', { courseId })).map((row) => [row.studentId, row]));
+  const roll = byKey(await findRows(tx.db, 'enrollments', { courseId }), 'studentId');
   const strangers = records.filter((row) => !roll.has(row.studentId));
   refuseRows('not_enrolled', strangers);
   const stale = records.filter((row) => scoresConflict(row, roll.get(row.studentId)));

@@ -6,6 +6,8 @@ export const findRows = (db, table, match) => db.selectFrom(table).selectAll().w
 
 export const findRow = async (db, table, match) => (await findRows(db, table, match))[0];
 
+export const byKey = (rows, key) => new Map(rows.map((row) => [row[key], row]));
+
 export const countOf = async (query) => (await query.select(sql`count(*)`.as('count')).executeTakeFirst()).count;
 
 export const countRows = (db, table, match) => countOf(db.selectFrom(table).where(matching(match)));

@@ -1,5 +1,5 @@
 import { readMarks } from '../queries/attendance.js';
-import { findRow, findRows } from '../queries/rows.js';
+import { byKey, findRow, findRows } from '../queries/rows.js';
 import { todayOf } from '../queries/settings.js';
 import { survivorsOf } from '../queries/students.js';
 import { markConflicts, markReplaces, sessionDateFault, sheetSchema, strongerMark } from '../rules/attendance.js';
@@ -8,7 +8,7 @@ import { invalidField, Refusal } from '../rules/refusal.js';
 import { requireOpenCourse } from './checks.js';
 import { recountMarks } from './counters.js';
 
-const byStudent = (rows) => new Map(rows.map((row) => [row.studentId, row]));
+const byStudent = (rows) => byKey(rows, 'studentId');
 
 /** Gives a function from a row of the sheet to the enrolled student that it marks, or undefined. */
 const readRoll = async (db, courseId, records) => {

@@ -5,6 +5,7 @@ import { signInSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { describeForLog } from '../../config/logger.js';
+import { readServerState } from '../serverState.js';
 import { runWrite } from '../writes/runWrite.js';
 import { isLive, pruneDeadRows } from './lifetimes.js';
 import { isPasswordOf } from './passwords.js';
@@ -57,7 +58,7 @@ const insertSignIn = async (site, tx, user, { device = null, sharedComputer = fa
     })
     .execute();
   tx.note('signIn', 'users', { rowKey: user.id, values: { device } });
-  const { serverId } = await tx.db.selectFrom('serverState').select('serverId').executeTakeFirstOrThrow();
+  const { serverId } = await readServerState(tx.db);
   return { token: tokenFor(site, id), user: presentUser(user), serverId };
 };
 

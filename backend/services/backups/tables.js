@@ -1,4 +1,4 @@
-import { setImmediate as giveWay } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { countOf } from '../../../common/queries/rows.js';
 
 const SHORT_LIVED = ['recoveryCodes', 'downloadLinks', 'requestCounts', 'snapshotLock'];
@@ -15,7 +15,7 @@ export const describeTables = async (db) => {
   for (const { name, columns, isView } of await db.introspection.getTables()) {
     if (isView || SHORT_LIVED.includes(name)) continue;
     tables[name] = { columns: columns.map((column) => column.name), rows: await countOf(lastingRows(db, name)) };
-    await giveWay();
+    await nextTurn();
   }
   return tables;
 };
@@ -30,7 +30,7 @@ export async function* readBatches(db, table, { columns, rows: expected }) {
     if (batch.length < BATCH_ROWS && characters < BATCH_CHARACTERS) continue;
     yield batch;
     [batch, characters] = [[], 0];
-    await giveWay();
+    await nextTurn();
   }
   // MySQL's driver ends the stream without an error when its connection is cut.
   if (total !== expected) throw new Error(`Read ${total} of the ${expected} rows of ${table}.`);

@@ -1,21 +1,20 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { translator } from '../../../common/locales/index.js';
 import { getSettings } from '../../../common/queries/settings.js';
 import { localName } from '../../../common/rules/reference.js';
 import { Refusal } from '../../../common/rules/refusal.js';
+import { renderOnLetterhead } from '../reports/letterhead.js';
+import { isolate } from '../reports/pdf.js';
 import { longDateIn } from './longDate.js';
-import { renderOnLetterhead } from './stationery.js';
 
 // Readers accept any of the eight masks, and trying them all takes most of the time.
 const QR_OPTIONS = { type: 'svg', margin: 0, maskPattern: 2 };
-
-const isolated = (name) => `\u2068${name}\u2069`;
 
 /** Gives the function that words a certificate's facts in one language. */
 const wordingIn = (language) => {
   const t = (key, values) => translator(language)(`certificatePage.${key}`, values);
   const longDate = longDateIn(language);
-  const named = (key, item) => t(key, { name: isolated(localName(item, language)) });
+  const named = (key, item) => t(key, { name: isolate(localName(item, language)) });
   return ({ kind, gender, specialty, place, startDate, endDate, issuedOn }) => ({
     heading: t(`heading.${kind}`),
     lead: t(`lead.${gender}`),
@@ -40,7 +39,7 @@ const splitIntoPages = async (certificates, address) => {
     if (!forms.includes(form)) forms.push(form);
     const qr = await qrcode.toString([{ data: `${address}/${code}`, mode: 'byte' }], QR_OPTIONS);
     pages.push({ fullName, code, qr, form: forms.indexOf(form) });
-    await letOthersRun();
+    await nextTurn();
   }
   return { forms: forms.map((form) => JSON.parse(form)), pages };
 };

@@ -1,27 +1,27 @@
 import { getCourse } from '../../../common/queries/courses.js';
 import { listEnrollments } from '../../../common/queries/enrollments.js';
-import { findRows } from '../../../common/queries/rows.js';
+import { byKey, findRows } from '../../../common/queries/rows.js';
 import { getSettings } from '../../../common/queries/settings.js';
 import { localName } from '../../../common/rules/reference.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { parseUndertaking, undertakingText } from '../../../common/rules/undertakings.js';
+import { renderOnLetterhead } from '../reports/letterhead.js';
 import { longDateIn } from './longDate.js';
-import { renderOnLetterhead } from './stationery.js';
 
 const TO_FILL_BY_HAND = '.'.repeat(28);
 
-/** What both papers are made from: the course, its roll, and their villages by id. */
-export const readCourseRoll = async (db, id, now) => {
-  const course = await getCourse(db, { id }, now);
+/** What both papers are made from: the course, its roll, and `villageOf(record)`, which names a village. */
+export const readCourseRoll = async (db, id, language) => {
+  const course = await getCourse(db, { id }, new Date().toISOString());
   const { items: roll } = await listEnrollments(db, { id });
-  const villages = await findRows(db, 'regions', { id: [course, ...roll].map((record) => record.villageId) });
-  return { course, roll, villages: new Map(villages.map((village) => [village.id, village])) };
+  const villageIds = [course, ...roll].map((record) => record.villageId);
+  const villages = byKey(await findRows(db, 'regions', { id: villageIds }), 'id');
+  return { course, roll, villageOf: ({ villageId }) => localName(villages.get(villageId), language) };
 };
 
 /** The sheet passes from hand to hand, so it prints nobody's phone or national ID. */
-export const renderSignInSheet = (db, { course, roll, villages }, wording) => {
-  const { language, t, format } = wording;
-  const villageOf = ({ villageId }) => localName(villages.get(villageId), language);
+export const renderSignInSheet = (db, { course, roll, villageOf }, wording) => {
+  const { t, format } = wording;
   const lead = course.staff.find(({ role }) => role === 'lead');
   return renderOnLetterhead(db, 'signInSheet', wording, {
     kicker: t('paper.signInSheet'),
@@ -42,14 +42,13 @@ export const renderSignInSheet = (db, { course, roll, villages }, wording) => {
 };
 
 /** The undertakings of the whole roll, or of the one student named. */
-export const renderUndertakings = async (db, { course, roll, villages }, wording, studentId) => {
+export const renderUndertakings = async (db, { course, roll, villageOf }, wording, studentId) => {
   const students = roll.filter((student) => !studentId || student.studentId === studentId);
   if (students.length === 0) throw new Refusal(409, studentId ? 'not_enrolled' : 'nobody_enrolled');
 
   const { language, t, format } = wording;
   const settings = await getSettings(db);
   const longDate = longDateIn(language);
-  const villageOf = ({ villageId }) => localName(villages.get(villageId), language);
   return renderOnLetterhead(db, 'undertakings', wording, {
     title: t('documentKind.undertaking'),
     lines: parseUndertaking(undertakingText(language, settings)),

@@ -10,7 +10,7 @@ export const requirePrintableLogo = async (bytes) => {
   const size = imageDimensionsFromData(new Uint8Array(bytes));
   if (!size) throw new Refusal(415, 'logo_damaged');
   if (Math.max(size.width, size.height) > MAX_SIDE) throw new Refusal(413, 'logo_too_large');
-  await renderPdf('logoProof', {}, { files: { logo: bytes } }).catch(() => {
+  await renderPdf('logoProof', {}, { logo: bytes }).catch(() => {
     throw new Refusal(415, 'logo_damaged');
   });
 };

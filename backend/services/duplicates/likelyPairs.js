@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { PERSON_COLUMNS } from '../../../common/queries/duplicates.js';
-import { findRow, findRows, pageOfList } from '../../../common/queries/rows.js';
+import { byKey, findRow, findRows, pageOfList } from '../../../common/queries/rows.js';
 import { createMatcher, yearsNear } from '../../../common/rules/duplicates.js';
 import { searchKey } from '../../../common/rules/text.js';
-import { byKey, inBatches, rowsAmong, rowsAmongPairs } from '../batches.js';
+import { inBatches, rowsAmong, rowsAmongPairs } from '../batches.js';
 import { requireTwoStudents } from './mergePlan.js';
 
 const STUDENTS_PER_READ = 1000;

@@ -1,7 +1,7 @@
-import { pageOf } from '../../../common/queries/rows.js';
+import { byKey, pageOf } from '../../../common/queries/rows.js';
 import { found } from '../../../common/rules/refusal.js';
 import { cleanLine } from '../../../common/rules/text.js';
-import { byKey, rowsAmong } from '../batches.js';
+import { rowsAmong } from '../batches.js';
 
 const SHOWN_COLUMNS = [
   ...['id', 'kind', 'fileName', 'userName', 'importedAt', 'undoneAt', 'courseId'],

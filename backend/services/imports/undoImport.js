@@ -1,8 +1,8 @@
-import { findRow, findRows } from '../../../common/queries/rows.js';
+import { byKey, findRow, findRows } from '../../../common/queries/rows.js';
 import { can } from '../../../common/rules/permissions.js';
 import { found, Refusal } from '../../../common/rules/refusal.js';
 import { removeEnrollments } from '../enrollmentService.js';
-import { byKey, inBatches, rowsAmong } from '../batches.js';
+import { inBatches, rowsAmong } from '../batches.js';
 
 const USES = {
   students: { column: 'studentId', tables: ['enrollments', 'documents', 'certificates', 'merges'] },

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { givenFilters, whereAll } from '../../../common/queries/conditions.js';
 import { courseConditions } from '../../../common/queries/courses.js';
+import { byKey } from '../../../common/queries/rows.js';
 import { getSettings, todayOf } from '../../../common/queries/settings.js';
 import { hasCompleted } from '../../../common/rules/completion.js';
 import { ageOn } from '../../../common/rules/dates.js';
 import { perStatement } from '../../../common/writes/writer.js';
-import { byKey } from '../batches.js';
 
 const COURSES_PER_READ = 50;
 

@@ -7,10 +7,8 @@ import {
   totalFigures,
 } from '../../../common/locales/reportWording.js';
 import { BREAKDOWNS, FIGURES } from '../../../common/rules/periodReport.js';
-import { readLogo } from '../certificates/logoStore.js';
 import { fileName } from '../fileNames.js';
-import { readLetterhead } from '../reports/letterhead.js';
-import { renderPdf } from '../reports/pdf.js';
+import { renderOnLetterhead } from '../reports/letterhead.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
 
 /** What both files say, with the figures still as numbers. */
@@ -48,7 +46,6 @@ export const reportPdf = async (db, report, wording) => {
   const { totals, tables, headCounts, ...contents } = contentsOf(report, wording);
   const worded = (items) => items.map(({ label, unit, value }) => ({ label, unit, value: number(value) }));
   const data = {
-    ...(await readLetterhead(db, wording)),
     ...contents,
     totals: worded(totals),
     headCounts: { ...headCounts, items: worded(headCounts.items) },
@@ -57,10 +54,9 @@ export const reportPdf = async (db, report, wording) => {
       rows: rows.map(([name, ...figures]) => ({ name, people: figures[0], figures: figures.map(number) })),
     })),
   };
-  const logo = await readLogo(db);
   return {
     name: fileName([data.kicker, data.title], 'pdf'),
-    body: await renderPdf('periodReport', data, { files: { logo: logo?.bytes } }),
+    body: await renderOnLetterhead(db, 'periodReport', wording, data),
   };
 };
 

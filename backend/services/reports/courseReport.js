@@ -5,12 +5,10 @@ import { getReference } from '../../../common/queries/reference.js';
 import { indexReference } from '../../../common/rules/reference.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { readSnapshot } from '../../config/database.js';
-import { readLogo } from '../certificates/logoStore.js';
 import { fileName } from '../fileNames.js';
 import { rollSections } from './courseRoll.js';
 import { courseSummary } from './courseSummary.js';
-import { readLetterhead } from './letterhead.js';
-import { renderPdf } from './pdf.js';
+import { renderOnLetterhead } from './letterhead.js';
 
 // Students times sessions, such as 500 by 200. Typesetting cannot be interrupted, and its memory grows with each.
 const MAX_GRID_CELLS = 100_000;
@@ -26,17 +24,15 @@ const readCourse = async (db, id, wording) => {
     marks: await marks.execute(),
     reference: indexReference(await getReference(db), wording.language),
     terms: await completionTerms(db, now),
-    letterhead: await readLetterhead(db, wording),
-    logo: await readLogo(db),
   };
 };
 
 export const courseReport = async (site, { id }, wording) => {
-  const { letterhead, logo, ...records } = await readSnapshot(site, (db) => readCourse(db, id, wording));
-  const data = { ...letterhead, ...courseSummary(records, wording), ...rollSections(records, wording) };
+  const records = await readSnapshot(site, (db) => readCourse(db, id, wording));
+  const data = { ...courseSummary(records, wording), ...rollSections(records, wording) };
   return {
     name: fileName([data.kicker, data.title], 'pdf'),
-    body: await renderPdf('courseReport', data, { files: { logo: logo?.bytes } }),
+    body: await renderOnLetterhead(site.reader, 'courseReport', wording, data),
     about: { courseId: id },
   };
 };

@@ -1,11 +1,10 @@
 import { attendanceRate, MARKS } from '../../../common/rules/attendance.js';
 import { completionIsSettled, hasCompleted, meanScores } from '../../../common/rules/completion.js';
 import { GENDERS } from '../../../common/rules/fields.js';
+import { isolate } from './pdf.js';
 import { scoreCells, scoreHeadings, signed } from './scoreColumns.js';
 
 // A section is `{ title, headings, widths, rows, totals, note, empty }`, which templates/courseReport.typ prints.
-
-const isolate = (text) => `\u2068${text}\u2069`;
 
 const factsOf = ({ course, reference }, { t, format }) => {
   const list = (names) => format.parts(...names.map(isolate));

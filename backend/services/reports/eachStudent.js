@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { whereAll } from '../../../common/queries/conditions.js';
 import { inListOrder, studentConditions } from '../../../common/queries/students.js';
 import { giveWayToWrites } from '../../config/givingWay.js';
+import { readServerState } from '../serverState.js';
 
 const PAGE_ROWS = 1000;
 
@@ -22,7 +23,7 @@ async function* pagesOf(query, later, pageRows) {
  * transaction would stay open for as long as a slow download. Whoever is renamed past it meanwhile comes last.
  */
 export async function* eachStudent(db, filters, { columns, present, pageRows = PAGE_ROWS }) {
-  const { stamp } = await db.selectFrom('serverState').select('stamp').executeTakeFirstOrThrow();
+  const { stamp } = await readServerState(db);
   const matches = whereAll(db.selectFrom('students'), await studentConditions(db, filters)).select([
     'id',
     'nameKey',

@@ -1,18 +1,12 @@
-import { v7 as timeOrderedId } from 'uuid';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { createWriter } from '../../../common/writes/writer.js';
 import { markReleasedFiles, removeReleasedFiles } from '../fileStore.js';
 import { inTurn } from './commitGroups.js';
+import { newId } from './newId.js';
 
 const openWrite = ({ db, ledger, stamp }, user) => {
   const events = [];
-  const writer = createWriter(db, {
-    stamp,
-    now: new Date().toISOString(),
-    userId: user?.id ?? null,
-    // New rows then fill an index page after page, instead of touching all of it.
-    newId: () => timeOrderedId(),
-  });
+  const writer = createWriter(db, { stamp, now: new Date().toISOString(), userId: user?.id ?? null, newId });
   const note = (action, entity, details) => events.push({ action, entity, ...details });
   return { ...writer, user, ledger, events, note };
 };

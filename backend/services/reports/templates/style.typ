@@ -1,4 +1,4 @@
-// What every PDF shares. `data` needs `language`, and `report` also what readLetterhead gives.
+// What every PDF shares. `data` needs `language`, and `report` also what renderOnLetterhead adds.
 #let data = json(bytes(sys.inputs.data))
 
 // The bytes handed to renderPdf under that name, or none.
@@ -55,10 +55,10 @@
 }
 
 // An A4 document with the letterhead, a title and numbered pages: `#show: report.with(title: …)`.
-#let report(title: "", kicker: none, flipped: false, body) = in-language(data.language, {
+#let report(title: "", kicker: none, body) = in-language(data.language, {
   set document(title: title)
   set text(size: 11pt, fill: colors.text)
-  set page(paper: "a4", flipped: flipped, margin: (x: 16mm, top: 16mm, bottom: 20mm), footer: context quiet(grid(
+  set page(paper: "a4", margin: (x: 16mm, top: 16mm, bottom: 20mm), footer: context quiet(grid(
     columns: (1fr, auto),
     column-gutter: 8mm,
     isolate(title), text(dir: ltr, counter(page).display("1 / 1", both: true)),
