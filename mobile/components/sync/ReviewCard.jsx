@@ -7,7 +7,6 @@ import DateDecision from './DateDecision';
 import Decision from './Decision';
 import { describeObjection, describeWrite } from './describeWrite';
 import MineAndTheirs from './MineAndTheirs';
-import { useSituation } from './useSituation';
 import WriteRows from './WriteRows';
 
 const FIX = { fix: 'review.fix' };
@@ -32,14 +31,11 @@ const asOneSheet = (writes) => ({
 
 // One case under review: what was typed, why the server doesn't have it, and what the user can do.
 const ReviewCard = ({ reviewCase }) => {
-  const language = useLanguage();
-  const { t, format } = language;
+  const wording = useLanguage();
+  const { t, format } = wording;
   const mayEdit = useCan('edit');
-  const { cause, writes } = reviewCase;
+  const { situation, cause, writes } = reviewCase;
   const { input, refusal } = cause;
-  const situation = useSituation(cause);
-  if (!situation) return null;
-
   const isConflict = situation === 'updated_elsewhere';
   const others = isConflict ? [] : writes.filter((write) => write !== cause);
 
@@ -49,7 +45,7 @@ const ReviewCard = ({ reviewCase }) => {
 
   return (
     <Card flush>
-      <ActionRow {...describeWrite(isConflict && input.records ? asOneSheet(writes) : cause, language)} />
+      <ActionRow {...describeWrite(isConflict && input.records ? asOneSheet(writes) : cause, wording)} />
       <View style={styles.section}>
         <Notice
           tone="warning"

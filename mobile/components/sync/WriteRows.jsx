@@ -4,13 +4,13 @@ import { describeWrite } from './describeWrite';
 
 // Queued writes, a row each. Weeks of work can be hundreds, so they come a few at a time.
 const WriteRows = ({ writes, atFirst }) => {
-  const language = useLanguage();
+  const wording = useLanguage();
   const [shown, showMore] = useShowMore(writes, atFirst);
 
   return (
     <>
       {shown.map((write) => (
-        <ActionRow key={write.id} {...describeWrite(write, language)} />
+        <ActionRow key={write.id} {...describeWrite(write, wording)} />
       ))}
       {showMore}
     </>

@@ -1,7 +1,19 @@
 import { Refusal } from '../../../common/rules/refusal.js';
+import { missingStudents } from './copy.js';
 import { readCopyState } from './copyState.js';
 import { listWrites, UNSENT } from './queue.js';
 import { ensureLaid } from './replay.js';
+import { studentsOf } from './writeKinds.js';
+
+/** The server refuses a deleted student's mark as it does an unenrolled one's. Only a whole copy tells them apart. */
+const listUnsent = async (tx, { isComplete }) => {
+  const writes = await listWrites(tx, { state: UNSENT });
+  const offRoll = writes.filter(({ refusal }) => refusal?.code === 'not_enrolled');
+  if (offRoll.length === 0 || !isComplete) return writes;
+  const missing = await missingStudents(tx.db, offRoll.flatMap(studentsOf));
+  for (const write of offRoll) write.isStudentMissing = missing.has(studentsOf(write)[0]);
+  return writes;
+};
 
 /** One user's hold on the local database and the server, which the steps of a sync work through. */
 export const createDevice = ({ db, client, link, newId, owner, userId, signal, onChange, onStatus }) => {
@@ -37,10 +49,9 @@ export const createDevice = ({ db, client, link, newId, owner, userId, signal, o
 
     async reportStatus() {
       device.copy = await readCopyState(device);
-      const writes = (await listWrites(device, { state: UNSENT })).filter(
-        (write) => !device.awaited.has(write.position),
-      );
-      const inState = (state) => writes.filter((write) => write.state === state);
+      // Holding the connection keeps an older report from ending after a newer one.
+      const writes = await db.connection().execute((connection) => listUnsent({ db: connection, owner }, device.copy));
+      const inState = (state) => writes.filter((write) => write.state === state && !device.awaited.has(write.position));
       if (!signal.aborted) onStatus({ copy: device.copy, unsent: inState('pending'), held: inState('held') });
     },
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { UUID } from '../../../common/rules/fields.js';
-import { clearCopy } from './copy.js';
+import { clearCopy, missingStudents } from './copy.js';
 import { dropDraft, keepDraft, listDrafts } from './drafts.js';
 import { ACCEPTED, listWrites, narrowWrite, UNSENT } from './queue.js';
 import { partsOf, studentOf, studentsOf } from './writeKinds.js';
@@ -38,18 +38,12 @@ const editedIn = ({ name }) => name.match(/^student:(.{36})$/)?.[1];
 const namedIn = ({ names, input }) =>
   Object.keys(names).filter((id) => ![input.courseId, input.teacherId].includes(id));
 
-const missingFromCopy = async (db, ids) => {
-  const { rows } = await sql`select value from json_each(${JSON.stringify([...new Set(ids)])})
-    where value not in (select id from students) and value not in (select id from merges)`.execute(db);
-  return new Set(rows.map((row) => row.value));
-};
-
 /** Erases from kept writes and drafts whoever the server no longer has. The copy must be whole, with no overlay. */
 export const eraseDeletedStudents = async (tx) => {
   const writes = await listWrites(tx);
   const isSettled = (write) => write.state === 'landed' && !write.doubted;
   const [kept, drafts] = [writes.filter(isSettled), await listDrafts(tx)];
-  const deleted = await missingFromCopy(tx.db, [
+  const deleted = await missingStudents(tx.db, [
     ...kept.flatMap((write) => [...studentsOf(write), ...namedIn(write)]),
     ...drafts.flatMap((draft) => editedIn(draft) ?? studentsIn(draft.value)),
   ]);

@@ -3,8 +3,18 @@ import { studentsOf } from './writeKinds.js';
 const BY_REASON_ALONE = ['not_in_backup', 'forbidden'];
 
 /** The write is about someone whom the server doesn't have, and it cannot register them. */
-export const lacksStudent = ({ kind, refusal }) =>
-  ['missing_students', 'id_taken'].includes(refusal.code) || (refusal.code === 'not_found' && kind === 'updateStudent');
+export const lacksStudent = ({ kind, refusal: { code }, isStudentMissing }) =>
+  isStudentMissing ||
+  ['missing_students', 'id_taken'].includes(code) ||
+  (code === 'not_found' && kind === 'updateStudent');
+
+/** A key under `review.why`. It is the refusal's code unless that is ambiguous. */
+const situationOf = (cause) => {
+  const { code } = cause.refusal;
+  if (lacksStudent(cause)) return cause.input.fullName ? 'edited_after_deletion' : 'student_deleted';
+  if (code === 'not_found') return 'course_deleted';
+  return code === 'updated_elsewhere' && cause.kind === 'deleteStudent' ? 'edited_before_deletion' : code;
+};
 
 const keyOf = (write, absentStudents) => {
   const { code } = write.refusal;
@@ -19,17 +29,20 @@ const keyOf = (write, absentStudents) => {
   return sessionDate ? `${code} ${courseId} ${sessionDate}` : write.id;
 };
 
-/** Gathers the held writes that one decision settles, as `{ id, cause, writes }`. The others wait on `cause`. */
+/** Gathers the held writes that one decision settles, as `{ id, situation, cause, writes }`. The others wait on `cause`. */
 export const casesOf = (held) => {
-  const unregistered = held.filter((write) => write.kind === 'createStudent' || lacksStudent(write));
-  const absentStudents = new Set(unregistered.flatMap(studentsOf));
+  const registrations = held.filter((write) => write.kind === 'createStudent');
+  const absentStudents = new Set([...registrations, ...held.filter(lacksStudent)].flatMap(studentsOf));
+  // What waits for a student joins the case of their registration, whatever holds that.
+  const registrationKeys = new Map(registrations.map((write) => [write.input.id, keyOf(write, absentStudents)]));
   const groups = new Map();
   for (const write of held) {
-    const key = keyOf(write, absentStudents);
+    const ownKey = keyOf(write, absentStudents);
+    const key = registrationKeys.get(ownKey) ?? ownKey;
     groups.set(key, [...(groups.get(key) ?? []), write]);
   }
   return [...groups.values()].map((writes) => {
     const cause = writes.find((write) => write.input.fullName) ?? writes[0];
-    return { id: cause.id, cause, writes };
+    return { id: cause.id, situation: situationOf(cause), cause, writes };
   });
 };

@@ -142,6 +142,23 @@ describe('after a restore', () => {
       await expectSameAsServer(field, phone);
     },
   );
+
+  test('an unsent mark waits with the registration that the backup lacks, and goes with it', async () => {
+    const { course } = field;
+    const [phone, restore] = [await field.phone(), await field.backUp()];
+    const id = await admitWalkIn(phone, course, await field.make.studentFields());
+    phone.network = 'down';
+    await takeAttendance(phone, course, { [id]: 'excused' }, { sessionDate: day(-1) });
+    await restore();
+    await phone.start(await field.signIn());
+    await phone.reconnect();
+    expect(casesOf(phone.held)).toMatchObject([{ situation: 'not_in_backup', writes: { length: 4 } }]);
+
+    await phone.retry(phone.heldIds());
+    await phone.sync();
+    expect(await phone.read('/students/:id', { id })).toMatchObject({ presentCount: 1, excusedCount: 1 });
+    await expectSameAsServer(field, phone);
+  });
 });
 
 describe('the local database', () => {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { runWrite } from '../../../../backend/services/writes/runWrite.js';
 import { asNewStudent, onDate, withFields } from '../review.js';
 import { casesOf } from '../reviewCases.js';
 import {
@@ -18,6 +17,13 @@ const field = fieldPerTest();
 
 const changeClerk = (change) =>
   field.site.db.updateTable('users').set(change).where('id', '=', field.sessions.clerk.user.id).execute();
+
+const mergeInto = async (kept, other) => {
+  const url = `/duplicates/${kept.id}/${other.id}`;
+  const { version, clashes } = await bodyOf(field.admin.get(url));
+  const choices = Object.fromEntries(clashes.map(({ key }) => [key, 'kept']));
+  await bodyOf(field.admin.post(`${url}/merge`, { version, choices }));
+};
 
 test('its course is archived: only that sheet waits, and it goes when the course is unarchived', async () => {
   const { awa, admin } = field;
@@ -83,6 +89,17 @@ test('a student is deleted: only their writes wait, and registering them again s
   expect(await field.marks()).toEqual({ [id]: 'present', [binta.id]: 'absent' });
 });
 
+test('a student is deleted: their marks in every course wait as one case that says so', async () => {
+  const { awa } = field;
+  const courses = [field.course, await field.make.course({ students: [awa] })];
+  const phone = await field.phone('down');
+  for (const course of courses) await takeAttendance(phone, course, { [awa.id]: 'present' });
+  await bodyOf(field.admin.delete(`/students/${awa.id}`));
+  await phone.reconnect();
+
+  expect(casesOf(phone.held)).toMatchObject([{ situation: 'student_deleted', writes: [{}, {}] }]);
+});
+
 test('a student is edited, then deleted: the deletion that was held for that edit is done', async () => {
   const phone = await field.phone('down');
   await phone.save('deleteStudent', field.awa);
@@ -125,11 +142,7 @@ test('a student is merged into another: their marks go to the record that was ke
   const { awa, binta } = field;
   const phone = await field.phone('down');
   await takeAttendance(phone, field.course, { [awa.id]: 'absent' });
-  await runWrite(field.site, null, async (tx) => {
-    await tx.remove('enrollments', { studentId: awa.id });
-    await tx.remove('students', { id: awa.id });
-    await tx.insert('merges', [{ id: awa.id, studentId: binta.id }]);
-  });
+  await mergeInto(binta, awa);
   phone.network = ({ method }) => (method === 'get' ? 'up' : 'serverError');
   await expect(phone.sync()).rejects.toMatchObject({ code: 'server_error' });
   expect(await phone.read('/students/:id', binta)).toMatchObject({ absentCount: 1 });
@@ -137,6 +150,20 @@ test('a student is merged into another: their marks go to the record that was ke
   await takeAttendance(phone, field.course, { [binta.id]: 'present' });
   await phone.reconnect();
   expect(phone.held).toEqual([]);
+  expect(await field.marks()).toEqual({ [binta.id]: 'present' });
+});
+
+test('a student is merged, then unenrolled: their mark waits for an enrollment, and goes with it', async () => {
+  const { awa, binta, course } = field;
+  const phone = await field.phone('down');
+  await takeAttendance(phone, course, { [awa.id]: 'present' });
+  await mergeInto(binta, awa);
+  await bodyOf(field.admin.delete(`/courses/${course.id}/enrollments/${binta.id}`));
+  await phone.reconnect();
+  expect(casesOf(phone.held)).toMatchObject([{ situation: 'not_enrolled' }]);
+
+  await phone.save('enrollStudents', { courseId: course.id, studentIds: [awa.id] });
+  await phone.retry(phone.heldIds());
   expect(await field.marks()).toEqual({ [binta.id]: 'present' });
 });
 
