@@ -4,9 +4,17 @@ import { fileURLToPath } from 'node:url';
 
 export const SANARA_COMMAND = fileURLToPath(new URL('../backend/scripts/sanara.js', import.meta.url));
 
+export const commandEnv = (settings) => ({
+  ...process.env,
+  HOST: '127.0.0.1',
+  PORT: '0',
+  DATABASE_URL: '',
+  ...settings,
+});
+
 /** Runs `sanara serve` on a free loopback port. Gives `{ url, pid, output(), stop(signal) }` once it answers. */
 export const startServerProcess = async (settings) => {
-  const env = { ...process.env, HOST: '127.0.0.1', PORT: '0', DATABASE_URL: '', ...settings };
+  const env = commandEnv(settings);
   const child = spawn(process.execPath, [SANARA_COMMAND, 'serve'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exited = once(child, 'exit');
   let output = '';

@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readdir, readFile, rm, stat, utimes, writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { insertRows } from '../../common/writes/writer.js';
 import { bodyOf } from '../../dev/apiClient.js';
 import { attachDocument, pdfOfSize } from '../../dev/sampleFiles.js';
 import { checkArchive, withArchive } from '../services/backups/readArchive.js';
@@ -15,25 +13,25 @@ import { documentPath } from '../services/fileStore.js';
 import { eventually } from './support/eventually.js';
 import { bytesOf, zipEntries } from './support/files.js';
 import {
+  addTombstones,
   backendOnDisk,
   backUp,
   contentsOf,
   emptyFolder,
+  filledBackend,
   refusal,
   restore,
   sanara,
   serverProcess,
   storedFiles,
 } from './support/operator.js';
-import { addSmallRegister } from './support/smallRegister.js';
 import { createTestDatabase } from './support/testDatabase.js';
 
 const scratchFolders = async (site) => (await readdir(site.dataDir)).filter((name) => name.includes('scratch'));
 const textOf = async (zip) => Buffer.concat((await zipEntries(zip)).map(({ bytes }) => bytes)).toString();
 
 test('the command writes a private archive while the server runs, and replaces a file only when told to', async () => {
-  const backend = await backendOnDisk();
-  await addSmallRegister(backend);
+  const backend = await filledBackend();
   const folder = await emptyFolder();
   const file = path.join(folder, 'register.zip');
   await writeFile(file, 'the only good copy');
@@ -59,8 +57,7 @@ test('a setting that leads to no register gives no archive', async () => {
 });
 
 test('an archive holds the moment when it began, whatever is replaced or deleted before it ends', async () => {
-  const backend = await backendOnDisk();
-  const { students } = await addSmallRegister(backend);
+  const { students, ...backend } = await filledBackend();
   for (const student of students) await bodyOf(attachDocument(backend.admin, student, 'certificate', pdfOfSize(3e6)));
   const before = await contentsOf(backend.site);
   const archive = Readable.from(archiveChunks(backend.site));
@@ -78,8 +75,7 @@ test('an archive holds the moment when it began, whatever is replaced or deleted
 });
 
 test('archives begun while documents are replaced without pause lack no file', async () => {
-  const backend = await backendOnDisk();
-  const { students } = await addSmallRegister(backend);
+  const { students, ...backend } = await filledBackend();
   let replacing = true;
   const clerks = students.map(async (student) => {
     while (replacing) await bodyOf(attachDocument(backend.clerk, student, 'undertaking'));
@@ -98,8 +94,7 @@ test('archives begun while documents are replaced without pause lack no file', a
 });
 
 test('a file that was already lost is counted, and the rest is still backed up', async () => {
-  const backend = await backendOnDisk();
-  await addSmallRegister(backend);
+  const backend = await filledBackend();
   await rm(documentPath(backend.site, (await storedFiles(backend.site))[0]));
   const { stdout } = await sanara(backend.settings, 'restore', await backUp(backend.site), '--force');
   expect(stdout).toContain('already lost: 1');
@@ -136,9 +131,8 @@ describe('the download', () => {
   });
 
   test('restores, and holds neither the token secret, nor a live sign-in, nor the mail password', async () => {
-    const backend = await backendOnDisk({ sqliteFile: ':memory:' });
+    const backend = await filledBackend({ sqliteFile: ':memory:' });
     const { admin, site } = backend;
-    await addSmallRegister(backend);
     const mail = { host: '127.0.0.1', port: 25, username: 'office', password: 'mail-secret', sender: 'a@sanara.test' };
     await bodyOf(admin.put('/settings/email', mail));
     const zip = await bytesOf(admin.get('/backups/archive.zip'));
@@ -172,8 +166,7 @@ describe('the download', () => {
 
   test('has let go of the site by the time it is abandoned in the middle of a table', async () => {
     const { site } = await backendOnDisk();
-    const rows = Array.from({ length: 20_000 }, (_, stamp) => ({ stamp, entity: 'students', rowKey: randomUUID() }));
-    await site.db.transaction().execute((db) => insertRows(db, 'tombstones', rows));
+    await addTombstones(site, 20_000);
     for await (const chunk of archiveChunks(site)) if (chunk.includes('records/tombstones/2')) break;
     expect(await scratchFolders(site)).toEqual([]);
   });

@@ -3,6 +3,7 @@ import { endedCourse } from '../../dev/endedCourse.js';
 import { day } from '../../dev/records.js';
 import { backendPerFile } from './support/backend.js';
 import { bytesOf, pdfPages } from './support/files.js';
+import { tableText } from './support/tableText.js';
 
 const api = backendPerFile();
 const ISSUER = {
@@ -132,7 +133,7 @@ describe('a certificate', () => {
     await revoke(code);
     await bodyOf(api.clerk.delete(`/students/${student.id}`));
     expect((await verify(code)).status).toBe(404);
-    expect(JSON.stringify(await api.site.db.selectFrom('history').selectAll().execute())).not.toContain('Zeinabou');
+    expect(await tableText(api, ['history'])).not.toContain('Zeinabou');
   });
 });
 

@@ -1,10 +1,11 @@
 import { readdir } from 'node:fs/promises';
-import { findRows } from '../../common/queries/rows.js';
 import { bodyOf } from '../../dev/apiClient.js';
 import { day } from '../../dev/records.js';
+import { attachDocument } from '../../dev/sampleFiles.js';
 import { documentsDir } from '../services/fileStore.js';
 import { backendPerTest } from './support/backend.js';
 import { bytesOf } from './support/files.js';
+import { tableText } from './support/tableText.js';
 
 const api = backendPerTest();
 let kept, other;
@@ -14,8 +15,7 @@ const pair = () => `/duplicates/${kept.id}/${other.id}`;
 const merge = async (choices, path = pair()) =>
   api.admin.post(`${path}/merge`, { version: (await read(path)).version, choices });
 const pdf = (text) => Buffer.from(`%PDF-1.4\n${text}\n%%EOF`);
-const upload = ({ id }, kind, text) =>
-  bodyOf(api.clerk.post(`/students/${id}/documents/${kind}`).attach('file', pdf(text), 'paper.pdf'));
+const upload = (student, kind, text) => bodyOf(attachDocument(api.clerk, student, kind, pdf(text)));
 
 beforeEach(async () => {
   kept = await api.make.student({ fullName: 'Mohamed Ould Ahmed', gender: 'male', birthDate: '1994' });
@@ -136,6 +136,6 @@ describe('a merge', () => {
     expect(JSON.stringify(await read(`/students/${kept.id}/history`))).toContain('Med Ahmed');
 
     await api.clerk.delete(`/students/${kept.id}`).expect(204);
-    expect(JSON.stringify(await findRows(api.site.db, 'history', {}))).not.toContain('Ahmed');
+    expect(await tableText(api, ['history'])).not.toContain('Ahmed');
   });
 });

@@ -13,16 +13,15 @@ import { openSite } from '../config/site.js';
 import { documentPath } from '../services/fileStore.js';
 import {
   atTheEnd,
-  backendOnDisk,
   backUp,
   contentsOf,
   digest,
   emptyFolder,
+  filledBackend,
   restore,
   serverProcess,
   storedFiles,
 } from './support/operator.js';
-import { addSmallRegister } from './support/smallRegister.js';
 import { createTestDatabase } from './support/testDatabase.js';
 
 const KILLS = Number(process.env.TEST_KILLS ?? 3);
@@ -88,8 +87,7 @@ test(
 
 describe('when SQLite has no room to grow', () => {
   const setUp = async () => {
-    const backend = await backendOnDisk({ databaseUrl: undefined, log: winston.createLogger({ silent: true }) });
-    await addSmallRegister(backend);
+    const backend = await filledBackend({ databaseUrl: undefined, log: winston.createLogger({ silent: true }) });
     return { ...backend, limitPages: (pages) => sql.raw(`pragma max_page_count = ${pages}`).execute(backend.site.db) };
   };
 

@@ -1,5 +1,3 @@
-import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
 import { apiClient, bodyOf } from '../../dev/apiClient.js';
 import { TEST_USERS } from '../../dev/logins.js';
 import { addTestUser } from '../../dev/standIn.js';
@@ -7,6 +5,7 @@ import { openSite } from '../config/site.js';
 import { setupLink } from '../services/accounts/setup.js';
 import { logIn, outcomeOf } from './support/accounts.js';
 import { backendPerTest } from './support/backend.js';
+import { sanara, settingsOf } from './support/operator.js';
 
 // On disk, so that a second process can open the same site.
 const backend = backendPerTest({ users: {}, sqliteFile: undefined });
@@ -58,14 +57,12 @@ describe('the set-up link', () => {
 });
 
 describe('sanara admin', () => {
-  const SANARA = fileURLToPath(new URL('../scripts/sanara.js', import.meta.url));
-  const run = (email, input) =>
-    new Promise((resolve) => {
-      const { dataDir, databaseUrl = '' } = backend.site.config;
-      const options = { cwd: dataDir, env: { SANARA_DATA: dataDir, DATABASE_URL: databaseUrl } };
-      const done = (error, stdout, stderr) => resolve({ exitCode: error?.code ?? 0, said: (stdout + stderr).trim() });
-      execFile(process.execPath, [SANARA, 'admin', email], options, done).stdin.end(input);
-    });
+  const run = async (email, input) => {
+    const running = sanara({ cwd: backend.site.dataDir, ...settingsOf(backend.site) }, 'admin', email);
+    running.child.stdin.end(input);
+    const { code, stdout, stderr } = await running;
+    return { exitCode: code, said: (stdout + stderr).trim() };
+  };
 
   test('creates an administrator from standard input while the server runs', async () => {
     const outcome = await run('Chief@sanara.test', `${CHIEF.password}\r\n`);

@@ -18,6 +18,7 @@ import {
   sendFile,
   workbookOf,
 } from './support/importFiles.js';
+import { tableText } from './support/tableText.js';
 
 const backend = backendPerTest();
 beforeEach(() => addLists(backend));
@@ -180,10 +181,7 @@ test('a repeated key gets the first answer, and nothing kept of an import holds 
   expect(await bodyOf(send(file).set('Idempotency-Key', 'once'))).toEqual(first);
 
   await backend.clerk.delete(`/students/${first.skipped[0].id}`).expect(204);
-  for (const table of ['imports', 'storedAnswers', 'history'])
-    expect(JSON.stringify(await backend.site.db.selectFrom(table).selectAll().execute())).not.toMatch(
-      /Awa|Demba|"4455/,
-    );
+  expect(await tableText(backend, ['imports', 'storedAnswers', 'history'])).not.toMatch(/Awa|Demba|"4455/);
 });
 
 describe('spreadsheets', () => {

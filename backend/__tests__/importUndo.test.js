@@ -1,5 +1,6 @@
 import { bodyOf } from '../../dev/apiClient.js';
 import { day } from '../../dev/records.js';
+import { attachDocument } from '../../dev/sampleFiles.js';
 import { backendPerTest } from './support/backend.js';
 import { addLists, clerkCalls, fileOf } from './support/importFiles.js';
 
@@ -18,9 +19,7 @@ test('undo removes what the import added, and keeps and lists those since change
   await bodyOf(clerk.put(`/students/${edited.id}`, { ...edited, phone: '22000001' }));
   await bodyOf(clerk.post(`/courses/${other.id}/enrollments`, { studentIds: [elsewhere.id] }));
   await make.session(course, day(), [marked], ['present']);
-  await bodyOf(
-    clerk.post(`/students/${signed.id}/documents/undertaking`).attach('file', Buffer.from('%PDF-1.7\n%%EOF'), 'a.pdf'),
-  );
+  await bodyOf(attachDocument(clerk, signed, 'undertaking'));
 
   expect(await bodyOf(clerk.delete(`/imports/${id}`))).toMatchObject({ removed: 1 });
   expect(await names()).toEqual(people.slice(0, -1));

@@ -3,8 +3,9 @@ import { bodyOf } from '../../dev/apiClient.js';
 import { TEST_PASSWORD, TEST_USERS } from '../../dev/logins.js';
 import { codeIn, startMailServer } from '../../dev/mailServer.js';
 import { createLogger } from '../config/logger.js';
-import { changeUser, contentsOf, logIn, outcomeOf } from './support/accounts.js';
+import { changeUser, logIn, outcomeOf } from './support/accounts.js';
 import { backendPerTest } from './support/backend.js';
+import { tableText } from './support/tableText.js';
 
 const logged = [];
 const log = createLogger('http').on('data', (entry) => logged.push(entry));
@@ -32,7 +33,7 @@ const mailedCode = async () => {
 describe('a forgotten password', () => {
   test('is replaced with a mailed code, which works once and ends every sign-in', async () => {
     const code = await mailedCode();
-    expect(await contentsOf(backend, ['recoveryCodes'])).not.toContain(code);
+    expect(await tableText(backend, ['recoveryCodes'])).not.toContain(code);
     await check(code.replace(/\d/g, (digit) => `${'٠١٢٣٤٥٦٧٨٩'[digit]} `)).expect(204);
     const outcomes = await Promise.all([recover(code), recover(code)].map(outcomeOf));
 
@@ -126,7 +127,7 @@ describe('mail settings', () => {
 
     expect(replies[0].body).toMatchObject({ host: '127.0.0.1', hasPassword: true });
     expect(replies.map(({ text }) => text).join()).not.toContain(mail.settings.password);
-    expect(await contentsOf(backend, ['history', 'storedAnswers', 'settings'])).not.toContain(mail.settings.password);
+    expect(await tableText(backend, ['history', 'storedAnswers', 'settings'])).not.toContain(mail.settings.password);
   });
 
   test('keep the saved password when it is left blank, and are tested on the administrator', async () => {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
@@ -7,13 +6,14 @@ import { insertRows } from '../../common/writes/writer.js';
 import { apiClient, bodyOf } from '../../dev/apiClient.js';
 import { TEST_USERS } from '../../dev/logins.js';
 import { closeDatabase, openDatabase } from '../config/database.js';
-import { OperatorError } from '../config/environment.js';
+import { OperatorError } from '../config/faults.js';
 import { migrate } from '../config/migrate.js';
 import { checkArchive, withArchive } from '../services/backups/readArchive.js';
 import { readServerState } from '../services/serverState.js';
 import { eventually } from './support/eventually.js';
 import { bytesOf, zipEntries } from './support/files.js';
 import {
+  addTombstones,
   atTheEnd,
   backendOnDisk,
   backUp,
@@ -30,11 +30,6 @@ import { createTestDatabase, MYSQL_SERVER } from './support/testDatabase.js';
 
 const ENGINES = { SQLite: { databaseUrl: undefined }, ...(MYSQL_SERVER && { MySQL: {} }) };
 const ENGINE_PAIRS = Object.keys(ENGINES).flatMap((from) => Object.keys(ENGINES).map((to) => [from, to]));
-
-const addTombstones = ({ db }, length) => {
-  const rows = Array.from({ length }, () => ({ stamp: 1, entity: 'students', rowKey: randomUUID() }));
-  return db.transaction().execute((trx) => insertRows(trx, 'tombstones', rows));
-};
 
 /** A well-formed copy of an archive in which `change(text)` has rewritten one entry, or dropped it. */
 const altered = async (file, start, change) => {

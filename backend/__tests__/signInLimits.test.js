@@ -1,7 +1,8 @@
 import { TEST_PASSWORD, TEST_USERS } from '../../dev/logins.js';
 import { startServer } from '../server.js';
-import { contentsOf, logIn } from './support/accounts.js';
+import { logIn } from './support/accounts.js';
 import { backendPerTest } from './support/backend.js';
+import { tableText } from './support/tableText.js';
 
 const backend = backendPerTest();
 const { clerk, viewer } = TEST_USERS;
@@ -26,7 +27,7 @@ test('ten wrong passwords stop that account at that address for a while, however
   const refused = await logIn(backend, clerk).set(OFFICE).expect(429);
   expect(refused.body.code).toBe('too_many_requests');
   expect(Number(refused.headers['retry-after'])).toBeGreaterThan(800);
-  expect(await contentsOf(backend, ['requestCounts'])).not.toMatch(/clerk|192\.0/);
+  expect(await tableText(backend, ['requestCounts'])).not.toMatch(/clerk|192\.0/);
 
   await backend.site.db
     .updateTable('requestCounts')

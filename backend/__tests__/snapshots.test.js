@@ -8,14 +8,21 @@ import { readBackupStatus, startDueSnapshot, takeNightlySnapshot } from '../serv
 import { takeSnapshotLock } from '../services/backups/snapshotLock.js';
 import { documentsDir } from '../services/fileStore.js';
 import { eventually } from './support/eventually.js';
-import { atTheEnd, backendOnDisk, contentsOf, emptyFolder, restore, sanara } from './support/operator.js';
-import { addSmallRegister } from './support/smallRegister.js';
+import {
+  atTheEnd,
+  backendOnDisk,
+  contentsOf,
+  emptyFolder,
+  filledBackend,
+  restore,
+  sanara,
+} from './support/operator.js';
 
 const log = winston.createLogger({ silent: true });
 const march = (day, time = '03:00') => Date.parse(`2026-03-0${day}T${time}Z`);
 
 const setUp = async (options) => {
-  const backend = await backendOnDisk({ log, ...options });
+  const backend = await filledBackend({ log, ...options });
   const { site } = backend;
   const { snapshotDir } = site.config;
   const filesIn = async (pattern) =>
@@ -25,7 +32,6 @@ const setUp = async (options) => {
       .map((name) => path.join(snapshotDir, name));
   return {
     ...backend,
-    ...(await addSmallRegister(backend)),
     statusAfter: (now) => takeNightlySnapshot(site, { now }).then(() => readBackupStatus(site, now)),
     snapshotFiles: () => filesIn(/^sanara-/),
     pooledFiles: () => filesIn(/^documents-\w+[/\\]/),

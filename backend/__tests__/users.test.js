@@ -3,8 +3,9 @@ import { apiClient, bodyOf } from '../../dev/apiClient.js';
 import { TEST_PASSWORD, TEST_USERS } from '../../dev/logins.js';
 import { addTestUser } from '../../dev/standIn.js';
 import { countAdministrators } from '../services/accounts/userQueries.js';
-import { changeUser, contentsOf, logIn, outcomeOf, signedInAs } from './support/accounts.js';
+import { changeUser, logIn, outcomeOf, signedInAs } from './support/accounts.js';
 import { backendPerTest } from './support/backend.js';
+import { tableText } from './support/tableText.js';
 
 const backend = backendPerTest();
 const AISSATA = { email: 'aissata@sanara.test', name: 'Aïssata Kane', role: 'clerk', password: 'first-password' };
@@ -31,7 +32,7 @@ test('neither a password nor its hash reaches a reply, the history or a stored a
   const replies = [created, reset, await backend.admin.get('/users'), await backend.admin.get('/changes')];
   await backend.admin.delete(`/users/${created.body.id}`).expect(204);
 
-  const seen = replies.map(({ text }) => text).join() + (await contentsOf(backend, ['history', 'storedAnswers']));
+  const seen = replies.map(({ text }) => text).join() + (await tableText(backend, ['history', 'storedAnswers']));
   expect(seen).toContain(AISSATA.email);
   expect(seen).not.toMatch(/first-password|\$2b\$/);
 });

@@ -7,9 +7,11 @@ import { createItem } from '../services/referenceService.js';
 import { editStudent, eraseStudent, registerStudent } from '../services/studentService.js';
 import { answerWrite, runWrite } from '../services/writes/runWrite.js';
 import { backendPerTest } from './support/backend.js';
+import { tableText } from './support/tableText.js';
 
 const api = backendPerTest();
 const keyed = (request, key) => request.set('Idempotency-Key', key);
+const filed = () => tableText(api, ['history', 'storedAnswers']);
 
 describe('an Idempotency-Key', () => {
   it('applies simultaneous repeats once, and gives each the first answer and stamp', async () => {
@@ -63,8 +65,6 @@ it('keeps the writes that share a commit apart: each has its stamp, and a fault 
 
 describe('writes that share a commit', () => {
   const send = (writeKey, work) => answerWrite(api.site, { user: api.sessions.clerk.user, writeKey }, work);
-  const filed = async () =>
-    JSON.stringify([await findRows(api.site.db, 'history', {}), await findRows(api.site.db, 'storedAnswers', {})]);
 
   it('undo a refusal that comes after a change, and keep its answer and their own work', async () => {
     const add = (name) => (tx) => createItem(tx, 'specialties', { name });
@@ -136,10 +136,6 @@ it('erases a deleted student from history and stored answers', async () => {
   await keyed(api.clerk.put(`/students/${student.id}`, { ...student, updatedAt: 'stale' }), 'conflict').expect(409);
   await api.clerk.delete(`/students/${student.id}`).expect(204);
 
-  const kept = JSON.stringify([
-    await findRows(api.site.db, 'history', {}),
-    await findRows(api.site.db, 'storedAnswers', {}),
-  ]);
-  expect(kept).not.toMatch(/Forgotten|NNI5551234|1994-03-25/);
+  expect(await filed()).not.toMatch(/Forgotten|NNI5551234|1994-03-25/);
   expect((await keyed(api.clerk.post('/students', fields), 'create').expect(201)).body).toEqual({ id: student.id });
 });

@@ -1,9 +1,7 @@
 import { isIP } from 'node:net';
 import path from 'node:path';
 import envPaths from 'env-paths';
-
-/** A fault that whoever runs the server can put right. Its message is one plain sentence, shown without a stack. */
-export class OperatorError extends Error {}
+import { OperatorError } from './faults.js';
 
 const LOG_LEVELS = ['error', 'warn', 'info', 'http'];
 const ADDRESS_BITS = { 4: 32, 6: 128 };

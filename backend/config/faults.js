@@ -1,4 +1,5 @@
-import { OperatorError } from './environment.js';
+/** A fault that whoever runs the server can put right. Its message is one plain sentence, shown without a stack. */
+export class OperatorError extends Error {}
 
 // SQLite reports a full disk as an I/O error when it is its shared-memory file that cannot grow.
 export const DISK_FULL = [

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql } from 'kysely';
-import { OperatorError } from './environment.js';
+import { OperatorError } from './faults.js';
 
 const FOLDER = new URL('../migrations/', import.meta.url);
 

@@ -1,9 +1,10 @@
 import { getItemOf, getReference, listItemsOf } from '../../common/queries/reference.js';
 import * as items from '../services/referenceService.js';
+import { addTrainingFields } from '../services/trainingFields.js';
 import { reading, writing } from './answers.js';
 
 export const all = reading(getReference);
-export const addTrainingFields = writing(201, items.addTrainingFields);
+export const trainingFields = writing(201, addTrainingFields);
 
 export const list = (table) => reading(listItemsOf(table));
 export const show = (table) => reading(getItemOf(table));

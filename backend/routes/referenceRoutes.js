@@ -4,7 +4,7 @@ import { del, get, post, put } from './route.js';
 
 export default [
   get('/reference', 'read', items.all),
-  post('/specialties/training-fields', 'administer', items.addTrainingFields),
+  post('/specialties/training-fields', 'administer', items.trainingFields),
   ...REFERENCE_TABLES.flatMap((table) => [
     get(`/${table}`, 'read', items.list(table)),
     post(`/${table}`, 'administer', items.create(table)),

@@ -3,6 +3,7 @@ import { mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describeForLog } from '../config/logger.js';
 import { digestOf } from './accounts/digest.js';
+import { flushFolder, unlessGone } from './disk.js';
 
 // Far longer than a write can wait for its turn, so a younger file may still get its record from another backend.
 const SWEEP_AFTER_MS = 60 * 60 * 1000;
@@ -21,10 +22,6 @@ const markPath = (site, fileKey) => documentPath(site, fileKey) + markEnding(sit
 export const recordedFileKeys = async (db) =>
   (await db.selectFrom('documents').select('fileKey').execute()).map(({ fileKey }) => fileKey);
 
-export const unlessGone = (error) => {
-  if (error.code !== 'ENOENT') throw error;
-};
-
 export const markLoose = async (site, fileKeys) => {
   for (const fileKey of fileKeys) await writeFile(markPath(site, fileKey), '', { mode: 0o600 }).catch(unlessGone);
 };
@@ -37,13 +34,6 @@ export const settleFile = async (site, fileKey, { isRecorded }) => {
   } catch (error) {
     site.log.error('file not removed', describeForLog(error));
   }
-};
-
-// A new name survives a power cut only once its folder is flushed too. Windows cannot flush a folder.
-export const flushFolder = async (folder) => {
-  if (process.platform === 'win32') return;
-  const handle = await open(folder);
-  await handle.sync().finally(() => handle.close());
 };
 
 /** Gives the key of a new file that is safely on disk, and loose until it is settled. */

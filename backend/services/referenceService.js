@@ -8,18 +8,6 @@ import { searchKey, uniqueKey } from '../../common/rules/text.js';
 import { requireExisting, requireVillage } from '../../common/writes/checks.js';
 import { claimId } from './writes/tombstones.js';
 
-const TRAINING_FIELDS = [
-  ['Inland fishing techniques', 'Techniques de pêche continentale', 'تقنيات الصيد القاري'],
-  ['Fish farming', 'Pisciculture', 'الاستزراع السمكي'],
-  ['Fish processing', 'Transformation du poisson', 'تحويل الأسماك'],
-  [
-    'Cooperative management and administration',
-    'Gestion et administration des coopératives',
-    'تسيير التعاونيات وإدارتها',
-  ],
-  ['Responsible fishing', 'Pêche responsable', 'الصيد المسؤول'],
-];
-
 const rowsNaming = (table, column) => (db, id) => db.selectFrom(table).where(matching({ [column]: id }));
 const rowsListing = (table, column) => (db, id) => db.selectFrom(table).where(contains(column, id));
 
@@ -97,16 +85,4 @@ export const deleteItem = async (tx, table, id) => {
   for (const usesOf of LISTS[table].uses) uses += await countOf(usesOf(tx.db, id));
   requireUnused(uses);
   await tx.remove(table, { id });
-};
-
-/** Adds those of the programme's five training fields that the list lacks under any of their names. */
-export const addTrainingFields = async (tx) => {
-  const known = new Set((await findRows(tx.db, 'specialties', {})).flatMap(allNames).map(uniqueKey));
-  const items = [];
-  for (const [nameEn, nameFr, nameAr] of TRAINING_FIELDS.filter(
-    (names) => !names.some((name) => known.has(uniqueKey(name))),
-  )) {
-    items.push(await createItem(tx, 'specialties', { name: nameEn, nameEn, nameFr, nameAr }));
-  }
-  return { items };
 };

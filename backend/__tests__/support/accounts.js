@@ -27,7 +27,3 @@ export const changeUser = async ({ admin, sessions }, role, changes) => {
   const path = `/users/${sessions[role].user.id}`;
   return admin.put(path, { ...(await bodyOf(admin.get(path))), ...changes });
 };
-
-/** Everything in the tables, as one text to search for what must not be there. */
-export const contentsOf = async ({ site }, tables) =>
-  JSON.stringify(await Promise.all(tables.map((table) => site.db.selectFrom(table).selectAll().execute())));

@@ -1,11 +1,12 @@
 import { execFile } from 'node:child_process';
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { insertRows } from '../../../common/writes/writer.js';
 import { apiClient, bodyOf } from '../../../dev/apiClient.js';
 import { TEST_PASSWORD, TEST_USERS } from '../../../dev/logins.js';
-import { SANARA_COMMAND, startServerProcess } from '../../../dev/serverProcess.js';
+import { commandEnv, SANARA_COMMAND, startServerProcess } from '../../../dev/serverProcess.js';
 import { checkArchive, withArchive } from '../../services/backups/readArchive.js';
 import { restoreArchive } from '../../services/backups/restore.js';
 import { describeTables } from '../../services/backups/tables.js';
@@ -29,17 +30,24 @@ export const emptyFolder = async () => {
   return folder;
 };
 
+export const settingsOf = ({ config }) => ({ SANARA_DATA: config.dataDir, DATABASE_URL: config.databaseUrl ?? '' });
+
 /** A backend whose database other processes can open too, with the `settings` that lead them there. */
 export const backendOnDisk = async (options) => {
   const backend = await startBackend({ sqliteFile: undefined, logLevel: 'warn', ...options });
   atTheEnd(backend.stop);
-  const { dataDir, databaseUrl = '' } = backend.site.config;
-  return { ...backend, settings: { SANARA_DATA: dataDir, DATABASE_URL: databaseUrl } };
+  return { ...backend, settings: settingsOf(backend.site) };
 };
 
 export const filledBackend = async (options) => {
   const backend = await backendOnDisk(options);
   return { ...backend, ...(await addSmallRegister(backend)) };
+};
+
+/** The quickest way to a large archive. */
+export const addTombstones = ({ db }, length) => {
+  const rows = Array.from({ length }, () => ({ stamp: 1, entity: 'students', rowKey: randomUUID() }));
+  return db.transaction().execute((trx) => insertRows(trx, 'tombstones', rows));
 };
 
 export const serverProcess = async (settings) => {
@@ -50,7 +58,7 @@ export const serverProcess = async (settings) => {
 
 /** Runs the command to its end, and gives `{ code, stdout, stderr }`. The promise has the process as `child`. */
 export const sanara = ({ cwd, ...settings }, ...args) => {
-  const env = { ...process.env, HOST: '127.0.0.1', PORT: '0', DATABASE_URL: '', ...settings };
+  const env = commandEnv(settings);
   let child;
   const ended = new Promise((resolve) => {
     child = execFile(

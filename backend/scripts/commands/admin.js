@@ -2,7 +2,7 @@ import { text } from 'node:stream/consumers';
 import askPassword from '@inquirer/password';
 import { newUserSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
-import { OperatorError } from '../../config/environment.js';
+import { OperatorError } from '../../config/faults.js';
 import { openSite } from '../../config/site.js';
 import { hashPassword } from '../../services/accounts/passwords.js';
 import { ensureAdministrator } from '../../services/accounts/userService.js';

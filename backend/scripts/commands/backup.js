@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { closeDatabase, openDatabase, sqliteFileOf } from '../../config/database.js';
-import { OperatorError } from '../../config/environment.js';
+import { OperatorError } from '../../config/faults.js';
 import { appliedMigrations } from '../../config/migrate.js';
 import { withArchive } from '../../services/backups/readArchive.js';
 import { archiveChunks } from '../../services/backups/writeArchive.js';

@@ -1,6 +1,4 @@
-import jwt from 'jsonwebtoken';
 import { sql } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import { signInSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
 import { Refusal } from '../../../common/rules/refusal.js';
@@ -9,33 +7,12 @@ import { readServerState } from '../serverState.js';
 import { runWrite } from '../writes/runWrite.js';
 import { isLive, pruneDeadRows } from './lifetimes.js';
 import { isPasswordOf } from './passwords.js';
+import { signInIdOf, tokenFor, unverifiedSignInIdOf } from './tokens.js';
 import { findActiveUser, presentUser } from './userQueries.js';
 
 // A sign-in that is over keeps its row, since its device may still hold the register and be reported lost.
 
 const TOUCH_EVERY_MS = 60 * 1000;
-
-/** A token only names its row. */
-const tokenFor = (site, signInId) => jwt.sign({}, site.tokenKey, { jwtid: signInId });
-
-const idIn = (readClaims) => {
-  try {
-    return String(readClaims().jti);
-  } catch {
-    return null;
-  }
-};
-
-// A token carries no expiry, so its signature need be checked only once.
-const verifiedTokens = new LRUCache({ max: 1000 });
-
-const signInIdOf = ({ tokenKey }, token) => {
-  const known = verifiedTokens.get(token);
-  if (known?.tokenKey === tokenKey) return known.id;
-  const id = idIn(() => jwt.verify(token, tokenKey, { algorithms: ['HS256'] }));
-  if (id) verifiedTokens.set(token, { tokenKey, id });
-  return id;
-};
 
 export const signOut = ({ db }, signInId) =>
   db.deleteFrom('signIns').where('id', '=', signInId).where('revokedAt', 'is', null).execute();
@@ -121,9 +98,6 @@ export const readSignIn = async (site, token) => {
   const id = signInIdOf(site, token);
   if (id) return readSignInById(site, id);
   // A restore on a new machine changes the key. Older tokens then open nothing, but may still hear that they are revoked.
-  await readSignInById(
-    site,
-    idIn(() => jwt.decode(token)),
-  );
+  await readSignInById(site, unverifiedSignInIdOf(token));
   throw new Refusal(401, 'signed_out');
 };

@@ -1,9 +1,10 @@
 import { link } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
-import { documentPath, recordedFileKeys, unlessGone } from '../fileStore.js';
+import { removeFolder, unlessGone } from '../disk.js';
+import { documentPath, recordedFileKeys } from '../fileStore.js';
 import { readServerState } from '../serverState.js';
-import { makeScratchFolder, removeFolder } from './scratch.js';
+import { makeScratchFolder } from './scratch.js';
 
 /** Runs `work(db, serverState)` in a transaction that every write, on any backend, must wait for. */
 export const betweenWrites = (site, work) =>

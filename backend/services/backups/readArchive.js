@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import yauzl from 'yauzl';
-import { OperatorError } from '../../config/environment.js';
+import { OperatorError } from '../../config/faults.js';
 import { knownMigrations } from '../../config/migrate.js';
-import { unlessGone } from '../fileStore.js';
+import { unlessGone } from '../disk.js';
 import { poolFolder } from './documentPool.js';
 import { CHECKSUMS, DOCUMENTS, FORMAT, HEADER, newChecksum, recordsFolder } from './format.js';
 

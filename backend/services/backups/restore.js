@@ -2,14 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { access } from 'node:fs/promises';
 import { insertRows } from '../../../common/writes/writer.js';
 import { closeDatabase, openDatabase } from '../../config/database.js';
-import { OperatorError } from '../../config/environment.js';
+import { OperatorError } from '../../config/faults.js';
 import { knownMigrations, migrate } from '../../config/migrate.js';
+import { removeFolder } from '../disk.js';
 import { documentPath, markLoose, recordedFileKeys, settleByRecords, storeFile } from '../fileStore.js';
 import { readServerState } from '../serverState.js';
 import { recordHistory } from '../writes/history.js';
 import { betweenWrites } from './freeze.js';
 import { fileKeysOf } from './readArchive.js';
-import { makeScratchFolder, removeFolder } from './scratch.js';
+import { makeScratchFolder } from './scratch.js';
 import { describeTables, readBatches } from './tables.js';
 
 // These two are merged, not replaced. With its secret and its sign-ins, a site can still tell a device that it is lost.

@@ -1,13 +1,11 @@
-import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
+import { mkdtemp, readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { unlessGone } from '../fileStore.js';
+import { removeFolder, unlessGone } from '../disk.js';
 
 // Longer than any backup or restore, which another process may be running.
 const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
 
 const PREFIX = 'sanara-scratch-';
-
-export const removeFolder = (folder) => rm(folder, { recursive: true, force: true });
 
 /** A new folder on the same disk as the documents. */
 export const makeScratchFolder = (site) => mkdtemp(path.join(site.dataDir, PREFIX));

@@ -1,6 +1,6 @@
 import { readdir, rm, statfs } from 'node:fs/promises';
 import path from 'node:path';
-import { unlessGone } from '../fileStore.js';
+import { unlessGone } from '../disk.js';
 import { readServerState } from '../serverState.js';
 import { openPool, poolFolder, prunePool, siteMark } from './documentPool.js';
 import { DOCUMENTS } from './format.js';

@@ -3,7 +3,7 @@ import { importFieldLabel } from '../../../common/rules/imports.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { refreshStatistics } from '../../config/database.js';
 import { describeForLog } from '../../config/logger.js';
-import { likelyAmongRows } from '../duplicates/likelyPairs.js';
+import { likelyAmongRows } from './likelyRows.js';
 import { recordImport } from './pastImports.js';
 import { savePlaces, settlePlaces } from './placeImport.js';
 import { planImport } from './planImport.js';
