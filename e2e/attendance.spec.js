@@ -2,9 +2,9 @@ import { formatter } from '../common/locales/format.js';
 import { bodyOf } from '../dev/apiClient.js';
 import { day } from '../dev/records.js';
 import { button } from './support/controls.js';
-import { openCourse } from './support/coursePages.js';
+import { markOf, openCourse } from './support/coursePages.js';
 import { expect, test } from './support/fixtures.js';
-import { markOf } from './support/offline.js';
+import { typedDay } from './support/forms.js';
 
 const format = formatter('en');
 
@@ -93,12 +93,12 @@ test('a date in the future or outside the course is refused, and so is a blank s
   expect(await storedMarks(backend, course)).toEqual({});
 
   await button(page, /^Session date/).click();
-  const type = (date) => page.getByLabel('Another date').fill(date.split('-').reverse().join('/'));
-  await type(day(1));
+  const typeDay = (offset) => page.getByLabel('Another date').fill(typedDay(offset));
+  await typeDay(1);
   await expect(page.getByText('Attendance cannot be taken for a future date')).toBeVisible();
-  await type(day(-21));
+  await typeDay(-21);
   await expect(page.getByText('The date must be within the course’s dates')).toBeVisible();
-  await type(day(-20));
+  await typeDay(-20);
   await expect(button(page, `Session date: ${format.date(day(-20))}`)).toBeVisible();
 });
 

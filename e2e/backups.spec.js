@@ -1,4 +1,5 @@
 import { checkArchive, withArchive } from '../backend/services/backups/readArchive.js';
+import { downloadBy } from './support/files.js';
 import { expect, signIn, test } from './support/fixtures.js';
 
 test('an administrator sees why a snapshot failed, takes it again, and downloads a whole archive', async ({
@@ -18,9 +19,8 @@ test('an administrator sees why a snapshot failed, takes it again, and downloads
   await expect(page.getByText('Last taken just now')).toBeVisible();
   await expect(page.getByText('2 students · 0 documents')).toBeVisible();
 
-  const downloading = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Download a full backup' }).click();
-  await withArchive(await (await downloading).path(), async (archive) => {
+  const download = await downloadBy(page, () => page.getByRole('button', { name: 'Download a full backup' }).click());
+  await withArchive(await download.path(), async (archive) => {
     await checkArchive(archive);
     expect(archive.header.tables.students.rows).toBe(2);
   });

@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { readFile } from 'node:fs/promises';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { pdfPages } from '../backend/__tests__/support/files.js';
@@ -7,17 +6,18 @@ import { bodyOf } from '../dev/apiClient.js';
 import { endedCourse } from '../dev/endedCourse.js';
 import { greyPng } from '../dev/sampleFiles.js';
 import { day } from '../dev/records.js';
-import { downloadBy, pickFileBy } from './support/files.js';
+import { bytesFrom, pickFileBy } from './support/files.js';
 import { expect, signIn, test } from './support/fixtures.js';
 import { getReadyForField } from './support/offline.js';
 
 const button = (page, name) => page.getByRole('button', { name }).last();
 
-const fileFrom = async (control) => (await downloadBy(control.page(), () => control.click())).path();
-
 /** What a phone would read from the first page. Needs pdftoppm, from Poppler. */
-const scanQr = (pdfPath) => {
-  const picture = execFileSync('pdftoppm', ['-png', '-r', '150', '-singlefile', pdfPath], { maxBuffer: Infinity });
+const scanQr = (pdf) => {
+  const picture = execFileSync('pdftoppm', ['-png', '-r', '150', '-singlefile', '-'], {
+    input: pdf,
+    maxBuffer: Infinity,
+  });
   const { data, width, height } = PNG.sync.read(picture);
   return jsQR(data, width, height).data;
 };
@@ -29,7 +29,7 @@ test('the QR on a printed certificate opens its page, which follows a revocation
   await button(page, 'Issue certificates').click();
   await page.getByLabel('Public address').fill(backend.url);
   await button(page, 'Continue').click();
-  const address = scanQr(await fileFrom(button(page, 'Issue and download')));
+  const address = scanQr(await bytesFrom(button(page, 'Issue and download')));
 
   const phone = await page.context().newPage();
   await phone.goto(address);
@@ -108,6 +108,6 @@ test('an administrator’s own text is printed on a student’s undertaking', as
   await page.goto(`/courses/${course.id}`);
   await button(page, 'Paper for the field').click();
   await button(page, 'One student’s undertaking').click();
-  const file = await fileFrom(page.getByRole('radio', { name: 'Binta Ba' }));
-  expect(await pdfPages(await readFile(file))).toEqual([expect.stringContaining('Promised by Binta Ba')]);
+  const file = await bytesFrom(page.getByRole('radio', { name: 'Binta Ba' }));
+  expect(await pdfPages(file)).toEqual([expect.stringContaining('Promised by Binta Ba')]);
 });

@@ -1,8 +1,10 @@
 import { bodyOf } from '../dev/apiClient.js';
 import { day } from '../dev/records.js';
+import { press } from './support/controls.js';
+import { markOf } from './support/coursePages.js';
 import { expect, signIn, test } from './support/fixtures.js';
 import { faultsOf } from './support/inspection.js';
-import { getReadyForField, markOf, press } from './support/offline.js';
+import { getReadyForField } from './support/offline.js';
 
 test('a clerk with no connection is warned of a likely match, and can look at it', async ({
   page,

@@ -1,15 +1,13 @@
-import { readFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
 import { sheetsOf } from '../backend/__tests__/support/files.js';
 import { addLists, HEADINGS, line } from '../backend/__tests__/support/importFiles.js';
 import { bodyOf } from '../dev/apiClient.js';
+import { bytesFrom, pickFileBy } from './support/files.js';
 import { DESK, expect, signIn, test } from './support/fixtures.js';
+import { faultsOf } from './support/inspection.js';
 
-const choose = async (page, name, content) => {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByTestId('choose-file').click();
+const chooseFile = (page, name, content) => {
   const buffer = Buffer.isBuffer(content) ? content : Buffer.from(content.join('\n'));
-  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer });
+  return pickFileBy(page, () => page.getByTestId('choose-file').click(), { name, mimeType: 'text/csv', buffer });
 };
 
 const press = (page, name) => page.getByRole('button', { name }).click();
@@ -22,10 +20,10 @@ test('a clean file of places takes two taps, and can be undone later from the pa
   await page.setViewportSize(DESK);
   await signIn(page, backend, 'admin');
   await page.goto('/import/places');
-  await choose(page, 'old.xls', Buffer.from('d0cf11e0a1b11ae10000', 'hex'));
+  await chooseFile(page, 'old.xls', Buffer.from('d0cf11e0a1b11ae10000', 'hex'));
   await expect(page.getByText('save it as .xlsx')).toBeVisible();
 
-  await choose(page, 'places.csv', ['Wilaya,Moughataa,Commune,Village', 'Trarza,Rosso,Jidr,Garak']);
+  await chooseFile(page, 'places.csv', ['Wilaya,Moughataa,Commune,Village', 'Trarza,Rosso,Jidr,Garak']);
   await press(page, 'Import 4 places');
   await expect(page.getByRole('heading', { name: '4 places added' })).toBeVisible();
   expect(await totalOf(backend, '/regions')).toBe(4);
@@ -46,7 +44,7 @@ test('a clerk settles a column, a default and a village, enrolls everyone and do
   const course = await backend.make.course({ title: 'Smoking fish' });
   await signIn(page, backend, 'clerk');
   await page.goto('/import/students');
-  await choose(page, 'list.csv', [
+  await chooseFile(page, 'list.csv', [
     'Personne;Sexe;Né(e) le;Village',
     'Awa Sy;F;1990;Médina',
     'Hawa Kane;F;1991;Médina',
@@ -65,17 +63,14 @@ test('a clerk settles a column, a default and a village, enrolls everyone and do
   await press(page, 'Enroll everyone in a course');
   await page.getByRole('radio', { name: 'Smoking fish' }).click();
   await expect(page.getByText('Enrollments: 2')).toBeVisible();
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  expect(await faultsOf(page)).toEqual([]);
 
   await press(page, 'Import 2 students');
   await expect(page.getByRole('heading', { name: '2 students added' })).toBeVisible();
   await expect(page.getByText('Demba Sow')).toBeVisible();
   expect(await totalOf(backend, '/students', { courseId: course.id })).toBe(2);
 
-  const download = page.waitForEvent('download');
-  await press(page, 'Download the rows to fix');
-  const sheets = await sheetsOf(await readFile(await (await download).path()));
+  const sheets = await sheetsOf(await bytesFrom(page.getByRole('button', { name: 'Download the rows to fix' })));
   expect(sheets['Rows to fix'].map(([name]) => name)).toEqual(['Personne', 'Demba Sow']);
 });
 
@@ -86,7 +81,7 @@ test('a preview that could not be brought up to date cannot be imported, and kee
   await addLists(backend);
   await signIn(page, backend, 'clerk');
   await page.goto('/import/students');
-  await choose(page, 'list.csv', [HEADINGS, line({ born: '04/05/1988' })]);
+  await chooseFile(page, 'list.csv', [HEADINGS, line({ born: '04/05/1988' })]);
   await expect(page.getByText('4 May 1988')).toBeVisible();
 
   await page.context().setOffline(true);

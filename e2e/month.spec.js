@@ -3,11 +3,11 @@ import { pdfPages, sheetsOf, zipEntries } from '../backend/__tests__/support/fil
 import { translator } from '../common/locales/index.js';
 import { LEVELS } from '../common/rules/reference.js';
 import { TEST_PASSWORD, TEST_USERS } from '../dev/logins.js';
-import { day } from '../dev/records.js';
 import { pdfOfSize } from '../dev/sampleFiles.js';
 import { startServerProcess } from '../dev/serverProcess.js';
 import { pickFileBy } from './support/files.js';
 import { expect, test as base } from './support/fixtures.js';
+import { typedDay } from './support/forms.js';
 import { BY_KEYBOARD, BY_POINTER, personAt } from './support/person.js';
 import { READERS } from './support/readers.js';
 
@@ -40,8 +40,6 @@ const test = base.extend({
     await server.stop();
   },
 });
-
-const typedDay = (offset) => day(offset).split('-').reverse().join('/');
 
 const setUp = async ({ page, me, backend }, { organisation, places }) => {
   await expect.poll(backend.output).toContain('/setup');

@@ -3,9 +3,10 @@ import { readFile } from 'node:fs/promises';
 import express from 'express';
 import { createApp } from '../backend/app.js';
 import { bodyOf } from '../dev/apiClient.js';
-import { TEST_PASSWORD, TEST_USERS } from '../dev/logins.js';
-import { expect, signIn, test } from './support/fixtures.js';
-import { bannerOf, getReadyForField, markOf, press, rename } from './support/offline.js';
+import { press } from './support/controls.js';
+import { markOf } from './support/coursePages.js';
+import { expect, expectStored, signIn, submitLogin, test } from './support/fixtures.js';
+import { bannerOf, getReadyForField, rename } from './support/offline.js';
 
 const nameOnServer = async ({ admin }, { id }) => (await bodyOf(admin.get(`/students/${id}`))).fullName;
 
@@ -21,6 +22,13 @@ const storedFiles = (page) =>
 
 const storedNames = async (page, names) =>
   storedFiles(page).then((text) => names.filter((name) => text.includes(name)));
+
+/** Gives the one student of a register that is stored in the browser. */
+const readyWithStudent = async (page, backend) => {
+  const student = await backend.make.student();
+  await getReadyForField(page, backend);
+  return student;
+};
 
 test('acceptance 11: attendance taken in airplane mode, on a device closed and reopened, reaches a second device', async ({
   page: office,
@@ -106,7 +114,7 @@ test('with full storage the screen says that nothing was saved, and keeps what w
 
   await devtools.send('Storage.overrideQuotaForOrigin', { origin: backend.url });
   await press(page, 'Save');
-  await expect.poll(async () => (await bodyOf(backend.admin.get(`/courses/${course.id}/attendance`))).total).toBe(120);
+  await expectStored(backend, `/courses/${course.id}/attendance`).toMatchObject({ total: 120 });
 });
 
 test('a new version of the web app is taken up with queued work, which is then sent', async ({ page, backend }) => {
@@ -139,8 +147,7 @@ test('a second tab works through the server, and takes over the copy when the fi
   context,
   backend,
 }) => {
-  const awa = await backend.make.student();
-  await getReadyForField(page, backend);
+  const awa = await readyWithStudent(page, backend);
   const second = await context.newPage();
   await rename(second, backend, awa, 'Awa Sow');
   expect(await nameOnServer(backend, awa)).toBe('Awa Sow');
@@ -155,9 +162,7 @@ test('a shared computer keeps no register, and no sign-in once the tab closes', 
   const awa = await backend.make.student();
   await page.goto(`/students/${awa.id}`);
   await page.getByRole('checkbox', { name: /shared computer/ }).click();
-  await page.getByTestId('email').fill(TEST_USERS.clerk.email);
-  await page.getByTestId('password').fill(TEST_PASSWORD);
-  await page.getByTestId('password').press('Enter');
+  await submitLogin(page, 'clerk');
   await page.waitForURL(`/students/${awa.id}`);
   await rename(page, backend, awa, 'Awa Sow');
   expect(await nameOnServer(backend, awa)).toBe('Awa Sow');
@@ -204,8 +209,7 @@ test('signing out in a second tab warns of the first tab’s unsent work, until 
   context,
   backend,
 }) => {
-  const awa = await backend.make.student();
-  await getReadyForField(page, backend);
+  const awa = await readyWithStudent(page, backend);
   await context.setOffline(true);
   await rename(page, backend, awa, 'Awa Sow');
   const second = await context.newPage();

@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { pdfText } from '../backend/__tests__/support/files.js';
 import { day } from '../dev/records.js';
+import { bytesFrom } from './support/files.js';
 import { expect, signIn, test } from './support/fixtures.js';
 
 test('the quarter’s report opens from the dashboard, names its people, downloads and is kept', async ({
@@ -23,9 +23,8 @@ test('the quarter’s report opens from the dashboard, names its people, downloa
   await expect(page.getByText('Oumar Sy')).toBeVisible();
   await page.goBack();
 
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Download PDF' }).click();
-  expect(await pdfText(await readFile(await (await download).path()))).toMatch(/2 People 1 Woman/);
+  const pdf = await bytesFrom(page.getByRole('button', { name: 'Download PDF' }));
+  expect(await pdfText(pdf)).toMatch(/2 People 1 Woman/);
 
   await page.getByRole('button', { name: 'Keep this report' }).click();
   await page.waitForURL(/reports\/kept\/./);

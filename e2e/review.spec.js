@@ -1,7 +1,9 @@
 import { bodyOf } from '../dev/apiClient.js';
 import { day } from '../dev/records.js';
-import { expect, test } from './support/fixtures.js';
-import { bannerOf, getReadyForField, markOf, press, rename } from './support/offline.js';
+import { press } from './support/controls.js';
+import { markOf } from './support/coursePages.js';
+import { expect, expectStored, test } from './support/fixtures.js';
+import { bannerOf, getReadyForField, rename } from './support/offline.js';
 
 test('a conflict shows mine beside the server’s and can be applied; a taken national ID is fixed in place', async ({
   page,
@@ -31,7 +33,7 @@ test('a conflict shows mine beside the server’s and can be applied; a taken na
   await page.getByLabel('National ID').fill('78');
   await press(page, 'Save');
   await expect(page.getByText('Nothing to review')).toBeVisible();
-  await expect.poll(() => bodyOf(admin.get(`/students/${binta.id}`))).toMatchObject({ nationalId: '78' });
+  await expectStored(backend, `/students/${binta.id}`).toMatchObject({ nationalId: '78' });
   expect(await bodyOf(admin.get(`/students/${awa.id}`))).toMatchObject({ fullName: 'Awa Mine' });
 });
 
@@ -50,7 +52,7 @@ test('a sheet dated by a clock two days slow waits until its date is confirmed',
   await expect(bannerOf(page)).toContainText('1 needs review');
   await bannerOf(page).click();
   await press(page, 'Confirm the date');
-  await expect
-    .poll(() => bodyOf(backend.admin.get(`/courses/${course.id}/sessions`)))
-    .toMatchObject({ items: [{ sessionDate: day(), present: 1 }] });
+  await expectStored(backend, `/courses/${course.id}/sessions`).toMatchObject({
+    items: [{ sessionDate: day(), present: 1 }],
+  });
 });

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { translator } from '../common/locales/index.js';
-import { TEST_PASSWORD, TEST_USERS } from '../dev/logins.js';
-import { DESK, expect, PHONE, signIn, test } from './support/fixtures.js';
+import { TEST_PASSWORD } from '../dev/logins.js';
+import { DESK, expect, PHONE, signIn, submitLogin, test } from './support/fixtures.js';
 import { faultsOf, layoutFaultsOf, waitForScreen } from './support/inspection.js';
 import { READERS } from './support/readers.js';
 import { fillScreens, NEW_PASSWORD_SCREEN, SIGNED_OUT_SCREENS, signedInScreens } from './support/screens.js';
@@ -44,9 +44,7 @@ for (const { language, browser } of READERS) {
       await page.evaluate(() => localStorage.clear());
       await backend.admin.post(`/users/${ids.user}/password`, { password: TEST_PASSWORD });
       await page.goto('/sign-in');
-      await page.getByTestId('email').fill(TEST_USERS.clerk.email);
-      await page.getByTestId('password').fill(TEST_PASSWORD);
-      await page.keyboard.press('Enter');
+      await submitLogin(page, 'clerk');
       await page.waitForURL(NEW_PASSWORD_SCREEN);
       await inspect(NEW_PASSWORD_SCREEN);
 

@@ -3,6 +3,9 @@ export const shown = (page, text) => page.getByText(text, { exact: true }).filte
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
+/** The last of that name, since a dialog's button comes after the one that opened it. */
+export const press = (page, name) => button(page, name).last().click();
+
 export const input = (page, name) => page.getByRole('textbox', { name });
 
 export const choose = (page, name) => page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();

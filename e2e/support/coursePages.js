@@ -5,3 +5,6 @@ export const openCourse = async (page, backend, role, course) => {
   await page.getByText('Up to date').waitFor();
   await page.goto(`/courses/${course.id}`);
 };
+
+export const markOf = (page, student, mark) =>
+  page.getByRole('radiogroup', { name: student.fullName }).getByRole('radio', { name: mark });

@@ -9,12 +9,16 @@ export { expect };
 export const PHONE = { width: 360, height: 740 };
 export const DESK = { width: 1280, height: 800 };
 
-/** Signs in through the screen, in whichever language the browser asks for, and waits for the dashboard. */
-export const signIn = async (page, backend, role) => {
-  await page.goto(`${backend.url}/sign-in`);
+export const submitLogin = async (page, role) => {
   await page.getByTestId('email').fill(TEST_USERS[role].email);
   await page.getByTestId('password').fill(TEST_PASSWORD);
   await page.getByTestId('password').press('Enter');
+};
+
+/** Signs in through the screen, in whichever language the browser asks for, and waits for the dashboard. */
+export const signIn = async (page, backend, role) => {
+  await page.goto(`${backend.url}/sign-in`);
+  await submitLogin(page, role);
   await page.waitForURL(`${backend.url}/`);
 };
 

@@ -1,3 +1,4 @@
+import { day } from '../../dev/records.js';
 import { choose, input, pickFrom, select } from './controls.js';
 
 export const fillPerson = async (page, name, gender, birth) => {
@@ -11,3 +12,5 @@ export const fillBasics = async (page) => {
   await pickFrom(page, 'Village', 'Breun');
   await select(page, 'Main specialty', 'Net mending');
 };
+
+export const typedDay = (offset) => day(offset).split('-').reverse().join('/');

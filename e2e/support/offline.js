@@ -1,3 +1,4 @@
+import { press } from './controls.js';
 import { expect, signIn } from './fixtures.js';
 
 /** Signs in and waits until the app and the register are both stored in the browser. */
@@ -9,11 +10,6 @@ export const getReadyForField = async (page, backend, role = 'clerk') => {
 };
 
 export const bannerOf = (page) => page.getByTestId('sync-banner').filter({ visible: true });
-
-export const markOf = (page, student, mark) =>
-  page.getByRole('radiogroup', { name: student.fullName }).getByRole('radio', { name: mark });
-
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 export const rename = async (page, backend, student, fullName) => {
   await page.goto(`${backend.url}/students/${student.id}/edit`);
