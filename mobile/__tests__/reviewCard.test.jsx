@@ -3,7 +3,18 @@ import ReviewCard from '../components/sync/ReviewCard';
 import { casesOf } from '../services/offline/reviewCases.js';
 
 jest.mock('../hooks/useCan', () => ({ useCan: () => true }));
+jest.mock('../hooks/useRead', () => ({ useRead: () => ({ data: mockLists }) }));
 jest.mock('../stores/activeRegister', () => ({}));
+
+const mockLists = {
+  regions: ['Rosso', 'Tekane'].flatMap((name) => [
+    { id: name, name },
+    { id: `breun-${name}`, name: 'Breun', parentId: name },
+  ]),
+  cooperatives: [],
+  specialties: [],
+  subjects: [],
+};
 
 const MARK = {
   kind: 'saveAttendance',
@@ -30,4 +41,15 @@ test.each([
   expect(screen.getByText(reason)).toBeTruthy();
   expect(screen.getAllByRole('button')).toHaveLength(buttons.length);
   for (const name of buttons) expect(screen.getByRole('button', { name })).toBeTruthy();
+});
+
+test('a conflict tells apart two villages of one name', () => {
+  const student = { ...EDIT.input, gender: 'female', birthDate: '1990-03-04', villageId: 'breun-Rosso' };
+  const current = { ...student, villageId: 'breun-Tekane' };
+  showCase({ ...EDIT, input: student }, { code: 'updated_elsewhere', current });
+
+  expect(screen.queryByText('The server already has the same values.')).toBeNull();
+  const [mine, theirs] = screen.getAllByRole('cell');
+  expect(mine).toHaveTextContent(/Breun.*Rosso/);
+  expect(theirs).toHaveTextContent(/Breun.*Tekane/);
 });

@@ -8,9 +8,8 @@ const NOTHING = '–';
 
 // What the user typed beside what the server has.
 const MineAndTheirs = ({ writes }) => {
-  const language = useLanguage();
-  const { t } = language;
-  const differences = differencesIn(writes, language, useReference());
+  const { t, format } = useLanguage();
+  const differences = differencesIn(writes, { t, format, ...useReference() });
   if (differences.length === 0) return <Text tone="quiet">{t('review.same')}</Text>;
 
   return (

@@ -1,34 +1,20 @@
 import { overServers } from '../../services/offline/review.js';
+import { compareStudents } from '../duplicates/compareStudents';
 import { markWord, personIn } from './describeWrite';
 
-const studentFacts = (student, { t, format }, { nameOf }) => ({
-  fullName: student.fullName,
-  gender: t(`gender.${student.gender}`),
-  birthDate: format.birth(student),
-  village: nameOf(student.villageId),
-  cooperative: nameOf(student.cooperativeId),
-  mainSpecialty: nameOf(student.specialtyId),
-  extraSpecialty: nameOf(student.extraSpecialtyId),
-  nationalId: student.nationalId,
-  phone: student.phone,
-});
+const compareEvaluations = ({ mine, theirs }, { t }) =>
+  ['score', 'comment'].map((key) => ({ key, label: t(`field.${key}`), mine: mine[key], theirs: theirs?.[key] }));
 
-const FACTS = { updateStudent: studentFacts, saveEvaluation: ({ score, comment }) => ({ score, comment }) };
+const COMPARISONS = { updateStudent: compareStudents, saveEvaluation: compareEvaluations };
 
 /** Where the writes of a conflict differ from the server's copy, as `{ key, label, mine, theirs }`. */
-export const differencesIn = (writes, language, reference) =>
+export const differencesIn = (writes, wording) =>
   writes.flatMap((write) => {
-    const { t } = language;
     const { current } = write.refusal;
     if (write.kind === 'saveAttendance') {
-      const [mine, theirs] = [write.input.records[0], current].map((mark) => mark && markWord(t, write, mark));
+      const [mine, theirs] = [write.input.records[0], current].map((mark) => mark && markWord(wording.t, write, mark));
       return { key: write.id, label: personIn(write), mine, theirs };
     }
-    if (!FACTS[write.kind]) return [];
-    const [mine, theirs] = [overServers(write).input, current].map(
-      (record) => record && FACTS[write.kind](record, language, reference),
-    );
-    return Object.keys(mine)
-      .filter((key) => (mine[key] || null) !== (theirs?.[key] || null))
-      .map((key) => ({ key, label: t(`field.${key}`), mine: mine[key], theirs: theirs?.[key] }));
+    const fields = COMPARISONS[write.kind]?.({ mine: overServers(write).input, theirs: current }, wording) ?? [];
+    return fields.filter(({ mine, theirs }) => (mine || null) !== (theirs || null));
   });
