@@ -17,6 +17,8 @@ import { isVerdict } from './verdicts.js';
 import { partsOf, withNewIds } from './writeKinds.js';
 
 const SERVER_ROWS = 'rows that only the server has';
+// How long a form waits for the server.
+const FORM_PATIENCE = 8000;
 const WRITES_PER_REPORT = 10;
 // A released write can release another in turn. What is left after these rounds goes with the next sync.
 const MOST_ROUNDS = 4;
@@ -25,10 +27,9 @@ export const ownerOf = ({ serverId, user }) => `${serverId} ${user.email}`;
 
 /**
  * The register of one user on a device that has a local database. See docs/offline.md.
- * `requestSync` asks for a sync in the background, and `formPatience` is how long a form waits for the server.
- * It does nothing more once `signal` is aborted.
+ * `requestSync` asks for a sync in the background. The engine does nothing more once `signal` is aborted.
  */
-export const openEngine = async ({ onUser, requestSync, formPatience = 8000, ...parts }) => {
+export const openEngine = async ({ onUser, requestSync, ...parts }) => {
   const { db, link, newId } = parts;
   const device = createDevice(parts);
   const sendNow = createSender(device.request, newId);
@@ -73,20 +74,20 @@ export const openEngine = async ({ onUser, requestSync, formPatience = 8000, ...
     const positions = await device.transact(work).catch(async (refusal) => {
       if (!isCurrent() || !(refusal.status < 500)) throw refusal;
       // The copy may only be behind.
-      await waitAtMost(formPatience, pull());
+      await waitAtMost(FORM_PATIENCE, pull());
       return device.transact(work);
     });
 
     if (link.isUp) {
       positions.forEach((position) => device.awaited.add(position));
-      await waitAtMost(formPatience, push());
+      await waitAtMost(FORM_PATIENCE, push());
     }
     // The writes are stored by now, so a failure from here on must not read as "nothing was saved".
     const outcome = await device
       .transact((tx) => settleOutcome(tx, positions, options))
       .catch(() => ({ queued: true }));
     positions.forEach((position) => device.awaited.delete(position));
-    if (outcome.refusal && isCurrent()) await waitAtMost(formPatience, pull());
+    if (outcome.refusal && isCurrent()) await waitAtMost(FORM_PATIENCE, pull());
     await device.report().catch(ignore);
     requestSync();
     if (outcome.refusal) throw outcome.refusal;

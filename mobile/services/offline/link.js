@@ -1,7 +1,7 @@
 const MINUTE = 60_000;
 
 /** What the last calls showed of the server: whether it answers, and how far its clock is from the device's. */
-export const createLink = ({ deviceTime = Date.now, onChange = () => {} } = {}) => {
+export const createLink = ({ deviceTime = Date.now, onChange = () => {} }) => {
   let heardAt = null;
 
   const link = {

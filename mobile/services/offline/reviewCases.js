@@ -1,3 +1,4 @@
+import { CONFLICT } from './holding.js';
 import { studentsOf } from './writeKinds.js';
 
 const BY_REASON_ALONE = ['not_in_backup', 'forbidden'];
@@ -13,7 +14,7 @@ const situationOf = (cause) => {
   const { code } = cause.refusal;
   if (lacksStudent(cause)) return cause.input.fullName ? 'edited_after_deletion' : 'student_deleted';
   if (code === 'not_found') return 'course_deleted';
-  return code === 'updated_elsewhere' && cause.kind === 'deleteStudent' ? 'edited_before_deletion' : code;
+  return code === CONFLICT && cause.kind === 'deleteStudent' ? 'edited_before_deletion' : code;
 };
 
 const keyOf = (write, absentStudents) => {

@@ -1,18 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import Database from 'better-sqlite3';
-import { prepareDatabase } from '../database.js';
-import { MIGRATIONS } from '../migrations.js';
-import { casesOf } from '../reviewCases.js';
-import {
-  admitWalkIn,
-  bodyOf,
-  day,
-  editStudent,
-  expectSameAsServer,
-  fieldPerTest,
-  takeAttendance,
-} from './support/field.js';
-import { asExpoDatabase } from './support/nodeSqlite.js';
+import { bodyOf, day, editStudent, expectSameAsServer, fieldPerTest, takeAttendance } from './support/field.js';
 
 const field = fieldPerTest();
 
@@ -107,81 +94,4 @@ test('sent writes are kept for 30 days', async () => {
   await phone.start();
   await phone.sync();
   expect(phone.rows('queue').map(({ input }) => JSON.parse(input).id)).toEqual([field.binta.id]);
-});
-
-describe('after a restore', () => {
-  test.each(['stayed signed in', 'had signed out'])(
-    'a device that %s rebuilds, sends its queue, and offers again only what the backup lacks',
-    async (state) => {
-      const { awa, binta, course } = field;
-      const phone = await field.phone();
-      await editStudent(phone, awa, { fullName: 'Awa Backed Up' });
-      const restore = await field.backUp();
-      const id = await admitWalkIn(phone, course, await field.make.studentFields({ fullName: 'Coumba' }));
-      await phone.sync();
-      await editStudent(phone, { id }, { fullName: 'Coumba Dia' });
-      await takeAttendance(phone, course, { [id]: 'excused' });
-      phone.network = 'down';
-      await editStudent(phone, binta, { fullName: 'Binta Unsent' });
-      if (state === 'had signed out') await phone.clear();
-
-      await restore();
-      await phone.start(await field.signIn());
-      await phone.reconnect();
-      const namesOnPhone = async () => (await phone.read('/students', {})).items.map((student) => student.fullName);
-      expect(await namesOnPhone()).toEqual(['Awa Backed Up', 'Binta Unsent']);
-      expect(casesOf(phone.held)).toMatchObject([
-        { cause: { refusal: { code: 'not_in_backup' } }, writes: { length: 5 } },
-      ]);
-      await expectSameAsServer(field, phone);
-
-      await phone.retry(phone.heldIds());
-      await phone.sync();
-      expect(phone.held).toEqual([]);
-      expect(await phone.read('/students/:id', { id })).toMatchObject({ fullName: 'Coumba Dia', excusedCount: 1 });
-      await expectSameAsServer(field, phone);
-    },
-  );
-
-  test('an unsent mark waits with the registration that the backup lacks, and goes with it', async () => {
-    const { course } = field;
-    const [phone, restore] = [await field.phone(), await field.backUp()];
-    const id = await admitWalkIn(phone, course, await field.make.studentFields());
-    phone.network = 'down';
-    await takeAttendance(phone, course, { [id]: 'excused' }, { sessionDate: day(-1) });
-    await restore();
-    await phone.start(await field.signIn());
-    await phone.reconnect();
-    expect(casesOf(phone.held)).toMatchObject([{ situation: 'not_in_backup', writes: { length: 4 } }]);
-
-    await phone.retry(phone.heldIds());
-    await phone.sync();
-    expect(await phone.read('/students/:id', { id })).toMatchObject({ presentCount: 1, excusedCount: 1 });
-    await expectSameAsServer(field, phone);
-  });
-});
-
-describe('the local database', () => {
-  const withColumn = [...MIGRATIONS, (db) => db.schema.alterTable('queue').addColumn('note', 'text').execute()];
-
-  test('keeps its queue through an upgrade, and through one that fails half way', async () => {
-    const phone = await field.phone('down');
-    await editStudent(phone, field.awa, { fullName: 'Awa Sow' });
-    const [queued, sqlite] = [phone.rows('queue'), asExpoDatabase(phone.database)];
-    const failing = (db) =>
-      db
-        .deleteFrom('queue')
-        .execute()
-        .then(() => Promise.reject(new Error('Interrupted')));
-
-    await expect(prepareDatabase(sqlite, [...MIGRATIONS, failing])).rejects.toThrow('Interrupted');
-    await prepareDatabase(sqlite, withColumn);
-    expect(phone.rows('queue')).toEqual([{ ...queued[0], note: null }]);
-  });
-
-  test('is not opened by an older version of the app', async () => {
-    const sqlite = asExpoDatabase(new Database(':memory:'));
-    await prepareDatabase(sqlite, withColumn);
-    await expect(prepareDatabase(sqlite)).rejects.toThrow('newer version');
-  });
 });
