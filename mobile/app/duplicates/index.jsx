@@ -1,61 +1,11 @@
-import { router } from 'expo-router';
-import { View } from 'react-native';
 import RequirePermission from '../../components/accounts/RequirePermission';
-import { identityOf } from '../../components/courses/courseWords';
-import { EmptyState, RecordList, Screen, Text, useLanguage } from '../../components/ui';
-import { space } from '../../config/theme';
-import { usePagedRead } from '../../hooks/usePagedRead';
-import { useReference } from '../../hooks/useReference';
+import DuplicatesScreen from '../../components/duplicates/DuplicatesScreen';
 
-const compare = ({ first, second }) =>
-  router.push({ pathname: '/duplicates/compare', params: { id: first.id, otherId: second.id } });
+// Settings › Duplicates.
+const Duplicates = () => (
+  <RequirePermission permission="administer">
+    <DuplicatesScreen />
+  </RequirePermission>
+);
 
-// The pairs of records that are likely to be one person.
-const DuplicatesScreen = () => {
-  const { t, format } = useLanguage();
-  const reference = useReference();
-  const { total, ...pairs } = usePagedRead('/duplicates');
-
-  const card = ({ first, second }) => ({
-    title: first.fullName,
-    note: identityOf(reference, format, first),
-    body: (
-      <View style={{ marginTop: space.sm }}>
-        <Text variant="strong">{second.fullName}</Text>
-        <Text variant="note" tone="quiet">
-          {identityOf(reference, format, second)}
-        </Text>
-      </View>
-    ),
-  });
-
-  return (
-    <RequirePermission permission="administer">
-      <Screen
-        title={t('duplicates.title')}
-        subtitle={total > 0 && t('duplicates.pairs', { count: total })}
-        back="/settings"
-        width="form"
-        scroll={false}
-      >
-        <RecordList
-          {...pairs}
-          card={card}
-          header={
-            total > 0 && (
-              <Text variant="note" tone="quiet">
-                {t('duplicates.method')}
-              </Text>
-            )
-          }
-          empty={
-            <EmptyState icon="checkmark-done-outline" title={t('duplicates.none')} message={t('duplicates.method')} />
-          }
-          onOpen={compare}
-        />
-      </Screen>
-    </RequirePermission>
-  );
-};
-
-export default DuplicatesScreen;
+export default Duplicates;

@@ -13,9 +13,9 @@ const withUndertakings = (settings) => ({
 });
 
 // The form of every setting that certificates, undertakings and completion depend on.
-const CertificateSettings = ({ frame, settings }) => {
+const CertificateSettings = ({ saved, ...screen }) => {
   const { t } = useLanguage();
-  const { form, submit, isSaving } = useSettingsForm(settingsSchema, withUndertakings(settings), () => {
+  const { form, submit, isSaving } = useSettingsForm(settingsSchema, withUndertakings(saved), () => {
     form.reset(form.getValues(), { keepFieldsRef: true });
     notify.success(t('shell.saved'));
   });
@@ -32,7 +32,7 @@ const CertificateSettings = ({ frame, settings }) => {
   );
 
   return (
-    <Screen {...frame} footer={<Button label={t('actions.save')} loading={isSaving} onPress={submit} />}>
+    <Screen {...screen} footer={<Button label={t('actions.save')} loading={isSaving} onPress={submit} />}>
       <Form onSubmit={submit}>
         <Columns
           start={

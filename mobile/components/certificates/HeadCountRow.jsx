@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ActionRow, useLanguage } from '../ui';
-import HeadCountSheet, { describeHeadCount } from './HeadCountSheet';
+import { describeHeadCount } from './headCount';
+import HeadCountSheet from './HeadCountSheet';
 
 // An awareness course's crowd, and the way to record it.
 const HeadCountRow = ({ course, mayChange }) => {

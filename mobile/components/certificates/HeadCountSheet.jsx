@@ -5,15 +5,7 @@ import { headCountSchema } from '../../../common/rules/results.js';
 import { useSubmit } from '../../hooks/useSubmit';
 import { send } from '../../stores/register';
 import { Button, Form, FormField, Grid, Notice, notify, Sheet, Text, useLanguage } from '../ui';
-
-const FIELDS = Object.keys(headCountSchema.fields);
-
-export const describeHeadCount = (t, format, course) =>
-  format.parts(
-    ...FIELDS.filter((field) => course[field] !== null).map((field) =>
-      t(`headCount.counted.${field}`, { count: course[field], number: format.number(course[field]) }),
-    ),
-  ) || t('headCount.none');
+import { describeHeadCount, HEAD_COUNT_FIELDS } from './headCount';
 
 // Takes the number of women and of men in a crowd.
 const HeadCountSheet = ({ course, onClose }) => {
@@ -22,7 +14,7 @@ const HeadCountSheet = ({ course, onClose }) => {
   const [newer, setNewer] = useState(null);
   const form = useForm({
     resolver: yupResolver(headCountSchema),
-    defaultValues: Object.fromEntries(FIELDS.map((field) => [field, String(course[field] ?? '')])),
+    defaultValues: Object.fromEntries(HEAD_COUNT_FIELDS.map((field) => [field, String(course[field] ?? '')])),
   });
 
   const [submit, isSaving] = useSubmit(form, async (counts) => {
@@ -48,7 +40,7 @@ const HeadCountSheet = ({ course, onClose }) => {
       )}
       <Form onSubmit={submit}>
         <Grid wideColumns={2}>
-          {FIELDS.map((name) => (
+          {HEAD_COUNT_FIELDS.map((name) => (
             <FormField key={name} control={form.control} name={name} label={t(`headCount.${name}`)} keypad="numeric" />
           ))}
         </Grid>

@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import ComparedLine, { SIDES } from './ComparedLine';
-import { comparedLines } from './comparedLines';
-import { Button, confirm, Grid, Loaded, notify, Rows, Screen, Text, useAction, useLanguage } from '../ui';
-import { goBack } from '../ui/goBack';
 import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
 import { send } from '../../stores/register';
+import { Button, confirm, Grid, Loaded, notify, Rows, Screen, Text, useAction, useLanguage } from '../ui';
+import { goBack } from '../ui/goBack';
+import ComparedLine, { SIDES } from './ComparedLine';
+import { comparedLines } from './comparedLines';
 
 // Two records side by side, to merge or to mark as different people.
 const Comparison = () => {

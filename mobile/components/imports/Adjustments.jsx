@@ -1,8 +1,9 @@
 import { useRead } from '../../hooks/useRead';
+import { useReference } from '../../hooks/useReference';
 import { ActionRow, Rows, useLanguage } from '../ui';
 import ColumnsSheet from './ColumnsSheet';
 import CourseSheet from './CourseSheet';
-import DefaultsSheet, { useDefaultNames } from './DefaultsSheet';
+import DefaultsSheet from './DefaultsSheet';
 import ReadingSheet from './ReadingSheet';
 
 const SHEETS = { columns: ColumnsSheet, reading: ReadingSheet, defaults: DefaultsSheet, course: CourseSheet };
@@ -16,10 +17,12 @@ const ICONS = {
 // Everything about an import that can be changed, each with its present state, and each behind one row.
 const Adjustments = ({ flow, openSheet, onOpen }) => {
   const { t, format } = useLanguage();
+  const { nameOf } = useReference();
   const { kind, options, preview } = flow;
   const { sheet, encoding, dateOrder, columns } = preview.layout;
   const { data: course } = useRead('/courses/:id', { id: options.courseId }, { enabled: Boolean(options.courseId) });
-  const defaultNames = useDefaultNames(kind, options.defaults);
+  const { gender, ...otherDefaults } = options.defaults;
+  const defaultNames = Object.values(otherDefaults).map(kind === 'students' ? nameOf : String);
   const OpenSheet = SHEETS[openSheet];
 
   const notes = {
@@ -29,7 +32,7 @@ const Adjustments = ({ flow, openSheet, onOpen }) => {
       encoding && t(`imports.encoding.${encoding}`),
       dateOrder && t(`imports.reading.${dateOrder}`),
     ),
-    defaults: format.parts(...defaultNames) || t('imports.defaults.note'),
+    defaults: format.parts(gender && t(`gender.${gender}`), ...defaultNames) || t('imports.defaults.note'),
     ...(kind === 'students' && { course: course?.title }),
   };
 

@@ -9,14 +9,6 @@ import { genderOptions } from '../students/genderOptions';
 import { Button, SelectField, Text, TextField, useLanguage } from '../ui';
 import OptionsSheet from './OptionsSheet';
 
-/** The defaults that are set, in words. */
-export const useDefaultNames = (kind, defaults) => {
-  const { t } = useLanguage();
-  const { nameOf } = useReference();
-  const { gender, ...others } = defaults;
-  return [gender && t(`gender.${gender}`), ...Object.values(others).map(kind === 'students' ? nameOf : String)];
-};
-
 // The values of rows that give none.
 const DefaultsSheet = ({ flow: { kind, options, adjust }, ...sheet }) => {
   const { t } = useLanguage();

@@ -24,7 +24,6 @@ const UnknownValues = ({ flow: { preview, options, adjust } }) => {
   const renderValue = (entry) => (
     <ActionRow
       key={`${entry.field} ${entry.value}`}
-
       title={entry.value}
       note={format.parts(importFieldLabel(t, entry.field), t('imports.unknown.rows', { count: entry.count }))}
       end={

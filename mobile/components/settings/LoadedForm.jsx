@@ -1,11 +1,11 @@
 import { useRead } from '../../hooks/useRead';
-import { WaitingScreen } from '../ui';
+import { ScreenLoader } from '../ui';
 
 // Reads what a form starts from and hands it over as `saved`. Until then it holds the screen's place.
-const LoadedForm = ({ as: SettingsForm, route, params, ...screen }) => {
-  const query = useRead(route, params);
-  if (!query.data) return <WaitingScreen width="form" {...screen} query={query} />;
-  return <SettingsForm saved={query.data} {...screen} />;
-};
+const LoadedForm = ({ as: SettingsForm, route, params, ...screen }) => (
+  <ScreenLoader staysOpen frame={{ width: 'form', ...screen }} queries={{ saved: useRead(route, params) }}>
+    {({ saved }) => <SettingsForm saved={saved} {...screen} />}
+  </ScreenLoader>
+);
 
 export default LoadedForm;

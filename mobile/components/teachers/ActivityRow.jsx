@@ -4,7 +4,6 @@ import { ActionRow, notify, Rows, useAction, useLanguage } from '../ui';
 // Takes a teacher out of the course form's pickers, or brings them back. Their history stays either way.
 const ActivityRow = ({ teacher: { id, updatedAt, active, gender } }) => {
   const { t } = useLanguage();
-  const change = active ? 'deactivate' : 'reactivate';
   const [toggle, busy] = useAction(async () => {
     await send('put', `/teachers/${id}`, { active: !active, updatedAt });
     notify.success(t('shell.saved'));
@@ -15,7 +14,7 @@ const ActivityRow = ({ teacher: { id, updatedAt, active, gender } }) => {
       <ActionRow
         icon={active ? 'pause-circle-outline' : 'refresh-circle-outline'}
         title={t(active ? `teachers.deactivate.${gender}` : 'teachers.reactivate')}
-        note={t(`teachers.${change}Hint`)}
+        note={t(active ? 'teachers.deactivateHint' : 'teachers.reactivateHint')}
         loading={busy}
         onPress={toggle}
       />

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { ROLES } from '../../../common/rules/permissions.js';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { usePagedRead } from '../../hooks/usePagedRead';
+import { bindFilters } from '../filters/bindFilters';
 import ListFilters from '../filters/ListFilters';
 import NoMatches from '../records/NoMatches';
 import { FilterPill, RecordList, Row, Screen, Text, useLanguage } from '../ui';
@@ -41,6 +42,7 @@ const layoutsIn = (t) => ({
 const UsersScreen = () => {
   const { t } = useLanguage();
   const { filters, setFilters, clearFilters, sorting } = useAddressFilters(['search', 'role']);
+  const bind = bindFilters(filters, setFilters);
   const users = usePagedRead('/users', filters);
   const layouts = useMemo(() => layoutsIn(t), [t]);
   const add = { label: t('users.add'), icon: 'add', onPress: () => router.push('/settings/users/new') };
@@ -54,19 +56,8 @@ const UsersScreen = () => {
         {...sorting}
         label={t('users.title')}
         header={
-          <ListFilters
-            search={{
-              value: filters.search ?? '',
-              onChange: (search) => setFilters({ search }),
-              placeholder: t('users.search'),
-            }}
-          >
-            <FilterPill
-              label={t('field.role')}
-              options={roles}
-              value={filters.role}
-              onChange={(role) => setFilters({ role })}
-            />
+          <ListFilters search={{ ...bind('search'), placeholder: t('users.search') }}>
+            <FilterPill {...bind('role')} label={t('field.role')} options={roles} />
           </ListFilters>
         }
         empty={<NoMatches title={t('shell.noMatches')} onClear={clearFilters} />}
