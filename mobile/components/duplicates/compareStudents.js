@@ -11,7 +11,8 @@ const FIELD_LABELS = {
 };
 
 const wordField = (field, student, { t, format, find, nameOf }) => {
-  const value = student[field];
+  const value = student?.[field];
+  if (!value) return null;
   if (field === 'gender') return t(`gender.${value}`);
   if (field === 'birthDate') return format.birth(student);
   const item = find(value);
