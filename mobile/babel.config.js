@@ -1,5 +1,11 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Bundles only the parts of Paper that the app imports.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+// These two run in a browser as they are. The preset would rewrite their private fields, making each use a slow call.
+const PLAIN_IN_BROWSER = /node_modules[\\/](kysely|@tanstack[\\/]query-core)[\\/]/;
+
+module.exports = (api) => {
+  const isWeb = api.caller((caller) => caller?.platform === 'web');
+  return {
+    overrides: [{ exclude: (file) => isWeb && PLAIN_IN_BROWSER.test(file), presets: ['babel-preset-expo'] }],
+    // Bundles only the parts of Paper that the app imports.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
 };
