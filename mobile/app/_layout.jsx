@@ -1,9 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import DayWatch from '../components/shell/DayWatch';
+import SessionGuard from '../components/shell/SessionGuard';
 import Shell from '../components/shell/Shell';
+import { stackLayout } from '../components/shell/stackLayout';
 import { useLaunch } from '../components/shell/useLaunch';
-import SessionGuard from '../components/sync/SessionGuard';
 import { queryClient, refreshShown } from '../stores/queryClient';
 import { useSession } from '../stores/sessionStore';
 
@@ -23,7 +24,12 @@ const RootLayout = () => {
     <QueryClientProvider client={queryClient}>
       {mayRead && <DayWatch />}
       <Shell>
-        <Stack screenOptions={{ headerShown: false }} screenLayout={guarded} screenListeners={LISTENERS} />
+        <Stack
+          layout={stackLayout}
+          screenOptions={{ headerShown: false }}
+          screenLayout={guarded}
+          screenListeners={LISTENERS}
+        />
       </Shell>
     </QueryClientProvider>
   );

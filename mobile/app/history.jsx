@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useCallback } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { toDate } from '../../common/locales/format.js';
 import { daysAfter, isCalendarDate } from '../../common/rules/dates.js';
 import EntryCard from '../components/history/EntryCard';
 import HistoryFilters from '../components/history/HistoryFilters';
-import { EmptyState, Loaded, Screen, useLanguage } from '../components/ui';
+import { Box, EmptyState, LongList, Screen, useLanguage } from '../components/ui';
 import { space } from '../config/theme';
 import { useAddressFilters } from '../hooks/useAddressFilters';
 import { usePagedRead } from '../hooks/usePagedRead';
@@ -42,23 +42,25 @@ const HistoryScreen = () => {
       width="form"
       scroll={false}
     >
-      <FlatList
+      <LongList
+        screenful={6}
         tabIndex={0}
         data={records}
+        query={query}
         renderItem={({ item }) => <EntryCard entry={item} shownId={id} onOpenBatch={openBatch} />}
-        ListHeaderComponent={
-          section || filters.batch ? null : <HistoryFilters filters={filters} onChange={setFilters} />
+        header={
+          section || filters.batch ? null : (
+            <Box style={styles.filters}>
+              <HistoryFilters filters={filters} onChange={setFilters} />
+            </Box>
+          )
         }
-        ListEmptyComponent={
-          <Loaded query={query}>
-            {() => (
-              <EmptyState
-                icon="time-outline"
-                title={t(isFiltered ? 'history.noMatches' : 'history.empty')}
-                message={t('history.emptyMessage')}
-              />
-            )}
-          </Loaded>
+        empty={
+          <EmptyState
+            icon="time-outline"
+            title={t(isFiltered ? 'history.noMatches' : 'history.empty')}
+            message={t('history.emptyMessage')}
+          />
         }
         onEndReached={onEndReached}
         style={styles.list}
@@ -70,7 +72,8 @@ const HistoryScreen = () => {
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -space.lg },
-  entries: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  entries: { paddingHorizontal: space.lg, paddingTop: space.md },
+  filters: { marginBottom: space.md },
 });
 
 export default HistoryScreen;

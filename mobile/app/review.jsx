@@ -12,7 +12,7 @@ const NeedsReview = () => {
   const { t } = useLanguage();
   const cases = useReviewCases();
   const isOpening = useSync(({ storage, copy }) => !storage || (storage === 'local' && !copy));
-  const [shown, showMore] = useShowMore(cases, AT_A_TIME, AT_A_TIME);
+  const [shown, showMore] = useShowMore(cases, AT_A_TIME, { step: AT_A_TIME });
   const empty = (
     <EmptyState icon="checkmark-done-outline" title={t('review.empty')} message={t('review.emptyMessage')} />
   );

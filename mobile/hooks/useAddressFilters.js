@@ -1,6 +1,7 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { filterSchema } from '../../common/rules/filters.js';
+import { afterPaint } from '../services/afterPaint';
 import { useStableCallback } from './useStableCallback';
 
 const TYPING_PAUSE = 250;
@@ -26,13 +27,7 @@ export const useAddressFilters = (filterNames, viewNames = []) => {
   });
 
   useEffect(() => {
-    if (!waiting) return;
-    let timer;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(writeAddress, waiting.search ? TYPING_PAUSE : 0)));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
+    if (waiting) return afterPaint(writeAddress, waiting.search ? TYPING_PAUSE : 0);
   }, [waiting, writeAddress]);
 
   const values = { ...address, ...waiting };

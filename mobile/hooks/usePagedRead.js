@@ -31,7 +31,7 @@ export const usePagedRead = (route, params, options) => {
   const pages = query.data?.pages;
   const { fetchNextPage } = query;
 
-  // A list reports its end only once, and a pull can displace the read of the next page.
+  // The next page stays owed until it has come, since a pull can displace its read.
   const [endReached, setEndReached] = useState(null);
   const end = `${pages?.[0].key} ${pages?.length}`;
   const isPageOwed = endReached === end && query.hasNextPage && !query.isFetching && !query.isError;
@@ -44,12 +44,7 @@ export const usePagedRead = (route, params, options) => {
     records: useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]),
     resultKey: pages?.[0].key,
     total: pages?.[0].total,
-    onEndReached: () => {
-      if (!query.hasNextPage) return;
-      setEndReached(end);
-      fetchNextPage({ cancelRefetch: false });
-    },
-    loadingMore: query.isFetchingNextPage,
+    onEndReached: query.hasNextPage ? () => setEndReached(end) : undefined,
     onRefresh: refresh,
   };
 };

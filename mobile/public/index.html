@@ -33,7 +33,7 @@
         outline: 2px solid #0b93d5;
         outline-offset: 1px;
       }
-      /* A Box and a PlainText start out as React Native's View and Text do. */
+      /* A Box, PlainText and Scroller start out as React Native's View, Text and ScrollView do. */
       :where(.box) {
         display: flex;
         flex-direction: column;
@@ -53,6 +53,41 @@
         text-align: start;
         white-space: pre-wrap;
         overflow-wrap: break-word;
+      }
+      :where(.one-line) {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
+      :where(.two-lines) {
+        display: -webkit-box;
+        max-width: 100%;
+        overflow: clip;
+        -webkit-box-orient: vertical;
+        -webkit-line-clamp: 2;
+      }
+      :where(.scroller) {
+        position: relative;
+        flex: 1 1 auto;
+        overflow: hidden auto;
+        will-change: scroll-position;
+      }
+      /* Fills its parent. Contained, so that a change inside lays out nothing around it. */
+      .layer {
+        position: absolute;
+        inset: 0;
+        contain: strict;
+        outline: none;
+      }
+      /* A layer behind another is out of the keyboard's reach. It keeps its layout, and costs nothing meanwhile. */
+      .covered {
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        .covered {
+          visibility: hidden;
+        }
       }
       /* A Touchable. The grey shows on light, dark and navy grounds alike. */
       .touchable {

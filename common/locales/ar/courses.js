@@ -19,7 +19,6 @@ export default {
     },
     seats: '%{enrolled} من %{capacity}',
     seatsTaken: 'المسجّلون: %{enrolled} من %{capacity}',
-    showMore: 'عرض المزيد (%{count})',
     noMatches: 'لا توجد دورة مطابقة',
     empty: {
       active: { title: 'لا توجد دورات بعد', message: 'تظهر هنا الدورات المبرمجة والجارية والمنتهية.' },

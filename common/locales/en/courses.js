@@ -9,7 +9,6 @@ export default {
     underFigure: { enrolled: 'Enrolled', sessions: { one: 'Session', other: 'Sessions' } },
     seats: '%{enrolled} / %{capacity}',
     seatsTaken: '%{enrolled} of %{capacity} enrolled',
-    showMore: 'Show more (%{count})',
     noMatches: 'No course matches',
     empty: {
       active: { title: 'No courses yet', message: 'Planned, running and finished courses are listed here.' },

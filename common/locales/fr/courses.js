@@ -9,7 +9,6 @@ export default {
     underFigure: { enrolled: { one: 'Inscrit', other: 'Inscrits' }, sessions: { one: 'Séance', other: 'Séances' } },
     seats: '%{enrolled} / %{capacity}',
     seatsTaken: 'Inscrits : %{enrolled} sur %{capacity}',
-    showMore: 'Afficher la suite (%{count})',
     noMatches: 'Aucune formation ne correspond',
     empty: {
       active: {

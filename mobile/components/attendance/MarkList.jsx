@@ -66,7 +66,6 @@ const MarkList = ({ course, roll, sheet, walkInIds, mayMark }) => {
         keyExtractor={keyOf}
         renderItem={renderItem}
         screenful={6}
-        maxToRenderPerBatch={5}
         tabIndex={mayMark ? undefined : 0}
         header={roll.length > LONG_ROLL && <SearchBox {...searchBox} style={styles.search} />}
         empty={<EmptySheet course={course} sheet={sheet} mayMark={mayMark} isSearching={rows.length > 0} />}

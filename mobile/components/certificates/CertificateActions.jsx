@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCan } from '../../hooks/useCan';
-import { useConfirmedAction } from '../courses/useConfirmedAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { Button, Row, useLanguage } from '../ui';
 import { replaceCertificate, revokeCertificate } from './certificateCalls';
 import PrintSheet from './PrintSheet';

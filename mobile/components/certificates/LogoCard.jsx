@@ -5,7 +5,7 @@ import { useRead } from '../../hooks/useRead';
 import { useUpload } from '../../hooks/useUpload';
 import { pickFile } from '../../services/files/pickFile';
 import { send } from '../../stores/register';
-import { useConfirmedAction } from '../courses/useConfirmedAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { Button, Card, Loaded, notify, Row, Text, useAction, useLanguage } from '../ui';
 
 const LOGO = '/settings/logo';

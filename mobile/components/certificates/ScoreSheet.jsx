@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SCORE_FIELDS } from '../../../common/rules/results.js';
 import { cardSurface, space } from '../../config/theme';
-import { Button, EmptyState, notify, Screen, Text, useLanguage } from '../ui';
+import { Button, EmptyState, LongList, notify, Screen, Text, useLanguage } from '../ui';
 import { goBack } from '../ui/goBack';
 import ScoreRow, { scoreStyles } from './ScoreRow';
 import { useScoreSheet } from './useScoreSheet';
@@ -71,16 +71,7 @@ const ScoreSheet = ({ frame, course, results: { items: roll } }) => {
             </Text>
           ))}
         </View>
-        <FlatList
-          data={roll}
-          keyExtractor={keyOf}
-          renderItem={renderItem}
-          initialNumToRender={12}
-          windowSize={7}
-          // Android takes the focus from an input whose row it clips.
-          removeClippedSubviews={false}
-          keyboardShouldPersistTaps="handled"
-        />
+        <LongList data={roll} keyExtractor={keyOf} renderItem={renderItem} screenful={12} />
       </View>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { send } from '../../stores/register';
 import { ActionRow, Icon, useLanguage } from '../ui';
-import { useConfirmedAction } from './useConfirmedAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 // Archives a finished course. Until then it says when that will be possible.
 const ArchiveRow = ({ course }) => {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { refresh } from '../../stores/register';
 import InterruptedSheets from '../attendance/InterruptedSheets';
+import { useOpenRecord } from '../records/useOpenRecord';
 import { BelowFold, Button, Columns, Notice, Screen, Tabs, useIsWide, useLanguage } from '../ui';
 import CourseActions from './CourseActions';
 import CourseSummary from './CourseSummary';
@@ -23,20 +24,22 @@ const CourseDetail = ({ course }) => {
   const mayChange = useMayChange(course);
   const { filters, setFilters } = useAddressFilters([], ['tab']);
   const tab = TABS.find(({ value }) => value === filters.tab) ?? TABS[0];
-  const link = (page, label, icon) => ({
-    label: t(label),
-    icon,
-    onPress: () => router.push(`/courses/${course.id}/${page}`),
-  });
+  const openSheet = useOpenRecord('courses', 'attendance');
   const isPlanned = course.status === 'planned';
-  const take = mayChange && !isPlanned && link('attendance', 'attendance.take', 'checkbox-outline');
+  const edit = {
+    label: t('actions.edit'),
+    icon: 'create-outline',
+    onPress: () => router.push(`/courses/${course.id}/edit`),
+  };
+  const take = mayChange &&
+    !isPlanned && { label: t('attendance.take'), icon: 'checkbox-outline', onPress: () => openSheet(course) };
 
   return (
     <Screen
       title={t('field.course')}
       back="/courses"
       width="detail"
-      actions={[mayChange && link('edit', 'actions.edit', 'create-outline')]}
+      actions={[mayChange && edit]}
       primaryAction={isWide && take}
       onRefresh={refresh}
     >

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
 import { Box, Card, Row, Text, useLanguage } from '../ui';
@@ -38,14 +38,14 @@ const CourseSummary = ({ course }) => {
       </Box>
       <Row testID="course-figures">
         {figures.map(([label, figure]) => (
-          <View key={label} accessible style={styles.figure}>
+          <Box key={label} accessible style={styles.figure}>
             <Text variant="title" center>
               {figure}
             </Text>
             <Text variant="note" tone="quiet" center>
               {label}
             </Text>
-          </View>
+          </Box>
         ))}
       </Row>
     </Card>

@@ -1,7 +1,7 @@
 import { send } from '../../stores/register';
 import { ActionRow, useLanguage } from '../ui';
 import { goBack } from '../ui/goBack';
-import { useConfirmedAction } from './useConfirmedAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 // Deletes a course, after listing what goes with it.
 const DeleteCourseRow = ({ course }) => {

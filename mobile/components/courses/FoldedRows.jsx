@@ -1,34 +1,25 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
-import { Button, Rows, SearchBox, Text, useLanguage } from '../ui';
+import { useShowMore } from '../records/useShowMore';
+import { Rows, SearchBox, Text } from '../ui';
 
-const FIRST_ROWS = 6;
-const MORE_ROWS = 50;
+export const FOLDED_ROWS = 6;
 
-// A card that starts with a few rows, so that what lies below stays within reach. Unfolding it also shows `search`.
-const FoldedRows = ({ items, renderRow, emptyMessage, search, children }) => {
-  const { t } = useLanguage();
-  const [limit, setLimit] = useState(FIRST_ROWS);
+// A card that starts with a few rows, so that what lies below stays within reach. `total` and `onMore` are useShowMore's.
+const FoldedRows = ({ items, total, onMore, renderRow, emptyMessage, search, children }) => {
+  const [shown, showMore] = useShowMore(items, FOLDED_ROWS, { total, onMore });
 
   return (
     <Rows>
       {children}
-      {search && limit > FIRST_ROWS && <SearchBox {...search} style={styles.search} />}
-      {items.slice(0, limit).map(renderRow)}
+      {search && <SearchBox {...search} style={styles.search} />}
+      {shown.map(renderRow)}
       {items.length === 0 && (
         <Text tone="quiet" center style={styles.empty}>
           {emptyMessage}
         </Text>
       )}
-      {items.length > limit && (
-        <Button
-          variant="text"
-          icon="chevron-down"
-          label={t('courses.showMore', { count: items.length - limit })}
-          onPress={() => setLimit(limit + MORE_ROWS)}
-        />
-      )}
+      {showMore}
     </Rows>
   );
 };

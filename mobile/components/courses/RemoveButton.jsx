@@ -1,6 +1,6 @@
 import { send } from '../../stores/register';
 import { IconButton, useLanguage } from '../ui';
-import { useConfirmedAction } from './useConfirmedAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 // Deletes what is at `url`, once the user has agreed to a `question` that names what goes with it.
 const RemoveButton = ({ label, icon = 'trash-outline', question, url, done }) => {

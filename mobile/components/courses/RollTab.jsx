@@ -1,10 +1,13 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
 import { useUnsent } from '../../hooks/useUnsent';
 import { useOpenRecord } from '../records/useOpenRecord';
 import { ActionRow, Loaded, useLanguage } from '../ui';
 import EnrollmentRow from './EnrollmentRow';
+import { foldedRollOf } from './firstReads';
 import FoldedRows from './FoldedRows';
 import { useRollSearch } from './useRollSearch';
 
@@ -16,15 +19,19 @@ const RollTab = ({ course, mayChange }) => {
   const { nameOf } = useReference();
   const unsent = useUnsent();
   const openStudent = useOpenRecord('students');
-  const query = useRead('/courses/:id/enrollments', { id: course.id });
+  const [isUnfolded, setUnfolded] = useState(false);
+  const [route, folded] = foldedRollOf(course.id);
+  const query = useRead(route, isUnfolded ? { id: course.id } : folded, { placeholderData: keepPreviousData });
   const roll = query.data?.items ?? NOBODY;
   const { searchBox, isFound } = useRollSearch(roll);
 
   return (
     <Loaded query={query}>
-      {() => (
+      {({ total }) => (
         <FoldedRows
           items={roll.filter(isFound)}
+          total={searchBox.value ? undefined : total}
+          onMore={() => setUnfolded(true)}
           renderRow={(enrollment) => (
             <EnrollmentRow
               key={enrollment.studentId}
@@ -35,7 +42,7 @@ const RollTab = ({ course, mayChange }) => {
               onOpen={openStudent}
             />
           )}
-          search={searchBox}
+          search={isUnfolded && searchBox}
           emptyMessage={t(roll.length > 0 ? 'shell.noMatches' : 'courses.roll.empty')}
         >
           {mayChange && (

@@ -1,4 +1,4 @@
-import { EmptyState, Loaded, LongList, useLanguage } from '../ui';
+import { EmptyState, LongList, useLanguage } from '../ui';
 
 // The students that a `usePagedRead` of the register has found, as rows to pick from.
 const StudentResults = ({ results: { query, records, resultKey, onEndReached }, renderStudent, ...list }) => {
@@ -6,13 +6,12 @@ const StudentResults = ({ results: { query, records, resultKey, onEndReached }, 
   return (
     <LongList
       data={records}
+      query={query}
       renderItem={({ item }) => renderStudent(item)}
       resultKey={resultKey}
       screenful={9}
       onEndReached={onEndReached}
-      empty={
-        <Loaded query={query}>{() => <EmptyState icon="search-outline" title={t('students.noMatches')} />}</Loaded>
-      }
+      empty={<EmptyState icon="search-outline" title={t('students.noMatches')} />}
       {...list}
     />
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import { useReference } from '../../hooks/useReference';
-import { EmptyState, Loaded, LongList, OptionRow, SearchBox, useLanguage } from '../ui';
+import { EmptyState, LongList, OptionRow, SearchBox, useLanguage } from '../ui';
 
 // Every course, archived ones too, newest first. Years of them are too many to load at once.
 const CourseOptions = ({ value, onPick }) => {
@@ -15,6 +15,7 @@ const CourseOptions = ({ value, onPick }) => {
       <SearchBox value={search} maxLength={100} onChange={setSearch} />
       <LongList
         data={records}
+        query={query}
         resultKey={resultKey}
         screenful={10}
         onEndReached={onEndReached}
@@ -26,11 +27,7 @@ const CourseOptions = ({ value, onPick }) => {
             onPress={() => onPick(course.id)}
           />
         )}
-        empty={
-          <Loaded query={query}>
-            {() => <EmptyState icon="book-outline" title={t(search ? 'shell.noMatches' : 'shell.noOptions')} />}
-          </Loaded>
-        }
+        empty={<EmptyState icon="book-outline" title={t(search ? 'shell.noMatches' : 'shell.noOptions')} />}
       />
     </>
   );

@@ -48,7 +48,7 @@ const EntryCard = ({ entry, shownId, onOpenBatch }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs },
+  card: { gap: space.xs, marginBottom: space.md },
   more: { margin: -space.md },
   fields: { gap: space.xs, marginTop: space.xs, paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
 });

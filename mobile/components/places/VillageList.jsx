@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
-import { OptionRow, SearchBox, Text, useLanguage } from '../ui';
+import { LongList, OptionRow, SearchBox, Text, useLanguage } from '../ui';
 import { placesAbove, searchVillages } from './villageSearch';
 
 // Every village with its path, the recent ones first until something is typed. Enter picks the best match.
@@ -51,12 +51,11 @@ const VillageList = ({ value, recentIds, onPick }) => {
         onChange={setTyped}
         onSubmitEditing={pickBest}
       />
-      <FlatList
+      <LongList
         data={rows}
         renderItem={renderRow}
-        keyboardShouldPersistTaps="handled"
-        windowSize={5}
-        ListEmptyComponent={
+        screenful={10}
+        empty={
           <Text tone="quiet" center style={styles.empty}>
             {t(search ? 'places.noVillageMatches' : 'places.noVillages')}
           </Text>

@@ -2,12 +2,15 @@ import { useLocalSearchParams } from 'expo-router';
 import { useRead } from '../../hooks/useRead';
 import { ScreenLoader, useLanguage } from '../ui';
 
-// Reads the record of a `section` that the address names, for `children(record)`.
-const RecordLoader = ({ section, staysOpen, children }) => {
+// Reads the record of a `section` that the address names, for `children(record)`. `placeholder()` may stand in meanwhile.
+const RecordLoader = ({ section, placeholder, staysOpen, children }) => {
   const { t } = useLanguage();
   const { id } = useLocalSearchParams();
   // Without the lists, a village or specialty would read as left blank.
-  const queries = { record: useRead(`/${section}/:id`, { id }), lists: useRead('/reference') };
+  const queries = {
+    record: useRead(`/${section}/:id`, { id }, { placeholderData: placeholder }),
+    lists: useRead('/reference'),
+  };
   const frame = { title: t(`tabs.${section}`), back: `/${section}`, width: 'detail' };
   return (
     <ScreenLoader frame={frame} queries={queries} staysOpen={staysOpen}>

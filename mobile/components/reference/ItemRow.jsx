@@ -1,16 +1,21 @@
 import { localName } from '../../../common/rules/reference.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { send } from '../../stores/register';
-import { ActionRow, confirm, Icon, IconButton, useAction, useLanguage } from '../ui';
+import { ActionRow, Icon, IconButton, useLanguage } from '../ui';
 
 // One item of a reference list, with its rename and delete buttons.
 const ItemRow = ({ table, item, note, onOpen, onRename }) => {
   const { t, language } = useLanguage();
   const name = localName(item, language);
 
-  const [remove] = useAction(async () => {
-    const question = { title: t('reference.confirmDelete', { name }), message: t('reference.deleteMessage') };
-    if (await confirm({ ...question, confirmLabel: t('actions.delete'), danger: true }))
-      await send('delete', `/${table}/${item.id}`);
+  const [remove] = useConfirmedAction({
+    question: {
+      title: t('reference.confirmDelete', { name }),
+      message: t('reference.deleteMessage'),
+      confirmLabel: t('actions.delete'),
+      danger: true,
+    },
+    act: () => send('delete', `/${table}/${item.id}`),
   });
 
   return (

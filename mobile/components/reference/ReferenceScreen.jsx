@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { cardSurface, sizes, space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
 import RequirePermission from '../accounts/RequirePermission';
-import { EmptyState, Loaded, Screen, SearchBox, useIsWide, useLanguage } from '../ui';
+import { EmptyState, LongList, Screen, SearchBox, useIsWide, useLanguage } from '../ui';
 import ItemRow from './ItemRow';
 import ItemSheet from './ItemSheet';
 import { listedItems } from './listedItems';
@@ -55,20 +55,23 @@ const ReferenceScreen = ({
         <View style={[styles.page, !isWide && styles.clearOfButton]}>
           <SearchBox value={search} onChange={setSearch} placeholder={searchLabel ?? t('actions.search')} />
           {!isSearching && header}
-          <FlatList
+          <LongList
             data={listedItems(reference, table, search, filters)}
-            renderItem={({ item }) => (
-              <ItemRow
-                table={table}
-                item={item}
-                note={noteOf?.(item, isSearching)}
-                onOpen={opener?.(item)}
-                onRename={() => setEdited(item)}
-              />
+            renderItem={({ item, index }) => (
+              <>
+                {index > 0 && <Divider style={styles.separator} />}
+                <ItemRow
+                  table={table}
+                  item={item}
+                  note={noteOf?.(item, isSearching)}
+                  onOpen={opener?.(item)}
+                  onRename={() => setEdited(item)}
+                />
+              </>
             )}
-            ItemSeparatorComponent={Separator}
-            ListEmptyComponent={<Loaded query={reference.query}>{() => empty}</Loaded>}
-            keyboardShouldPersistTaps="handled"
+            screenful={14}
+            query={reference.query}
+            empty={empty}
             style={styles.list}
           />
         </View>
@@ -85,8 +88,6 @@ const ReferenceScreen = ({
     </RequirePermission>
   );
 };
-
-const Separator = () => <Divider style={styles.separator} />;
 
 const styles = StyleSheet.create({
   page: { flex: 1, gap: space.md, paddingTop: space.md, paddingBottom: space.xl },

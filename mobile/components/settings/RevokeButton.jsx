@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { send } from '../../stores/register';
-import { useConfirmedAction } from '../courses/useConfirmedAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { IconButton, useLanguage } from '../ui';
 
 // Signs a lost device out, after naming it.

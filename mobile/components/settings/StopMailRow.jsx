@@ -1,14 +1,18 @@
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { send } from '../../stores/register';
-import { ActionRow, confirm, Rows, useAction, useLanguage } from '../ui';
+import { ActionRow, Rows, useLanguage } from '../ui';
 
 // Removes the mail settings.
 const StopMailRow = ({ onStopped }) => {
   const { t } = useLanguage();
-  const [stop, isStopping] = useAction(async () => {
-    const question = { title: t('mailSettings.turnOffTitle'), message: t('mailSettings.turnOffMessage') };
-    if (!(await confirm({ ...question, confirmLabel: t('actions.remove'), danger: true }))) return;
-    await send('delete', '/settings/email');
-    onStopped();
+  const [stop, isStopping] = useConfirmedAction({
+    question: {
+      title: t('mailSettings.turnOffTitle'),
+      message: t('mailSettings.turnOffMessage'),
+      confirmLabel: t('actions.remove'),
+      danger: true,
+    },
+    act: () => send('delete', '/settings/email').then(onStopped),
   });
 
   return (

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space, textScale } from '../../config/theme';
 import { Box } from './elements';
 import Icon from './Icon';
@@ -21,7 +21,7 @@ const ActionRow = ({
   onPress,
   ...props
 }) => {
-  const Frame = onPress ? Touchable : View;
+  const Frame = onPress ? Touchable : Box;
   const pressing = onPress && { disabled, 'aria-busy': loading, onPress: () => !loading && onPress() };
   const words = (
     <Box style={end ? styles.wordsBesideEnd : styles.words}>

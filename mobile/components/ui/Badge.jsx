@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, tones } from '../../config/theme';
 import { Box } from './elements';
 import Icon from './Icon';
@@ -8,9 +8,8 @@ import Text from './Text';
 // A short status: a word, an icon or both. With `iconOnly` the label is only spoken.
 const Badge = ({ label, icon, iconOnly, tone = 'neutral', style }) => {
   const { color, tint } = tones[tone];
-  const Host = iconOnly ? View : Box;
   return (
-    <Host
+    <Box
       {...(iconOnly && { accessible: true, role: 'img', 'aria-label': label })}
       style={[styles.badge, { backgroundColor: tint }, style]}
     >
@@ -20,7 +19,7 @@ const Badge = ({ label, icon, iconOnly, tone = 'neutral', style }) => {
           {label}
         </Text>
       )}
-    </Host>
+    </Box>
   );
 };
 

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { sizes, space, tones } from '../../config/theme';
+import { Box } from './elements';
 import Field from './Field';
 import Icon from './Icon';
 import { inputStyles } from './inputStyles';
@@ -21,7 +22,7 @@ const ChoiceField = ({
   style,
 }) => (
   <Field label={label} optional={optional} error={error} hint={hint} style={style}>
-    <View role="radiogroup" aria-label={spokenLabel} style={styles.choices}>
+    <Box role="radiogroup" aria-label={spokenLabel} style={styles.choices}>
       {options.map(({ tone = 'info', icon = 'checkmark', ...option }, index) => {
         const isChosen = option.value === value;
         const { color, tint } = tones[tone];
@@ -48,7 +49,7 @@ const ChoiceField = ({
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   </Field>
 );
 

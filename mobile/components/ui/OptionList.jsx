@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { searchKey, searchWords } from '../../../common/rules/text.js';
 import { space } from '../../config/theme';
 import { useLanguage } from '../../stores/languageStore';
+import LongList from './LongList';
 import OptionRow from './OptionRow';
 import SearchBox from './SearchBox';
 import Text from './Text';
@@ -22,12 +23,10 @@ const OptionList = ({ options, selected, multiple, onPick, emptyMessage }) => {
   return (
     <>
       {isSearchable(options) && <SearchBox value={search} onChange={setSearch} />}
-      <FlatList
+      <LongList
         data={matches}
-        extraData={selected}
         keyExtractor={({ value }) => String(value)}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={14}
+        screenful={14}
         renderItem={({ item: { value, label, note, disabled } }) => (
           <OptionRow
             label={label}
@@ -38,7 +37,7 @@ const OptionList = ({ options, selected, multiple, onPick, emptyMessage }) => {
             onPress={() => onPick(value)}
           />
         )}
-        ListEmptyComponent={
+        empty={
           <Text tone="quiet" center style={styles.empty}>
             {search ? t('shell.noMatches') : (emptyMessage ?? t('shell.noOptions'))}
           </Text>

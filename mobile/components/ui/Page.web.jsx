@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { afterPaint } from '../../services/afterPaint';
 import { useLanguage } from '../../stores/languageStore';
+import { useDomStyle } from './useDomStyle';
 
 // The outermost view of a route. It names the browser's tab, and keeps the keyboard out of the routes behind the current one.
 const Page = ({ title, style, children }) => {
@@ -13,22 +14,19 @@ const Page = ({ title, style, children }) => {
     if (isFocused) document.title = [title, t('shell.appName')].filter(Boolean).join(' · ');
   }, [isFocused, t, title]);
 
-  // The keyboard carries on from the top of the new page, unless a field there has taken the focus.
+  // The keyboard carries on from the top of the new page once it is drawn, unless a field there has taken the focus.
   useEffect(() => {
-    if (isFocused && !page.current.contains(document.activeElement)) page.current.focus();
+    if (!isFocused) return;
+    return afterPaint(() => {
+      if (!page.current?.contains(document.activeElement)) page.current?.focus({ preventScroll: true });
+    });
   }, [isFocused]);
 
   return (
-    <View ref={page} tabIndex={-1} style={[styles.page, style, !isFocused && styles.behind]}>
+    <div ref={page} tabIndex={-1} {...useDomStyle(isFocused ? 'box layer' : 'box layer covered', style)}>
       {children}
-    </View>
+    </div>
   );
 };
-
-const styles = StyleSheet.create({
-  // Contained, so that a change inside lays out none of the navigators around it.
-  page: { ...StyleSheet.absoluteFillObject, contain: 'strict', outlineWidth: 0 },
-  behind: { visibility: 'hidden' },
-});
 
 export default Page;

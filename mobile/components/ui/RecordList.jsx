@@ -10,13 +10,10 @@ import Loaded from './Loaded';
 import LongList from './LongList';
 import RecordCard from './RecordCard';
 import RecordRow from './RecordRow';
-import Spinner from './Spinner';
 import { usePullToRefresh } from './usePullToRefresh';
 
 const MemoCard = memo(RecordCard);
 const MemoRow = memo(RecordRow);
-
-const idOf = (record) => record.id;
 
 // A long list: cards on a phone, a sortable table at desk width. Goes in a Screen with `scroll={false}`.
 const RecordList = ({
@@ -24,13 +21,12 @@ const RecordList = ({
   query,
   columns,
   card,
-  keyOf = idOf,
+  keyOf,
   resultKey,
   onOpen,
   sort,
   onSort,
   onEndReached,
-  loadingMore,
   onRefresh,
   header,
   empty,
@@ -40,7 +36,6 @@ const RecordList = ({
   const refreshControl = usePullToRefresh(onRefresh);
   const stableOpen = useStableCallback(onOpen);
   const open = onOpen ? stableOpen : undefined;
-  const placeholder = query ? <Loaded query={query}>{() => empty}</Loaded> : empty;
   const top = header ? <Box style={styles.header}>{header}</Box> : null;
 
   const isTable = isWide && Boolean(columns);
@@ -56,25 +51,18 @@ const RecordList = ({
 
   const list = {
     data: records,
+    query,
     keyExtractor: keyOf,
     resultKey,
     renderItem,
     refreshControl,
     screenful: isWide ? 14 : 9,
-    maxToRenderPerBatch: isWide ? 10 : 5,
-    onEndReached: useStableCallback(() => records.length > 0 && !loadingMore && onEndReached?.()),
-    footer: loadingMore ? <Spinner aria-hidden style={styles.more} /> : null,
+    onEndReached,
   };
 
   if (!isTable) {
     return (
-      <LongList
-        {...list}
-        header={top}
-        empty={placeholder}
-        style={styles.cards}
-        contentContainerStyle={styles.cardsContent}
-      />
+      <LongList {...list} header={top} empty={empty} style={styles.cards} contentContainerStyle={styles.cardsContent} />
     );
   }
 
@@ -82,7 +70,7 @@ const RecordList = ({
     <Box style={styles.desk}>
       {top}
       {records.length === 0 ? (
-        <Card>{placeholder}</Card>
+        <Card>{query ? <Loaded query={query}>{() => empty}</Loaded> : empty}</Card>
       ) : (
         <View role="table" aria-label={label} style={styles.table}>
           <ColumnHeads columns={columns} sort={sort} onSort={onSort} />
@@ -100,7 +88,6 @@ const styles = StyleSheet.create({
   cardsContent: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: sizes.floatingButton + space.xl },
   desk: { flex: 1, paddingTop: space.xs, paddingBottom: space.xl },
   table: { ...cardSurface, flexShrink: 1, overflow: 'hidden' },
-  more: { padding: space.lg },
 });
 
 export default RecordList;

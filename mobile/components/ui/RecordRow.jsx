@@ -1,5 +1,5 @@
 import { isValidElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors } from '../../config/theme';
 import { Box } from './elements';
 import { tableStyles } from './tableStyles';
@@ -8,13 +8,13 @@ import Touchable from './Touchable';
 
 // One record of a RecordList at desk width.
 const RecordRow = ({ record, columns, onOpen }) => {
-  const Frame = onOpen ? Touchable : View;
+  const Frame = onOpen ? Touchable : Box;
   return (
     <Frame role="row" onPress={onOpen && (() => onOpen(record))} style={[tableStyles.row, styles.row]}>
       {columns.map(({ key, flex = 1, render }, index) => {
         const content = render ? render(record) : record[key];
         return (
-          <View key={key} role="cell" style={{ flex }}>
+          <Box key={key} role="cell" style={{ flex }}>
             <Box style={tableStyles.cell}>
               {isValidElement(content) ? (
                 content
@@ -24,7 +24,7 @@ const RecordRow = ({ record, columns, onOpen }) => {
                 </Text>
               )}
             </Box>
-          </View>
+          </Box>
         );
       })}
     </Frame>

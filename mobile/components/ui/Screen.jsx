@@ -1,13 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import SyncBanner from '../sync/SyncBanner';
 import AboveKeyboard from './AboveKeyboard';
 import ButtonBar from './ButtonBar';
-import { Box } from './elements';
+import { Box, Scroller } from './elements';
 import FloatingButton from './FloatingButton';
 import Page from './Page';
 import ScreenHeader from './ScreenHeader';
@@ -53,7 +53,7 @@ const Screen = ({
         <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
           {scroll ? (
             // Focusable, so that a page with no controls still scrolls from the keyboard.
-            <ScrollView
+            <Scroller
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
@@ -66,7 +66,7 @@ const Screen = ({
               ]}
             >
               {children}
-            </ScrollView>
+            </Scroller>
           ) : (
             <Box style={[styles.fill, column]}>{children}</Box>
           )}

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, sizes, space } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { Box } from './elements';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -8,7 +9,7 @@ import Touchable from './Touchable';
 const Tabs = ({ options, value, onChange, style }) => {
   const isWide = useIsWide();
   return (
-    <View role="tablist" style={[styles.tabs, style]}>
+    <Box role="tablist" style={[styles.tabs, style]}>
       {options.map((option) => {
         const isCurrent = option.value === value;
         return (
@@ -25,7 +26,7 @@ const Tabs = ({ options, value, onChange, style }) => {
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 };
 

@@ -1,22 +1,13 @@
 import { memo } from 'react';
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { alignStart, typography } from '../../config/theme';
 import { PlainText } from './elements';
 import { inks } from './inks';
 
 // All text. It sits on the screen's start side whatever script it is written in.
-const Text = ({ variant = 'body', tone = 'text', center, selectable, style, children, ...props }) => {
-  const Host = Object.keys(props).length > 0 ? NativeText : PlainText;
-  return (
-    <Host
-      {...props}
-      selectable={selectable}
-      style={[variants[variant], inks[tone], center ? styles.center : styles.start, style]}
-    >
-      {children}
-    </Host>
-  );
-};
+const Text = ({ variant = 'body', tone = 'text', center, style, ...props }) => (
+  <PlainText {...props} style={[variants[variant], inks[tone], center ? styles.center : styles.start, style]} />
+);
 
 const variants = StyleSheet.create(typography);
 const styles = StyleSheet.create({ start: { textAlign: alignStart }, center: { textAlign: 'center' } });

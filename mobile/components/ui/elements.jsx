@@ -1,2 +1,2 @@
-// Only a browser has anything lighter than a View and a Text.
-export { View as Box, Text as PlainText } from 'react-native';
+// Only a browser has anything lighter than these.
+export { View as Box, Text as PlainText, ScrollView as Scroller } from 'react-native';

@@ -1,12 +1,33 @@
 import { useDomStyle } from './useDomStyle';
 
-// A View or Text is ready for gestures and measuring, which most never use, and takes several times as long to render.
-// These take a style and content only. Their classes are in index.html.
+// A View, Text or ScrollView is ready for gestures and measuring, which most never use, and takes several times as long
+// to render. These pass on roles and ARIA props, and drop those that only a phone reads. Their classes are in index.html.
 
-export const Box = ({ style, children }) => <div {...useDomStyle('box', style)}>{children}</div>;
+export const Box = ({ accessible, testID, style, ...props }) => (
+  <div data-testid={testID} {...props} {...useDomStyle('box', style)} />
+);
 
-export const PlainText = ({ 'aria-hidden': isHidden, style, children }) => (
-  <span dir="auto" aria-hidden={isHidden} {...useDomStyle('text', style)}>
-    {children}
-  </span>
+const TEXT_CLASSES = ['text', 'text one-line', 'text two-lines'];
+
+export const PlainText = ({
+  adjustsFontSizeToFit,
+  allowFontScaling,
+  maxFontSizeMultiplier,
+  selectable,
+  numberOfLines = 0,
+  style,
+  ...props
+}) => <span dir="auto" {...props} {...useDomStyle(TEXT_CLASSES[numberOfLines], style)} />;
+
+export const Scroller = ({
+  keyboardShouldPersistTaps,
+  refreshControl,
+  contentContainerStyle,
+  style,
+  children,
+  ...props
+}) => (
+  <div {...props} {...useDomStyle('box scroller', style)}>
+    <Box style={contentContainerStyle}>{children}</Box>
+  </div>
 );

@@ -46,7 +46,6 @@ export { default as Text } from './Text';
 export { default as TextField } from './TextField';
 export { default as Tile } from './Tile';
 export { default as Touchable } from './Touchable';
-export { default as WaitingScreen } from './WaitingScreen';
 
 export { Box } from './elements';
 export { memoBesides } from './memoBesides';

@@ -1,0 +1,2 @@
+// A phone stacks screens itself.
+export const stackLayout = undefined;
