@@ -2,7 +2,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { Modal } from 'react-native';
 import { DEFAULT_SETTINGS } from '../../common/rules/settings.js';
 import PrintSheet from '../components/certificates/PrintSheet';
-import UndertakingField from '../components/certificates/UndertakingField';
+import UndertakingField from '../components/paper/UndertakingField';
 import { useRead } from '../hooks/useRead';
 import { downloadFile } from '../stores/transfers';
 

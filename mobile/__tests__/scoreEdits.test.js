@@ -1,4 +1,4 @@
-import { faultyFields, recordsOf, withNewerScores, withScore } from '../components/certificates/scoreEdits';
+import { faultyFields, recordsOf, withNewerScores, withScore } from '../components/results/scoreEdits';
 
 const AWA = { studentId: 'awa', scoreBefore: 7, scoreAfter: null };
 

@@ -1,6 +1,6 @@
 import { useShowMore } from '../components/records/useShowMore';
 import ReviewCard from '../components/sync/ReviewCard';
-import { useReviewCases } from '../components/sync/standing';
+import { useReviewCases } from '../components/sync/useReviewCases';
 import { EmptyState, Screen, Spinner, Text, useLanguage } from '../components/ui';
 import { refresh } from '../stores/register';
 import { useSync } from '../stores/syncStore';

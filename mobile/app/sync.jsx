@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import FieldReadiness from '../components/sync/FieldReadiness';
-import { useReviewCases } from '../components/sync/standing';
+import { useReviewCases } from '../components/sync/useReviewCases';
 import SyncBadge from '../components/sync/SyncBadge';
 import WriteRows from '../components/sync/WriteRows';
 import {

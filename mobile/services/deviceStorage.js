@@ -2,6 +2,6 @@
 
 export const claimStorage = async () => 'local';
 
-export const secureStorage = async () => ({ isPersistent: true });
+export const askToKeepStorage = async () => ({ isPersistent: true });
 
 export const whenInstalled = async () => {};

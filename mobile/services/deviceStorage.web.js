@@ -26,7 +26,7 @@ export const claimStorage = (onFreed) =>
   });
 
 /** Asks the browser not to clear Sanara's data when it is short of space. */
-export const secureStorage = async () => ({ isPersistent: await navigator.storage.persist() });
+export const askToKeepStorage = async () => ({ isPersistent: await navigator.storage.persist() });
 
 /** Resolves once the app's own files are stored, so that it reopens with no network. */
 export const whenInstalled = () => navigator.serviceWorker.ready;

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { Refusal } from '../../common/rules/refusal.js';
 import { api } from '../services/api/client';
-import { claimStorage, secureStorage, whenInstalled } from '../services/deviceStorage';
+import { claimStorage, askToKeepStorage, whenInstalled } from '../services/deviceStorage';
 import { clearDeviceFiles } from '../services/files/deviceFiles';
 import { newId } from '../services/ids';
 import { openLocalDatabase } from '../services/localDatabase';
@@ -46,7 +46,7 @@ const openRegister = async (session, signal) => {
   updateSync({ storage });
   if (!db) return createDirectRegister(parts);
 
-  secureStorage().then(updateSync);
+  askToKeepStorage().then(updateSync);
   whenInstalled().then(() => updateSync({ isInstalled: true }));
   const user = { owner: ownerOf(session), userId: session.user.id };
   return openEngine({ ...parts, ...user, db, link, signal, onStatus: updateSync, requestSync: syncNow });

@@ -1,5 +1,5 @@
 import { newId } from '../services/ids';
-import { asNewStudent, onDate, overServers, withFields } from '../services/offline/review.js';
+import { asNewStudent, onDate, overServers, withFields } from '../services/offline/reviewChanges.js';
 import { lacksStudent } from '../services/offline/reviewCases.js';
 import { studentsOf } from '../services/offline/writeKinds.js';
 import { activeRegister } from './activeRegister';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { MARKS } from '../../../common/rules/attendance.js';
 import { cardSurface, space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
-import { identityOf } from '../courses/courseWords';
+import { identityOf } from '../students/identityOf';
 import UnsentBadge from '../sync/UnsentBadge';
 import { Badge, Box, ChoiceField, Text, useIsWide, useLanguage } from '../ui';
 import { MARK_LOOKS } from './markLooks';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import { useReference } from '../../hooks/useReference';
-import { identityOf } from '../courses/courseWords';
+import { identityOf } from '../students/identityOf';
 import StudentResults from '../courses/StudentResults';
 import { ActionRow, Badge, SearchBox, Text, useLanguage } from '../ui';
 

@@ -4,7 +4,7 @@ import { UNDERTAKING_SETTINGS, undertakingText } from '../../../common/rules/und
 import { Button, Card, Columns, Form, FormField, Grid, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
 import IssuerFields from './IssuerFields';
 import LogoCard from './LogoCard';
-import UndertakingCard from './UndertakingCard';
+import UndertakingCard from '../paper/UndertakingCard';
 import { useSettingsForm } from './useSettingsForm';
 
 const withUndertakings = (settings) => ({

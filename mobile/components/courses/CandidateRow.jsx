@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useReference } from '../../hooks/useReference';
 import { OptionRow, useLanguage } from '../ui';
-import { identityOf } from './courseWords';
+import { identityOf } from '../students/identityOf';
 
 // A student who could be enrolled, or already is.
 const CandidateRow = ({ student, isEnrolled, isTicked, onToggle }) => {

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useCan } from '../../hooks/useCan';
-import CoursePaperRow from '../certificates/CoursePaperRow';
-import CourseResultsRow from '../certificates/CourseResultsRow';
+import CoursePaperRow from '../paper/CoursePaperRow';
+import CourseResultsRow from '../results/CourseResultsRow';
 import CourseDownloadRow from '../documents/CourseDownloadRow';
 import { ActionRow, Rows, useLanguage } from '../ui';
 import ArchiveRow from './ArchiveRow';

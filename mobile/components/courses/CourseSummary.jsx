@@ -3,7 +3,7 @@ import { space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
 import { Box, Card, Row, Text, useLanguage } from '../ui';
 import CourseStatusBadge from './CourseStatusBadge';
-import { placeOf } from './courseWords';
+import { placeOf } from './placeOf';
 import IconLine from './IconLine';
 
 // A course's facts and its three figures.

@@ -4,7 +4,7 @@ import { useUnsent } from '../../hooks/useUnsent';
 import UnsentBadge from '../sync/UnsentBadge';
 import { useLanguage } from '../ui';
 import CourseStatusBadge from './CourseStatusBadge';
-import { placeOf } from './courseWords';
+import { placeOf } from './placeOf';
 import IconLine from './IconLine';
 
 /** How a RecordList draws courses: its `card` and its `columns`. */

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { space } from '../../config/theme';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import { useReference } from '../../hooks/useReference';
-import { identityOf } from '../courses/courseWords';
+import { identityOf } from '../students/identityOf';
 import { EmptyState, RecordList, Screen, Text, useLanguage } from '../ui';
 
 const compare = ({ first, second }) =>

@@ -7,7 +7,7 @@ import { cleanNationalId, cleanPhone } from '../../../common/rules/text.js';
 import { colors, radius } from '../../config/theme';
 import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
-import { identityOf } from '../courses/courseWords';
+import { identityOf } from '../students/identityOf';
 import { fromFormValues } from '../students/useStudentForm';
 import { ActionRow, Notice, useLanguage } from '../ui';
 import StudentPeek from './StudentPeek';

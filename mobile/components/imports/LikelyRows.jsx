@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useReference } from '../../hooks/useReference';
-import { identityOf } from '../courses/courseWords';
+import { identityOf } from '../students/identityOf';
 import StudentPeek from '../duplicates/StudentPeek';
 import { ActionRow, Badge, Notice, useLanguage } from '../ui';
 import LongRows from './LongRows';

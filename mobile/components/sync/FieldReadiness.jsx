@@ -1,6 +1,6 @@
 import { useSync } from '../../stores/syncStore';
 import { Card, Notice, ProgressBar, Text, useLanguage } from '../ui';
-import { percentOf, progressOf } from './standing';
+import { percentOf, progressOf } from './downloadProgress';
 
 // Whether this device can be taken where there is no signal, and if not, why.
 const FieldReadiness = () => {

@@ -1,6 +1,6 @@
 import { useSync } from '../../stores/syncStore';
 import { Badge, useLanguage } from '../ui';
-import { percentOf } from './standing';
+import { percentOf } from './downloadProgress';
 
 const lookOf = ({ isOnline, copy, unsent, held, problem }) => {
   if (!isOnline) return ['offline', 'warning', 'cloud-offline-outline'];

@@ -9,7 +9,7 @@ import { useSync } from '../../stores/syncStore';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
-import { useReviewCases } from './standing';
+import { useReviewCases } from './useReviewCases';
 
 const ITS_OWN_SCREENS = /^(sync|review)/;
 

@@ -1,5 +1,5 @@
-import ResultsList from '../../../components/certificates/ResultsList';
-import { useResultQueries } from '../../../components/certificates/useResultQueries';
+import ResultsList from '../../../components/results/ResultsList';
+import { useResultQueries } from '../../../components/results/useResultQueries';
 import LoadedScreen from '../../../components/courses/LoadedScreen';
 import { useLanguage } from '../../../components/ui';
 

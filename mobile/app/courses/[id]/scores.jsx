@@ -1,5 +1,5 @@
-import ScoreSheet from '../../../components/certificates/ScoreSheet';
-import { useResultQueries } from '../../../components/certificates/useResultQueries';
+import ScoreSheet from '../../../components/results/ScoreSheet';
+import { useResultQueries } from '../../../components/results/useResultQueries';
 import LoadedScreen from '../../../components/courses/LoadedScreen';
 import { useLanguage } from '../../../components/ui';
 

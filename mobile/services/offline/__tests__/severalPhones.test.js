@@ -1,4 +1,4 @@
-import { overServers } from '../review.js';
+import { overServers } from '../reviewChanges.js';
 import { casesOf } from '../reviewCases.js';
 import {
   admitWalkIn,

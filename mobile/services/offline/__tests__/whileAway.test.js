@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { asNewStudent, onDate, withFields } from '../review.js';
+import { asNewStudent, onDate, withFields } from '../reviewChanges.js';
 import { casesOf } from '../reviewCases.js';
 import {
   admitWalkIn,

@@ -3,7 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { LANGUAGES } from '../../../common/locales/index.js';
 import { UNDERTAKING_SETTINGS } from '../../../common/rules/undertakings.js';
 import { Card, FormField, Tabs, useLanguage } from '../ui';
-import { languageOptions } from './languageOptions';
+import { languageOptions } from '../certificates/languageOptions';
 import UndertakingField from './UndertakingField';
 
 // The undertaking's text, one language at a time.

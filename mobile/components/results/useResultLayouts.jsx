@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { SCORE_FIELDS } from '../../../common/rules/results.js';
 import { Badge, useLanguage } from '../ui';
 import { gainText } from './scoreWords';
-import StandingBadge from './StandingBadge';
+import StandingBadge from '../certificates/StandingBadge';
 
 /** The `card` and `columns` of a course's results. Scores get columns only once there are some. */
 export const useResultLayouts = ({ settled, sessionCount, items }) => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import DownloadRow from '../documents/DownloadRow';
 import { ChoiceField, Rows, Sheet, useLanguage } from '../ui';
-import { languageOptions } from './languageOptions';
+import { languageOptions } from '../certificates/languageOptions';
 import OneUndertakingRow from './OneUndertakingRow';
 
 // What to print before going to the village, in the language that is read there.

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDownload } from '../../hooks/useDownload';
 import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
-import { identityOf } from '../courses/courseWords';
+import { identityOf } from '../students/identityOf';
 import { ActionRow, Loaded, OptionList, Sheet, useLanguage } from '../ui';
 
 // Downloads the undertaking of one student picked from the roll.

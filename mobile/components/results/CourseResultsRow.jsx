@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useRead } from '../../hooks/useRead';
 import { ActionRow, useLanguage } from '../ui';
-import StandingBadge from './StandingBadge';
+import StandingBadge from '../certificates/StandingBadge';
 
 const NEEDING_ACTION = ['flagged', 'due'];
 

@@ -1,0 +1,8 @@
+import { useMemo } from 'react';
+import { casesOf } from '../../services/offline/reviewCases.js';
+import { useSync } from '../../stores/syncStore';
+
+export const useReviewCases = () => {
+  const held = useSync((state) => state.held);
+  return useMemo(() => casesOf(held), [held]);
+};
