@@ -78,7 +78,7 @@
         position: absolute;
         inset: 0;
         contain: strict;
-        outline: none;
+        outline: 0;
       }
       /* A layer behind another is out of the keyboard's reach. It keeps its layout, and costs nothing meanwhile. */
       .covered {

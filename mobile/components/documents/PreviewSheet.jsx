@@ -2,10 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { colors, radius } from '../../config/theme';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useProgress } from '../../hooks/useProgress';
 import { fetchFile, handOver, HAND_OVER } from '../../services/files/deviceFiles';
 import { send } from '../../stores/register';
-import { Button, confirm, Loaded, notify, ProgressBar, Sheet, useAction, useLanguage } from '../ui';
+import { Button, Loaded, ProgressBar, Sheet, useAction, useLanguage } from '../ui';
 import PdfPreview from './PdfPreview';
 
 // Shows a stored document, to be saved, shared or deleted.
@@ -32,12 +33,15 @@ const PreviewSheet = ({ title, url, stored, onClose }) => {
 
   useEffect(() => () => file?.release(), [file]);
 
-  const [remove, isRemoving] = useAction(async () => {
-    const question = { title: t(`documents.deleteQuestion.${stored.kind}`), message: t('documents.deleteWarning') };
-    if (!(await confirm({ ...question, confirmLabel: t('actions.delete'), danger: true }))) return;
-    await send('delete', url);
-    onClose();
-    notify.success(t('documents.deleted'));
+  const [remove, isRemoving] = useConfirmedAction({
+    question: {
+      title: t(`documents.deleteQuestion.${stored.kind}`),
+      message: t('documents.deleteWarning'),
+      confirmLabel: t('actions.delete'),
+      danger: true,
+    },
+    act: () => send('delete', url).then(onClose),
+    done: t('documents.deleted'),
   });
 
   const buttons = (

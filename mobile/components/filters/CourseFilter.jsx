@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useRead } from '../../hooks/useRead';
-import { memoBesides, Sheet, useLanguage } from '../ui';
+import { useReference } from '../../hooks/useReference';
+import { memoBesides, NamedPill, Sheet, useLanguage } from '../ui';
 import CourseOptions from './CourseOptions';
-import NamedPill from './NamedPill';
 
 // The filter by course.
 const CourseFilter = ({ value, onChange }) => {
   const { t } = useLanguage();
+  const { nameOf } = useReference();
   const { data: course } = useRead('/courses/:id', { id: value }, { enabled: Boolean(value) });
   const [isOpen, setOpen] = useState(false);
 
@@ -25,7 +26,7 @@ const CourseFilter = ({ value, onChange }) => {
         onPress={() => setOpen(true)}
       />
       <Sheet visible={isOpen} title={t('field.course')} scroll={false} tall onClose={() => setOpen(false)}>
-        <CourseOptions value={value} onPick={pick} />
+        <CourseOptions value={value} detailOf={(found) => nameOf(found.villageId)} onPick={pick} />
       </Sheet>
     </>
   );

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { usePagedRead } from '../../hooks/usePagedRead';
-import { useReference } from '../../hooks/useReference';
 import { EmptyState, LongList, OptionRow, SearchBox, useLanguage } from '../ui';
 
-// Every course, archived ones too, newest first. Years of them are too many to load at once.
-const CourseOptions = ({ value, onPick }) => {
+// The courses that meet `filters`, newest first, each with its dates and `detailOf(course)`.
+// Years of them are too many to load at once.
+const CourseOptions = ({ filters, value, header, detailOf, onPick }) => {
   const { t, format } = useLanguage();
-  const { nameOf } = useReference();
   const [search, setSearch] = useState('');
-  const { query, records, resultKey, onEndReached } = usePagedRead('/courses', { search: search.trim() });
+  const { query, records, resultKey, onEndReached } = usePagedRead('/courses', { ...filters, search: search.trim() });
 
   return (
     <>
@@ -22,11 +21,12 @@ const CourseOptions = ({ value, onPick }) => {
         renderItem={({ item: course }) => (
           <OptionRow
             label={course.title}
-            note={format.parts(format.dateRange(course.startDate, course.endDate), nameOf(course.villageId))}
+            note={format.parts(format.dateRange(course.startDate, course.endDate), detailOf(course))}
             checked={course.id === value}
             onPress={() => onPick(course.id)}
           />
         )}
+        header={!search && header}
         empty={<EmptyState icon="book-outline" title={t(search ? 'shell.noMatches' : 'shell.noOptions')} />}
       />
     </>

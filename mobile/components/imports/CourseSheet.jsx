@@ -1,37 +1,25 @@
-import { MAX_PAGE_SIZE } from '../../../common/rules/filters.js';
-import { useRead } from '../../hooks/useRead';
-import { Loaded, OptionList, Sheet, useLanguage } from '../ui';
-import { isSearchable } from '../ui/OptionList';
+import { freeSeats } from '../courses/enrollments';
+import CourseOptions from '../filters/CourseOptions';
+import { OptionRow, Sheet, useLanguage } from '../ui';
 
 // The course that everyone in the file joins, whether they are new or already in the register.
 const CourseSheet = ({ flow: { options, adjust }, title, onClose }) => {
-  const { t, format } = useLanguage();
-  const query = useRead('/courses', { archived: false, pageSize: MAX_PAGE_SIZE });
+  const { t } = useLanguage();
 
-  const asOption = (course) => ({
-    value: course.id,
-    label: course.title,
-    note: format.parts(
-      format.dateRange(course.startDate, course.endDate),
-      t('imports.course.free', { free: course.capacity - course.enrolledCount }),
-    ),
-  });
   const pick = (courseId) => {
     onClose();
     adjust({ courseId });
   };
 
   return (
-    <Sheet title={title} scroll={false} tall={isSearchable(query.data?.items ?? [])} onClose={onClose}>
-      <Loaded query={query}>
-        {({ items }) => (
-          <OptionList
-            options={[{ value: null, label: t('imports.course.none') }, ...items.map(asOption)]}
-            selected={[options.courseId ?? null]}
-            onPick={pick}
-          />
-        )}
-      </Loaded>
+    <Sheet tall title={title} scroll={false} onClose={onClose}>
+      <CourseOptions
+        filters={{ archived: false }}
+        value={options.courseId}
+        header={<OptionRow label={t('imports.course.none')} checked={!options.courseId} onPress={() => pick(null)} />}
+        detailOf={(course) => t('imports.course.free', { free: freeSeats(course) })}
+        onPick={pick}
+      />
     </Sheet>
   );
 };

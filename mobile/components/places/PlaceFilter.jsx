@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useReference } from '../../hooks/useReference';
-import NamedPill from '../filters/NamedPill';
-import { Button, memoBesides, Sheet, useLanguage } from '../ui';
+import { Button, memoBesides, NamedPill, Sheet, useLanguage } from '../ui';
 import PlacePickers from './PlacePickers';
 
 // The filter by place: a pill that opens the four pickers. Its value is the id of a region at any level, or null.

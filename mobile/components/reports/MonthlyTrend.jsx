@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { Text, Touchable, useLanguage } from '../ui';
@@ -14,9 +14,8 @@ const MonthlyTrend = ({ items, onPress }) => {
     <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.months}>
       {items.map((item) => {
         const height = Math.max(SHORTEST, (TALLEST * item.value) / largest);
-        const Frame = onPress ? Touchable : View;
         return (
-          <Frame key={item.key} onPress={onPress && (() => onPress(item))} style={styles.month}>
+          <Touchable key={item.key} onPress={onPress && (() => onPress(item))} style={styles.month}>
             <Text variant="label" center style={{ marginTop: TALLEST - height }}>
               {format.number(item.value)}
             </Text>
@@ -26,7 +25,7 @@ const MonthlyTrend = ({ items, onPress }) => {
             <Text variant="caption" tone="quiet" center>
               {item.label.replace(' ', '\n')}
             </Text>
-          </Frame>
+          </Touchable>
         );
       })}
     </ScrollView>

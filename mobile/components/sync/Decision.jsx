@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { discard } from '../../stores/reviewStore';
-import { Button, confirm, useAction, useIsWide, useLanguage } from '../ui';
+import { Button, useAction, useIsWide, useLanguage } from '../ui';
 import { announceSent } from './announceSent';
 import FixStudentSheet from './FixStudentSheet';
 
@@ -12,14 +13,14 @@ const Decision = ({ reviewCase, discardLabel, fixLabel, sendLabel, onSend }) => 
   const style = !useIsWide() && styles.narrowButton;
   const [isFixing, setFixing] = useState(false);
   const [send, isSending] = useAction(() => onSend(reviewCase).then(announceSent));
-  const [drop] = useAction(async () => {
-    const question = {
+  const [drop] = useConfirmedAction({
+    question: {
       title: t('review.discard.title'),
       message: t('review.discard.message', { count: reviewCase.writes.length }),
       confirmLabel: t('actions.discard'),
       danger: true,
-    };
-    if (await confirm(question)) await discard(reviewCase);
+    },
+    act: () => discard(reviewCase),
   });
 
   return (

@@ -21,7 +21,6 @@ const ActionRow = ({
   onPress,
   ...props
 }) => {
-  const Frame = onPress ? Touchable : Box;
   const pressing = onPress && { disabled, 'aria-busy': loading, onPress: () => !loading && onPress() };
   const words = (
     <Box style={end ? styles.wordsBesideEnd : styles.words}>
@@ -36,7 +35,7 @@ const ActionRow = ({
 
   return (
     <Box style={[styles.line, controls && styles.withControls]}>
-      <Frame {...pressing} {...props} style={styles.body}>
+      <Touchable {...pressing} {...props} style={styles.body}>
         {icon && <Icon name={icon} size={22} tone={danger ? 'danger' : 'primary'} />}
         {start}
         {end ? (
@@ -48,7 +47,7 @@ const ActionRow = ({
           words
         )}
         {loading ? <Spinner aria-hidden /> : onPress && !controls && <Icon name={arrow} size={18} />}
-      </Frame>
+      </Touchable>
       {controls}
     </Box>
   );

@@ -10,12 +10,11 @@ import Touchable from './Touchable';
 const BarList = ({ items, onPress }) => {
   const { format } = useLanguage();
   const largest = Math.max(...items.map(({ value }) => value));
-  const Frame = onPress ? Touchable : Box;
 
   return (
     <Box style={styles.chart}>
       {items.map((item) => (
-        <Frame key={item.key ?? item.label} onPress={onPress && (() => onPress(item))} style={styles.bar}>
+        <Touchable key={item.key ?? item.label} onPress={onPress && (() => onPress(item))} style={styles.bar}>
           <Box style={styles.caption}>
             <Text variant="note" style={styles.label}>
               {item.label}
@@ -23,7 +22,7 @@ const BarList = ({ items, onPress }) => {
             <Text variant="label">{format.number(item.value)}</Text>
           </Box>
           <ProgressBar value={item.value / largest} />
-        </Frame>
+        </Touchable>
       ))}
     </Box>
   );

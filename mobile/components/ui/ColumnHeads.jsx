@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { Box } from './elements';
 import Icon from './Icon';
 import { tableStyles } from './tableStyles';
 import Text from './Text';
@@ -11,17 +10,19 @@ const ColumnHeads = ({ columns, sort, onSort }) => (
     {columns.map(({ key, title, flex = 1, sortable }) => {
       const isSorted = sort?.key === key;
       const [order, arrow] = sort?.descending ? ['descending', 'arrow-down'] : ['ascending', 'arrow-up'];
-      const Frame = sortable ? Touchable : Box;
       return (
         <View key={key} role="columnheader" aria-sort={isSorted ? order : undefined} style={{ flex }}>
-          <Frame onPress={() => onSort({ key, descending: isSorted && !sort.descending })} style={tableStyles.cell}>
+          <Touchable
+            onPress={sortable && (() => onSort({ key, descending: isSorted && !sort.descending }))}
+            style={tableStyles.cell}
+          >
             <Text variant="badge" tone={isSorted ? 'text' : 'quiet'} style={tableStyles.text}>
               {title}
             </Text>
             {sortable && (
               <Icon name={isSorted ? arrow : 'swap-vertical'} size={14} tone={isSorted ? 'primary' : 'pale'} />
             )}
-          </Frame>
+          </Touchable>
         </View>
       );
     })}

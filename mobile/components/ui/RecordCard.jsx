@@ -9,10 +9,9 @@ import Touchable from './Touchable';
 // One record of a RecordList on a phone.
 const RecordCard = ({ record, card, onOpen }) => {
   const { title, note, avatar, end, body } = card(record);
-  const Frame = onOpen ? Touchable : Box;
 
   return (
-    <Frame onPress={onOpen && (() => onOpen(record))} style={styles.card}>
+    <Touchable onPress={onOpen && (() => onOpen(record))} style={styles.card}>
       {Boolean(avatar) && <Avatar name={avatar} />}
       <Box style={styles.words}>
         <Text variant="strong">{title}</Text>
@@ -24,7 +23,7 @@ const RecordCard = ({ record, card, onOpen }) => {
         {body}
       </Box>
       {end ? <Box style={styles.end}>{end}</Box> : onOpen && <Icon name="chevron-forward" size={18} />}
-    </Frame>
+    </Touchable>
   );
 };
 

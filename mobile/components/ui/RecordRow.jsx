@@ -8,9 +8,8 @@ import Touchable from './Touchable';
 
 // One record of a RecordList at desk width.
 const RecordRow = ({ record, columns, onOpen }) => {
-  const Frame = onOpen ? Touchable : Box;
   return (
-    <Frame role="row" onPress={onOpen && (() => onOpen(record))} style={[tableStyles.row, styles.row]}>
+    <Touchable role="row" onPress={onOpen && (() => onOpen(record))} style={[tableStyles.row, styles.row]}>
       {columns.map(({ key, flex = 1, render }, index) => {
         const content = render ? render(record) : record[key];
         return (
@@ -27,7 +26,7 @@ const RecordRow = ({ record, columns, onOpen }) => {
           </Box>
         );
       })}
-    </Frame>
+    </Touchable>
   );
 };
 

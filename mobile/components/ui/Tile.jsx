@@ -10,9 +10,8 @@ import Touchable from './Touchable';
 // One headline figure.
 const Tile = ({ icon, figure, label, note, onPress }) => {
   const isWide = useIsWide();
-  const Frame = onPress ? Touchable : Box;
   return (
-    <Frame onPress={onPress} style={[styles.tile, isWide && styles.wideTile]}>
+    <Touchable onPress={onPress} style={[styles.tile, isWide && styles.wideTile]}>
       {icon && (
         <Box style={styles.plate}>
           <Icon name={icon} tone="info" />
@@ -29,7 +28,7 @@ const Tile = ({ icon, figure, label, note, onPress }) => {
           {note}
         </Text>
       )}
-    </Frame>
+    </Touchable>
   );
 };
 

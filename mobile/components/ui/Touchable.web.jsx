@@ -6,10 +6,11 @@ const endsSelecting = ({ detail: clicks, currentTarget }) => {
   return selection?.type === 'Range' && currentTarget.contains(selection.anchorNode);
 };
 
-// Anything that can be pressed. index.html tints it under a pointer or finger, so that nothing renders for that.
+// Anything that can be pressed, or without `onPress` a plain view.
+// index.html tints it under a pointer or finger, so that nothing renders for that.
 const Touchable = ({
-  role = 'button',
   onPress,
+  role = onPress ? 'button' : undefined,
   disabled,
   testID,
   rippleColor,
@@ -35,8 +36,8 @@ const Touchable = ({
 
   return (
     <Tag
-      {...(isButton ? { type: 'button', disabled: isInert } : { role, 'aria-disabled': isInert || undefined })}
-      tabIndex={isInert ? -1 : 0}
+      {...(isButton ? { type: 'button', disabled } : { role, 'aria-disabled': disabled || undefined })}
+      {...(onPress && { tabIndex: disabled ? -1 : 0 })}
       data-testid={testID}
       {...(!isInert && { onClick: click, onKeyDown: isButton ? undefined : pressKey })}
       {...useDomStyle(isInert ? 'box' : 'box touchable', [style, disabled && styles.disabled])}

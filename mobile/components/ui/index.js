@@ -23,6 +23,7 @@ export { default as IconButton } from './IconButton';
 export { default as Loaded } from './Loaded';
 export { default as LongList } from './LongList';
 export { default as MultiSelectField } from './MultiSelectField';
+export { default as NamedPill } from './NamedPill';
 export { default as Notice } from './Notice';
 export { default as OptionList } from './OptionList';
 export { default as OptionRow } from './OptionRow';

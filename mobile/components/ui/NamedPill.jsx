@@ -1,6 +1,6 @@
-import { Pill } from '../ui';
+import Pill from './Pill';
 
-// The pill of a filter that has a sheet of its own. It shows the `name` of its value in place of its label.
+// The pill that opens a filter. It shows the `name` of its value in place of its label.
 const NamedPill = ({ label, name, value, onChange, ...pill }) => (
   <Pill
     opens
