@@ -33,12 +33,12 @@ export const pageOfList = (items, params) => {
 
 /**
  * One page of `query`, which has its filters but no columns or order yet. `readItems` gets it with the page's bounds.
- * A short page tells the total, which spares a second scan.
+ * A short page tells the total, and so may a `total` column. Either spares a second statement.
  */
-export const pageOf = async (query, params, readItems, countAll = () => countOf(query)) => {
+export const pageOf = async (query, params, readItems) => {
   const { pageSize, offset } = boundsOf(params);
   // SQLite plans a statement anew each time that its limit is a parameter.
   const items = await readItems(query.limit(sql.lit(Number(pageSize))).offset(offset));
   const isLastPage = items.length < pageSize && (items.length > 0 || offset === 0);
-  return { items, total: isLastPage ? offset + items.length : await countAll(items, offset) };
+  return { items, total: isLastPage ? offset + items.length : (items[0]?.total ?? (await countOf(query))) };
 };

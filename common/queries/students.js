@@ -6,7 +6,7 @@ import { cleanNationalId, searchKey } from '../rules/text.js';
 import { NAME_SCRIPTS } from '../schema/nameScripts.js';
 import { contains, givenFilters, hasWords, inRegion, whereAll } from './conditions.js';
 import { presentEnrollment } from './enrollments.js';
-import { byNameOf, countOf, findRow, findRows, pageOf, sorted } from './rows.js';
+import { byNameOf, findRow, findRows, pageOf, sorted } from './rows.js';
 import { todayOf } from './settings.js';
 
 const courseCount = sql`(select count(*) from enrollments where studentId = students.id)`;
@@ -21,10 +21,11 @@ const SORTS = {
   courseCount,
 };
 
+const mayBeNationalId = (search) => /\d/.test(cleanNationalId(search));
+
 const searchConditions = (search) => {
-  const nationalId = cleanNationalId(search);
   const byName = hasWords('students.nameKey', search);
-  if (/\d/.test(nationalId)) return [sql`(${byName} or ${contains('students.nationalId', nationalId)})`];
+  if (mayBeNationalId(search)) return [sql`(${byName} or ${contains('students.nationalId', cleanNationalId(search))})`];
   const script = Object.values(NAME_SCRIPTS).find(({ inWord }) => inWord.test(searchKey(search)));
   return [byName, script && sql.raw(script.inName)];
 };
@@ -74,13 +75,12 @@ const listConditions = async (db, { specialtyId, ...params }) => [
   specialtyId && (params.regionId ? sql`specialtyId = ${specialtyId}` : sql`+specialtyId = ${specialtyId}`),
 ];
 
-const readPage = (db, page, params) => {
+const pageQuery = (db, page, params) => {
   // Ids first: sorting whole rows, each with its subqueries, is several times slower.
   const ids = inListOrder(page, params).select('students.id').as('page');
   return inListOrder(db.selectFrom(ids).innerJoin('students', 'students.id', 'page.id'), params)
     .selectAll('students')
-    .select([courseCount.as('courseCount'), documentKinds.as('documentKinds')])
-    .execute();
+    .select([courseCount.as('courseCount'), documentKinds.as('documentKinds')]);
 };
 
 const presentListed = (row) =>
@@ -89,17 +89,11 @@ const presentListed = (row) =>
     documentKinds: row.documentKinds?.split(',').sort() ?? [],
   });
 
-/** A search has read every name down to the end of its first page, so its count goes on from there. */
-const countOnFrom = async (query, firstPage) => {
-  const keys = firstPage.map(({ nameKey }) => nameKey);
-  return keys.indexOf(keys.at(-1)) + (await countOf(query.where('students.nameKey', '>=', keys.at(-1))));
-};
-
 export const listStudents = async (db, params) => {
   const query = whereAll(db.selectFrom('students'), await listConditions(db, params));
-  const countAll = (rows, offset) =>
-    params.search && !params.sort && offset === 0 ? countOnFrom(query, rows) : countOf(query);
-  const { items, total } = await pageOf(query, params, (page) => readPage(db, page, params), countAll);
+  // Counted along with the page, since on a device a second statement waits for the screen. An ID seldom fills a page.
+  const count = mayBeNationalId(params.search ?? '') ? [] : query.select(sql`count(*)`.as('count')).as('total');
+  const { items, total } = await pageOf(query, params, (page) => pageQuery(db, page, params).select(count).execute());
   return { items: items.map(presentListed), total };
 };
 
