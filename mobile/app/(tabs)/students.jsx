@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import NoMatches from '../../components/records/NoMatches';
 import { useOpenRecord } from '../../components/records/useOpenRecord';
 import StudentFilters, { STUDENT_FILTERS } from '../../components/students/StudentFilters';
+import { studentListOf } from '../../components/students/studentList';
 import { useStudentRows } from '../../components/students/useStudentRows';
 import { EmptyState, RecordList, Screen, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
@@ -17,7 +18,7 @@ const StudentsScreen = () => {
   const { nameOf } = useReference();
   const { filters, setFilters, clearFilters, isFiltered, sorting } = useAddressFilters(STUDENT_FILTERS);
   const open = useOpenRecord('students');
-  const { total, ...students } = usePagedRead('/students', filters);
+  const { total, ...students } = usePagedRead(...studentListOf(filters));
   const rows = useStudentRows();
   const [download, isExporting] = useDownload();
 

@@ -18,7 +18,7 @@ const TABS = [
 ];
 
 // A course's facts, its people and sessions, and what can be done with it.
-const CourseDetail = ({ course }) => {
+const CourseDetail = ({ course, isRollRead }) => {
   const { t, format } = useLanguage();
   const isWide = useIsWide();
   const mayChange = useMayChange(course);
@@ -61,11 +61,14 @@ const CourseDetail = ({ course }) => {
               value={tab.value}
               onChange={(value) => setFilters({ tab: value })}
             />
-            <tab.Content course={course} mayChange={mayChange} />
+            <BelowFold>
+              <tab.Content course={course} mayChange={mayChange} />
+            </BelowFold>
           </>
         }
         end={
-          <BelowFold>
+          // On a phone the roll would push these down.
+          <BelowFold isRead={isWide || isRollRead}>
             <CourseActions course={course} mayChange={mayChange} />
           </BelowFold>
         }

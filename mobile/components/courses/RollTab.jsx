@@ -7,7 +7,7 @@ import { useUnsent } from '../../hooks/useUnsent';
 import { useOpenRecord } from '../records/useOpenRecord';
 import { ActionRow, Loaded, useLanguage } from '../ui';
 import EnrollmentRow from './EnrollmentRow';
-import { foldedRollOf } from './firstReads';
+import { foldedRollOf } from './foldedRoll';
 import FoldedRows from './FoldedRows';
 import { useRollSearch } from './useRollSearch';
 

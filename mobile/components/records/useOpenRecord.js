@@ -2,12 +2,14 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { queryOf } from '../../hooks/useRead';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { readAhead } from '../../stores/readAhead';
-import { foldedRollOf, listedCourse } from '../courses/firstReads';
+import { listedRecord } from './listedRecord';
+
+const unlessListed = (section) => (id) => (listedRecord(section, id) ? [] : [[`/${section}/:id`, { id }]]);
 
 const FIRST_READS = {
-  'students/[id]/index': (id) => [['/students/:id', { id }]],
+  'students/[id]/index': unlessListed('students'),
   'teachers/[id]/index': (id) => [['/teachers/:id', { id }]],
-  'courses/[id]/index': (id) => [foldedRollOf(id), ...(listedCourse(id) ? [] : [['/courses/:id', { id }]])],
+  'courses/[id]/index': unlessListed('courses'),
   'courses/[id]/attendance': (id) => [
     ['/courses/:id/enrollments', { id }],
     ['/courses/:id/sessions', { id }],

@@ -15,12 +15,10 @@ const detourFor = (user, isAuthRoute, screen) => {
   return isAuthRoute ? WANTED : null;
 };
 
-// Wraps each route of the root stack, so that a screen is never drawn for someone who may not see it.
-const SessionGuard = ({ routeName, children }) => {
+const Detour = ({ isAuthRoute, children }) => {
   const { user, endedBy } = useSession();
   const segments = useSegments();
   const params = useGlobalSearchParams();
-  const isAuthRoute = routeName.startsWith(AUTH_GROUP);
   const detour = detourFor(user, isAuthRoute, segments[1]);
 
   const go = useStableCallback((target) => {
@@ -30,6 +28,14 @@ const SessionGuard = ({ routeName, children }) => {
   useFocusEffect(useCallback(() => void (detour && go(detour)), [detour, go]));
 
   return detour ? null : children;
+};
+
+// Wraps each route of the root stack, so that a screen is never drawn for someone who may not see it.
+// Only a detour follows the address, which would render every open screen's guard at each change.
+const SessionGuard = ({ routeName, children }) => {
+  const isAuthRoute = routeName.startsWith(AUTH_GROUP);
+  const isWelcome = useSession(({ user }) => !isAuthRoute && !detourFor(user, false));
+  return isWelcome ? children : <Detour isAuthRoute={isAuthRoute}>{children}</Detour>;
 };
 
 export default SessionGuard;

@@ -14,11 +14,13 @@ const StudentDetail = ({ student }) => {
   const { t } = useLanguage();
   const mayEdit = useCan('edit');
   const { id, updatedAt } = student;
+  // A list's row has only the facts.
+  const isWhole = 'enrollments' in student;
   const edit = { label: t('actions.edit'), icon: 'create-outline', onPress: () => router.push(`/students/${id}/edit`) };
   const deletion = useDeletion({
     name: student.fullName,
     list: '/students',
-    describe: () => describeDeletion(t, student),
+    describe: () => describeDeletion(t, id),
     remove: () => save('deleteStudent', { id, updatedAt }),
   });
 
@@ -34,11 +36,13 @@ const StudentDetail = ({ student }) => {
         start={
           <>
             <StudentFacts student={student} />
-            <StudentDocuments student={student} />
+            <BelowFold isRead={isWhole}>
+              <StudentDocuments student={student} />
+            </BelowFold>
           </>
         }
         end={
-          <BelowFold>
+          <BelowFold isRead={isWhole}>
             <StudentCourses student={student} />
             <StudentCertificates student={student} />
             <Rows>

@@ -7,6 +7,7 @@ import ListFilters from '../filters/ListFilters';
 import SpecialtyFilter from '../filters/SpecialtyFilter';
 import PlaceFilter from '../places/PlaceFilter';
 import { useLanguage } from '../ui';
+import { studentListOf } from './studentList';
 
 export const STUDENT_FILTERS = [
   'search',
@@ -18,7 +19,7 @@ export const STUDENT_FILTERS = [
   'extraSpecialtyId',
 ];
 
-const listFor = (filters) => pagedQueryOf('/students', filters);
+const listFor = (filters) => pagedQueryOf(...studentListOf(filters));
 
 // The search and pills above the students. A cooperative shows only when the dashboard hands one over.
 const StudentFilters = ({ filters, onChange, onClear }) => {

@@ -1,12 +1,13 @@
 import { read } from '../../stores/register';
 
 /** What goes with a student, a line for each kind of record. */
-export const describeDeletion = async (t, student) => {
+export const describeDeletion = async (t, id) => {
+  const student = await read('/students/:id', { id });
   const counts = {
     enrollments: student.enrollments.length,
     marks: student.presentCount + student.absentCount + student.excusedCount,
     documents: student.documents.length,
-    certificates: (await read('/students/:id/certificates', { id: student.id })).total,
+    certificates: (await read('/students/:id/certificates', { id })).total,
   };
   const lines = Object.entries(counts)
     .filter(([, count]) => count > 0)

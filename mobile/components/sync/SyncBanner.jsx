@@ -13,8 +13,7 @@ import { useReviewCases } from './useReviewCases';
 
 const ITS_OWN_SCREENS = /^(sync|review)/;
 
-// The strip under every header that says when the device is offline, has unsent work, or needs a decision.
-const SyncBanner = ({ style }) => {
+const Strip = ({ style }) => {
   const { t, format } = useLanguage();
   const isWide = useIsWide();
   const route = useRoute();
@@ -23,7 +22,7 @@ const SyncBanner = ({ style }) => {
   const isElsewhere = useSync((state) => state.storage === 'otherTab');
   const waiting = useSync((state) => state.unsent.length);
   const toReview = useReviewCases().length;
-  if (ITS_OWN_SCREENS.test(route.name) || (isOnline && waiting + toReview === 0)) return null;
+  if (ITS_OWN_SCREENS.test(route.name)) return null;
 
   const onlineLook = toReview > 0 ? ['danger', 'alert-circle-outline'] : ['info', 'cloud-upload-outline'];
   const [tone, icon] = isOnline ? onlineLook : ['warning', 'cloud-offline-outline'];
@@ -52,6 +51,10 @@ const SyncBanner = ({ style }) => {
     </View>
   );
 };
+
+// The strip under every header that says when the device is offline, has unsent work, or needs a decision.
+const SyncBanner = ({ style }) =>
+  useSync(({ isOnline, unsent, held }) => !isOnline || unsent.length + held.length > 0) && <Strip style={style} />;
 
 const styles = StyleSheet.create({
   strip: {

@@ -1,2 +1,2 @@
 // A browser shrinks the page for its keyboard, so nothing needs measuring.
-export { View as default } from 'react-native';
+export { Box as default } from './elements';

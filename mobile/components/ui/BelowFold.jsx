@@ -2,11 +2,11 @@ import { startTransition, useEffect, useState } from 'react';
 import { useIsWide } from '../../hooks/useIsWide';
 import { afterPaint } from '../../services/afterPaint';
 
-// What a phone must scroll to see. It is drawn just after the rest, so that its screen opens sooner.
-const BelowFold = ({ children }) => {
+// The lower part of a screen, drawn once it `isRead`. A phone draws it just after the top, so that the screen opens sooner.
+const BelowFold = ({ isRead = true, children }) => {
   const [isDue, setDue] = useState(useIsWide());
   useEffect(() => afterPaint(() => startTransition(() => setDue(true))), []);
-  return isDue && children;
+  return isDue && isRead && children;
 };
 
 export default BelowFold;

@@ -3,6 +3,7 @@ import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { isRightToLeft } from '../../../common/locales/index.js';
 import { colors, shadows, sizes, space } from '../../config/theme';
 import { useLanguage } from '../../stores/languageStore';
+import { Box } from './elements';
 import Icon from './Icon';
 import { inputStyles } from './inputStyles';
 
@@ -17,7 +18,7 @@ const InputBox = ({ icon, end, invalid, disabled, multiline, language, onFocus, 
   };
 
   return (
-    <View
+    <Box
       style={[
         inputStyles.box,
         isFocused && styles.focused,
@@ -46,7 +47,7 @@ const InputBox = ({ icon, end, invalid, disabled, multiline, language, onFocus, 
         />
       </View>
       {end}
-    </View>
+    </Box>
   );
 };
 

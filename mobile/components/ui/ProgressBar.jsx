@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius } from '../../config/theme';
 import { Box } from './elements';
 
@@ -17,9 +17,9 @@ const ProgressBar = ({ value, label, tone = 'primary', height = 8 }) => {
     : { 'aria-hidden': true };
 
   return (
-    <View {...spoken} style={styles.track}>
+    <Box {...spoken} style={styles.track}>
       <Box style={[styles.fill, { width: `${percent}%`, height, backgroundColor: colors[tone] }]} />
-    </View>
+    </Box>
   );
 };
 

@@ -56,7 +56,7 @@ const RecordList = ({
     resultKey,
     renderItem,
     refreshControl,
-    screenful: isWide ? 14 : 9,
+    screenful: isWide ? 14 : 7,
     onEndReached,
   };
 

@@ -32,8 +32,9 @@ const SearchBox = ({ value, onChange, placeholder, ...props }) => {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      // It comes with the results, so that a first letter lays nothing out while they are being read.
       end={
-        text !== '' && (
+        Boolean(text && value) && (
           <IconButton
             icon="close-circle"
             size={20}

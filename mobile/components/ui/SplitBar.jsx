@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { chartColors, colors, space } from '../../config/theme';
 import { useLanguage } from '../../stores/languageStore';
 import { Box } from './elements';
@@ -19,11 +19,11 @@ const SplitBar = ({ items }) => {
 
   return (
     <Box style={styles.chart}>
-      <View aria-hidden style={styles.track}>
+      <Box aria-hidden style={styles.track}>
         {parts.map(({ label, share, color }) => (
           <Box key={label} style={{ width: `${share ?? 0}%`, backgroundColor: color }} />
         ))}
-      </View>
+      </Box>
       <Row spread>
         {parts.map(({ label, value, share, color }) => (
           <Box key={label}>

@@ -1,24 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useIsLate } from '../../hooks/useIsLate';
 import Loaded from './Loaded';
 import Screen from './Screen';
 
-const UNNOTICED_WAIT = 250;
-
-// Stands in for a screen whose `query` has no data. A quick read is spared a spinner, which would flash and slow it down.
-const WaitingScreen = ({ query, ...frame }) => {
-  const [isLate, setLate] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setLate(true), UNNOTICED_WAIT);
-    return () => clearTimeout(timer);
-  }, []);
-
-  if (!isLate && !query.error) return null;
-  return (
+// Stands in for a screen whose `query` has no data.
+const WaitingScreen = ({ query, ...frame }) =>
+  (useIsLate() || query.error) && (
     <Screen {...frame}>
-      <Loaded query={query} />
+      <Loaded isLate query={query} />
     </Screen>
   );
-};
 
 export default WaitingScreen;

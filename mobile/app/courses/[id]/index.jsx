@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import CourseDetail from '../../../components/courses/CourseDetail';
-import { foldedRollOf, listedCourse } from '../../../components/courses/firstReads';
+import { foldedRollOf } from '../../../components/courses/foldedRoll';
 import RecordLoader from '../../../components/records/RecordLoader';
 import { useRead } from '../../../hooks/useRead';
 
@@ -8,10 +8,10 @@ import { useRead } from '../../../hooks/useRead';
 const CourseScreen = () => {
   const { id } = useLocalSearchParams();
   // Asked for now, the roll is read alongside its course.
-  useRead(...foldedRollOf(id));
+  const roll = useRead(...foldedRollOf(id));
   return (
-    <RecordLoader section="courses" placeholder={() => listedCourse(id)}>
-      {(course) => <CourseDetail course={course} />}
+    <RecordLoader section="courses" opensOnListed>
+      {(course) => <CourseDetail course={course} isRollRead={!roll.isPending} />}
     </RecordLoader>
   );
 };

@@ -3,7 +3,9 @@ import StudentDetail from '../../../components/students/StudentDetail';
 
 // Shows a student.
 const StudentScreen = () => (
-  <RecordLoader section="students">{(student) => <StudentDetail student={student} />}</RecordLoader>
+  <RecordLoader section="students" opensOnListed>
+    {(student) => <StudentDetail student={student} />}
+  </RecordLoader>
 );
 
 export default StudentScreen;
