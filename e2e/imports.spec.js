@@ -1,6 +1,8 @@
 import { sheetsOf } from '../backend/__tests__/support/files.js';
 import { addLists, HEADINGS, line } from '../backend/__tests__/support/importFiles.js';
 import { bodyOf } from '../dev/apiClient.js';
+import { MAX_PAGE_SIZE } from '../common/rules/filters.js';
+import { day } from '../dev/records.js';
 import { bytesFrom, pickFileBy } from './support/files.js';
 import { DESK, expect, signIn, test } from './support/fixtures.js';
 import { faultsOf } from './support/inspection.js';
@@ -42,6 +44,8 @@ test('a clerk settles a column, a default and a village, enrolls everyone and do
 }) => {
   await addLists(backend);
   const course = await backend.make.course({ title: 'Smoking fish' });
+  // Newer courses fill the largest page that a list can ask for.
+  await Promise.all(Array.from({ length: MAX_PAGE_SIZE }, () => backend.make.course({ startDate: day() })));
   await signIn(page, backend, 'clerk');
   await page.goto('/import/students');
   await chooseFile(page, 'list.csv', [
@@ -61,6 +65,7 @@ test('a clerk settles a column, a default and a village, enrolls everyone and do
   await press(page, 'Médina');
   await page.getByRole('radio', { name: 'Bababé' }).click();
   await press(page, 'Enroll everyone in a course');
+  await page.getByRole('searchbox').fill('smoking');
   await page.getByRole('radio', { name: 'Smoking fish' }).click();
   await expect(page.getByText('Enrollments: 2')).toBeVisible();
   expect(await faultsOf(page)).toEqual([]);

@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, renderHook, screen } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { useEveryPage } from '../hooks/useEveryPage';
 import { queryOf, useRead } from '../hooks/useRead';
 import { queryClient, readAgainAfter, refreshShown } from '../stores/queryClient';
 import { readAhead } from '../stores/readAhead';
@@ -10,13 +11,15 @@ import { updateSync } from '../stores/syncStore';
 jest.mock('../stores/register', () => ({ read: jest.fn() }));
 jest.useFakeTimers();
 
-const readOn = async (navigation, route) => {
+const useReadData = (route) => useRead(route).data;
+
+const readOn = async (navigation, route, useData = useReadData) => {
   const wrapper = ({ children }) => (
     <QueryClientProvider client={queryClient}>
       <NavigationContext value={navigation}>{children}</NavigationContext>
     </QueryClientProvider>
   );
-  const { result } = renderHook(() => useRead(route).data, { wrapper });
+  const { result } = renderHook(() => useData(route), { wrapper });
   await act(() => jest.advanceTimersByTimeAsync(0));
   return result;
 };
@@ -70,4 +73,10 @@ test('nothing is read ahead from the server', async () => {
   updateSync({ copy: null });
   await readAhead(queryOf('/dashboard'));
   expect(read).not.toHaveBeenCalled();
+});
+
+test('a list that is wanted whole is read past its first page', async () => {
+  read.mockImplementation(async (_route, { page }) => ({ items: [page], total: 3 }));
+  const users = await readOn(undefined, '/users', useEveryPage);
+  await waitFor(() => expect(users.current.records).toEqual([1, 2, 3]));
 });

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { MAX_PAGE_SIZE } from '../../../common/rules/filters.js';
 import { COPIED_TABLES } from '../../../common/schema/tables.js';
-import { useRead } from '../../hooks/useRead';
+import { useEveryPage } from '../../hooks/useEveryPage';
 import { bindFilters } from '../filters/bindFilters';
 import { Button, DateField, FilterPill, Form, Pill, PillRow, Sheet, useLanguage } from '../ui';
 
@@ -11,7 +10,7 @@ const ENTITIES = [...Object.keys(COPIED_TABLES), 'users'];
 // The administrator's filters: who, what, on which kind of record, and between which dates.
 const HistoryFilters = ({ filters, onChange }) => {
   const { t, format } = useLanguage();
-  const users = useRead('/users', { pageSize: MAX_PAGE_SIZE }).data?.items ?? [];
+  const users = useEveryPage('/users').records;
   const [dates, setDates] = useState(null);
   const { from, to } = filters;
   const worded = (values, group) => values.map((value) => ({ value, label: t(`history.${group}.${value}`) }));

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { MAX_PAGE_SIZE } from '../../../common/rules/filters.js';
-import { useRead } from '../../hooks/useRead';
+import { useEveryPage } from '../../hooks/useEveryPage';
 import { ActionRow, Badge, Card, Loaded, Text, useLanguage } from '../ui';
 import LongRows from './LongRows';
 import PastImportSheet from './PastImportSheet';
@@ -8,7 +7,7 @@ import PastImportSheet from './PastImportSheet';
 // The imports of one kind, newest first.
 const PastImports = ({ kind }) => {
   const { t, format } = useLanguage();
-  const query = useRead(`/imports/${kind}`, { pageSize: MAX_PAGE_SIZE });
+  const { query, records } = useEveryPage(`/imports/${kind}`);
   const [opened, setOpened] = useState(null);
 
   const renderImport = (past) => (
@@ -30,9 +29,9 @@ const PastImports = ({ kind }) => {
   return (
     <>
       <Loaded query={query}>
-        {({ items }) =>
-          items.length > 0 ? (
-            <LongRows title={t('imports.past.title')} items={items} renderItem={renderImport} />
+        {() =>
+          records.length > 0 ? (
+            <LongRows title={t('imports.past.title')} items={records} renderItem={renderImport} />
           ) : (
             <Card title={t('imports.past.title')}>
               <Text variant="note" tone="quiet">
