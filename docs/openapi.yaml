@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Sanara
-  version: 0.2.0
+  version: 0.2.1
   description: 'x-access names the least role that may call a route: anyone, signed in (a temporary password will do),
     viewer, clerk or admin. A change sends the updatedAt that was read; fields left out stay as they are, and read-only
     ones are ignored.'
