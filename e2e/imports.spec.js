@@ -1,7 +1,7 @@
 import { sheetsOf } from '../backend/__tests__/support/files.js';
 import { addLists, HEADINGS, line } from '../backend/__tests__/support/importFiles.js';
-import { bodyOf } from '../dev/apiClient.js';
 import { MAX_PAGE_SIZE } from '../common/rules/filters.js';
+import { bodyOf } from '../dev/apiClient.js';
 import { day } from '../dev/records.js';
 import { bytesFrom, pickFileBy } from './support/files.js';
 import { DESK, expect, signIn, test } from './support/fixtures.js';
