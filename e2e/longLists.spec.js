@@ -35,6 +35,10 @@ test.describe('on a phone', () => {
     await addPeople(backend, 60);
     await signIn(page, backend, 'viewer');
     await page.getByRole('tab', { name: 'Students' }).click();
+    // It must go on growing after each way of being covered.
+    await shown(page, 'Awa 100').click();
+    await button(page, 'Back').click();
+    for (const name of ['Courses', 'Students']) await page.getByRole('tab', { name }).click();
     await shown(page, 'Awa 101').hover();
     await flingTo(page, shown(page, 'Awa 159'), 100_000);
     await shown(page, 'Awa 159').click();
