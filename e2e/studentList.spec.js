@@ -1,6 +1,7 @@
 import { day } from '../dev/records.js';
 import { button, listedNames, pickFrom, shown } from './support/controls.js';
 import { DESK, expect, expectStored, signIn, test } from './support/fixtures.js';
+import { getReadyForField } from './support/offline.js';
 
 test.use({ viewport: DESK });
 
@@ -60,6 +61,18 @@ test('filters, search and sort stay in the address through a reload and Back', a
   await expect(page).toHaveURL('/students?sort=birthDate');
   await button(page, 'Teachers').click();
   await expect(page).toHaveURL('/teachers');
+});
+
+test('the device’s copy sorts students by village', async ({ page, backend }) => {
+  const { village } = await backend.make.place(['Brakna', 'Boghé', 'Boghé', 'Ziré']);
+  await backend.make.student({ fullName: 'Awa Sow', villageId: village.id });
+  await backend.make.student({ fullName: 'Binta Sow' });
+  await getReadyForField(page, backend);
+  await page.context().setOffline(true);
+
+  await button(page, 'Students').click();
+  await button(page, 'Village').click();
+  await expect(listedNames(page)).toHaveText(['Binta Sow', 'Awa Sow']);
 });
 
 test('a student’s page shows their attendance, and deleting names what goes with them', async ({ page, backend }) => {

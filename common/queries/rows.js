@@ -8,13 +8,21 @@ export const findRow = async (db, table, match) => (await findRows(db, table, ma
 
 export const byKey = (rows, key) => new Map(rows.map((row) => [row[key], row]));
 
-export const countOf = async (query) => (await query.select(sql`count(*)`.as('count')).executeTakeFirst()).count;
+export const countOf = async (query) =>
+  (
+    await query
+      .clearOrderBy()
+      .select(sql`count(*)`.as('count'))
+      .executeTakeFirst()
+  ).count;
 
 export const countRows = (db, table, match) => countOf(db.selectFrom(table).where(matching(match)));
 
+export const directionOf = ({ order }) => (order === 'desc' ? 'desc' : 'asc');
+
 /** Orders by the entry of `sorts` that was asked for, if there is one. Callers add their usual order after it. */
-export const sorted = (query, sorts, { sort, order }) =>
-  Object.keys(sorts).includes(sort) ? query.orderBy(sorts[sort], order === 'desc' ? 'desc' : 'asc') : query;
+export const sorted = (query, sorts, params) =>
+  Object.keys(sorts).includes(params.sort) ? query.orderBy(sorts[params.sort], directionOf(params)) : query;
 
 /** Sorts by the name of the reference item that `column` points at. */
 export const byNameOf = (table, column) =>
@@ -32,7 +40,7 @@ export const pageOfList = (items, params) => {
 };
 
 /**
- * One page of `query`, which has its filters but no columns or order yet. `readItems` gets it with the page's bounds.
+ * One page of `query`, which has its filters but no columns yet. `readItems` gets it with the page's bounds.
  * A short page tells the total, and so may a `total` column. Either spares a second statement.
  */
 export const pageOf = async (query, params, readItems) => {

@@ -6,7 +6,7 @@ import { cleanNationalId, searchKey } from '../rules/text.js';
 import { NAME_SCRIPTS } from '../schema/nameScripts.js';
 import { contains, givenFilters, hasWords, inRegion, whereAll } from './conditions.js';
 import { presentEnrollment } from './enrollments.js';
-import { byNameOf, findRow, findRows, pageOf, sorted } from './rows.js';
+import { byNameOf, directionOf, findRow, findRows, pageOf, sorted } from './rows.js';
 import { todayOf } from './settings.js';
 
 const courseCount = sql`(select count(*) from enrollments where studentId = students.id)`;
@@ -75,6 +75,17 @@ const listConditions = async (db, { specialtyId, ...params }) => [
   specialtyId && (params.regionId ? sql`specialtyId = ${specialtyId}` : sql`+specialtyId = ${specialtyId}`),
 ];
 
+// SQLite walks these villages in order, and stops once a page is full. It keeps a subquery's order only under a limit.
+const everyoneByVillage = (db, params) => {
+  const direction = directionOf(params);
+  const villages = db.selectFrom('regions').select(['id', 'nameKey']).orderBy('nameKey', direction);
+  return db
+    .selectFrom(villages.limit(sql.lit(Number.MAX_SAFE_INTEGER)).as('village'))
+    .crossJoin('students')
+    .whereRef('students.villageId', '=', 'village.id')
+    .orderBy('village.nameKey', direction);
+};
+
 const pageQuery = (db, page, params) => {
   // Ids first: sorting whole rows, each with its subqueries, is several times slower.
   const ids = inListOrder(page, params).select('students.id').as('page');
@@ -90,10 +101,12 @@ const presentListed = (row) =>
   });
 
 export const listStudents = async (db, params) => {
-  const query = whereAll(db.selectFrom('students'), await listConditions(db, params));
+  const conditions = await listConditions(db, params);
+  const query = whereAll(db.selectFrom('students'), conditions);
+  const paged = params.sort === 'village' && !conditions.some(Boolean) ? everyoneByVillage(db, params) : query;
   // Counted along with the page, since on a device a second statement waits for the screen. An ID seldom fills a page.
   const count = mayBeNationalId(params.search ?? '') ? [] : query.select(sql`count(*)`.as('count')).as('total');
-  const { items, total } = await pageOf(query, params, (page) => pageQuery(db, page, params).select(count).execute());
+  const { items, total } = await pageOf(paged, params, (page) => pageQuery(db, page, params).select(count).execute());
   return { items: items.map(presentListed), total };
 };
 
