@@ -110,6 +110,17 @@ test('a photo replaces a document after a warning, is shrunk, outlasts a lost co
   await stored().expect(404);
 });
 
+test('a file that a proxy finds too large is not put down to the connection', async ({ page, backend }) => {
+  const student = await backend.make.student();
+  await signIn(page, backend, 'clerk');
+  await page.goto(`/students/${student.id}`);
+  await page.context().route('**/documents/undertaking', (route) => route.fulfill({ status: 413, body: '<html>' }));
+
+  await button(page, 'Upload the undertaking').click();
+  await pick(page, 'Choose a file', pdf(pdfOfSize(2 * MEGABYTE)));
+  await expect(page.getByRole('alert').getByText('The server is set to refuse a file this large')).toBeVisible();
+});
+
 test('a linked download that fails says why, and leaves the app in place', async ({ page, backend }) => {
   const course = await backend.make.course();
   await signIn(page, backend, 'clerk');

@@ -98,6 +98,7 @@ export default {
   errors: {
     file_required: 'اختر ملفًا',
     file_too_large: 'حجم هذا الملف يتجاوز %{megabytes} ميغابايت',
+    file_over_proxy_limit: 'إعدادات الخادم لا تقبل ملفًا بهذا الحجم. اختر ملفًا أصغر، أو أبلغ أحد المسؤولين.',
     wrong_document_type: 'يجب أن تكون الوثيقة ملف PDF أو JPEG أو PNG',
     camera_denied: 'لم يُسمح لصنّارة باستخدام الكاميرا',
     library_denied: 'لم يُسمح لصنّارة بفتح صورك',
