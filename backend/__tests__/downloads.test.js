@@ -98,3 +98,9 @@ test('a title becomes a safe file name, and an unknown language is refused', asy
   expect(headers['content-disposition']).toMatch(/^attachment; filename="[^"]+\.xlsx"; filename\*=UTF-8''\S+$/);
   expect((await backend.clerk.get(EXPORT, { lang: 'de' }).expect(400)).body.fieldCodes).toEqual({ lang: 'invalid' });
 });
+
+test('a long Arabic title keeps its end in the name of a file', async () => {
+  const course = await backend.make.course({ title: 'دورة تدريبية في تربية الأسماك وإصلاح الشباك، الفوج 2' });
+  const { headers } = await backend.viewer.get(EXPORT, { courseId: course.id, lang: 'ar' });
+  expect(decodeURIComponent(headers['sanara-file-name'])).toBe(`المتدربون - ${course.title}.xlsx`);
+});

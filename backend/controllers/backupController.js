@@ -12,6 +12,7 @@ export const snapshotNow = async ({ site }, res) => {
 };
 
 export const archive = downloading('backup', async ({ site }) => ({
-  name: `sanara-${await todayOf(site.reader, Date.now())}.zip`,
+  nameParts: [`sanara-${await todayOf(site.reader, Date.now())}`],
+  extension: 'zip',
   body: Readable.from(archiveChunks(site, { withMailPassword: false })),
 }));

@@ -23,7 +23,8 @@ export const printAll = downloading('certificates', async ({ site, params }, wor
   const certificates = await readPrintRun(site.reader, params.id, new Date().toISOString());
   return {
     body: await renderCertificates(site.reader, certificates, wording),
-    name: `${wording.t('certificates.title')} - ${certificates[0].facts.title}.pdf`,
+    nameParts: [wording.t('certificates.title'), certificates[0].facts.title],
+    extension: 'pdf',
     about: { courseId: params.id },
   };
 });
@@ -34,7 +35,8 @@ export const printOne = downloading('certificates', async ({ site, params }, wor
   const facts = JSON.parse(frozen);
   return {
     body: await renderCertificates(site.reader, [{ code, facts }], wording),
-    name: `${wording.t('documentKind.certificate')} - ${facts.fullName}.pdf`,
+    nameParts: [wording.t('documentKind.certificate'), facts.fullName],
+    extension: 'pdf',
     about: { courseId, studentId },
   };
 });

@@ -19,9 +19,7 @@ const noteInHistory = ({ site, user }, entity, about) => {
 };
 
 const describeFile = (req, res, { name, size }) => {
-  const dot = name.lastIndexOf('.');
-  const safeName = fileName([name.slice(0, dot)], name.slice(dot + 1));
-  res.attachment(safeName).set('Sanara-File-Name', encodeURIComponent(safeName));
+  res.attachment(name).set('Sanara-File-Name', encodeURIComponent(name));
   if (size) res.set('Content-Length', size);
   // A page has no other way to learn that the browser has begun to save a link.
   if (req.ticket) res.cookie(`started-${req.ticket}`, '1', { maxAge: LINK_LIFETIME_MS, sameSite: 'strict' });
@@ -32,17 +30,18 @@ const unlessClientLeft = (error) => {
 };
 
 /**
- * A handler that sends the file which `prepare(req, { language, t, format })` gives, as `{ name, body, size, about }`.
- * `body` is a buffer or a stream. History gets `entity` and `about`, the `{ courseId, studentId }` concerned.
+ * A handler that sends the file which `prepare(req, { language, t, format })` gives, as
+ * `{ nameParts, extension, body, size, about }`. `body` is a buffer or a stream.
+ * History gets `entity` and `about`, the `{ courseId, studentId }` concerned.
  */
 export const downloading = (entity, prepare) => async (req, res) => {
   const language = validate(languageSchema, { ...req.query }).lang;
   const wording = { language, t: translator(language), format: formatter(language) };
-  const { name, body, size = body.length, about } = await prepare(req, wording);
+  const { nameParts, extension, body, size = body.length, about } = await prepare(req, wording);
   const stream = Buffer.isBuffer(body) ? Readable.from(body) : body;
   // Until the first bytes are ready, a failure can still be answered as an error.
   await once(stream, 'readable');
-  describeFile(req, res, { name, size });
+  describeFile(req, res, { name: fileName(nameParts, extension), size });
   if (req.method === 'GET') noteInHistory(req, entity, about);
   await pipeline(stream, res).catch(unlessClientLeft);
 };

@@ -8,7 +8,8 @@ const printing = (paper, render) =>
     const courseRoll = await readCourseRoll(req.site.reader, id, wording.language);
     return {
       body: await render(req.site.reader, courseRoll, wording, studentId),
-      name: `${wording.t(`paper.${paper}`)} - ${courseRoll.course.title}.pdf`,
+      nameParts: [wording.t(`paper.${paper}`), courseRoll.course.title],
+      extension: 'pdf',
       about: { courseId: id, studentId },
     };
   });

@@ -25,13 +25,15 @@ export const run = (kind) => async (req, res) => {
 
 export const template = (kind) =>
   downloading('importTemplate', async (_req, { language, t }) => ({
-    name: `${t(`imports.${kind}.templateName`)}.xlsx`,
+    nameParts: [t(`imports.${kind}.templateName`)],
+    extension: 'xlsx',
     body: await writeTemplate(kind, language),
   }));
 
 export const failedRows = (kind) =>
   downloading('failedRows', async (req, { t }) => ({
-    name: `${t('imports.sheet.failedRows')}.xlsx`,
+    nameParts: [t('imports.sheet.failedRows')],
+    extension: 'xlsx',
     body: await writeFailedRows(req.site, requestOf(kind, req)),
   }));
 

@@ -3,7 +3,6 @@ import { presentDocument, survivorsOf } from '../../common/queries/students.js';
 import { DOCUMENT_EXTENSIONS } from '../../common/rules/documents.js';
 import { found, Refusal } from '../../common/rules/refusal.js';
 import { DOCUMENT_KINDS } from '../../common/rules/students.js';
-import { fileName } from './fileNames.js';
 import { openFile } from './fileStore.js';
 
 /** Records a file that is already stored, in place of any that the slot held. */
@@ -35,7 +34,8 @@ export const documentFile = async (site, { id, kind }, { t }) => {
   const { handle, mimeType, sizeBytes } = found(await openDocument(site, { studentId: id, kind }));
   if (!handle) throw new Refusal(404, 'file_lost');
   return {
-    name: fileName([t(`documentKind.${kind}`), fullName], DOCUMENT_EXTENSIONS[mimeType]),
+    nameParts: [t(`documentKind.${kind}`), fullName],
+    extension: DOCUMENT_EXTENSIONS[mimeType],
     body: handle.createReadStream(),
     size: sizeBytes,
     about: { studentId: id, rowKey: `${id}/${kind}`, values: { kind } },

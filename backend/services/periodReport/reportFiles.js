@@ -7,7 +7,6 @@ import {
   totalFigures,
 } from '../../../common/locales/reportWording.js';
 import { BREAKDOWNS, FIGURES } from '../../../common/rules/periodReport.js';
-import { fileName } from '../fileNames.js';
 import { renderOnLetterhead } from '../reports/letterhead.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
 
@@ -55,7 +54,8 @@ export const reportPdf = async (db, report, wording) => {
     })),
   };
   return {
-    name: fileName([data.kicker, data.title], 'pdf'),
+    nameParts: [data.kicker, data.title],
+    extension: 'pdf',
     body: await renderOnLetterhead(db, 'periodReport', wording, data),
   };
 };
@@ -86,5 +86,5 @@ export const reportSpreadsheet = async (_db, report, wording) => {
       rows: [...scope, ...defined.items].map(({ label, value }) => [label, value]),
     },
   ];
-  return { name: fileName([kicker, title], 'xlsx'), body: writeSpreadsheet(sheets.filter(Boolean), language) };
+  return { nameParts: [kicker, title], extension: 'xlsx', body: writeSpreadsheet(sheets.filter(Boolean), language) };
 };

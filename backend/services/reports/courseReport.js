@@ -5,7 +5,6 @@ import { getReference } from '../../../common/queries/reference.js';
 import { indexReference } from '../../../common/rules/reference.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { readSnapshot } from '../../config/database.js';
-import { fileName } from '../fileNames.js';
 import { rollSections } from './courseRoll.js';
 import { courseSummary } from './courseSummary.js';
 import { renderOnLetterhead } from './letterhead.js';
@@ -31,7 +30,8 @@ export const courseReport = async (site, { id }, wording) => {
   const records = await readSnapshot(site, (db) => readCourse(db, id, wording));
   const data = { ...courseSummary(records, wording), ...rollSections(records, wording) };
   return {
-    name: fileName([data.kicker, data.title], 'pdf'),
+    nameParts: [data.kicker, data.title],
+    extension: 'pdf',
     body: await renderOnLetterhead(site.reader, 'courseReport', wording, data),
     about: { courseId: id },
   };

@@ -69,7 +69,13 @@ export const documentArchive = async (site, { id }, wording) => {
     for (const slot of slots) slot.document = await openDocument(site, slot.key);
     const { body, size } = await pack(course, slots, wording.t);
     body.once('close', closeFiles);
-    return { name: fileName([wording.t('field.documents'), course.title], 'zip'), body, size, about: { courseId: id } };
+    return {
+      nameParts: [wording.t('field.documents'), course.title],
+      extension: 'zip',
+      body,
+      size,
+      about: { courseId: id },
+    };
   } catch (error) {
     await closeFiles();
     throw error;

@@ -2,7 +2,6 @@ import { getReference } from '../../../common/queries/reference.js';
 import { findRow } from '../../../common/queries/rows.js';
 import { todayOf } from '../../../common/queries/settings.js';
 import { indexReference, LEVELS } from '../../../common/rules/reference.js';
-import { fileName } from '../fileNames.js';
 import { eachStudent } from './eachStudent.js';
 import { writeSpreadsheet } from './spreadsheet.js';
 
@@ -54,7 +53,8 @@ export const studentSpreadsheet = async ({ reader }, filters, wording) => {
   const course = filters.courseId && (await findRow(reader, 'courses', { id: filters.courseId }));
   const rows = eachStudent(reader, filters, { columns: STORED, present });
   return {
-    name: fileName([title, course?.title ?? (await todayOf(reader, Date.now()))], 'xlsx'),
+    nameParts: [title, course?.title ?? (await todayOf(reader, Date.now()))],
+    extension: 'xlsx',
     body: writeSpreadsheet([{ name: title, columns: layout.columns, rows }], wording.language),
     about: { courseId: course?.id },
   };
