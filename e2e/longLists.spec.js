@@ -1,4 +1,5 @@
 import { button, listedNames, shown } from './support/controls.js';
+import { markOf } from './support/coursePages.js';
 import { DESK, expect, PHONE, signIn, submitLogin, test } from './support/fixtures.js';
 
 const addPeople = (backend, count) =>
@@ -16,7 +17,7 @@ test.describe('on a phone', () => {
 
   test('a fling reaches both ends of a long sheet, which drops far rows but no mark', async ({ page, backend }) => {
     const course = await backend.make.course({ capacity: 120, students: await addPeople(backend, 120) });
-    const present = (name) => page.getByRole('radiogroup', { name }).getByRole('radio', { name: 'Present' });
+    const present = (fullName) => markOf(page, { fullName }, 'Present');
     await signIn(page, backend, 'clerk');
     await page.goto(`/courses/${course.id}/attendance`);
     await present('Awa 100').click();

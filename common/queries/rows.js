@@ -8,13 +8,9 @@ export const findRow = async (db, table, match) => (await findRows(db, table, ma
 
 export const byKey = (rows, key) => new Map(rows.map((row) => [row[key], row]));
 
-export const countOf = async (query) =>
-  (
-    await query
-      .clearOrderBy()
-      .select(sql`count(*)`.as('count'))
-      .executeTakeFirst()
-  ).count;
+export const counting = (query) => query.clearOrderBy().select(sql`count(*)`.as('count'));
+
+export const countOf = async (query) => (await counting(query).executeTakeFirst()).count;
 
 export const countRows = (db, table, match) => countOf(db.selectFrom(table).where(matching(match)));
 

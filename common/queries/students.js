@@ -6,7 +6,7 @@ import { cleanNationalId, searchKey } from '../rules/text.js';
 import { NAME_SCRIPTS } from '../schema/nameScripts.js';
 import { contains, givenFilters, hasWords, inRegion, whereAll } from './conditions.js';
 import { presentEnrollment } from './enrollments.js';
-import { byNameOf, directionOf, findRow, findRows, pageOf, sorted } from './rows.js';
+import { byNameOf, counting, directionOf, findRow, findRows, pageOf, sorted } from './rows.js';
 import { todayOf } from './settings.js';
 
 const courseCount = sql`(select count(*) from enrollments where studentId = students.id)`;
@@ -105,7 +105,7 @@ export const listStudents = async (db, params) => {
   const query = whereAll(db.selectFrom('students'), conditions);
   const paged = params.sort === 'village' && !conditions.some(Boolean) ? everyoneByVillage(db, params) : query;
   // Counted along with the page, since on a device a second statement waits for the screen. An ID seldom fills a page.
-  const count = mayBeNationalId(params.search ?? '') ? [] : query.select(sql`count(*)`.as('count')).as('total');
+  const count = mayBeNationalId(params.search ?? '') ? [] : counting(query).as('total');
   const { items, total } = await pageOf(paged, params, (page) => pageQuery(db, page, params).select(count).execute());
   return { items: items.map(presentListed), total };
 };
