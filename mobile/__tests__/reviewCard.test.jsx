@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import ReviewCard from '../components/sync/ReviewCard';
-import { casesOf } from '../services/offline/reviewCases.js';
+import { casesOf } from '../services/offline/review/reviewCases.js';
 
 jest.mock('../hooks/useCan', () => ({ useCan: () => true }));
 jest.mock('../hooks/useRead', () => ({ useRead: () => ({ data: mockLists }) }));

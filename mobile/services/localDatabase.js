@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
-import { prepareDatabase } from './offline/database.js';
+import { prepareDatabase } from './offline/storage/database.js';
 
 export const openLocalDatabase = async () => {
   const sqlite = await openDatabaseAsync('sanara.db');

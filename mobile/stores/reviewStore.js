@@ -1,7 +1,7 @@
 import { newId } from '../services/ids';
-import { asNewStudent, onDate, overServers, withFields } from '../services/offline/reviewChanges.js';
-import { lacksStudent } from '../services/offline/reviewCases.js';
-import { studentsOf } from '../services/offline/writeKinds.js';
+import { asNewStudent, onDate, overServers, withFields } from '../services/offline/review/reviewChanges.js';
+import { lacksStudent } from '../services/offline/review/reviewCases.js';
+import { studentsOf } from '../services/offline/queue/writeKinds.js';
 import { activeRegister } from './activeRegister';
 import { save } from './register';
 

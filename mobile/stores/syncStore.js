@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { observeApi } from '../services/api/client';
-import { createLink } from '../services/offline/link.js';
+import { createLink } from '../services/offline/link/link.js';
 
 export const NO_REGISTER = { storage: null, copy: null, unsent: [], held: [], isSyncing: false, problem: null };
 

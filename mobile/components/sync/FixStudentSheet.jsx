@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { showFaults, useSubmit } from '../../hooks/useSubmit';
-import { overServers } from '../../services/offline/reviewChanges.js';
+import { overServers } from '../../services/offline/review/reviewChanges.js';
 import { confirmDiscard } from '../../stores/confirmDiscard';
 import { fixStudent } from '../../stores/reviewStore';
 import StudentFields from '../students/StudentFields';

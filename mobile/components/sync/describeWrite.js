@@ -1,4 +1,4 @@
-import { studentsOf } from '../../services/offline/writeKinds.js';
+import { studentsOf } from '../../services/offline/queue/writeKinds.js';
 import { describeError } from '../ui';
 
 const ICONS = {

@@ -1,4 +1,4 @@
-import { overServers } from '../../services/offline/reviewChanges.js';
+import { overServers } from '../../services/offline/review/reviewChanges.js';
 import { compareStudents } from '../duplicates/compareStudents';
 import { markWord, personIn } from './describeWrite';
 

@@ -1,4 +1,4 @@
-import { createHttpClient } from '../offline/httpClient.js';
+import { createHttpClient } from '../offline/link/httpClient.js';
 
 const observers = new Set();
 

@@ -1,9 +1,9 @@
 import { Refusal } from '../../../common/rules/refusal.js';
-import { missingStudents } from './copy.js';
-import { readCopyState } from './copyState.js';
-import { listWrites, UNSENT } from './queue.js';
-import { ensureLaid } from './replay.js';
-import { studentsOf } from './writeKinds.js';
+import { missingStudents } from './copy/copy.js';
+import { readCopyState } from './copy/copyState.js';
+import { listWrites, UNSENT } from './queue/queue.js';
+import { ensureLaid } from './queue/replay.js';
+import { studentsOf } from './queue/writeKinds.js';
 
 /** The server refuses a deleted student's mark as it does an unenrolled one's. Only a whole copy tells them apart. */
 const listUnsent = async (tx, { isComplete }) => {

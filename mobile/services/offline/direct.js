@@ -1,8 +1,8 @@
 import { COPIED_TABLES } from '../../../common/schema/tables.js';
 import { QUEUED_WRITES } from '../../../common/writes/index.js';
-import { readFromServer } from './reads.js';
-import { createSender } from './sender.js';
-import { withNewIds } from './writeKinds.js';
+import { readFromServer } from './copy/reads.js';
+import { createSender } from './queue/sender.js';
+import { withNewIds } from './queue/writeKinds.js';
 
 const nothing = async () => {};
 

@@ -1,20 +1,20 @@
 import { COPIED_TABLES } from '../../../common/schema/tables.js';
-import { clearCopy } from './copy.js';
-import { readCopyState } from './copyState.js';
+import { clearCopy } from './copy/copy.js';
+import { readCopyState } from './copy/copyState.js';
 import { createDevice } from './device.js';
-import { dropDraft, dropSavedDrafts, keepDraft, loadDraft } from './drafts.js';
-import { enqueue } from './enqueue.js';
-import { settleOutcome } from './outcome.js';
-import { pullChanges } from './pull.js';
-import { pushQueue } from './push.js';
-import { deleteWrites } from './queue.js';
-import { isInCopy, readFromCopy, readFromServer } from './reads.js';
-import { ensureLaid } from './replay.js';
-import { replaceHeld, retryHeld } from './review.js';
-import { createSender } from './sender.js';
+import { dropDraft, dropSavedDrafts, keepDraft, loadDraft } from './storage/drafts.js';
+import { enqueue } from './queue/enqueue.js';
+import { settleOutcome } from './queue/outcome.js';
+import { pullChanges } from './copy/pull.js';
+import { pushQueue } from './queue/push.js';
+import { deleteWrites } from './queue/queue.js';
+import { isInCopy, readFromCopy, readFromServer } from './copy/reads.js';
+import { ensureLaid } from './queue/replay.js';
+import { replaceHeld, retryHeld } from './review/review.js';
+import { createSender } from './queue/sender.js';
 import { ignore, oneAtATime, waitAtMost } from './tasks.js';
-import { isVerdict } from './verdicts.js';
-import { partsOf, withNewIds } from './writeKinds.js';
+import { isVerdict } from './queue/verdicts.js';
+import { partsOf, withNewIds } from './queue/writeKinds.js';
 
 const SERVER_ROWS = 'rows that only the server has';
 // How long a form waits for the server.

@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
-import { prepareDatabase } from '../database.js';
-import { MIGRATIONS } from '../migrations.js';
+import { prepareDatabase } from '../storage/database.js';
+import { MIGRATIONS } from '../storage/migrations.js';
 import { editStudent, fieldPerTest } from './support/field.js';
 import { asExpoDatabase } from './support/nodeSqlite.js';
 

@@ -1,4 +1,4 @@
-import { onDate, overServers } from '../reviewChanges.js';
+import { onDate, overServers } from '../review/reviewChanges.js';
 import { amend, bodyOf, day, editStudent, fieldPerTest, takeAttendance } from './support/field.js';
 
 const field = fieldPerTest();

@@ -1,4 +1,4 @@
-import { createScheduler } from '../scheduler.js';
+import { createScheduler } from '../link/scheduler.js';
 import {
   admitWalkIn,
   amend,

@@ -1,4 +1,4 @@
-import { casesOf } from '../reviewCases.js';
+import { casesOf } from '../review/reviewCases.js';
 import { admitWalkIn, day, editStudent, expectSameAsServer, fieldPerTest, takeAttendance } from './support/field.js';
 
 const field = fieldPerTest();

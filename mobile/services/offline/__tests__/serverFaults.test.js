@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { casesOf } from '../reviewCases.js';
+import { casesOf } from '../review/reviewCases.js';
 import { admitWalkIn, editStudent, expectSameAsServer, fieldPerTest, takeAttendance } from './support/field.js';
 
 const HOUR = 3_600_000;

@@ -1,5 +1,5 @@
-import { overServers } from '../reviewChanges.js';
-import { casesOf } from '../reviewCases.js';
+import { overServers } from '../review/reviewChanges.js';
+import { casesOf } from '../review/reviewCases.js';
 import {
   admitWalkIn,
   amend,

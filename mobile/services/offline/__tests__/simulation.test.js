@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import winston from 'winston';
 import { startBackend } from '../../../../backend/__tests__/support/backend.js';
 import { MARKS } from '../../../../common/rules/attendance.js';
-import { SERVER_FAULT } from '../serverFaults.js';
+import { SERVER_FAULT } from '../queue/serverFaults.js';
 import { expectSameAsServer } from './support/field.js';
 import { createWorld, play, stories } from './support/simulation.js';
 

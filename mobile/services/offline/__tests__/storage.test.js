@@ -1,7 +1,7 @@
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
-import { putRows } from '../copy.js';
-import { prepareDatabase } from '../database.js';
+import { putRows } from '../copy/copy.js';
+import { prepareDatabase } from '../storage/database.js';
 import { asExpoDatabase } from './support/nodeSqlite.js';
 
 const COLUMNS = ['courseId', 'studentId', 'enrolledAt', 'presentCount', 'scoreBefore', 'stamp'];

@@ -1,7 +1,7 @@
 import { jest } from '@jest/globals';
 import { CanceledError } from 'axios';
-import { createHttpClient } from '../httpClient.js';
-import { createScheduler } from '../scheduler.js';
+import { createHttpClient } from '../link/httpClient.js';
+import { createScheduler } from '../link/scheduler.js';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

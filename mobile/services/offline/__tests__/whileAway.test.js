@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { asNewStudent, onDate, withFields } from '../reviewChanges.js';
-import { casesOf } from '../reviewCases.js';
+import { asNewStudent, onDate, withFields } from '../review/reviewChanges.js';
+import { casesOf } from '../review/reviewCases.js';
 import {
   admitWalkIn,
   amend,

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import Database from 'better-sqlite3';
-import { prepareDatabase } from '../../database.js';
+import { prepareDatabase } from '../../storage/database.js';
 import { openEngine, ownerOf } from '../../engine.js';
-import { clearDevice } from '../../erasure.js';
-import { createHttpClient } from '../../httpClient.js';
-import { createLink } from '../../link.js';
+import { clearDevice } from '../../queue/erasure.js';
+import { createHttpClient } from '../../link/httpClient.js';
+import { createLink } from '../../link/link.js';
 import { NETWORKS, WRITE_FAULTS } from './network.js';
 import { asExpoDatabase } from './nodeSqlite.js';
 

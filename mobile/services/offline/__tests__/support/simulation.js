@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { startSignIn } from '../../../../../backend/services/accounts/signIns.js';
-import { overServers } from '../../reviewChanges.js';
+import { overServers } from '../../review/reviewChanges.js';
 import { admitWalkIn, amend, day, editStudent, takeAttendance } from './field.js';
 import { NETWORKS } from './network.js';
 import { createPhone } from './phone.js';

@@ -1,5 +1,5 @@
-import { findRow } from '../../../common/queries/rows.js';
-import { todayOf } from '../../../common/queries/settings.js';
+import { findRow } from '../../../../common/queries/rows.js';
+import { todayOf } from '../../../../common/queries/settings.js';
 
 const HOUR = 3_600_000;
 

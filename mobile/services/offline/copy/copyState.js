@@ -1,4 +1,4 @@
-import { findRow } from '../../../common/queries/rows.js';
+import { findRow } from '../../../../common/queries/rows.js';
 
 /**
  * `isLaid` is false while the copy does not show the queue as it now stands.

@@ -1,6 +1,6 @@
-import { Refusal } from '../../../common/rules/refusal.js';
-import { CONFLICT } from './holding.js';
-import { retireHeld } from './overtaking.js';
+import { Refusal } from '../../../../common/rules/refusal.js';
+import { CONFLICT } from '../review/holding.js';
+import { retireHeld } from '../review/overtaking.js';
 import { deleteWrites, listWrites } from './queue.js';
 import { partsOf } from './writeKinds.js';
 

@@ -1,5 +1,5 @@
 import { CompiledQuery, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
-import { Refusal } from '../../../common/rules/refusal.js';
+import { Refusal } from '../../../../common/rules/refusal.js';
 import { statementRunner } from './statements.js';
 
 const createDriver = (sqlite) => {

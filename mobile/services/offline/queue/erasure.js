@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { UUID } from '../../../common/rules/fields.js';
-import { clearCopy, missingStudents } from './copy.js';
-import { dropDraft, keepDraft, listDrafts } from './drafts.js';
+import { UUID } from '../../../../common/rules/fields.js';
+import { clearCopy, missingStudents } from '../copy/copy.js';
+import { dropDraft, keepDraft, listDrafts } from '../storage/drafts.js';
 import { ACCEPTED, listWrites, narrowWrite, UNSENT } from './queue.js';
 import { partsOf, studentOf, studentsOf } from './writeKinds.js';
 

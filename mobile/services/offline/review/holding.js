@@ -1,10 +1,10 @@
-import { Refusal } from '../../../common/rules/refusal.js';
-import { QUEUED_WRITES } from '../../../common/writes/index.js';
-import { changeCopyState, readCopyState } from './copyState.js';
-import { changeWrite, insertWrite, listWrites, narrowWrite } from './queue.js';
-import { isDueAgain, keepWatching, SERVER_FAULT } from './serverFaults.js';
-import { readEdits, runUpTo, withCopyVersions } from './versions.js';
-import { mapParts, partsOf, WRITE_KINDS } from './writeKinds.js';
+import { Refusal } from '../../../../common/rules/refusal.js';
+import { QUEUED_WRITES } from '../../../../common/writes/index.js';
+import { changeCopyState, readCopyState } from '../copy/copyState.js';
+import { changeWrite, insertWrite, listWrites, narrowWrite } from '../queue/queue.js';
+import { isDueAgain, keepWatching, SERVER_FAULT } from '../queue/serverFaults.js';
+import { readEdits, runUpTo, withCopyVersions } from '../queue/versions.js';
+import { mapParts, partsOf, WRITE_KINDS } from '../queue/writeKinds.js';
 
 export const CONFLICT = 'updated_elsewhere';
 

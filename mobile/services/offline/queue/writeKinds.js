@@ -1,8 +1,8 @@
-import { sheetSchema } from '../../../common/rules/attendance.js';
-import { enrollmentSchema } from '../../../common/rules/courses.js';
-import { validate } from '../../../common/rules/fields.js';
-import { studentSchema } from '../../../common/rules/students.js';
-import { evaluationSchema } from '../../../common/rules/teachers.js';
+import { sheetSchema } from '../../../../common/rules/attendance.js';
+import { enrollmentSchema } from '../../../../common/rules/courses.js';
+import { validate } from '../../../../common/rules/fields.js';
+import { studentSchema } from '../../../../common/rules/students.js';
+import { evaluationSchema } from '../../../../common/rules/teachers.js';
 
 const STUDENT = { table: 'students', scope: ['id'], subject: 'id' };
 

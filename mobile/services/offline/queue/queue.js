@@ -1,4 +1,4 @@
-import { matching } from '../../../common/queries/conditions.js';
+import { matching } from '../../../../common/queries/conditions.js';
 
 // A write is `pending` until the server answers, and then `held` for review or `sent`.
 // A sent one is `landed` once a pull has brought its rows, and is kept in case the server is restored without it.

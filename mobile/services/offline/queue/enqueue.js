@@ -1,9 +1,9 @@
-import { matching } from '../../../common/queries/conditions.js';
-import { findRow } from '../../../common/queries/rows.js';
-import { todayOf } from '../../../common/queries/settings.js';
-import { QUEUED_WRITES } from '../../../common/writes/index.js';
-import { changeCopyState, readCopyState } from './copyState.js';
-import { CONFLICT, holdWrite } from './holding.js';
+import { matching } from '../../../../common/queries/conditions.js';
+import { findRow } from '../../../../common/queries/rows.js';
+import { todayOf } from '../../../../common/queries/settings.js';
+import { QUEUED_WRITES } from '../../../../common/writes/index.js';
+import { changeCopyState, readCopyState } from '../copy/copyState.js';
+import { CONFLICT, holdWrite } from '../review/holding.js';
 import { layWrite } from './overlay.js';
 import { insertWrite } from './queue.js';
 import { ensureLaid } from './replay.js';

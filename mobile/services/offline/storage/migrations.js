@@ -1,5 +1,5 @@
-import { COUNT, defineTable, ID, INSTANT, LINE, required, TEXT, WORD } from '../../../common/schema/defineTable.js';
-import { createRegisterTables } from '../../../common/schema/register.js';
+import { COUNT, defineTable, ID, INSTANT, LINE, required, TEXT, WORD } from '../../../../common/schema/defineTable.js';
+import { createRegisterTables } from '../../../../common/schema/register.js';
 
 const owner = required(LINE);
 

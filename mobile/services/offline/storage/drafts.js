@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { matching } from '../../../common/queries/conditions.js';
-import { findRows } from '../../../common/queries/rows.js';
+import { matching } from '../../../../common/queries/conditions.js';
+import { findRows } from '../../../../common/queries/rows.js';
 
 export const listDrafts = async ({ db, owner }, match) =>
   (await findRows(db, 'drafts', { owner, ...match })).map(({ name, value }) => ({ name, value: JSON.parse(value) }));

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { COPIED_TABLES, keyFromText } from '../../../common/schema/tables.js';
+import { COPIED_TABLES, keyFromText } from '../../../../common/schema/tables.js';
 import { changeCopyState, NO_COPY } from './copyState.js';
 
 // More come at once only from a download or an import, whose rows are new.

@@ -1,8 +1,8 @@
-import { findRows } from '../../../common/queries/rows.js';
-import { rowKeyOf } from '../../../common/schema/tables.js';
-import { QUEUED_WRITES } from '../../../common/writes/index.js';
-import { createWriter } from '../../../common/writes/writer.js';
-import { addNewRows, deleteRows, putRows } from './copy.js';
+import { findRows } from '../../../../common/queries/rows.js';
+import { rowKeyOf } from '../../../../common/schema/tables.js';
+import { QUEUED_WRITES } from '../../../../common/writes/index.js';
+import { createWriter } from '../../../../common/writes/writer.js';
+import { addNewRows, deleteRows, putRows } from '../copy/copy.js';
 
 // Queued writes are applied to the copy itself, so every query sees them. The server's rows wait in `coveredRows`.
 

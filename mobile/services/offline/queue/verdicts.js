@@ -1,4 +1,4 @@
-import { QUEUED_WRITES } from '../../../common/writes/index.js';
+import { QUEUED_WRITES } from '../../../../common/writes/index.js';
 
 const PAUSING_CODES = ['password_change_required', 'other_epoch', 'unreadable_request'];
 

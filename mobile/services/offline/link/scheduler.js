@@ -1,4 +1,4 @@
-import { oneAtATime } from './tasks.js';
+import { oneAtATime } from '../tasks.js';
 
 const USUAL_PAUSE = 60_000;
 

@@ -1,6 +1,6 @@
-import { survivorsOf } from '../../../common/queries/students.js';
-import { listWrites, listWritesAfter, narrowWrite } from './queue.js';
-import { partsOf, studentOf, studentsOf } from './writeKinds.js';
+import { survivorsOf } from '../../../../common/queries/students.js';
+import { listWrites, listWritesAfter, narrowWrite } from '../queue/queue.js';
+import { partsOf, studentOf, studentsOf } from '../queue/writeKinds.js';
 
 // What a user typed last stands: a write that is held never brings back a value that they have since replaced.
 

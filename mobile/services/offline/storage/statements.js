@@ -1,4 +1,4 @@
-import { ignore } from './tasks.js';
+import { ignore } from '../tasks.js';
 
 const MOST_KEPT = 300;
 const MOST_PARAMETERS = 20;

@@ -1,10 +1,10 @@
-import { QUEUED_WRITES } from '../../../common/writes/index.js';
-import { readCopyState } from './copyState.js';
+import { QUEUED_WRITES } from '../../../../common/writes/index.js';
+import { readCopyState } from '../copy/copyState.js';
 import { eraseFromWrites } from './erasure.js';
-import { foldIntoHeld, holdWrite } from './holding.js';
-import { stampOf } from './httpClient.js';
+import { foldIntoHeld, holdWrite } from '../review/holding.js';
+import { stampOf } from '../link/httpClient.js';
 import { findLostWrites } from './lostWrites.js';
-import { retireHeld, yieldToHeld } from './overtaking.js';
+import { retireHeld, yieldToHeld } from '../review/overtaking.js';
 import { changeWrite, firstWrite, listWrites, UNSENT } from './queue.js';
 import { countFault, keepWatching, SERVER_FAULT } from './serverFaults.js';
 import { likelierDate } from './sheetDates.js';

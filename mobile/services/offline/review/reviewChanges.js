@@ -1,4 +1,4 @@
-import { mapParts } from './writeKinds.js';
+import { mapParts } from '../queue/writeKinds.js';
 
 // The changes that `replaceHeld` can be given.
 

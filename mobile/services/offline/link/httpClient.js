@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { Refusal } from '../../../common/rules/refusal.js';
+import { Refusal } from '../../../../common/rules/refusal.js';
 
 const PATIENCE = 30_000;
 

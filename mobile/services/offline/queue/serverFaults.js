@@ -1,4 +1,4 @@
-import { changeCopyState } from './copyState.js';
+import { changeCopyState } from '../copy/copyState.js';
 
 // A write that the server itself keeps failing on waits under review, so that those behind it can go.
 

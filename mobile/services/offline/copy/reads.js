@@ -1,8 +1,8 @@
-import { SHARED_READS } from '../../../common/queries/index.js';
-import { findRow } from '../../../common/queries/rows.js';
-import { typedPersonSchema } from '../../../common/rules/duplicates.js';
-import { validate } from '../../../common/rules/fields.js';
-import { validateFilters } from '../../../common/rules/filters.js';
+import { SHARED_READS } from '../../../../common/queries/index.js';
+import { findRow } from '../../../../common/queries/rows.js';
+import { typedPersonSchema } from '../../../../common/rules/duplicates.js';
+import { validate } from '../../../../common/rules/fields.js';
+import { validateFilters } from '../../../../common/rules/filters.js';
 
 const READS_OF_MARKS = ['/courses/:id/sessions', '/courses/:id/attendance'];
 // Every other read takes a list's filters.

@@ -1,5 +1,5 @@
-import { changeCopyState } from './copyState.js';
-import { holdWrite } from './holding.js';
+import { changeCopyState } from '../copy/copyState.js';
+import { holdWrite } from '../review/holding.js';
 import { changeWrites, listWrites } from './queue.js';
 import { isOnServer } from './verdicts.js';
 import { noteReply } from './versions.js';

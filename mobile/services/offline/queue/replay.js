@@ -1,5 +1,5 @@
-import { changeCopyState, readCopyState } from './copyState.js';
-import { reconsiderWrite } from './holding.js';
+import { changeCopyState, readCopyState } from '../copy/copyState.js';
+import { reconsiderWrite } from '../review/holding.js';
 import { layWrite, liftOverlay } from './overlay.js';
 import { listWrites } from './queue.js';
 

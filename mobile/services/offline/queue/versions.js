@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { findRows } from '../../../common/queries/rows.js';
-import { survivorsOf } from '../../../common/queries/students.js';
-import { insertRows } from '../../../common/writes/writer.js';
+import { findRows } from '../../../../common/queries/rows.js';
+import { survivorsOf } from '../../../../common/queries/students.js';
+import { insertRows } from '../../../../common/writes/writer.js';
 import { mapParts, partsOf, WRITE_KINDS } from './writeKinds.js';
 
 // Until the server answers, a record that this device edited has a `local` version. For each such edit, `versions`

@@ -1,5 +1,5 @@
 import { CONFLICT } from './holding.js';
-import { studentsOf } from './writeKinds.js';
+import { studentsOf } from '../queue/writeKinds.js';
 
 const BY_REASON_ALONE = ['not_in_backup', 'forbidden'];
 

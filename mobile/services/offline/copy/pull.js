@@ -1,11 +1,11 @@
-import { can } from '../../../common/rules/permissions.js';
-import { COPIED_TABLES } from '../../../common/schema/tables.js';
+import { can } from '../../../../common/rules/permissions.js';
+import { COPIED_TABLES } from '../../../../common/schema/tables.js';
 import { applyBatches, clearCopy, refreshStatistics } from './copy.js';
 import { changeCopyState, readCopyState } from './copyState.js';
-import { eraseDeletedStudents, forgetOldWrites } from './erasure.js';
-import { liftOverlay } from './overlay.js';
-import { ACCEPTED, changeWrites, listWrites } from './queue.js';
-import { replayQueue } from './replay.js';
+import { eraseDeletedStudents, forgetOldWrites } from '../queue/erasure.js';
+import { liftOverlay } from '../queue/overlay.js';
+import { ACCEPTED, changeWrites, listWrites } from '../queue/queue.js';
+import { replayQueue } from '../queue/replay.js';
 
 const fetchPage = async (device, cursor) => (await device.request({ url: '/changes', params: { cursor } })).data;
 

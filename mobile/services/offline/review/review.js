@@ -1,11 +1,11 @@
-import { Refusal } from '../../../common/rules/refusal.js';
-import { changeCopyState, readCopyState } from './copyState.js';
-import { enqueue } from './enqueue.js';
+import { Refusal } from '../../../../common/rules/refusal.js';
+import { changeCopyState, readCopyState } from '../copy/copyState.js';
+import { enqueue } from '../queue/enqueue.js';
 import { CONFLICT, isAheadOfCopy, releaseWrite } from './holding.js';
-import { liftOverlay } from './overlay.js';
+import { liftOverlay } from '../queue/overlay.js';
 import { dropOvertaken, remainderOf } from './overtaking.js';
-import { deleteWrites, listWrites } from './queue.js';
-import { replayQueue } from './replay.js';
+import { deleteWrites, listWrites } from '../queue/queue.js';
+import { replayQueue } from '../queue/replay.js';
 
 const writesBesides = async (tx, ids) => (await listWrites(tx)).filter(({ id }) => !ids.includes(id));
 
