@@ -34,6 +34,20 @@ const canBeOnePerson = (first, second) =>
   !differ(first.person.nationalId, second.person.nationalId) &&
   namesAlike(first.name, second.name);
 
+const describedPair = (people) => {
+  const parseName = nameParser();
+  return people.map((person) => ({ person, name: parseName(person.fullName), year: yearOf(person.birthDate) }));
+};
+
+/** Whether two people are likely to be one. */
+export const likelySame = (first, second) => canBeOnePerson(...describedPair([first, second]));
+
+/** Whether two people who give one national ID are plainly two people. */
+export const plainlyDifferent = (...people) => {
+  const [first, second] = describedPair(people);
+  return !namesAlike(first.name, second.name);
+};
+
 // Namesakes are common, so two people are compared only if they share a village, a phone or the very day of their birth.
 // Like names always share their first word, which keeps a town's thousands from each meeting all the others.
 const cluesOf = ({ fullName, nameKey = searchKey(fullName), villageId, phone, birthDate, birthYearOnly }, words) =>

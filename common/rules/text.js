@@ -60,6 +60,9 @@ export const searchKey = (text) =>
       .replace(VARIANT_LETTERS, (letter) => SAME_LETTERS[letter]),
   );
 
+/** What a `nameKey` column holds for this name. */
+export const nameKeyOf = searchKey;
+
 /** A text matches a search when its `searchKey` holds each of these, in any order. */
 export const searchWords = (search) =>
   search
