@@ -4,7 +4,7 @@ import { act, fireEvent, renderRouter, screen, waitFor, within } from 'expo-rout
 import { courseStatus } from '../../common/rules/courses.js';
 import AttendanceScreen from '../app/courses/[id]/attendance';
 import DayWatch from '../components/shell/DayWatch';
-import Overlays from '../components/ui/Overlays';
+import Overlays from '../components/ui/overlays/Overlays';
 import { useToday } from '../hooks/useToday';
 import { queryClient } from '../stores/queryClient';
 import { read, saveAll } from '../stores/register';

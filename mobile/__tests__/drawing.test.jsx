@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Button, LongList, memoBesides, ScreenLoader, Text } from '../components/ui';
-import Directed from '../components/ui/Directed';
+import { Button, LongList, memoBesides, ScreenGate, Text } from '../components/ui';
+import Directed from '../components/ui/layout/Directed';
 
-jest.mock('../components/ui/Screen', () => jest.requireActual('react-native').View);
+jest.mock('../components/ui/screen/Screen', () => jest.requireActual('react-native').View);
 jest.useFakeTimers();
 
 test('new content does not render the view that sets the direction', () => {
@@ -22,14 +22,14 @@ test('new content does not render the view that sets the direction', () => {
 });
 
 test('a screen shows a spinner only once its read is slow', () => {
-  render(<ScreenLoader queries={{ record: {} }} />);
+  render(<ScreenGate queries={{ record: {} }} />);
   expect(screen.queryByLabelText(/Loading/)).toBeNull();
   act(() => jest.advanceTimersByTime(250));
   expect(screen.getByLabelText(/Loading/)).toBeTruthy();
 });
 
 test('a screen shows a failed read at once', () => {
-  render(<ScreenLoader queries={{ record: { error: { code: 'no_connection' }, refetch: () => {} } }} />);
+  render(<ScreenGate queries={{ record: { error: { code: 'no_connection' }, refetch: () => {} } }} />);
   expect(screen.getByRole('button')).toBeTruthy();
 });
 
@@ -38,9 +38,9 @@ test.each([
   ['is archived', { refusal: 'course_archived' }],
 ])('only a form that is open outlasts a record that %s', (_, later) => {
   const loader = (staysOpen, { error, refusal } = {}) => (
-    <ScreenLoader staysOpen={staysOpen} refusal={refusal} queries={{ title: { data: 'Pond basics', error } }}>
+    <ScreenGate staysOpen={staysOpen} refusal={refusal} queries={{ title: { data: 'Pond basics', error } }}>
       {({ title }) => <Text>{title}</Text>}
-    </ScreenLoader>
+    </ScreenGate>
   );
   const isShownAfter = (first, second) => {
     render(first).rerender(second);

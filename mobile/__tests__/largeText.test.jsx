@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import SaveButtons from '../components/students/SaveButtons';
-import Fact from '../components/ui/Fact';
+import Fact from '../components/ui/text/Fact';
 
 // React Native's test device enlarges text to 200%.
 test('with large text, a value goes under its label', () => {

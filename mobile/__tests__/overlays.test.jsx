@@ -1,6 +1,6 @@
 import { act, fireEvent, render, renderHook, screen, within } from '@testing-library/react-native';
 import { confirm, FilterPill, notify, Sheet, useAction } from '../components/ui';
-import Overlays from '../components/ui/Overlays';
+import Overlays from '../components/ui/overlays/Overlays';
 import { useDialogs } from '../stores/dialogStore';
 
 jest.useFakeTimers();

@@ -3,7 +3,6 @@ import { Stack } from 'expo-router';
 import DayWatch from '../components/shell/DayWatch';
 import SessionGuard from '../components/shell/SessionGuard';
 import Shell from '../components/shell/Shell';
-import { stackLayout } from '../components/shell/stackLayout';
 import { useLaunch } from '../components/shell/useLaunch';
 import { queryClient, refreshShown } from '../stores/queryClient';
 import { useSession } from '../stores/sessionStore';
@@ -24,12 +23,7 @@ const RootLayout = () => {
     <QueryClientProvider client={queryClient}>
       {mayRead && <DayWatch />}
       <Shell>
-        <Stack
-          layout={stackLayout}
-          screenOptions={{ headerShown: false }}
-          screenLayout={guarded}
-          screenListeners={LISTENERS}
-        />
+        <Stack screenOptions={{ headerShown: false }} screenLayout={guarded} screenListeners={LISTENERS} />
       </Shell>
     </QueryClientProvider>
   );

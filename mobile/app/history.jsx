@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { toDate } from '../../common/locales/format.js';
 import { daysAfter, isCalendarDate } from '../../common/rules/dates.js';
 import EntryCard from '../components/history/EntryCard';
 import HistoryFilters from '../components/history/HistoryFilters';
-import { Box, EmptyState, LongList, Screen, useLanguage } from '../components/ui';
+import { EmptyState, LongList, Screen, useLanguage } from '../components/ui';
 import { space } from '../config/theme';
 import { useAddressFilters } from '../hooks/useAddressFilters';
 import { usePagedRead } from '../hooks/usePagedRead';
@@ -50,9 +50,9 @@ const HistoryScreen = () => {
         renderItem={({ item }) => <EntryCard entry={item} shownId={id} onOpenBatch={openBatch} />}
         header={
           section || filters.batch ? null : (
-            <Box style={styles.filters}>
+            <View style={styles.filters}>
               <HistoryFilters filters={filters} onChange={setFilters} />
-            </Box>
+            </View>
           )
         }
         empty={

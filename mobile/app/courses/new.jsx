@@ -1,5 +1,5 @@
 import CourseForm from '../../components/courses/CourseForm';
-import LoadedScreen from '../../components/courses/LoadedScreen';
+import CourseTask from '../../components/courses/CourseTask';
 import { useLanguage } from '../../components/ui';
 import { useReference } from '../../hooks/useReference';
 
@@ -7,7 +7,7 @@ import { useReference } from '../../hooks/useReference';
 const NewCourseScreen = () => {
   const { t } = useLanguage();
   const frame = { title: t('courses.form.newTitle'), back: '/courses', width: 'form' };
-  return <LoadedScreen as={CourseForm} frame={frame} queries={{ reference: useReference().query }} />;
+  return <CourseTask as={CourseForm} frame={frame} queries={{ reference: useReference().query }} />;
 };
 
 export default NewCourseScreen;

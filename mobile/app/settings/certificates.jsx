@@ -1,6 +1,6 @@
 import RequirePermission from '../../components/accounts/RequirePermission';
 import CertificateSettings from '../../components/certificates/CertificateSettings';
-import LoadedForm from '../../components/settings/LoadedForm';
+import SettingsEditor from '../../components/settings/SettingsEditor';
 import { useLanguage } from '../../components/ui';
 
 // What certificates and undertakings say, and who counts as having completed.
@@ -8,7 +8,7 @@ const CertificateSettingsScreen = () => {
   const { t } = useLanguage();
   return (
     <RequirePermission permission="administer">
-      <LoadedForm
+      <SettingsEditor
         as={CertificateSettings}
         route="/settings"
         title={t('settings.certificates')}

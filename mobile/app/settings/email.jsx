@@ -1,5 +1,5 @@
 import RequirePermission from '../../components/accounts/RequirePermission';
-import LoadedForm from '../../components/settings/LoadedForm';
+import SettingsEditor from '../../components/settings/SettingsEditor';
 import MailForm from '../../components/settings/MailForm';
 import { useLanguage } from '../../components/ui';
 
@@ -8,7 +8,7 @@ const Email = () => {
   const { t } = useLanguage();
   return (
     <RequirePermission permission="administer">
-      <LoadedForm as={MailForm} route="/settings/email" title={t('mailSettings.title')} back="/settings" />
+      <SettingsEditor as={MailForm} route="/settings/email" title={t('mailSettings.title')} back="/settings" />
     </RequirePermission>
   );
 };

@@ -1,5 +1,5 @@
 import RequirePermission from '../../components/accounts/RequirePermission';
-import LoadedForm from '../../components/settings/LoadedForm';
+import SettingsEditor from '../../components/settings/SettingsEditor';
 import OrganisationForm from '../../components/settings/OrganisationForm';
 import { useLanguage } from '../../components/ui';
 
@@ -8,7 +8,7 @@ const Organisation = () => {
   const { t } = useLanguage();
   return (
     <RequirePermission permission="administer">
-      <LoadedForm as={OrganisationForm} route="/settings" title={t('organisation.title')} back="/settings" />
+      <SettingsEditor as={OrganisationForm} route="/settings" title={t('organisation.title')} back="/settings" />
     </RequirePermission>
   );
 };

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MARKS } from '../../../common/rules/attendance.js';
 import { cardSurface, space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
 import { identityOf } from '../students/identityOf';
 import UnsentBadge from '../sync/UnsentBadge';
-import { Badge, Box, ChoiceField, Text, useIsWide, useLanguage } from '../ui';
+import { Badge, ChoiceField, Text, useIsWide, useLanguage } from '../ui';
 import { MARK_LOOKS } from './markLooks';
 
 const Identity = ({ student }) => (
@@ -26,14 +26,14 @@ const MarkRow = ({ student, hasNamesake, status, marked, theirs, isUnsent, onMar
   });
 
   return (
-    <Box style={[styles.card, isOneLine && styles.line]}>
-      <Box style={[styles.line, isOneLine && styles.fill]}>
-        <Box style={styles.fill}>
+    <View style={[styles.card, isOneLine && styles.line]}>
+      <View style={[styles.line, isOneLine && styles.fill]}>
+        <View style={styles.fill}>
           <Text variant="strong">{student.fullName}</Text>
           {hasNamesake && <Identity student={student} />}
-        </Box>
+        </View>
         {isUnsent && <UnsentBadge iconOnly />}
-      </Box>
+      </View>
       {onMark ? (
         <ChoiceField
           aria-label={student.fullName}
@@ -46,7 +46,7 @@ const MarkRow = ({ student, hasNamesake, status, marked, theirs, isUnsent, onMar
       ) : (
         <Badge {...MARK_LOOKS[status]} label={wordFor(status)} />
       )}
-    </Box>
+    </View>
   );
 };
 

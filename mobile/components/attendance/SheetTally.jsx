@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
-import { Box, Button, useLanguage } from '../ui';
+import { Button, useLanguage } from '../ui';
 import MarkCounts from './MarkCounts';
 import { countMarks, withRestPresent } from './sheet';
 
@@ -10,7 +10,7 @@ const SheetTally = ({ rows, onEdit }) => {
   const hasExceptions = rows.some((row) => row.marked && row.status !== 'present');
 
   return (
-    <Box style={styles.tally}>
+    <View style={styles.tally}>
       <MarkCounts counts={countMarks(rows)} />
       {onEdit && rows.some((row) => !row.marked) && (
         <Button
@@ -20,7 +20,7 @@ const SheetTally = ({ rows, onEdit }) => {
           style={styles.button}
         />
       )}
-    </Box>
+    </View>
   );
 };
 

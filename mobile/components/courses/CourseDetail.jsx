@@ -3,7 +3,7 @@ import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { refresh } from '../../stores/register';
 import InterruptedSheets from '../attendance/InterruptedSheets';
 import { useOpenRecord } from '../records/useOpenRecord';
-import { BelowFold, Button, Columns, Notice, Screen, Tabs, useIsWide, useLanguage } from '../ui';
+import { Button, Columns, Notice, Screen, Tabs, useIsWide, useLanguage } from '../ui';
 import CourseActions from './CourseActions';
 import CourseSummary from './CourseSummary';
 import RollTab from './RollTab';
@@ -18,7 +18,7 @@ const TABS = [
 ];
 
 // A course's facts, its people and sessions, and what can be done with it.
-const CourseDetail = ({ course, isRollRead }) => {
+const CourseDetail = ({ course }) => {
   const { t, format } = useLanguage();
   const isWide = useIsWide();
   const mayChange = useMayChange(course);
@@ -61,17 +61,10 @@ const CourseDetail = ({ course, isRollRead }) => {
               value={tab.value}
               onChange={(value) => setFilters({ tab: value })}
             />
-            <BelowFold>
-              <tab.Content course={course} mayChange={mayChange} />
-            </BelowFold>
+            <tab.Content course={course} mayChange={mayChange} />
           </>
         }
-        end={
-          // On a phone the roll would push these down.
-          <BelowFold isRead={isWide || isRollRead}>
-            <CourseActions course={course} mayChange={mayChange} />
-          </BelowFold>
-        }
+        end={<CourseActions course={course} mayChange={mayChange} />}
       />
     </Screen>
   );

@@ -9,7 +9,7 @@ import { useSync } from '../../stores/syncStore';
 import { recordSaver } from '../records/recordSaver';
 import { useOpenedVersion } from '../records/useOpenedVersion';
 import { Button, Form, Notice, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
-import { goBack } from '../ui/goBack';
+import { goBack } from '../ui/screen/goBack';
 import CourseFields from './CourseFields';
 
 const BLANK = { ...courseSchema.getDefault(), title: '', kind: 'training' };

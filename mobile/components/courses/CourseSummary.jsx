@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
-import { Box, Card, Row, Text, useLanguage } from '../ui';
+import { Card, Row, Text, useLanguage } from '../ui';
 import CourseStatusBadge from './CourseStatusBadge';
 import { placeOf } from './placeOf';
 import IconLine from './IconLine';
@@ -19,13 +19,13 @@ const CourseSummary = ({ course }) => {
 
   return (
     <Card>
-      <Box>
-        <Box style={styles.top}>
+      <View>
+        <View style={styles.top}>
           <Text role="heading" aria-level={2} variant="heading" selectable style={styles.title}>
             {course.title}
           </Text>
           <CourseStatusBadge status={course.status} />
-        </Box>
+        </View>
         <IconLine
           icon="calendar-outline"
           text={format.parts(format.dateRange(course.startDate, course.endDate), t(`courseKind.${course.kind}`))}
@@ -35,17 +35,17 @@ const CourseSummary = ({ course }) => {
           icon="fish-outline"
           text={format.parts(...[course.specialtyId, ...course.subjectIds].map(reference.nameOf))}
         />
-      </Box>
+      </View>
       <Row testID="course-figures">
         {figures.map(([label, figure]) => (
-          <Box key={label} accessible style={styles.figure}>
+          <View key={label} accessible style={styles.figure}>
             <Text variant="title" center>
               {figure}
             </Text>
             <Text variant="note" tone="quiet" center>
               {label}
             </Text>
-          </Box>
+          </View>
         ))}
       </Row>
     </Card>

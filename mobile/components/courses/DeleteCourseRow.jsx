@@ -1,6 +1,6 @@
 import { send } from '../../stores/register';
 import { ActionRow, useLanguage } from '../ui';
-import { goBack } from '../ui/goBack';
+import { goBack } from '../ui/screen/goBack';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 // Deletes a course, after listing what goes with it.

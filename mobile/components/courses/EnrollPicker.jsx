@@ -5,7 +5,7 @@ import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { Badge, Button, notify, OptionRow, Pill, Row, Screen, useAction, useLanguage, useLeaveGuard } from '../ui';
-import { goBack } from '../ui/goBack';
+import { goBack } from '../ui/screen/goBack';
 import CandidateFilters, { CANDIDATE_FILTERS } from './CandidateFilters';
 import CandidateRow from './CandidateRow';
 import CourseFullNotice from './CourseFullNotice';

@@ -1,15 +1,15 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
-import { Box, Icon, Text } from '../ui';
+import { Icon, Text } from '../ui';
 
 // One quiet fact about a course, behind the icon that names it.
 const IconLine = ({ icon, text }) => (
-  <Box style={styles.line}>
+  <View style={styles.line}>
     <Icon name={icon} size={16} style={styles.icon} />
     <Text variant="note" tone="quiet" style={styles.text}>
       {text}
     </Text>
-  </Box>
+  </View>
 );
 
 const styles = StyleSheet.create({

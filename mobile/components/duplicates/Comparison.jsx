@@ -4,7 +4,7 @@ import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
 import { send } from '../../stores/register';
 import { Button, confirm, Grid, Loaded, notify, Rows, Screen, Text, useAction, useLanguage } from '../ui';
-import { goBack } from '../ui/goBack';
+import { goBack } from '../ui/screen/goBack';
 import ComparedLine, { SIDES } from './ComparedLine';
 import { comparedLines } from './comparedLines';
 

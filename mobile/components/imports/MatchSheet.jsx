@@ -5,7 +5,7 @@ import { referenceOptions } from '../places/referenceOptions';
 import VillageList from '../places/VillageList';
 import { genderOptions } from '../students/genderOptions';
 import { Button, OptionList, Sheet, Text, useLanguage } from '../ui';
-import { isSearchable } from '../ui/OptionList';
+import { isSearchable } from '../ui/pickers/OptionList';
 
 const NO_RECENT = [];
 

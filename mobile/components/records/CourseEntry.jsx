@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
-import { Box, Icon, Text, Touchable, useLanguage } from '../ui';
+import { Icon, Text, Touchable, useLanguage } from '../ui';
 import { useOpenRecord } from './useOpenRecord';
 
 // A course in a person's record: its title and dates, one `figure`, and what the person did there as children.
@@ -9,13 +9,13 @@ const CourseEntry = ({ course, note, figure, children }) => {
   const open = useOpenRecord('courses');
   return (
     <Touchable onPress={() => open({ id: course.courseId })} style={styles.entry}>
-      <Box style={styles.head}>
+      <View style={styles.head}>
         <Text variant="strong" style={styles.title}>
           {course.title}
         </Text>
         {figure}
         <Icon name="chevron-forward" size={18} />
-      </Box>
+      </View>
       <Text variant="note" tone="quiet">
         {format.parts(format.dateRange(course.startDate, course.endDate), note)}
       </Text>

@@ -1,5 +1,5 @@
 import { Text } from '../ui';
-import { tableStyles } from '../ui/tableStyles';
+import { tableStyles } from '../ui/lists/tableStyles';
 
 // A table's first cell: the name, then any badge.
 const NameCell = ({ name, children }) => (

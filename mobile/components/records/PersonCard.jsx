@@ -1,13 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../config/theme';
-import { Avatar, Box, Card, Row, Text } from '../ui';
+import { Avatar, Card, Row, Text } from '../ui';
 
 // A person's name, with a line about them and any badge, above their facts.
 const PersonCard = ({ name, note, badge, children }) => (
   <Card>
-    <Box style={styles.head}>
+    <View style={styles.head}>
       <Avatar name={name} size={56} />
-      <Box style={styles.words}>
+      <View style={styles.words}>
         <Text role="heading" aria-level={2} variant="title" selectable>
           {name}
         </Text>
@@ -17,8 +17,8 @@ const PersonCard = ({ name, note, badge, children }) => (
           </Text>
           {badge}
         </Row>
-      </Box>
-    </Box>
+      </View>
+    </View>
     {children}
   </Card>
 );

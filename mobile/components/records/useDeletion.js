@@ -1,5 +1,5 @@
 import { confirm, notify, useAction, useLanguage } from '../ui';
-import { goBack } from '../ui/goBack';
+import { goBack } from '../ui/screen/goBack';
 
 /** Gives the action that deletes the person on screen, once `describe()` has been agreed to, and returns to their list. */
 export const useDeletion = ({ name, list, describe, remove }) => {

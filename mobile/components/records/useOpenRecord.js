@@ -2,14 +2,11 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { queryOf } from '../../hooks/useRead';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { readAhead } from '../../stores/readAhead';
-import { listedRecord } from './listedRecord';
-
-const unlessListed = (section) => (id) => (listedRecord(section, id) ? [] : [[`/${section}/:id`, { id }]]);
 
 const FIRST_READS = {
-  'students/[id]/index': unlessListed('students'),
+  'students/[id]/index': (id) => [['/students/:id', { id }]],
   'teachers/[id]/index': (id) => [['/teachers/:id', { id }]],
-  'courses/[id]/index': unlessListed('courses'),
+  'courses/[id]/index': (id) => [['/courses/:id', { id }]],
   'courses/[id]/attendance': (id) => [
     ['/courses/:id/enrollments', { id }],
     ['/courses/:id/sessions', { id }],

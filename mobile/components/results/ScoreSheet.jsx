@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SCORE_FIELDS } from '../../../common/rules/results.js';
 import { cardSurface, space } from '../../config/theme';
 import { Button, EmptyState, LongList, notify, Screen, Text, useLanguage } from '../ui';
-import { goBack } from '../ui/goBack';
+import { goBack } from '../ui/screen/goBack';
 import ScoreRow, { scoreStyles } from './ScoreRow';
 import { useScoreSheet } from './useScoreSheet';
 

@@ -4,7 +4,7 @@ import { useLayoutEffect } from 'react';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { applyDirection } from '../../services/languageDirection';
 import { notify, useLanguage } from '../ui';
-import Directed from '../ui/Directed';
+import Directed from '../ui/layout/Directed';
 
 // Apart, since it renders at every change of address.
 const PlatformDirection = () => {

@@ -4,8 +4,10 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { colors, isDark } from '../../config/theme';
+import SyncBanner from '../sync/SyncBanner';
 import { Icon, useIsWide } from '../ui';
-import Overlays from '../ui/Overlays';
+import Overlays from '../ui/overlays/Overlays';
+import { BannerContext } from '../ui/screen/Screen';
 import Direction from './Direction';
 import GestureRoot from './GestureRoot';
 import { navigationTheme, paperTheme } from './libraryThemes';
@@ -35,7 +37,7 @@ const Shell = ({ children }) => (
           <View style={styles.columns}>
             <Bars />
             <View role="main" style={styles.page}>
-              {children}
+              <BannerContext value={SyncBanner}>{children}</BannerContext>
               <UpdateNotice />
             </View>
           </View>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useReference } from '../../hooks/useReference';
 import { cooperativeOptions } from '../places/referenceOptions';
 import { Field, OptionList, PickerBox, Sheet, useLanguage } from '../ui';
-import { isSearchable } from '../ui/OptionList';
+import { isSearchable } from '../ui/pickers/OptionList';
 
 // A student's cooperative, if any, from a searchable list that starts at their village.
 const CooperativeField = ({ ref, label, error, value, villageId, onChange }) => {

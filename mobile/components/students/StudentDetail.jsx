@@ -4,7 +4,7 @@ import { refresh, save } from '../../stores/register';
 import StudentCertificates from '../certificates/StudentCertificates';
 import StudentDocuments from '../documents/StudentDocuments';
 import { useDeletion } from '../records/useDeletion';
-import { ActionRow, BelowFold, Columns, Rows, Screen, useLanguage } from '../ui';
+import { ActionRow, Columns, Rows, Screen, useLanguage } from '../ui';
 import { describeDeletion } from './describeDeletion';
 import StudentCourses from './StudentCourses';
 import StudentFacts from './StudentFacts';
@@ -14,8 +14,6 @@ const StudentDetail = ({ student }) => {
   const { t } = useLanguage();
   const mayEdit = useCan('edit');
   const { id, updatedAt } = student;
-  // A list's row has only the facts.
-  const isWhole = 'enrollments' in student;
   const edit = { label: t('actions.edit'), icon: 'create-outline', onPress: () => router.push(`/students/${id}/edit`) };
   const deletion = useDeletion({
     name: student.fullName,
@@ -36,13 +34,11 @@ const StudentDetail = ({ student }) => {
         start={
           <>
             <StudentFacts student={student} />
-            <BelowFold isRead={isWhole}>
-              <StudentDocuments student={student} />
-            </BelowFold>
+            <StudentDocuments student={student} />
           </>
         }
         end={
-          <BelowFold isRead={isWhole}>
+          <>
             <StudentCourses student={student} />
             <StudentCertificates student={student} />
             <Rows>
@@ -52,7 +48,7 @@ const StudentDetail = ({ student }) => {
                 onPress={() => router.push(`/history?studentId=${id}`)}
               />
             </Rows>
-          </BelowFold>
+          </>
         }
       />
     </Screen>

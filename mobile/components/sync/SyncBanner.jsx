@@ -6,9 +6,7 @@ import { radius, sizes, space, tones } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useLanguage } from '../../stores/languageStore';
 import { useSync } from '../../stores/syncStore';
-import Icon from '../ui/Icon';
-import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import { Icon, Text, Touchable } from '../ui';
 import { useReviewCases } from './useReviewCases';
 
 const ITS_OWN_SCREENS = /^(sync|review)/;

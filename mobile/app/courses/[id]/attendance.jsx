@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import AttendanceSheet from '../../../components/attendance/AttendanceSheet';
-import LoadedScreen from '../../../components/courses/LoadedScreen';
+import CourseTask from '../../../components/courses/CourseTask';
 import { useLanguage } from '../../../components/ui';
 import { useRead } from '../../../hooks/useRead';
 
@@ -16,7 +16,7 @@ const AttendanceScreen = () => {
     settings: useRead('/settings'),
   };
   const frame = { title: t('field.attendance'), back: `/courses/${id}?tab=sessions`, width: 'detail' };
-  return <LoadedScreen key={id} readable as={AttendanceSheet} frame={frame} queries={queries} />;
+  return <CourseTask key={id} readable as={AttendanceSheet} frame={frame} queries={queries} />;
 };
 
 export default AttendanceScreen;

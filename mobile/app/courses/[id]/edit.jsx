@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import CourseForm from '../../../components/courses/CourseForm';
-import LoadedScreen from '../../../components/courses/LoadedScreen';
+import CourseTask from '../../../components/courses/CourseTask';
 import { useLanguage } from '../../../components/ui';
 import { useRead } from '../../../hooks/useRead';
 import { useReference } from '../../../hooks/useReference';
@@ -11,7 +11,7 @@ const EditCourseScreen = () => {
   const { id } = useLocalSearchParams();
   const queries = { course: useRead('/courses/:id', { id }), reference: useReference().query };
   const frame = { title: t('courses.form.editTitle'), back: `/courses/${id}`, width: 'form' };
-  return <LoadedScreen key={id} as={CourseForm} frame={frame} queries={queries} />;
+  return <CourseTask key={id} as={CourseForm} frame={frame} queries={queries} />;
 };
 
 export default EditCourseScreen;

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import EnrollPicker from '../../../components/courses/EnrollPicker';
-import LoadedScreen from '../../../components/courses/LoadedScreen';
+import CourseTask from '../../../components/courses/CourseTask';
 import { useLanguage } from '../../../components/ui';
 import { useRead } from '../../../hooks/useRead';
 
@@ -10,7 +10,7 @@ const EnrollScreen = () => {
   const { id } = useLocalSearchParams();
   const queries = { course: useRead('/courses/:id', { id }), roll: useRead('/courses/:id/enrollments', { id }) };
   const frame = { title: t('courses.enroll.action'), back: `/courses/${id}`, width: 'detail' };
-  return <LoadedScreen key={id} as={EnrollPicker} frame={frame} queries={queries} />;
+  return <CourseTask key={id} as={EnrollPicker} frame={frame} queries={queries} />;
 };
 
 export default EnrollScreen;

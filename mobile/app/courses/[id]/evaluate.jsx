@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import EvaluationForm from '../../../components/courses/EvaluationForm';
-import LoadedScreen from '../../../components/courses/LoadedScreen';
+import CourseTask from '../../../components/courses/CourseTask';
 import { useLanguage } from '../../../components/ui';
 import { useRead } from '../../../hooks/useRead';
 
@@ -10,7 +10,7 @@ const EvaluateScreen = () => {
   const { id } = useLocalSearchParams();
   const course = useRead('/courses/:id', { id });
   const frame = { title: t('courses.evaluation.action'), back: `/courses/${id}?tab=teachers`, width: 'form' };
-  return <LoadedScreen key={id} as={EvaluationForm} frame={frame} queries={{ course }} />;
+  return <CourseTask key={id} as={EvaluationForm} frame={frame} queries={{ course }} />;
 };
 
 export default EvaluateScreen;

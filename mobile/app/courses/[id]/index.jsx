@@ -1,19 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import CourseDetail from '../../../components/courses/CourseDetail';
 import { foldedRollOf } from '../../../components/courses/foldedRoll';
-import RecordLoader from '../../../components/records/RecordLoader';
+import RecordAtAddress from '../../../components/records/RecordAtAddress';
 import { useRead } from '../../../hooks/useRead';
 
 // Shows a course.
 const CourseScreen = () => {
   const { id } = useLocalSearchParams();
   // Asked for now, the roll is read alongside its course.
-  const roll = useRead(...foldedRollOf(id));
-  return (
-    <RecordLoader section="courses" opensOnListed>
-      {(course) => <CourseDetail course={course} isRollRead={!roll.isPending} />}
-    </RecordLoader>
-  );
+  useRead(...foldedRollOf(id));
+  return <RecordAtAddress section="courses">{(course) => <CourseDetail course={course} />}</RecordAtAddress>;
 };
 
 export default CourseScreen;

@@ -1,6 +1,6 @@
 import ResultsList from '../../../components/results/ResultsList';
 import { useResultQueries } from '../../../components/results/useResultQueries';
-import LoadedScreen from '../../../components/courses/LoadedScreen';
+import CourseTask from '../../../components/courses/CourseTask';
 import { useLanguage } from '../../../components/ui';
 
 // Who completed a course, their scores and their certificates.
@@ -8,7 +8,7 @@ const ResultsScreen = () => {
   const { t } = useLanguage();
   const { id, queries } = useResultQueries();
   const frame = { title: t('results.title'), back: `/courses/${id}`, width: 'detail' };
-  return <LoadedScreen key={id} readable as={ResultsList} frame={frame} queries={queries} />;
+  return <CourseTask key={id} readable as={ResultsList} frame={frame} queries={queries} />;
 };
 
 export default ResultsScreen;

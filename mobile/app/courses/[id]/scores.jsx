@@ -1,6 +1,6 @@
 import ScoreSheet from '../../../components/results/ScoreSheet';
 import { useResultQueries } from '../../../components/results/useResultQueries';
-import LoadedScreen from '../../../components/courses/LoadedScreen';
+import CourseTask from '../../../components/courses/CourseTask';
 import { useLanguage } from '../../../components/ui';
 
 // Enters a course's test scores.
@@ -8,7 +8,7 @@ const ScoresScreen = () => {
   const { t } = useLanguage();
   const { id, queries } = useResultQueries();
   const frame = { title: t('scores.title'), back: `/courses/${id}/results`, width: 'form' };
-  return <LoadedScreen key={id} as={ScoreSheet} frame={frame} queries={queries} />;
+  return <CourseTask key={id} as={ScoreSheet} frame={frame} queries={queries} />;
 };
 
 export default ScoresScreen;

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import RequirePermission from '../../../components/accounts/RequirePermission';
-import LoadedForm from '../../../components/settings/LoadedForm';
+import SettingsEditor from '../../../components/settings/SettingsEditor';
 import UserForm from '../../../components/users/UserForm';
 import { useLanguage } from '../../../components/ui';
 
@@ -10,7 +10,7 @@ const User = () => {
   const { id } = useLocalSearchParams();
   return (
     <RequirePermission permission="administer">
-      <LoadedForm as={UserForm} route="/users/:id" params={{ id }} title={t('users.one')} back="/settings/users" />
+      <SettingsEditor as={UserForm} route="/users/:id" params={{ id }} title={t('users.one')} back="/settings/users" />
     </RequirePermission>
   );
 };

@@ -1,13 +1,13 @@
 import RequirePermission from '../../../components/accounts/RequirePermission';
-import RecordLoader from '../../../components/records/RecordLoader';
+import RecordAtAddress from '../../../components/records/RecordAtAddress';
 import StudentForm from '../../../components/students/StudentForm';
 
 // Edits a student.
 const EditStudentScreen = () => (
   <RequirePermission permission="edit">
-    <RecordLoader section="students" staysOpen>
+    <RecordAtAddress section="students" staysOpen>
       {(student) => <StudentForm key={student.id} student={student} />}
-    </RecordLoader>
+    </RecordAtAddress>
   </RequirePermission>
 );
 

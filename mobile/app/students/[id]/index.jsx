@@ -1,11 +1,9 @@
-import RecordLoader from '../../../components/records/RecordLoader';
+import RecordAtAddress from '../../../components/records/RecordAtAddress';
 import StudentDetail from '../../../components/students/StudentDetail';
 
 // Shows a student.
 const StudentScreen = () => (
-  <RecordLoader section="students" opensOnListed>
-    {(student) => <StudentDetail student={student} />}
-  </RecordLoader>
+  <RecordAtAddress section="students">{(student) => <StudentDetail student={student} />}</RecordAtAddress>
 );
 
 export default StudentScreen;

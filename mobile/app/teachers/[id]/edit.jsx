@@ -1,13 +1,13 @@
 import RequirePermission from '../../../components/accounts/RequirePermission';
-import RecordLoader from '../../../components/records/RecordLoader';
+import RecordAtAddress from '../../../components/records/RecordAtAddress';
 import TeacherForm from '../../../components/teachers/TeacherForm';
 
 // Edits a teacher.
 const EditTeacherScreen = () => (
   <RequirePermission permission="edit">
-    <RecordLoader section="teachers" staysOpen>
+    <RecordAtAddress section="teachers" staysOpen>
       {(teacher) => <TeacherForm key={teacher.id} teacher={teacher} />}
-    </RecordLoader>
+    </RecordAtAddress>
   </RequirePermission>
 );
 

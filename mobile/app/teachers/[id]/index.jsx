@@ -1,9 +1,9 @@
-import RecordLoader from '../../../components/records/RecordLoader';
+import RecordAtAddress from '../../../components/records/RecordAtAddress';
 import TeacherDetail from '../../../components/teachers/TeacherDetail';
 
 // Shows a teacher.
 const TeacherScreen = () => (
-  <RecordLoader section="teachers">{(teacher) => <TeacherDetail teacher={teacher} />}</RecordLoader>
+  <RecordAtAddress section="teachers">{(teacher) => <TeacherDetail teacher={teacher} />}</RecordAtAddress>
 );
 
 export default TeacherScreen;

@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useRead } from '../../hooks/useRead';
+import { ScreenGate, useLanguage } from '../ui';
+
+// Reads the record of a `section` that the address names, for `children(record)`.
+const RecordAtAddress = ({ section, staysOpen, children }) => {
+  const { t } = useLanguage();
+  const { id } = useLocalSearchParams();
+  // Without the lists, a village or specialty would read as left blank.
+  const queries = {
+    record: useRead(`/${section}/:id`, { id }),
+    lists: useRead('/reference'),
+  };
+  const frame = { title: t(`tabs.${section}`), back: `/${section}`, width: 'detail' };
+  return (
+    <ScreenGate frame={frame} queries={queries} staysOpen={staysOpen}>
+      {({ record }) => children(record)}
+    </ScreenGate>
+  );
+};
+
+export default RecordAtAddress;

@@ -1,2 +1,0 @@
-// A phone stacks screens itself.
-export const stackLayout = undefined;

@@ -1,0 +1,42 @@
+import { useDialogs } from '../../../stores/dialogStore';
+import { useLanguage } from '../../../stores/languageStore';
+import Button from '../buttons/Button';
+import Panel from './Panel';
+import Text from '../text/Text';
+import ToastHost from './ToastHost';
+
+// What `confirm` shows.
+const Question = ({ title, message, confirmLabel, cancelLabel, danger, answer }) => {
+  const { t } = useLanguage();
+  const footer = (
+    <>
+      <Button variant="outline" label={cancelLabel ?? t('actions.cancel')} onPress={() => answer(false)} />
+      <Button
+        variant={danger ? 'danger' : 'primary'}
+        label={confirmLabel ?? t('actions.confirm')}
+        onPress={() => answer(true)}
+      />
+    </>
+  );
+
+  return (
+    <Panel title={title} footer={footer} onClose={() => answer(false)}>
+      {Boolean(message) && <Text tone="quiet">{message}</Text>}
+    </Panel>
+  );
+};
+
+// The question and the toast. The shell and each sheet have one; only the highest draws, since a modal hides what is below it.
+const Overlays = ({ sheetId }) => {
+  const { sheets, question } = useDialogs();
+  if (sheets.at(-1) !== sheetId) return null;
+
+  return (
+    <>
+      <ToastHost />
+      {question && <Question {...question} />}
+    </>
+  );
+};
+
+export default Overlays;

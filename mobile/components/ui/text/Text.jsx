@@ -1,0 +1,14 @@
+import { memo } from 'react';
+import { StyleSheet, Text as NativeText } from 'react-native';
+import { alignStart, typography } from '../../../config/theme';
+import { inks } from './inks';
+
+// All text. It sits on the screen's start side whatever script it is written in.
+const Text = ({ variant = 'body', tone = 'text', center, style, ...props }) => (
+  <NativeText {...props} style={[variants[variant], inks[tone], center ? styles.center : styles.start, style]} />
+);
+
+const variants = StyleSheet.create(typography);
+const styles = StyleSheet.create({ start: { textAlign: alignStart }, center: { textAlign: 'center' } });
+
+export default memo(Text);
