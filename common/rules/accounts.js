@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 import { LANGUAGES } from '../locales/index.js';
-import { choice, email, flag, personName, text, wholeNumber } from './fields.js';
+import { choice, email, flag, fullEmail, personName, text, wholeNumber } from './fields.js';
 import { ROLES } from './permissions.js';
 import { settingsSchema } from './settings.js';
 import { cleanLine, latinDigits } from './text.js';
@@ -31,7 +31,7 @@ export const userSchema = object({ name: personName(), role: choice(ROLES).requi
 
 export const temporaryPasswordSchema = object({ password: password() });
 
-export const newUserSchema = userSchema.omit(['active']).shape({ email: email().required(), password: password() });
+export const newUserSchema = userSchema.omit(['active']).shape({ email: fullEmail().required(), password: password() });
 
 export const passwordChangeSchema = object({
   currentPassword: secret().required(),
@@ -64,7 +64,7 @@ export const mailSettingsSchema = object({
   security: choice(Object.keys(USUAL_MAIL_PORTS)).required().default('starttls'),
   username: text().max(200),
   password: secret(),
-  sender: email().required(),
+  sender: fullEmail().required(),
 });
 
 // People type "sanara.example.org", or paste the address of a page.

@@ -45,17 +45,28 @@ export const choice = (options) => text().oneOf(options);
 
 export const flag = (initial) => boolean().default(initial);
 
-export const decimal = () =>
+// Text in any other form than `pattern` is refused, where Number would guess: "2,000" is neither 2 nor a decimal.
+const numberWritten = (pattern, toPlain) =>
   number()
     .transform((value, typed) => {
       if (typeof typed !== 'string') return isTyped(typed) ? value : typed;
-      return typed.trim() ? Number(latinDigits(typed).replace(/[,٫]/, '.')) : null;
+      const written = latinDigits(cleanLine(typed));
+      if (!written) return null;
+      return pattern.test(written) ? Number(toPlain(written)) : NaN;
     })
     .nullable()
     .default(null);
 
+/** Up to two decimals, after any language's point or comma. */
+export const decimal = () => numberWritten(/^-?\d*([.,٫،]\d{0,2})?$/, (written) => written.replace(/[,٫،]/, '.'));
+
+/** Its thousands may be set apart in any language's way: 2,000 or 2.000 or 2 000. */
 export const wholeNumber = (least, most, code = 'invalid') =>
-  decimal().typeError(code).integer(code).min(least, code).max(most, code);
+  numberWritten(/^-?(\d+|[1-9]\d{0,2}([ .,٬،'’])\d{3}(\2\d{3})*)$/, (written) => written.replace(/[^\d-]/g, ''))
+    .typeError(code)
+    .integer(code)
+    .min(least, code)
+    .max(most, code);
 
 export const calendarDate = () =>
   text(latinDigits).test({ name: 'date', message: 'date_invalid', skipAbsent: true, test: isCalendarDate });
@@ -68,7 +79,12 @@ export const dateNotBefore = (start) =>
     (date, { parent }) => !date || typeof parent[start] !== 'string' || date >= parent[start],
   );
 
-export const personName = () => text().required().min(2, 'name_length').max(100, 'name_length');
+export const personName = () =>
+  text()
+    .required()
+    .min(2, 'name_length')
+    .max(100, 'name_length')
+    .matches(/[\p{Lu}\p{Ll}\p{Lo}]/u, 'name_letters');
 
 export const phone = () => text(cleanPhone).matches(/^\d{8,15}$/, 'phone_invalid');
 
@@ -76,6 +92,9 @@ export const email = () =>
   text((address) => cleanLine(address).toLowerCase())
     .max(190)
     .email();
+
+/** For an address that is given for the first time. Signing in takes any `email`, as accounts may have older ones. */
+export const fullEmail = () => email().matches(/@(localhost|.+\.[a-z][a-z\d-]+)$/, 'email_invalid');
 
 /** The `id` that a caller may give a record that it creates. */
 export const newRecordSchema = object({ id: reference() });

@@ -4,6 +4,11 @@ import { paragraph, text, wholeNumber } from './fields.js';
 import { cleanLine } from './text.js';
 import { hasKnownPlaceholders, MAX_UNDERTAKING_LINES } from './undertakings.js';
 
+// An address copied from the browser's bar goes on with one of these, and a QR code under it would open the app.
+const PAGES =
+  'api|courses|duplicates|help|history|import|new-password|recover|reports|review|settings|setup|sign-in|students|sync|teachers|verify';
+const PAGE_ADDRESS = new RegExp(`^https?://[^/]+/(${PAGES})(/|$)`, 'i');
+
 const undertaking = () =>
   paragraph()
     .max(5000, 'undertaking_length')
@@ -13,9 +18,10 @@ const undertaking = () =>
 export const settingsSchema = object({
   organisationName: text().max(150),
   timeZone: text().required().max(64).test('zone', 'time_zone_invalid', isTimeZone).default('UTC'),
-  publicUrl: text((address) => cleanLine(address).replace(/\/$/, ''))
+  publicUrl: text((address) => cleanLine(address).replace(/\/+$/, ''))
     .max(200)
-    .matches(/^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i, 'address_invalid'),
+    .matches(/^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i, 'address_invalid')
+    .test('server', 'address_of_page', (address) => !PAGE_ADDRESS.test(address)),
   completionPercent: wholeNumber(1, 100, 'percent_range').required().default(75),
   youthMinAge: wholeNumber(10, 100, 'youth_range').required().default(15),
   youthMaxAge: wholeNumber(10, 100, 'youth_range')

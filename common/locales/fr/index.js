@@ -6,6 +6,7 @@ import courses from './courses.js';
 import dashboard from './dashboard.js';
 import documents from './documents.js';
 import duplicates from './duplicates.js';
+import forms from './forms.js';
 import help from './help.js';
 import history from './history.js';
 import imports from './imports.js';
@@ -25,6 +26,7 @@ export default [
   dashboard,
   documents,
   duplicates,
+  forms,
   help,
   history,
   imports,
