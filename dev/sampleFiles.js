@@ -1,11 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { PNG } from 'pngjs';
 
-const startingWith = (signature, size) => Buffer.concat([signature, randomBytes(size - signature.length)]);
+const between = (start, end, size) => Buffer.concat([start, randomBytes(size - start.length - end.length), end]);
+const hex = (digits) => Buffer.from(digits, 'hex');
 
 // These two pass for their type, and differ on every call, but would not open.
-export const pdfOfSize = (size = 2000) => startingWith(Buffer.from('%PDF-1.7\n'), size);
-export const jpegOfSize = (size = 2000) => startingWith(Buffer.from('ffd8ffe000104a4649460001', 'hex'), size);
+export const pdfOfSize = (size = 2000) => between(Buffer.from('%PDF-1.7\n'), Buffer.from('\n%%EOF'), size);
+export const jpegOfSize = (size = 2000) =>
+  between(hex('ffd8ffe000104a46494600010100000100010000ffda'), hex('ffd9'), size);
 
 export const greyPng = (width = 8, height = 8) =>
   PNG.sync.write({ width, height, data: Buffer.alloc(width * height * 4, 200) }, { filterType: 0 });

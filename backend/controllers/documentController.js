@@ -1,20 +1,18 @@
-import { DOCUMENT_TYPES, MAX_DOCUMENT_BYTES } from '../../common/rules/documents.js';
+import { MAX_DOCUMENT_BYTES } from '../../common/rules/documents.js';
 import { uploading } from '../middleware/upload.js';
 import { deleteDocument, documentFile, recordDocument } from '../services/documentService.js';
+import { documentTypeOf } from '../services/documentType.js';
 import { settleByRecords, settleFile, storeFile } from '../services/fileStore.js';
 import { sendAnswer, writeFor, writing } from './answers.js';
 import { downloading } from './downloading.js';
 
-export const receive = uploading({
-  maxBytes: MAX_DOCUMENT_BYTES,
-  types: DOCUMENT_TYPES,
-  wrongType: 'wrong_document_type',
-});
+export const receive = uploading({ maxBytes: MAX_DOCUMENT_BYTES });
 
 // The file reaches the disk before its record, and goes again when the write is refused, repeated or fails.
 export const save = async (req, res) => {
   const { site, params, file } = req;
-  const stored = { fileKey: await storeFile(site, file.buffer), mimeType: file.mimeType, sizeBytes: file.size };
+  const mimeType = documentTypeOf(file.buffer);
+  const stored = { fileKey: await storeFile(site, file.buffer), mimeType, sizeBytes: file.size };
   let record;
   let answer;
   try {

@@ -1,6 +1,6 @@
 import { text } from 'node:stream/consumers';
 import askPassword from '@inquirer/password';
-import { newUserSchema } from '../../../common/rules/accounts.js';
+import { newUserSchema, signInSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
 import { OperatorError } from '../../config/faults.js';
 import { openSite } from '../../config/site.js';
@@ -8,9 +8,12 @@ import { hashPassword } from '../../services/accounts/passwords.js';
 import { ensureAdministrator } from '../../services/accounts/userService.js';
 import { runWrite } from '../../services/writes/runWrite.js';
 
+// This is also the way back into an existing account, whatever its address.
+const accountSchema = newUserSchema.shape({ email: signInSchema.fields.email });
+
 const checked = (field, value) => {
   try {
-    return validate(newUserSchema.pick([field]), { [field]: value })[field];
+    return validate(accountSchema.pick([field]), { [field]: value })[field];
   } catch (refusal) {
     throw new OperatorError(value.trim() ? `${refusal.toJSON().fields[field]}.` : `No ${field} was given.`);
   }
