@@ -5,10 +5,10 @@ import { refreshStatistics } from '../../config/database.js';
 import { describeForLog } from '../../config/logger.js';
 import { likelyAmongRows } from './likelyRows.js';
 import { recordImport } from './pastImports.js';
-import { savePlaces, settlePlaces } from './placeImport.js';
+import { savePlaces, settlePlaces } from './places/savePlaces.js';
 import { planImport } from './planImport.js';
 import { createFindings } from './plans/findings.js';
-import { saveStudents, settleStudents } from './studentImport.js';
+import { saveStudents, settleStudents } from './students/saveStudents.js';
 import { causeWriter, wordNotices, wordProblems } from './wording.js';
 
 const KINDS = {

@@ -3,8 +3,8 @@ import { openFile } from '../files/openFile.js';
 import { findTable } from '../tables/findTable.js';
 import { listReaders } from '../values/listItems.js';
 import { createFindings } from './findings.js';
-import { missingPlaceColumns, planPlaces } from './planPlaces.js';
-import { missingStudentColumns, planStudents } from './planStudents.js';
+import { missingPlaceColumns, planPlaces } from '../places/planPlaces.js';
+import { missingStudentColumns, planStudents } from '../students/planStudents.js';
 
 const KINDS = {
   students: { findMissing: missingStudentColumns, plan: planStudents },

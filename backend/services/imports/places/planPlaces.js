@@ -10,7 +10,7 @@ import {
   readRecords,
   startsAsRemark,
 } from '../tables/records.js';
-import { checkRecords, tryRules } from './findings.js';
+import { checkRecords, tryRules } from '../plans/findings.js';
 
 const SENTENCE = /:|\b(19|20)\d\d\b|.{60}/;
 const namesSchema = referenceSchemas.regions.pick(['name', 'nameAr', 'nameFr', 'nameEn']);

@@ -1,6 +1,6 @@
 import { LEVELS } from '../../../../common/rules/reference.js';
 import { uniqueKey } from '../../../../common/rules/text.js';
-import { readGender } from '../values/genders.js';
+import { readGender } from './genders.js';
 
 /**
  * Reads the cells that name one of a set of values, with the user's `matches` and `defaults`.

@@ -1,10 +1,10 @@
-import { byKey, findRows } from '../../../common/queries/rows.js';
-import { LIST_OF_FIELD } from '../../../common/rules/imports.js';
-import { Refusal } from '../../../common/rules/refusal.js';
-import { requireOpenCourse } from '../../../common/writes/checks.js';
-import { studentColumns } from '../../../common/writes/students.js';
-import { enroll } from '../enrollmentService.js';
-import { inBatches, rowsAmong } from '../batches.js';
+import { byKey, findRows } from '../../../../common/queries/rows.js';
+import { LIST_OF_FIELD } from '../../../../common/rules/imports.js';
+import { Refusal } from '../../../../common/rules/refusal.js';
+import { requireOpenCourse } from '../../../../common/writes/checks.js';
+import { studentColumns } from '../../../../common/writes/students.js';
+import { enroll } from '../../enrollmentService.js';
+import { inBatches, rowsAmong } from '../../batches.js';
 import { findKnownStudents } from './knownStudents.js';
 
 const SAMPLE_SIZE = 5;

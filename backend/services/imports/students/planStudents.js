@@ -4,9 +4,9 @@ import { fillPlacesDown, hasLetters, isTotal, readRecords, startsAsRemark } from
 import { detectDateOrder, readBirth } from '../values/births.js';
 import { readGender } from '../values/genders.js';
 import { readNationalId, readPhone } from '../values/numbers.js';
-import { checkRecords } from './findings.js';
+import { checkRecords } from '../plans/findings.js';
 import { studentChecker } from './studentChecker.js';
-import { choiceReader } from './studentChoices.js';
+import { choiceReader } from '../values/choiceReader.js';
 
 const NOT_A_NAME = /[:=\p{Nd}]|^[([]/u;
 

@@ -1,5 +1,5 @@
 import { studentSchema } from '../../../../common/rules/students.js';
-import { tryRules } from './findings.js';
+import { tryRules } from '../plans/findings.js';
 
 const CHOSEN = ['gender', 'villageId', 'cooperativeId', 'specialtyId', 'extraSpecialtyId'];
 const [typedSchema, chosenSchema] = [studentSchema.omit(CHOSEN), studentSchema.pick(CHOSEN)];
