@@ -2,12 +2,13 @@ import { once } from 'node:events';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import path from 'node:path';
+import { rootCertificates } from 'node:tls';
 import { sql } from 'kysely';
 import { insertRows } from '../../common/writes/writer.js';
 import { refreshStatistics } from '../config/database.js';
 import { readConfig } from '../config/environment.js';
-import { backendOnDisk, emptyFolder, refusal, sanara } from './support/operator.js';
-import { MYSQL_SERVER } from './support/testDatabase.js';
+import { atTheEnd, backendOnDisk, emptyFolder, refusal, sanara, serverProcess } from './support/operator.js';
+import { createTestDatabase, MYSQL_SERVER, onServer } from './support/testDatabase.js';
 
 const serve = async (settings) => sanara({ SANARA_DATA: await emptyFolder(), ...settings }, 'serve');
 
@@ -82,7 +83,21 @@ describe('the command explains in one sentence', () => {
     expect(await sanara(settings, 'backup', path.join(site.dataDir, 'a.zip'))).toEqual(refusal('newer version'));
   });
 
+  test('a SQLite that was built for another version of Node', async () => {
+    const otherNode = path.join(await emptyFolder(), 'otherNode.cjs');
+    const fault = "Object.assign(new Error('NODE_MODULE_VERSION'), { code: 'ERR_DLOPEN_FAILED' })";
+    await writeFile(otherNode, `process.dlopen = () => { throw ${fault}; };`);
+    expect(await serve({ NODE_OPTIONS: `--require "${otherNode}"` })).toEqual(refusal('npm rebuild better-sqlite3'));
+  });
+
   if (MYSQL_SERVER) {
+    test('a MySQL server that DATABASE_CA does not vouch for', async () => {
+      const DATABASE_CA = path.join(await emptyFolder(), 'ca.pem');
+      await writeFile(DATABASE_CA, rootCertificates[0]);
+      const DATABASE_URL = new URL('sanara', MYSQL_SERVER).href;
+      expect(await serve({ DATABASE_URL, DATABASE_CA })).toEqual(refusal('check DATABASE_CA'));
+    });
+
     test('a MySQL database or account that does not exist', async () => {
       const url = new URL('sanara_never_created', MYSQL_SERVER);
       expect(await serve({ DATABASE_URL: url.href })).toEqual(refusal('create it first'));
@@ -91,6 +106,22 @@ describe('the command explains in one sentence', () => {
     });
   }
 });
+
+if (MYSQL_SERVER) {
+  // MySQL 8 asks more of an account's first sign-in since it started than of later ones.
+  test('it starts with a MySQL account that has a password and has never signed in', async () => {
+    const { databaseUrl, drop } = await createTestDatabase();
+    const url = new URL(databaseUrl);
+    const name = url.pathname.slice(1);
+    await onServer(`create user ${name}@localhost identified by 'a long password'`);
+    atTheEnd(() => onServer(`drop user ${name}@localhost`).then(drop));
+    await onServer(`grant all on ${name}.* to ${name}@localhost`);
+    Object.assign(url, { username: name, password: 'a long password' });
+
+    const server = await serverProcess({ SANARA_DATA: await emptyFolder(), DATABASE_URL: url.href });
+    expect((await fetch(`${server.url}/api/health`)).status).toBe(200);
+  });
+}
 
 test('SQLite plans reads by fresh statistics, also once a table has grown', async () => {
   const { site } = await backendOnDisk({ databaseUrl: undefined, users: {} });

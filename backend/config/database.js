@@ -1,16 +1,22 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Kysely, MysqlDialect, sql } from 'kysely';
 import mysql from 'mysql2';
 import { givingWay } from './givingWay.js';
 import { openSqlite } from './sqlite.js';
 
-const connectMysql = (uri) => {
-  const pool = mysql.createPool({ uri, charset: 'utf8mb4_bin', decimalNumbers: true, connectionLimit: 10 });
-  return new Kysely({ dialect: new MysqlDialect({ pool }) });
-};
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 
-const openMysql = (uri) => {
-  const connect = () => connectMysql(uri);
+/** How to reach MySQL. Without TLS, MySQL 8 takes a password only under a key that it sends, which a network could swap. */
+export const mysqlAccess = ({ databaseUrl, databaseCa }) => ({
+  uri: databaseUrl,
+  allowPublicKeyRetrieval: LOOPBACK.test(new URL(databaseUrl).hostname),
+  ssl: databaseCa && { ca: readFileSync(databaseCa, 'utf8') },
+});
+
+const openMysql = (config) => {
+  const options = { ...mysqlAccess(config), charset: 'utf8mb4_bin', decimalNumbers: true, connectionLimit: 10 };
+  const connect = () => new Kysely({ dialect: new MysqlDialect({ pool: mysql.createPool(options) }) });
   return { engine: 'mysql', db: connect(), reader: connect(), openReader: connect };
 };
 
@@ -20,8 +26,7 @@ export const sqliteFileOf = ({ dataDir, sqliteFile }) => sqliteFile ?? path.join
  * `reader` has connections of its own, so reads never queue behind writes.
  * `openReader()` gives one more, for a read that lasts; its caller destroys it.
  */
-export const openDatabase = (config) =>
-  config.databaseUrl ? openMysql(config.databaseUrl) : openSqlite(sqliteFileOf(config));
+export const openDatabase = (config) => (config.databaseUrl ? openMysql(config) : openSqlite(sqliteFileOf(config)));
 
 export const closeDatabase = ({ db, reader }) =>
   Promise.all([...new Set([reader, db])].map((kysely) => kysely.destroy()));

@@ -59,6 +59,7 @@ export const readConfig = (env) => {
     host: env.HOST || '127.0.0.1',
     dataDir,
     databaseUrl: databaseUrl(env),
+    databaseCa: env.DATABASE_CA || undefined,
     trustProxy: trustedProxies(env),
     logLevel: logLevel(env),
     snapshotDir: folder(env, 'SNAPSHOT_DIR', path.join(dataDir, 'snapshots')),

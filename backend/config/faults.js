@@ -1,3 +1,5 @@
+import { createRequire } from 'node:module';
+
 /** A fault that whoever runs the server can put right. Its message is one plain sentence, shown without a stack. */
 export class OperatorError extends Error {}
 
@@ -25,10 +27,21 @@ const mysqlFault = ({ code, fatal }, { databaseUrl }) => {
     return `The server at ${host} has no database "${pathname.slice(1)}"; create it first.`;
   if (/^ER_.*ACCESS_DENIED/.test(code))
     return `The database at ${host} refused the account in DATABASE_URL; check its name, password and rights.`;
+  if (['PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED', 'ER_SECURE_TRANSPORT_REQUIRED'].includes(code))
+    return `The database at ${host} needs TLS; set DATABASE_CA to a copy of its ca.pem.`;
+  if (/^HANDSHAKE_.*SSL/.test(code))
+    return `The database at ${host} offers no TLS, or a certificate that is not trusted; check DATABASE_CA.`;
   if (fatal) return `The database at ${host} cannot be reached (${code}); check that it runs, and DATABASE_URL.`;
 };
 
+const installFolder = () =>
+  createRequire(import.meta.url)
+    .resolve('better-sqlite3')
+    .replace(/.node_modules.better-sqlite3.*/, '');
+
 const sqliteFault = ({ code }, { dataDir }) => {
+  if (code === 'ERR_DLOPEN_FAILED')
+    return `SQLite was built for another version of Node; run "npm rebuild better-sqlite3" in ${installFolder()}, as that folder's owner.`;
   if (/^SQLITE_(CANTOPEN|READONLY)/.test(code))
     return `The database in ${dataDir} cannot be written; check who owns that folder and its files.`;
   if (/^SQLITE_(CORRUPT|NOTADB)/.test(code))

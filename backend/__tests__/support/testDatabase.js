@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import mysql from 'mysql2/promise';
+import { mysqlAccess } from '../../config/database.js';
 
 export const MYSQL_SERVER = process.env.TEST_MYSQL_URL;
 
-const onServer = async (statement) => {
-  const connection = await mysql.createConnection(MYSQL_SERVER);
+export const onServer = async (statement) => {
+  const connection = await mysql.createConnection(mysqlAccess({ databaseUrl: MYSQL_SERVER }));
   await connection.query(statement);
   await connection.end();
 };
