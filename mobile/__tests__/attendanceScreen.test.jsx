@@ -27,14 +27,14 @@ const press = async (text, scope = screen) => {
   await act(async () => void fireEvent.press(target));
 };
 
-const savedSheet = () => saveAll.mock.lastCall[0][0][1];
+const savedRollCall = () => saveAll.mock.lastCall[0][0][1];
 
-const openSheetOn = (today) => {
+const openRollCallOn = (today, reads = {}) => {
   queryClient.clear();
   read.mockImplementation(async (route) =>
     route === '/courses/:id'
       ? { ...COURSE, status: courseStatus(COURSE, useToday.getState()) }
-      : (READS[route] ?? { items: [] }),
+      : (reads[route] ?? READS[route] ?? { items: [] }),
   );
   saveAll.mockReset().mockResolvedValue([{ queued: true }]);
   useToday.setState(today);
@@ -54,14 +54,14 @@ const openSheetOn = (today) => {
   );
 };
 
-test('a sheet keeps the date that it took from the clock, even past midnight, and says so', async () => {
-  openSheetOn('2027-01-06');
+test('a roll call keeps the date that it took from the clock, even past midnight, and says so', async () => {
+  openRollCallOn('2027-01-06');
   await press('All present');
   await act(async () => useToday.setState('2027-01-07'));
   await press('Absent', within(screen.getByLabelText('Baba')));
   await press('Save');
 
-  expect(savedSheet()).toMatchObject({
+  expect(savedRollCall()).toMatchObject({
     sessionDate: '2027-01-06',
     dateFromClock: true,
     records: [{ status: 'present' }, { status: 'absent', marked: true }],
@@ -70,7 +70,7 @@ test('a sheet keeps the date that it took from the clock, even past midnight, an
 });
 
 test('marks moved to a chosen date no longer depend on the clock', async () => {
-  openSheetOn('2027-01-06');
+  openRollCallOn('2027-01-06');
   await press('All present');
   await press('6 Jan 2027');
   await press('Tue 5 Jan');
@@ -78,11 +78,11 @@ test('marks moved to a chosen date no longer depend on the clock', async () => {
   await screen.findByText('2 present');
   await press('Save');
 
-  expect(savedSheet()).toMatchObject({ sessionDate: '2027-01-05', dateFromClock: false });
+  expect(savedRollCall()).toMatchObject({ sessionDate: '2027-01-05', dateFromClock: false });
 });
 
 test('a course left open overnight starts on its first day', async () => {
-  openSheetOn('2027-01-03');
+  openRollCallOn('2027-01-03');
   await screen.findByText('Attendance can be taken from 4 Jan 2027.');
   await act(async () => useToday.setState('2027-01-04'));
 
@@ -91,11 +91,34 @@ test('a course left open overnight starts on its first day', async () => {
 });
 
 test('a save that fails keeps every mark on the screen', async () => {
-  openSheetOn('2027-01-06');
+  openRollCallOn('2027-01-06');
   saveAll.mockRejectedValue({ code: 'no_connection' });
   await press('All present');
   await press('Save');
 
   expect(screen.getByText('No connection')).toBeOnTheScreen();
   expect(screen.getByText('2 present')).toBeOnTheScreen();
+});
+
+test('correcting a saved session leaves someone who joined later unrecorded', async () => {
+  const items = [{ studentId: 'Awa', status: 'absent', marked: true, updatedAt: 'then' }];
+  openRollCallOn('2027-01-06', { '/courses/:id/attendance': { items } });
+  expect(await screen.findByText('Not recorded')).toBeOnTheScreen();
+  await press('Present', within(screen.getByLabelText('Awa')));
+  await press('Save');
+
+  expect(savedRollCall().records).toMatchObject([{ studentId: 'Awa', status: 'present' }]);
+});
+
+test('during a search, All present marks those shown and says how many', async () => {
+  const items = [...'abcdefghijklm'].map((id, place) => ({
+    studentId: id,
+    fullName: `${place < 2 ? 'Sow' : 'Ba'} ${id}`,
+  }));
+  openRollCallOn('2027-01-06', { '/courses/:id/enrollments': { items } });
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'Sow');
+  await press('All present (2)');
+  await press('Save');
+
+  expect(savedRollCall().records.filter((row) => row.marked)).toMatchObject([{ studentId: 'a' }, { studentId: 'b' }]);
 });

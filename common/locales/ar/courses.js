@@ -160,6 +160,7 @@ export default {
     opensOn: 'يمكن تسجيل الحضور ابتداءً من %{date}.',
     feminineMark: { present: 'حاضرة', absent: 'غائبة', excused: 'معذورة' },
     count: { present: 'حضور %{count}', absent: 'غياب %{count}', excused: 'بعذر %{count}' },
+    notRecorded: 'لم تُحدَّد الحالة',
     allPresent: 'الكل حاضر',
     restPresent: 'الباقون حاضرون',
     today: 'اليوم',

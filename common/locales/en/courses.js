@@ -104,6 +104,7 @@ export default {
       absent: { one: '%{count} absent', other: '%{count} absent' },
       excused: { one: '%{count} excused', other: '%{count} excused' },
     },
+    notRecorded: 'Not recorded',
     allPresent: 'All present',
     restPresent: 'All others present',
     today: 'Today',
@@ -115,14 +116,14 @@ export default {
     unchanged: 'Nothing was changed',
     allAbsent: {
       title: 'Save everyone as absent?',
-      message: 'Nobody has been marked on this sheet.',
+      message: 'Nobody has been marked in this session.',
     },
     draft: {
       notice: 'The attendance of %{date} isn’t saved yet.',
       unsaved: 'Not saved yet',
       discard: 'Discard unsaved marks',
       discardTitle: 'Discard the unsaved marks?',
-      discardMessage: 'The sheet of %{date} goes back to what was last saved.',
+      discardMessage: 'The attendance of %{date} goes back to what was last saved.',
     },
     move: {
       title: 'Which date are your unsaved marks for?',

@@ -111,6 +111,7 @@ export default {
       absent: { one: '%{count} absent', other: '%{count} absents' },
       excused: { one: '%{count} excusé', other: '%{count} excusés' },
     },
+    notRecorded: 'Sans pointage',
     allPresent: 'Tous présents',
     restPresent: 'Les autres présents',
     today: 'Aujourd’hui',

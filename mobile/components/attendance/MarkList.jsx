@@ -5,9 +5,9 @@ import { space } from '../../config/theme';
 import { useUnsent } from '../../hooks/useUnsent';
 import { useRollSearch } from '../courses/useRollSearch';
 import { Button, confirm, LongList, SearchBox, useLanguage } from '../ui';
-import EmptySheet from './EmptySheet';
+import EmptyRollCall from './EmptyRollCall';
 import MarkRow from './MarkRow';
-import SheetTally from './SheetTally';
+import MarkTally from './MarkTally';
 import UnsavedNotice from './UnsavedNotice';
 
 const LONG_ROLL = 12;
@@ -21,24 +21,24 @@ const namesakesIn = (roll) => {
 
 const keyOf = (row) => row.student.studentId;
 
-// A sheet's rows under its tally: walk-ins first, then by name. A sheet that is only read leaves out those with no record.
-const MarkList = ({ course, roll, sheet, walkInIds, mayMark }) => {
+// A roll call's rows under its tally: walk-ins first, then by name. A roll call that is only read leaves out those with no record.
+const MarkList = ({ course, roll, rollCall, walkInIds, mayMark }) => {
   const { t, format } = useLanguage();
   const unsent = useUnsent();
   const { searchBox, isFound } = useRollSearch(roll);
   const namesakes = useMemo(() => namesakesIn(roll), [roll]);
-  const rows = mayMark ? sheet.rows : sheet.rows.filter((row) => row.stored || row.edit);
+  const rows = mayMark ? rollCall.rows : rollCall.rows.filter((row) => row.stored || row.edit);
   const arrival = (row) => walkInIds.lastIndexOf(keyOf(row));
   const shown = rows.filter((row) => isFound(row.student)).sort((first, second) => arrival(second) - arrival(first));
 
   const discard = async () => {
     const question = {
       title: t('attendance.draft.discardTitle'),
-      message: t('attendance.draft.discardMessage', { date: format.date(sheet.date) }),
+      message: t('attendance.draft.discardMessage', { date: format.date(rollCall.date) }),
       confirmLabel: t('actions.discard'),
       danger: true,
     };
-    if (await confirm(question)) sheet.edit(() => ({}));
+    if (await confirm(question)) rollCall.edit(() => ({}));
   };
 
   const renderItem = ({ item: { student, status, marked, edit } }) => (
@@ -48,19 +48,24 @@ const MarkList = ({ course, roll, sheet, walkInIds, mayMark }) => {
       status={status}
       marked={marked}
       theirs={edit?.theirs}
-      isUnsent={unsent.mark(course.id, student.studentId, sheet.date)}
-      onMark={mayMark ? sheet.mark : undefined}
+      isUnsent={unsent.mark(course.id, student.studentId, rollCall.date)}
+      onMark={mayMark ? rollCall.mark : undefined}
     />
   );
 
   return (
     <>
-      {sheet.unsavedDates
-        .filter((date) => date !== sheet.date || !mayMark)
+      {rollCall.unsavedDates
+        .filter((date) => date !== rollCall.date || !mayMark)
         .map((date) => (
-          <UnsavedNotice key={date} date={date} onOpen={date !== sheet.date && sheet.open} style={styles.notice} />
+          <UnsavedNotice
+            key={date}
+            date={date}
+            onOpen={date !== rollCall.date && rollCall.open}
+            style={styles.notice}
+          />
         ))}
-      {rows.length > 0 && <SheetTally rows={rows} onEdit={mayMark && sheet.edit} />}
+      {rows.length > 0 && <MarkTally rows={rows} shown={shown} onEdit={mayMark && rollCall.edit} />}
       <LongList
         data={shown}
         keyExtractor={keyOf}
@@ -68,9 +73,9 @@ const MarkList = ({ course, roll, sheet, walkInIds, mayMark }) => {
         screenful={6}
         tabIndex={mayMark ? undefined : 0}
         header={roll.length > LONG_ROLL && <SearchBox {...searchBox} style={styles.search} />}
-        empty={<EmptySheet course={course} sheet={sheet} mayMark={mayMark} isSearching={rows.length > 0} />}
+        empty={<EmptyRollCall course={course} rollCall={rollCall} mayMark={mayMark} isSearching={rows.length > 0} />}
         footer={
-          sheet.unsavedDates.includes(sheet.date) && (
+          rollCall.unsavedDates.includes(rollCall.date) && (
             <Button variant="text" label={t('attendance.draft.discard')} onPress={discard} />
           )
         }

@@ -32,6 +32,7 @@ const MarkRow = ({ student, hasNamesake, status, marked, theirs, isUnsent, onMar
           <Text variant="strong">{student.fullName}</Text>
           {hasNamesake && <Identity student={student} />}
         </View>
+        {!status && <Badge label={t('attendance.notRecorded')} />}
         {isUnsent && <UnsentBadge iconOnly />}
       </View>
       {onMark ? (

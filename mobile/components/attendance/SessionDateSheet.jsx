@@ -2,23 +2,23 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { sessionDateFault } from '../../../common/rules/attendance.js';
 import { DateField, describeError, OptionRow, Sheet, useLanguage } from '../ui';
-import { recentSessionDates } from './sheet';
+import { recentSessionDates } from './marks';
 
 const DAYS_LISTED = 6;
 
 // The last few days of a course, one tap each, and a calendar for a longer one.
-const SessionDateSheet = ({ course, sessions, sheet, onPick, onClose }) => {
+const SessionDateSheet = ({ course, sessions, rollCall, onPick, onClose }) => {
   const { t, format } = useLanguage();
   const [typed, setTyped] = useState(null);
-  const dates = recentSessionDates(course, sheet.today, DAYS_LISTED);
-  const faultOf = (date) => date && sessionDateFault(course, date, sheet.today);
+  const dates = recentSessionDates(course, rollCall.today, DAYS_LISTED);
+  const faultOf = (date) => date && sessionDateFault(course, date, rollCall.today);
 
   const noteOn = (date) => {
     const session = sessions.find(({ sessionDate }) => sessionDate === date);
     return format.parts(
-      date === sheet.today && t('attendance.today'),
+      date === rollCall.today && t('attendance.today'),
       session && t('attendance.count.present', { count: session.present }),
-      sheet.unsavedDates.includes(date) && t('attendance.draft.unsaved'),
+      rollCall.unsavedDates.includes(date) && t('attendance.draft.unsaved'),
     );
   };
 
@@ -35,7 +35,7 @@ const SessionDateSheet = ({ course, sessions, sheet, onPick, onClose }) => {
             key={date}
             label={format.weekdayDate(date)}
             note={noteOn(date)}
-            checked={date === sheet.date}
+            checked={date === rollCall.date}
             onPress={() => onPick(date)}
           />
         ))}
@@ -46,7 +46,7 @@ const SessionDateSheet = ({ course, sessions, sheet, onPick, onClose }) => {
           value={typed}
           min={course.startDate}
           max={dates[0]}
-          openAt={sheet.date}
+          openAt={rollCall.date}
           hint={format.dateRange(course.startDate, dates[0])}
           error={faultOf(typed) && describeError({ code: faultOf(typed) })}
           onChange={type}

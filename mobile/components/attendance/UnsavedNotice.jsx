@@ -1,6 +1,6 @@
 import { Notice, useLanguage } from '../ui';
 
-// Points to a sheet that holds marks which are not saved.
+// Points to a roll call that holds marks which are not saved.
 const UnsavedNotice = ({ date, onOpen, style }) => {
   const { t, format } = useLanguage();
   return (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { refresh } from '../../stores/register';
-import InterruptedSheets from '../attendance/InterruptedSheets';
+import InterruptedRollCalls from '../attendance/InterruptedRollCalls';
 import { useOpenRecord } from '../records/useOpenRecord';
 import { Button, Columns, Notice, Screen, Tabs, useIsWide, useLanguage } from '../ui';
 import CourseActions from './CourseActions';
@@ -24,7 +24,7 @@ const CourseDetail = ({ course }) => {
   const mayChange = useMayChange(course);
   const { filters, setFilters } = useAddressFilters([], ['tab']);
   const tab = TABS.find(({ value }) => value === filters.tab) ?? TABS[0];
-  const openSheet = useOpenRecord('courses', 'attendance');
+  const openRollCall = useOpenRecord('courses', 'attendance');
   const isPlanned = course.status === 'planned';
   const edit = {
     label: t('actions.edit'),
@@ -32,7 +32,7 @@ const CourseDetail = ({ course }) => {
     onPress: () => router.push(`/courses/${course.id}/edit`),
   };
   const take = mayChange &&
-    !isPlanned && { label: t('attendance.take'), icon: 'checkbox-outline', onPress: () => openSheet(course) };
+    !isPlanned && { label: t('attendance.take'), icon: 'checkbox-outline', onPress: () => openRollCall(course) };
 
   return (
     <Screen
@@ -48,7 +48,7 @@ const CourseDetail = ({ course }) => {
         start={
           <>
             <CourseSummary course={course} />
-            {take && <InterruptedSheets courseId={course.id} />}
+            {take && <InterruptedRollCalls courseId={course.id} />}
             {take && !isWide && <Button {...take} />}
             {mayChange && isPlanned && (
               <Notice message={t('attendance.opensOn', { date: format.date(course.startDate) })} />

@@ -8,7 +8,7 @@ import { ActionRow, Loaded, useIsWide, useLanguage } from '../ui';
 import FoldedRows from './FoldedRows';
 import RemoveButton from './RemoveButton';
 
-// The dates on which a course's attendance was taken. Each opens its sheet.
+// The dates on which a course's attendance was taken. Each opens its roll call.
 const SessionsTab = ({ course: { id }, mayChange }) => {
   const { t, format } = useLanguage();
   const isWide = useIsWide();

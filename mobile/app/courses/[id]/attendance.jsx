@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import AttendanceSheet from '../../../components/attendance/AttendanceSheet';
+import RollCall from '../../../components/attendance/RollCall';
 import CourseTask from '../../../components/courses/CourseTask';
 import { useLanguage } from '../../../components/ui';
 import { useRead } from '../../../hooks/useRead';
@@ -12,11 +12,11 @@ const AttendanceScreen = () => {
     course: useRead('/courses/:id', { id }),
     roll: useRead('/courses/:id/enrollments', { id }),
     sessions: useRead('/courses/:id/sessions', { id }),
-    // The sheet fixes its date as it opens, so it waits for the organisation's time zone.
+    // The roll call fixes its date as it opens, so it waits for the organisation's time zone.
     settings: useRead('/settings'),
   };
   const frame = { title: t('field.attendance'), back: `/courses/${id}?tab=sessions`, width: 'detail' };
-  return <CourseTask key={id} readable as={AttendanceSheet} frame={frame} queries={queries} />;
+  return <CourseTask key={id} readable as={RollCall} frame={frame} queries={queries} />;
 };
 
 export default AttendanceScreen;

@@ -1,4 +1,4 @@
-import ScoreSheet from '../../../components/results/ScoreSheet';
+import ScoreTable from '../../../components/results/ScoreTable';
 import { useResultQueries } from '../../../components/results/useResultQueries';
 import CourseTask from '../../../components/courses/CourseTask';
 import { useLanguage } from '../../../components/ui';
@@ -8,7 +8,7 @@ const ScoresScreen = () => {
   const { t } = useLanguage();
   const { id, queries } = useResultQueries();
   const frame = { title: t('scores.title'), back: `/courses/${id}/results`, width: 'form' };
-  return <CourseTask key={id} as={ScoreSheet} frame={frame} queries={queries} />;
+  return <CourseTask key={id} as={ScoreTable} frame={frame} queries={queries} />;
 };
 
 export default ScoresScreen;

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { describeError, EmptyState, Loaded, useLanguage } from '../ui';
 
-// Why a sheet shows no rows, and what to do about it.
-const EmptySheet = ({ course, sheet, mayMark, isSearching }) => {
+// Why a roll call shows no rows, and what to do about it.
+const EmptyRollCall = ({ course, rollCall, mayMark, isSearching }) => {
   const { t, format } = useLanguage();
 
   const reason = () => {
     if (isSearching) return { icon: 'search-outline', title: t('shell.noMatches') };
     if (course.status === 'planned') return { title: t('attendance.opensOn', { date: format.date(course.startDate) }) };
-    if (sheet.dateFault)
+    if (rollCall.dateFault)
       return {
-        title: describeError({ code: sheet.dateFault }),
+        title: describeError({ code: rollCall.dateFault }),
         message: format.dateRange(course.startDate, course.endDate),
       };
     if (!mayMark) return { title: t('attendance.noMarks') };
@@ -26,7 +26,7 @@ const EmptySheet = ({ course, sheet, mayMark, isSearching }) => {
     };
   };
 
-  return <Loaded query={sheet.query}>{() => <EmptyState icon="calendar-outline" {...reason()} />}</Loaded>;
+  return <Loaded query={rollCall.query}>{() => <EmptyState icon="calendar-outline" {...reason()} />}</Loaded>;
 };
 
-export default EmptySheet;
+export default EmptyRollCall;

@@ -1,7 +1,7 @@
 import { MARKS } from '../../../common/rules/attendance.js';
 import { daysAfter } from '../../../common/rules/dates.js';
 
-// A sheet is a course's roll, the marks stored for one date, and the user's unsaved `edits`.
+// A roll call is a course's roll, the marks stored for one date, and the user's unsaved `edits`.
 // Those are `{ status, updatedAt }` by student id, where `updatedAt` is that of the mark which the user saw.
 
 /** The newest date on which attendance can be taken: today, or the last day of a finished course. */
@@ -13,9 +13,13 @@ export const recentSessionDates = (course, today, count) =>
     (date) => date >= course.startDate,
   );
 
-/** One row for each enrolled student. Someone whom nobody has marked is absent, with `marked: false`. */
-export const sheetRows = (roll, marks, edits) => {
+/**
+ * One row for each enrolled student. On a new session, someone whom nobody has marked is absent, with `marked: false`.
+ * On a saved one, someone with no record may have joined since, so their status is null until they are marked.
+ */
+export const markRows = (roll, marks, edits) => {
   const storedMarks = new Map(marks.map((mark) => [mark.studentId, mark]));
+  const unmarked = marks.length === 0 ? 'absent' : null;
   return roll.map((student) => {
     const stored = storedMarks.get(student.studentId);
     const edit = edits[student.studentId];
@@ -23,7 +27,7 @@ export const sheetRows = (roll, marks, edits) => {
       student,
       stored,
       edit,
-      status: (edit ?? stored)?.status ?? 'absent',
+      status: (edit ?? stored)?.status ?? unmarked,
       marked: Boolean(edit ?? stored?.marked),
     };
   });
@@ -54,12 +58,12 @@ export const withRestPresent = (edits, rows) =>
     'present',
   );
 
-/** What Save sends: the changed rows, and the unmarked ones that have no record yet. It may be nothing. */
+/** What Save sends: the changed rows, and a new session's unmarked ones. It may be nothing. */
 export const recordsToSend = (rows) =>
   rows.flatMap((row) => {
     const { studentId } = row.student;
     const { status, marked, edit, stored } = row;
-    if (!edit) return stored ? [] : { studentId, status, marked };
+    if (!edit) return stored || !status ? [] : { studentId, status, marked };
     return isStoredAs(row, status) ? [] : { studentId, status, marked, updatedAt: edit.updatedAt };
   });
 
@@ -69,7 +73,7 @@ export const recordsOffRoll = (rows, edits) => {
   const others = Object.keys(edits)
     .filter((studentId) => !enrolled.has(studentId))
     .map((studentId) => ({ studentId }));
-  return recordsToSend(sheetRows(others, [], edits));
+  return recordsToSend(markRows(others, [], edits));
 };
 
 /**

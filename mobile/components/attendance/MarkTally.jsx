@@ -2,21 +2,23 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
 import { Button, useLanguage } from '../ui';
 import MarkCounts from './MarkCounts';
-import { countMarks, withRestPresent } from './sheet';
+import { countMarks, withRestPresent } from './marks';
 
-// A sheet's counts, and the button that marks present everyone not yet marked.
-const SheetTally = ({ rows, onEdit }) => {
+// A roll call's counts, and the button that marks present whoever is `shown` and not yet marked.
+const MarkTally = ({ rows, shown, onEdit }) => {
   const { t } = useLanguage();
-  const hasExceptions = rows.some((row) => row.marked && row.status !== 'present');
+  const hasExceptions = shown.some((row) => row.marked && row.status !== 'present');
+  const action = t(hasExceptions ? 'attendance.restPresent' : 'attendance.allPresent');
+  const count = shown.filter((row) => !row.marked).length;
 
   return (
     <View style={styles.tally}>
       <MarkCounts counts={countMarks(rows)} />
-      {onEdit && rows.some((row) => !row.marked) && (
+      {onEdit && count > 0 && (
         <Button
           variant="text"
-          label={t(hasExceptions ? 'attendance.restPresent' : 'attendance.allPresent')}
-          onPress={() => onEdit((edits) => withRestPresent(edits, rows))}
+          label={shown.length < rows.length ? `${action} (${count})` : action}
+          onPress={() => onEdit((edits) => withRestPresent(edits, shown))}
           style={styles.button}
         />
       )}
@@ -30,4 +32,4 @@ const styles = StyleSheet.create({
   button: { maxWidth: '55%', marginEnd: -space.md },
 });
 
-export default SheetTally;
+export default MarkTally;

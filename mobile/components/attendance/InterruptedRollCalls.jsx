@@ -2,15 +2,15 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { loadDraft } from '../../stores/draftStore';
 import UnsavedNotice from './UnsavedNotice';
-import { draftNameOf, unsavedDatesOf } from './useUnsavedSheets';
+import { draftNameOf, unsavedDatesOf } from './useUnsavedRollCalls';
 
-// On a course's page, the sheets that were half filled when the app was killed.
-const InterruptedSheets = ({ courseId }) => {
+// On a course's page, the roll calls that were half filled when the app was killed.
+const InterruptedRollCalls = ({ courseId }) => {
   const [dates, setDates] = useState([]);
 
   useFocusEffect(
     useCallback(() => {
-      loadDraft(draftNameOf(courseId)).then((sheets) => setDates(unsavedDatesOf(sheets ?? {})));
+      loadDraft(draftNameOf(courseId)).then((rollCalls) => setDates(unsavedDatesOf(rollCalls ?? {})));
     }, [courseId]),
   );
 
@@ -18,4 +18,4 @@ const InterruptedSheets = ({ courseId }) => {
   return dates.map((date) => <UnsavedNotice key={date} date={date} onOpen={open} />);
 };
 
-export default InterruptedSheets;
+export default InterruptedRollCalls;

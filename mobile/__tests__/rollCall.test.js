@@ -5,11 +5,11 @@ import {
   recentSessionDates,
   recordsOffRoll,
   recordsToSend,
-  sheetRows,
+  markRows,
   withMarks,
   withoutSaved,
   withRestPresent,
-} from '../components/attendance/sheet';
+} from '../components/attendance/marks';
 
 const ROLL = [1, 2, 3, 4].map((serial) => ({ studentId: `00000000-0000-4000-8000-00000000000${serial}` }));
 const [AWA, BABA, COUMBA, DEMBA] = ROLL.map(({ studentId }) => studentId);
@@ -17,11 +17,11 @@ const [EARLIER, LATER] = ['2027-01-05T09:00:00.000Z', '2027-01-05T10:00:00.000Z'
 
 const stored = (studentId, status, fields) => ({ studentId, status, marked: true, updatedAt: EARLIER, ...fields });
 
-const tap = (marks, edits, studentId, status) => withMarks(edits, sheetRows([{ studentId }], marks, edits), status);
+const tap = (marks, edits, studentId, status) => withMarks(edits, markRows([{ studentId }], marks, edits), status);
 
-const sent = (marks, edits) => recordsToSend(sheetRows(ROLL, marks, edits));
+const sent = (marks, edits) => recordsToSend(markRows(ROLL, marks, edits));
 
-describe('what a sheet sends', () => {
+describe('what a roll call sends', () => {
   const everyonePresent = ROLL.map(({ studentId }) => stored(studentId, 'present'));
 
   test('untouched rows go as absent and unmarked, and a tapped Absent as a mark', () => {
@@ -35,12 +35,13 @@ describe('what a sheet sends', () => {
     expect(sheetSchema.isValidSync({ sessionDate: '2027-01-05', records })).toBe(true);
   });
 
-  test('a reopened sheet sends its changed rows and the students who have no record', () => {
+  test('a reopened roll call sends its changed rows, and leaves a student with no record unrecorded', () => {
     const marks = [stored(AWA, 'present'), stored(BABA, 'present'), stored(COUMBA, 'absent', { marked: false })];
     expect(sent(marks, tap(marks, {}, BABA, 'excused'))).toEqual([
       { studentId: BABA, status: 'excused', marked: true, updatedAt: EARLIER },
-      { studentId: DEMBA, status: 'absent', marked: false },
     ]);
+    expect(markRows(ROLL, marks, {}).map((row) => row.status)).toEqual(['present', 'present', 'absent', null]);
+    expect(sent(marks, tap(marks, {}, DEMBA, 'absent'))).toMatchObject([{ studentId: DEMBA, marked: true }]);
   });
 
   test('confirming an absence that was only the default is a change', () => {
@@ -60,7 +61,7 @@ describe('what a sheet sends', () => {
 
   test('the mark of a walk-in who has lost their seat is still sent', () => {
     const edits = tap([], tap([], {}, AWA, 'present'), BABA, 'present');
-    expect(recordsOffRoll(sheetRows(ROLL.slice(1), [], edits), edits)).toEqual([
+    expect(recordsOffRoll(markRows(ROLL.slice(1), [], edits), edits)).toEqual([
       { studentId: AWA, status: 'present', marked: true, updatedAt: null },
     ]);
   });
@@ -78,7 +79,7 @@ describe('what a sheet sends', () => {
 test('All present fills the blanks and keeps the marks already made, saved or not', () => {
   const marks = [stored(AWA, 'excused'), stored(COUMBA, 'absent', { marked: false })];
   const edits = tap(marks, {}, BABA, 'absent');
-  const rows = sheetRows(ROLL, marks, withRestPresent(edits, sheetRows(ROLL, marks, edits)));
+  const rows = markRows(ROLL, marks, withRestPresent(edits, markRows(ROLL, marks, edits)));
   expect(rows.map((row) => row.status)).toEqual(['excused', 'absent', 'present', 'present']);
   expect(countMarks(rows)).toEqual({ present: 2, absent: 1, excused: 1 });
 });
@@ -102,7 +103,7 @@ describe('after a save', () => {
 describe('the dates on offer', () => {
   const course = { startDate: '2026-12-30', endDate: '2027-01-09' };
 
-  test('a sheet opens at today, or at the last day of a finished course', () => {
+  test('a roll call opens at today, or at the last day of a finished course', () => {
     expect(latestSessionDate(course, '2027-01-05')).toBe('2027-01-05');
     expect(latestSessionDate(course, '2027-03-01')).toBe('2027-01-09');
   });

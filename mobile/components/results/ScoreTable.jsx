@@ -5,18 +5,18 @@ import { cardSurface, space } from '../../config/theme';
 import { Button, EmptyState, LongList, notify, Screen, Text, useLanguage } from '../ui';
 import { goBack } from '../ui/screen/goBack';
 import ScoreRow, { scoreStyles } from './ScoreRow';
-import { useScoreSheet } from './useScoreSheet';
+import { useScoreEdits } from './useScoreEdits';
 
 const keyOf = (student) => student.studentId;
 
 // Both tests' scores for a whole roll. Enter moves down a column, as one goes through a pile of papers.
-const ScoreSheet = ({ frame, course, results: { items: roll } }) => {
+const ScoreTable = ({ frame, course, results: { items: roll } }) => {
   const { t, format } = useLanguage();
   const [inputs] = useState(() => new Map());
   const focus = useCallback((index, field) => inputs.get(`${index} ${field}`)?.focus(), [inputs]);
   const keepInput = useCallback((index, field, input) => void inputs.set(`${index} ${field}`, input), [inputs]);
 
-  const { edits, type, save, isSaving } = useScoreSheet(course.id, roll, {
+  const { edits, type, save, isSaving } = useScoreEdits(course.id, roll, {
     onSaved: () => goBack(frame.back),
     // The message names the student, whose line may be too far up a long roll to take the focus.
     onFault: (index, field) => {
@@ -83,4 +83,4 @@ const styles = StyleSheet.create({
   table: { ...cardSurface, flexShrink: 1, marginBottom: space.md, overflow: 'hidden' },
 });
 
-export default ScoreSheet;
+export default ScoreTable;

@@ -6,36 +6,36 @@ import { useMayChange } from '../courses/useMayChange';
 import { Button, Row, Screen, useLanguage, useLeaveGuard } from '../ui';
 import MarkList from './MarkList';
 import SessionDatePill from './SessionDatePill';
-import { useSaveSheet } from './useSaveSheet';
-import { useSheet } from './useSheet';
+import { useSaveRollCall } from './useSaveRollCall';
+import { useRollCall } from './useRollCall';
 import WalkIn from './WalkIn';
 
 // Takes a session's attendance, or only shows it to a viewer or for an archived course.
-const AttendanceSheet = ({ frame, course, roll, sessions }) => {
+const RollCall = ({ frame, course, roll, sessions }) => {
   const { t } = useLanguage();
-  const sheet = useSheet(course, roll.items);
-  const mayMark = useMayChange(course) && !sheet.dateFault;
+  const rollCall = useRollCall(course, roll.items);
+  const mayMark = useMayChange(course) && !rollCall.dateFault;
   const [isAdding, setAdding] = useState(false);
   const [walkInIds, setWalkInIds] = useState([]);
-  const leave = useLeaveGuard(sheet.unsavedDates.length > 0);
+  const leave = useLeaveGuard(rollCall.unsavedDates.length > 0);
 
-  const [submit, isSaving] = useSaveSheet(course.id, sheet, () => {
-    if (sheet.unsavedDates.length === 0) leave(() => router.dismissTo(frame.back));
+  const [submit, isSaving] = useSaveRollCall(course.id, rollCall, () => {
+    if (rollCall.unsavedDates.length === 0) leave(() => router.dismissTo(frame.back));
   });
 
   const welcome = (studentId) => {
-    sheet.mark(studentId, 'present');
+    rollCall.mark(studentId, 'present');
     setWalkInIds((ids) => [...ids, studentId]);
     setAdding(false);
   };
 
   const datePill = course.status !== 'planned' && (
-    <SessionDatePill course={course} sessions={sessions.items} sheet={sheet} />
+    <SessionDatePill course={course} sessions={sessions.items} rollCall={rollCall} />
   );
   // Enlarged text leaves it no room beside the title.
   const isPillInHeader = textScale <= 1;
 
-  const footer = mayMark && sheet.query.data && (
+  const footer = mayMark && rollCall.query.data && (
     <Row>
       <Button
         variant="outline"
@@ -45,7 +45,7 @@ const AttendanceSheet = ({ frame, course, roll, sessions }) => {
       />
       <Button
         label={t('actions.save')}
-        disabled={sheet.rows.length === 0 && !sheet.unsavedDates.includes(sheet.date)}
+        disabled={rollCall.rows.length === 0 && !rollCall.unsavedDates.includes(rollCall.date)}
         loading={isSaving}
         onPress={submit}
         style={styles.save}
@@ -58,10 +58,10 @@ const AttendanceSheet = ({ frame, course, roll, sessions }) => {
       {!isPillInHeader && <Row>{datePill}</Row>}
       {/* A new key clears the search and scrolls to the top, where the newest walk-in is. */}
       <MarkList
-        key={`${sheet.date} ${walkInIds.length}`}
+        key={`${rollCall.date} ${walkInIds.length}`}
         course={course}
         roll={roll.items}
-        sheet={sheet}
+        rollCall={rollCall}
         walkInIds={walkInIds}
         mayMark={mayMark}
       />
@@ -72,4 +72,4 @@ const AttendanceSheet = ({ frame, course, roll, sessions }) => {
 
 const styles = StyleSheet.create({ save: { flexGrow: 1, minWidth: 140 } });
 
-export default AttendanceSheet;
+export default RollCall;

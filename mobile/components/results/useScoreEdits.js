@@ -5,7 +5,7 @@ import { notify, useAction, useLanguage, useLeaveGuard } from '../ui';
 import { faultyFields, recordsOf, withNewerScores, withScore } from './scoreEdits';
 
 /** The unsaved scores of a course. `onFault(index, field)` gets the first cell that stops a save. */
-export const useScoreSheet = (courseId, roll, { onFault, onSaved }) => {
+export const useScoreEdits = (courseId, roll, { onFault, onSaved }) => {
   const { t } = useLanguage();
   const [edits, setEdits] = useState({});
   const records = recordsOf(edits, roll);
