@@ -25,11 +25,6 @@ const markAsOurs = (req, res, next) => {
   next();
 };
 
-const defaultBody = (req, _res, next) => {
-  req.body ??= {};
-  next();
-};
-
 export const createApp = (site) => {
   const app = express();
   app.request.site = site;
@@ -42,8 +37,6 @@ export const createApp = (site) => {
     cors({ exposedHeaders: '*', maxAge: 86_400 }),
     markAsOurs,
     compression(),
-    express.json({ limit: '1mb' }),
-    defaultBody,
     apiRouter(),
     refuseUnknownRoute,
   );

@@ -2266,6 +2266,51 @@ paths:
           description: OK
           content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
         default: { $ref: '#/components/responses/Refusal' }
+  /writes:
+    post:
+      summary: Make up to 500 writes to the register, in order, each as if sent alone under its key
+      description: The body may be sent with Content-Encoding gzip, and holds up to 8 MB before that. A refusal stops no
+        other write. For a write that a device can queue, a success gives only updatedAt, an id that differs from the one
+        sent, and the updatedAt of each of its items.
+      x-access: clerk
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [writes]
+              properties:
+                writes:
+                  type: array
+                  maxItems: 500
+                  items:
+                    type: object
+                    required: [key, method, path]
+                    properties:
+                      key: { type: string, maxLength: 200, description: Its Idempotency-Key }
+                      method: { type: string, examples: [POST] }
+                      path: { type: string, examples: [/students] }
+                      body: { type: object }
+                      savedAt: { type: string, format: date-time, description: 'When it was made, for History' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties: { results: { type: array, items: { $ref: '#/components/schemas/WriteResult' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /writes/{key}:
+    get:
+      summary: Give the answer to one’s own earlier write, or 404 if it never arrived
+      x-access: viewer
+      parameters: [{ name: key, in: path, required: true, schema: { type: string } }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/WriteResult' } } }
+        default: { $ref: '#/components/responses/Refusal' }
 components:
   securitySchemes: { token: { type: http, scheme: bearer } }
   parameters:
@@ -2368,6 +2413,15 @@ components:
               studentId: { type: string, format: uuid }
               code: { type: string }
               current: { type: [object, 'null'] }
+    WriteResult:
+      type: object
+      required: [key, status]
+      properties:
+        key: { type: string }
+        status: { type: integer }
+        body: { type: [object, 'null'] }
+        stamp:
+          { type: integer, description: 'Missing when the write was not judged, and may be sent again under its key' }
     User:
       type: object
       properties:

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { apiClient } from '../../dev/apiClient.js';
 import { addTestUser } from '../../dev/standIn.js';
 import { ROUTES } from '../routes/index.js';
-import { OPERATIONS } from './support/apiDescription.js';
+import { OPERATIONS, signatureOf } from './support/apiDescription.js';
 import { backendPerFile } from './support/backend.js';
 
 const api = backendPerFile();
@@ -25,7 +25,7 @@ const callerAs = async (who) => {
 };
 
 it.each(ROUTES)('$method $path admits only those that its stated rule names', async ({ method, path }) => {
-  const rule = OPERATIONS.find(({ name }) => name === `${method} ${path}`)?.['x-access'];
+  const rule = OPERATIONS.find((operation) => signatureOf(operation) === signatureOf({ method, path }))?.['x-access'];
   expect(Object.keys(REFUSED)).toContain(rule);
 
   const refused = {};

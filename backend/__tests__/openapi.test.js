@@ -1,6 +1,6 @@
 import Ajv from 'ajv';
 import { ROUTES } from '../routes/index.js';
-import { OPERATIONS, verdict } from './support/apiDescription.js';
+import { OPERATIONS, signatureOf, verdict } from './support/apiDescription.js';
 import { backendPerFile } from './support/backend.js';
 import { makeOneOfEverything } from './support/oneOfEverything.js';
 
@@ -12,9 +12,7 @@ beforeAll(async () => ({ addressOf } = await makeOneOfEverything(api)));
 
 it('is valid OpenAPI, and describes exactly the routes that exist', () => {
   expect(verdict).toEqual({ valid: true });
-  expect(OPERATIONS.map(({ name }) => name).sort()).toEqual(
-    ROUTES.map(({ method, path }) => `${method} ${path}`).sort(),
-  );
+  expect(OPERATIONS.map(signatureOf).sort()).toEqual(ROUTES.map(signatureOf).sort());
 });
 
 it.each(OPERATIONS.filter(({ method }) => method === 'get'))(

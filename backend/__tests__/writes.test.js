@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { findRows } from '../../common/queries/rows.js';
+import { WRITES } from '../../common/writes/index.js';
 import { bodyOf } from '../../dev/apiClient.js';
 import { planMerge } from '../services/duplicates/mergePlan.js';
 import { mergeStudents } from '../services/duplicates/mergeStudents.js';
 import { createItem } from '../services/referenceService.js';
-import { editStudent, eraseStudent, registerStudent } from '../services/studentService.js';
-import { answerWrite, runWrite } from '../services/writes/runWrite.js';
+import { answerWrite, performWrite, runWrite } from '../services/writes/runWrite.js';
 import { backendPerTest } from './support/backend.js';
 import { tableText } from './support/tableText.js';
 
 const api = backendPerTest();
 const keyed = (request, key) => request.set('Idempotency-Key', key);
+const registerStudent = (tx, fields) => performWrite(tx, WRITES.createStudent, fields);
 const filed = () => tableText(api, ['history', 'storedAnswers']);
 
 describe('an Idempotency-Key', () => {
@@ -95,7 +96,7 @@ describe('writes that share a commit', () => {
     const fields = { ...(await api.make.studentFields({ fullName: 'Forgotten Person' })), id: randomUUID() };
     await Promise.all([
       send('add', (tx) => registerStudent(tx, fields)),
-      send('delete', (tx) => eraseStudent(tx, fields.id)),
+      send('delete', (tx) => performWrite(tx, WRITES.deleteStudent, { id: fields.id })),
     ]);
     expect(await findRows(api.site.db, 'history', { studentId: fields.id })).toHaveLength(2);
     expect(await filed()).not.toMatch('Forgotten');
@@ -105,7 +106,7 @@ describe('writes that share a commit', () => {
     const [kept, other] = await api.make.students(2);
     const ids = { id: kept.id, otherId: other.id };
     await Promise.all([
-      send('edit', (tx) => editStudent(tx, other.id, { ...other, fullName: 'Forgotten Person' })),
+      send('edit', (tx) => performWrite(tx, WRITES.updateStudent, { ...other, fullName: 'Forgotten Person' })),
       send('merge', async (tx) =>
         mergeStudents(tx, ids, { version: (await planMerge(tx.db, ids)).version, choices: { fullName: 'kept' } }),
       ),

@@ -1,10 +1,13 @@
 import { readdir } from 'node:fs/promises';
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql } from 'kysely';
+import { COPY_MIGRATIONS } from '../../common/schema/migrations.js';
 import { OperatorError } from './faults.js';
 
 const FOLDER = new URL('../migrations/', import.meta.url);
 
-export const knownMigrations = async () => (await readdir(FOLDER)).map((file) => file.replace(/\.js$/, '')).sort();
+/** The server's own migrations and those that it shares with devices, in order. */
+export const knownMigrations = async () =>
+  [...(await readdir(FOLDER)).map((file) => file.replace(/\.js$/, '')), ...Object.keys(COPY_MIGRATIONS)].sort();
 
 /** The names of the migrations that a database has had, in order. Refuses one that is newer than the program. */
 export const appliedMigrations = async (db) => {
@@ -21,7 +24,7 @@ export const appliedMigrations = async (db) => {
 const loadMigrations = async (engine) => {
   const migrations = {};
   for (const name of await knownMigrations()) {
-    const { up } = await import(new URL(`${name}.js`, FOLDER).href);
+    const up = COPY_MIGRATIONS[name] ?? (await import(new URL(`${name}.js`, FOLDER).href)).up;
     migrations[name] = { up: (db) => up(db, engine) };
   }
   return migrations;

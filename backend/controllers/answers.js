@@ -10,11 +10,11 @@ export const sendAnswer = (res, { status, body, stamp }) => res.status(status).s
 export const reading = (query) => async (req, res) =>
   res.json(await query(req.site.reader, paramsOf(req), new Date().toISOString()));
 
+export const callerOf = (req) => ({ user: req.user, epoch: req.get('Sanara-Epoch') });
+
 /** Runs `work(tx, req)` as the one write of a request, and gives the answer to send. */
-export const writeFor = (req, status, work) => {
-  const request = { user: req.user, writeKey: req.writeKey, epoch: req.get('Sanara-Epoch'), status };
-  return answerWrite(req.site, request, (tx) => work(tx, req));
-};
+export const writeFor = (req, status, work) =>
+  answerWrite(req.site, { ...callerOf(req), writeKey: req.writeKey, status }, (tx) => work(tx, req));
 
 /** A handler that answers with what `work(tx, req)` gives. */
 export const writing = (status, work) => async (req, res) => sendAnswer(res, await writeFor(req, status, work));

@@ -1,4 +1,3 @@
-import { listCourseCertificates, listStudentCertificates } from '../../common/queries/certificates.js';
 import { Refusal } from '../../common/rules/refusal.js';
 import { renderCertificates } from '../services/certificates/certificatePdf.js';
 import {
@@ -12,8 +11,6 @@ import {
 import { reading, writing } from './answers.js';
 import { downloading } from './downloading.js';
 
-export const ofCourse = reading(listCourseCertificates);
-export const ofStudent = reading(listStudentCertificates);
 export const verify = reading(verifyCertificate);
 export const issue = writing(200, (tx, { params }) => issueCertificates(tx, params.id));
 export const revoke = writing(200, (tx, { params }) => revokeCertificate(tx, params.code));

@@ -1,9 +1,6 @@
-import { getCourse, listCourses } from '../../common/queries/courses.js';
 import { archiveCourse, createCourse, deleteCourse, unarchiveCourse, updateCourse } from '../services/courseService.js';
-import { reading, writing } from './answers.js';
+import { writing } from './answers.js';
 
-export const list = reading(listCourses);
-export const show = reading(getCourse);
 export const create = writing(201, (tx, { body }) => createCourse(tx, body));
 export const update = writing(200, (tx, { params, body }) => updateCourse(tx, params.id, body));
 export const remove = writing(204, (tx, { params }) => deleteCourse(tx, params.id));

@@ -1,11 +1,9 @@
-import { listLikelyMatches } from '../../common/queries/duplicates.js';
 import { readAtLength } from '../config/database.js';
 import { dismissPair, listLikelyPairs } from '../services/duplicates/likelyPairs.js';
 import { previewMerge } from '../services/duplicates/mergePlan.js';
 import { mergeStudents } from '../services/duplicates/mergeStudents.js';
 import { paramsOf, reading, writing } from './answers.js';
 
-export const matches = async ({ site, query }, res) => res.json(await listLikelyMatches(site.reader, { ...query }));
 export const pairs = async (req, res) =>
   res.json(await readAtLength(req.site, (db) => listLikelyPairs(db, paramsOf(req))));
 export const compare = reading(previewMerge);

@@ -1,13 +1,9 @@
-import { getItemOf, getReference, listItemsOf } from '../../common/queries/reference.js';
 import * as items from '../services/referenceService.js';
 import { addTrainingFields } from '../services/trainingFields.js';
-import { reading, writing } from './answers.js';
+import { writing } from './answers.js';
 
-export const all = reading(getReference);
 export const trainingFields = writing(201, addTrainingFields);
 
-export const list = (table) => reading(listItemsOf(table));
-export const show = (table) => reading(getItemOf(table));
 export const create = (table) => writing(201, (tx, { body }) => items.createItem(tx, table, body));
 export const update = (table) => writing(200, (tx, { params, body }) => items.updateItem(tx, table, params.id, body));
 export const remove = (table) => writing(204, (tx, { params }) => items.deleteItem(tx, table, params.id));

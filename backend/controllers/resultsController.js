@@ -1,7 +1,5 @@
-import { getResults } from '../../common/queries/certificates.js';
 import { saveHeadCount, saveScores } from '../services/resultsService.js';
-import { reading, writing } from './answers.js';
+import { writing } from './answers.js';
 
-export const show = reading(getResults);
 export const scores = writing(200, (tx, { params, body }) => saveScores(tx, params.id, body));
 export const headCount = writing(200, (tx, { params, body }) => saveHeadCount(tx, params.id, body));

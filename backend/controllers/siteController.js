@@ -1,12 +1,10 @@
 import { object } from 'yup';
-import { getDashboard } from '../../common/queries/dashboard.js';
-import { getSettings } from '../../common/queries/settings.js';
 import { text, validate, wholeNumber } from '../../common/rules/fields.js';
 import { touchSignIn } from '../services/accounts/signIns.js';
 import { readChanges } from '../services/changeFeed.js';
 import { readServerState } from '../services/serverState.js';
 import { changeSettings } from '../services/settingsService.js';
-import { reading, writing } from './answers.js';
+import { writing } from './answers.js';
 
 const pullSchema = object({ cursor: text().max(1000), limit: wholeNumber(1, 20_000).required().default(5000) });
 
@@ -21,6 +19,4 @@ export const changes = async (req, res) => {
   res.json({ ...page, user: { name: req.user.name, role: req.user.role } });
 };
 
-export const dashboard = reading(getDashboard);
-export const settings = reading(getSettings);
 export const saveSettings = writing(200, (tx, { body }) => changeSettings(tx, body));

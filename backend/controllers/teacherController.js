@@ -1,10 +1,6 @@
-import { getTeacher, listQualifications, listTeachers } from '../../common/queries/teachers.js';
 import { createTeacher, deleteTeacher, updateTeacher } from '../services/teacherService.js';
-import { reading, writing } from './answers.js';
+import { writing } from './answers.js';
 
-export const list = reading(listTeachers);
-export const qualifications = reading(listQualifications);
-export const show = reading(getTeacher);
 export const create = writing(201, (tx, { body }) => createTeacher(tx, body));
 export const update = writing(200, (tx, { params, body }) => updateTeacher(tx, params.id, body));
 export const remove = writing(204, (tx, { params }) => deleteTeacher(tx, params.id));

@@ -13,11 +13,17 @@ export const refuseUnknownRoute = () => {
   throw new Refusal(404, 'unknown_route');
 };
 
-export const answerError = (error, req, res, _next) => {
+/** What to tell the caller of any error. The server's own faults are logged. */
+export const reportError = (req, error) => {
   const refusal = asRefusal(error);
   // The route's pattern, not the address: a query can hold a name or a national ID.
   if (refusal.status >= 500)
     req.site.log.error('request failed', { method: req.method, route: req.route?.path, ...describeForLog(error) });
+  return refusal;
+};
+
+export const answerError = (error, req, res, _next) => {
+  const refusal = reportError(req, error);
   if (res.headersSent) res.destroy();
   else res.status(refusal.status).json(refusal);
 };

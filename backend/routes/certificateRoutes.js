@@ -6,14 +6,11 @@ import { limitVerifications } from '../middleware/verifyLimit.js';
 import { del, get, post, put } from './route.js';
 
 export default [
-  get('/courses/:id/results', 'read', results.show),
   put('/courses/:id/scores', 'edit', results.scores),
   put('/courses/:id/head-count', 'edit', results.headCount),
 
-  get('/courses/:id/certificates', 'read', certificates.ofCourse),
   post('/courses/:id/certificates', 'edit', certificates.issue),
   get('/courses/:id/certificates.pdf', 'read', certificates.printAll),
-  get('/students/:id/certificates', 'read', certificates.ofStudent),
   get('/certificates/:code', 'public', limitVerifications, certificates.verify),
   get('/certificates/:code/certificate.pdf', 'read', certificates.printOne),
   post('/certificates/:code/revoke', 'administer', certificates.revoke),

@@ -2,7 +2,6 @@ import * as duplicates from '../controllers/duplicateController.js';
 import { get, post } from './route.js';
 
 export default [
-  get('/likely-matches', 'read', duplicates.matches),
   get('/duplicates', 'administer', duplicates.pairs),
   get('/duplicates/:id/:otherId', 'administer', duplicates.compare),
   post('/duplicates/:id/:otherId/dismiss', 'administer', duplicates.dismiss),

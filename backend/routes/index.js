@@ -1,4 +1,4 @@
-import { Router } from 'express';
+import { json, Router } from 'express';
 import { guardsFor } from '../middleware/access.js';
 import accountRoutes from './accountRoutes.js';
 import backupRoutes from './backupRoutes.js';
@@ -10,9 +10,9 @@ import exportRoutes from './exportRoutes.js';
 import historyRoutes from './historyRoutes.js';
 import importRoutes from './importRoutes.js';
 import referenceRoutes from './referenceRoutes.js';
+import registerRoutes from './registerRoutes.js';
 import reportRoutes from './reportRoutes.js';
 import siteRoutes from './siteRoutes.js';
-import studentRoutes from './studentRoutes.js';
 import teacherRoutes from './teacherRoutes.js';
 
 // They are tried in turn, so the busiest come early. Fixed paths such as /students/export.xlsx come before /students/:id.
@@ -20,7 +20,7 @@ export const ROUTES = [
   ...siteRoutes,
   ...exportRoutes,
   ...duplicateRoutes,
-  ...studentRoutes,
+  ...registerRoutes,
   ...accountRoutes,
   ...importRoutes,
   ...documentRoutes,
@@ -33,8 +33,17 @@ export const ROUTES = [
   ...courseRoutes,
 ];
 
+const defaultBody = (req, _res, next) => {
+  req.body ??= {};
+  next();
+};
+
+// The limit is on the body once it is unzipped.
+const bodyReadersFor = ({ bodyLimit = '1mb' }) => [json({ limit: bodyLimit }), defaultBody];
+
 export const apiRouter = () => {
   const router = Router();
-  for (const route of ROUTES) router[route.method](route.path, ...guardsFor(route), ...route.handlers);
+  for (const route of ROUTES)
+    router[route.method](route.path, ...guardsFor(route), ...bodyReadersFor(route), ...route.handlers);
   return router;
 };

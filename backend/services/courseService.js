@@ -6,8 +6,14 @@ import { validate } from '../../common/rules/fields.js';
 import { ancestryUnder } from '../../common/rules/reference.js';
 import { conflictOnField, found, invalidField, Refusal, requireVersion } from '../../common/rules/refusal.js';
 import { searchKey } from '../../common/rules/text.js';
-import { requireExisting, requireOpenCourse, requireVillage } from '../../common/writes/checks.js';
-import { removeEnrollments } from './enrollmentService.js';
+import {
+  requireExisting,
+  requireNoValidCertificate,
+  requireOpenCourse,
+  requireVillage,
+} from '../../common/writes/checks.js';
+import { recountMarks } from '../../common/writes/counters.js';
+import { removeWithDependents } from '../../common/writes/writer.js';
 import { claimId } from './writes/tombstones.js';
 
 const STAFF_FIELDS = { lead: 'leadTeacherId', assistant: 'assistantIds' };
@@ -83,9 +89,13 @@ export const updateCourse = async (tx, id, input) => {
 
 export const deleteCourse = async (tx, id) => {
   await requireOpenCourse(tx.db, id);
-  await removeEnrollments(tx, { courseId: id });
-  for (const table of ['evaluations', 'courseStaff']) await tx.remove(table, { courseId: id });
-  await tx.remove('courses', { id });
+  await requireNoValidCertificate(tx.db, { courseId: id });
+  const { enrollments } = await removeWithDependents(tx, 'courses', id);
+  await recountMarks(
+    tx,
+    id,
+    enrollments.map((row) => row.studentId),
+  );
 };
 
 export const archiveCourse = async (tx, id) => {

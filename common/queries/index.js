@@ -1,3 +1,6 @@
+import { typedPersonSchema } from '../rules/duplicates.js';
+import { validate } from '../rules/fields.js';
+import { validateFilters } from '../rules/filters.js';
 import { REFERENCE_TABLES } from '../rules/reference.js';
 import { listMarks, listSessions } from './attendance.js';
 import { getResults, listCourseCertificates, listStudentCertificates } from './certificates.js';
@@ -41,4 +44,13 @@ export const SHARED_READS = {
   '/courses/:id/results': getResults,
   '/courses/:id/certificates': listCourseCertificates,
   '/students/:id/certificates': listStudentCertificates,
+};
+
+// Every other read takes a list's filters.
+const QUERY_SCHEMAS = { '/likely-matches': typedPersonSchema };
+
+/** Answers one of `SHARED_READS`, on the server or a device. `params` are the route's, and `query` is not yet checked. */
+export const readShared = async (db, route, { params, query }, now) => {
+  const asked = QUERY_SCHEMAS[route] ? validate(QUERY_SCHEMAS[route], { ...query }) : validateFilters(query);
+  return SHARED_READS[route](db, { ...asked, ...params }, now);
 };

@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import { presenterOf } from '../records/columns.js';
+import { RECORDS } from '../records/index.js';
 import { attendanceRate } from '../rules/attendance.js';
 import { courseStatus } from '../rules/courses.js';
 import { found } from '../rules/refusal.js';
@@ -30,30 +32,12 @@ const searchConditions = (search) => {
   return [byName, script && sql.raw(script.inName)];
 };
 
-export const presentStudent = (row) => ({
-  id: row.id,
-  fullName: row.fullName,
-  gender: row.gender,
-  birthDate: row.birthDate,
-  birthYearOnly: Boolean(row.birthYearOnly),
-  nationalId: row.nationalId,
-  phone: row.phone,
-  villageId: row.villageId,
-  stateId: row.stateId,
-  departmentId: row.departmentId,
-  municipalityId: row.municipalityId,
-  cooperativeId: row.cooperativeId,
-  specialtyId: row.specialtyId,
-  extraSpecialtyId: row.extraSpecialtyId,
-  presentCount: row.presentCount,
-  absentCount: row.absentCount,
-  excusedCount: row.excusedCount,
-  attendanceRate: attendanceRate(row.presentCount, row.absentCount),
-  createdBy: row.createdBy,
-  updatedAt: row.updatedAt,
-});
+const presentFields = presenterOf(RECORDS.students);
 
-export const presentDocument = ({ fileKey, stamp, ...document }) => document;
+export const presentStudent = (row) =>
+  Object.assign(presentFields(row), { attendanceRate: attendanceRate(row.presentCount, row.absentCount) });
+
+export const presentDocument = presenterOf(RECORDS.documents);
 
 /** The filters of the list, the dashboard and the spreadsheet, as conditions for `whereAll`. */
 export const studentConditions = async (

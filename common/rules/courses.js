@@ -1,18 +1,11 @@
 import { array, object } from 'yup';
-import { calendarDate, choice, dateNotBefore, reference, references, text, wholeNumber } from './fields.js';
+import { schemaOf } from '../records/columns.js';
+import { COURSE_KINDS, courses, MAX_CAPACITY } from '../records/courses.js';
+import { reference, references } from './fields.js';
 
-export const COURSE_KINDS = ['awareness', 'training', 'rehabilitation'];
-export const MAX_CAPACITY = 500;
+export { COURSE_KINDS, MAX_CAPACITY };
 
-export const courseSchema = object({
-  title: text().required().max(200),
-  kind: choice(COURSE_KINDS).required(),
-  specialtyId: reference().required(),
-  subjectIds: references(100),
-  villageId: reference().required(),
-  startDate: calendarDate().required(),
-  endDate: dateNotBefore('startDate').required(),
-  capacity: wholeNumber(1, MAX_CAPACITY, 'capacity_range').required(),
+export const courseSchema = schemaOf(courses).shape({
   leadTeacherId: reference(),
   assistantIds: references(50).test(
     'apart',

@@ -1,27 +1,19 @@
-import { object } from 'yup';
-import { choice, reference, text } from './fields.js';
+import { schemaOf } from '../records/columns.js';
+import { allNames, LEVELS, REFERENCE_LISTS } from '../records/reference.js';
 
-export const LEVELS = ['state', 'department', 'municipality', 'village'];
-export const REFERENCE_TABLES = ['regions', 'cooperatives', 'specialties', 'subjects'];
+export { allNames, LEVELS };
+export const REFERENCE_TABLES = Object.keys(REFERENCE_LISTS);
 
 const NAME_FIELDS = { ar: 'nameAr', fr: 'nameFr', en: 'nameEn' };
 
-const name = () => text().max(150);
-const named = object({ name: name().required(), nameAr: name(), nameFr: name(), nameEn: name() });
-
-export const referenceSchemas = {
-  regions: named.shape({ level: choice(LEVELS).required(), parentId: reference() }),
-  cooperatives: named.shape({ villageId: reference().required() }),
-  specialties: named,
-  subjects: named.shape({ specialtyId: reference().required() }),
-};
+export const referenceSchemas = Object.fromEntries(
+  REFERENCE_TABLES.map((table) => [table, schemaOf(REFERENCE_LISTS[table])]),
+);
 
 /** The level of a region's children: a state under no parent, and nothing under a village. */
 export const levelBelow = (level) => LEVELS[LEVELS.indexOf(level) + 1];
 
 export const localName = (item, language) => item[NAME_FIELDS[language]] ?? item.name;
-
-export const allNames = (item) => [...new Set([item.name, item.nameAr, item.nameFr, item.nameEn].filter(Boolean))];
 
 /** The ancestry columns of a record that lies in `region`. */
 export const ancestryUnder = (region) => {

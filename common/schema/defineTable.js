@@ -48,3 +48,14 @@ export const defineTable = async (
     );
   }
 };
+
+/** Adds those of `columns` that the table lacks, so that an interrupted migration can run again. */
+export const addColumns = async (db, engine, table, columns) => {
+  const listing =
+    engine === 'mysql'
+      ? sql`select column_name as name from information_schema.columns where table_schema = database() and table_name = ${table}`
+      : sql`select name from pragma_table_info(${table})`;
+  const present = (await listing.execute(db)).rows.map(({ name }) => name);
+  for (const [column, type] of Object.entries(columns).filter(([name]) => !present.includes(name)))
+    await sql`alter table ${sql.id(table)} add column ${sql.id(column)} ${sql.raw(type)}`.execute(db);
+};

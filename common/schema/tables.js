@@ -1,24 +1,6 @@
-/**
- * The tables that devices hold a copy of, in the order that the change feed sends them.
- * `key` identifies a row. `serverOnly` columns are never sent, and are null on a device.
- */
-export const COPIED_TABLES = {
-  settings: { key: ['id'] },
-  regions: { key: ['id'] },
-  cooperatives: { key: ['id'] },
-  specialties: { key: ['id'] },
-  subjects: { key: ['id'] },
-  teachers: { key: ['id'] },
-  courses: { key: ['id'] },
-  courseStaff: { key: ['courseId', 'teacherId'] },
-  evaluations: { key: ['courseId', 'teacherId'] },
-  students: { key: ['id'] },
-  merges: { key: ['id'] },
-  documents: { key: ['studentId', 'kind'], serverOnly: ['fileKey'] },
-  certificates: { key: ['code'] },
-  enrollments: { key: ['courseId', 'studentId'], serverOnly: ['id'] },
-  attendance: { key: ['courseId', 'studentId', 'sessionDate'], serverOnly: ['id'] },
-};
+import { RECORDS } from '../records/index.js';
+
+export const COPIED_TABLES = RECORDS;
 
 const keyColumns = (table) => COPIED_TABLES[table]?.key ?? ['id'];
 

@@ -4,18 +4,16 @@ import { todayOf } from '../queries/settings.js';
 import { survivorsOf } from '../queries/students.js';
 import { markConflicts, markReplaces, sessionDateFault, sheetSchema, strongerMark } from '../rules/attendance.js';
 import { validate } from '../rules/fields.js';
-import { invalidField, Refusal } from '../rules/refusal.js';
+import { found, invalidField, Refusal } from '../rules/refusal.js';
 import { requireOpenCourse } from './checks.js';
 import { recountMarks } from './counters.js';
 
 const byStudent = (rows) => byKey(rows, 'studentId');
+const studentsIn = (rows) => rows.map((row) => row.studentId);
 
 /** Gives a function from a row of the sheet to the enrolled student that it marks, or undefined. */
 const readRoll = async (db, courseId, records) => {
-  const survivorOf = await survivorsOf(
-    db,
-    records.map((row) => row.studentId),
-  );
+  const survivorOf = await survivorsOf(db, studentsIn(records));
   const roll = byStudent(
     await db.selectFrom('enrollments').select('studentId').where('courseId', '=', courseId).execute(),
   );
@@ -23,11 +21,12 @@ const readRoll = async (db, courseId, records) => {
 };
 
 export const saveAttendance = {
-  request: ({ courseId, sessionDate, records }) => ({
-    method: 'put',
-    url: `/courses/${courseId}/attendance`,
-    data: { sessionDate, records },
-  }),
+  method: 'put',
+  path: '/courses/:courseId/attendance',
+  status: 200,
+  access: 'edit',
+  queued: true,
+  schema: sheetSchema,
 
   async check({ db, now }, { courseId, ...input }) {
     const course = await requireOpenCourse(db, courseId);
@@ -68,5 +67,32 @@ export const saveAttendance = {
     }
     await tx.insert('attendance', added);
     if (touched.length > 0) await recountMarks(tx, courseId, touched);
+  },
+
+  /** The stored mark for each row sent, in order, under the `studentId` that was sent even if it has since been merged. */
+  async answer({ db }, { courseId, sessionDate, records }) {
+    const survivorOf = await survivorsOf(db, studentsIn(records));
+    const stored = byStudent(await readMarks(db, { courseId, sessionDate }));
+    return { items: records.map(({ studentId }) => ({ ...stored.get(survivorOf(studentId)), studentId })) };
+  },
+};
+
+export const deleteSession = {
+  method: 'delete',
+  path: '/courses/:courseId/attendance',
+  status: 204,
+  access: 'edit',
+  schema: sheetSchema.pick(['sessionDate']),
+
+  async check({ db }, { courseId, ...input }) {
+    await requireOpenCourse(db, courseId);
+    const session = { courseId, ...validate(deleteSession.schema, input) };
+    found(await findRow(db, 'attendance', session));
+    return session;
+  },
+
+  async apply(tx, { courseId, sessionDate }) {
+    const marks = await tx.remove('attendance', { courseId, sessionDate });
+    if (marks.length > 0) await recountMarks(tx, courseId, studentsIn(marks));
   },
 };

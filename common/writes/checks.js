@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { findRow } from '../queries/rows.js';
+import { countRows, findRow } from '../queries/rows.js';
+import { POINTERS } from '../records/index.js';
 import { found, invalidField, Refusal } from '../rules/refusal.js';
 
 // A rule is `{ holds, refusal }`: a condition in SQL, and what to throw when it is false.
@@ -14,6 +15,12 @@ export const pointsAt = (table, field, ids) => {
     }
   );
 };
+
+/** One rule for each field of a row of `table` that points at other records. */
+export const pointerRules = (table, values) =>
+  POINTERS.filter((pointer) => pointer.table === table).map((pointer) =>
+    pointsAt(pointer.pointsAt, pointer.field, values[pointer.field]),
+  );
 
 const firstBroken = (rules) => {
   const cases = rules.map(({ holds }, index) => sql`when not (${holds}) then ${sql.lit(index)}`);
@@ -47,4 +54,10 @@ export const requireOpenCourse = async (db, id) => {
   const course = found(await findRow(db, 'courses', { id }));
   if (course.archivedAt) throw new Refusal(409, 'course_archived');
   return course;
+};
+
+/** A certificate that someone holds must be revoked before the enrollment behind it can go. */
+export const requireNoValidCertificate = async (db, match) => {
+  if (await countRows(db, 'certificates', { ...match, revokedAt: null }))
+    throw new Refusal(409, 'certificate_not_revoked');
 };

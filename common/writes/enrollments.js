@@ -1,18 +1,21 @@
+import { presentEnrollment } from '../queries/enrollments.js';
 import { countRows, findRow, findRows } from '../queries/rows.js';
 import { survivorsOf } from '../queries/students.js';
 import { enrollmentSchema } from '../rules/courses.js';
 import { validate } from '../rules/fields.js';
 import { Refusal } from '../rules/refusal.js';
-import { requireExisting, requireOpenCourse } from './checks.js';
+import { requireExisting, requireNoValidCertificate, requireOpenCourse } from './checks.js';
+import { recountMarks } from './counters.js';
 
 const survivingIds = async (db, studentIds) => [...new Set(studentIds.map(await survivorsOf(db, studentIds)))];
 
 export const enrollStudents = {
-  request: ({ courseId, studentIds }) => ({
-    method: 'post',
-    url: `/courses/${courseId}/enrollments`,
-    data: { studentIds },
-  }),
+  method: 'post',
+  path: '/courses/:courseId/enrollments',
+  status: 201,
+  access: 'edit',
+  queued: true,
+  schema: enrollmentSchema,
 
   async check({ db }, { courseId, ...input }) {
     const course = await requireOpenCourse(db, courseId);
@@ -37,5 +40,29 @@ export const enrollStudents = {
       'enrollments',
       newcomers.map((student) => ({ courseId, studentId: student.id, id: tx.newId(), enrolledAt: tx.now })),
     );
+  },
+
+  answer: async ({ db }, { courseId, studentIds }) => ({
+    items: (await findRows(db, 'enrollments', { courseId, studentId: studentIds })).map(presentEnrollment),
+  }),
+};
+
+export const unenrollStudent = {
+  method: 'delete',
+  path: '/courses/:courseId/enrollments/:studentId',
+  status: 204,
+  access: 'edit',
+
+  async check({ db }, { courseId, studentId }) {
+    await requireOpenCourse(db, courseId);
+    found(await findRow(db, 'enrollments', { courseId, studentId }));
+    await requireNoValidCertificate(db, { courseId, studentId });
+    return { courseId, studentId };
+  },
+
+  async apply(tx, { courseId, studentId }) {
+    if (!(await findRow(tx.db, 'courses', { id: courseId, archivedAt: null }))) return;
+    for (const table of ['attendance', 'enrollments']) await tx.remove(table, { courseId, studentId });
+    await recountMarks(tx, courseId, [studentId]);
   },
 };

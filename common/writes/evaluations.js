@@ -1,16 +1,17 @@
-import { presentEvaluation } from '../queries/evaluations.js';
+import { getEvaluation, presentEvaluation } from '../queries/evaluations.js';
 import { findRow } from '../queries/rows.js';
 import { validate } from '../rules/fields.js';
-import { Refusal } from '../rules/refusal.js';
+import { found, Refusal } from '../rules/refusal.js';
 import { evaluationSchema } from '../rules/teachers.js';
 import { requireOpenCourse } from './checks.js';
 
 export const saveEvaluation = {
-  request: ({ courseId, teacherId, ...evaluation }) => ({
-    method: 'put',
-    url: `/courses/${courseId}/evaluations/${teacherId}`,
-    data: evaluation,
-  }),
+  method: 'put',
+  path: '/courses/:courseId/evaluations/:teacherId',
+  status: 200,
+  access: 'edit',
+  queued: true,
+  schema: evaluationSchema,
 
   async check({ db }, { courseId, teacherId, ...input }) {
     await requireOpenCourse(db, courseId);
@@ -33,4 +34,21 @@ export const saveEvaluation = {
         { ...key, id: tx.newId(), score, comment, createdBy: tx.userId, updatedAt: tx.now },
       ]);
   },
+
+  answer: ({ db }, { courseId, teacherId }) => getEvaluation(db, { id: courseId, teacherId }),
+};
+
+export const deleteEvaluation = {
+  method: 'delete',
+  path: '/courses/:courseId/evaluations/:teacherId',
+  status: 204,
+  access: 'edit',
+
+  async check({ db }, { courseId, teacherId }) {
+    await requireOpenCourse(db, courseId);
+    found(await findRow(db, 'evaluations', { courseId, teacherId }));
+    return { courseId, teacherId };
+  },
+
+  apply: (tx, { courseId, teacherId }) => tx.remove('evaluations', { courseId, teacherId }),
 };

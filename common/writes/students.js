@@ -2,13 +2,15 @@ import { sql } from 'kysely';
 import { findRow } from '../queries/rows.js';
 import { todayOf } from '../queries/settings.js';
 import { presentStudent } from '../queries/students.js';
+import { toColumns } from '../records/columns.js';
+import { students } from '../records/students.js';
 import { validate } from '../rules/fields.js';
 import { ancestryUnder } from '../rules/reference.js';
 import { found, requireVersion, conflictOnField } from '../rules/refusal.js';
 import { studentSchema } from '../rules/students.js';
-import { searchKey } from '../rules/text.js';
-import { pointsAt, requireVillage } from './checks.js';
+import { pointerRules, requireVillage } from './checks.js';
 import { recountSessions } from './counters.js';
+import { removeWithDependents } from './writer.js';
 
 const findSurvivor = async (db, id) =>
   (
@@ -23,9 +25,7 @@ const checkFields = async ({ db, now }, input, known) => {
   known.village = await requireVillage(
     db,
     values.villageId,
-    pointsAt('cooperatives', 'cooperativeId', values.cooperativeId),
-    pointsAt('specialties', 'specialtyId', values.specialtyId),
-    pointsAt('specialties', 'extraSpecialtyId', values.extraSpecialtyId),
+    ...pointerRules('students', values),
     values.nationalId && {
       holds: sql`not exists (select 1 from students where nationalId = ${values.nationalId} and id <> ${stored?.id ?? ''})`,
       refusal: () => conflictOnField('nationalId', 'national_id_taken'),
@@ -35,17 +35,22 @@ const checkFields = async ({ db, now }, input, known) => {
 };
 
 /** The columns that follow from a student's checked fields and the row of their village. */
-export const studentColumns = (fields, village) =>
-  Object.assign(ancestryUnder(village), fields, {
-    birthYearOnly: Number(fields.birthYearOnly),
-    nameKey: searchKey(fields.fullName),
-  });
+export const studentColumns = (fields, village) => Object.assign(toColumns(students, fields), ancestryUnder(village));
 
 const columnsFor = async (db, fields, known) =>
   studentColumns(fields, known?.village ?? (await findRow(db, 'regions', { id: fields.villageId })));
 
+const savedStudent = (tx) =>
+  presentStudent({ presentCount: 0, absentCount: 0, excusedCount: 0, ...tx.changes.at(-1).after });
+
 export const createStudent = {
-  request: (student) => ({ method: 'post', url: '/students', data: student }),
+  method: 'post',
+  path: '/students',
+  status: 201,
+  access: 'edit',
+  queued: true,
+  creates: 'students',
+  schema: studentSchema,
   check: async (tx, input, known = {}) => ({ ...(await checkFields(tx, input, known)), id: input.id }),
   async apply(tx, { id, ...fields }, known) {
     if (!known?.isNewId && (await findSurvivor(tx.db, id))) return;
@@ -53,10 +58,16 @@ export const createStudent = {
       { id, ...(await columnsFor(tx.db, fields, known)), createdBy: tx.userId, updatedAt: tx.now },
     ]);
   },
+  answer: savedStudent,
 };
 
 export const updateStudent = {
-  request: ({ id, ...student }) => ({ method: 'put', url: `/students/${id}`, data: student }),
+  method: 'put',
+  path: '/students/:id',
+  status: 200,
+  access: 'edit',
+  queued: true,
+  schema: studentSchema,
   async check(tx, input, known = {}) {
     known.student = found(await findSurvivor(tx.db, input.id));
     const current = presentStudent(known.student);
@@ -71,20 +82,22 @@ export const updateStudent = {
     const stored = known?.student ?? (await findSurvivor(tx.db, id));
     if (stored) await tx.update('students', stored, await columnsFor(tx.db, fields, known));
   },
+  answer: savedStudent,
 };
 
 export const deleteStudent = {
-  request: ({ id, updatedAt }) => ({ method: 'delete', url: `/students/${id}`, params: { updatedAt } }),
+  method: 'delete',
+  path: '/students/:id',
+  status: 204,
+  access: 'edit',
+  queued: true,
   async check({ db }, { id, updatedAt }) {
     const current = presentStudent(found(await findRow(db, 'students', { id })));
     if (updatedAt) requireVersion(current, updatedAt);
     return { id, updatedAt };
   },
   async apply(tx, { id }) {
-    const enrollments = await tx.remove('enrollments', { studentId: id });
-    const marks = await tx.remove('attendance', { courseId: enrollments.map((row) => row.courseId), studentId: id });
-    for (const table of ['documents', 'certificates', 'merges']) await tx.remove(table, { studentId: id });
-    await tx.remove('students', { id });
+    const { attendance: marks } = await removeWithDependents(tx, 'students', id);
     await recountSessions(tx, [...new Set(marks.map((mark) => mark.courseId))]);
   },
 };

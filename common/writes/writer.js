@@ -1,5 +1,6 @@
 import { CompiledQuery } from 'kysely';
 import { matching } from '../queries/conditions.js';
+import { dependentsOf } from '../queries/pointers.js';
 import { findRows } from '../queries/rows.js';
 import { nextVersion } from '../rules/dates.js';
 import { keyOf } from '../schema/tables.js';
@@ -76,4 +77,12 @@ export const createWriter = (db, { stamp, now, userId, newId }) => {
     /** Sets counters and the like: devices get the rows again, but nobody edited them. */
     derive: set,
   };
+};
+
+/** Removes records with all that goes with them. Gives the rows removed, by table. */
+export const removeWithDependents = async (tx, table, ids) => {
+  const removed = {};
+  for (const dependent of [...(await dependentsOf(tx.db, table, ids)), { table, match: { id: ids } }])
+    removed[dependent.table] = await tx.remove(dependent.table, dependent.match);
+  return removed;
 };

@@ -20,3 +20,6 @@ export const OPERATIONS = Object.entries(validator.resolveRefs().paths).flatMap(
     };
   }),
 );
+
+/** A route or an operation, whatever its parameters are called. */
+export const signatureOf = ({ method, path }) => `${method} ${path.replace(/:\w+/g, ':')}`;

@@ -17,7 +17,9 @@ export const makeOneOfEverything = async ({ admin, make, sessions }) => {
     endDate: day(-1),
   });
   await make.session(course, day(-1), [student], ['present']);
-  await bodyOf(admin.put(`/courses/${course.id}/evaluations/${teacher.id}`, { score: 4 }));
+  await bodyOf(
+    admin.put(`/courses/${course.id}/evaluations/${teacher.id}`, { score: 4 }).set('Idempotency-Key', 'rated'),
+  );
   await bodyOf(admin.put('/settings', { publicUrl: 'https://sanara.example.org' }));
   await upload(`/students/${student.id}/documents/undertaking`, '%PDF-1.4\n%%EOF', 'signed.pdf');
   const [{ code }] = (await post(`/courses/${course.id}/certificates`)).items;
@@ -40,7 +42,14 @@ export const makeOneOfEverything = async ({ admin, make, sessions }) => {
     ),
     reports: await post('/reports/kept', { from: day(-9), to: day(0) }),
   };
-  const others = { studentId: student.id, otherId: twin.id, teacherId: teacher.id, kind: 'undertaking', code };
+  const others = {
+    studentId: student.id,
+    otherId: twin.id,
+    teacherId: teacher.id,
+    kind: 'undertaking',
+    code,
+    key: 'rated',
+  };
   const addressOf = (path) => path.replace(/:(\w+)/g, (_, name) => others[name] ?? records[path.split('/')[1]].id);
   return { records, addressOf };
 };

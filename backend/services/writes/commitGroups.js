@@ -8,7 +8,7 @@ import { openLedger } from './ledger.js';
 // When one of them fails, the group is rolled back and each is run again alone.
 
 const LONGEST_GROUP_MS = 100;
-const LARGEST_GROUP = 100;
+export const LARGEST_GROUP = 100;
 
 const queues = new WeakMap();
 

@@ -61,12 +61,14 @@ const entriesOf = (write) => {
   }));
 };
 
-const asRow = ({ write: { now, user, stamp }, entry, batchSize = 0, isErased }) => {
+const asRow = ({ write: { now, savedAt, user, stamp }, entry, batchSize = 0, isErased }) => {
   const { action, entity, rowKey, studentId, courseId } = entry;
   const { before, after, values = after } = isErased ? {} : entry;
   const columns = (after || before) && changedColumns(entry);
   return {
     at: now,
+    // A device's clock may run ahead, but nothing is made after it arrives.
+    savedAt: savedAt < now ? savedAt : null,
     userId: user?.id,
     userName: user?.name,
     action,

@@ -3,12 +3,13 @@ import { createWriter } from '../../../common/writes/writer.js';
 import { markReleasedFiles, removeReleasedFiles } from '../fileStore.js';
 import { inTurn } from './commitGroups.js';
 import { newId } from './newId.js';
+import { claimId } from './tombstones.js';
 
-const openWrite = ({ db, ledger, stamp }, user) => {
+const openWrite = ({ db, ledger, stamp }, { user, savedAt }) => {
   const events = [];
   const writer = createWriter(db, { stamp, now: new Date().toISOString(), userId: user?.id ?? null, newId });
   const note = (action, entity, details) => events.push({ action, entity, ...details });
-  return { ...writer, user, ledger, events, note };
+  return { ...writer, user, savedAt, ledger, events, note };
 };
 
 /** A refusal undoes the work, but is an answer like any other, to be stored under its key. */
@@ -25,12 +26,12 @@ const attempt = async (tx, status, work, undo) => {
 };
 
 const writeOnce = async (turn, request, work) => {
-  const { user, writeKey, epoch, status = 200 } = request;
+  const { writeKey, epoch, status = 200 } = request;
   if (epoch && epoch !== turn.epoch) throw new Refusal(409, 'other_epoch');
   const earlier = turn.ledger.answerTo(request);
   if (earlier) return earlier;
 
-  const outcome = { ...(await attempt(openWrite(turn, user), status, work, turn.undo)), stamp: turn.stamp };
+  const outcome = { ...(await attempt(openWrite(turn, request), status, work, turn.undo)), stamp: turn.stamp };
   if (writeKey) turn.ledger.addAnswer(request, outcome);
   return outcome;
 };
@@ -57,4 +58,13 @@ export const runWrite = async (site, user, work) => {
   const { body } = await answerWrite(site, { user }, work);
   if (body instanceof Refusal) throw body;
   return body;
+};
+
+/** Checks and applies one of `WRITES`, and gives its answer. */
+export const performWrite = async (tx, write, input) => {
+  const known = { isNewId: Boolean(write.creates) };
+  const given = write.creates ? { ...input, id: await claimId(tx, write.creates, input) } : input;
+  const values = await write.check(tx, given, known);
+  await write.apply(tx, values, known);
+  return write.answer?.(tx, values, known);
 };

@@ -1,5 +1,5 @@
 import { COPIED_TABLES } from '../../../common/schema/tables.js';
-import { QUEUED_WRITES } from '../../../common/writes/index.js';
+import { QUEUED_WRITES, requestFor } from '../../../common/writes/index.js';
 import { readFromServer } from './copy/reads.js';
 import { createSender } from './queue/sender.js';
 import { withNewIds } from './queue/writeKinds.js';
@@ -13,7 +13,7 @@ export const createDirectRegister = ({ client, newId, onChange, onUser }) => {
 
   const saveOne = async ({ kind, input }) => {
     try {
-      await send(QUEUED_WRITES[kind].request(input));
+      await send(requestFor(QUEUED_WRITES[kind], input));
     } catch (refusal) {
       const atFault = new Set(refusal.rows?.map((row) => row.studentId));
       const others = refusal.rows ? input.records.filter((row) => !atFault.has(row.studentId)) : [];

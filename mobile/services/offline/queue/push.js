@@ -1,4 +1,4 @@
-import { QUEUED_WRITES } from '../../../../common/writes/index.js';
+import { QUEUED_WRITES, requestFor } from '../../../../common/writes/index.js';
 import { readCopyState } from '../copy/copyState.js';
 import { eraseFromWrites } from './erasure.js';
 import { foldIntoHeld, holdWrite } from '../review/holding.js';
@@ -51,7 +51,7 @@ const setAside = async (tx, write, { status, code }) => {
 const deliver = async (device, write) => {
   const input = await withServerVersions(device, write);
   const { epoch } = await readCopyState(device);
-  const record = await callUnderKey(device, QUEUED_WRITES[write.kind].request(input), write, epoch).then(
+  const record = await callUnderKey(device, requestFor(QUEUED_WRITES[write.kind], input), write, epoch).then(
     (reply) => (tx) => accept(tx, write, stampOf(reply), reply.data),
     async (refusal) => {
       if (await keepsFailing(device, write, refusal)) return (tx) => setAside(tx, write, refusal);

@@ -1,4 +1,4 @@
-import { QUEUED_WRITES } from '../../../../common/writes/index.js';
+import { QUEUED_WRITES, requestFor } from '../../../../common/writes/index.js';
 
 const PAUSING_CODES = ['password_change_required', 'other_epoch', 'unreadable_request'];
 
@@ -10,7 +10,7 @@ export const callUnderKey = (device, request, { writeKey }, epoch) =>
   device.request({ ...request, headers: { 'Idempotency-Key': writeKey, 'Sanara-Epoch': epoch } });
 
 // The server finds an answer by its key alone, so asking needs nothing of a write that it may fail on.
-const EMPTY_WRITE = QUEUED_WRITES.createStudent.request();
+const EMPTY_WRITE = requestFor(QUEUED_WRITES.createStudent, {});
 
 /** Under an epoch that is not its own, the server repeats an answer that it has and applies nothing. */
 export const isOnServer = (device, write) =>

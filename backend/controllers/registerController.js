@@ -1,0 +1,21 @@
+import { readShared } from '../../common/queries/index.js';
+import { found } from '../../common/rules/refusal.js';
+import { reportError } from '../middleware/errors.js';
+import { answerBatch, inputOf } from '../services/writes/batch.js';
+import { performWrite } from '../services/writes/runWrite.js';
+import { findAnswer } from '../services/writes/storedAnswers.js';
+import { callerOf, writing } from './answers.js';
+
+export const read =
+  (route) =>
+  async ({ site, params, query }, res) =>
+    res.json(await readShared(site.reader, route, { params, query }, new Date().toISOString()));
+
+export const write = (described) =>
+  writing(described.status, (tx, req) => performWrite(tx, described, inputOf(described, req)));
+
+export const writeBatch = async (req, res) =>
+  res.json(await answerBatch(req.site, callerOf(req), req.body, (error) => reportError(req, error)));
+
+export const showAnswer = async ({ site, user, params: { key } }, res) =>
+  res.json({ key, ...found(await findAnswer(site.reader, { user, writeKey: key })) });

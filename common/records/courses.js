@@ -1,0 +1,76 @@
+import { calendarDate, choice, dateNotBefore, reference, references, text, wholeNumber } from '../rules/fields.js';
+import { searchKey } from '../rules/text.js';
+import { ANCESTRY, MARK_COUNTS } from './columns.js';
+import { OF_STUDENT } from './students.js';
+
+export const COURSE_KINDS = ['awareness', 'training', 'rehabilitation'];
+export const MAX_CAPACITY = 500;
+
+/** The field of a row that belongs to a course, and is deleted with it. */
+export const OF_COURSE = { pointsAt: 'courses', onDelete: 'cascade' };
+
+export const courses = {
+  key: ['id'],
+  nameField: 'title',
+  fields: {
+    title: { rule: text().required().max(200) },
+    kind: { rule: choice(COURSE_KINDS).required() },
+    specialtyId: { rule: reference().required(), pointsAt: 'specialties' },
+    subjectIds: { rule: references(100), pointsAt: 'subjects' },
+    villageId: { rule: reference().required(), pointsAt: 'regions' },
+    startDate: { rule: calendarDate().required() },
+    endDate: { rule: dateNotBefore('startDate').required() },
+    capacity: { rule: wholeNumber(1, MAX_CAPACITY, 'capacity_range').required() },
+    headCountFemale: {},
+    headCountMale: {},
+    archivedAt: {},
+    completionPercent: {},
+  },
+  automatic: ['id', ...ANCESTRY, 'sessionCount', 'updatedAt'],
+  searchKeys: { nameKey: ({ title }) => searchKey(title) },
+};
+
+export const courseStaff = {
+  key: ['courseId', 'teacherId'],
+  fields: { courseId: OF_COURSE, teacherId: { pointsAt: 'teachers' }, role: {} },
+};
+
+export const evaluations = {
+  key: ['courseId', 'teacherId'],
+  // Only someone on a course's staff is evaluated, and that row already counts as a use of the teacher.
+  fields: { courseId: OF_COURSE, teacherId: { pointsAt: 'teachers', onDelete: 'cascade' }, score: {}, comment: {} },
+  automatic: ['id', 'createdBy', 'updatedAt'],
+};
+
+export const certificates = {
+  key: ['code'],
+  fields: {
+    code: { personal: true },
+    // A revoked certificate must still answer "revoked" once its course is gone.
+    courseId: { pointsAt: 'courses', onDelete: 'keep' },
+    studentId: OF_STUDENT,
+    facts: { type: 'object', personal: true },
+    issuedAt: {},
+    revokedAt: {},
+  },
+};
+
+export const enrollments = {
+  key: ['courseId', 'studentId'],
+  fields: { courseId: OF_COURSE, studentId: OF_STUDENT, scoreBefore: {}, scoreAfter: {} },
+  automatic: ['id', 'enrolledAt', ...MARK_COUNTS, 'firstPresentOn', 'lastPresentOn'],
+  serverOnly: ['id'],
+};
+
+export const attendance = {
+  key: ['courseId', 'studentId', 'sessionDate'],
+  fields: {
+    courseId: OF_COURSE,
+    studentId: { ...OF_STUDENT, foundThrough: 'enrollments' },
+    sessionDate: {},
+    status: {},
+    marked: { type: 'boolean', partOf: 'status' },
+  },
+  automatic: ['id', 'updatedAt'],
+  serverOnly: ['id'],
+};

@@ -1,0 +1,42 @@
+import { attendance, certificates, courses, courseStaff, enrollments, evaluations } from './courses.js';
+import { REFERENCE_LISTS } from './reference.js';
+import { documents, merges, students } from './students.js';
+import { teachers } from './teachers.js';
+
+/**
+ * The register's tables, which devices copy, in the order that the change feed sends them. A description holds:
+ * - `key`: the columns that identify a row, and `nameField`: the field by which people know it
+ * - `fields`: what users say of it. History, merging and spreadsheets go through these.
+ * - `automatic`: columns that are set for it and shown, and `internal`: those that are not shown
+ * - `searchKeys`: columns folded from its fields
+ * - `serverOnly`: columns that are never sent, and are null on a device
+ * - `aliases`: the `table` whose `id` is that of a record merged away, and whose `field` names the one kept
+ *
+ * A field may hold:
+ * - `rule`: its yup rule, if the record's form has it. Otherwise `type` says when it is a boolean, array or object.
+ * - `personal`: it tells who someone is
+ * - `partOf`: another field, without which it means nothing
+ * - `pointsAt`: the table whose id, or list of ids, it holds. That record is then "in use", unless `onDelete` is
+ *   `cascade` (this row goes with it) or `keep`. With no index on the field, rows are `foundThrough` another table.
+ */
+export const RECORDS = {
+  settings: { key: ['id'], fields: { value: {} }, automatic: ['id'] },
+  ...REFERENCE_LISTS,
+  teachers,
+  courses,
+  courseStaff,
+  evaluations,
+  students,
+  merges,
+  documents,
+  certificates,
+  enrollments,
+  attendance,
+};
+
+/** Every field that points at a record, with its `table`, its name as `field`, and whether it `isList`. */
+export const POINTERS = Object.entries(RECORDS).flatMap(([table, { fields }]) =>
+  Object.entries(fields)
+    .filter(([, { pointsAt }]) => pointsAt)
+    .map(([field, facts]) => ({ ...facts, table, field, isList: (facts.type ?? facts.rule?.type) === 'array' })),
+);

@@ -1,0 +1,46 @@
+import { choice, reference, text } from '../rules/fields.js';
+import { searchKey, uniqueKey } from '../rules/text.js';
+import { ANCESTRY } from './columns.js';
+
+export const LEVELS = ['state', 'department', 'municipality', 'village'];
+
+export const allNames = (item) => [...new Set([item.name, item.nameAr, item.nameFr, item.nameEn].filter(Boolean))];
+
+const name = text().max(150);
+
+/** An administrator's list. Names are unique among the items that share their `parentField`. */
+const listOf = ({ fields, ...facts }) => ({
+  key: ['id'],
+  nameField: 'name',
+  fields: {
+    name: { rule: name.required() },
+    nameAr: { rule: name },
+    nameFr: { rule: name },
+    nameEn: { rule: name },
+    ...fields,
+  },
+  automatic: ['id', 'updatedAt'],
+  searchKeys: {
+    uniqueKey: (item) => uniqueKey(item.name),
+    nameKey: (item) => allNames(item).map(searchKey).join(' '),
+  },
+  ...facts,
+});
+
+export const REFERENCE_LISTS = {
+  regions: listOf({
+    parentField: 'parentId',
+    fields: { level: { rule: choice(LEVELS).required() }, parentId: { rule: reference(), pointsAt: 'regions' } },
+    internal: ANCESTRY,
+  }),
+  cooperatives: listOf({
+    parentField: 'villageId',
+    fields: { villageId: { rule: reference().required(), pointsAt: 'regions' } },
+    internal: ANCESTRY,
+  }),
+  specialties: listOf({}),
+  subjects: listOf({
+    parentField: 'specialtyId',
+    fields: { specialtyId: { rule: reference().required(), pointsAt: 'specialties' } },
+  }),
+};

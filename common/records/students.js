@@ -1,0 +1,51 @@
+import { ageOn, isCalendarDate } from '../rules/dates.js';
+import { calendarDate, choice, flag, GENDERS, personName, phone, reference, text } from '../rules/fields.js';
+import { cleanNationalId, searchKey } from '../rules/text.js';
+import { ANCESTRY, MARK_COUNTS } from './columns.js';
+
+const [YOUNGEST, OLDEST] = [10, 100];
+
+const hasAllowedAge = (birthDate, { options: { context } }) => {
+  if (birthDate === context.storedBirthDate || !isCalendarDate(birthDate)) return true;
+  const age = ageOn(context.today, birthDate);
+  return age >= YOUNGEST && age <= OLDEST;
+};
+
+const isAnotherSpecialty = (id, { parent }) => !id || id !== parent.specialtyId;
+
+/** The field of a row that belongs to a student, and goes with them in a deletion or a merge. */
+export const OF_STUDENT = { pointsAt: 'students', onDelete: 'cascade' };
+
+export const students = {
+  key: ['id'],
+  nameField: 'fullName',
+  aliases: { table: 'merges', field: 'studentId' },
+  fields: {
+    fullName: { rule: personName(), personal: true },
+    gender: { rule: choice(GENDERS).required() },
+    birthDate: { rule: calendarDate().required().test('age', 'age_range', hasAllowedAge), personal: true },
+    birthYearOnly: { rule: flag(false), partOf: 'birthDate' },
+    nationalId: { rule: text(cleanNationalId).max(40), personal: true },
+    phone: { rule: phone(), personal: true },
+    villageId: { rule: reference().required(), pointsAt: 'regions' },
+    cooperativeId: { rule: reference(), pointsAt: 'cooperatives' },
+    specialtyId: { rule: reference().required(), pointsAt: 'specialties' },
+    extraSpecialtyId: {
+      rule: reference().test('differs', 'same_specialty', isAnotherSpecialty),
+      pointsAt: 'specialties',
+    },
+  },
+  automatic: ['id', ...ANCESTRY, ...MARK_COUNTS, 'createdBy', 'updatedAt'],
+  searchKeys: { nameKey: ({ fullName }) => searchKey(fullName) },
+  internal: ['firstPresentEver'],
+};
+
+export const merges = { key: ['id'], fields: { studentId: OF_STUDENT }, automatic: ['id'] };
+
+export const documents = {
+  key: ['studentId', 'kind'],
+  fields: { studentId: OF_STUDENT, kind: {}, mimeType: {}, sizeBytes: {}, uploadedAt: {} },
+  automatic: ['id'],
+  internal: ['fileKey'],
+  serverOnly: ['fileKey'],
+};

@@ -1,0 +1,15 @@
+import { getSettings } from '../queries/settings.js';
+import { addColumns } from './defineTable.js';
+
+/**
+ * Each change to the copied tables since `register.js`, as `(db, engine)`. The server and every device run the same
+ * step on their own rows, so a device keeps its copy. The numbers run on from those of backend/migrations.
+ * MySQL cannot roll a step back, so each must be safe to run again, as `defineTable` and `addColumns` are.
+ */
+export const COPY_MIGRATIONS = {
+  async '013-archivedCompletion'(db, engine) {
+    await addColumns(db, engine, 'courses', { completionPercent: 'integer' });
+    const { completionPercent } = await getSettings(db);
+    await db.updateTable('courses').set({ completionPercent }).where('archivedAt', 'is not', null).execute();
+  },
+};
