@@ -3,7 +3,7 @@ import { countRows, findRow, findRows } from '../queries/rows.js';
 import { survivorsOf } from '../queries/students.js';
 import { enrollmentSchema } from '../rules/courses.js';
 import { validate } from '../rules/fields.js';
-import { Refusal } from '../rules/refusal.js';
+import { found, Refusal } from '../rules/refusal.js';
 import { requireExisting, requireNoValidCertificate, requireOpenCourse } from './checks.js';
 import { recountMarks } from './counters.js';
 

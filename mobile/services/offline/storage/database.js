@@ -1,4 +1,5 @@
 import { Kysely, sql } from 'kysely';
+import { COPY_MIGRATIONS } from '../../../../common/schema/migrations.js';
 import { expoDialect } from './expoDialect.js';
 import { MIGRATIONS } from './migrations.js';
 
@@ -12,12 +13,26 @@ const PRAGMAS = [
   'cache_size = -64000',
 ];
 
+const tooNew = () => new Error('The local database was written by a newer version of Sanara.');
+
+const migrateCopy = async (db) => {
+  await sql`create table if not exists copyMigrations (name text primary key)`.execute(db);
+  const applied = (await db.selectFrom('copyMigrations').select('name').execute()).map(({ name }) => name);
+  if (applied.some((name) => !COPY_MIGRATIONS[name])) throw tooNew();
+  for (const name of Object.keys(COPY_MIGRATIONS).filter((step) => !applied.includes(step))) {
+    await db.transaction().execute(async (trx) => {
+      await COPY_MIGRATIONS[name](trx, 'sqlite');
+      await trx.insertInto('copyMigrations').values({ name }).execute();
+    });
+  }
+};
+
 /** Brings an open expo-sqlite database to the current layout, and gives Kysely on it. */
 export const prepareDatabase = async (sqlite, migrations = MIGRATIONS) => {
   await sqlite.execAsync(PRAGMAS.map((pragma) => `pragma ${pragma};`).join(''));
   const db = new Kysely({ dialect: expoDialect(sqlite) });
   const [{ user_version: applied }] = (await sql`pragma user_version`.execute(db)).rows;
-  if (applied > migrations.length) throw new Error('The local database was written by a newer version of Sanara.');
+  if (applied > migrations.length) throw tooNew();
 
   for (let step = applied; step < migrations.length; step++) {
     await db.transaction().execute(async (trx) => {
@@ -25,5 +40,6 @@ export const prepareDatabase = async (sqlite, migrations = MIGRATIONS) => {
       await sql`pragma user_version = ${sql.lit(step + 1)}`.execute(trx);
     });
   }
+  await migrateCopy(db);
   return db;
 };

@@ -52,6 +52,6 @@ const createFirstTables = async (db) => {
 
 /**
  * Only ever add to this list, since devices hold unsent work in every released layout.
- * A step that adds a copied table or column must also call `clearCopy`, so that its values are downloaded.
+ * A change to a copied table goes in common/schema/migrations.js.
  */
 export const MIGRATIONS = [createFirstTables];
