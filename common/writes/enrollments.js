@@ -47,6 +47,12 @@ export const enrollStudents = {
   }),
 };
 
+/** Takes students off a course, with their marks. */
+export const removeEnrollments = async (tx, courseId, studentIds) => {
+  for (const table of ['attendance', 'enrollments']) await tx.remove(table, { courseId, studentId: studentIds });
+  await recountMarks(tx, courseId, studentIds);
+};
+
 export const unenrollStudent = {
   method: 'delete',
   path: '/courses/:courseId/enrollments/:studentId',
@@ -61,8 +67,7 @@ export const unenrollStudent = {
   },
 
   async apply(tx, { courseId, studentId }) {
-    if (!(await findRow(tx.db, 'courses', { id: courseId, archivedAt: null }))) return;
-    for (const table of ['attendance', 'enrollments']) await tx.remove(table, { courseId, studentId });
-    await recountMarks(tx, courseId, [studentId]);
+    if (await findRow(tx.db, 'courses', { id: courseId, archivedAt: null }))
+      await removeEnrollments(tx, courseId, [studentId]);
   },
 };

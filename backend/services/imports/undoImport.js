@@ -1,7 +1,7 @@
 import { byKey, findRow, findRows } from '../../../common/queries/rows.js';
 import { can } from '../../../common/rules/permissions.js';
 import { found, Refusal } from '../../../common/rules/refusal.js';
-import { removeEnrollments } from '../enrollmentService.js';
+import { removeEnrollments } from '../../../common/writes/enrollments.js';
 import { inBatches, rowsAmong } from '../batches.js';
 
 const USES = {
@@ -16,7 +16,7 @@ const undoEnrollments = async (tx, { courseId, stamp }) => {
   const certified = byKey(await findRows(tx.db, 'certificates', { courseId }), 'studentId');
   const untouched = await findRows(tx.db, 'enrollments', { courseId, stamp });
   const studentIds = untouched.map(({ studentId }) => studentId).filter((id) => !certified.has(id));
-  if (studentIds.length > 0) await removeEnrollments(tx, { courseId, studentId: studentIds });
+  if (studentIds.length > 0) await removeEnrollments(tx, courseId, studentIds);
 };
 
 /** A place stays while any place under it does, whether the import made that one or not. */

@@ -3,7 +3,8 @@ import { LIST_OF_FIELD } from '../../../../common/rules/imports.js';
 import { Refusal } from '../../../../common/rules/refusal.js';
 import { requireOpenCourse } from '../../../../common/writes/checks.js';
 import { studentColumns } from '../../../../common/writes/students.js';
-import { enroll } from '../../enrollmentService.js';
+import { enrollStudents } from '../../../../common/writes/enrollments.js';
+import { performWrite } from '../../writes/runWrite.js';
 import { inBatches, rowsAmong } from '../../batches.js';
 import { findKnownStudents } from './knownStudents.js';
 
@@ -77,6 +78,7 @@ export const saveStudents = async (tx, { newcomers, villages, seats }) => {
     await tx.insert('students', rows);
     return rows.map(({ id }) => id);
   });
-  if (seats?.needed > 0) await enroll(tx, seats.courseId, { studentIds: [...ids, ...seats.knownIds] });
+  if (seats?.needed > 0)
+    await performWrite(tx, enrollStudents, { courseId: seats.courseId, studentIds: [...ids, ...seats.knownIds] });
   return ids;
 };
