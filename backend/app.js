@@ -25,6 +25,17 @@ const markAsOurs = (req, res, next) => {
   next();
 };
 
+// Android drops Content-Encoding from a body that the app has compressed.
+const restoreEncoding = ({ headers }, _res, next) => {
+  if (headers['sanara-encoding']) headers['content-encoding'] = headers['sanara-encoding'];
+  next();
+};
+
+const defaultBody = (req, _res, next) => {
+  req.body ??= {};
+  next();
+};
+
 export const createApp = (site) => {
   const app = express();
   app.request.site = site;
@@ -37,6 +48,7 @@ export const createApp = (site) => {
     cors({ exposedHeaders: '*', maxAge: 86_400 }),
     markAsOurs,
     compression(),
+    restoreEncoding,
     apiRouter(),
     refuseUnknownRoute,
   );

@@ -30,3 +30,17 @@ export const askToKeepStorage = async () => ({ isPersistent: await navigator.sto
 
 /** Resolves once the app's own files are stored, so that it reopens with no network. */
 export const whenInstalled = () => navigator.serviceWorker.ready;
+
+const SPARE_CACHE = 'sanara.spare';
+const NOISE_BYTES = 65_536;
+
+/** Files that only take up room. They hold noise, since a browser may compress what it stores. */
+export const spareFiles = {
+  async hold({ name, bytes }) {
+    const cache = await caches.open(SPARE_CACHE);
+    if ((await cache.keys(`/${name}`)).length > 0) return;
+    const noise = crypto.getRandomValues(new Uint8Array(NOISE_BYTES));
+    await cache.put(`/${name}`, new Response(new Blob(Array(bytes / NOISE_BYTES).fill(noise))));
+  },
+  release: async ({ name }) => (await caches.open(SPARE_CACHE)).delete(`/${name}`),
+};

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { Refusal } from '../../common/rules/refusal.js';
 import { api } from '../services/api/client';
-import { claimStorage, askToKeepStorage, whenInstalled } from '../services/deviceStorage';
+import { claimStorage, askToKeepStorage, spareFiles, whenInstalled } from '../services/deviceStorage';
 import { clearDeviceFiles } from '../services/files/deviceFiles';
 import { newId } from '../services/ids';
 import { openLocalDatabase } from '../services/localDatabase';
@@ -10,18 +10,21 @@ import { createDirectRegister } from '../services/offline/direct.js';
 import { openEngine, ownerOf } from '../services/offline/engine.js';
 import { clearDevice } from '../services/offline/queue/erasure.js';
 import { createScheduler } from '../services/offline/link/scheduler.js';
+import { createRoom } from '../services/offline/storage/room.js';
 import { queryClient, readAgainAfter, readAgainFromServer } from './queryClient';
 import { askIfRevoked, setUser, useSession } from './sessionStore';
-import { link, NO_REGISTER, updateSync } from './syncStore';
+import { link, NO_REGISTER, updateSync, useSync } from './syncStore';
 
 let active = null;
 let device = null;
 
-/** Gives `{ storage, db }`, as `useSync` describes `storage`. */
+/** Gives `{ storage, db, room }`, as `useSync` describes `storage`. */
 const openDevice = async (claim) => {
   try {
     const storage = await claim;
-    return { storage, db: storage === 'local' && (await openLocalDatabase()) };
+    if (storage !== 'local') return { storage };
+    const db = await openLocalDatabase();
+    return { storage, db, room: createRoom(db, spareFiles, updateSync) };
   } catch (error) {
     console.error(error);
     return { storage: 'unavailable' };
@@ -37,7 +40,7 @@ const takeOverStorage = () => {
 const thisDevice = () => (device ??= openDevice(claimStorage(takeOverStorage)));
 
 const openRegister = async (session, signal) => {
-  const { storage, db } = session.sharedComputer ? { storage: 'sharedComputer' } : await thisDevice();
+  const { storage, db, room } = session.sharedComputer ? { storage: 'sharedComputer' } : await thisDevice();
   const onUser = async ({ name, role }) => {
     const { user } = useSession.getState();
     if (!signal.aborted && (user.name !== name || user.role !== role)) await setUser({ ...user, name, role });
@@ -49,7 +52,7 @@ const openRegister = async (session, signal) => {
   askToKeepStorage().then(updateSync);
   whenInstalled().then(() => updateSync({ isInstalled: true }));
   const user = { owner: ownerOf(session), userId: session.user.id };
-  return openEngine({ ...parts, ...user, db, link, signal, onStatus: updateSync, requestSync: syncNow });
+  return openEngine({ ...parts, ...user, db, room, link, signal, onStatus: updateSync, requestSync: syncNow });
 };
 
 const clearRegister = async (clearedBy) => {
@@ -57,6 +60,9 @@ const clearRegister = async (clearedBy) => {
   if (db) await clearDevice(db, { isLost: clearedBy === 'device_revoked' });
   clearDeviceFiles();
 };
+
+/** Holds room back for sending, and tells `useSync` whether the device `isFull`. */
+export const checkRoom = async () => (await device)?.room?.check();
 
 const usableToken = ({ token, user }) => (user?.mustChangePassword ? null : token);
 
@@ -70,7 +76,12 @@ const reopen = () => {
 
   const controller = new AbortController();
   const register = openRegister(session, controller.signal);
-  const sync = createScheduler(async () => (await register).sync(), {
+  const syncAndCheck = async () => {
+    // After the sync, so that the first screen doesn't wait for it.
+    await (await register).sync().finally(() => useSync.getState().isFull === false || checkRoom());
+  };
+  const sync = createScheduler(syncAndCheck, {
+    link,
     signal: controller.signal,
     onChange: updateSync,
   });

@@ -13,6 +13,7 @@ export const useSync = create(() => ({
   ...NO_REGISTER,
   isOnline: true,
   clockOffset: 0,
+  isFull: null,
   isPersistent: false,
   isInstalled: false,
 }));

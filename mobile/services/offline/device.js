@@ -16,7 +16,7 @@ const listUnsent = async (tx, { isComplete }) => {
 };
 
 /** One user's hold on the local database and the server, which the steps of a sync work through. */
-export const createDevice = ({ db, client, link, newId, owner, userId, signal, onChange, onStatus }) => {
+export const createDevice = ({ db, client, link, room, newId, owner, userId, signal, onChange, onStatus }) => {
   const touched = new Set();
   const touch = (tables) => tables.forEach((table) => touched.add(table));
 
@@ -24,6 +24,12 @@ export const createDevice = ({ db, client, link, newId, owner, userId, signal, o
   const requireRunning = () => {
     if (signal.aborted) throw new Refusal(401, 'signed_out');
   };
+
+  const transact = (work) =>
+    db.transaction().execute((trx) => {
+      requireRunning();
+      return work({ db: trx, owner, userId, newId, touch, now: link.now(), clockOffset: link.offset });
+    });
 
   const device = {
     db,
@@ -41,11 +47,9 @@ export const createDevice = ({ db, client, link, newId, owner, userId, signal, o
       return client.request(config);
     },
 
-    transact: (work) =>
-      db.transaction().execute((trx) => {
-        requireRunning();
-        return work({ db: trx, owner, userId, newId, touch, now: link.now(), clockOffset: link.offset });
-      }),
+    transact: (work) => room.watch(() => transact(work)),
+    /** For the steps of sending, which may use the room that is held back. `work` may run twice. */
+    transactWithRoom: (work) => room.lend(() => transact(work)),
 
     async reportStatus() {
       device.copy = await readCopyState(device);

@@ -5,23 +5,20 @@ import { createDevice } from './device.js';
 import { dropDraft, dropSavedDrafts, keepDraft, loadDraft } from './storage/drafts.js';
 import { enqueue } from './queue/enqueue.js';
 import { settleOutcome } from './queue/outcome.js';
-import { pullChanges } from './copy/pull.js';
-import { pushQueue } from './queue/push.js';
+import { createSyncLoop } from './link/syncLoop.js';
+import { sendNextWrite } from './queue/push.js';
 import { deleteWrites } from './queue/queue.js';
 import { isInCopy, readFromCopy, readFromServer } from './copy/reads.js';
 import { ensureLaid } from './queue/replay.js';
 import { replaceHeld, retryHeld } from './review/review.js';
 import { createSender } from './queue/sender.js';
-import { ignore, oneAtATime, waitAtMost } from './tasks.js';
+import { ignore, waitAtMost } from './tasks.js';
 import { isVerdict } from './queue/verdicts.js';
 import { partsOf, withNewIds } from './queue/writeKinds.js';
 
 const SERVER_ROWS = 'rows that only the server has';
 // How long a form waits for the server.
 const FORM_PATIENCE = 8000;
-const WRITES_PER_REPORT = 10;
-// A released write can release another in turn. What is left after these rounds goes with the next sync.
-const MOST_ROUNDS = 4;
 
 export const ownerOf = ({ serverId, user }) => `${serverId} ${user.email}`;
 
@@ -42,30 +39,15 @@ export const openEngine = async ({ onUser, requestSync, ...parts }) => {
   await dropSavedDrafts(device).catch(ignore);
   await device.reportStatus();
 
-  const push = oneAtATime(() => {
-    let count = 0;
-    const onProgress = async () => {
+  const { push, pull, sync, tryToPush } = createSyncLoop(device, {
+    onUser,
+    async sendBatch() {
+      const hasSent = await sendNextWrite(device);
       // Screens are reading from the server, whose rows have just changed.
-      if (!device.copy.isComplete) device.touch([SERVER_ROWS]);
-      if (++count % WRITES_PER_REPORT === 0) await device.reportStatus();
-    };
-    return pushQueue(device, onProgress).finally(device.report);
+      if (hasSent && !device.copy.isComplete) device.touch([SERVER_ROWS]);
+      return hasSent;
+    },
   });
-
-  const pull = oneAtATime(async () => {
-    const { user, hasWork } = await pullChanges(device, device.reportStatus).finally(device.report);
-    await onUser(user);
-    return hasWork;
-  });
-
-  /** Gives the failure of a server that did answer, since other requests may still work. */
-  const tryToPush = () => push().catch((error) => (error.status === 0 ? Promise.reject(error) : error));
-
-  const sync = async (round = 1) => {
-    const failure = await tryToPush();
-    if ((await pull()) && round < MOST_ROUNDS) return sync(round + 1);
-    if (failure) throw failure;
-  };
 
   const isCurrent = () => link.isUp && device.copy.isComplete;
 
@@ -95,7 +77,7 @@ export const openEngine = async ({ onUser, requestSync, ...parts }) => {
   };
 
   return {
-    sync: () => sync(),
+    sync,
 
     async read(route, params) {
       const fromServer = () => readFromServer(device.request, route, params);

@@ -61,7 +61,7 @@ test('the server goes down and returns while the network stays up: the queue res
   const controller = new AbortController();
   await new Promise((resolve) => {
     const onChange = ({ problem }) => problem === null && resolve();
-    createScheduler(phone.sync, { signal: controller.signal, onChange, firstRetry: 1 })();
+    createScheduler(phone.sync, { signal: controller.signal, onChange, link: phone.link, firstRetry: 1 })();
   });
   controller.abort();
 

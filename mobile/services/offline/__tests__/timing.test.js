@@ -33,7 +33,7 @@ test('a failing sync is tried again ever more slowly, but at least once a minute
     tries.push(Date.now());
     throw new Error('Down');
   };
-  createScheduler(sync, { signal: controller.signal, onChange: () => {} })();
+  createScheduler(sync, { link: { progress: 0 }, signal: controller.signal, onChange: () => {} })();
   await jest.advanceTimersByTimeAsync(600_000);
   controller.abort();
 

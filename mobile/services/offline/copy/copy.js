@@ -81,7 +81,8 @@ export const missingStudents = async (db, ids) => {
 
 /** Empties the register, whoever downloaded it. Queues and drafts stay. */
 export const clearCopy = async (db) => {
-  for (const table of [...Object.keys(COPIED_TABLES), 'coveredRows']) await db.deleteFrom(table).execute();
+  for (const table of [...Object.keys(COPIED_TABLES), 'coveredRows', 'waitingPages'])
+    await db.deleteFrom(table).execute();
   const owners = await db.selectFrom('copyStates').select('owner').execute();
   for (const { owner } of owners) await changeCopyState({ db, owner }, NO_COPY);
 };

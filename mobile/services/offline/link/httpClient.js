@@ -1,7 +1,19 @@
 import axios from 'axios';
+import { gzipSync, strToU8 } from 'fflate';
 import { Refusal } from '../../../../common/rules/refusal.js';
 
 const PATIENCE = 30_000;
+// Bytes count as sent once the system has taken them, and its buffers then drain unseen.
+const MOST_BUFFERED = 256_000;
+const SLOWEST_BYTES_PER_MS = 2;
+
+/** With `gzip: true`, a JSON body leaves compressed. */
+const compress = (config) => {
+  if (!config.gzip) return config;
+  // Android drops Content-Encoding from a body of bytes, so the server also takes it from a header of our own.
+  config.headers.set({ 'Content-Type': 'application/json', 'Content-Encoding': 'gzip', 'Sanara-Encoding': 'gzip' });
+  return Object.assign(config, { data: gzipSync(strToU8(JSON.stringify(config.data))).slice().buffer });
+};
 
 /** Makes `timeout` count from the last byte moved, so that a slow link can finish a large transfer. */
 const watchProgress = (config) => {
@@ -14,8 +26,9 @@ const watchProgress = (config) => {
     controller.abort();
   };
   const restart = (listener) => (progress) => {
+    const draining = progress?.upload ? Math.min(progress.loaded, MOST_BUFFERED) / SLOWEST_BYTES_PER_MS : 0;
     clearTimeout(timer);
-    if (timeout && state === 'waiting') timer = setTimeout(giveUp, timeout);
+    if (timeout && state === 'waiting') timer = setTimeout(giveUp, Math.max(timeout, draining));
     listener?.(progress);
   };
   const endWatch = () => {
@@ -34,6 +47,7 @@ const watchProgress = (config) => {
     onUploadProgress: restart(onUploadProgress),
     onDownloadProgress: restart(onDownloadProgress),
     endWatch,
+    startedAt: performance.now(),
   });
 };
 
@@ -54,7 +68,8 @@ const bodyOf = async ({ data }) => (data?.code ? data : new Response(data).json(
 
 /**
  * An axios instance that rejects only with a `Refusal`, whose status is 0 when Sanara did not answer.
- * `onReply(response)` hears of every answer from Sanara, and `onFailure(refusal, config)` of every rejection.
+ * `onReply(response)` hears of every answer from Sanara, with the ms `elapsed`,
+ * and `onFailure(refusal, config)` of every rejection.
  */
 export const createHttpClient = ({ onReply, onFailure, ...defaults }) => {
   const client = axios.create({ timeout: PATIENCE, validateStatus: null, ...defaults });
@@ -64,12 +79,12 @@ export const createHttpClient = ({ onReply, onFailure, ...defaults }) => {
     throw refusal;
   };
 
-  client.interceptors.request.use(watchProgress);
+  client.interceptors.request.use((config) => watchProgress(compress(config)));
   client.interceptors.response.use(
     async (response) => {
       response.config.endWatch();
       if (!isOurs(response)) fail(strangersRefusal(response), response.config);
-      onReply(response);
+      onReply({ ...response, elapsed: performance.now() - response.config.startedAt });
       if (response.status < 400) return response;
       const { code, message, fields, ...details } = await bodyOf(response);
       fail(new Refusal(response.status, code, { ...details, stamp: stampOf(response) }), response.config);

@@ -60,23 +60,21 @@ const deliver = async (device, write) => {
       return (tx) => (isDone ? accept(tx, write, refusal.stamp) : refuse(tx, write, refusal));
     },
   );
-  await device.transact(record);
+  await device.transactWithRoom(record);
 };
 
-/** Sends the pending writes in order. Rejects at the first that gets no verdict. */
-export const pushQueue = async (device, onProgress) => {
-  for (;;) {
-    await findLostWrites(device);
-    const next = await firstWrite(device, { state: 'pending' });
-    if (!next) return;
-    if (next.clock && !device.link.isClockFresh()) await device.request({ url: '/health' });
-    const write = await device.transact(async (tx) => {
-      const prepared = await prepare(tx, next.id);
-      // A form that is waiting may yet take its write back.
-      if (prepared && !device.awaited.has(prepared.position)) await retireHeld(tx, [prepared]);
-      return prepared;
-    });
-    if (write) await deliver(device, write);
-    await onProgress();
-  }
+/** Sends the first pending write, and resolves to false if there is none. Rejects if it gets no verdict. */
+export const sendNextWrite = async (device) => {
+  await findLostWrites(device);
+  const next = await firstWrite(device, { state: 'pending' });
+  if (!next) return false;
+  if (next.clock && !device.link.isClockFresh()) await device.request({ url: '/health' });
+  const write = await device.transactWithRoom(async (tx) => {
+    const prepared = await prepare(tx, next.id);
+    // A form that is waiting may yet take its write back.
+    if (prepared && !device.awaited.has(prepared.position)) await retireHeld(tx, [prepared]);
+    return prepared;
+  });
+  if (write) await deliver(device, write);
+  return true;
 };

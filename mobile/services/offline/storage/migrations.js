@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { COUNT, defineTable, ID, INSTANT, LINE, required, TEXT, WORD } from '../../../../common/schema/defineTable.js';
 import { createRegisterTables } from '../../../../common/schema/register.js';
 
@@ -50,8 +51,16 @@ const createFirstTables = async (db) => {
   await define('drafts', { columns: { owner, name: required(LINE), value: required(TEXT) }, key: ['owner', 'name'] });
 };
 
+const createLinkTables = async (db) => {
+  await defineTable(db, 'sqlite', 'waitingPages', { columns: { id: 'integer', batches: required(TEXT) } });
+  await defineTable(db, 'sqlite', 'spareRoom', { columns: { id: 'integer', filler: 'blob' } });
+  // These now count the pull under way, and no longer the first download alone.
+  await sql`update copyStates set state = json_remove(state, '$.rowsDone', '$.rowsTotal')
+    where state ->> 'isComplete'`.execute(db);
+};
+
 /**
  * Only ever add to this list, since devices hold unsent work in every released layout.
  * A change to a copied table goes in common/schema/migrations.js.
  */
-export const MIGRATIONS = [createFirstTables];
+export const MIGRATIONS = [createFirstTables, createLinkTables];

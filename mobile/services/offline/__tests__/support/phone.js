@@ -5,10 +5,13 @@ import { openEngine, ownerOf } from '../../engine.js';
 import { clearDevice } from '../../queue/erasure.js';
 import { createHttpClient } from '../../link/httpClient.js';
 import { createLink } from '../../link/link.js';
+import { createRoom } from '../../storage/room.js';
 import { NETWORKS, WRITE_FAULTS } from './network.js';
 import { asExpoDatabase } from './nodeSqlite.js';
 
 const ADAPTERS = { ...NETWORKS, ...WRITE_FAULTS };
+// A database in memory has no journal on disk.
+const NO_SPARE_FILES = { hold: async () => {}, release: async () => {} };
 
 /**
  * The app's engine on an in-memory database. A test sets `network` (a name in ADAPTERS, or a function from a request
@@ -39,11 +42,11 @@ export const createPhone = (url, database = new Database(':memory:')) => {
         if (signal.aborted) throw new Error('The app was killed.');
       };
       const adapter = async (config) => {
-        if (config.url === '/changes') config.params.limit = phone.pageSize;
+        if (config.url === '/changes') config.params.limit = phone.pageSize ?? config.params.limit;
         phone.requests.push(config);
         return ADAPTERS[typeof phone.network === 'function' ? await phone.network(config) : phone.network](config);
       };
-      const link = createLink({ deviceTime: () => Date.now() + phone.clockError });
+      const link = createLink({ deviceTime: () => Date.now() + phone.clockError, quickMs: Infinity });
       const client = createHttpClient({
         baseURL: `${url}/api`,
         headers: { Authorization: `Bearer ${session.token}` },
@@ -55,10 +58,12 @@ export const createPhone = (url, database = new Database(':memory:')) => {
 
       Object.assign(phone, { session, link, client, signal, statementsToLive: Infinity });
       const db = await prepareDatabase(asExpoDatabase(database, onStatement));
+      phone.room = createRoom(db, NO_SPARE_FILES, (status) => Object.assign(phone, status));
       const engine = await openEngine({
         db,
         client,
         link,
+        room: phone.room,
         signal,
         newId: randomUUID,
         owner: ownerOf(session),
