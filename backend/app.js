@@ -31,11 +31,6 @@ const restoreEncoding = ({ headers }, _res, next) => {
   next();
 };
 
-const defaultBody = (req, _res, next) => {
-  req.body ??= {};
-  next();
-};
-
 export const createApp = (site) => {
   const app = express();
   app.request.site = site;
