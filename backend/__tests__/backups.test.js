@@ -9,7 +9,7 @@ import { attachDocument, pdfOfSize } from '../../dev/sampleFiles.js';
 import { checkArchive, withArchive } from '../services/backups/readArchive.js';
 import { makeScratchFolder } from '../services/backups/scratch.js';
 import { archiveChunks } from '../services/backups/writeArchive.js';
-import { documentPath } from '../services/fileStore.js';
+import { documentPath } from '../services/storage/fileStore.js';
 import { eventually } from './support/eventually.js';
 import { bytesOf, zipEntries } from './support/files.js';
 import {

@@ -1,5 +1,5 @@
 import { attachDocument, greyPng } from '../../dev/sampleFiles.js';
-import { documentTypeOf } from '../services/documentType.js';
+import { documentTypeOf } from '../services/documents/documentType.js';
 import { backendPerTest } from './support/backend.js';
 import { bytesOf } from './support/files.js';
 

@@ -3,7 +3,7 @@ import { readdir, rm } from 'node:fs/promises';
 import http from 'node:http';
 import { MAX_DOCUMENT_BYTES } from '../../common/rules/documents.js';
 import { attachDocument, greyPng, jpegOfSize, pdfOfSize } from '../../dev/sampleFiles.js';
-import { documentsDir } from '../services/fileStore.js';
+import { documentsDir } from '../services/storage/fileStore.js';
 import { backendPerTest } from './support/backend.js';
 import { bytesOf } from './support/files.js';
 

@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { bodyOf } from '../../dev/apiClient.js';
 import { day } from '../../dev/records.js';
 import { attachDocument } from '../../dev/sampleFiles.js';
-import { documentsDir } from '../services/fileStore.js';
+import { documentsDir } from '../services/storage/fileStore.js';
 import { backendPerTest } from './support/backend.js';
 import { bytesOf } from './support/files.js';
 import { tableText } from './support/tableText.js';

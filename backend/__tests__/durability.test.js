@@ -10,7 +10,7 @@ import { recordMaker } from '../../dev/records.js';
 import { addTestUser } from '../../dev/standIn.js';
 import { attachDocument, pdfOfSize } from '../../dev/sampleFiles.js';
 import { openSite } from '../config/site.js';
-import { documentPath } from '../services/fileStore.js';
+import { documentPath } from '../services/storage/fileStore.js';
 import {
   atTheEnd,
   backUp,

@@ -9,7 +9,7 @@ import { closeDatabase, openDatabase } from '../config/database.js';
 import { OperatorError } from '../config/faults.js';
 import { migrate } from '../config/migrate.js';
 import { checkArchive, withArchive } from '../services/backups/readArchive.js';
-import { readServerState } from '../services/serverState.js';
+import { readServerState } from '../services/sync/serverState.js';
 import { eventually } from './support/eventually.js';
 import { bytesOf, zipEntries } from './support/files.js';
 import {

@@ -6,7 +6,7 @@ import { attachDocument } from '../../dev/sampleFiles.js';
 import { openSite } from '../config/site.js';
 import { readBackupStatus, startDueSnapshot, takeNightlySnapshot } from '../services/backups/nightly.js';
 import { takeSnapshotLock } from '../services/backups/snapshotLock.js';
-import { documentsDir } from '../services/fileStore.js';
+import { documentsDir } from '../services/storage/fileStore.js';
 import { eventually } from './support/eventually.js';
 import {
   atTheEnd,

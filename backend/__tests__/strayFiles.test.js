@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { bodyOf } from '../../dev/apiClient.js';
 import { attachDocument, pdfOfSize } from '../../dev/sampleFiles.js';
 import { openSite } from '../config/site.js';
-import { recordedFileKeys, storeFile, sweepStrayFiles } from '../services/fileStore.js';
+import { recordedFileKeys, storeFile, sweepStrayFiles } from '../services/storage/fileStore.js';
 import {
   atTheEnd,
   backendOnDisk,

@@ -1,7 +1,7 @@
 import { createSecretKey } from 'node:crypto';
 import { access, constants, mkdir } from 'node:fs/promises';
-import { unlessGone } from '../services/disk.js';
-import { documentsDir } from '../services/fileStore.js';
+import { unlessGone } from '../services/storage/disk.js';
+import { documentsDir } from '../services/storage/fileStore.js';
 import { closeDatabase, openDatabase, sqliteFileOf } from './database.js';
 import { readConfig } from './environment.js';
 import { createLogger } from './logger.js';

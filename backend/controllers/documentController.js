@@ -1,8 +1,8 @@
 import { MAX_DOCUMENT_BYTES } from '../../common/rules/documents.js';
 import { uploading } from '../middleware/upload.js';
-import { deleteDocument, documentFile, recordDocument } from '../services/documentService.js';
-import { documentTypeOf } from '../services/documentType.js';
-import { settleByRecords, settleFile, storeFile } from '../services/fileStore.js';
+import { deleteDocument, documentFile, recordDocument } from '../services/documents/documentService.js';
+import { documentTypeOf } from '../services/documents/documentType.js';
+import { settleByRecords, settleFile, storeFile } from '../services/storage/fileStore.js';
 import { sendAnswer, writeFor, writing } from './answers.js';
 import { downloading } from './downloading.js';
 

@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 import { validate } from '../../common/rules/fields.js';
-import { createLink } from '../services/downloadLinks.js';
+import { createLink } from '../services/downloads/downloadLinks.js';
 
 const linkSchema = object({ url: string().required().max(4000).matches(/^\/\w/) });
 

@@ -6,8 +6,8 @@ import { translator } from '../../common/locales/index.js';
 import { languageSchema } from '../../common/rules/accounts.js';
 import { validate } from '../../common/rules/fields.js';
 import { describeForLog } from '../config/logger.js';
-import { LINK_LIFETIME_MS } from '../services/downloadLinks.js';
-import { fileName } from '../services/fileNames.js';
+import { LINK_LIFETIME_MS } from '../services/downloads/downloadLinks.js';
+import { fileName } from '../services/downloads/fileNames.js';
 import { runWrite } from '../services/writes/runWrite.js';
 
 // Only a shutdown waits for this: a download must not queue behind an import.

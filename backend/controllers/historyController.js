@@ -1,6 +1,6 @@
 import { findRow } from '../../common/queries/rows.js';
 import { found } from '../../common/rules/refusal.js';
-import { listHistory } from '../services/historyService.js';
+import { listHistory } from '../services/history/listHistory.js';
 
 const ofRecord =
   (table, filter) =>

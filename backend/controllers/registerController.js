@@ -1,7 +1,7 @@
 import { readShared } from '../../common/queries/index.js';
 import { found } from '../../common/rules/refusal.js';
 import { reportError } from '../middleware/errors.js';
-import { answerBatch, inputOf } from '../services/writes/batch.js';
+import { answerBatch, inputOf } from '../services/sync/writeBatch.js';
 import { performWrite } from '../services/writes/runWrite.js';
 import { findAnswer } from '../services/writes/storedAnswers.js';
 import { callerOf, writing } from './answers.js';

@@ -1,7 +1,7 @@
 import { languageSchema } from '../../common/rules/accounts.js';
 import { validate } from '../../common/rules/fields.js';
 import { setUpSite } from '../services/accounts/setup.js';
-import { listTimeZones } from '../services/timeZones.js';
+import { listTimeZones } from '../services/accounts/timeZones.js';
 
 export const finish = async (req, res) => res.status(201).json(await setUpSite(req.site, req.body));
 

@@ -1,8 +1,8 @@
 import { object } from 'yup';
 import { text, validate, wholeNumber } from '../../common/rules/fields.js';
 import { touchSignIn } from '../services/accounts/signIns.js';
-import { readChanges } from '../services/changeFeed.js';
-import { readServerState } from '../services/serverState.js';
+import { readChanges } from '../services/sync/changeFeed.js';
+import { readServerState } from '../services/sync/serverState.js';
 import { changeSettings } from '../services/settingsService.js';
 import { writing } from './answers.js';
 

@@ -2,7 +2,7 @@ import { can } from '../../common/rules/permissions.js';
 import { invalidField, Refusal } from '../../common/rules/refusal.js';
 import { sendAnswer } from '../controllers/answers.js';
 import { readSignIn, readSignInById, touchSignIn } from '../services/accounts/signIns.js';
-import { redeemLink } from '../services/downloadLinks.js';
+import { redeemLink } from '../services/downloads/downloadLinks.js';
 import { findAnswer } from '../services/writes/storedAnswers.js';
 
 // A download link only stands in for the token, so the route's own checks still follow.

@@ -12,7 +12,7 @@ import { restoreArchive } from '../../services/backups/restore.js';
 import { describeTables } from '../../services/backups/tables.js';
 import { writeWholeFile } from '../../services/backups/wholeFiles.js';
 import { archiveChunks } from '../../services/backups/writeArchive.js';
-import { documentPath, documentsDir } from '../../services/fileStore.js';
+import { documentPath, documentsDir } from '../../services/storage/fileStore.js';
 import { startBackend } from './backend.js';
 import { addSmallRegister } from './smallRegister.js';
 

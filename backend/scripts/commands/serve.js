@@ -1,7 +1,7 @@
 import { openSite } from '../../config/site.js';
 import { startServer } from '../../server.js';
 import { setupLink } from '../../services/accounts/setup.js';
-import { startUpkeep } from '../../services/upkeep.js';
+import { startUpkeep } from '../../services/storage/upkeep.js';
 
 export default async (config) => {
   // A log that cannot be written, as on a full disk, must not stop the server.

@@ -3,7 +3,7 @@ import { signInSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { describeForLog } from '../../config/logger.js';
-import { readServerState } from '../serverState.js';
+import { readServerState } from '../sync/serverState.js';
 import { runWrite } from '../writes/runWrite.js';
 import { isLive, pruneDeadRows } from './lifetimes.js';
 import { isPasswordOf } from './passwords.js';

@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { unlessGone } from '../disk.js';
+import { unlessGone } from '../storage/disk.js';
 import { newChecksum } from './format.js';
 import { writeWholeFile } from './wholeFiles.js';
 

@@ -1,9 +1,9 @@
 import { link } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
-import { removeFolder, unlessGone } from '../disk.js';
-import { documentPath, recordedFileKeys } from '../fileStore.js';
-import { readServerState } from '../serverState.js';
+import { removeFolder, unlessGone } from '../storage/disk.js';
+import { documentPath, recordedFileKeys } from '../storage/fileStore.js';
+import { readServerState } from '../sync/serverState.js';
 import { makeScratchFolder } from './scratch.js';
 
 /** Runs `work(db, serverState)` in a transaction that every write, on any backend, must wait for. */

@@ -3,7 +3,7 @@ import { getSettings } from '../../../common/queries/settings.js';
 import { dateIn } from '../../../common/rules/dates.js';
 import { DISK_FULL, isFileFault } from '../../config/faults.js';
 import { describeForLog } from '../../config/logger.js';
-import { readServerState } from '../serverState.js';
+import { readServerState } from '../sync/serverState.js';
 import { addSnapshot, readSnapshots } from './snapshotFolder.js';
 import { readLastTry, takeSnapshotLock } from './snapshotLock.js';
 

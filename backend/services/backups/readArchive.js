@@ -3,7 +3,7 @@ import path from 'node:path';
 import yauzl from 'yauzl';
 import { OperatorError } from '../../config/faults.js';
 import { knownMigrations } from '../../config/migrate.js';
-import { unlessGone } from '../disk.js';
+import { unlessGone } from '../storage/disk.js';
 import { poolFolder } from './documentPool.js';
 import { CHECKSUMS, DOCUMENTS, FORMAT, HEADER, newChecksum, recordsFolder } from './format.js';
 

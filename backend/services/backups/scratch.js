@@ -1,6 +1,6 @@
 import { mkdtemp, readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { removeFolder, unlessGone } from '../disk.js';
+import { removeFolder, unlessGone } from '../storage/disk.js';
 
 // Longer than any backup or restore, which another process may be running.
 const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;

@@ -1,7 +1,7 @@
 import { readdir, rm, statfs } from 'node:fs/promises';
 import path from 'node:path';
-import { unlessGone } from '../disk.js';
-import { readServerState } from '../serverState.js';
+import { unlessGone } from '../storage/disk.js';
+import { readServerState } from '../sync/serverState.js';
 import { openPool, poolFolder, prunePool, siteMark } from './documentPool.js';
 import { DOCUMENTS } from './format.js';
 import { DamagedArchive, withArchive } from './readArchive.js';

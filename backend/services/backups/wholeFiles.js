@@ -3,7 +3,7 @@ import { createWriteStream } from 'node:fs';
 import { access, constants, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { flushFolder } from '../disk.js';
+import { flushFolder } from '../storage/disk.js';
 
 export const isUnfinished = (name) => /\.[0-9a-f]{8}\.unfinished$/.test(name);
 

@@ -4,7 +4,7 @@ import { finished } from 'node:stream/promises';
 import yazl from 'yazl';
 import { appliedMigrations } from '../../config/migrate.js';
 import { VERSION } from '../../config/version.js';
-import { readServerState } from '../serverState.js';
+import { readServerState } from '../sync/serverState.js';
 import { CHECKSUMS, DOCUMENTS, FORMAT, HEADER, newChecksum, recordsFolder } from './format.js';
 import { freezeSite } from './freeze.js';
 import { describeTables, readBatches } from './tables.js';

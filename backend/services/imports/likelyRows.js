@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { byKey } from '../../../common/queries/rows.js';
 import { createMatcher, yearsNear } from '../../../common/rules/duplicates.js';
 import { searchKey } from '../../../common/rules/text.js';
-import { inBatches, rowsAmong, rowsAmongPairs } from '../batches.js';
+import { inBatches, rowsAmong, rowsAmongPairs } from '../storage/batches.js';
 import { COMPARED_COLUMNS } from '../duplicates/likelyPairs.js';
 
 /** For an import's new rows: those likely to be a registered student, or an earlier row, each with that `match`. */

@@ -1,7 +1,7 @@
 import { byKey, pageOf } from '../../../common/queries/rows.js';
 import { found } from '../../../common/rules/refusal.js';
 import { cleanLine } from '../../../common/rules/text.js';
-import { rowsAmong } from '../batches.js';
+import { rowsAmong } from '../storage/batches.js';
 
 const SHOWN_COLUMNS = [
   ...['id', 'kind', 'fileName', 'userName', 'importedAt', 'undoneAt', 'courseId'],

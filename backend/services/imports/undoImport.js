@@ -2,7 +2,7 @@ import { byKey, findRow, findRows } from '../../../common/queries/rows.js';
 import { can } from '../../../common/rules/permissions.js';
 import { found, Refusal } from '../../../common/rules/refusal.js';
 import { removeEnrollments } from '../../../common/writes/enrollments.js';
-import { inBatches, rowsAmong } from '../batches.js';
+import { inBatches, rowsAmong } from '../storage/batches.js';
 
 const USES = {
   students: { column: 'studentId', tables: ['enrollments', 'documents', 'certificates', 'merges'] },

@@ -5,8 +5,8 @@ import { DOCUMENT_EXTENSIONS } from '../../../common/rules/documents.js';
 import { found } from '../../../common/rules/refusal.js';
 import { DOCUMENT_KINDS } from '../../../common/rules/students.js';
 import { uniqueKey } from '../../../common/rules/text.js';
-import { openDocument } from '../documentService.js';
-import { fileName } from '../fileNames.js';
+import { openDocument } from '../documents/documentService.js';
+import { fileName } from '../downloads/fileNames.js';
 
 // Beyond this, yazl foretells the size rightly only in the ZIP64 format, which some old tools cannot open.
 const MOST_FILES_WITHOUT_ZIP64 = 150;

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { whereAll } from '../../../common/queries/conditions.js';
 import { inListOrder, studentConditions } from '../../../common/queries/students.js';
 import { giveWayToWrites } from '../../config/givingWay.js';
-import { readServerState } from '../serverState.js';
+import { readServerState } from '../sync/serverState.js';
 
 const PAGE_ROWS = 1000;
 

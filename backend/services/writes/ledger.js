@@ -1,6 +1,6 @@
 import { insertRows } from '../../../common/writes/writer.js';
-import { inBatches } from '../batches.js';
-import { eraseFromHistory, recordHistory, studentsErasedBy } from './history.js';
+import { inBatches } from '../storage/batches.js';
+import { eraseFromHistory, recordHistory, studentsErasedBy } from '../history/recordHistory.js';
 import { answerRow, eraseFromAnswers, findAnswerRows, presentAnswer } from './storedAnswers.js';
 import { recordTombstones } from './tombstones.js';
 

@@ -1,6 +1,6 @@
 import { Refusal } from '../../../common/rules/refusal.js';
 import { createWriter } from '../../../common/writes/writer.js';
-import { markReleasedFiles, removeReleasedFiles } from '../fileStore.js';
+import { markReleasedFiles, removeReleasedFiles } from '../storage/fileStore.js';
 import { inTurn } from './commitGroups.js';
 import { newId } from './newId.js';
 import { claimId } from './tombstones.js';

@@ -2,7 +2,7 @@ import { findRows } from '../../../../common/queries/rows.js';
 import { allNames, ancestryUnder, levelBelow, LEVELS } from '../../../../common/rules/reference.js';
 import { searchKey, uniqueKey } from '../../../../common/rules/text.js';
 import { nameKeys } from '../../referenceService.js';
-import { inBatches } from '../../batches.js';
+import { inBatches } from '../../storage/batches.js';
 import { newId } from '../../writes/newId.js';
 
 const SAMPLE_SIZE = 5;

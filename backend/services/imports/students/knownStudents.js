@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { byKey } from '../../../../common/queries/rows.js';
 import { ageOn } from '../../../../common/rules/dates.js';
 import { searchKey } from '../../../../common/rules/text.js';
-import { inBatches, rowsAmong, rowsAmongPairs } from '../../batches.js';
+import { inBatches, rowsAmong, rowsAmongPairs } from '../../storage/batches.js';
 
 const HOLDER_COLUMNS = ['id', 'nationalId', 'nameKey'];
 const IDENTITY_COLUMNS = [...HOLDER_COLUMNS, 'gender', 'birthDate', 'birthYearOnly', 'villageId', 'updatedAt'];

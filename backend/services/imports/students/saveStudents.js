@@ -5,7 +5,7 @@ import { requireOpenCourse } from '../../../../common/writes/checks.js';
 import { studentColumns } from '../../../../common/writes/students.js';
 import { enrollStudents } from '../../../../common/writes/enrollments.js';
 import { performWrite } from '../../writes/runWrite.js';
-import { inBatches, rowsAmong } from '../../batches.js';
+import { inBatches, rowsAmong } from '../../storage/batches.js';
 import { findKnownStudents } from './knownStudents.js';
 
 const SAMPLE_SIZE = 5;

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { array, mixed, number, object, string } from 'yup';
-import { countOf } from '../../common/queries/rows.js';
-import { invalidField, Refusal } from '../../common/rules/refusal.js';
-import { COPIED_TABLES } from '../../common/schema/tables.js';
-import { readSnapshot } from '../config/database.js';
+import { countOf } from '../../../common/queries/rows.js';
+import { invalidField, Refusal } from '../../../common/rules/refusal.js';
+import { COPIED_TABLES } from '../../../common/schema/tables.js';
+import { readSnapshot } from '../../config/database.js';
 import { readServerState } from './serverState.js';
 
 // A pull is made of passes. A pass sends each table's rows stamped after `since` and up to `upTo`, deletions first.

@@ -5,10 +5,10 @@ import { can } from '../../../common/rules/permissions.js';
 import { invalidField, Refusal } from '../../../common/rules/refusal.js';
 import { WRITES } from '../../../common/writes/index.js';
 import { perStatement } from '../../../common/writes/writer.js';
-import { readServerState } from '../serverState.js';
-import { LARGEST_GROUP } from './commitGroups.js';
-import { answerWrite, performWrite } from './runWrite.js';
-import { findAnswer } from './storedAnswers.js';
+import { readServerState } from './serverState.js';
+import { LARGEST_GROUP } from '../writes/commitGroups.js';
+import { answerWrite, performWrite } from '../writes/runWrite.js';
+import { findAnswer } from '../writes/storedAnswers.js';
 
 const PATTERNS = new Map(
   Object.values(WRITES).map((write) => [write, new RegExp(`^${write.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}/?$`)]),

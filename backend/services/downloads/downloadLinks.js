@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { findRow } from '../../common/queries/rows.js';
-import { Refusal } from '../../common/rules/refusal.js';
+import { findRow } from '../../../common/queries/rows.js';
+import { Refusal } from '../../../common/rules/refusal.js';
 
 export const LINK_LIFETIME_MS = 60_000;
 

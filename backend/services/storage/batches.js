@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { perStatement } from '../../common/writes/writer.js';
+import { perStatement } from '../../../common/writes/writer.js';
 
 const BATCH_SIZE = 1000;
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { describeForLog } from '../config/logger.js';
-import { digestOf } from './accounts/digest.js';
+import { describeForLog } from '../../config/logger.js';
+import { digestOf } from '../accounts/digest.js';
 import { flushFolder, unlessGone } from './disk.js';
 
 // Far longer than a write can wait for its turn, so a younger file may still get its record from another backend.

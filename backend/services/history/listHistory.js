@@ -1,9 +1,9 @@
 import { object } from 'yup';
-import { givenFilters, matching, whereAll } from '../../common/queries/conditions.js';
-import { byKey, findRow, pageOf } from '../../common/queries/rows.js';
-import { reference, text, validate, wholeNumber } from '../../common/rules/fields.js';
-import { filterSchema } from '../../common/rules/filters.js';
-import { found } from '../../common/rules/refusal.js';
+import { givenFilters, matching, whereAll } from '../../../common/queries/conditions.js';
+import { byKey, findRow, pageOf } from '../../../common/queries/rows.js';
+import { reference, text, validate, wholeNumber } from '../../../common/rules/fields.js';
+import { filterSchema } from '../../../common/rules/filters.js';
+import { found } from '../../../common/rules/refusal.js';
 
 // A date alone, or an instant, in UTC.
 const moment = () => text().matches(/^\d{4}-\d\d-\d\d(T[\d:.]+Z)?$/, 'date_invalid');

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { refreshStatistics } from '../config/database.js';
-import { describeForLog } from '../config/logger.js';
-import { takeNightlySnapshot } from './backups/nightly.js';
-import { sweepScratch } from './backups/scratch.js';
+import { refreshStatistics } from '../../config/database.js';
+import { describeForLog } from '../../config/logger.js';
+import { takeNightlySnapshot } from '../backups/nightly.js';
+import { sweepScratch } from '../backups/scratch.js';
 import { sweepStrayFiles } from './fileStore.js';
 
 const MINUTE_MS = 60_000;

@@ -1,9 +1,9 @@
-import { findRow } from '../../common/queries/rows.js';
-import { presentDocument, survivorsOf } from '../../common/queries/students.js';
-import { DOCUMENT_EXTENSIONS } from '../../common/rules/documents.js';
-import { found, Refusal } from '../../common/rules/refusal.js';
-import { DOCUMENT_KINDS } from '../../common/rules/students.js';
-import { openFile } from './fileStore.js';
+import { findRow } from '../../../common/queries/rows.js';
+import { presentDocument, survivorsOf } from '../../../common/queries/students.js';
+import { DOCUMENT_EXTENSIONS } from '../../../common/rules/documents.js';
+import { found, Refusal } from '../../../common/rules/refusal.js';
+import { DOCUMENT_KINDS } from '../../../common/rules/students.js';
+import { openFile } from '../storage/fileStore.js';
 
 /** Records a file that is already stored, in place of any that the slot held. */
 export const recordDocument = async (tx, { id, kind }, file) => {

@@ -1,4 +1,4 @@
-import { cleanLine } from '../../common/rules/text.js';
+import { cleanLine } from '../../../common/rules/text.js';
 
 // With its folders, a name must stay within the 255 bytes of Linux and the 260 characters of Windows.
 const MAX_PART_BYTES = 100;

@@ -1,6 +1,6 @@
 import magicBytes from 'magic-bytes.js';
-import { DOCUMENT_TYPES } from '../../common/rules/documents.js';
-import { Refusal } from '../../common/rules/refusal.js';
+import { DOCUMENT_TYPES } from '../../../common/rules/documents.js';
+import { Refusal } from '../../../common/rules/refusal.js';
 
 // Some scanners and web servers put these before a PDF's header, and readers pass over them.
 const BLANK_START = /^(\xef\xbb\xbf)?\s*(?=%PDF-)/;
