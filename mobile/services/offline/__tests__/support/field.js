@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { backendPerTest } from '../../../../../backend/__tests__/support/backend.js';
@@ -11,6 +10,7 @@ import { bodyOf } from '../../../../../dev/apiClient.js';
 import { day } from '../../../../../dev/records.js';
 import { createPhone } from './phone.js';
 
+export * from './work.js';
 export { bodyOf, day };
 
 const byKey = (table, rows) => Object.fromEntries(rows.map((row) => [rowKeyOf(table, row), row]));
@@ -31,35 +31,6 @@ export const expectSameAsServer = async ({ site }, phone) => {
   }
   expect(phone.rows('coveredRows')).toEqual([]);
   expect(phone.unsent).toEqual([]);
-};
-
-/** Changes a record at the office. */
-export const amend = async ({ admin }, url, change) =>
-  bodyOf(admin.put(url, { ...(await bodyOf(admin.get(url))), ...change }));
-
-/** Saves `{ studentId: status }` as the screen would, with the versions that the phone shows. Null leaves a row unmarked. */
-export const takeAttendance = async (phone, course, statuses, { sessionDate = day(), ...more } = {}) => {
-  const { items } = await phone.read('/courses/:id/attendance', { id: course.id, sessionDate });
-  const records = Object.entries(statuses).map(([studentId, status]) => ({
-    studentId,
-    status: status ?? 'absent',
-    marked: Boolean(status),
-    updatedAt: status && items.find((mark) => mark.studentId === studentId)?.updatedAt,
-  }));
-  return phone.save('saveAttendance', { courseId: course.id, sessionDate, records, ...more });
-};
-
-export const editStudent = async (phone, { id }, change) =>
-  phone.save('updateStudent', { ...(await phone.read('/students/:id', { id })), ...change });
-
-export const admitWalkIn = async (phone, course, fields) => {
-  const { id = randomUUID() } = fields;
-  await phone.saveAll([
-    ['createStudent', { ...fields, id }],
-    ['enrollStudents', { courseId: course.id, studentIds: [id] }],
-    ['saveAttendance', { courseId: course.id, sessionDate: day(), records: [{ studentId: id, status: 'present' }] }],
-  ]);
-  return id;
 };
 
 /** For each test, a backend with a course of two students, `awa` and `binta`, and its `teacher`. */
