@@ -2269,9 +2269,10 @@ paths:
   /writes:
     post:
       summary: Make up to 500 writes to the register, in order, each as if sent alone under its key
-      description: The body may be sent with Content-Encoding gzip, and holds up to 8 MB before that. A refusal stops no
-        other write. For a write that a device can queue, a success gives only updatedAt, an id that differs from the one
-        sent, and the updatedAt of each of its items.
+      description:
+        The body may be sent with Content-Encoding gzip, and holds up to 8 MB before that. A refusal stops no other
+        write. A result of 500 or more is the last; send that write and the rest again. For a write that a device can
+        queue, a success gives at most the id of its record.
       x-access: clerk
       requestBody:
         content:

@@ -2,9 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { findRows } from '../../common/queries/rows.js';
 import { WRITES } from '../../common/writes/index.js';
 import { bodyOf } from '../../dev/apiClient.js';
-import { planMerge } from '../services/duplicates/mergePlan.js';
-import { mergeStudents } from '../services/duplicates/mergeStudents.js';
-import { createItem } from '../services/referenceService.js';
+import { planMerge } from '../../common/queries/mergePlan.js';
 import { answerWrite, performWrite, runWrite } from '../services/writes/runWrite.js';
 import { backendPerTest } from './support/backend.js';
 import { tableText } from './support/tableText.js';
@@ -48,7 +46,7 @@ describe('an Idempotency-Key', () => {
 it('keeps the writes that share a commit apart: each has its stamp, and a fault undoes only its own', async () => {
   const add = (name, fault) =>
     runWrite(api.site, null, async (tx) => {
-      await createItem(tx, 'specialties', { name });
+      await performWrite(tx, WRITES.createSpecialty, { name });
       if (fault) throw fault;
       return tx.stamp;
     });
@@ -68,7 +66,7 @@ describe('writes that share a commit', () => {
   const send = (writeKey, work) => answerWrite(api.site, { user: api.sessions.clerk.user, writeKey }, work);
 
   it('undo a refusal that comes after a change, and keep its answer and their own work', async () => {
-    const add = (name) => (tx) => createItem(tx, 'specialties', { name });
+    const add = (name) => (tx) => performWrite(tx, WRITES.createSpecialty, { name });
     const addTwice = async (tx) => [await add('Twice')(tx), await add('Twice')(tx)];
     const answers = await Promise.all([send('a', add('Before')), send('b', addTwice), send('c', add('After'))]);
 
@@ -108,7 +106,11 @@ describe('writes that share a commit', () => {
     await Promise.all([
       send('edit', (tx) => performWrite(tx, WRITES.updateStudent, { ...other, fullName: 'Forgotten Person' })),
       send('merge', async (tx) =>
-        mergeStudents(tx, ids, { version: (await planMerge(tx.db, ids)).version, choices: { fullName: 'kept' } }),
+        performWrite(tx, WRITES.mergeStudents, {
+          ...ids,
+          version: (await planMerge(tx.db, ids)).version,
+          choices: { fullName: 'kept' },
+        }),
       ),
     ]);
     expect(JSON.stringify(await findRows(api.site.db, 'history', { studentId: kept.id }))).toMatch('Forgotten');

@@ -1,20 +1,10 @@
+import { findCertificate, readPrintRun, verifyCertificate } from '../../common/queries/certificates.js';
 import { Refusal } from '../../common/rules/refusal.js';
 import { renderCertificates } from '../services/certificates/certificatePdf.js';
-import {
-  findCertificate,
-  issueCertificates,
-  readPrintRun,
-  replaceCertificate,
-  revokeCertificate,
-  verifyCertificate,
-} from '../services/certificates/certificateService.js';
-import { reading, writing } from './answers.js';
+import { reading } from './answers.js';
 import { downloading } from './downloading.js';
 
 export const verify = reading(verifyCertificate);
-export const issue = writing(200, (tx, { params }) => issueCertificates(tx, params.id));
-export const revoke = writing(200, (tx, { params }) => revokeCertificate(tx, params.code));
-export const replace = writing(200, (tx, { params }) => replaceCertificate(tx, params.code));
 
 export const printAll = downloading('certificates', async ({ site, params }, wording) => {
   const certificates = await readPrintRun(site.reader, params.id, new Date().toISOString());

@@ -1,9 +1,9 @@
 import { MAX_DOCUMENT_BYTES } from '../../common/rules/documents.js';
 import { uploading } from '../middleware/upload.js';
-import { deleteDocument, documentFile, recordDocument } from '../services/documents/documentService.js';
+import { documentFile, recordDocument } from '../services/documents/documentService.js';
 import { documentTypeOf } from '../services/documents/documentType.js';
 import { settleByRecords, settleFile, storeFile } from '../services/storage/fileStore.js';
-import { sendAnswer, writeFor, writing } from './answers.js';
+import { sendAnswer, writeFor } from './answers.js';
 import { downloading } from './downloading.js';
 
 export const receive = uploading({ maxBytes: MAX_DOCUMENT_BYTES });
@@ -25,4 +25,3 @@ export const save = async (req, res) => {
 };
 
 export const show = downloading('documents', ({ site, params }, wording) => documentFile(site, params, wording));
-export const remove = writing(204, (tx, { params }) => deleteDocument(tx, params));

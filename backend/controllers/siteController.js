@@ -3,8 +3,6 @@ import { text, validate, wholeNumber } from '../../common/rules/fields.js';
 import { touchSignIn } from '../services/accounts/signIns.js';
 import { readChanges } from '../services/sync/changeFeed.js';
 import { readServerState } from '../services/sync/serverState.js';
-import { changeSettings } from '../services/settingsService.js';
-import { writing } from './answers.js';
 
 const pullSchema = object({ cursor: text().max(1000), limit: wholeNumber(1, 20_000).required().default(5000) });
 
@@ -18,5 +16,3 @@ export const changes = async (req, res) => {
   if (!page.more) touchSignIn(req.site, req.signIn, 'lastSyncAt');
   res.json({ ...page, user: { name: req.user.name, role: req.user.role } });
 };
-
-export const saveSettings = writing(200, (tx, { body }) => changeSettings(tx, body));

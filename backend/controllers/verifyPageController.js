@@ -1,5 +1,5 @@
 import { LANGUAGES } from '../../common/locales/index.js';
-import { verifyCertificate } from '../services/certificates/certificateService.js';
+import { verifyCertificate } from '../../common/queries/certificates.js';
 import { verifyPage } from '../views/verifyPage.js';
 
 const HEADERS = {

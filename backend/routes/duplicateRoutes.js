@@ -5,5 +5,4 @@ export default [
   get('/duplicates', 'administer', duplicates.pairs),
   get('/duplicates/:id/:otherId', 'administer', duplicates.compare),
   post('/duplicates/:id/:otherId/dismiss', 'administer', duplicates.dismiss),
-  post('/duplicates/:id/:otherId/merge', 'administer', duplicates.merge),
 ];

@@ -3,17 +3,14 @@ import { guardsFor } from '../middleware/access.js';
 import accountRoutes from './accountRoutes.js';
 import backupRoutes from './backupRoutes.js';
 import certificateRoutes from './certificateRoutes.js';
-import courseRoutes from './courseRoutes.js';
 import documentRoutes from './documentRoutes.js';
 import duplicateRoutes from './duplicateRoutes.js';
 import exportRoutes from './exportRoutes.js';
 import historyRoutes from './historyRoutes.js';
 import importRoutes from './importRoutes.js';
-import referenceRoutes from './referenceRoutes.js';
 import registerRoutes from './registerRoutes.js';
 import reportRoutes from './reportRoutes.js';
 import siteRoutes from './siteRoutes.js';
-import teacherRoutes from './teacherRoutes.js';
 
 // They are tried in turn, so the busiest come early. Fixed paths such as /students/export.xlsx come before /students/:id.
 export const ROUTES = [
@@ -28,9 +25,6 @@ export const ROUTES = [
   ...reportRoutes,
   ...historyRoutes,
   ...backupRoutes,
-  ...referenceRoutes,
-  ...teacherRoutes,
-  ...courseRoutes,
 ];
 
 const defaultBody = (req, _res, next) => {

@@ -1,11 +1,11 @@
 import { SHARED_READS } from '../../common/queries/index.js';
 import { MAX_BATCH_BYTES } from '../../common/rules/batches.js';
-import { WRITES } from '../../common/writes/index.js';
 import * as register from '../controllers/registerController.js';
+import { JSON_WRITES } from '../services/sync/writeBatch.js';
 import { get, post } from './route.js';
 
 export default [
-  ...Object.values(WRITES).map((write) => ({ ...write, handlers: [register.write(write)] })),
+  ...JSON_WRITES.map((write) => ({ ...write, handlers: [register.write(write)] })),
   ...Object.keys(SHARED_READS).map((path) => get(path, 'read', register.read(path))),
   { ...post('/writes', 'edit', register.writeBatch), bodyLimit: MAX_BATCH_BYTES },
   get('/writes/:key', 'read', register.showAnswer),

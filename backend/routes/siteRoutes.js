@@ -1,8 +1,4 @@
 import * as site from '../controllers/siteController.js';
-import { get, put } from './route.js';
+import { get } from './route.js';
 
-export default [
-  get('/health', 'public', site.health),
-  get('/changes', 'read', site.changes),
-  put('/settings', 'administer', site.saveSettings),
-];
+export default [get('/health', 'public', site.health), get('/changes', 'read', site.changes)];

@@ -1,18 +1,37 @@
-import { CORRECTABLE_FACTS, standingOf } from '../rules/certificates.js';
-import { completionIsSettled, hasCompleted, meanScores, scoreGain, sessionsNeeded } from '../rules/completion.js';
+import { PRINTED_STANDINGS, standingOf, stillHolds, tidyCode } from '../rules/certificates.js';
+import {
+  completionIsSettled,
+  completionPercentOf,
+  hasCompleted,
+  meanScores,
+  scoreGain,
+  sessionsNeeded,
+} from '../rules/completion.js';
 import { found } from '../rules/refusal.js';
 import { completionTerms } from './completion.js';
 import { listEnrollments } from './enrollments.js';
 import { findRow } from './rows.js';
 
-// `outdated`: a name, title or date has been corrected since. `flagged`: the marks no longer make a completion.
+// `outdated`: something that it prints has been corrected since. `flagged`: the marks no longer make a completion.
 // Both stay valid in public until an administrator acts.
 const BEST_FIRST = ['valid', 'outdated', 'flagged', 'revoked'];
 
-const statusOf = (row, facts, completed) => {
-  if (row.revokedAt) return 'revoked';
+const statusOf = ({ revokedAt, completed, facts }, current) => {
+  if (revokedAt) return 'revoked';
   if (!completed) return 'flagged';
-  return CORRECTABLE_FACTS.every((fact) => facts[fact] === row[fact]) ? 'valid' : 'outdated';
+  return stillHolds(facts, current) ? 'valid' : 'outdated';
+};
+
+const namesOf = (db, table, id) =>
+  db.selectFrom(table).select(['name', 'nameAr', 'nameFr', 'nameEn']).where('id', '=', id).executeTakeFirst();
+
+/** What a certificate issued now would say of a course, or nothing if it is gone. */
+export const readCourseFacts = async (db, id) => {
+  const course = await findRow(db, 'courses', { id });
+  if (!course) return null;
+  const { title, kind, startDate, endDate } = course;
+  const specialty = await namesOf(db, 'specialties', course.specialtyId);
+  return { title, kind, startDate, endDate, specialty, place: await namesOf(db, 'regions', course.villageId) };
 };
 
 /** The certificates whose `column` has that value, best first, each held against the register as it is now. */
@@ -28,25 +47,18 @@ export const readCertificates = async (db, column, value, terms) => {
         .onRef('enrollments.studentId', '=', 'certificates.studentId'),
     )
     .selectAll('certificates')
-    .select([...CORRECTABLE_FACTS, 'sessionCount', 'enrollments.presentCount'])
+    .select(['fullName', 'gender', 'endDate', 'sessionCount', 'completionPercent', 'enrollments.presentCount'])
     .where(`certificates.${column}`, '=', value)
     .orderBy('issuedAt', 'desc')
     .orderBy('code')
     .execute();
+  const courseFacts = new Map();
+  for (const id of new Set(rows.map(({ courseId }) => courseId))) courseFacts.set(id, await readCourseFacts(db, id));
   const certificates = rows.map((row) => {
-    const { code, courseId, studentId, issuedAt, revokedAt } = row;
-    const facts = JSON.parse(row.facts);
+    const { code, courseId, studentId, issuedAt, revokedAt, fullName, gender } = row;
     const completed = hasCompleted(row, row, terms);
-    return {
-      code,
-      courseId,
-      studentId,
-      facts,
-      issuedAt,
-      revokedAt,
-      completed,
-      status: statusOf(row, facts, completed),
-    };
+    const certificate = { code, courseId, studentId, facts: JSON.parse(row.facts), issuedAt, revokedAt, completed };
+    return { ...certificate, status: statusOf(certificate, { fullName, gender, ...courseFacts.get(courseId) }) };
   });
   return BEST_FIRST.flatMap((status) => certificates.filter((certificate) => certificate.status === status));
 };
@@ -67,7 +79,7 @@ export const getResults = async (db, { id }, now) => {
   });
   return {
     settled: completionIsSettled(course, terms),
-    completionPercent: terms.completionPercent,
+    completionPercent: completionPercentOf(course, terms),
     sessionCount: course.sessionCount,
     sessionsNeeded: sessionsNeeded(course, terms),
     meanScores: meanScores(roll),
@@ -86,3 +98,18 @@ const listCertificatesOf =
 
 export const listCourseCertificates = listCertificatesOf('courses', 'courseId');
 export const listStudentCertificates = listCertificatesOf('students', 'studentId');
+
+export const findCertificate = async (db, code) => found(await findRow(db, 'certificates', { code: tidyCode(code) }));
+
+/** One certificate for each student who has completed the course and holds one, in the order of the roll. */
+export const readPrintRun = async (db, courseId, now) => {
+  const { items } = await getResults(db, { id: courseId }, now);
+  return items.filter(({ standing }) => PRINTED_STANDINGS.includes(standing)).map((item) => item.certificates[0]);
+};
+
+/** All that anyone who has the code may learn. */
+export const verifyCertificate = async (db, { code }) => {
+  const { facts, revokedAt } = await findCertificate(db, code);
+  const { fullName, title, startDate, endDate } = JSON.parse(facts);
+  return { valid: !revokedAt, fullName, courseTitle: title, startDate, endDate };
+};

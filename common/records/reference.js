@@ -1,10 +1,18 @@
 import { choice, reference, text } from '../rules/fields.js';
 import { searchKey, uniqueKey } from '../rules/text.js';
-import { ANCESTRY } from './columns.js';
+import { ANCESTRY, toColumns } from './columns.js';
 
 export const LEVELS = ['state', 'department', 'municipality', 'village'];
 
 export const allNames = (item) => [...new Set([item.name, item.nameAr, item.nameFr, item.nameEn].filter(Boolean))];
+
+const NAME_KEYS = {
+  uniqueKey: (item) => uniqueKey(item.name),
+  nameKey: (item) => allNames(item).map(searchKey).join(' '),
+};
+
+/** The folded columns by which an item is told from its siblings and searched for. */
+export const nameKeys = (item) => toColumns({ searchKeys: NAME_KEYS }, item);
 
 const name = text().max(150);
 
@@ -20,10 +28,7 @@ const listOf = ({ fields, ...facts }) => ({
     ...fields,
   },
   automatic: ['id', 'updatedAt'],
-  searchKeys: {
-    uniqueKey: (item) => uniqueKey(item.name),
-    nameKey: (item) => allNames(item).map(searchKey).join(' '),
-  },
+  searchKeys: NAME_KEYS,
   ...facts,
 });
 

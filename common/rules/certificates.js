@@ -1,3 +1,4 @@
+import { allNames } from '../records/reference.js';
 import { latinDigits } from './text.js';
 
 export const MAX_LOGO_BYTES = 2 * 1024 * 1024;
@@ -16,8 +17,13 @@ export const tidyCode = (typed) =>
     .replace(/[IL]/g, '1')
     .replace(/.{4}(?=.)/g, '$&-');
 
-/** What a certificate says of its holder and the course, and so what a later correction can contradict. */
-export const CORRECTABLE_FACTS = ['fullName', 'gender', 'title', 'startDate', 'endDate'];
+const PRINTED_VALUES = ['fullName', 'gender', 'title', 'kind', 'startDate', 'endDate'];
+const PRINTED_NAMES = ['specialty', 'place'];
+
+/** True while no correction contradicts what a certificate says. A translation added since contradicts nothing. */
+export const stillHolds = (printed, current) =>
+  PRINTED_VALUES.every((fact) => printed[fact] === current[fact]) &&
+  PRINTED_NAMES.every((fact) => allNames(printed[fact]).every((name) => allNames(current[fact]).includes(name)));
 
 /**
  * Where an enrollment stands, given its certificates as `readCertificates` orders them.

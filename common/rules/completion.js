@@ -4,8 +4,11 @@
 /** True once a course has ended with at least one session. Until then nobody has completed it, or failed to. */
 export const completionIsSettled = ({ endDate, sessionCount }, { today }) => endDate < today && sessionCount > 0;
 
-export const sessionsNeeded = ({ sessionCount }, { completionPercent }) =>
-  Math.ceil((sessionCount * completionPercent) / 100);
+/** An archived course has the share that it was archived with. */
+export const completionPercentOf = (course, terms) => course.completionPercent ?? terms.completionPercent;
+
+export const sessionsNeeded = (course, terms) =>
+  Math.ceil((course.sessionCount * completionPercentOf(course, terms)) / 100);
 
 export const hasCompleted = (course, { presentCount }, terms) =>
   completionIsSettled(course, terms) && presentCount >= sessionsNeeded(course, terms);

@@ -41,7 +41,3 @@ export const requireVersion = (current, updatedAt) => {
   if (typeof updatedAt !== 'string') throw invalidField('updatedAt', 'version_required');
   if (updatedAt !== current.updatedAt) throw new Refusal(409, 'updated_elsewhere', { current });
 };
-
-export const requireUnused = (count) => {
-  if (count > 0) throw new Refusal(409, 'in_use', { values: { count } });
-};

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { countUses } from '../queries/pointers.js';
 import { countRows, findRow } from '../queries/rows.js';
 import { POINTERS } from '../records/index.js';
 import { found, invalidField, Refusal } from '../rules/refusal.js';
@@ -60,4 +61,12 @@ export const requireOpenCourse = async (db, id) => {
 export const requireNoValidCertificate = async (db, match) => {
   if (await countRows(db, 'certificates', { ...match, revokedAt: null }))
     throw new Refusal(409, 'certificate_not_revoked');
+};
+
+/** The check of a deletion that takes nothing else with it. */
+export const requireUnused = async (db, table, id) => {
+  found(await findRow(db, table, { id }));
+  const count = await countUses(db, table, id);
+  if (count > 0) throw new Refusal(409, 'in_use', { values: { count } });
+  return { id };
 };

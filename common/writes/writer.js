@@ -1,7 +1,7 @@
 import { CompiledQuery } from 'kysely';
 import { matching } from '../queries/conditions.js';
 import { dependentsOf } from '../queries/pointers.js';
-import { findRows } from '../queries/rows.js';
+import { findRow, findRows } from '../queries/rows.js';
 import { nextVersion } from '../rules/dates.js';
 import { keyOf } from '../schema/tables.js';
 
@@ -65,6 +65,13 @@ export const createWriter = (db, { stamp, now, userId, newId }) => {
       const edited = { ...(before.updatedAt && { updatedAt: nextVersion(now, before.updatedAt) }), ...values };
       await set(table, keyOf(table, before), edited);
       changes.push({ table, before, after: { ...before, ...edited, stamp } });
+    },
+
+    /** Like `update`, for the row that `match` finds. Gives whether there was one. */
+    async updateIfThere(table, match, values) {
+      const before = await findRow(db, table, match);
+      if (before) await this.update(table, before, values);
+      return Boolean(before);
     },
 
     async remove(table, match) {

@@ -1,8 +1,8 @@
 import { deviceSchema, setupSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
 import { Refusal } from '../../../common/rules/refusal.js';
-import { changeSettings } from '../settingsService.js';
-import { runWrite } from '../writes/runWrite.js';
+import { changeSettings } from '../../../common/writes/settings.js';
+import { performWrite, runWrite } from '../writes/runWrite.js';
 import { digestOf } from './digest.js';
 import { hashPassword } from './passwords.js';
 import { startSignIn } from './signIns.js';
@@ -33,7 +33,7 @@ export const setUpSite = async (site, input) => {
   const passwordHash = await hashPassword(password);
   const administrator = await runWrite(site, null, async (tx) => {
     await requireNoAdministrator(tx.db);
-    await changeSettings(tx, settings);
+    await performWrite(tx, changeSettings, settings);
     return insertUser(tx, { name, email, role: 'admin', passwordHash });
   });
   return startSignIn(site, administrator, device);

@@ -1,7 +1,7 @@
 import { PERSON_COLUMNS } from '../../../common/queries/duplicates.js';
 import { byKey, findRow, findRows, pageOfList } from '../../../common/queries/rows.js';
 import { createMatcher } from '../../../common/rules/duplicates.js';
-import { requireTwoStudents } from './mergePlan.js';
+import { requireTwoStudents } from '../../../common/queries/mergePlan.js';
 
 const STUDENTS_PER_READ = 1000;
 export const COMPARED_COLUMNS = [...PERSON_COLUMNS, 'nameKey'];

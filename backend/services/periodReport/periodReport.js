@@ -32,12 +32,13 @@ const breakdownOf = (breakdown, records, placeLevel, period) => {
 };
 
 // A crowd has no cooperative, so none is counted under that filter.
-const headCountsOf = (courses, { to, gender, cooperativeId }) => {
+const headCountsOf = (courses, { to, gender, cooperativeId }, { today }) => {
   const counted = courses.filter(
     (course) =>
       !cooperativeId &&
       course.kind === 'awareness' &&
       course.endDate <= to &&
+      course.endDate <= today &&
       course.headCountFemale + course.headCountMale > 0,
   );
   const sum = (column) => counted.reduce((total, course) => total + course[column], 0);
@@ -77,7 +78,7 @@ export const buildPeriodReport = async (db, query, context) => {
     placeLevel,
     totals: figuresOf(records),
     ...breakdowns,
-    headCounts: headCountsOf(courses, params),
+    headCounts: headCountsOf(courses, params, terms),
     names: await namesOf(db, [...named, ...Object.values(filters)]),
   };
 };

@@ -1,5 +1,10 @@
 import { attendanceRate, MARKS } from '../../../common/rules/attendance.js';
-import { completionIsSettled, hasCompleted, meanScores } from '../../../common/rules/completion.js';
+import {
+  completionIsSettled,
+  completionPercentOf,
+  hasCompleted,
+  meanScores,
+} from '../../../common/rules/completion.js';
 import { GENDERS } from '../../../common/rules/fields.js';
 import { isolate } from './pdf.js';
 import { scoreCells, scoreHeadings, signed } from './scoreColumns.js';
@@ -85,7 +90,7 @@ const participationSection = (records, { t, format }) => {
     }),
     note: [
       t('courseReport.rateNote'),
-      ...ifSettled(t('courseReport.completedNote', { percent: terms.completionPercent })),
+      ...ifSettled(t('courseReport.completedNote', { percent: completionPercentOf(course, terms) })),
     ].join('\n'),
   };
 };

@@ -10,8 +10,11 @@ import { LARGEST_GROUP } from '../writes/commitGroups.js';
 import { answerWrite, performWrite } from '../writes/runWrite.js';
 import { findAnswer } from '../writes/storedAnswers.js';
 
+// An upload is left out: only its own route may say which stored file a record names.
+export const JSON_WRITES = Object.values(WRITES).filter(({ takesFile }) => !takesFile);
+
 const PATTERNS = new Map(
-  Object.values(WRITES).map((write) => [write, new RegExp(`^${write.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}/?$`)]),
+  JSON_WRITES.map((write) => [write, new RegExp(`^${write.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}/?$`)]),
 );
 
 /** A write's input, from the parts of its request. */
@@ -32,18 +35,18 @@ const findRoute = ({ method, path: address, body }) => {
   throw new Refusal(404, 'unknown_route');
 };
 
-/** What a device can't know of a write that went through: the versions given, and an id that isn't the one it sent. */
-const receiptOf = (write, input, { id, updatedAt, items }) => ({
-  id: (write.creates || input.id) && id !== input.id ? id : undefined,
-  updatedAt,
-  items: items?.map((item) => ({ updatedAt: item.updatedAt })),
-});
+/** All that a device can't know of a write that went through: an id that isn't the one it sent. */
+const receiptOf = (write, input, { id }) => ((write.creates || input.id) && id !== input.id ? { id } : {});
 
-const answerOne = async (site, caller, { key, savedAt, ...call }) => {
+const answerOne = async (site, caller, { key, savedAt, ...call }, signal) => {
   const { write, input } = findRoute(call);
   const request = { ...caller, writeKey: key, savedAt, status: write.status };
+  const work = (tx) => {
+    signal.throwIfAborted();
+    return performWrite(tx, write, input);
+  };
   const answer = can(caller.user.role, write.access)
-    ? await answerWrite(site, request, (tx) => performWrite(tx, write, input))
+    ? await answerWrite(site, request, work)
     : await findAnswer(site.reader, request);
   if (!answer) throw new Refusal(403, 'forbidden');
   const isCut = write.queued && answer.status < 400 && answer.body;
@@ -52,7 +55,8 @@ const answerOne = async (site, caller, { key, savedAt, ...call }) => {
 
 /**
  * Runs each write in order, as if it had come alone from `caller`, which is `{ user, epoch }`.
- * `explain(error)` gives the refusal for a write that fails.
+ * `explain(error)` words a failure. A refusal stops no other write, but a fault of the server's ends the batch, so that
+ * nothing overtakes a write that will come again.
  */
 export const answerBatch = async (site, caller, batch, explain) => {
   // Before each is looked at, so that a huge list is refused quickly.
@@ -61,17 +65,24 @@ export const answerBatch = async (site, caller, batch, explain) => {
   if (caller.epoch && caller.epoch !== (await readServerState(site.reader)).epoch)
     throw new Refusal(409, 'other_epoch');
 
+  const failure = new AbortController();
   const resultOf = async (call) => {
     try {
-      const { status, body = null, stamp } = await answerOne(site, caller, call);
+      const { status, body = null, stamp } = await answerOne(site, caller, call, failure.signal);
       return { key: call.key, status, body, stamp };
     } catch (error) {
-      const refusal = explain(error);
+      const refusal = failure.signal.reason ?? explain(error);
+      if (refusal.status >= 500) failure.abort(refusal);
       return { key: call.key, status: refusal.status, body: refusal };
     }
   };
   const results = [];
   // Writes take their turns in the order that they ask, and those that wait together share a commit.
-  for (const calls of perStatement(writes, LARGEST_GROUP)) results.push(...(await Promise.all(calls.map(resultOf))));
+  for (const calls of perStatement(writes, LARGEST_GROUP)) {
+    for (const result of await Promise.all(calls.map(resultOf))) {
+      results.push(result);
+      if (result.status >= 500) return { results };
+    }
+  }
   return { results };
 };

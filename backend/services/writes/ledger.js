@@ -14,6 +14,13 @@ export const openLedger = async (db, requests) => {
     await insertRows(db, 'storedAnswers', unsaved.answers.splice(0));
   };
 
+  // The past of two merged records is one person's, to be shown with them and erased with them.
+  const refile = async ({ id: mergedId, studentId }) => {
+    await save();
+    for (const table of ['history', 'storedAnswers'])
+      await db.updateTable(table).set({ studentId }).where('studentId', '=', mergedId).execute();
+  };
+
   return {
     save,
 
@@ -27,6 +34,8 @@ export const openLedger = async (db, requests) => {
     },
 
     async addChanges(tx) {
+      for (const { after } of tx.changes.filter(({ table, before }) => table === 'merges' && !before))
+        await refile(after);
       await inBatches(studentsErasedBy(tx), async (studentIds) => {
         await save();
         await eraseFromHistory(db, studentIds);
@@ -34,13 +43,6 @@ export const openLedger = async (db, requests) => {
       });
       await recordTombstones(tx);
       unsaved.writes.push(tx);
-    },
-
-    /** Files under one student what was filed under another, who is being merged into them. */
-    async refile(studentId, survivorId) {
-      await save();
-      for (const table of ['history', 'storedAnswers'])
-        await db.updateTable(table).set({ studentId: survivorId }).where('studentId', '=', studentId).execute();
     },
   };
 };

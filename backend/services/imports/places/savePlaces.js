@@ -1,7 +1,7 @@
 import { findRows } from '../../../../common/queries/rows.js';
 import { allNames, ancestryUnder, levelBelow, LEVELS } from '../../../../common/rules/reference.js';
 import { searchKey, uniqueKey } from '../../../../common/rules/text.js';
-import { nameKeys } from '../../referenceService.js';
+import { nameKeys } from '../../../../common/records/reference.js';
 import { inBatches } from '../../storage/batches.js';
 import { newId } from '../../writes/newId.js';
 

@@ -1,0 +1,176 @@
+import { getCourse } from '../queries/courses.js';
+import { byKey, countRows, findRow, findRows } from '../queries/rows.js';
+import { getSettings, todayOf } from '../queries/settings.js';
+import { toColumns } from '../records/columns.js';
+import { courses } from '../records/courses.js';
+import { courseSchema, courseStatus } from '../rules/courses.js';
+import { validate } from '../rules/fields.js';
+import { ancestryUnder } from '../rules/reference.js';
+import { conflictOnField, found, invalidField, Refusal, requireVersion } from '../rules/refusal.js';
+import { pointerRules, requireNoValidCertificate, requireOpenCourse, requireVillage } from './checks.js';
+import { recountMarks } from './counters.js';
+import { removeWithDependents } from './writer.js';
+
+const STAFF_FIELDS = { lead: 'leadTeacherId', assistant: 'assistantIds' };
+
+/** How the stored staff differs from the one that a course's form names. */
+const compareStaff = async (db, { id: courseId, leadTeacherId, assistantIds }) => {
+  const wanted = assistantIds.map((teacherId) => ({ courseId, teacherId, role: 'assistant' }));
+  if (leadTeacherId) wanted.push({ courseId, teacherId: leadTeacherId, role: 'lead' });
+  const stored = await findRows(db, 'courseStaff', { courseId });
+  const [wantedById, storedById] = [wanted, stored].map((members) => byKey(members, 'teacherId'));
+  return {
+    joining: wanted.filter(({ teacherId }) => !storedById.has(teacherId)),
+    staying: stored.filter(({ teacherId }) => wantedById.has(teacherId)),
+    leaving: stored.filter(({ teacherId }) => !wantedById.has(teacherId)),
+    roleOf: ({ teacherId }) => wantedById.get(teacherId).role,
+  };
+};
+
+const checkStaff = async (db, course) => {
+  const { joining, leaving } = await compareStaff(db, course);
+  for (const { teacherId, role } of joining) {
+    const teacher = await findRow(db, 'teachers', { id: teacherId });
+    if (!teacher?.active) throw invalidField(STAFF_FIELDS[role], teacher ? 'teacher_inactive' : 'missing_teachers');
+  }
+  for (const { courseId, teacherId, role } of leaving) {
+    if (await countRows(db, 'evaluations', { courseId, teacherId }))
+      throw conflictOnField(STAFF_FIELDS[role], 'teacher_evaluated');
+  }
+};
+
+const saveStaff = async (tx, course) => {
+  const { joining, staying, leaving, roleOf } = await compareStaff(tx.db, course);
+  await tx.insert('courseStaff', joining);
+  for (const member of staying)
+    if (member.role !== roleOf(member)) await tx.update('courseStaff', member, { role: roleOf(member) });
+  for (const { courseId, teacherId } of leaving) await tx.remove('courseStaff', { courseId, teacherId });
+};
+
+const checkCourse = async (db, input) => {
+  const course = { ...validate(courseSchema, input), id: input.id };
+  await requireVillage(db, course.villageId, ...pointerRules('courses', course));
+  await checkStaff(db, course);
+  return course;
+};
+
+const requireRoomForRecords = async (db, { id: courseId, capacity, startDate, endDate }) => {
+  if (capacity < (await countRows(db, 'enrollments', { courseId })))
+    throw conflictOnField('capacity', 'capacity_below_enrolled');
+  const { first, last } = await db
+    .selectFrom('attendance')
+    .select(({ fn }) => [fn.min('sessionDate').as('first'), fn.max('sessionDate').as('last')])
+    .where('courseId', '=', courseId)
+    .executeTakeFirst();
+  if (first && first < startDate) throw conflictOnField('startDate', 'dates_leave_out_session');
+  if (last && last > endDate) throw conflictOnField('endDate', 'dates_leave_out_session');
+};
+
+const columnsFor = async (db, course) => ({
+  ...toColumns(courses, course),
+  ...ancestryUnder(await findRow(db, 'regions', { id: course.villageId })),
+});
+
+export const savedCourse = ({ db, now }, { id }) => getCourse(db, { id }, now);
+
+export const createCourse = {
+  method: 'post',
+  path: '/courses',
+  status: 201,
+  access: 'edit',
+  creates: 'courses',
+  schema: courseSchema,
+  check: ({ db }, input) => checkCourse(db, input),
+
+  async apply(tx, course) {
+    if (await findRow(tx.db, 'courses', { id: course.id })) return;
+    await tx.insert('courses', [{ id: course.id, ...(await columnsFor(tx.db, course)), updatedAt: tx.now }]);
+    await saveStaff(tx, course);
+  },
+
+  answer: savedCourse,
+};
+
+export const updateCourse = {
+  method: 'put',
+  path: '/courses/:id',
+  status: 200,
+  access: 'edit',
+  schema: courseSchema,
+
+  async check(tx, input) {
+    await requireOpenCourse(tx.db, input.id);
+    const current = await savedCourse(tx, input);
+    requireVersion(current, input.updatedAt);
+    const course = await checkCourse(tx.db, { ...current, ...input });
+    await requireRoomForRecords(tx.db, course);
+    return { ...course, updatedAt: input.updatedAt };
+  },
+
+  async apply(tx, course) {
+    if (await tx.updateIfThere('courses', { id: course.id }, await columnsFor(tx.db, course)))
+      await saveStaff(tx, course);
+  },
+
+  answer: savedCourse,
+};
+
+export const deleteCourse = {
+  method: 'delete',
+  path: '/courses/:id',
+  status: 204,
+  access: 'edit',
+
+  async check({ db }, { id }) {
+    await requireOpenCourse(db, id);
+    await requireNoValidCertificate(db, { courseId: id });
+    return { id };
+  },
+
+  async apply(tx, { id }) {
+    const { enrollments } = await removeWithDependents(tx, 'courses', id);
+    const studentIds = enrollments.map(({ studentId }) => studentId);
+    await recountMarks(tx, id, studentIds);
+  },
+};
+
+export const archiveCourse = {
+  method: 'post',
+  path: '/courses/:id/archive',
+  status: 200,
+  access: 'edit',
+
+  async check({ db, now }, { id }) {
+    const status = courseStatus(await requireOpenCourse(db, id), await todayOf(db, now));
+    if (status !== 'finished') throw new Refusal(409, 'course_not_finished');
+    return { id };
+  },
+
+  async apply(tx, { id }) {
+    // So that a later change of the setting alters nobody's completion of it.
+    const { completionPercent } = await getSettings(tx.db);
+    await tx.updateIfThere('courses', { id, archivedAt: null }, { archivedAt: tx.now, completionPercent });
+  },
+
+  answer: savedCourse,
+};
+
+export const unarchiveCourse = {
+  method: 'post',
+  path: '/courses/:id/unarchive',
+  status: 200,
+  access: 'administer',
+
+  async check({ db }, { id }) {
+    if (!found(await findRow(db, 'courses', { id })).archivedAt) throw new Refusal(409, 'course_not_archived');
+    return { id };
+  },
+
+  async apply(tx, { id }) {
+    await tx.updateIfThere('courses', { id }, { archivedAt: null, completionPercent: null });
+    // Devices dropped these marks when the course was archived.
+    await tx.derive('attendance', { courseId: id }, {});
+  },
+
+  answer: savedCourse,
+};

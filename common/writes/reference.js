@@ -1,0 +1,121 @@
+import { getItemOf } from '../queries/reference.js';
+import { findRow, findRows } from '../queries/rows.js';
+import { toColumns } from '../records/columns.js';
+import { allNames, REFERENCE_LISTS } from '../records/reference.js';
+import { validate } from '../rules/fields.js';
+import { ancestryUnder, levelBelow, referenceSchemas } from '../rules/reference.js';
+import { conflictOnField, invalidField, requireVersion } from '../rules/refusal.js';
+import { uniqueKey } from '../rules/text.js';
+import { pointerRules, requireAll, requireUnused, requireVillage } from './checks.js';
+
+const TRAINING_FIELDS = [
+  ['Inland fishing techniques', 'Techniques de pêche continentale', 'تقنيات الصيد القاري'],
+  ['Fish farming', 'Pisciculture', 'الاستزراع السمكي'],
+  ['Fish processing', 'Transformation du poisson', 'تحويل الأسماك'],
+  [
+    'Cooperative management and administration',
+    'Gestion et administration des coopératives',
+    'تسيير التعاونيات وإدارتها',
+  ],
+  ['Responsible fishing', 'Pêche responsable', 'الصيد المسؤول'],
+];
+
+const requireParent = (db, table, item) => requireAll(db, ...pointerRules(table, item));
+
+/** For the lists that ask more of an item's parent than that it is there. */
+const PARENT_CHECKS = {
+  async regions(db, table, { level, parentId }, current) {
+    if (current && (current.level !== level || current.parentId !== parentId))
+      throw invalidField('parentId', 'region_fixed');
+    await requireParent(db, table, { parentId });
+    const parent = await findRow(db, table, { id: parentId });
+    if (level !== levelBelow(parent?.level)) throw invalidField('level', 'wrong_level');
+  },
+  cooperatives: (db, _table, { villageId }) => requireVillage(db, villageId),
+};
+
+const checkItem = async (db, table, input, current) => {
+  const { parentField } = REFERENCE_LISTS[table];
+  const item = validate(referenceSchemas[table], input);
+  await (PARENT_CHECKS[table] ?? requireParent)(db, table, item, current);
+  const namesakes = await findRows(db, table, {
+    uniqueKey: uniqueKey(item.name),
+    ...(parentField && { [parentField]: item[parentField] }),
+  });
+  if (namesakes.some(({ id }) => id !== input.id)) throw conflictOnField('name', 'name_taken');
+  return { ...item, id: input.id };
+};
+
+const columnsFor = async (db, table, item) => {
+  const list = REFERENCE_LISTS[table];
+  if (list.fields[list.parentField]?.pointsAt !== 'regions') return toColumns(list, item);
+  return { ...toColumns(list, item), ...ancestryUnder(await findRow(db, 'regions', { id: item[list.parentField] })) };
+};
+
+const addItem = async (tx, table, { id, ...item }) => {
+  if (await findRow(tx.db, table, { id })) return;
+  await tx.insert(table, [{ id, ...(await columnsFor(tx.db, table, item)), updatedAt: tx.now }]);
+};
+
+/** The three writes of a reference list, such as `createRegion` for the `noun` Region. */
+export const listWrites = (table, noun) => {
+  const savedItem = ({ db }, { id }) => getItemOf(table)(db, { id });
+  const saving = { access: 'administer', schema: referenceSchemas[table], answer: savedItem };
+  return {
+    [`create${noun}`]: {
+      ...saving,
+      method: 'post',
+      path: `/${table}`,
+      status: 201,
+      creates: table,
+      check: ({ db }, input) => checkItem(db, table, input),
+      apply: (tx, item) => addItem(tx, table, item),
+    },
+
+    [`update${noun}`]: {
+      ...saving,
+      method: 'put',
+      path: `/${table}/:id`,
+      status: 200,
+      async check(tx, input) {
+        const current = await savedItem(tx, input);
+        requireVersion(current, input.updatedAt);
+        return { ...(await checkItem(tx.db, table, { ...current, ...input }, current)), updatedAt: input.updatedAt };
+      },
+      apply: async (tx, { id, ...item }) => tx.updateIfThere(table, { id }, await columnsFor(tx.db, table, item)),
+    },
+
+    [`delete${noun}`]: {
+      method: 'delete',
+      path: `/${table}/:id`,
+      status: 204,
+      access: 'administer',
+      check: ({ db }, { id }) => requireUnused(db, table, id),
+      apply: (tx, { id }) => tx.remove(table, { id }),
+    },
+  };
+};
+
+/** Adds those of the programme's five fields that the list lacks under any of their names. */
+export const addTrainingFields = {
+  method: 'post',
+  path: '/specialties/training-fields',
+  status: 201,
+  access: 'administer',
+
+  async check({ db, newId }) {
+    const known = new Set((await findRows(db, 'specialties', {})).flatMap(allNames).map(uniqueKey));
+    const lacking = TRAINING_FIELDS.filter((names) => !names.some((name) => known.has(uniqueKey(name))));
+    return {
+      items: lacking.map(([nameEn, nameFr, nameAr]) => ({ id: newId(), name: nameEn, nameEn, nameFr, nameAr })),
+    };
+  },
+
+  async apply(tx, { items }) {
+    for (const item of items) await addItem(tx, 'specialties', item);
+  },
+
+  answer: async ({ db }, { items }) => ({
+    items: await Promise.all(items.map((item) => getItemOf('specialties')(db, item))),
+  }),
+};
