@@ -79,7 +79,7 @@ describe('a merge', () => {
     ]);
 
     const { clashes } = await read(pair());
-    expect(clashes.map(({ field }) => field)).toEqual(['fullName', 'status', 'document']);
+    expect(clashes.map(({ field }) => field)).toEqual(['fullName', 'document', 'status']);
     expect((await merge({ fullName: 'kept' })).body.code).toBe('merge_undecided');
     await bodyOf(merge({ fullName: 'kept', [clashes[1].key]: 'other', [clashes[2].key]: 'other' }));
 
