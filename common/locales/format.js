@@ -6,13 +6,13 @@ import { enUS } from 'date-fns/locale/en-US';
 import { fr } from 'date-fns/locale/fr';
 import { parseISO } from 'date-fns/parseISO';
 import { isCalendarDate } from '../rules/dates.js';
-import { isRightToLeft, translator } from './index.js';
+import { isolate, joinInOrder } from './direction.js';
+import { translator } from './index.js';
 
 const NOTHING = '–';
 const MINUTE = 60_000;
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
-const RIGHT_TO_LEFT_MARK = '\u200F';
 
 // Arabic takes English numbers, which keeps its digits 0–9.
 const CONVENTIONS = {
@@ -51,7 +51,6 @@ export const formatter = (language) => {
   const oneDecimal = new Intl.NumberFormat(numbers, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
   const hundredths = new Intl.NumberFormat(numbers, { maximumFractionDigits: 2 });
   const date = dateAs(day, month, year);
-  const directionMark = isRightToLeft(language) ? RIGHT_TO_LEFT_MARK : '';
 
   return {
     date,
@@ -73,17 +72,14 @@ export const formatter = (language) => {
     number: ifNumber((value) => plain.format(value)),
     decimal: ifNumber((value) => oneDecimal.format(value)),
     score: ifNumber((value) => hundredths.format(value)),
+    gain: ifNumber((value) => isolate((value > 0 ? '+' : '') + hundredths.format(value), language)),
     percent: ifNumber((value) => oneDecimal.format(value) + percent),
     fileSize: ifNumber((bytes) =>
       bytes < MEGABYTE
         ? t('units.kilobytes', { size: plain.format(Math.ceil(bytes / KILOBYTE)) })
         : t('units.megabytes', { size: plain.format(bytes / MEGABYTE) }),
     ),
-    // The mark keeps Latin names in reading order on an Arabic line.
-    parts: (...parts) =>
-      parts
-        .filter(Boolean)
-        .map((part) => directionMark + part)
-        .join(' · '),
+    isolated: (value) => isolate(value, language),
+    parts: (...parts) => joinInOrder(parts.filter(Boolean), ' · ', language),
   };
 };

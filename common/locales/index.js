@@ -1,6 +1,7 @@
 import { I18n, useMakePlural as pluralizerFrom } from 'i18n-js';
 import { ar as arabicPlural, en as englishPlural, fr as frenchPlural } from 'make-plural/cardinals';
 import ar from './ar/index.js';
+import { isolate } from './direction.js';
 import en from './en/index.js';
 import fr from './fr/index.js';
 
@@ -19,7 +20,13 @@ for (const language of LANGUAGES) {
   i18n.pluralization.register(language, (_i18n, count) => [...formsFor(i18n, count), 'other']);
 }
 
-export const isRightToLeft = (language) => language === 'ar';
+export { isRightToLeft } from './direction.js';
 
-/** Gives `t(key, values)` for one language. A `count` among the values picks the plural form. */
-export const translator = (language) => (key, values) => i18n.t(key, { ...values, locale: language });
+const isolateAll = ({ defaultValue, ...values }, language) => ({
+  defaultValue,
+  ...Object.fromEntries(Object.entries(values).map(([name, value]) => [name, isolate(value, language)])),
+});
+
+/** Gives `t(key, values)` for one language. A `count` picks the plural form, and each value keeps its own direction. */
+export const translator = (language) => (key, values) =>
+  i18n.t(key, { ...(values && isolateAll(values, language)), locale: language });

@@ -1,6 +1,7 @@
+import { withoutMarks } from '../locales/direction.js';
 import { translator } from '../locales/index.js';
 
-const english = translator('en');
+const english = (key, values) => withoutMarks(translator('en')(key, values));
 
 /**
  * A request turned down for a reason that the user can act on. `code` is a key under `errors` in the locales.

@@ -71,7 +71,7 @@ export const radius = { badge: 6, control: 8, card: 12, sheet: 16, pill: 20 };
 export const sizes = {
   touch: 48,
   floatingButton: 56,
-  sidebar: 240,
+  sidebar: 208,
   wideFrom: 900,
   form: 640,
   detail: 1080,

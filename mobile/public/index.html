@@ -33,6 +33,10 @@
         outline: 2px solid #0b93d5;
         outline-offset: 1px;
       }
+      /* Each paragraph of a Text takes its own direction, as it does on a phone. */
+      div[dir='auto'] {
+        unicode-bidi: plaintext;
+      }
     </style>
   </head>
   <body>

@@ -4,7 +4,6 @@ import { getSettings } from '../../../common/queries/settings.js';
 import { localName } from '../../../common/rules/reference.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { renderOnLetterhead } from '../reports/letterhead.js';
-import { isolate } from '../reports/pdf.js';
 import { longDateIn } from './longDate.js';
 
 // Readers accept any of the eight masks, and trying them all takes most of the time.
@@ -14,7 +13,7 @@ const QR_OPTIONS = { type: 'svg', margin: 0, maskPattern: 2 };
 const wordingIn = (language) => {
   const t = (key, values) => translator(language)(`certificatePage.${key}`, values);
   const longDate = longDateIn(language);
-  const named = (key, item) => t(key, { name: isolate(localName(item, language)) });
+  const named = (key, item) => t(key, { name: localName(item, language) });
   return ({ kind, gender, specialty, place, startDate, endDate, issuedOn }) => ({
     heading: t(`heading.${kind}`),
     lead: t(`lead.${gender}`),

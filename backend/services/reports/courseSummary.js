@@ -6,13 +6,12 @@ import {
   meanScores,
 } from '../../../common/rules/completion.js';
 import { GENDERS } from '../../../common/rules/fields.js';
-import { isolate } from './pdf.js';
-import { scoreCells, scoreHeadings, signed } from './scoreColumns.js';
+import { scoreCells, scoreHeadings } from './scoreColumns.js';
 
 // A section is `{ title, headings, widths, rows, totals, note, empty }`, which templates/courseReport.typ prints.
 
 const factsOf = ({ course, reference }, { t, format }) => {
-  const list = (names) => format.parts(...names.map(isolate));
+  const list = (names) => format.parts(...names);
   return [
     { label: t('field.kind'), value: t(`courseKind.${course.kind}`) },
     { label: t('field.dates'), value: format.dateRange(course.startDate, course.endDate) },
@@ -39,7 +38,7 @@ const tilesOf = (records, { t, format }) => {
     counted('courses.underFigure.sessions', course.sessionCount),
     { label: t('field.attendanceRate'), value: format.percent(course.attendanceRate) },
     completionIsSettled(course, terms) && counted('courseReport.underFigure.completed', countCompleted(records, roll)),
-    means && { label: t('courseReport.meanGain'), value: signed(means.gain, format) },
+    means && { label: t('courseReport.meanGain'), value: format.gain(means.gain) },
   ].filter(Boolean);
 };
 

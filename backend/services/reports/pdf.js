@@ -10,9 +10,6 @@ const workers = new Piscina({
 
 const wellFormed = (_key, value) => (typeof value === 'string' ? value.toWellFormed() : value);
 
-/** Keeps a name in its own direction inside a sentence, as `isolate` in templates/style.typ does for a whole value. */
-export const isolate = (text) => `\u2068${text}\u2069`;
-
 /**
  * Typesets `templates/<template>.typ`. `data` reaches it as JSON, so users' text is never read as markup.
  * `files` holds bytes by name, such as `{ logo }`; the template reads them with `file(name)`.

@@ -2,6 +2,7 @@ import { on } from 'node:events';
 import { PassThrough } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import excel from 'exceljs';
+import { withoutMarks } from '../../../common/locales/direction.js';
 
 // The compressor takes one chunk on each turn of the event loop, and this many rows fill about one.
 const ROWS_PER_TURN = 50;
@@ -17,7 +18,7 @@ const HEADING_STYLE = {
 const asIs = (value) => value;
 
 const TYPES = {
-  text: { numFmt: '@', toCell: (value) => String(value).replace(NOT_IN_XML, '') },
+  text: { numFmt: '@', toCell: (value) => withoutMarks(String(value)).replace(NOT_IN_XML, '') },
   number: { numFmt: '0', toCell: asIs },
   decimal: { numFmt: '0.0', toCell: asIs },
   percent: { numFmt: '0.0%', toCell: (value) => value / 100 },

@@ -2,9 +2,6 @@ import { useAction } from '../../hooks/useAction';
 import { send } from '../../stores/register';
 import { Card, Notice, Text, useLanguage } from '../ui';
 
-// On an Arabic line, a path's first slash would otherwise show at its end.
-const leftToRight = (path) => `\u2066${path}\u2069`;
-
 const headlineOf = ({ running, failure, kept, due, snapshots: [last] }, t, format) => {
   if (kept === 0) return { tone: 'warning', title: t('backups.off'), message: t('backups.offMessage') };
   if (running) return { icon: 'time-outline', title: t('backups.running'), message: t('backups.runningMessage') };
@@ -36,7 +33,7 @@ const SnapshotCard = ({ status, onStarted }) => {
         <Text selectable variant="note" tone="quiet">
           {t('backups.schedule', { count: kept })}
           {'\n'}
-          {leftToRight(folder)}
+          {format.isolated(folder)}
         </Text>
       )}
     </Card>

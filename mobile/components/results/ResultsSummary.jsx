@@ -3,7 +3,6 @@ import { useMayChange } from '../courses/useMayChange';
 import { ActionRow, Columns, Notice, Rows, useLanguage } from '../ui';
 import CompletionCard from './CompletionCard';
 import HeadCountRow from './HeadCountRow';
-import { gainText } from './scoreWords';
 
 // A course's results as a whole, above its roll.
 const ResultsSummary = ({ course, results, flaggedCount }) => {
@@ -12,7 +11,7 @@ const ResultsSummary = ({ course, results, flaggedCount }) => {
 
   const describeMeans = ({ gain, before, after }) =>
     t('scores.means', {
-      gain: gainText(gain, format),
+      gain: format.gain(gain),
       before: format.score(before),
       after: format.score(after),
     });

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useReference } from '../../hooks/useReference';
 import { useUnsent } from '../../hooks/useUnsent';
-import NameCell from '../records/NameCell';
 import UnsentBadge from '../sync/UnsentBadge';
 import { useLanguage } from '../ui';
 import DocumentsBadge from './DocumentsBadge';
@@ -22,9 +21,10 @@ export const useStudentRows = () => {
         end: isUnsent(student.id) && <UnsentBadge />,
       }),
       columns: [
-        sortable('name', 'field.name', 2.2, ({ id, fullName }) => (
-          <NameCell name={fullName}>{isUnsent(id) && <UnsentBadge iconOnly />}</NameCell>
-        )),
+        {
+          ...sortable('name', 'field.name', 2.2, ({ fullName }) => fullName),
+          badge: ({ id }) => isUnsent(id) && <UnsentBadge iconOnly />,
+        },
         sortable('gender', 'field.gender', 1.15, ({ gender }) => t(`gender.${gender}`)),
         sortable('birthDate', 'students.born', 1.5, format.birth),
         sortable('village', 'field.village', 1.4, ({ villageId }) => nameOf(villageId)),

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useReference } from '../../hooks/useReference';
-import NameCell from '../records/NameCell';
 import { useLanguage } from '../ui';
 import InactiveBadge from './InactiveBadge';
 import ScoreBadge from './ScoreBadge';
@@ -14,20 +13,16 @@ export const useTeacherRows = () => {
     const roleOf = ({ role, gender }) => t(`teachers.role.${role}.${gender}`);
     const specialtiesOf = ({ specialtyIds }) => format.parts(...specialtyIds.map(nameOf)) || null;
     const averageOf = ({ averageScore }) => averageScore && <ScoreBadge score={format.decimal(averageScore)} />;
-    const nameCell = (teacher) => (
-      <NameCell name={teacher.name}>
-        <InactiveBadge teacher={teacher} />
-      </NameCell>
-    );
+    const inactive = (teacher) => <InactiveBadge teacher={teacher} />;
     return {
       card: (teacher) => ({
         title: teacher.name,
         avatar: teacher.name,
         note: format.parts(roleOf(teacher), specialtiesOf(teacher)),
-        end: teacher.active ? averageOf(teacher) : <InactiveBadge teacher={teacher} />,
+        end: teacher.active ? averageOf(teacher) : inactive(teacher),
       }),
       columns: [
-        { key: 'name', title: t('field.name'), flex: 2, sortable: true, render: nameCell },
+        { key: 'name', title: t('field.name'), flex: 2, sortable: true, badge: inactive },
         { key: 'role', title: t('field.role'), flex: 1.1, sortable: true, render: roleOf },
         {
           key: 'gender',
@@ -44,7 +39,14 @@ export const useTeacherRows = () => {
           render: ({ qualifications }) => format.parts(...qualifications) || null,
         },
         { key: 'courseCount', title: t('tabs.courses'), flex: 1.2, sortable: true },
-        { key: 'averageScore', title: t('teachers.average'), flex: 1.1, sortable: true, render: averageOf },
+        {
+          key: 'averageScore',
+          title: t('teachers.average'),
+          flex: 1.1,
+          sortable: true,
+          render: averageOf,
+          elementWidth: 60,
+        },
       ],
     };
   }, [format, nameOf, t]);

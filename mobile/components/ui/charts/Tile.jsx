@@ -4,6 +4,7 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import Icon from '../text/Icon';
 import { memoBesides } from '../memoBesides';
 import Text from '../text/Text';
+import { wordWidth } from '../text/wordWidth';
 import Touchable from '../buttons/Touchable';
 
 // One headline figure.
@@ -16,7 +17,7 @@ const Tile = ({ icon, figure, label, note, onPress }) => {
           <Icon name={icon} tone="info" />
         </View>
       )}
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis: Math.max(84 * textScale, wordWidth(label, 'note')) }]}>
         <Text variant={isWide ? 'display' : 'title'}>{figure}</Text>
         <Text variant="note" tone="quiet">
           {label}
@@ -45,7 +46,7 @@ const styles = StyleSheet.create({
   },
   wideTile: { columnGap: space.lg, padding: space.lg },
   plate: { marginTop: 6, padding: 7, borderRadius: 10, backgroundColor: colors.infoTint },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 84 * textScale },
+  words: { flexGrow: 1, flexShrink: 1 },
   note: { width: '100%' },
 });
 

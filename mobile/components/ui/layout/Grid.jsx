@@ -1,11 +1,14 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { isTextLarge, space } from '../../../config/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space, textScale } from '../../../config/theme';
 import { useIsWide } from '../../../hooks/useIsWide';
+
+// Enlarged text and a zoomed page both leave fewer letters to a line than the smallest phone has.
+const LEAST_WIDTH = 300;
 
 // Equal columns: `columns` on a phone (one when its text is large), `wideColumns` at desk width.
 const Grid = ({ columns = 2, wideColumns = 4, children }) => {
-  const narrowColumns = isTextLarge ? 1 : columns;
+  const narrowColumns = useWindowDimensions().width / textScale < LEAST_WIDTH ? 1 : columns;
   const width = `${100 / (useIsWide() ? wideColumns : narrowColumns)}%`;
   return (
     <View style={styles.grid}>

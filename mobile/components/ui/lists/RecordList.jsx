@@ -1,18 +1,16 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cardSurface, sizes, space } from '../../../config/theme';
+import { sizes, space } from '../../../config/theme';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import Card from '../layout/Card';
-import ColumnHeads from './ColumnHeads';
 import Loaded from '../feedback/Loaded';
 import LongList from './LongList';
 import RecordCard from './RecordCard';
-import RecordRow from './RecordRow';
+import Table from './Table';
 import { usePullToRefresh } from '../screen/usePullToRefresh';
 
 const MemoCard = memo(RecordCard);
-const MemoRow = memo(RecordRow);
 
 // A long list: cards on a phone, a sortable table at desk width. Goes in a Screen with `scroll={false}`.
 const RecordList = ({
@@ -37,31 +35,28 @@ const RecordList = ({
   const open = onOpen ? stableOpen : undefined;
   const top = header ? <View style={styles.header}>{header}</View> : null;
 
-  const isTable = isWide && Boolean(columns);
-  const renderItem = useCallback(
-    ({ item }) =>
-      isTable ? (
-        <MemoRow record={item} columns={columns} onOpen={open} />
-      ) : (
-        <MemoCard record={item} card={card} onOpen={open} />
-      ),
-    [card, columns, isTable, open],
-  );
+  const renderCard = useCallback(({ item }) => <MemoCard record={item} card={card} onOpen={open} />, [card, open]);
 
   const list = {
     data: records,
     query,
     keyExtractor: keyOf,
     resultKey,
-    renderItem,
     refreshControl,
     screenful: isWide ? 14 : 7,
     onEndReached,
   };
 
-  if (!isTable) {
+  if (!isWide || !columns) {
     return (
-      <LongList {...list} header={top} empty={empty} style={styles.cards} contentContainerStyle={styles.cardsContent} />
+      <LongList
+        {...list}
+        renderItem={renderCard}
+        header={top}
+        empty={empty}
+        style={styles.cards}
+        contentContainerStyle={styles.cardsContent}
+      />
     );
   }
 
@@ -71,10 +66,7 @@ const RecordList = ({
       {records.length === 0 ? (
         <Card>{query ? <Loaded query={query}>{() => empty}</Loaded> : empty}</Card>
       ) : (
-        <View role="table" aria-label={label} style={styles.table}>
-          <ColumnHeads columns={columns} sort={sort} onSort={onSort} />
-          <LongList {...list} role="rowgroup" tabIndex={onOpen ? undefined : 0} />
-        </View>
+        <Table {...list} label={label} columns={columns} sort={sort} onSort={onSort} onOpen={open} />
       )}
     </View>
   );
@@ -86,7 +78,6 @@ const styles = StyleSheet.create({
   cards: { marginHorizontal: -space.lg },
   cardsContent: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: sizes.floatingButton + space.xl },
   desk: { flex: 1, paddingTop: space.xs, paddingBottom: space.xl },
-  table: { ...cardSurface, flexShrink: 1, overflow: 'hidden' },
 });
 
 export default RecordList;

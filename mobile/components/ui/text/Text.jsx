@@ -5,10 +5,18 @@ import { inks } from './inks';
 
 // All text. It sits on the screen's start side whatever script it is written in.
 const Text = ({ variant = 'body', tone = 'text', center, style, ...props }) => (
-  <NativeText {...props} style={[variants[variant], inks[tone], center ? styles.center : styles.start, style]} />
+  <NativeText
+    {...props}
+    style={[styles.text, variants[variant], inks[tone], center ? styles.center : styles.start, style]}
+  />
 );
 
 const variants = StyleSheet.create(typography);
-const styles = StyleSheet.create({ start: { textAlign: alignStart }, center: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // A browser would let a word with no break in it, such as an e-mail address, run out of its parent.
+  text: { maxWidth: '100%' },
+  start: { textAlign: alignStart },
+  center: { textAlign: 'center' },
+});
 
 export default memo(Text);
