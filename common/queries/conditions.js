@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { PHONE_TAIL_LENGTH } from '../rules/phones.js';
 import { searchWords } from '../rules/text.js';
 
 const NOTHING = sql`1 = 0`;
@@ -17,6 +18,9 @@ export const givenFilters = (filters) =>
   Object.entries(filters)
     .filter(([, value]) => value != null)
     .map(([column, value]) => sql`${sql.ref(column)} = ${typeof value === 'boolean' ? Number(value) : value}`);
+
+/** `phoneTail` of a row's phone. */
+export const storedPhoneTail = sql`substr(phone, ${sql.lit(-PHONE_TAIL_LENGTH)})`;
 
 export const contains = (column, text) => sql`instr(${sql.ref(column)}, ${text})`;
 

@@ -1,7 +1,8 @@
-import { createMatcher, typedPersonSchema } from '../rules/duplicates.js';
+import { sql } from 'kysely';
+import { birthsNear, createMatcher, dayOf, typedPersonSchema } from '../rules/duplicates.js';
 import { validate } from '../rules/fields.js';
-import { searchKey } from '../rules/text.js';
-import { givenFilters } from './conditions.js';
+import { phoneTail } from '../rules/phones.js';
+import { givenFilters, storedPhoneTail, whereAll } from './conditions.js';
 
 export const PERSON_COLUMNS = [
   'id',
@@ -14,25 +15,34 @@ export const PERSON_COLUMNS = [
   'nationalId',
 ];
 
+/** The student's phone ends in one of these tails. The subquery reads the index of phones, not the table. */
+export const phoneEndsIn = (tails) =>
+  sql`phone in (select phone from students where ${storedPhoneTail} in (${sql.join(tails)}))`;
+
 /** The students whom a person being typed is likely to be. The holder of their national ID always is one. */
 export const listLikelyMatches = async (db, params) => {
   const { studentId, ...person } = validate(typedPersonSchema, params);
-  const { fullName, birthDate, villageId, phone, nationalId } = person;
-  const candidates = await db
+  const { gender, birthDate, villageId, phone, nationalId } = person;
+  const clues = [
+    ...givenFilters({ villageId, birthDate: dayOf(person) }),
+    ...(phone ? [phoneEndsIn([phoneTail(phone)])] : []),
+  ];
+  const births = birthsNear(birthDate);
+  const students = db
     .selectFrom('students')
     .select(PERSON_COLUMNS)
-    .where((eb) =>
-      eb.or([
-        ...givenFilters({ villageId, phone, nationalId }),
-        eb.and({ nameKey: searchKey(fullName), birthDate: birthDate ?? '' }),
-      ]),
-    )
-    .execute();
-  const others = candidates.filter(({ id }) => id !== studentId);
+    .where('id', '<>', studentId ?? '');
+  const sharingAClue = whereAll(students, [
+    (eb) => eb.or(clues),
+    ...givenFilters({ gender }),
+    // The + keeps SQLite off the index of birth dates, where these years are a ninth of the register.
+    births && sql`+birthDate between ${births.from} and ${births.to}`,
+  ]);
+  const candidates = await sharingAClue.union(students.where('nationalId', '=', nationalId ?? '')).execute();
 
   const matcher = createMatcher();
-  others.forEach(matcher.remember);
-  const holders = others.filter((other) => nationalId && other.nationalId === nationalId);
+  candidates.forEach(matcher.remember);
+  const holders = candidates.filter((other) => nationalId && other.nationalId === nationalId);
   const items = [...new Set([...holders, ...matcher.meet(person)])];
   return { items, total: items.length };
 };

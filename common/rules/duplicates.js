@@ -1,7 +1,10 @@
 import { object } from 'yup';
 import { choice, GENDERS, reference, text } from './fields.js';
-import { nameParser, namesAlike } from './nameLikeness.js';
-import { cleanNationalId, cleanPhone, latinDigits, searchKey } from './text.js';
+import { givenNamesNear, namesAlike, namesNear } from './names/likeness.js';
+import { NameIndex } from './names/nameIndex.js';
+import { nameParser } from './names/parseName.js';
+import { phoneTail, samePhone } from './phones.js';
+import { cleanNationalId, cleanPhone, latinDigits } from './text.js';
 
 // A birth year is often a guess.
 const YEARS_APART = 2;
@@ -26,71 +29,102 @@ export const yearsNear = (birthDate) => {
   return Array.from({ length: 2 * YEARS_APART + 1 }, (_, later) => earliest + later);
 };
 
-const differ = (first, second) => Boolean(first && second) && first !== second;
-
-const canBeOnePerson = (first, second) =>
-  !(Math.abs(first.year - second.year) > YEARS_APART) &&
-  !differ(first.person.gender, second.person.gender) &&
-  !differ(first.person.nationalId, second.person.nationalId) &&
-  namesAlike(first.name, second.name);
-
-const describedPair = (people) => {
-  const parseName = nameParser();
-  return people.map((person) => ({ person, name: parseName(person.fullName), year: yearOf(person.birthDate) }));
+/** The same years as a range of dates, once a year has been typed. */
+export const birthsNear = (birthDate) => {
+  const years = yearsNear(birthDate);
+  return Number.isNaN(years[0]) ? null : { from: `${years[0]}-01-01`, to: `${years.at(-1)}-12-31` };
 };
 
-/** Whether two people are likely to be one. */
-export const likelySame = (first, second) => canBeOnePerson(...describedPair([first, second]));
+/** The day of a person's birth, if it is known. */
+export const dayOf = ({ birthDate, birthYearOnly }) => (birthDate?.length === 10 && !birthYearOnly ? birthDate : null);
 
-/** Whether two people who give one national ID are plainly two people. */
-export const plainlyDifferent = (...people) => {
-  const [first, second] = describedPair(people);
-  return !namesAlike(first.name, second.name);
-};
-
-// Namesakes are common, so two people are compared only if they share a village, a phone or the very day of their birth.
-// Like names always share their first word, which keeps a town's thousands from each meeting all the others.
-const cluesOf = ({ fullName, nameKey = searchKey(fullName), villageId, phone, birthDate, birthYearOnly }, words) =>
-  [
-    ...(villageId ? words.map(({ consonants }) => [villageId, consonants]) : []),
-    phone && ['phone', phone],
-    birthDate?.length === 10 && !birthYearOnly && [birthDate, nameKey],
-  ].filter(Boolean);
-
-/** Remembers people, and tells which of them someone is likely to be. */
-export const createMatcher = () => {
+const describer = () => {
   const parseName = nameParser();
-  const describe = (person) => ({
+  return (person) => ({
     person,
     name: parseName(person.fullName),
     year: yearOf(person.birthDate),
+    day: dayOf(person),
+    tail: person.phone && phoneTail(person.phone),
   });
-  const shelves = new Map();
+};
 
-  const sharing = ([shelf, place]) => {
-    const places = shelves.get(shelf) ?? shelves.set(shelf, new Map()).get(shelf);
-    return places.get(place) ?? places.set(place, []).get(place);
-  };
+const differ = (first, second) => Boolean(first && second) && first !== second;
+const yearsApart = (first, second) => Math.abs(first - second) > YEARS_APART;
+const shareDay = (first, second) => first.day !== null && first.day === second.day;
+const sharePhone = (first, second) => samePhone(first.person.phone, second.person.phone);
+const looselyNamed = ({ name: first }, { name: second }) => namesNear(first, second) || givenNamesNear(first, second);
+
+const nothingTellsApart = ({ person: first }, { person: second }) =>
+  !differ(first.gender, second.gender) && !differ(first.nationalId, second.nationalId);
+
+// Namesakes are common, so two people are compared only if they share a phone, the very day of their birth or a village.
+const cluesOf = ({ tail, day, person }) => [tail, day, person.villageId].filter(Boolean);
+
+const entryOf = (map, key, create) => map.get(key) ?? map.set(key, create()).get(key);
+
+/** Remembers people, and tells which of them someone is likely to be. */
+export const createMatcher = () => {
+  const describe = describer();
+  const byYearAndClue = new Map();
+  const byPhoneAndDay = new Map();
 
   const remember = (described) => {
-    for (const clue of cluesOf(described.person, described.name.words)) sharing(clue).push(described);
+    const { year, tail, day } = described;
+    const byClue = entryOf(byYearAndClue, year, () => new Map());
+    for (const clue of cluesOf(described)) entryOf(byClue, clue, () => new NameIndex()).add(described);
+    if (tail && day) entryOf(byPhoneAndDay, tail + day, () => []).push(described);
+  };
+
+  const matchesOf = (described) => {
+    const { name, year, tail, day } = described;
+    const matches = new Set();
+    const take = (others, isMatch) => {
+      for (const other of others ?? []) {
+        if (matches.size === MOST_MATCHES) return;
+        if (nothingTellsApart(described, other) && isMatch(other)) matches.add(other.person);
+      }
+    };
+
+    // A family shares its village and its phone, so only the phone and the day of birth together excuse a looser name.
+    if (tail && day)
+      take(byPhoneAndDay.get(tail + day), (other) => sharePhone(described, other) && looselyNamed(described, other));
+    const peers = Number.isNaN(year)
+      ? [...byYearAndClue.values()]
+      : [...yearsNear(described.person.birthDate), NaN].map((near) => byYearAndClue.get(near));
+    const isAlike = (other) => namesAlike(name, other.name);
+    for (const clue of cluesOf(described)) {
+      for (const byClue of peers) take(byClue?.get(clue)?.near(name), isAlike);
+    }
+    return matches;
   };
 
   return {
     remember: (person) => remember(describe(person)),
 
-    /** Gives the likely matches among those met so far, then remembers this person too. */
+    /** Gives the likely matches among those met so far, the same phone or day first, then remembers this person too. */
     meet(person) {
       const described = describe(person);
-      const matches = new Set();
-      for (const clue of cluesOf(person, described.name.words.slice(0, 1))) {
-        for (const other of sharing(clue)) {
-          if (matches.size === MOST_MATCHES) break;
-          if (canBeOnePerson(described, other)) matches.add(other.person);
-        }
-      }
+      const matches = matchesOf(described);
       remember(described);
       return [...matches];
     },
   };
+};
+
+/** Whether two people are likely to be one. */
+export const likelySame = (first, second) => {
+  const matcher = createMatcher();
+  matcher.remember(first);
+  return matcher.meet(second).length > 0;
+};
+
+/** Whether two people who give one national ID are plainly two people. */
+export const plainlyDifferent = (...people) => {
+  if (people[0].fullName === people[1].fullName) return false;
+  const [first, second] = people.map(describer());
+  if (namesAlike(first.name, second.name)) return false;
+  if (differ(first.person.gender, second.person.gender) || yearsApart(first.year, second.year)) return true;
+  if (shareDay(first, second)) return !looselyNamed(first, second);
+  return differ(first.day, second.day) || !namesNear(first.name, second.name);
 };

@@ -1,25 +1,24 @@
 import { sql } from 'kysely';
+import { PERSON_COLUMNS, phoneEndsIn } from '../../../common/queries/duplicates.js';
 import { byKey } from '../../../common/queries/rows.js';
-import { createMatcher, yearsNear } from '../../../common/rules/duplicates.js';
-import { searchKey } from '../../../common/rules/text.js';
+import { createMatcher, dayOf, yearsNear } from '../../../common/rules/duplicates.js';
+import { phoneTail } from '../../../common/rules/phones.js';
 import { inBatches, rowsAmong, rowsAmongPairs } from '../storage/batches.js';
-import { COMPARED_COLUMNS } from '../duplicates/likelyPairs.js';
 
 /** For an import's new rows: those likely to be a registered student, or an earlier row, each with that `match`. */
 export const likelyAmongRows = async (db, rows) => {
   const people = rows.map(({ row, fields }) => ({ row, ...fields }));
-  const phones = people.map(({ phone }) => phone);
+  const tails = people.filter(({ phone }) => phone).map(({ phone }) => phoneTail(phone));
   const sharing = async (columns, pairsOf) =>
-    rowsAmongPairs(db, 'students', columns, await inBatches(people, (some) => some.flatMap(pairsOf)), COMPARED_COLUMNS);
+    rowsAmongPairs(db, 'students', columns, await inBatches(people, (some) => some.flatMap(pairsOf)), PERSON_COLUMNS);
   const candidates = [
     await sharing(['villageId', sql`concat(gender, substr(birthDate, 1, 4))`], ({ villageId, gender, birthDate }) =>
       yearsNear(birthDate).map((year) => `${villageId}/${gender}${year}`),
     ),
-    await rowsAmong(db, 'students', 'phone', phones, COMPARED_COLUMNS),
-    await sharing(
-      ['nameKey', sql.ref('birthDate')],
-      ({ fullName, birthDate }) => `${searchKey(fullName)}/${birthDate}`,
+    await inBatches(tails, (some) =>
+      db.selectFrom('students').select(PERSON_COLUMNS).where(phoneEndsIn(some)).execute(),
     ),
+    await rowsAmong(db, 'students', 'birthDate', people.map(dayOf), PERSON_COLUMNS),
   ];
 
   const matcher = createMatcher();

@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { cleanNationalId, cleanPhone } from '../../../common/rules/text.js';
+import { samePhone } from '../../../common/rules/phones.js';
+import { cleanNationalId } from '../../../common/rules/text.js';
 import { colors, radius } from '../../config/theme';
 import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
@@ -27,7 +28,7 @@ const LikelyMatches = ({ control, studentId, byNumber = false, onPick }) => {
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  const sharesNumber = (other) => other.phone === cleanPhone(phone) || other.nationalId === cleanNationalId(nationalId);
+  const sharesNumber = (other) => samePhone(other.phone, phone) || other.nationalId === cleanNationalId(nationalId);
   const matches = data?.items.filter((other) => sharesNumber(other) === byNumber) ?? [];
   if (!isAsking || matches.length === 0) return null;
 
