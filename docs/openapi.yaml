@@ -507,7 +507,7 @@ paths:
                   total: { type: integer }
         default: { $ref: '#/components/responses/Refusal' }
     post:
-      summary: Issue certificates to all who completed. Again gives the same codes.
+      summary: Issue certificates to all who completed, unless the course is archived. Again gives the same codes.
       x-access: clerk
       parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
       responses:
@@ -1060,6 +1060,29 @@ paths:
                 required: [items]
                 properties:
                   items: { type: array, items: { $ref: '#/components/schemas/HistoryEntry' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /history/users:
+    get:
+      summary: List those whom the history can be filtered by, deleted users included
+      x-access: admin
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id: { type: string, format: uuid }
+                        name: { type: string }
+                        deleted: { type: boolean }
                   total: { type: integer }
         default: { $ref: '#/components/responses/Refusal' }
   /imports/{id}:
@@ -2576,6 +2599,7 @@ components:
         headCountFemale: { type: [integer, 'null'] }
         headCountMale: { type: [integer, 'null'] }
         archivedAt: { type: [string, 'null'], format: date-time }
+        completionPercent: { type: [integer, 'null'], description: The share that it was archived with }
         updatedAt: { type: string, format: date-time }
         status: { type: string }
         enrolledCount: { type: integer }
@@ -2742,6 +2766,15 @@ components:
         studentName: { type: [string, 'null'] }
         courseTitle: { type: [string, 'null'] }
         personName: { type: [string, 'null'] }
+        savedAt:
+          type: [string, 'null']
+          format: date-time
+          description: When a queued change was made. It arrived at the time in at.
+        mergedFrom:
+          type: [string, 'null']
+          format: uuid
+          description: The student that the change was made to, when they have since been merged into another
+        deletedItems: { type: object, description: 'The names of the list items in it that are now deleted, by id' }
     PastImport:
       type: object
       properties:

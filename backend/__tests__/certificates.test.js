@@ -56,10 +56,11 @@ describe('issuing', () => {
     expect((await bodyOf(api.clerk.get(`/students/${student.id}`))).documents).toEqual([]);
   });
 
-  it('works for an archived course, as do printing and revoking', async () => {
-    const course = await endedCourse(api.make, { Awa: 'p' });
+  it('ends when the course is archived, as does replacing, while printing and revoking remain', async () => {
+    const { course, code } = await certified();
     await bodyOf(api.clerk.post(`/courses/${course.id}/archive`));
-    const [{ code }] = await issue(course);
+    for (const refused of [api.clerk.post(`/courses/${course.id}/certificates`), replace(code)])
+      expect(await refused).toMatchObject({ status: 409, body: { code: 'course_archived' } });
     expect(await pagesOf(print(course))).toEqual([expect.stringContaining(code)]);
     await revoke(code);
     expect((await verify(code)).body.valid).toBe(false);
@@ -75,6 +76,27 @@ describe('a certificate', () => {
     await bodyOf(api.admin.put('/settings', { organisationName: 'Autre', signatoryName: 'Oumar Ba' }));
     expect(await pagesOf(print(course))).toEqual(printed);
     expect((await verify(code)).body).toMatchObject({ valid: true, fullName: 'Awa Sy', courseTitle: 'Fumage' });
+    expect(await statusesOf(student)).toEqual(['outdated']);
+  });
+
+  it.each([
+    ['kind', async () => 'rehabilitation'],
+    ['villageId', async () => (await api.make.place(['Gorgol', 'Kaédi', 'Djéol', 'Guiraye'])).village.id],
+    ['specialtyId', async () => (await bodyOf(api.admin.post('/specialties', { name: 'Smoking' }))).id],
+  ])('is outdated by a corrected %s of its course, until it is replaced', async (field, corrected) => {
+    const { course, code, student } = await certified();
+    await bodyOf(api.clerk.put(`/courses/${course.id}`, { ...course, [field]: await corrected() }));
+    expect(await statusesOf(student)).toEqual(['outdated']);
+    await bodyOf(replace(code));
+    expect(await statusesOf(student)).toEqual(['valid', 'revoked']);
+  });
+
+  it('is outdated when the village that it prints is respelt, but not when that gains a translation', async () => {
+    const { village } = await api.make.place(['Brakna', 'Boghé', 'Dar el Barka', 'Wotie']);
+    const { student } = await certified('Awa Sy', { villageId: village.id });
+    const translated = await bodyOf(api.admin.put(`/regions/${village.id}`, { ...village, nameAr: 'ووتي' }));
+    expect(await statusesOf(student)).toEqual(['valid']);
+    await bodyOf(api.admin.put(`/regions/${village.id}`, { ...translated, name: 'Wothie' }));
     expect(await statusesOf(student)).toEqual(['outdated']);
   });
 

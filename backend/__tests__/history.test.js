@@ -60,3 +60,55 @@ it('keeps sign-ins and downloads for the administrator’s list, which filters',
   expect(await entries(api.admin, '/history', { before: day(-1) })).toEqual([]);
   expect(JSON.stringify(await entries(api.admin, '/history'))).not.toMatch(/\$2[aby]\$/);
 });
+
+it('keeps with a changed birth whether only its year is known', async () => {
+  const student = await api.make.student({ birthDate: '1987' });
+  await api.clerk.put(`/students/${student.id}`, { ...student, birthDate: '1988' }).expect(200);
+  expect((await entries(api.viewer, `/students/${student.id}/history`))[0]).toMatchObject({
+    oldValues: { birthDate: '1987-07-01', birthYearOnly: 1 },
+    newValues: { birthDate: '1988-07-01', birthYearOnly: 1 },
+  });
+});
+
+it('still names a village, a subject, a teacher and a user once they are deleted', async () => {
+  const { villageId, specialtyId } = await api.make.basics();
+  const { village } = await api.make.place(['Gorgol', 'Kaédi', 'Djéol', 'Guiraye']);
+  const subject = await bodyOf(api.admin.post('/subjects', { name: 'Knots', nameFr: 'Nœuds', specialtyId }));
+  const teacher = await api.make.teacher({ name: 'Oumar Sy' });
+  const course = await api.make.course({ villageId: village.id, subjectIds: [subject.id], leadTeacherId: teacher.id });
+  await api.clerk
+    .put(`/courses/${course.id}`, { ...course, villageId, subjectIds: [], leadTeacherId: null })
+    .expect(200);
+  const { user } = api.sessions.clerk;
+  for (const path of [
+    `/regions/${village.id}`,
+    `/subjects/${subject.id}`,
+    `/teachers/${teacher.id}`,
+    `/users/${user.id}`,
+  ])
+    await api.admin.delete(path).expect(204);
+
+  expect(await entries(api.admin, '/history/users')).toContainEqual({ id: user.id, name: user.name, deleted: true });
+  expect(await entries(api.admin, '/history', { userId: user.id, courseId: course.id })).toMatchObject([
+    { entity: 'courseStaff', personName: 'Oumar Sy' },
+    { entity: 'courses', deletedItems: { [village.id]: { name: 'Guiraye' }, [subject.id]: { nameFr: 'Nœuds' } } },
+  ]);
+});
+
+it('tells what was done to a merged record from what was done to the kept one', async () => {
+  const [kept, other] = await api.make.students(2, { fullName: 'Awa Ba' });
+  const course = await api.make.course({ students: [other] });
+  const pair = `/duplicates/${kept.id}/${other.id}`;
+  await api.admin.post(`${pair}/merge`, await bodyOf(api.admin.get(pair))).expect(200);
+  const told = async (path) =>
+    (await entries(api.viewer, path)).map((entry) => [entry.action, entry.entity, entry.studentName, entry.mergedFrom]);
+
+  expect(await told(`/students/${kept.id}/history`)).toEqual([
+    ['create', 'merges', 'Awa Ba', null],
+    ['create', 'enrollments', 'Awa Ba', null],
+    ['create', 'enrollments', 'Awa Ba', other.id],
+    ['create', 'students', 'Awa Ba', other.id],
+    ['create', 'students', 'Awa Ba', null],
+  ]);
+  expect(await told(`/courses/${course.id}/history`)).toContainEqual(['delete', 'enrollments', 'Awa Ba', other.id]);
+});

@@ -17,6 +17,22 @@ describe('completion', () => {
     expect(await completions(course)).toEqual([true, true]);
   });
 
+  it('keeps the share that a course was archived with, in its results, its certificates and reports', async () => {
+    const course = await endedCourse(api.make, { Awa: 'pppa' }, { kind: 'rehabilitation' });
+    const figures = async () => {
+      const { completionPercent, items } = await resultsOf(course);
+      const { totals } = await bodyOf(
+        api.viewer.get('/reports/period', { from: day(-9), to: day(0), kind: course.kind }),
+      );
+      return [completionPercent, items[0].standing, totals.completions];
+    };
+    for (const step of ['certificates', 'archive']) await bodyOf(api.clerk.post(`/courses/${course.id}/${step}`));
+    await api.admin.put('/settings', { completionPercent: 90 });
+    expect(await figures()).toEqual([75, 'valid', 1]);
+    await bodyOf(api.admin.post(`/courses/${course.id}/unarchive`));
+    expect(await figures()).toEqual([90, 'flagged', 0]);
+  });
+
   it('is not earned by one presence and four excuses, though the rate is 100%', async () => {
     const course = await endedCourse(api.make, { Awa: 'peeee' });
     expect((await bodyOf(api.viewer.get(`/courses/${course.id}`))).attendanceRate).toBe(100);
@@ -115,4 +131,16 @@ describe('a head count', () => {
     const archived = await bodyOf(api.clerk.post(`/courses/${course.id}/archive`));
     expect((await count(archived, 1, 1)).body.code).toBe('course_archived');
   });
+});
+
+it('counts a crowd in a report only once its day has come', async () => {
+  for (const [date, headCountFemale] of [
+    [day(0), 205],
+    [day(1), 1000],
+  ]) {
+    const { id, updatedAt } = await api.make.course({ kind: 'awareness', startDate: date, endDate: date });
+    await bodyOf(api.clerk.put(`/courses/${id}/head-count`, { headCountFemale, updatedAt }));
+  }
+  const { headCounts } = await bodyOf(api.viewer.get('/reports/period', { from: day(0), to: day(1) }));
+  expect(headCounts).toEqual({ courses: 1, female: 205, male: 0 });
 });

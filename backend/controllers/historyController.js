@@ -1,6 +1,7 @@
 import { findRow } from '../../common/queries/rows.js';
 import { found } from '../../common/rules/refusal.js';
-import { listHistory } from '../services/history/listHistory.js';
+import { listHistory, listHistoryUsers } from '../services/history/listHistory.js';
+import { reading } from './answers.js';
 
 const ofRecord =
   (table, filter) =>
@@ -10,5 +11,6 @@ const ofRecord =
   };
 
 export const all = async ({ site, query }, res) => res.json(await listHistory(site.reader, { ...query }));
+export const users = reading(listHistoryUsers);
 export const ofStudent = ofRecord('students', 'studentId');
 export const ofCourse = ofRecord('courses', 'courseId');

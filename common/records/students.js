@@ -1,7 +1,7 @@
 import { ageOn, isCalendarDate } from '../rules/dates.js';
 import { calendarDate, choice, flag, GENDERS, personName, phone, reference, text } from '../rules/fields.js';
 import { cleanNationalId, searchKey } from '../rules/text.js';
-import { ANCESTRY, MARK_COUNTS } from './columns.js';
+import { ANCESTRY, fieldsWhere, MARK_COUNTS } from './columns.js';
 
 const [YOUNGEST, OLDEST] = [10, 100];
 
@@ -39,6 +39,12 @@ export const students = {
   searchKeys: { nameKey: ({ fullName }) => searchKey(fullName) },
   internal: ['firstPresentEver'],
 };
+
+/** The fields that a spreadsheet or a student's page gives just as they are typed. A new field is one of them. */
+export const plainStudentFields = fieldsWhere(
+  students,
+  ({ rule, pointsAt, partOf }) => rule && !pointsAt && !partOf,
+).filter((name) => !['fullName', 'gender', 'birthDate'].includes(name));
 
 export const merges = { key: ['id'], fields: { studentId: OF_STUDENT }, automatic: ['id'] };
 

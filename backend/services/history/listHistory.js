@@ -1,9 +1,10 @@
 import { object } from 'yup';
 import { givenFilters, matching, whereAll } from '../../../common/queries/conditions.js';
-import { byKey, findRow, pageOf } from '../../../common/queries/rows.js';
+import { findRow, pageOf } from '../../../common/queries/rows.js';
 import { reference, text, validate, wholeNumber } from '../../../common/rules/fields.js';
 import { filterSchema } from '../../../common/rules/filters.js';
 import { found } from '../../../common/rules/refusal.js';
+import { presentEntries, readDeleted } from './presentEntries.js';
 
 // A date alone, or an instant, in UTC.
 const moment = () => text().matches(/^\d{4}-\d\d-\d\d(T[\d:.]+Z)?$/, 'date_invalid');
@@ -18,36 +19,6 @@ const historyFilterSchema = filterSchema.pick(['page', 'pageSize', 'studentId', 
     batch: wholeNumber(1, Number.MAX_SAFE_INTEGER),
   }),
 );
-
-const TEACHER_ENTITIES = ['teachers', 'courseStaff', 'evaluations'];
-
-const teacherIdOf = ({ entity, rowKey }) => TEACHER_ENTITIES.includes(entity) && rowKey?.split('/').at(-1);
-const userIdOf = ({ entity, rowKey }) => entity === 'users' && rowKey;
-
-// Names are looked up, not stored, so a deleted student's is gone from every entry.
-const presentEntries = async (db, rows) => {
-  const namesIn = async (table, column, idOf) => {
-    const named = await db
-      .selectFrom(table)
-      .select(['id', column])
-      .where(matching({ id: rows.map(idOf).filter(Boolean) }))
-      .execute();
-    const byId = byKey(named, 'id');
-    return (row) => byId.get(idOf(row))?.[column] ?? null;
-  };
-  const studentName = await namesIn('students', 'fullName', (row) => row.studentId);
-  const courseTitle = await namesIn('courses', 'title', (row) => row.courseId);
-  const teacherName = await namesIn('teachers', 'name', teacherIdOf);
-  const userName = await namesIn('users', 'name', userIdOf);
-  return rows.map(({ stamp, ...row }) => ({
-    ...row,
-    oldValues: JSON.parse(row.oldValues),
-    newValues: JSON.parse(row.newValues),
-    studentName: studentName(row),
-    courseTitle: courseTitle(row),
-    personName: teacherName(row) ?? userName(row),
-  }));
-};
 
 const inBatchOf = async (db, id) => {
   const { stamp, action, entity, courseId } = found(await findRow(db, 'history', { id }));
@@ -73,4 +44,16 @@ export const listHistory = async (db, query, { changesOnly } = {}) => {
     const rows = await onePage.selectAll().orderBy('id', 'desc').execute();
     return presentEntries(db, rowByRow ? rows.map((row) => ({ ...row, batchSize: 1 })) : rows);
   });
+};
+
+/** Everyone who may have made an entry: today's users, then those who have been `deleted`. */
+export const listHistoryUsers = async (db) => {
+  const users = await db.selectFrom('users').select(['id', 'name']).orderBy('nameKey').execute();
+  const former = [...(await readDeleted(db, { entity: 'users' }))].map(([id, { name }]) => ({
+    id,
+    name,
+    deleted: true,
+  }));
+  const items = [...users.map((user) => ({ ...user, deleted: false })), ...former];
+  return { items, total: items.length };
 };

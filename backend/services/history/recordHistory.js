@@ -1,20 +1,21 @@
+import { RECORDS } from '../../../common/records/index.js';
 import { rowKeyOf } from '../../../common/schema/tables.js';
 import { insertRows, perStatement } from '../../../common/writes/writer.js';
 
-// Columns that are derived, secret, or already part of the history row.
-const NOT_RECORDED = new Set([
-  ...['id', 'stamp', 'updatedAt', 'createdAt', 'createdBy', 'enrolledAt', 'studentId', 'courseId', 'sessionDate'],
-  ...['nameKey', 'uniqueKey', 'qualificationsKey', 'stateId', 'departmentId', 'municipalityId'],
-  ...['presentCount', 'absentCount', 'excusedCount', 'sessionCount', 'firstPresentOn', 'lastPresentOn'],
-  ...['authId', 'passwordHash', 'fileKey'],
-]);
+const IN_THE_ENTRY_ITSELF = ['id', 'stamp', 'studentId', 'courseId', 'sessionDate'];
+// Of the tables that have no description, such as users: what is derived or secret.
+const NOT_RECORDED = new Set([...IN_THE_ENTRY_ITSELF, 'createdAt', 'updatedAt', 'nameKey', 'authId', 'passwordHash']);
 
-const changedColumns = ({ before, after }) =>
-  Object.keys(after ?? before).filter(
-    (column) => !NOT_RECORDED.has(column) && (before?.[column] ?? null) !== (after?.[column] ?? null),
-  );
+/** The fields that differ, each with its parts: a birth date can't be read without knowing if only its year counts. */
+const changedColumns = (table, before, after) => {
+  const fields = RECORDS[table]?.fields;
+  const wholeOf = (column) => fields?.[column].partOf ?? column;
+  const columns = Object.keys(fields ?? after ?? before).filter((column) => !NOT_RECORDED.has(column));
+  const changed = columns.filter((column) => (before?.[column] ?? null) !== (after?.[column] ?? null)).map(wholeOf);
+  return columns.filter((column) => changed.includes(wholeOf(column)));
+};
 
-const isRecorded = (change) => !change.before || !change.after || changedColumns(change).length > 0;
+const isRecorded = ({ table, before, after }) => !before || !after || changedColumns(table, before, after).length > 0;
 
 const textOf = (row, columns) => {
   if (!row || !columns) return JSON.stringify(row);
@@ -64,7 +65,7 @@ const entriesOf = (write) => {
 const asRow = ({ write: { now, savedAt, user, stamp }, entry, batchSize = 0, isErased }) => {
   const { action, entity, rowKey, studentId, courseId } = entry;
   const { before, after, values = after } = isErased ? {} : entry;
-  const columns = (after || before) && changedColumns(entry);
+  const columns = (after || before) && changedColumns(entity, before, after);
   return {
     at: now,
     // A device's clock may run ahead, but nothing is made after it arrives.

@@ -1,14 +1,13 @@
 import { getReference } from '../../../common/queries/reference.js';
 import { findRow } from '../../../common/queries/rows.js';
 import { todayOf } from '../../../common/queries/settings.js';
+import { fieldsWhere, formFields } from '../../../common/records/columns.js';
+import { plainStudentFields, students } from '../../../common/records/students.js';
 import { indexReference, LEVELS } from '../../../common/rules/reference.js';
 import { eachStudent } from './eachStudent.js';
 import { writeSpreadsheet } from './spreadsheet.js';
 
-const STORED = [
-  ...['fullName', 'gender', 'birthDate', 'birthYearOnly', 'nationalId', 'phone'],
-  ...['villageId', 'cooperativeId', 'specialtyId', 'extraSpecialtyId'],
-];
+const NAMING_ITEMS = fieldsWhere(students, ({ pointsAt }) => pointsAt);
 
 // The importer knows these headings, so an export can be read back.
 const columnsFor = ({ regions, nameOf, pathNames }, t) => {
@@ -22,8 +21,11 @@ const columnsFor = ({ regions, nameOf, pathNames }, t) => {
       type: 'date',
       cellOf: ({ birthDate, birthYearOnly }) => (birthYearOnly ? birthDate.slice(0, 4) : birthDate),
     },
-    { title: t('field.nationalId'), width: 20, cellOf: (student) => student.nationalId },
-    { title: t('field.phone'), width: 17, cellOf: (student) => student.phone },
+    ...plainStudentFields.map((field) => ({
+      title: t(`field.${field}`),
+      width: 20,
+      cellOf: (student) => student[field],
+    })),
     ...LEVELS.map((level, depth) => ({
       title: t(`level.${level}`),
       width: 20,
@@ -37,8 +39,7 @@ const columnsFor = ({ regions, nameOf, pathNames }, t) => {
 
 const readLayout = async (db, { language, t }) => {
   const reference = indexReference(await getReference(db), language);
-  const canName = ({ villageId, cooperativeId, specialtyId, extraSpecialtyId }) =>
-    [villageId, cooperativeId, specialtyId, extraSpecialtyId].every((id) => !id || reference.find(id));
+  const canName = (student) => NAMING_ITEMS.every((field) => !student[field] || reference.find(student[field]));
   return { columns: columnsFor(reference, t), canName };
 };
 
@@ -51,7 +52,7 @@ export const studentSpreadsheet = async ({ reader }, filters, wording) => {
   };
   const title = wording.t('tabs.students');
   const course = filters.courseId && (await findRow(reader, 'courses', { id: filters.courseId }));
-  const rows = eachStudent(reader, filters, { columns: STORED, present });
+  const rows = eachStudent(reader, filters, { columns: formFields(students), present });
   return {
     nameParts: [title, course?.title ?? (await todayOf(reader, Date.now()))],
     extension: 'xlsx',

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { students } from '../../../common/records/students.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 
 // The first answer to each Idempotency-Key. Keys go by e-mail, as a device's queue does, and never expire.
@@ -18,8 +19,8 @@ export const findAnswer = async (db, request) => presentAnswer((await findAnswer
 
 /** An answer may hold the personal details of one student at most, or they could not be erased. */
 const studentIn = (body) => {
-  const record = body?.current ?? body;
-  return record?.studentId ?? (record?.fullName ? record.id : null);
+  const record = body?.current ?? body ?? {};
+  return record.studentId ?? (record[students.nameField] ? record.id : null);
 };
 
 export const answerRow = ({ user, writeKey }, { status, body = null, stamp }) => ({
