@@ -35,6 +35,19 @@ paths:
       summary: End this sign-in
       x-access: signed in
       responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /auth/logout/late:
+    post:
+      summary: End a sign-in whose device signed out with no connection
+      x-access: anyone
+      security: []
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [stub]
+              properties: { stub: { type: string, description: The token without its last 21 characters } }
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
   /auth/me:
     get:
       summary: Read the signed-in user
@@ -71,6 +84,19 @@ paths:
               properties:
                 currentPassword: { type: string, maxLength: 1000 }
                 newPassword: { type: string, minLength: 8 }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /auth/password/check:
+    post:
+      summary: Check one’s own password, as after a change whose reply was lost
+      x-access: signed in
+      requestBody:
+        content:
+          application/json:
+            schema: { type: object, required: [password], properties: { password: { type: string } } }
       responses:
         '200':
           description: OK
@@ -2426,6 +2452,7 @@ components:
           additionalProperties: { type: string }
           description: A message for each field at fault
         fieldCodes: { type: object, additionalProperties: { type: string } }
+        unlisted: { type: boolean, description: 'With `signed_out`: the server has no record of this sign-in' }
         values: { type: object, description: The figures in the message }
         current: { type: [object, 'null'], description: 'With updated_elsewhere, the copy on the server' }
         rows:
@@ -2838,6 +2865,10 @@ components:
         username: { type: [string, 'null'] }
         sender: { type: string }
         hasPassword: { type: boolean }
+        lastSending:
+          type: [object, 'null']
+          description: How the last message sent with these settings fared. Only when they are read.
+          properties: { at: { type: string, format: date-time }, fault: { type: [string, 'null'] } }
     Figures:
       type: object
       properties:

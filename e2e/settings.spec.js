@@ -81,6 +81,11 @@ test('an administrator names the organisation, tests the e-mail settings and sig
   expect((await mail.nextLetter()).from.value[0].name).toBe('Centre de Rosso');
   await mail.stop();
   await press(page, /^Save$/);
+  await press(page, /^E-mail/);
+  await expect(page.getByText('Last message sent')).toBeVisible();
+  await press(page, 'Send a test');
+  await expect(page.getByText('The last message failed')).toBeVisible();
+  await press(page, /^Back$/);
 
   await press(page, 'Devices');
   expect(await bodyOf(backend.admin.get('/settings/email'))).toMatchObject({ configured: true, hasPassword: true });

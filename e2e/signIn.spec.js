@@ -67,6 +67,21 @@ test('a temporary password is replaced before anything else opens', async ({ pag
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 
+for (const second of ['known only to me', 'a second thought']) {
+  test(`after the reply to a first password is lost, "${second}" is saved`, async ({ page, backend }) => {
+    await backend.admin.post(`/users/${backend.sessions.clerk.user.id}/password`, { password: 'handed-over' });
+    await page.goto('/');
+    await tryPassword(page, 'handed-over');
+    await page.route('**/auth/password', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await enter(page, 'New password', 'known only to me');
+    await expect(page.getByText('No connection')).toBeVisible();
+
+    await enter(page, 'New password', second);
+    await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
+    await backend.admin.post('/auth/login', { email, password: second }).expect(200);
+  });
+}
+
 test('a forgotten password is replaced with a mailed code, once e-mail is set up', async ({ page, backend }) => {
   await page.goto('/recover');
   await expect(page.getByText('Ask an administrator for a temporary password')).toBeVisible();
@@ -77,6 +92,10 @@ test('a forgotten password is replaced with a mailed code, once e-mail is set up
   await page.getByTestId('email').fill(email);
   await page.getByRole('button', { name: 'Forgot your password?' }).click();
   await page.getByRole('button', { name: 'Send a code' }).click();
+  await expect(page.getByText('Check your e-mail')).toBeVisible();
+  await page.reload();
+  await page.getByTestId('email').fill(email);
+  await page.getByRole('button', { name: 'I already have a code' }).click();
   await enter(page, 'Code', '00000000');
   await expect(page.getByText('This code is wrong or no longer valid')).toBeVisible();
   await enter(page, 'Code', codeIn(await mail.nextLetter()));

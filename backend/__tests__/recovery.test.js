@@ -3,8 +3,9 @@ import { bodyOf } from '../../dev/apiClient.js';
 import { TEST_PASSWORD, TEST_USERS } from '../../dev/logins.js';
 import { codeIn, startMailServer } from '../../dev/mailServer.js';
 import { createLogger } from '../config/logger.js';
-import { changeUser, logIn, outcomeOf } from './support/accounts.js';
+import { changeUser, logIn, outcomeOf, withClockAhead } from './support/accounts.js';
 import { backendPerTest } from './support/backend.js';
+import { eventually } from './support/eventually.js';
 import { tableText } from './support/tableText.js';
 
 const logged = [];
@@ -45,6 +46,10 @@ describe('a forgotten password', () => {
     for (const secret of [code, 'remembered', email, backend.sessions.clerk.token]) {
       expect(JSON.stringify(logged)).not.toContain(secret);
     }
+  });
+
+  test('is not replaced with a code from when the clock was a year ahead', async () => {
+    expect(await outcomeOf(recover(await withClockAhead(mailedCode)))).toBe(WRONG_CODE);
   });
 
   test('gets a letter in the language asked for, where names stay text', async () => {
@@ -159,4 +164,22 @@ describe('mail settings', () => {
     await mail.stop();
     expect(await outcomeOf(sendTest())).toBe('409 mail_unreachable');
   });
+});
+
+test('the settings tell how the last letter sent with them fared', async () => {
+  const lastSending = async () => (await bodyOf(backend.admin.get('/settings/email'))).lastSending;
+  const save = (settings) => bodyOf(backend.admin.put('/settings/email', settings));
+  await save({ ...mail.settings, password: 'mistyped' });
+  expect(await lastSending()).toBeNull();
+  await askForCode();
+  await eventually(async () => expect(await lastSending()).toMatchObject({ fault: 'mail_login_refused' }));
+
+  await backend.admin.post('/settings/email/test', mail.settings).expect(200);
+  expect(await lastSending()).toMatchObject({ fault: 'mail_login_refused' });
+  await save(mail.settings);
+  expect(await lastSending()).toEqual({ at: expect.any(String), fault: null });
+
+  await backend.site.db.updateTable('mailSettings').set({ password: null }).execute();
+  expect(await lastSending()).toBeNull();
+  expect((await bodyOf(backend.nobody.get('/auth/options'))).sendsMail).toBe(false);
 });

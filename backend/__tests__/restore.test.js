@@ -4,12 +4,13 @@ import fc from 'fast-check';
 import yazl from 'yazl';
 import { insertRows } from '../../common/writes/writer.js';
 import { apiClient, bodyOf } from '../../dev/apiClient.js';
-import { TEST_USERS } from '../../dev/logins.js';
+import { TEST_PASSWORD, TEST_USERS } from '../../dev/logins.js';
 import { closeDatabase, openDatabase } from '../config/database.js';
 import { OperatorError } from '../config/faults.js';
 import { migrate } from '../config/migrate.js';
 import { checkArchive, withArchive } from '../services/backups/readArchive.js';
 import { readServerState } from '../services/sync/serverState.js';
+import { signedInAs } from './support/accounts.js';
 import { eventually } from './support/eventually.js';
 import { bytesOf, zipEntries } from './support/files.js';
 import {
@@ -102,6 +103,22 @@ test('a lost device is still told so, whether it was reported after the backup o
   expect(await heard(backend, 'viewer')).toBe('device_revoked');
   expect(await heard(newMachine, 'admin')).toBe('signed_out');
   expect(await heard(newMachine, 'clerk')).toBe('device_revoked');
+});
+
+test('devices stay listed on a new machine, where they can be marked lost, and one that the backup lacks keeps no copy', async () => {
+  const [backend, newMachine] = [await backendOnDisk(), await backendOnDisk({ users: {} })];
+  await restore(newMachine.site, await backUp(backend.site));
+  const heard = async ({ token }) => (await apiClient(newMachine.url, token).get('/changes')).body;
+  expect(await heard(await signedInAs(backend, TEST_USERS.clerk))).toMatchObject({ unlisted: true });
+  expect(await heard(backend.sessions.clerk)).toEqual({ code: 'signed_out', message: expect.any(String) });
+
+  const admin = await signedInAs(newMachine, TEST_USERS.admin, TEST_PASSWORD, {
+    previousToken: backend.sessions.admin.token,
+  });
+  const { items } = await bodyOf(admin.get('/devices'));
+  expect(items.map(({ status }) => status).sort()).toEqual(['ended', 'ended', 'signedIn']);
+  await bodyOf(admin.delete(`/devices/${items.find(({ userName }) => userName === TEST_USERS.clerk.name).id}`));
+  expect((await heard(backend.sessions.clerk)).code).toBe('device_revoked');
 });
 
 test('a restore that is killed half-way leaves the site as it was', async () => {

@@ -1,6 +1,6 @@
 import { TEST_PASSWORD, TEST_USERS } from '../../dev/logins.js';
 import { startServer } from '../server.js';
-import { logIn } from './support/accounts.js';
+import { logIn, withClockAhead } from './support/accounts.js';
 import { backendPerTest } from './support/backend.js';
 import { tableText } from './support/tableText.js';
 
@@ -49,6 +49,12 @@ test('guesses at one account from many addresses stop at a hundred', async () =>
 
 test('right passwords are never limited, even all at once', async () => {
   expect(await tally(40, () => logIn(backend, clerk))).toEqual({ 200: 40 });
+});
+
+test('a limit reached while the clock was a year ahead ends when it is put back', async () => {
+  expect(await withClockAhead(() => tally(11, () => guess(OFFICE)))).toEqual({ 401: 10, 429: 1 });
+
+  await logIn(backend, clerk).set(OFFICE).expect(200);
 });
 
 test('a new password lifts the limit', async () => {

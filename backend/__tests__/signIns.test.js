@@ -1,7 +1,10 @@
 import jwt from 'jsonwebtoken';
+import { countRows } from '../../common/queries/rows.js';
+import { stubOf } from '../../common/rules/accounts.js';
 import { apiClient, bodyOf } from '../../dev/apiClient.js';
 import { TEST_PASSWORD, TEST_USERS } from '../../dev/logins.js';
-import { changeUser, lastUsedDaysAgo, logIn, outcomeOf, signedInAs } from './support/accounts.js';
+import { up as clearClosedAccounts } from '../migrations/015-closedAccounts.js';
+import { changeUser, lastUsedDaysAgo, logIn, outcomeOf, signedInAs, withClockAhead } from './support/accounts.js';
 import { backendPerTest } from './support/backend.js';
 
 const backend = backendPerTest();
@@ -54,6 +57,18 @@ describe('signing in', () => {
     await backend.clerk.get('/auth/me').expect(200);
   });
 
+  test('ends later by its token’s stub, which opens nothing and cannot be made from its id', async () => {
+    const phone = await signInPhone();
+    const endBy = (stub) => backend.nobody.post('/auth/logout/late', { stub }).expect(204);
+    await apiClient(backend.url, stubOf(phone.token)).get('/auth/me').expect(401);
+    await endBy(stubOf(jwt.sign(jwt.decode(phone.token), 'another key')));
+    await endBy('no stub');
+    await phone.get('/auth/me').expect(200);
+
+    await endBy(stubOf(phone.token));
+    expect((await phone.get('/auth/me')).body).toMatchObject({ code: 'signed_out', unlisted: true });
+  });
+
   test('ends on the other devices when the password changes, which takes the current one', async () => {
     const phone = await signInPhone();
     const change = (currentPassword) => phone.post('/auth/password', { currentPassword, newPassword: 'كلمة سر جديدة' });
@@ -82,9 +97,33 @@ describe('devices', () => {
     expect(lastSyncAt >= createdAt).toBe(true);
   });
 
+  const CLOSINGS = {
+    deactivated: () => changeUser(backend, 'clerk', { active: false }),
+    deleted: () => backend.admin.delete(clerkPath()),
+  };
+
+  test.each(Object.keys(CLOSINGS))('are cleared when their user is %s, or was before an upgrade', async (closing) => {
+    const phone = await signInPhone();
+    await lastUsedDaysAgo(backend, 'clerk', 200);
+    await CLOSINGS[closing]();
+    expect(await listedPhones()).toMatchObject([{ status: 'revoked' }]);
+
+    await backend.site.db.updateTable('signIns').set({ revokedAt: null }).execute();
+    await clearClosedAccounts(backend.site.db);
+    expect(await outcomeOf(phone.get('/changes'))).toBe('401 device_revoked');
+    await backend.viewer.get('/changes').expect(200);
+  });
+
+  test('stay listed, with a true last use, when the clock jumps a year and is put back', async () => {
+    await signInPhone();
+    const later = await withClockAhead(signInPhone);
+    await later.get('/auth/me').expect(200);
+
+    await phoneOnce(({ lastUsedAt }) => Date.parse(lastUsedAt) <= Date.now());
+    expect(await listedPhones()).toMatchObject([{ status: 'signedIn' }, { status: 'signedIn' }]);
+  });
+
   const MISHAPS = {
-    'is deactivated': () => changeUser(backend, 'clerk', { active: false }),
-    'is deleted': () => backend.admin.delete(clerkPath()),
     'gets a new password': () => backend.admin.post(`${clerkPath()}/password`, { password: 'handed-over' }),
     'stays away for months': () => lastUsedDaysAgo(backend, 'clerk', 200),
   };
@@ -126,6 +165,9 @@ describe('devices', () => {
 
     expect(await listedAfter(31)).toMatchObject([{ sharedComputer: false }, { sharedComputer: false }]);
     expect(await listedAfter(366)).toMatchObject([{ status: 'revoked' }]);
+    await lastUsedDaysAgo(backend, 'viewer', 31);
+    await listedAfter(400);
+    expect(await countRows(backend.site.db, 'signIns', { userId: backend.sessions.clerk.user.id })).toBe(1);
     expect(await outcomeOf(lost.get('/auth/me'))).toBe('401 device_revoked');
   });
 });

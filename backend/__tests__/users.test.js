@@ -72,7 +72,7 @@ test('deactivating ends sign-ins, and reactivating does not revive them', async 
   expect(await outcomeOf(logIn(backend, TEST_USERS.clerk))).toBe('401 wrong_credentials');
   await changeUser(backend, 'clerk', { active: true });
 
-  expect(await outcomeOf(backend.clerk.get('/students'))).toBe('401 signed_out');
+  expect(await outcomeOf(backend.clerk.get('/students'))).toBe('401 device_revoked');
   await logIn(backend, TEST_USERS.clerk).expect(200);
 });
 
@@ -81,7 +81,7 @@ test('a deleted user is signed out, keeps their records, and frees their address
   await backend.admin.delete(pathOf('clerk')).expect(204);
   await backend.admin.post('/users', { ...TEST_USERS.clerk, password: TEST_PASSWORD }).expect(201);
 
-  expect(await outcomeOf(backend.clerk.get('/auth/me'))).toBe('401 signed_out');
+  expect(await outcomeOf(backend.clerk.get('/auth/me'))).toBe('401 device_revoked');
   await backend.admin.get(`/students/${student.id}`).expect(200);
 });
 
@@ -137,5 +137,5 @@ test('users and devices sort by each of their columns, either way', async () => 
   expect((await valuesOf('/devices', 'userName'))[0]).toBe(AISSATA.name);
   expect((await valuesOf('/devices', 'device')).slice(3)).toEqual(['itel A60', 'TECNO KG5']);
   expect((await valuesOf('/devices', 'createdAt', 'device')).at(-1)).toBe('TECNO KG5');
-  expect((await valuesOf('/devices', 'status')).slice(3)).toEqual(['signedIn', 'ended']);
+  expect((await valuesOf('/devices', 'status')).slice(3)).toEqual(['signedIn', 'revoked']);
 });

@@ -14,8 +14,10 @@ export default [
   get('/auth/options', 'public', signIns.options),
   post('/auth/login', 'public', ...limitPasswordGuesses, signIns.start),
   post('/auth/logout', 'signedIn', signIns.end),
+  post('/auth/logout/late', 'public', signIns.endLate),
   get('/auth/me', 'signedIn', signIns.show),
   post('/auth/password', 'signedIn', ...limitPasswordGuesses, signIns.changePassword),
+  post('/auth/password/check', 'signedIn', ...limitPasswordGuesses, signIns.checkPassword),
 
   post('/auth/recovery', 'public', ...limitCodeRequests, recovery.request),
   post('/auth/recovery/check', 'public', ...limitCodeGuesses, recovery.check),

@@ -27,11 +27,18 @@ export const deviceSchema = object({ device: text().max(200), sharedComputer: fl
 
 export const signInSchema = deviceSchema.shape({ email: email().required(), password: secret().required() });
 
+/** A token without half of its signature: it opens nothing, but shows which sign-in its holder may end. */
+export const stubOf = (token) => token.slice(0, -21);
+
+export const lateSignOutSchema = object({ stub: secret().required() });
+
 export const userSchema = object({ name: personName(), role: choice(ROLES).required(), active: flag(true) });
 
 export const temporaryPasswordSchema = object({ password: password() });
 
 export const newUserSchema = userSchema.omit(['active']).shape({ email: fullEmail().required(), password: password() });
+
+export const ownPasswordSchema = object({ password: secret().required() });
 
 export const passwordChangeSchema = object({
   currentPassword: secret().required(),

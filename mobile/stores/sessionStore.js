@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { api, observeApi, pointApiAt } from '../services/api/client';
+import { signOutLater } from '../services/lateSignOuts';
 import * as vault from '../services/sessionVault';
 
 const NO_REMAINS = { endedToken: null, clearedBy: null };
@@ -45,9 +46,9 @@ export const setServerAddress = async (address) => {
   await vault.storeServerAddress(serverAddress);
 };
 
-const endSession = async (endedBy) => {
+const endSession = async ({ code: endedBy, unlisted }) => {
   const { token, sharedComputer } = useSession.getState();
-  const remains = endedBy === 'signed_out' ? { endedToken: token } : { clearedBy: endedBy };
+  const remains = endedBy === 'signed_out' && !unlisted ? { endedToken: token } : { clearedBy: endedBy };
   useSession.setState({ ...SIGNED_OUT, ...(!sharedComputer && remains), endedBy });
   await vault.forgetSession(sharedComputer ? null : remains);
 };
@@ -59,21 +60,27 @@ export const askIfRevoked = async () => {
   const refusal = await api
     .get('/auth/me', { headers: { Authorization: `Bearer ${endedToken}` } })
     .catch((error) => error);
-  if (refusal.code === 'device_revoked' && useSession.getState().endedToken) await endSession(refusal.code);
+  const mustClear = refusal.code === 'device_revoked' || refusal.unlisted;
+  if (mustClear && useSession.getState().endedToken === endedToken) await endSession(refusal);
 };
 
 export const signOut = async () => {
-  // With no connection the token is only forgotten, and expires on the server.
-  await api.post('/auth/logout', undefined, { timeout: 3000 }).catch(() => {});
-  await endSession('user');
+  const { token } = useSession.getState();
+  try {
+    await api.post('/auth/logout', undefined, { timeout: 3000 });
+  } catch {
+    await signOutLater(token);
+  } finally {
+    await endSession({ code: 'user' });
+  }
 };
 
 observeApi({
-  onFailure({ code }, { headers }) {
+  onFailure({ code, unlisted }, { headers }) {
     const { token, user } = useSession.getState();
     // A late answer to an earlier sign-in says nothing about this one.
     if (!token || headers.Authorization !== `Bearer ${token}`) return;
-    if (ENDING_CODES.includes(code)) endSession(code);
+    if (ENDING_CODES.includes(code)) endSession({ code, unlisted });
     if (code === 'password_change_required') setUser({ ...user, mustChangePassword: true });
   },
 });

@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { apiClient, bodyOf } from '../../../dev/apiClient.js';
 import { TEST_PASSWORD } from '../../../dev/logins.js';
 
@@ -16,12 +17,26 @@ export const outcomeOf = async (request) => {
   return [status, body.code].filter(Boolean).join(' ');
 };
 
-export const lastUsedDaysAgo = ({ site, sessions }, role, days) =>
-  site.db
+export const lastUsedDaysAgo = ({ site, sessions }, role, days) => {
+  const then = new Date(Date.now() - days * 86_400_000).toISOString();
+  return site.db
     .updateTable('signIns')
-    .set({ lastUsedAt: new Date(Date.now() - days * 86_400_000).toISOString() })
+    .set({ createdAt: then, lastUsedAt: then })
     .where('userId', '=', sessions[role].user.id)
     .execute();
+};
+
+/** Does `work` with the clock over a year ahead, then puts it back. */
+export const withClockAhead = async (work) => {
+  const timers = ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'setImmediate', 'clearImmediate'];
+  const doNotFake = [...timers, 'nextTick', 'queueMicrotask', 'hrtime', 'performance'];
+  jest.useFakeTimers({ now: Date.now() + 370 * 86_400_000, doNotFake });
+  try {
+    return await work();
+  } finally {
+    jest.useRealTimers();
+  }
+};
 
 export const changeUser = async ({ admin, sessions }, role, changes) => {
   const path = `/users/${sessions[role].user.id}`;

@@ -43,11 +43,19 @@ export const listDevices = (db, paging, currentSignInId) =>
     return rows.map((row) => presentDevice(row, currentSignInId));
   });
 
+/** Has the devices of the sign-ins that `match` clear themselves at their next contact. */
+export const revokeSignIns = ({ db, now }, match) =>
+  db
+    .updateTable('signIns')
+    // A shared computer keeps nothing, so there is no contact to wait for.
+    .set({ revokedAt: now, toldAt: sql`case when sharedComputer = 1 then ${now} end` })
+    .where((eb) => eb.and(match))
+    .where('revokedAt', 'is', null)
+    .execute();
+
 export const revokeDevice = async (tx, id) => {
-  const { revokedAt, sharedComputer, userId, userName, device } = found(await findRow(tx.db, 'signIns', { id }));
+  const { revokedAt, userId, userName, device } = found(await findRow(tx.db, 'signIns', { id }));
   if (revokedAt) return;
-  // A shared computer keeps nothing, so there is no contact to wait for.
-  const toldAt = sharedComputer ? tx.now : null;
-  await tx.db.updateTable('signIns').set({ revokedAt: tx.now, toldAt }).where('id', '=', id).execute();
+  await revokeSignIns(tx, { id });
   tx.note('deviceRevoke', 'users', { rowKey: userId, values: { name: userName, device } });
 };

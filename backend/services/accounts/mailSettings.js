@@ -9,6 +9,9 @@ const WHERE_THE_PASSWORD_GOES = ['host', 'port', 'security', 'username'];
 
 export const findMailSettings = (db) => findRow(db, 'mailSettings', { id: 1 });
 
+/** An archive from Settings brings the settings back without their password. */
+export const canSend = (settings) => Boolean(settings && (settings.password || !settings.username));
+
 export const getMailSettings = async (db) => {
   const stored = await findMailSettings(db);
   if (!stored) return { configured: false };

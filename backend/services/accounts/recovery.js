@@ -1,5 +1,4 @@
 import { randomInt } from 'node:crypto';
-import { findRow } from '../../../common/queries/rows.js';
 import {
   CODE_LENGTH,
   CODE_MINUTES,
@@ -12,8 +11,9 @@ import { invalidField, Refusal } from '../../../common/rules/refusal.js';
 import { describeForLog } from '../../config/logger.js';
 import { runWrite } from '../writes/runWrite.js';
 import { digestOf } from './digest.js';
+import { isUnexpired } from './lifetimes.js';
 import { openMailer } from './mailer.js';
-import { findMailSettings } from './mailSettings.js';
+import { canSend, findMailSettings } from './mailSettings.js';
 import { hashPassword } from './passwords.js';
 import { findActiveUser } from './userQueries.js';
 import { setPassword } from './userService.js';
@@ -21,6 +21,7 @@ import { setPassword } from './userService.js';
 // An address with no account gets a code too, which is never sent. Both then cost the same work and get the same replies.
 
 const WRONG_TRIES_ALLOWED = 5;
+const CODE_LIFETIME_MS = CODE_MINUTES * 60_000;
 
 const rowIdOf = (site, email) => digestOf(site, 'recovery', email);
 
@@ -30,15 +31,15 @@ const codeDigestOf = (site, code, user) => digestOf(site, 'code', code, user?.id
 export const requestCode = async (site, input) => {
   const { email, lang } = validate(codeRequestSchema, input);
   const mailSettings = await findMailSettings(site.reader);
-  if (!mailSettings) throw new Refusal(409, 'mail_not_set_up');
-  const send = await openMailer(site.reader, mailSettings, lang);
+  if (!canSend(mailSettings)) throw new Refusal(409, 'mail_not_set_up');
+  const send = await openMailer(site, mailSettings, lang);
   const user = await findActiveUser(site.reader, email);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const row = {
     id: rowIdOf(site, email),
     codeDigest: codeDigestOf(site, code, user),
     wrongTries: 0,
-    expiresAt: new Date(Date.now() + CODE_MINUTES * 60_000).toISOString(),
+    expiresAt: new Date(Date.now() + CODE_LIFETIME_MS).toISOString(),
   };
   await runWrite(site, null, ({ db }) => db.replaceInto('recoveryCodes').values(row).execute());
   if (!user) return;
@@ -54,8 +55,13 @@ export const requestCode = async (site, input) => {
 const withCode = async (site, { email, code }, work) => {
   const isRight = await runWrite(site, await findActiveUser(site.reader, email), async (tx) => {
     const id = rowIdOf(site, email);
-    const stored = await findRow(tx.db, 'recoveryCodes', { id });
-    if (!stored || stored.expiresAt < tx.now || stored.wrongTries >= WRONG_TRIES_ALLOWED) return false;
+    const stored = await tx.db
+      .selectFrom('recoveryCodes')
+      .selectAll()
+      .where('id', '=', id)
+      .where(isUnexpired('expiresAt', CODE_LIFETIME_MS))
+      .executeTakeFirst();
+    if (!stored || stored.wrongTries >= WRONG_TRIES_ALLOWED) return false;
     const user = await findActiveUser(tx.db, email);
     if (stored.codeDigest === codeDigestOf(site, code, user) && user) {
       await work?.(tx, user);

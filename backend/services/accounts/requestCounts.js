@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { findRow } from '../../../common/queries/rows.js';
+import { isUnexpired } from './lifetimes.js';
 
 const countHit = async (db, engine, id, windowMs) => {
   const expiresAt = new Date(Date.now() + windowMs).toISOString();
-  const isRunning = sql`expiresAt > ${new Date().toISOString()}`;
+  const isRunning = isUnexpired('expiresAt', windowMs);
   // MySQL assigns in order, so `hits` must read the old expiry first.
   const next = {
     hits: sql`case when ${isRunning} then hits + 1 else 1 end`,

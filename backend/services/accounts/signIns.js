@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { signInSchema } from '../../../common/rules/accounts.js';
+import { lateSignOutSchema, signInSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { describeForLog } from '../../config/logger.js';
@@ -7,21 +7,36 @@ import { readServerState } from '../sync/serverState.js';
 import { runWrite } from '../writes/runWrite.js';
 import { isLive, pruneDeadRows } from './lifetimes.js';
 import { isPasswordOf } from './passwords.js';
-import { signInIdOf, tokenFor, unverifiedSignInIdOf } from './tokens.js';
+import { signInIdOf, signInIdOfStub, tokenFor, unverifiedSignInIdOf } from './tokens.js';
 import { findActiveUser, presentUser } from './userQueries.js';
 
 // A sign-in that is over keeps its row, since its device may still hold the register and be reported lost.
 
 const TOUCH_EVERY_MS = 60 * 1000;
 
-export const signOut = ({ db }, signInId) =>
-  db.deleteFrom('signIns').where('id', '=', signInId).where('revokedAt', 'is', null).execute();
+const deleteUnlessRevoked = (db, id) => db.deleteFrom('signIns').where('id', '=', id).where('revokedAt', 'is', null);
+
+export const signOut = ({ db }, signInId) => deleteUnlessRevoked(db, signInId).execute();
+
+/** For a device that signed out with no connection, and has kept only its token's stub. */
+export const signOutLate = (site, input) =>
+  signOut(site, signInIdOfStub(site, validate(lateSignOutSchema, input).stub));
+
+// A token from before a move to another machine cannot be verified, so it may name only an ended sign-in of this user's.
+const forgetPrevious = (site, { db }, user, token) => {
+  const id = signInIdOf(site, token);
+  if (id) return signOut({ db }, id);
+  return deleteUnlessRevoked(db, unverifiedSignInIdOf(token))
+    .where('userId', '=', user.id)
+    .where('endedAt', 'is not', null)
+    .execute();
+};
 
 /** `previousToken` is the device's last one, whose row this one replaces. */
 const insertSignIn = async (site, tx, user, { device = null, sharedComputer = false, previousToken } = {}) => {
   const id = tx.newId();
   await pruneDeadRows(tx);
-  if (previousToken) await signOut(tx, signInIdOf(site, previousToken));
+  if (previousToken) await forgetPrevious(site, tx, user, previousToken);
   await tx.db
     .insertInto('signIns')
     .values({
@@ -72,7 +87,7 @@ export const endSignIns = ({ db, now }, userId, keepSignInId = '') =>
 
 /** Notes the time in `column`, once a minute at most. Nothing waits for it: a read must not queue behind an import. */
 export const touchSignIn = (site, signInRow, column) => {
-  if (Date.now() - Date.parse(signInRow[column]) < TOUCH_EVERY_MS) return;
+  if (Math.abs(Date.now() - Date.parse(signInRow[column])) < TOUCH_EVERY_MS) return;
   site.db
     .updateTable('signIns')
     .set({ [column]: new Date().toISOString() })
@@ -90,7 +105,9 @@ export const readSignInById = async (site, id) => {
     touchSignIn(site, { id, toldAt: row.toldAt }, 'toldAt');
     throw new Refusal(401, 'device_revoked');
   }
-  if (!row?.active || !isLive(row)) throw new Refusal(401, 'signed_out');
+  // Nobody can mark as lost a device that is not listed, so it is told to keep no copy.
+  if (!row) throw new Refusal(401, 'signed_out', { unlisted: true });
+  if (!row.active || !isLive(row)) throw new Refusal(401, 'signed_out');
   return { user: presentUser(row), signIn: { id, lastUsedAt: row.lastUsedAt, lastSyncAt: row.lastSyncAt } };
 };
 

@@ -1,5 +1,7 @@
 import jwt from 'jsonwebtoken';
 import { LRUCache } from 'lru-cache';
+import { stubOf } from '../../../common/rules/accounts.js';
+import { digestOf } from './digest.js';
 
 /** A token only names its sign-in. */
 export const tokenFor = (site, signInId) => jwt.sign({}, site.tokenKey, { jwtid: signInId });
@@ -24,3 +26,9 @@ export const signInIdOf = ({ tokenKey }, token) => {
 };
 
 export const unverifiedSignInIdOf = (token) => idIn(() => jwt.decode(token));
+
+export const signInIdOfStub = (site, stub) =>
+  idIn(() => {
+    const claims = jwt.decode(stub);
+    return digestOf(site, stub) === digestOf(site, stubOf(jwt.sign(claims, site.tokenKey))) ? claims : null;
+  });

@@ -3,6 +3,7 @@ import { userSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
 import { conflictOnField, Refusal, requireVersion } from '../../../common/rules/refusal.js';
 import { searchKey } from '../../../common/rules/text.js';
+import { revokeSignIns } from './devices.js';
 import { endSignIns } from './signIns.js';
 import { countAdministrators, getUser, presentUser, requireUser } from './userQueries.js';
 
@@ -46,7 +47,7 @@ export const updateUser = async (tx, id, input) => {
   const { name, role, active } = validate(userSchema, { ...current, ...input });
   await tx.update('users', stored, { name, nameKey: nameKeyOf(name, stored.email), role, active: Number(active) });
   await requireAnAdministrator(tx.db);
-  if (!active) await endSignIns(tx, id);
+  if (!active) await revokeSignIns(tx, { userId: id });
   return getUser(tx.db, { id });
 };
 
@@ -54,7 +55,7 @@ export const deleteUser = async (tx, id) => {
   await requireUser(tx.db, id);
   await tx.remove('users', { id });
   await requireAnAdministrator(tx.db);
-  await endSignIns(tx, id);
+  await revokeSignIns(tx, { userId: id });
 };
 
 /** Ends the user's sign-ins too, all but the one to keep. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { access } from 'node:fs/promises';
+import { findRow } from '../../../common/queries/rows.js';
 import { insertRows } from '../../../common/writes/writer.js';
 import { closeDatabase, openDatabase } from '../../config/database.js';
 import { OperatorError } from '../../config/faults.js';
@@ -17,7 +18,10 @@ import { describeTables, readBatches } from './tables.js';
 const MERGES = {
   serverState: (db, [{ secret, ...state }]) => db.updateTable('serverState').set(state).execute(),
   signIns: async (db, rows) => {
-    for (const row of rows) await db.replaceInto('signIns').values(row).execute();
+    for (const row of rows) {
+      const known = await findRow(db, 'signIns', { id: row.id });
+      if (!known || (row.revokedAt && !known.revokedAt)) await db.replaceInto('signIns').values(row).execute();
+    }
   },
 };
 

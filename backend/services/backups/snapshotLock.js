@@ -1,5 +1,5 @@
-import { findRow } from '../../../common/queries/rows.js';
 import { describeForLog } from '../../config/logger.js';
+import { isUnexpired } from '../accounts/lifetimes.js';
 
 // One row, which lets one backend at a time take a snapshot and remembers how the last try ended.
 
@@ -8,10 +8,14 @@ const RENEW_EVERY_MS = 60_000;
 
 const instant = (ms) => new Date(ms).toISOString();
 
+const isHeld = (now) => isUnexpired('heldUntil', HELD_FOR_MS, now);
+
 export const readLastTry = async (db, now) => {
-  const { triedAt, heldUntil, failure } = await findRow(db, 'snapshotLock', { id: 1 });
-  const running = Boolean(heldUntil) && heldUntil > instant(now);
-  return { running, failure: failure && !running ? { reason: failure, at: triedAt } : null };
+  const { triedAt, failure, held } = await db
+    .selectFrom('snapshotLock')
+    .select(['triedAt', 'failure', isHeld(now).as('held')])
+    .executeTakeFirst();
+  return { running: Boolean(held), failure: failure && !held ? { reason: failure, at: triedAt } : null };
 };
 
 /** Gives `release(failure)`, or nothing when another backend has the lock. It lapses by itself if its holder dies. */
@@ -20,7 +24,7 @@ export const takeSnapshotLock = async ({ db, log }, now) => {
   const { numUpdatedRows } = await db
     .updateTable('snapshotLock')
     .set({ triedAt, heldUntil: instant(now + HELD_FOR_MS), failure: 'interrupted' })
-    .where((eb) => eb('heldUntil', 'is', null).or('heldUntil', '<', triedAt))
+    .where((eb) => eb('heldUntil', 'is', null).or(eb.not(isHeld(now))))
     .executeTakeFirst();
   if (!numUpdatedRows) return;
 

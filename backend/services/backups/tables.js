@@ -1,20 +1,16 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { countOf } from '../../../common/queries/rows.js';
 
-const SHORT_LIVED = ['recoveryCodes', 'downloadLinks', 'requestCounts', 'snapshotLock'];
+const SHORT_LIVED = ['recoveryCodes', 'downloadLinks', 'requestCounts', 'snapshotLock', 'mailResults'];
 const BATCH_ROWS = 2000;
 const BATCH_CHARACTERS = 1_000_000;
-
-// Of the sign-ins only the revoked ones last: a lost phone may turn up after the site has moved.
-const lastingRows = (db, table) =>
-  db.selectFrom(table).$if(table === 'signIns', (rows) => rows.where('revokedAt', 'is not', null));
 
 /** The tables that an archive holds, by name, as `{ columns, rows }`. A new table is in unless it is listed above. */
 export const describeTables = async (db) => {
   const tables = {};
   for (const { name, columns, isView } of await db.introspection.getTables()) {
     if (isView || SHORT_LIVED.includes(name)) continue;
-    tables[name] = { columns: columns.map((column) => column.name), rows: await countOf(lastingRows(db, name)) };
+    tables[name] = { columns: columns.map((column) => column.name), rows: await countOf(db.selectFrom(name)) };
     await nextTurn();
   }
   return tables;
@@ -23,7 +19,7 @@ export const describeTables = async (db) => {
 /** A table's rows, in batches of a bounded size. */
 export async function* readBatches(db, table, { columns, rows: expected }) {
   let [batch, characters, total] = [[], 0, 0];
-  for await (const row of lastingRows(db, table).select(columns).stream()) {
+  for await (const row of db.selectFrom(table).select(columns).stream()) {
     batch.push(row);
     total++;
     for (const column of columns) characters += row[column]?.length ?? 0;

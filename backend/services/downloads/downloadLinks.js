@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { findRow } from '../../../common/queries/rows.js';
 import { Refusal } from '../../../common/rules/refusal.js';
+import { isUnexpired } from '../accounts/lifetimes.js';
 
 export const LINK_LIFETIME_MS = 60_000;
 
@@ -35,8 +35,12 @@ const forgetExpiredLinks = async (db) => {
 
 /** Uses the link up and gives the id of its sign-in. Of two requests at once, only one deletes the row. */
 export const redeemLink = async ({ db, reader }, address) => {
-  const link = await findRow(reader, 'downloadLinks', { id: idOf(parse(address)) });
-  const isLive = link && link.expiresAt > new Date().toISOString();
-  if (!isLive || !(await forgetLink(db, link.id)).numDeletedRows) throw new Refusal(401, 'link_expired');
+  const link = await reader
+    .selectFrom('downloadLinks')
+    .selectAll()
+    .where('id', '=', idOf(parse(address)))
+    .where(isUnexpired('expiresAt', LINK_LIFETIME_MS))
+    .executeTakeFirst();
+  if (!link || !(await forgetLink(db, link.id)).numDeletedRows) throw new Refusal(401, 'link_expired');
   return link.signInId;
 };

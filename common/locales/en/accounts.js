@@ -58,6 +58,7 @@ export default {
     title: 'Forgot your password?',
     intro: 'Enter your e-mail address to get a code.',
     send: 'Send a code',
+    haveCode: 'I already have a code',
     codeTitle: 'Check your e-mail',
     sent: 'If %{email} has an account, a code is on its way. It lasts %{minutes} minutes.',
     code: 'Code',
@@ -123,11 +124,12 @@ export default {
     deactivate: 'Deactivate',
     deactivateTitle: 'Deactivate %{name}?',
     deactivateMessage:
-      'This account is signed out everywhere. Unsent work waits on its devices until you reactivate it.',
+      'Its devices are signed out, and clear their copy of the register at their next contact. Unsent work waits on them until you reactivate it.',
     reactivate: 'Reactivate',
     delete: 'Delete user',
     deleteTitle: 'Delete %{name}?',
-    deleteMessage: 'The account goes for good. The records that it entered stay.',
+    deleteMessage:
+      'The account goes for good, and its devices clear their copy of the register. The records that it entered stay.\n\nWork that it has not sent yet will be stranded on those devices. Have them sync first, or deactivate the account instead.',
     deleted: 'User deleted',
     stepDownTitle: 'Stop being an administrator?',
     stepDownMessage: 'Only another administrator can give you this role back.',
@@ -159,6 +161,10 @@ export default {
     title: 'E-mail',
     on: 'Users who forget their password can get a code by e-mail.',
     off: 'Fill this in so that users who forget their password can get a code. Until then, they ask an administrator.',
+    untested: 'Nothing has been sent with these settings yet. Send a test to see that they work.',
+    passwordMissing: 'No code can be sent until you type the mail server’s password again.',
+    lastSent: 'Last message sent %{when}',
+    lastFailed: 'The last message failed %{when}',
     host: 'SMTP server',
     security: 'Security',
     securities: {

@@ -58,6 +58,7 @@ export default {
     title: 'Mot de passe oublié ?',
     intro: 'Saisissez votre adresse e-mail pour recevoir un code.',
     send: 'Envoyer un code',
+    haveCode: 'J’ai déjà un code',
     codeTitle: 'Consultez vos e-mails',
     sent: 'Si %{email} a un compte, un code est en route. Il est valable %{minutes} minutes.',
     code: 'Code',
@@ -123,11 +124,12 @@ export default {
     deactivate: 'Désactiver',
     deactivateTitle: 'Désactiver le compte de %{name} ?',
     deactivateMessage:
-      'Ce compte est déconnecté partout. Le travail non envoyé attend sa réactivation sur ses appareils.',
+      'Ses appareils sont déconnectés et effacent leur copie du registre à leur prochain contact. Les saisies non envoyées y attendent sa réactivation.',
     reactivate: 'Réactiver',
     delete: 'Supprimer l’utilisateur',
     deleteTitle: 'Supprimer le compte de %{name} ?',
-    deleteMessage: 'Le compte est supprimé définitivement. Les fiches qu’il a saisies restent.',
+    deleteMessage:
+      'Le compte est supprimé définitivement, et ses appareils effacent leur copie du registre. Les fiches qu’il a saisies restent.\n\nSes saisies non envoyées resteront bloquées sur ces appareils. Faites-les d’abord synchroniser, ou désactivez plutôt le compte.',
     deleted: 'Utilisateur supprimé',
     stepDownTitle: 'Quitter le rôle d’administrateur ?',
     stepDownMessage: 'Seul un autre administrateur pourra vous le rendre.',
@@ -159,6 +161,11 @@ export default {
     title: 'E-mail',
     on: 'Qui oublie son mot de passe peut recevoir un code par e-mail.',
     off: 'Renseignez ces champs pour qu’un mot de passe oublié se remplace grâce à un code. Sinon, il faut passer par un administrateur.',
+    untested: 'Rien n’a encore été envoyé avec ces réglages. Envoyez un test pour vérifier qu’ils fonctionnent.',
+    passwordMissing:
+      'Aucun code ne peut partir tant que vous n’avez pas ressaisi le mot de passe du serveur de messagerie.',
+    lastSent: 'Dernier message envoyé %{when}',
+    lastFailed: 'Le dernier envoi a échoué %{when}',
     host: 'Serveur SMTP',
     security: 'Sécurité',
     securities: {

@@ -17,7 +17,7 @@ const WORDING = {
 const Recover = () => {
   const { t } = useLanguage();
   const options = useEntryOptions();
-  const { step, email, control, submit, isBusy, resend, isResending } = useRecovery();
+  const { step, email, control, submit, isBusy, enterCode, resend, isResending } = useRecovery();
   const { title, intro, action } = WORDING[step];
 
   return (
@@ -39,6 +39,7 @@ const Recover = () => {
               )}
               {step === 'password' && <NewPasswordField autoFocus control={control} />}
               <Button label={t(action)} loading={isBusy} onPress={submit} />
+              {step === 'email' && <Button variant="outline" label={t('recovery.haveCode')} onPress={enterCode} />}
               {step === 'code' && (
                 <Button variant="outline" label={t('recovery.resend')} loading={isResending} onPress={resend} />
               )}

@@ -36,6 +36,11 @@ export const useRecovery = () => {
     router.dismissTo('/sign-in');
   });
 
+  const [enterCode] = useSubmit(form, (values) => {
+    useTyped.setState({ email: values.email });
+    setStep('code');
+  });
+
   // A submitted form checks every keystroke, which would fault the next field before it is filled.
   const { isSubmitSuccessful } = form.formState;
   useEffect(() => {
@@ -48,5 +53,5 @@ export const useRecovery = () => {
     notify.info(t('recovery.resent'));
   });
 
-  return { step, email, control: form.control, submit, isBusy, resend, isResending };
+  return { step, email, control: form.control, submit, isBusy, enterCode, resend, isResending };
 };

@@ -2,9 +2,11 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { mailSettingsSchema, USUAL_MAIL_PORTS } from '../../../common/rules/accounts.js';
 import { useSubmit } from '../../hooks/useSubmit';
+import { readAgainFromServer } from '../../stores/queryClient';
 import { send } from '../../stores/register';
-import { Button, ChoiceField, FormField, Notice, notify, useLanguage } from '../ui';
+import { Button, ChoiceField, FormField, notify, useLanguage } from '../ui';
 import FormScreen from './FormScreen';
+import MailStatus from './MailStatus';
 import StopMailRow from './StopMailRow';
 
 const NO_SERVER = {
@@ -17,7 +19,7 @@ const NO_SERVER = {
 };
 
 // The SMTP server that sends the codes for forgotten passwords.
-const MailForm = ({ saved: { configured, hasPassword, ...settings }, ...screen }) => {
+const MailForm = ({ saved: { configured, hasPassword, lastSending, ...settings }, ...screen }) => {
   const { t, language } = useLanguage();
   const form = useForm({ resolver: yupResolver(mailSettingsSchema), defaultValues: { ...NO_SERVER, ...settings } });
   const { control } = form;
@@ -29,7 +31,9 @@ const MailForm = ({ saved: { configured, hasPassword, ...settings }, ...screen }
   }));
 
   const [sendTest, isTesting] = useSubmit(form, async (values) => {
-    const { sentTo } = await send('post', '/settings/email/test', { ...values, lang: language });
+    const { sentTo } = await send('post', '/settings/email/test', { ...values, lang: language }).finally(
+      readAgainFromServer,
+    );
     notify.success(t('mailSettings.testSent', { email: sentTo }));
   });
 
@@ -43,12 +47,7 @@ const MailForm = ({ saved: { configured, hasPassword, ...settings }, ...screen }
       form={form}
       onSave={(values) => send('put', '/settings/email', values)}
       otherButton={<Button variant="outline" label={t('mailSettings.test')} loading={isTesting} onPress={sendTest} />}
-      above={
-        <Notice
-          tone={configured ? 'success' : 'info'}
-          message={t(configured ? 'mailSettings.on' : 'mailSettings.off')}
-        />
-      }
+      above={<MailStatus />}
       below={(close) => configured && <StopMailRow onStopped={close} />}
       {...screen}
     >

@@ -6,7 +6,14 @@ import { useSession } from '../../stores/sessionStore';
 const AUTH_GROUP = '(auth)';
 const WANTED = Symbol('the address that was asked for before signing in');
 
-let wantedAddress = null;
+// An address may hold what its user searched for, so it is kept for them alone. One opened before any sign-in is anyone's.
+let wanted = {};
+let lastUserId = null;
+useSession.subscribe((_session, before) => {
+  lastUserId = before.user?.id ?? lastUserId;
+});
+
+const addressFor = (user) => ((wanted.userId ?? user.id) === user.id && wanted.address) || '/';
 
 const detourFor = (user, isAuthRoute, screen) => {
   const isNewPassword = isAuthRoute && screen === 'new-password';
@@ -22,8 +29,15 @@ const Detour = ({ isAuthRoute, children }) => {
   const detour = detourFor(user, isAuthRoute, segments[1]);
 
   const go = useStableCallback((target) => {
-    if (!isAuthRoute) wantedAddress = endedBy === 'user' ? null : { pathname: `/${segments.join('/')}`, params };
-    router.replace(target === WANTED ? (wantedAddress ?? '/') : target);
+    if (!isAuthRoute) {
+      wanted =
+        endedBy === 'user'
+          ? {}
+          : { userId: user?.id ?? lastUserId, address: { pathname: `/${segments.join('/')}`, params } };
+      // The screens underneath have addresses too.
+      if (router.canDismiss()) router.dismissAll();
+    }
+    router.replace(target === WANTED ? addressFor(user) : target);
   });
   useFocusEffect(useCallback(() => void (detour && go(detour)), [detour, go]));
 

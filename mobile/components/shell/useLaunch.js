@@ -5,6 +5,7 @@ import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { fonts } from '../../config/theme';
+import { keepCheckingIn } from '../../stores/accountStore';
 import { followSession } from '../../stores/activeRegister';
 import { restoreLanguage } from '../../stores/languageStore';
 import { restoreSession } from '../../stores/sessionStore';
@@ -27,6 +28,8 @@ export const useLaunch = () => {
       SplashScreen.hide();
     });
   }, []);
+
+  useEffect(() => (isLaunched ? keepCheckingIn() : undefined), [isLaunched]);
 
   return isLaunched;
 };
