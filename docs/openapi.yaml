@@ -1031,7 +1031,7 @@ paths:
               type: object
               required: [version]
               properties:
-                version: { type: integer, description: From the comparison }
+                version: { type: integer, description: From the comparison, minimum: 0, maximum: 9007199254740991 }
                 choices:
                   type: object
                   description: By the key of each clash
@@ -2486,6 +2486,7 @@ components:
         createdAt: { type: string, format: date-time }
         updatedAt: { type: string, format: date-time }
     Region:
+      x-record: regions
       type: object
       properties:
         id: { type: string, format: uuid }
@@ -2497,6 +2498,7 @@ components:
         parentId: { type: [string, 'null'], format: uuid }
         updatedAt: { type: string, format: date-time }
     Cooperative:
+      x-record: cooperatives
       type: object
       properties:
         id: { type: string, format: uuid }
@@ -2507,6 +2509,7 @@ components:
         villageId: { type: string, format: uuid }
         updatedAt: { type: string, format: date-time }
     Specialty:
+      x-record: specialties
       type: object
       properties:
         id: { type: string, format: uuid }
@@ -2516,6 +2519,7 @@ components:
         nameEn: { type: [string, 'null'] }
         updatedAt: { type: string, format: date-time }
     Subject:
+      x-record: subjects
       type: object
       properties:
         id: { type: string, format: uuid }
@@ -2526,6 +2530,7 @@ components:
         specialtyId: { type: string, format: uuid }
         updatedAt: { type: string, format: date-time }
     Student:
+      x-record: students
       type: object
       properties:
         id: { type: string, format: uuid }
@@ -2577,6 +2582,7 @@ components:
         documents: { type: array, items: { $ref: '#/components/schemas/StudentDocument' } }
       description: Lists add courseCount and documentKinds. Reading one adds enrollments and documents.
     Teacher:
+      x-record: teachers
       type: object
       properties:
         id: { type: string, format: uuid }
@@ -2608,6 +2614,7 @@ components:
               status: { type: string }
       description: Lists leave out history.
     Course:
+      x-record: courses
       type: object
       properties:
         id: { type: string, format: uuid }
@@ -2733,6 +2740,7 @@ components:
         completed: { type: boolean }
         status: { type: string }
     Settings:
+      x-record: settings
       type: object
       properties:
         undertakingEn: { type: [string, 'null'] }
