@@ -1,5 +1,9 @@
 import { sql } from 'kysely';
-import { NAME_SCRIPTS } from '../../common/schema/nameScripts.js';
+
+const NAME_SCRIPTS = {
+  latin: 'upper(nameKey) <> nameKey',
+  arabic: "instr(replace(hex(nameKey), 'D9', 'D8'), 'D8') > 0",
+};
 
 // For SQLite only: MySQL has no partial indexes, and reaches a row by its id in one step.
 export const up = async ({ schema }, engine) => {
@@ -14,6 +18,6 @@ export const up = async ({ schema }, engine) => {
   await index('state', ['stateId', 'specialtyId', 'gender', 'nameKey', 'presentCount', 'absentCount']).execute();
 
   await schema.dropIndex('students_nameKey').execute();
-  for (const [script, { inName }] of Object.entries(NAME_SCRIPTS))
+  for (const [script, inName] of Object.entries(NAME_SCRIPTS))
     await index(script, ['nameKey', 'id']).where(sql.raw(inName)).execute();
 };

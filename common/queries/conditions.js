@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { PHONE_TAIL_LENGTH } from '../rules/phones.js';
-import { searchWords } from '../rules/text.js';
+import { searchWords, splitsOf } from '../rules/text.js';
 
 const NOTHING = sql`1 = 0`;
 
@@ -24,12 +24,22 @@ export const storedPhoneTail = sql`substr(phone, ${sql.lit(-PHONE_TAIL_LENGTH)})
 
 export const contains = (column, text) => sql`instr(${sql.ref(column)}, ${text})`;
 
-/** `column` holds a `searchKey`. A search with no letter or digit in it finds nothing. */
-export const hasWords = (column, search) => {
+const hasWord = (key, word) => {
   // `like` is quicker than `instr`, and a folded word holds no wildcard.
-  const tests = searchWords(search).map((word) => sql`${sql.ref(column)} like concat('%', ${word}, '%')`);
+  const holds = (text, part) => sql`${text} like concat('%', ${part}, '%')`;
+  const splits = splitsOf(word).map((split) => holds(sql`concat(' ', ${key})`, split));
+  const runsOn = sql`${holds(sql`replace(${key}, ' ', '')`, word)} and (${sql.join([NOTHING, ...splits], sql` or `)})`;
+  return sql`(${holds(key, word)} or (${runsOn}))`;
+};
+
+/** `holdsWords`, of a column. A search with no letter or digit in it finds nothing. */
+export const hasWords = (column, search) => {
+  const tests = searchWords(search).map((word) => hasWord(sql.ref(column), word));
   return tests.length > 0 ? sql`(${sql.join(tests, sql` and `)})` : NOTHING;
 };
+
+/** A student's phone passes this test. The subquery reads the index of phones, not the table. */
+export const phoneWhere = (test) => sql`phone in (select phone from students where ${test})`;
 
 /** The row lies in the region, at any level, by the ancestry columns of `table`. */
 export const inRegion = async (db, table, regionId) => {

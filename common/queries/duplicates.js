@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { birthsNear, createMatcher, dayOf, typedPersonSchema } from '../rules/duplicates.js';
 import { validate } from '../rules/fields.js';
 import { phoneTail } from '../rules/phones.js';
-import { givenFilters, storedPhoneTail, whereAll } from './conditions.js';
+import { givenFilters, phoneWhere, storedPhoneTail, whereAll } from './conditions.js';
 
 export const PERSON_COLUMNS = [
   'id',
@@ -15,9 +15,7 @@ export const PERSON_COLUMNS = [
   'nationalId',
 ];
 
-/** The student's phone ends in one of these tails. The subquery reads the index of phones, not the table. */
-export const phoneEndsIn = (tails) =>
-  sql`phone in (select phone from students where ${storedPhoneTail} in (${sql.join(tails)}))`;
+export const phoneEndsIn = (tails) => phoneWhere(sql`${storedPhoneTail} in (${sql.join(tails)})`);
 
 /** The students whom a person being typed is likely to be. The holder of their national ID always is one. */
 export const listLikelyMatches = async (db, params) => {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { SORT_KEYS } from '../records/reference.js';
 import { PAGE_SIZE } from '../rules/filters.js';
 import { matching } from './conditions.js';
 
@@ -14,15 +15,21 @@ export const countOf = async (query) => (await counting(query).executeTakeFirst(
 
 export const countRows = (db, table, match) => countOf(db.selectFrom(table).where(matching(match)));
 
-export const directionOf = ({ order }) => (order === 'desc' ? 'desc' : 'asc');
+/**
+ * Orders by the entry of `sorts` that was asked for, if there is one. An entry may be a function of the `params`.
+ * Callers add their usual order after it.
+ */
+export const sorted = (query, sorts, params) => {
+  if (!Object.keys(sorts).includes(params.sort)) return query;
+  const sort = sorts[params.sort];
+  return query.orderBy(typeof sort === 'function' ? sort(params) : sort, params.order === 'desc' ? 'desc' : 'asc');
+};
 
-/** Orders by the entry of `sorts` that was asked for, if there is one. Callers add their usual order after it. */
-export const sorted = (query, sorts, params) =>
-  Object.keys(sorts).includes(params.sort) ? query.orderBy(sorts[params.sort], directionOf(params)) : query;
-
-/** Sorts by the name of the reference item that `column` points at. */
-export const byNameOf = (table, column) =>
-  sql`(select ${sql.ref('nameKey')} from ${sql.table(table)} where id = ${sql.ref(column)})`;
+/** Sorts by the name that the language `lang` shows for the reference item that `column` points at. */
+export const byNameOf =
+  (table, column) =>
+  ({ lang }) =>
+    sql`(select coalesce(${sql.ref(SORT_KEYS.get(lang) ?? 'nameKey')}, nameKey) from ${sql.table(table)} where id = ${sql.ref(column)})`;
 
 const boundsOf = (params) => {
   const pageSize = params.pageSize ?? PAGE_SIZE;

@@ -3,12 +3,12 @@ import { presenterOf } from '../records/columns.js';
 import { RECORDS } from '../records/index.js';
 import { attendanceRate } from '../rules/attendance.js';
 import { courseStatus } from '../rules/courses.js';
+import { searchedPhone } from '../rules/phones.js';
 import { found } from '../rules/refusal.js';
-import { cleanNationalId, searchKey } from '../rules/text.js';
-import { NAME_SCRIPTS } from '../schema/nameScripts.js';
-import { contains, givenFilters, hasWords, inRegion, whereAll } from './conditions.js';
+import { cleanNationalId } from '../rules/text.js';
+import { contains, givenFilters, hasWords, inRegion, phoneWhere, whereAll } from './conditions.js';
 import { presentEnrollment } from './enrollments.js';
-import { byNameOf, counting, directionOf, findRow, findRows, pageOf, sorted } from './rows.js';
+import { byNameOf, counting, findRows, pageOf, sorted } from './rows.js';
 import { todayOf } from './settings.js';
 
 const courseCount = sql`(select count(*) from enrollments where studentId = students.id)`;
@@ -25,11 +25,19 @@ const SORTS = {
 
 const mayBeNationalId = (search) => /\d/.test(cleanNationalId(search));
 
-const searchConditions = (search) => {
-  const byName = hasWords('students.nameKey', search);
-  if (mayBeNationalId(search)) return [sql`(${byName} or ${contains('students.nationalId', cleanNationalId(search))})`];
-  const script = Object.values(NAME_SCRIPTS).find(({ inWord }) => inWord.test(searchKey(search)));
-  return [byName, script && sql.raw(script.inName)];
+const hasPhone = ({ digits, localForms }) => {
+  const isSearched = sql`${contains('phone', digits)} or phone in (${sql.join([digits, ...localForms])})`;
+  return sql`students.id in (select id from students where ${phoneWhere(isSearched)})`;
+};
+
+const isFoundBy = (search) => {
+  const phone = searchedPhone(search);
+  const ways = [
+    hasWords('students.nameKey', search),
+    mayBeNationalId(search) && contains('students.nationalId', cleanNationalId(search)),
+    phone && hasPhone(phone),
+  ];
+  return sql`(${sql.join(ways.filter(Boolean), sql` or `)})`;
 };
 
 const presentFields = presenterOf(RECORDS.students);
@@ -47,7 +55,7 @@ export const studentConditions = async (
   ...givenFilters({ gender, cooperativeId, specialtyId, extraSpecialtyId }),
   regionId && (await inRegion(db, 'students', regionId)),
   courseId && sql`students.id in (select studentId from enrollments where courseId = ${courseId})`,
-  ...(search ? searchConditions(search) : []),
+  search && isFoundBy(search),
 ];
 
 export const inListOrder = (query, params) =>
@@ -58,17 +66,6 @@ const listConditions = async (db, { specialtyId, ...params }) => [
   ...(await studentConditions(db, params)),
   specialtyId && (params.regionId ? sql`specialtyId = ${specialtyId}` : sql`+specialtyId = ${specialtyId}`),
 ];
-
-// SQLite walks these villages in order, and stops once a page is full. It keeps a subquery's order only under a limit.
-const everyoneByVillage = (db, params) => {
-  const direction = directionOf(params);
-  const villages = db.selectFrom('regions').select(['id', 'nameKey']).orderBy('nameKey', direction);
-  return db
-    .selectFrom(villages.limit(sql.lit(Number.MAX_SAFE_INTEGER)).as('village'))
-    .crossJoin('students')
-    .whereRef('students.villageId', '=', 'village.id')
-    .orderBy('village.nameKey', direction);
-};
 
 const pageQuery = (db, page, params) => {
   // Ids first: sorting whole rows, each with its subqueries, is several times slower.
@@ -85,17 +82,24 @@ const presentListed = (row) =>
   });
 
 export const listStudents = async (db, params) => {
-  const conditions = await listConditions(db, params);
-  const query = whereAll(db.selectFrom('students'), conditions);
-  const paged = params.sort === 'village' && !conditions.some(Boolean) ? everyoneByVillage(db, params) : query;
+  const query = whereAll(db.selectFrom('students'), await listConditions(db, params));
   // Counted along with the page, since on a device a second statement waits for the screen. An ID seldom fills a page.
   const count = mayBeNationalId(params.search ?? '') ? [] : counting(query).as('total');
-  const { items, total } = await pageOf(paged, params, (page) => pageQuery(db, page, params).select(count).execute());
+  const { items, total } = await pageOf(query, params, (page) => pageQuery(db, page, params).select(count).execute());
   return { items: items.map(presentListed), total };
 };
 
-export const getStudent = async (db, { id }, now) => {
-  const student = presentStudent(found(await findRow(db, 'students', { id })));
+/** A student's row. The id of a record that was merged away gives the record that was kept. */
+export const findSurvivor = (db, id) =>
+  db
+    .selectFrom('students')
+    .selectAll()
+    .where('id', '=', sql`coalesce((select studentId from merges where id = ${id}), ${id})`)
+    .executeTakeFirst();
+
+export const getStudent = async (db, params, now) => {
+  const student = presentStudent(found(await findSurvivor(db, params.id)));
+  const { id } = student;
   const today = await todayOf(db, now);
   const enrollments = await db
     .selectFrom('enrollments')

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { courseStatus } from '../rules/courses.js';
 import { found } from '../rules/refusal.js';
 import { averageScore } from '../rules/teachers.js';
-import { searchKey } from '../rules/text.js';
+import { nameKeyOf } from '../rules/text.js';
 import { contains, givenFilters, hasWords, inRegion, whereAll } from './conditions.js';
 import { pageOf, sorted } from './rows.js';
 import { todayOf } from './settings.js';
@@ -30,13 +30,17 @@ const readTeachers = async (query) => {
 const taught = (condition) =>
   sql`teachers.id in (select teacherId from courseStaff join courses on courses.id = courseId where ${condition})`;
 
+// Whole words that follow each other on one line: "CAP" is not "Capitaine".
+const holdsQualification = (qualification) =>
+  sql`instr(concat(' ', qualificationsKey, ' '), ${` ${nameKeyOf(qualification) || '?'} `})`;
+
 export const teacherConditions = async (
   db,
   { search, specialtyId, gender, role, active, qualification, regionId, courseId },
 ) => [
   ...givenFilters({ gender, role, active }),
   specialtyId && contains('specialtyIds', specialtyId),
-  qualification && hasWords('qualificationsKey', qualification),
+  qualification && holdsQualification(qualification),
   regionId && taught(await inRegion(db, 'courses', regionId)),
   courseId && taught(sql`courseId = ${courseId}`),
   search && hasWords('teachers.nameKey', search),
@@ -80,7 +84,7 @@ export const getTeacher = async (db, { id }, now) => {
 export const listQualifications = async (db) => {
   const teachers = await db.selectFrom('teachers').select('qualifications').orderBy('id').execute();
   const byKey = new Map(
-    teachers.flatMap((teacher) => JSON.parse(teacher.qualifications).map((line) => [searchKey(line), line])),
+    teachers.flatMap((teacher) => JSON.parse(teacher.qualifications).map((line) => [nameKeyOf(line), line])),
   );
   const items = [...byKey.keys()].sort().map((key) => byKey.get(key));
   return { items, total: items.length };

@@ -1,5 +1,5 @@
 import { calendarDate, choice, dateNotBefore, reference, references, text, wholeNumber } from '../rules/fields.js';
-import { searchKey } from '../rules/text.js';
+import { nameKeyOf } from '../rules/text.js';
 import { ANCESTRY, MARK_COUNTS } from './columns.js';
 import { OF_STUDENT } from './students.js';
 
@@ -27,7 +27,7 @@ export const courses = {
     completionPercent: {},
   },
   automatic: ['id', ...ANCESTRY, 'sessionCount', 'updatedAt'],
-  searchKeys: { nameKey: ({ title }) => searchKey(title) },
+  searchKeys: { nameKey: ({ title }) => nameKeyOf(title) },
 };
 
 export const courseStaff = {

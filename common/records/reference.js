@@ -1,5 +1,5 @@
 import { choice, reference, text } from '../rules/fields.js';
-import { searchKey, uniqueKey } from '../rules/text.js';
+import { nameKeyOf, nameKeyOfAll, uniqueKey } from '../rules/text.js';
 import { ANCESTRY, toColumns } from './columns.js';
 
 export const LEVELS = ['state', 'department', 'municipality', 'village'];
@@ -8,11 +8,19 @@ export const allNames = (item) => [...new Set([item.name, item.nameAr, item.name
 
 const NAME_KEYS = {
   uniqueKey: (item) => uniqueKey(item.name),
-  nameKey: (item) => allNames(item).map(searchKey).join(' '),
+  nameKey: (item) => nameKeyOfAll(allNames(item)),
+  sortKeyAr: ({ nameAr }) => sortKeyOf(nameAr),
+  sortKeyFr: ({ nameFr }) => sortKeyOf(nameFr),
+  sortKeyEn: ({ nameEn }) => sortKeyOf(nameEn),
 };
 
 /** The folded columns by which an item is told from its siblings and searched for. */
 export const nameKeys = (item) => toColumns({ searchKeys: NAME_KEYS }, item);
+
+/** The column that holds the key of each language's translation, or null. */
+export const SORT_KEYS = new Map(Object.entries({ ar: 'sortKeyAr', fr: 'sortKeyFr', en: 'sortKeyEn' }));
+
+const sortKeyOf = (translation) => (translation ? nameKeyOf(translation) : null);
 
 const name = text().max(150);
 

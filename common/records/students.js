@@ -1,6 +1,6 @@
 import { ageOn, isCalendarDate } from '../rules/dates.js';
 import { calendarDate, choice, flag, GENDERS, personName, phone, reference, text } from '../rules/fields.js';
-import { cleanNationalId, searchKey } from '../rules/text.js';
+import { cleanNationalId, nameKeyOf } from '../rules/text.js';
 import { ANCESTRY, fieldsWhere, MARK_COUNTS } from './columns.js';
 
 const [YOUNGEST, OLDEST] = [10, 100];
@@ -36,7 +36,7 @@ export const students = {
     },
   },
   automatic: ['id', ...ANCESTRY, ...MARK_COUNTS, 'createdBy', 'updatedAt'],
-  searchKeys: { nameKey: ({ fullName }) => searchKey(fullName) },
+  searchKeys: { nameKey: ({ fullName }) => nameKeyOf(fullName) },
   internal: ['firstPresentEver'],
 };
 

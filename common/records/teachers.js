@@ -1,6 +1,6 @@
 import { array } from 'yup';
 import { choice, flag, GENDERS, personName, phone, references, text } from '../rules/fields.js';
-import { cleanLine, searchKey } from '../rules/text.js';
+import { cleanLine, nameKeyOf, nameKeyOfAll } from '../rules/text.js';
 
 export const TEACHER_ROLES = ['teacher', 'assistant'];
 
@@ -30,7 +30,7 @@ export const teachers = {
   },
   automatic: ['id', 'updatedAt'],
   searchKeys: {
-    nameKey: ({ name }) => searchKey(name),
-    qualificationsKey: ({ qualifications }) => qualifications.map(searchKey).join(' '),
+    nameKey: ({ name }) => nameKeyOf(name),
+    qualificationsKey: ({ qualifications }) => nameKeyOfAll(qualifications),
   },
 };

@@ -15,6 +15,7 @@ export const filterSchema = object({
   search: text().max(200),
   sort: text().max(30),
   order: choice(['asc', 'desc']),
+  lang: text().max(35),
   regionId: reference(),
   cooperativeId: reference(),
   specialtyId: reference(),

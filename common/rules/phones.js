@@ -18,3 +18,20 @@ export const samePhone = (first, second) => {
   const [shorter, longer] = [first, second].map(significantDigits).sort((a, b) => a.length - b.length);
   return longer.endsWith(shorter) && /^(\d{1,3}0?)?$/.test(longer.slice(0, longer.length - shorter.length));
 };
+
+// Fewer digits are in too many numbers.
+const SHORTEST_SEARCH = 4;
+
+/**
+ * What a search asks of a phone, if it may be one: that it holds `digits`, or is one of the `localForms` that those
+ * digits have without a country code.
+ */
+export const searchedPhone = (search) => {
+  const digits = significantDigits(search);
+  if (/\p{L}/u.test(search) || digits.length < SHORTEST_SEARCH) return null;
+  const locals = [1, 2, 3].map((length) => significantDigits(digits.slice(length)));
+  const localForms = locals
+    .filter(({ length }) => length >= PHONE_TAIL_LENGTH)
+    .flatMap((local) => [local, `0${local}`]);
+  return { digits, localForms };
+};

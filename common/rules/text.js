@@ -60,12 +60,34 @@ export const searchKey = (text) =>
       .replace(VARIANT_LETTERS, (letter) => SAME_LETTERS[letter]),
   );
 
-/** What a `nameKey` column holds for this name. */
-export const nameKeyOf = searchKey;
-
-/** A text matches a search when its `searchKey` holds each of these, in any order. */
+/** The folded words of a name or a search. */
 export const searchWords = (search) =>
   search
     .split(/[\s,،-]+/)
     .map(searchKey)
     .filter(Boolean);
+
+/** What a name is searched and sorted by, and what a `nameKey` column holds. */
+export const nameKeyOf = (name) => fitKey(searchWords(name).join(' '));
+
+/** Makes one key of several. No search runs on from one of them into the next. */
+export const joinKeys = (keys) => keys.join(' / ');
+
+export const nameKeyOfAll = (texts) => joinKeys(texts.map(nameKeyOf));
+
+/** Each way in which a searched word may start as a whole word of a key and run on, as عبدالله does in عبد الله. */
+export const splitsOf = (word) => {
+  const letters = [...word];
+  return letters.slice(1).map((next, index) => ` ${letters.slice(0, index + 1).join('')} ${next}`);
+};
+
+/**
+ * Whether a key holds each searched word, in any order: within one of its words, or running on from the start of one.
+ * So "Awa" does not find "Binta Wade". `hasWords` asks the same in SQL.
+ */
+export const holdsWords = (key, words) =>
+  words.every(
+    (word) =>
+      key.includes(word) ||
+      (key.replace(/ /g, '').includes(word) && splitsOf(word).some((split) => ` ${key}`.includes(split))),
+  );

@@ -59,3 +59,14 @@ export const addColumns = async (db, engine, table, columns) => {
   for (const [column, type] of Object.entries(columns).filter(([name]) => !present.includes(name)))
     await sql`alter table ${sql.id(table)} add column ${sql.id(column)} ${sql.raw(type)}`.execute(db);
 };
+
+/** Indexes a column unless that has been done, so that an interrupted migration can run again. */
+export const addIndex = async (db, engine, table, column) => {
+  const name = `${table}_${column}`;
+  const listing =
+    engine === 'mysql'
+      ? sql`select 1 from information_schema.statistics where table_schema = database() and index_name = ${name}`
+      : sql`select 1 from sqlite_master where name = ${name}`;
+  if ((await listing.execute(db)).rows.length === 0)
+    await db.schema.createIndex(name).on(table).column(column).execute();
+};

@@ -1,5 +1,6 @@
 import { getSettings } from '../queries/settings.js';
 import { addColumns } from './defineTable.js';
+import { keepWordsInKeys } from './wordKeys.js';
 
 /**
  * Each change to the copied tables since `register.js`, as `(db, engine)`. The server and every device run the same
@@ -12,4 +13,5 @@ export const COPY_MIGRATIONS = {
     const { completionPercent } = await getSettings(db);
     await db.updateTable('courses').set({ completionPercent }).where('archivedAt', 'is not', null).execute();
   },
+  '016-wordKeys': keepWordsInKeys,
 };

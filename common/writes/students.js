@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { findRow } from '../queries/rows.js';
 import { todayOf } from '../queries/settings.js';
-import { presentStudent } from '../queries/students.js';
+import { findSurvivor, presentStudent } from '../queries/students.js';
 import { toColumns } from '../records/columns.js';
 import { students } from '../records/students.js';
 import { validate } from '../rules/fields.js';
@@ -11,13 +11,6 @@ import { studentSchema } from '../rules/students.js';
 import { pointerRules, requireVillage } from './checks.js';
 import { recountSessions } from './counters.js';
 import { removeWithDependents } from './writer.js';
-
-const findSurvivor = async (db, id) =>
-  (
-    await sql`select * from students where id = coalesce((select studentId from merges where id = ${id}), ${id})`.execute(
-      db,
-    )
-  ).rows[0];
 
 const checkFields = async ({ db, now }, input, known) => {
   const stored = known.student;

@@ -2,6 +2,7 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { filterSchema } from '../../common/rules/filters.js';
 import { afterPaint } from '../services/afterPaint';
+import { useLanguage } from '../stores/languageStore';
 import { useStableCallback } from './useStableCallback';
 
 const TYPING_PAUSE = 250;
@@ -17,6 +18,7 @@ const isUsable = (name, value) =>
  */
 export const useAddressFilters = (filterNames, viewNames = []) => {
   const navigation = useNavigation();
+  const { language } = useLanguage();
   const address = useLocalSearchParams();
   // A change of address renders every navigator again, so a filter reaches it once it is drawn, or typing pauses.
   const [waiting, setWaiting] = useState(null);
@@ -36,6 +38,8 @@ export const useAddressFilters = (filterNames, viewNames = []) => {
       .filter((name) => isUsable(name, values[name]))
       .map((name) => [name, values[name]]),
   );
+  // Villages and specialties sort by the names that this language shows.
+  if (filters.sort) filters.lang = language;
 
   const setFilters = (changes) => {
     const names = Object.keys(changes);

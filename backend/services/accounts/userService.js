@@ -2,14 +2,14 @@ import { countRows, findRow } from '../../../common/queries/rows.js';
 import { userSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
 import { conflictOnField, Refusal, requireVersion } from '../../../common/rules/refusal.js';
-import { searchKey } from '../../../common/rules/text.js';
+import { nameKeyOf } from '../../../common/rules/text.js';
 import { revokeSignIns } from './devices.js';
 import { endSignIns } from './signIns.js';
 import { countAdministrators, getUser, presentUser, requireUser } from './userQueries.js';
 
 // Passwords arrive here already hashed: hashing inside a write would hold up all others.
 
-const nameKeyOf = (name, email) => searchKey(`${name} ${email}`);
+const userKeyOf = (name, email) => nameKeyOf(`${name} ${email}`);
 
 // Checked after the change, which the refusal undoes. Writes take turns, so two of them cannot both pass.
 const requireAnAdministrator = async (db) => {
@@ -27,7 +27,7 @@ export const insertUser = async (
       authId: tx.newId(),
       email,
       name,
-      nameKey: nameKeyOf(name, email),
+      nameKey: userKeyOf(name, email),
       role,
       active: 1,
       passwordHash,
@@ -45,7 +45,7 @@ export const updateUser = async (tx, id, input) => {
   const current = presentUser(stored);
   requireVersion(current, input.updatedAt);
   const { name, role, active } = validate(userSchema, { ...current, ...input });
-  await tx.update('users', stored, { name, nameKey: nameKeyOf(name, stored.email), role, active: Number(active) });
+  await tx.update('users', stored, { name, nameKey: userKeyOf(name, stored.email), role, active: Number(active) });
   await requireAnAdministrator(tx.db);
   if (!active) await revokeSignIns(tx, { userId: id });
   return getUser(tx.db, { id });

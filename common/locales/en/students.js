@@ -15,7 +15,7 @@ export default {
   },
   students: {
     count: { one: '1 student', other: '%{number} students' },
-    search: 'Name or national ID',
+    search: 'Name, national ID or phone',
     add: 'Add student',
     empty: 'No students yet – add the first one',
     emptyHint: 'A name, a birth year, a village and a specialty are enough to start.',

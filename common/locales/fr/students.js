@@ -15,7 +15,7 @@ export default {
   },
   students: {
     count: { one: '%{number} apprenant', other: '%{number} apprenants' },
-    search: 'Nom ou numéro national',
+    search: 'Nom, nº national ou téléphone',
     add: 'Ajouter un apprenant',
     empty: 'Aucun apprenant – ajoutez le premier',
     emptyHint: 'Un nom, une année de naissance, un village et une spécialité suffisent pour commencer.',

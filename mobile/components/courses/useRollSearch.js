@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
-import { searchKey, searchWords } from '../../../common/rules/text.js';
+import { samePhone, searchedPhone } from '../../../common/rules/phones.js';
+import { holdsWords, nameKeyOfAll, searchWords } from '../../../common/rules/text.js';
 import { useLanguage } from '../ui';
 
 /** Searches a course's roll as the register is searched. Gives a SearchBox's props, and whether a student `isFound`. */
@@ -8,8 +9,11 @@ export const useRollSearch = (roll) => {
   const [search, setSearch] = useState('');
   const found = useMemo(() => {
     const words = searchWords(search);
-    const holds = ({ fullName, nationalId }, word) => searchKey(fullName + (nationalId ?? '')).includes(word);
-    return new Set(roll.filter((student) => words.every((word) => holds(student, word))));
+    const digits = searchedPhone(search)?.digits;
+    const isFound = ({ fullName, nationalId, phone }) =>
+      holdsWords(nameKeyOfAll([fullName, nationalId ?? '']), words) ||
+      (digits && (phone?.includes(digits) || samePhone(phone, digits)));
+    return new Set(words.length > 0 ? roll.filter(isFound) : roll);
   }, [roll, search]);
 
   return {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { byKey } from '../../../../common/queries/rows.js';
 import { ageOn } from '../../../../common/rules/dates.js';
-import { searchKey } from '../../../../common/rules/text.js';
+import { nameKeyOf } from '../../../../common/rules/text.js';
 import { inBatches, rowsAmong, rowsAmongPairs } from '../../storage/batches.js';
 
 const HOLDER_COLUMNS = ['id', 'nationalId', 'nameKey'];
@@ -39,8 +39,8 @@ export const findKnownStudents = async (db, students, findings) => {
     for (const { row, fields, age } of batch) {
       const holder = holders.get(fields.nationalId);
       if (holder) idOfRow.set(row, holder.id);
-      if (holder && holder.nameKey !== searchKey(fields.fullName)) findings.notice('other_name', row);
-      if (!fields.nationalId) unnumbered.push({ row, fields, age, nameKey: searchKey(fields.fullName) });
+      if (holder && holder.nameKey !== nameKeyOf(fields.fullName)) findings.notice('other_name', row);
+      if (!fields.nationalId) unnumbered.push({ row, fields, age, nameKey: nameKeyOf(fields.fullName) });
     }
   });
 

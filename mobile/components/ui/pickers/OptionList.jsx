@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { searchKey, searchWords } from '../../../../common/rules/text.js';
+import { holdsWords, nameKeyOf, searchWords } from '../../../../common/rules/text.js';
 import { space } from '../../../config/theme';
 import { useLanguage } from '../../../stores/languageStore';
 import LongList from '../lists/LongList';
@@ -16,9 +16,7 @@ const OptionList = ({ options, selected, multiple, onPick, emptyMessage }) => {
   const { t } = useLanguage();
   const [search, setSearch] = useState('');
   const words = searchWords(search);
-  const matches = search
-    ? options.filter(({ label }) => words.every((word) => searchKey(label).includes(word)))
-    : options;
+  const matches = search ? options.filter(({ label }) => holdsWords(nameKeyOf(label), words)) : options;
 
   return (
     <>
