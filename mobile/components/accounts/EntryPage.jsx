@@ -1,7 +1,7 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../config/theme';
-import { Page, Text, useIsWide } from '../ui';
+import { Page, ScrollArea, Text, useIsWide } from '../ui';
 import BrandPanel from './BrandPanel';
 import LanguageSwitch from './LanguageSwitch';
 
@@ -14,7 +14,7 @@ const EntryPage = ({ title, intro, children }) => {
     <Page title={title} style={[styles.page, { paddingTop: insets.top }]}>
       {isWide && <BrandPanel tall />}
       <KeyboardAvoidingView behavior="padding" style={styles.side}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+        <ScrollArea contentContainerStyle={styles.scrolled}>
           {!isWide && <BrandPanel />}
           <View style={[styles.column, { paddingBottom: space.lg + insets.bottom }]}>
             <LanguageSwitch />
@@ -28,7 +28,7 @@ const EntryPage = ({ title, intro, children }) => {
               {children}
             </View>
           </View>
-        </ScrollView>
+        </ScrollArea>
       </KeyboardAvoidingView>
     </Page>
   );

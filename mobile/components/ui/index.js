@@ -36,6 +36,7 @@ export { default as Row } from './layout/Row';
 export { default as Rows } from './layout/Rows';
 export { default as Screen } from './screen/Screen';
 export { default as ScreenGate } from './screen/ScreenGate';
+export { default as ScrollArea, useReveal } from './layout/ScrollArea';
 export { default as SearchBox } from './lists/SearchBox';
 export { default as SelectField } from './forms/SelectField';
 export { default as Sheet } from './overlays/Sheet';

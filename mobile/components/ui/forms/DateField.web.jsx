@@ -6,24 +6,22 @@ import IconButton from '../buttons/IconButton';
 import TextField from './TextField';
 
 // A day as YYYY-MM-DD, typed day first. The browser's date input orders its parts by locale, so it only lends its calendar.
+// Text that is no date is handed on as typed, so that it fails every rule and never passes for a blank.
 const DateField = ({ value, onChange, onBlur, error, min, max, openAt, disabled, ...field }) => {
   const { t } = useLanguage();
   const calendar = useRef(null);
   const [typed, setTyped] = useState('');
   const [isTyping, setTyping] = useState(false);
-  const day = value || null;
-  const text = isTyping || typedToDay(typed) === day ? typed : dayToTyped(day);
-  const isUnreadable = text !== '' && !typedToDay(text);
+  const valueOf = (keys) => typedToDay(keys) ?? (keys || null);
+  const text = valueOf(typed) === (value || null) ? typed : dayToTyped(value);
+  const day = typedToDay(text);
+  const isUnreadable = text !== '' && !day;
 
   const type = (keys) => {
     const next = tidyTyped(keys);
     setTyped(next);
-    onChange(typedToDay(next));
-  };
-
-  const edit = (keys) => {
-    setTyping(!typedToDay(tidyTyped(keys)));
-    type(keys);
+    setTyping(!typedToDay(next));
+    onChange(valueOf(next));
   };
 
   const leave = () => {
@@ -62,7 +60,7 @@ const DateField = ({ value, onChange, onBlur, error, min, max, openAt, disabled,
       maxLength={10}
       placeholder={t('shell.datePattern')}
       value={text}
-      onChange={edit}
+      onChange={type}
       onBlur={leave}
       disabled={disabled}
       error={isUnreadable && (error || !isTyping) ? t('shell.unreadableDate') : error}

@@ -1,4 +1,4 @@
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, space } from '../../../config/theme';
 import { useIsWide } from '../../../hooks/useIsWide';
@@ -7,6 +7,7 @@ import AboveKeyboard from '../layout/AboveKeyboard';
 import ButtonBar from '../buttons/ButtonBar';
 import Directed from '../layout/Directed';
 import IconButton from '../buttons/IconButton';
+import ScrollArea from '../layout/ScrollArea';
 import Text from '../text/Text';
 import { useReturnFocus } from './useReturnFocus';
 
@@ -57,9 +58,7 @@ const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, isCov
                 <IconButton icon="close" tone="quiet" label={t('actions.close')} onPress={onClose} />
               </View>
               {scroll ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                  {children}
-                </ScrollView>
+                <ScrollArea contentContainerStyle={styles.body}>{children}</ScrollArea>
               ) : (
                 <View style={[styles.body, styles.fitted]}>{children}</View>
               )}

@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../../../config/theme';
 import { useIsWide } from '../../../hooks/useIsWide';
 import AboveKeyboard from '../layout/AboveKeyboard';
 import ButtonBar from '../buttons/ButtonBar';
+import ScrollArea from '../layout/ScrollArea';
 import Page from './Page';
 import ScreenHeader from './ScreenHeader';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -59,9 +60,8 @@ const Screen = ({
         <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
           {scroll ? (
             // Focusable, so that a page with no controls still scrolls from the keyboard.
-            <ScrollView
+            <ScrollArea
               tabIndex={0}
-              keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               style={styles.scroller}
               contentContainerStyle={[
@@ -72,7 +72,7 @@ const Screen = ({
               ]}
             >
               {children}
-            </ScrollView>
+            </ScrollArea>
           ) : (
             <View style={[styles.fill, column]}>{children}</View>
           )}
