@@ -8,3 +8,6 @@ export const DOCUMENT_TYPES = Object.keys(DOCUMENT_EXTENSIONS);
 
 export const fileTooLarge = (maxBytes) =>
   new Refusal(413, 'file_too_large', { values: { megabytes: Math.round(maxBytes / MEGABYTE) } });
+
+/** What an upload gives as `replaces`, so that it never overwrites a document that its sender has not seen. */
+export const documentVersion = (document) => document?.uploadedAt ?? 'none';

@@ -76,7 +76,8 @@ export const dateNotBefore = (start) =>
   calendarDate().test(
     'order',
     'end_before_start',
-    (date, { parent }) => !date || typeof parent[start] !== 'string' || date >= parent[start],
+    (date, { parent }) =>
+      !date || typeof parent[start] !== 'string' || !isCalendarDate(parent[start]) || date >= parent[start],
   );
 
 export const personName = () =>

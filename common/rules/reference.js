@@ -4,7 +4,7 @@ import { allNames, LEVELS, REFERENCE_LISTS } from '../records/reference.js';
 export { allNames, LEVELS };
 export const REFERENCE_TABLES = Object.keys(REFERENCE_LISTS);
 
-const NAME_FIELDS = { ar: 'nameAr', fr: 'nameFr', en: 'nameEn' };
+export const NAME_FIELDS = { ar: 'nameAr', fr: 'nameFr', en: 'nameEn' };
 
 export const referenceSchemas = Object.fromEntries(
   REFERENCE_TABLES.map((table) => [table, schemaOf(REFERENCE_LISTS[table])]),

@@ -6,7 +6,7 @@ import { indexReference, LEVELS } from '../../common/rules/reference.js';
 import { searchVillages } from '../components/places/villageSearch';
 import StudentFields from '../components/students/StudentFields';
 import { tidyBirth, typedToBirth } from '../components/students/typedBirth';
-import { useStudentForm } from '../components/students/useStudentForm';
+import { useStudentEditor } from '../components/students/useStudentEditor';
 import { Button } from '../components/ui';
 
 // The fields only read, and the test puts what they read in the cache.
@@ -40,7 +40,7 @@ const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(r
 const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 const Fields = ({ student, onSave }) => {
-  const form = useStudentForm(student);
+  const { form } = useStudentEditor({ record: student });
   return (
     <>
       <StudentFields form={form} />

@@ -7,15 +7,14 @@ const TYPING_PAUSE = 250;
 
 /**
  * Keeps `value` on the device while `isDirty`, and hands it to `onRestore` when the form is next opened after a kill.
- * Leaving the form drops it. Gives whether a draft was restored.
- * Name it `student:new`, `student:<id>` or `sheet:<courseId>`. Put the `updatedAt` that was read in `value`, and key
- * a sheet's rows by student id, or give each a `studentId`, so that a deleted student can be taken out.
- * A new student's draft holds their `newId`, so that it is not restored once they are saved.
+ * Leaving the form drops it. The `name` is like `student:new` or `scores:<courseId>`.
+ * Key whatever is about a student by their id, so that it is erased when they are deleted.
+ * A new record's draft holds its `newId`, so that it is not restored once the record is saved.
  */
 export const useDraft = (name, { value, isDirty, onRestore }) => {
-  const [loaded, setLoaded] = useState(null);
+  const [loadedName, setLoadedName] = useState(null);
   const restore = useStableCallback(onRestore);
-  const isLoaded = loaded?.name === name;
+  const isLoaded = loadedName === name;
   const text = isDirty ? JSON.stringify(value) : null;
 
   useEffect(() => {
@@ -23,7 +22,7 @@ export const useDraft = (name, { value, isDirty, onRestore }) => {
     loadDraft(name).then((draft) => {
       if (!isOpen) return;
       if (draft) restore(draft);
-      setLoaded({ name, found: Boolean(draft) });
+      setLoadedName(name);
     });
     return () => {
       isOpen = false;
@@ -39,6 +38,4 @@ export const useDraft = (name, { value, isDirty, onRestore }) => {
     const timer = setTimeout(() => keepDraft(name, JSON.parse(text)), TYPING_PAUSE);
     return () => clearTimeout(timer);
   }, [name, isLoaded, text]);
-
-  return isLoaded && loaded.found;
 };

@@ -12,7 +12,7 @@ export const useSubmit = (form, onValid) =>
   useAction((...args) =>
     form.handleSubmit(async (values) => {
       try {
-        await onValid(values, ...args);
+        return await onValid(values, ...args);
       } catch (error) {
         if (!showFaults(form, error?.fieldCodes)) throw error;
       }

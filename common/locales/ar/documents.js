@@ -10,6 +10,8 @@ export default {
     replace: { undertaking: 'استبدال التعهّد', certificate: 'استبدال الشهادة' },
     delete: { undertaking: 'حذف التعهّد', certificate: 'حذف الشهادة' },
     deleteQuestion: { undertaking: 'هل تريد حذف التعهّد؟', certificate: 'هل تريد حذف الشهادة؟' },
+    uploadedElsewhere: 'رفع شخص آخر هذه الوثيقة للتو. استبدالها يحذف ملفه.',
+    removedElsewhere: 'حذف شخص آخر هذه الوثيقة للتو.',
     replaceWarning: 'سيُحذف الملف الحالي بعد وصول الملف الجديد.',
     deleteWarning: 'سيُحذف الملف نهائيًا.',
     fileInstead: 'يمكنك اختيار ملف بدلًا من ذلك، أو منح الإذن من إعدادات الهاتف.',

@@ -36,6 +36,7 @@ export default {
     addTrainingFields: 'إضافة مجالات التدريب الخمسة',
     trainingFieldsAdded: 'أُضيفت مجالات التدريب',
     otherNames: 'تسمية بكل لغة',
+    name: 'الاسم عند غياب الترجمة',
     nameAr: 'الاسم بالعربية',
     nameFr: 'الاسم بالفرنسية',
     nameEn: 'الاسم بالإنجليزية',
@@ -45,6 +46,5 @@ export default {
     deleteNamed: 'حذف %{name}',
     confirmDelete: 'حذف %{name}؟',
     deleteMessage: 'سيختفي من القوائم على كل الأجهزة.',
-    renamedElsewhere: 'أصبح اسمه %{name}. احفظ مرة أخرى ليحلّ اختيارك محلّه.',
   },
 };

@@ -41,8 +41,6 @@ export default {
     saveAndAdd: 'حفظ وإضافة آخر',
     registered: { female: 'سُجّلت %{name}', male: 'سُجّل %{name}' },
     savedOnDevice: 'تم الحفظ على هذا الجهاز: %{name}',
-    draftRestored: 'احتُفظ بما كنت تكتبه.',
-    startOver: 'البدء من جديد',
     listsMissing: 'لا بد لكل متدرب من قرية وتخصص. يضيفهما المسؤول من الإعدادات.',
     title: { female: 'المتدربة', male: 'المتدرب' },
     age: {
@@ -95,9 +93,5 @@ export default {
       final: 'لا يمكن التراجع عن الحذف.',
       done: 'تم حذف الملف',
     },
-  },
-  staleForm: {
-    message: 'تغيّر هذا الملف أثناء تعديلك. تجمع الاستمارة الآن تلك التغييرات وتغييراتك. راجعها ثم احفظ من جديد.',
-    theirs: '%{field} في النسخة المحفوظة: %{value}',
   },
 };

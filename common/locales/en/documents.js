@@ -10,6 +10,8 @@ export default {
     replace: { undertaking: 'Replace the undertaking', certificate: 'Replace the certificate' },
     delete: { undertaking: 'Delete the undertaking', certificate: 'Delete the certificate' },
     deleteQuestion: { undertaking: 'Delete the undertaking?', certificate: 'Delete the certificate?' },
+    uploadedElsewhere: 'Someone has just uploaded this document. Replacing it deletes their file.',
+    removedElsewhere: 'Someone has just removed this document.',
     replaceWarning: 'The current file is deleted once the new one has arrived.',
     deleteWarning: 'The file is deleted for good.',
     fileInstead: 'You can choose a file instead, or allow this in the phone’s settings.',

@@ -36,6 +36,7 @@ export default {
     addTrainingFields: 'Add the five training fields',
     trainingFieldsAdded: 'The training fields were added',
     otherNames: 'Name it in each language',
+    name: 'Name where there is no translation',
     nameAr: 'Name in Arabic',
     nameFr: 'Name in French',
     nameEn: 'Name in English',
@@ -45,6 +46,5 @@ export default {
     deleteNamed: 'Delete %{name}',
     confirmDelete: 'Delete %{name}?',
     deleteMessage: 'It leaves the lists on every device.',
-    renamedElsewhere: 'Its name is now %{name}. Save again to replace that with yours.',
   },
 };

@@ -81,6 +81,8 @@ export default {
     keep: 'Keep this report',
     keepNote: 'Keeping a report freezes its figures, so that what was sent can be shown again.',
     kept: 'Kept reports',
+    needsPeriod: 'Enter a start and an end date to see the figures',
+    figuresChanged: 'The figures have just changed. Check them, then try again.',
     keptDone: 'The report was kept',
     keptNotice: 'These figures are frozen. Later changes to the register don’t move them.',
     showCurrent: 'See today’s figures',

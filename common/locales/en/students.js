@@ -39,8 +39,6 @@ export default {
     saveAndAdd: 'Save and add another',
     registered: { female: '%{name} is registered', male: '%{name} is registered' },
     savedOnDevice: 'Saved on this device: %{name}',
-    draftRestored: 'What you were typing was kept.',
-    startOver: 'Start over',
     listsMissing: 'A student needs a village and a specialty. An administrator adds them in Settings.',
     title: { female: 'Student', male: 'Student' },
     age: { one: '1 year old', other: '%{count} years old' },
@@ -58,10 +56,5 @@ export default {
       final: 'This cannot be undone.',
       done: 'Record deleted',
     },
-  },
-  staleForm: {
-    message:
-      'This record changed while you were editing. The form now holds those changes with yours. Check it, then save again.',
-    theirs: '%{field}, as saved elsewhere: %{value}',
   },
 };

@@ -10,6 +10,8 @@ export default {
     replace: { undertaking: 'Remplacer l’engagement', certificate: 'Remplacer le certificat' },
     delete: { undertaking: 'Supprimer l’engagement', certificate: 'Supprimer le certificat' },
     deleteQuestion: { undertaking: 'Supprimer l’engagement ?', certificate: 'Supprimer le certificat ?' },
+    uploadedElsewhere: 'Quelqu’un vient de joindre ce document. Le remplacer supprime son fichier.',
+    removedElsewhere: 'Quelqu’un vient de retirer ce document.',
     replaceWarning: 'Le fichier actuel sera supprimé dès que le nouveau sera arrivé.',
     deleteWarning: 'Le fichier sera supprimé définitivement.',
     fileInstead: 'Vous pouvez choisir un fichier, ou autoriser l’accès dans les réglages du téléphone.',

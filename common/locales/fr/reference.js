@@ -36,6 +36,7 @@ export default {
     addTrainingFields: 'Ajouter les cinq domaines de formation',
     trainingFieldsAdded: 'Les domaines de formation ont été ajoutés',
     otherNames: 'Nommer dans chaque langue',
+    name: 'Nom à défaut de traduction',
     nameAr: 'Nom en arabe',
     nameFr: 'Nom en français',
     nameEn: 'Nom en anglais',
@@ -45,6 +46,5 @@ export default {
     deleteNamed: 'Supprimer %{name}',
     confirmDelete: 'Supprimer %{name} ?',
     deleteMessage: 'Cet élément disparaîtra des listes sur tous les appareils.',
-    renamedElsewhere: 'Son nom est désormais %{name}. Enregistrez de nouveau pour le remplacer par le vôtre.',
   },
 };

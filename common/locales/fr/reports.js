@@ -81,6 +81,8 @@ export default {
     keep: 'Conserver ce rapport',
     keepNote: 'Conserver un rapport fige ses chiffres, pour retrouver ce qui a été envoyé.',
     kept: 'Rapports conservés',
+    needsPeriod: 'Saisissez une date de début et une date de fin pour voir les chiffres',
+    figuresChanged: 'Les chiffres viennent de changer. Vérifiez-les, puis réessayez.',
     keptDone: 'Le rapport est conservé',
     keptNotice: 'Ces chiffres sont figés. Les modifications ultérieures du registre n’y changent rien.',
     showCurrent: 'Voir les chiffres actuels',

@@ -39,8 +39,6 @@ export default {
     saveAndAdd: 'Enregistrer, puis suivant',
     registered: { female: '%{name} est enregistrée', male: '%{name} est enregistré' },
     savedOnDevice: 'Fiche enregistrée sur cet appareil : %{name}',
-    draftRestored: 'Votre saisie en cours a été conservée.',
-    startOver: 'Recommencer',
     listsMissing:
       'Il faut un village et une spécialité à chaque apprenant. Un administrateur les ajoute dans les Réglages.',
     title: { female: 'Apprenante', male: 'Apprenant' },
@@ -62,10 +60,5 @@ export default {
       final: 'Cette action est définitive.',
       done: 'Fiche supprimée',
     },
-  },
-  staleForm: {
-    message:
-      'Cette fiche a changé pendant votre saisie. Le formulaire réunit ces changements et les vôtres. Vérifiez-le, puis enregistrez à nouveau.',
-    theirs: '%{field}, valeur enregistrée ailleurs : %{value}',
   },
 };

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { groupName } from '../../../common/locales/reportWording.js';
 import { COURSE_KINDS } from '../../../common/rules/courses.js';
 import { periodAround, periodSchema, REPORT_FILTERS } from '../../../common/rules/periodReport.js';
@@ -6,12 +7,13 @@ import DashboardFilters from '../../components/dashboard/DashboardFilters';
 import PeriodChooser from '../../components/reports/PeriodChooser';
 import ReportActions from '../../components/reports/ReportActions';
 import ReportFigures from '../../components/reports/ReportFigures';
-import { ActionRow, FilterPill, Loaded, notify, Screen, useAction, useLanguage } from '../../components/ui';
+import { ActionRow, EmptyState, FilterPill, Loaded, notify, Screen, useAction, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { useCan } from '../../hooks/useCan';
-import { useRead } from '../../hooks/useRead';
+import { queryOf, useRead } from '../../hooks/useRead';
 import { useToday } from '../../hooks/useToday';
-import { send } from '../../stores/register';
+import { queryClient } from '../../stores/queryClient';
+import { refresh, send } from '../../stores/register';
 
 // Who was trained in a quarter, a year or between any dates.
 const PeriodReportScreen = () => {
@@ -24,8 +26,23 @@ const PeriodReportScreen = () => {
   const period = periodSchema.isValidSync(asked) ? asked : periodAround('quarter', today);
   const params = { ...filters, ...period };
   const query = useRead('/reports/period', params);
+  const [lacksPeriod, setLacksPeriod] = useState(false);
+
+  const choosePeriod = (chosen) => {
+    setLacksPeriod(!chosen);
+    if (chosen) setFilters(chosen);
+  };
+
+  // The server counts again for a file or a kept report, and work may have reached it since these figures were read.
+  const areFiguresCurrent = async () => {
+    await refresh();
+    const isSame = queryClient.getQueryData(queryOf('/reports/period', params).queryKey) === query.data;
+    if (!isSame) notify.warning(t('reports.figuresChanged'));
+    return isSame;
+  };
 
   const [keep, isKeeping] = useAction(async () => {
+    if (!(await areFiguresCurrent())) return;
     const { id } = await send('post', '/reports/kept', params);
     notify.success(t('reports.keptDone'));
     router.push(`/reports/kept/${id}`);
@@ -42,7 +59,7 @@ const PeriodReportScreen = () => {
       back="/"
       actions={[{ label: t('reports.kept'), icon: 'bookmarks-outline', onPress: () => router.push('/reports/kept') }]}
     >
-      <PeriodChooser period={period} onChange={setFilters} />
+      <PeriodChooser period={period} onChange={choosePeriod} />
       <DashboardFilters filters={filters} onChange={setFilters} onClear={clearFilters}>
         <FilterPill
           label={t('field.kind')}
@@ -51,17 +68,21 @@ const PeriodReportScreen = () => {
           onChange={(kind) => setFilters({ kind })}
         />
       </DashboardFilters>
-      <Loaded query={query}>
-        {(report) => (
-          <ReportFigures report={report} onOpen={openNames}>
-            <ReportActions url="/reports/period" params={params}>
-              {mayKeep && (
-                <ActionRow icon="bookmark-outline" title={t('reports.keep')} loading={isKeeping} onPress={keep} />
-              )}
-            </ReportActions>
-          </ReportFigures>
-        )}
-      </Loaded>
+      {lacksPeriod ? (
+        <EmptyState icon="calendar-outline" title={t('reports.needsPeriod')} />
+      ) : (
+        <Loaded query={query}>
+          {(report) => (
+            <ReportFigures report={report} onOpen={openNames}>
+              <ReportActions url="/reports/period" params={params} mayStart={areFiguresCurrent}>
+                {mayKeep && (
+                  <ActionRow icon="bookmark-outline" title={t('reports.keep')} loading={isKeeping} onPress={keep} />
+                )}
+              </ReportActions>
+            </ReportFigures>
+          )}
+        </Loaded>
+      )}
     </Screen>
   );
 };

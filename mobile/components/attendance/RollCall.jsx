@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { textScale } from '../../config/theme';
+import { loadDraft } from '../../stores/draftStore';
 import { useMayChange } from '../courses/useMayChange';
 import { Button, Row, Screen, useLanguage, useLeaveGuard } from '../ui';
 import MarkList from './MarkList';
 import SessionDatePill from './SessionDatePill';
 import { useSaveRollCall } from './useSaveRollCall';
 import { useRollCall } from './useRollCall';
-import WalkIn from './WalkIn';
+import WalkIn, { walkInDraftOf } from './WalkIn';
 
 // Takes a session's attendance, or only shows it to a viewer or for an archived course.
 const RollCall = ({ frame, course, roll, sessions }) => {
@@ -18,6 +19,10 @@ const RollCall = ({ frame, course, roll, sessions }) => {
   const [isAdding, setAdding] = useState(false);
   const [walkInIds, setWalkInIds] = useState([]);
   const leave = useLeaveGuard(rollCall.unsavedDates.length > 0);
+
+  useEffect(() => {
+    loadDraft(walkInDraftOf(course.id)).then((halfTyped) => halfTyped && setAdding(true));
+  }, [course.id]);
 
   const [submit, isSaving] = useSaveRollCall(course.id, rollCall, () => {
     if (rollCall.unsavedDates.length === 0) leave(() => router.dismissTo(frame.back));
@@ -65,7 +70,9 @@ const RollCall = ({ frame, course, roll, sessions }) => {
         walkInIds={walkInIds}
         mayMark={mayMark}
       />
-      {isAdding && <WalkIn course={course} roll={roll.items} onEnrolled={welcome} onClose={() => setAdding(false)} />}
+      {isAdding && mayMark && (
+        <WalkIn course={course} roll={roll.items} onEnrolled={welcome} onClose={() => setAdding(false)} />
+      )}
     </Screen>
   );
 };

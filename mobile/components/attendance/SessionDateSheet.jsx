@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { sessionDateFault } from '../../../common/rules/attendance.js';
+import { isCalendarDate } from '../../../common/rules/dates.js';
 import { DateField, describeError, OptionRow, Sheet, useLanguage } from '../ui';
 import { recentSessionDates } from './marks';
 
@@ -11,7 +12,7 @@ const SessionDateSheet = ({ course, sessions, rollCall, onPick, onClose }) => {
   const { t, format } = useLanguage();
   const [typed, setTyped] = useState(null);
   const dates = recentSessionDates(course, rollCall.today, DAYS_LISTED);
-  const faultOf = (date) => date && sessionDateFault(course, date, rollCall.today);
+  const faultOf = (date) => isCalendarDate(date) && sessionDateFault(course, date, rollCall.today);
 
   const noteOn = (date) => {
     const session = sessions.find(({ sessionDate }) => sessionDate === date);
@@ -24,7 +25,7 @@ const SessionDateSheet = ({ course, sessions, rollCall, onPick, onClose }) => {
 
   const type = (date) => {
     setTyped(date);
-    if (date && !faultOf(date)) onPick(date);
+    if (isCalendarDate(date) && !faultOf(date)) onPick(date);
   };
 
   return (

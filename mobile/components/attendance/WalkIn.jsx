@@ -1,22 +1,28 @@
 import { useState } from 'react';
 import { latinDigits } from '../../../common/rules/text.js';
-import { useSubmit } from '../../hooks/useSubmit';
 import { confirmDiscard } from '../../stores/confirmDiscard';
-import { save } from '../../stores/register';
+import { newId } from '../../stores/register';
 import CourseFullNotice from '../courses/CourseFullNotice';
 import { enroll, freeSeats } from '../courses/enrollments';
+import EditorNotices from '../forms/EditorNotices';
+import { useSave } from '../forms/useSave';
 import StudentFields from '../students/StudentFields';
-import { useStudentForm } from '../students/useStudentForm';
+import { saveStudent, useStudentEditor } from '../students/useStudentEditor';
 import { Button, Form, notify, Sheet, useAction, useLanguage } from '../ui';
 import WalkInSearch from './WalkInSearch';
+
+export const walkInDraftOf = (courseId) => `walkIn:${courseId}`;
 
 // Finds or registers someone who has turned up, and enrolls them. Searching comes first, so that nobody is registered twice.
 const WalkIn = ({ course, roll, onEnrolled, onClose }) => {
   const { t } = useLanguage();
   const [search, setSearch] = useState('');
   const [isNew, setNew] = useState(false);
-  const form = useStudentForm({ villageId: course.villageId, specialtyId: course.specialtyId });
-  const { isDirty } = form.formState;
+  const editor = useStudentEditor({
+    draft: walkInDraftOf(course.id),
+    start: { villageId: course.villageId, specialtyId: course.specialtyId },
+  });
+  if (editor.isRestored && !isNew) setNew(true);
   const isEnrolled = (id) => roll.some(({ studentId }) => studentId === id);
 
   const [admit, isAdmitting] = useAction(async ({ id, fullName, gender }) => {
@@ -26,22 +32,23 @@ const WalkIn = ({ course, roll, onEnrolled, onClose }) => {
     return true;
   });
 
-  const [register, isRegistering] = useSubmit(form, async (student) => {
-    const { id } = await save('createStudent', student);
-    if (await admit({ ...student, id })) return;
+  const [register, isRegistering] = useSave(editor, async (edit) => {
+    const student = { ...edit.values, id: edit.id };
+    await saveStudent(edit);
+    if (await admit(student)) return;
     // Refused a seat, they are in the register all the same.
     setSearch(student.fullName);
     setNew(false);
+    editor.open({ id: newId(), shown: editor.shown });
   });
 
   const startForm = () => {
-    form.reset();
-    form.setValue(/\d/.test(latinDigits(search)) ? 'nationalId' : 'fullName', search);
+    editor.form.setValue(/\d/.test(latinDigits(search)) ? 'nationalId' : 'fullName', search);
     setNew(true);
   };
 
   const close = async () => {
-    if (!isNew || !isDirty || (await confirmDiscard())) onClose();
+    if (!editor.isDirty || (await confirmDiscard())) onClose();
   };
 
   const footer = isNew ? (
@@ -59,9 +66,10 @@ const WalkIn = ({ course, roll, onEnrolled, onClose }) => {
   return (
     <Sheet tall width={640} title={t('attendance.walkIn.title')} scroll={isNew} footer={footer} onClose={close}>
       {freeSeats(course) === 0 && !isAdmitting && <CourseFullNotice />}
+      <EditorNotices editor={editor} />
       {isNew ? (
         <Form onSubmit={register}>
-          <StudentFields form={form} autoFocus onPickMatch={admit} />
+          <StudentFields form={editor.form} autoFocus studentId={editor.id} onPickMatch={admit} />
         </Form>
       ) : (
         <WalkInSearch

@@ -1,25 +1,33 @@
 import { LANGUAGES } from '../../../common/locales/index.js';
 import { settingsSchema } from '../../../common/rules/settings.js';
 import { UNDERTAKING_SETTINGS, undertakingText } from '../../../common/rules/undertakings.js';
-import { Button, Card, Columns, Form, FormField, Grid, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
+import EditorForm from '../forms/EditorForm';
+import { asText } from '../forms/inputs';
+import { useEditor } from '../forms/useEditor';
+import { useSave } from '../forms/useSave';
+import { saveSettings } from '../settings/saveSettings';
+import { Button, Card, Columns, FormField, Grid, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
 import IssuerFields from './IssuerFields';
 import LogoCard from './LogoCard';
 import UndertakingCard from '../paper/UndertakingCard';
-import { useSettingsForm } from './useSettingsForm';
 
-const withUndertakings = (settings) => ({
-  ...settings,
+const schema = settingsSchema.omit(['timeZone']);
+
+const toInputs = (settings) => ({
+  ...asText(schema)(settings),
   ...Object.fromEntries(LANGUAGES.map((code) => [UNDERTAKING_SETTINGS[code], undertakingText(code, settings)])),
 });
 
 // The form of every setting that certificates, undertakings and completion depend on.
 const CertificateSettings = ({ saved, ...screen }) => {
   const { t } = useLanguage();
-  const { form, submit, isSaving } = useSettingsForm(settingsSchema, withUndertakings(saved), () => {
-    form.reset(form.getValues(), { keepFieldsRef: true });
+  const editor = useEditor({ draft: 'settings:certificates', record: saved, schema, toInputs });
+  const { form } = editor;
+  const [submit, isSaving] = useSave(editor, async (edit) => {
+    edit.goOnFrom(await saveSettings(edit));
     notify.success(t('shell.saved'));
   });
-  useLeaveGuard(form.formState.isDirty);
+  useLeaveGuard(editor.isDirty);
 
   const numberField = (name, hint) => (
     <FormField
@@ -33,7 +41,7 @@ const CertificateSettings = ({ saved, ...screen }) => {
 
   return (
     <Screen {...screen} footer={<Button label={t('actions.save')} loading={isSaving} onPress={submit} />}>
-      <Form onSubmit={submit}>
+      <EditorForm editor={editor} onSubmit={submit}>
         <Columns
           start={
             <>
@@ -56,7 +64,7 @@ const CertificateSettings = ({ saved, ...screen }) => {
             </>
           }
         />
-      </Form>
+      </EditorForm>
     </Screen>
   );
 };

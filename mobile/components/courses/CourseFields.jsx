@@ -7,9 +7,9 @@ import { ChoiceField, Columns, DateField, FormField, MultiSelectField, SelectFie
 import SubjectsField from './SubjectsField';
 import { useTeacherOptions } from './useTeacherOptions';
 
-// The inputs of a course. A field named in `theirs` also shows what someone else saved in it.
-const CourseFields = ({ form, staff, theirs, autoFocus }) => {
-  const { t, format } = useLanguage();
+// The inputs of a course.
+const CourseFields = ({ form, staff, autoFocus }) => {
+  const { t } = useLanguage();
   const reference = useReference();
   const { control, getValues, setValue } = form;
   const [specialtyId, startDate, leadTeacherId] = useWatch({
@@ -19,21 +19,8 @@ const CourseFields = ({ form, staff, theirs, autoFocus }) => {
   const teachers = useTeacherOptions(staff);
   const kinds = COURSE_KINDS.map((value) => ({ value, label: t(`courseKind.${value}`), icon: null }));
 
-  const wordsFor = (name, value) => {
-    if (name.endsWith('Date')) return format.date(value);
-    const nameOf = (one) =>
-      [...kinds, ...teachers].find((option) => option.value === one)?.label ?? (reference.nameOf(one) || one);
-    return format.parts(...[value].flat().map(nameOf)) || t('shell.none');
-  };
-
   const field = (name, label, props) => (
-    <FormField
-      control={control}
-      name={name}
-      label={t(`field.${label}`)}
-      {...props}
-      {...(name in theirs && { hint: t('courses.form.savedElsewhere', { value: wordsFor(name, theirs[name]) }) })}
-    />
+    <FormField control={control} name={name} label={t(`field.${label}`)} {...props} />
   );
 
   const recheckEnd = () => form.getFieldState('endDate').invalid && form.trigger('endDate');

@@ -1,20 +1,18 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { courseSchema } from '../../../common/rules/courses.js';
-import { useSubmit } from '../../hooks/useSubmit';
-import { newId, send } from '../../stores/register';
+import { send } from '../../stores/register';
 import { useSync } from '../../stores/syncStore';
-import { recordSaver } from '../records/recordSaver';
-import { useOpenedVersion } from '../records/useOpenedVersion';
-import { Button, Form, Notice, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
+import EditorForm from '../forms/EditorForm';
+import { recordSaver } from '../forms/recordSaver';
+import { useEditor } from '../forms/useEditor';
+import { useSave } from '../forms/useSave';
+import { Button, Notice, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
 import { goBack } from '../ui/screen/goBack';
 import CourseFields from './CourseFields';
 
 const BLANK = { ...courseSchema.getDefault(), title: '', kind: 'training' };
 
-const toFormValues = (course = BLANK) => ({
+const toInputs = (course) => ({
   ...Object.fromEntries(Object.keys(BLANK).map((name) => [name, course[name]])),
   capacity: String(course.capacity ?? ''),
 });
@@ -28,33 +26,28 @@ const saveCourse = recordSaver('/courses/:id', {
 const CourseForm = ({ frame, course }) => {
   const { t } = useLanguage();
   const isOnline = useSync((state) => state.isOnline);
-  const [id] = useState(course?.id ?? newId);
-  const [staff, setStaff] = useState(course?.staff);
-  const form = useForm({ defaultValues: toFormValues(course), resolver: yupResolver(courseSchema) });
-  const { updatedAt, theirs, catchUp } = useOpenedVersion(form, course, toFormValues);
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const editor = useEditor({
+    draft: `course:${course?.id ?? 'new'}`,
+    table: 'courses',
+    record: course,
+    start: BLANK,
+    schema: courseSchema,
+    toInputs,
+  });
+  const leave = useLeaveGuard(editor.isDirty);
 
-  const [submit, isSaving] = useSubmit(form, async (values) => {
-    try {
-      await saveCourse({ ...values, id, updatedAt });
-      notify.success(t('shell.saved'));
-      leave(() => (course ? goBack(frame.back) : router.replace(`/courses/${id}`)));
-    } catch (error) {
-      if (error.current) {
-        catchUp(error.current);
-        setStaff(error.current.staff);
-      }
-      throw error;
-    }
+  const [submit, isSaving] = useSave(editor, async (edit) => {
+    await saveCourse(edit);
+    notify.success(t('shell.saved'));
+    leave(() => (course ? goBack(frame.back) : router.replace(`/courses/${edit.id}`)));
   });
 
   return (
     <Screen {...frame} footer={<Button label={t('actions.save')} loading={isSaving} onPress={submit} />}>
       {!isOnline && <Notice icon="cloud-offline-outline" message={t('courses.form.needsConnection')} />}
-      {theirs && <Notice tone="warning" title={t('errors.updated_elsewhere')} message={t('staleForm.message')} />}
-      <Form onSubmit={submit}>
-        <CourseFields form={form} staff={staff} theirs={theirs ?? {}} autoFocus={!course} />
-      </Form>
+      <EditorForm editor={editor} onSubmit={submit}>
+        <CourseFields form={editor.form} staff={editor.shown.staff} autoFocus={!course} />
+      </EditorForm>
     </Screen>
   );
 };

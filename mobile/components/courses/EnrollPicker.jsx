@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cardSurface, sizes, space } from '../../config/theme';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
+import { useDraft } from '../../hooks/useDraft';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { Badge, Button, notify, OptionRow, Pill, Row, Screen, useAction, useLanguage, useLeaveGuard } from '../ui';
@@ -27,6 +28,14 @@ const EnrollPicker = ({ frame, course, roll }) => {
   const candidates = found.records.filter(({ id }) => !enrolledIds.has(id));
   const untickedIn = (students) => students.filter(({ id }) => !chosenIds.includes(id));
   const leave = useLeaveGuard(chosen.length > 0);
+  useDraft(`enroll:${course.id}`, {
+    value: Object.fromEntries(chosen.map((student) => [student.id, student])),
+    isDirty: chosen.length > 0,
+    onRestore: (kept) => {
+      setTicked(Object.values(kept));
+      setReviewing(true);
+    },
+  });
   if (isReviewing && chosen.length === 0) setReviewing(false);
 
   const narrow = (changes) => {

@@ -1,19 +1,53 @@
+import { useEffect, useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { evaluationSchema } from '../../../common/rules/teachers.js';
 import { space } from '../../config/theme';
-import { Avatar, Card, ChoiceField, FormField, Notice, Row, Text, useLanguage } from '../ui';
+import { save } from '../../stores/register';
+import EditorNotices from '../forms/EditorNotices';
+import { useEditor } from '../forms/useEditor';
+import { useSave } from '../forms/useSave';
+import { Avatar, Card, ChoiceField, FormField, Row, Text, useLanguage } from '../ui';
 
-const SCORES = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value), icon: 'star' }));
+const SCORES = [1, 2, 3, 4, 5].map((score) => ({ value: String(score), label: String(score), icon: 'star' }));
+const NOT_EVALUATED = { updatedAt: null };
 
-// One teacher's score and comment. `clash` is what someone else saved meanwhile, or null if they deleted it.
-const EvaluationCard = ({ control, member, clash }) => {
+const schema = evaluationSchema.pick(['score', 'comment']);
+
+// One teacher's score and comment. Its `ref` is the function that saves it, which gives `{ held }` unless it is refused.
+const EvaluationCard = ({ ref, courseId, member, onDirty }) => {
   const { t, format } = useLanguage();
+  const { teacherId } = member;
+  const editor = useEditor({
+    draft: `evaluation:${courseId}:${teacherId}`,
+    table: 'evaluations',
+    record: member.evaluation ?? NOT_EVALUATED,
+    schema,
+  });
+
+  const [submit] = useSave(editor, async ({ values, seen, updatedAt, goOnFrom }) => {
+    let held;
+    try {
+      await save('saveEvaluation', { ...values, courseId, teacherId, updatedAt, seen: updatedAt && seen });
+    } catch (error) {
+      if (!error.held) {
+        if (error.code === 'updated_elsewhere' && !error.current) editor.catchUp(NOT_EVALUATED);
+        throw error;
+      }
+      held = error;
+    }
+    goOnFrom({ ...values, updatedAt });
+    return { held };
+  });
+
+  useImperativeHandle(ref, () => submit);
+  useEffect(() => onDirty(teacherId, editor.isDirty), [onDirty, teacherId, editor.isDirty]);
+
   const field = (name) => ({
-    control,
-    name: `${member.teacherId}.${name}`,
+    control: editor.form.control,
+    name,
     label: t(`field.${name}`),
     'aria-label': format.parts(t(`field.${name}`), member.name),
   });
-  const value = clash && format.parts(t('teachers.outOfFive', { score: clash.score }), clash.comment);
 
   return (
     <Card>
@@ -28,13 +62,7 @@ const EvaluationCard = ({ control, member, clash }) => {
           </Text>
         </View>
       </Row>
-      {clash !== undefined && (
-        <Notice
-          tone="warning"
-          title={t('errors.updated_elsewhere')}
-          message={clash ? t('courses.form.savedElsewhere', { value }) : t('courses.evaluation.removedElsewhere')}
-        />
-      )}
+      <EditorNotices editor={editor} />
       <FormField {...field('score')} as={ChoiceField} options={SCORES} hint={t('courses.evaluation.scale')} />
       <FormField {...field('comment')} optional multiline />
     </Card>

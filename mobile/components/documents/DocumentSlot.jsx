@@ -11,11 +11,14 @@ const DocumentSlot = ({ kind, url, stored }) => {
   const mayEdit = useCan('edit');
   const [sheet, setSheet] = useState(null);
   const title = t(`documentKind.${kind}`);
-  const openUpload = () => setSheet('upload');
-  const upload = useDocumentUpload(url, () => {
+  const upload = useDocumentUpload(url, stored, () => {
     setSheet(null);
     notify.success(t('documents.saved'));
   });
+  const openUpload = () => {
+    upload.begin();
+    setSheet('upload');
+  };
   const closeSheet = () => {
     setSheet(null);
     upload.forgetFault();
@@ -51,7 +54,7 @@ const DocumentSlot = ({ kind, url, stored }) => {
     <>
       <ActionRow start={status} title={title} {...(sending || filled || empty)} />
       {(sheet === 'upload' || upload.fault) && (
-        <UploadSheet kind={kind} upload={upload} replaces={Boolean(stored)} onClose={closeSheet} />
+        <UploadSheet kind={kind} url={url} stored={stored} upload={upload} onClose={closeSheet} />
       )}
       {sheet === 'preview' && stored && <PreviewSheet title={title} url={url} stored={stored} onClose={closeSheet} />}
     </>

@@ -2,16 +2,18 @@ import { useEffect } from 'react';
 import { refresh } from '../../stores/register';
 import { useSync } from '../../stores/syncStore';
 import { Button, describeError, Notice, ProgressBar, Sheet, Text, useLanguage } from '../ui';
+import OutdatedUploadSheet from './OutdatedUploadSheet';
 
 const SOURCE_ICONS = { camera: 'camera-outline', library: 'images-outline', file: 'document-attach-outline' };
 
 // Asks where a document is to come from, then shows it being sent. Closing it does not stop that.
-const UploadSheet = ({ kind, replaces, upload: { choose, cancel, picking, progress, fault }, onClose }) => {
+const UploadSheet = ({ kind, url, stored, upload, onClose }) => {
+  const { choose, cancel, picking, progress, fault } = upload;
   const { t } = useLanguage();
   const isOnline = useSync((state) => state.isOnline);
-  const title = t(`documents.${replaces ? 'replace' : 'upload'}.${kind}`);
+  const title = t(`documents.${stored ? 'replace' : 'upload'}.${kind}`);
 
-  // A colleague may just have filled this slot, and their file must not go without the warning.
+  // A colleague may just have filled this slot, which is better learnt before a file is sent than after.
   useEffect(() => {
     refresh();
   }, []);
@@ -26,10 +28,16 @@ const UploadSheet = ({ kind, replaces, upload: { choose, cancel, picking, progre
     );
   }
 
+  if (upload.isOutdated) {
+    return (
+      <OutdatedUploadSheet kind={kind} url={url} stored={stored} onGoOn={upload.replaceAnyway} onClose={onClose} />
+    );
+  }
+
   const isDenied = fault?.error.denied;
   return (
     <Sheet title={title} onClose={onClose}>
-      {replaces && <Notice tone="warning" message={t('documents.replaceWarning')} />}
+      {stored && <Notice tone="warning" message={t('documents.replaceWarning')} />}
       {!isOnline && !fault && <Notice tone="warning" icon="cloud-offline-outline" title={t('errors.no_connection')} />}
       {fault && (
         <Notice

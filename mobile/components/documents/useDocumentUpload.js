@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { DOCUMENT_TYPES, MAX_DOCUMENT_BYTES } from '../../../common/rules/documents.js';
+import { DOCUMENT_TYPES, documentVersion, MAX_DOCUMENT_BYTES } from '../../../common/rules/documents.js';
 import { useUpload } from '../../hooks/useUpload';
 import { pickFile } from '../../services/files/pickFile';
 import { pickPhoto } from '../../services/files/pickPhoto';
@@ -10,11 +10,13 @@ const mayPassLater = ({ status }) => status === 0 || status >= 500;
 /**
  * `choose(source)` picks a document and sends it, until `cancel()`. A `fault` is `{ error, retry }`.
  * `retry` sends the same file, so that a weak signal does not cost a photo.
+ * It replaces only the document that was `stored` at `begin()`. Another makes it `isOutdated`, until `replaceAnyway()`.
  */
-export const useDocumentUpload = (url, onSent) => {
+export const useDocumentUpload = (url, stored, onSent) => {
   const [upload, progress] = useUpload();
   const [fault, setFault] = useState(null);
   const [picking, setPicking] = useState(null);
+  const [seen, setSeen] = useState(documentVersion(stored));
   const sending = useRef(null);
   const isShown = useRef(false);
 
@@ -25,15 +27,15 @@ export const useDocumentUpload = (url, onSent) => {
     };
   }, []);
 
-  const sendFile = (file) => {
+  const sendFile = (file, replaces) => {
     setFault(null);
     sending.current = new AbortController();
     const { signal } = sending.current;
-    return upload(url, file, { maxBytes: MAX_DOCUMENT_BYTES, signal }).then(onSent, (error) => {
+    return upload(url, file, { fields: { replaces }, maxBytes: MAX_DOCUMENT_BYTES, signal }).then(onSent, (error) => {
       if (signal.aborted) return;
       // On a slow line, the clerk may have gone on to the next student.
       if (!isShown.current) notify.failure(error);
-      setFault({ error, retry: mayPassLater(error) && (() => sendFile(file)) });
+      setFault({ error, file, retry: mayPassLater(error) && (() => sendFile(file, replaces)) });
     });
   };
 
@@ -42,8 +44,25 @@ export const useDocumentUpload = (url, onSent) => {
     const picked = source === 'file' ? pickFile(DOCUMENT_TYPES) : pickPhoto(source);
     const file = await picked.catch((error) => setFault({ error }));
     setPicking(null);
-    if (file) await sendFile(file);
+    if (file) await sendFile(file, seen);
   };
 
-  return { choose, picking, progress, fault, cancel: () => sending.current.abort(), forgetFault: () => setFault(null) };
+  const isRefused = fault?.error.code === 'updated_elsewhere';
+
+  const replaceAnyway = () => {
+    setSeen(documentVersion(stored));
+    if (isRefused) sendFile(fault.file, documentVersion(stored));
+  };
+
+  return {
+    choose,
+    picking,
+    progress,
+    fault,
+    isOutdated: isRefused || seen !== documentVersion(stored),
+    replaceAnyway,
+    begin: () => setSeen(documentVersion(stored)),
+    cancel: () => sending.current.abort(),
+    forgetFault: () => setFault(null),
+  };
 };

@@ -9,7 +9,7 @@ import { colors, radius } from '../../config/theme';
 import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
 import { identityOf } from '../students/identityOf';
-import { fromFormValues } from '../students/useStudentForm';
+import { fromFormValues } from '../students/useStudentEditor';
 import { ActionRow, Notice, useLanguage } from '../ui';
 import StudentPeek from './StudentPeek';
 

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { COPIED_TABLES } from '../../../common/schema/tables.js';
 import { useEveryPage } from '../../hooks/useEveryPage';
 import { bindFilters } from '../filters/bindFilters';
-import { Button, DateField, FilterPill, Form, Pill, PillRow, Sheet, useLanguage } from '../ui';
+import { FilterPill, Pill, PillRow, useLanguage } from '../ui';
+import DatesSheet from './DatesSheet';
 
 const ACTIONS = ['create', 'update', 'delete', 'signIn', 'download'];
 const ENTITIES = [...Object.keys(COPIED_TABLES), 'users'];
@@ -11,15 +12,10 @@ const ENTITIES = [...Object.keys(COPIED_TABLES), 'users'];
 const HistoryFilters = ({ filters, onChange }) => {
   const { t, format } = useLanguage();
   const users = useEveryPage('/users').records;
-  const [dates, setDates] = useState(null);
+  const [isAskingDates, setAskingDates] = useState(false);
   const { from, to } = filters;
   const worded = (values, group) => values.map((value) => ({ value, label: t(`history.${group}.${value}`) }));
   const bound = bindFilters(filters, onChange);
-
-  const applyDates = () => {
-    onChange({ from: dates.from, to: dates.to });
-    setDates(null);
-  };
 
   return (
     <PillRow>
@@ -40,28 +36,10 @@ const HistoryFilters = ({ filters, onChange }) => {
           ) || t('field.dates')
         }
         active={Boolean(from || to)}
-        onPress={() => setDates({ from, to })}
+        onPress={() => setAskingDates(true)}
         onClear={from || to ? () => onChange({ from: null, to: null }) : undefined}
       />
-      {dates && (
-        <Sheet
-          title={t('field.dates')}
-          onClose={() => setDates(null)}
-          footer={<Button label={t('actions.apply')} onPress={applyDates} />}
-        >
-          <Form onSubmit={applyDates}>
-            {['from', 'to'].map((name) => (
-              <DateField
-                key={name}
-                optional
-                label={t(`history.${name}`)}
-                value={dates[name] ?? null}
-                onChange={(date) => setDates({ ...dates, [name]: date })}
-              />
-            ))}
-          </Form>
-        </Sheet>
-      )}
+      {isAskingDates && <DatesSheet from={from} to={to} onApply={onChange} onClose={() => setAskingDates(false)} />}
     </PillRow>
   );
 };

@@ -1,38 +1,8 @@
 import { REFERENCE_TABLES } from '../../../common/rules/reference.js';
+import { labelOf, wordValue } from '../records/fieldWords';
 
-const ENUM_WORDS = {
-  'students.gender': 'gender',
-  'teachers.gender': 'gender',
-  'teachers.role': 'teacherRole',
-  'courseStaff.role': 'teacherRole',
-  'users.role': 'role',
-  'courses.kind': 'courseKind',
-  'documents.kind': 'documentKind',
-  'attendance.status': 'mark',
-  'regions.level': 'level',
-};
-const FLAGS = ['active', 'birthYearOnly', 'mustChangePassword'];
 // These lead an entry, in the order of their forms.
 const FIRST = ['fullName', 'name', 'title', 'kind', 'gender', 'birthDate', 'startDate', 'endDate'];
-const RENAMED = { specialtyIds: 'specialties', subjectIds: 'subjects', parentId: 'place' };
-
-// A column with no label is bookkeeping, and is not shown.
-const labelOf = (column, t) =>
-  [`history.field.${column}`, `field.${RENAMED[column] ?? column.replace(/Id$/, '')}`, `reference.${column}`]
-    .map((key) => t(key, { defaultValue: '' }))
-    .find(Boolean);
-
-const wordValue = (entity, column, value, { t, format, nameOf }) => {
-  if (value == null) return '';
-  if (ENUM_WORDS[`${entity}.${column}`]) return t(`${ENUM_WORDS[`${entity}.${column}`]}.${value}`);
-  if (FLAGS.includes(column)) return t(value ? 'shell.yes' : 'shell.no');
-  if (column === 'qualifications') return format.parts(...JSON.parse(value));
-  if (column === 'sizeBytes') return format.fileSize(value);
-  if (column.endsWith('Ids')) return format.parts(...JSON.parse(value).map(nameOf));
-  if (column.endsWith('Id') && column !== 'nationalId') return nameOf(value);
-  if (column.endsWith('Date')) return format.date(value);
-  return column.endsWith('At') ? format.dateTime(value) : String(value);
-};
 
 // A setting is a row of its own, and a birth year is stored as a date and a flag.
 const wordValues = ({ entity, rowKey, action }, stored, wording) => {

@@ -1,80 +1,80 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { localName, referenceSchemas } from '../../../common/rules/reference.js';
-import { useSubmit } from '../../hooks/useSubmit';
 import { send } from '../../stores/register';
-import { Button, Form, FormField, Notice, notify, Sheet, useLanguage } from '../ui';
-
-const TRANSLATIONS = ['nameAr', 'nameFr', 'nameEn'];
+import EditorSheet from '../forms/EditorSheet';
+import { pick } from '../forms/inputs';
+import { useEditor } from '../forms/useEditor';
+import { useSave } from '../forms/useSave';
+import { Button, FormField, notify, useLanguage } from '../ui';
+import { nameFieldsOf } from './itemNames';
 
 // Adds or renames an item of a reference list. `item` has an id when it exists; `parentField` is a FormField's props.
 const ItemSheet = ({ table, item, title, parentField, onClose }) => {
   const { t, language } = useLanguage();
-  const schema = referenceSchemas[table];
-  const blank = { ...schema.getDefault(), ...item };
-  const form = useForm({ resolver: yupResolver(schema), defaultValues: blank });
-  const [showsTranslations, setShowsTranslations] = useState(TRANSLATIONS.some((name) => item[name]));
-  const [newer, setNewer] = useState(null);
+  const { main, others, follows } = nameFieldsOf(item, language);
+  const rules = referenceSchemas[table].omit(follows ? ['name'] : []);
+  const editor = useEditor({
+    draft: [table, item.id ?? 'new', item.parentId].filter(Boolean).join(':'),
+    table,
+    record: item.id && item,
+    start: item,
+    schema: rules.shape({ [main]: rules.fields[main].required() }),
+    toInputs: (shown) => pick({ ...rules.getDefault(), ...shown }, [main, ...Object.keys(rules.fields)]),
+  });
+  const { control } = editor.form;
+  const hasOthers = useWatch({ control, name: others, compute: (names) => names.some(Boolean) });
+  const [showsOthers, setShowsOthers] = useState(false);
+  if (hasOthers && !showsOthers) setShowsOthers(true);
 
-  const rename = async (values) => {
-    try {
-      await send('put', `/${table}/${item.id}`, { ...values, updatedAt: (newer ?? item).updatedAt });
-      onClose();
-    } catch (error) {
-      if (!error.current) throw error;
-      setNewer(error.current);
-    }
+  const rename = async ({ changes, updatedAt }) => {
+    const plainName = changes[follows] && { name: changes[follows] };
+    await send('put', `/${table}/${item.id}`, { ...changes, ...plainName, updatedAt });
+    onClose();
   };
 
-  const add = async (values, { another } = {}) => {
+  const add = async ({ values, hasNext, startNext }, addsAnother) => {
+    const goesOn = addsAnother || hasNext;
+    if (goesOn) startNext({ ...item, ...(parentField && pick(values, [parentField.name])) });
     await send('post', `/${table}`, values);
-    if (!another) return onClose();
-    notify.success(t('reference.added', { name: values.name }));
-    form.setFocus('name');
-    form.reset(
-      { ...blank, ...(parentField && { [parentField.name]: values[parentField.name] }) },
-      { keepFieldsRef: true },
-    );
+    if (goesOn) notify.success(t('reference.added', { name: localName(values, language) }));
+    else onClose();
   };
 
-  const [submit, isSaving] = useSubmit(form, item.id ? rename : add);
-
-  const footer = (
-    <>
-      {!item.id && (
-        <Button variant="outline" label={t('reference.saveAndAdd')} onPress={() => submit({ another: true })} />
-      )}
-      <Button label={t('actions.save')} loading={isSaving} onPress={submit} />
-    </>
-  );
+  const [submit, isSaving] = useSave(editor, item.id ? rename : add);
 
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
-      <Form onSubmit={submit}>
-        {newer && (
-          <Notice
-            tone="warning"
-            title={t('errors.updated_elsewhere')}
-            message={t('reference.renamedElsewhere', { name: localName(newer, language) })}
+    <EditorSheet
+      editor={editor}
+      title={title}
+      isSaving={isSaving}
+      otherButton={
+        !item.id && <Button variant="outline" label={t('reference.saveAndAdd')} onPress={() => submit(true)} />
+      }
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <FormField control={control} name={main} label={t('field.name')} autoFocus />
+      {parentField && <FormField control={control} {...parentField} />}
+      {showsOthers ? (
+        others.map((name) => (
+          <FormField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`reference.${name}`)}
+            optional={name !== 'name'}
           />
-        )}
-        <FormField control={form.control} name="name" label={t('field.name')} autoFocus />
-        {parentField && <FormField control={form.control} {...parentField} />}
-        {showsTranslations ? (
-          TRANSLATIONS.map((name) => (
-            <FormField key={name} control={form.control} name={name} label={t(`reference.${name}`)} optional />
-          ))
-        ) : (
-          <Button
-            variant="text"
-            icon="language-outline"
-            label={t('reference.otherNames')}
-            onPress={() => setShowsTranslations(true)}
-          />
-        )}
-      </Form>
-    </Sheet>
+        ))
+      ) : (
+        <Button
+          variant="text"
+          icon="language-outline"
+          label={t('reference.otherNames')}
+          onPress={() => setShowsOthers(true)}
+        />
+      )}
+    </EditorSheet>
   );
 };
 

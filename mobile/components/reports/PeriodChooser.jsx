@@ -7,7 +7,7 @@ import PeriodDates from './PeriodDates';
 
 const SPANS = ['quarter', 'year', 'dates'];
 
-// Chooses a quarter, a year or any two dates, as `{ from, to }`.
+// Chooses a quarter, a year or any two dates, as `{ from, to }`. Dates that are half typed or wrong give null.
 const PeriodChooser = ({ period, onChange }) => {
   const wording = useLanguage();
   const { t } = wording;

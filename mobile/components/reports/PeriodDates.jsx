@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { periodSchema } from '../../../common/rules/periodReport.js';
 import { DateField, Grid, useLanguage } from '../ui';
 
-// A period's two dates. `onChange` hears of them only once they make a period.
+// A period's two dates. `onChange` gets null while they don't make a period.
 const PeriodDates = ({ period, onChange }) => {
   const { t } = useLanguage();
   const [dates, setDates] = useState(period);
@@ -11,7 +11,7 @@ const PeriodDates = ({ period, onChange }) => {
   const change = (changed) => {
     const next = { ...dates, ...changed };
     setDates(next);
-    if (periodSchema.isValidSync(next)) onChange(next);
+    onChange(periodSchema.isValidSync(next) ? next : null);
   };
 
   return (

@@ -3,11 +3,11 @@ import DownloadRow from '../documents/DownloadRow';
 import { Grid, Rows, useIsWide, useLanguage } from '../ui';
 
 // A report's two downloads, at `url` plus an extension, and any further row: stacked on a phone, abreast at a desk.
-const ReportActions = ({ url, params, children }) => {
+const ReportActions = ({ url, children, ...download }) => {
   const { t } = useLanguage();
   const rows = [
-    <DownloadRow key="pdf" icon="document-text-outline" title={t('reports.pdf')} url={`${url}.pdf`} params={params} />,
-    <DownloadRow key="xlsx" icon="grid-outline" title={t('reports.spreadsheet')} url={`${url}.xlsx`} params={params} />,
+    <DownloadRow key="pdf" icon="document-text-outline" title={t('reports.pdf')} url={`${url}.pdf`} {...download} />,
+    <DownloadRow key="xlsx" icon="grid-outline" title={t('reports.spreadsheet')} url={`${url}.xlsx`} {...download} />,
     ...Children.toArray(children),
   ];
   return useIsWide() ? (

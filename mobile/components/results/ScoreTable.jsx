@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCORE_FIELDS } from '../../../common/rules/results.js';
 import { cardSurface, space } from '../../config/theme';
+import DraftNotice from '../forms/DraftNotice';
 import { Button, EmptyState, LongList, notify, Screen, Text, useLanguage } from '../ui';
 import { goBack } from '../ui/screen/goBack';
 import ScoreRow, { scoreStyles } from './ScoreRow';
@@ -16,7 +17,7 @@ const ScoreTable = ({ frame, course, results: { items: roll } }) => {
   const focus = useCallback((index, field) => inputs.get(`${index} ${field}`)?.focus(), [inputs]);
   const keepInput = useCallback((index, field, input) => void inputs.set(`${index} ${field}`, input), [inputs]);
 
-  const { edits, type, save, isSaving } = useScoreEdits(course.id, roll, {
+  const { edits, type, save, isSaving, isRestored, startOver } = useScoreEdits(course.id, roll, {
     onSaved: () => goBack(frame.back),
     // The message names the student, whose line may be too far up a long roll to take the focus.
     onFault: (index, field) => {
@@ -54,6 +55,7 @@ const ScoreTable = ({ frame, course, results: { items: roll } }) => {
       <Text variant="caption" tone="quiet" style={styles.hint}>
         {t('scores.hint')}
       </Text>
+      {isRestored && <DraftNotice onStartOver={startOver} style={styles.notice} />}
       <View style={styles.table}>
         <View aria-hidden style={scoreStyles.line}>
           <Text variant="label" tone="quiet" style={scoreStyles.name}>
@@ -79,6 +81,7 @@ const ScoreTable = ({ frame, course, results: { items: roll } }) => {
 
 const styles = StyleSheet.create({
   hint: { marginVertical: space.sm },
+  notice: { marginBottom: space.sm },
   heading: { paddingStart: space.md },
   table: { ...cardSurface, flexShrink: 1, marginBottom: space.md, overflow: 'hidden' },
 });

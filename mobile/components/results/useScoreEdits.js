@@ -8,10 +8,16 @@ import { faultyFields, recordsOf, withNewerScores, withScore } from './scoreEdit
 export const useScoreEdits = (courseId, roll, { onFault, onSaved }) => {
   const { t } = useLanguage();
   const [edits, setEdits] = useState({});
+  const [isRestored, setRestored] = useState(false);
   const records = recordsOf(edits, roll);
   const isDirty = records.length > 0;
   const leave = useLeaveGuard(isDirty);
-  useDraft(`scores:${courseId}`, { value: edits, isDirty, onRestore: setEdits });
+
+  const openOn = (draft) => {
+    setEdits(draft ?? {});
+    setRestored(Boolean(draft));
+  };
+  useDraft(`scores:${courseId}`, { value: edits, isDirty, onRestore: openOn });
 
   const showNewerScores = async (rows) => {
     await refresh();
@@ -35,5 +41,5 @@ export const useScoreEdits = (courseId, roll, { onFault, onSaved }) => {
 
   const type = useCallback((...cell) => setEdits((current) => withScore(current, ...cell)), []);
 
-  return { edits, type, save, isSaving };
+  return { edits, type, save, isSaving, isRestored, startOver: () => openOn(null) };
 };

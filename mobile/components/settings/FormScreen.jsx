@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
-import { useFormState } from 'react-hook-form';
-import { useSubmit } from '../../hooks/useSubmit';
-import { Button, Card, Form, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
+import EditorForm from '../forms/EditorForm';
+import { useSave } from '../forms/useSave';
+import { Button, Card, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
 
-// A form in Settings, which returns to `back` once saved. `onSave` gives false when the user thought better of it.
+// A `useEditor` in Settings, which returns to `back` once saved. `onSave` gives false when the user thought better of it.
 // `below(close)` draws the actions that are not part of the form.
-const FormScreen = ({ form, onSave, savedMessage, back, otherButton, above, below, children, ...screen }) => {
+const FormScreen = ({ editor, onSave, savedMessage, back, otherButton, above, below, children, ...screen }) => {
   const { t } = useLanguage();
-  const leave = useLeaveGuard(useFormState({ control: form.control }).isDirty);
+  const leave = useLeaveGuard(editor.isDirty);
   const close = () => leave(() => router.dismissTo(back));
-  const [submit, isSaving] = useSubmit(form, async (values) => {
-    if ((await onSave(values)) === false) return;
+  const [submit, isSaving] = useSave(editor, async (edit) => {
+    if ((await onSave(edit)) === false) return;
     notify.success(savedMessage ?? t('shell.saved'));
     close();
   });
@@ -25,7 +25,9 @@ const FormScreen = ({ form, onSave, savedMessage, back, otherButton, above, belo
     <Screen back={back} width="form" footer={footer} {...screen}>
       {above}
       <Card>
-        <Form onSubmit={submit}>{children}</Form>
+        <EditorForm editor={editor} onSubmit={submit}>
+          {children}
+        </EditorForm>
       </Card>
       {below?.(close)}
     </Screen>

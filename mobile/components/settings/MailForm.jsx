@@ -1,9 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { mailSettingsSchema, USUAL_MAIL_PORTS } from '../../../common/rules/accounts.js';
 import { useSubmit } from '../../hooks/useSubmit';
 import { readAgainFromServer } from '../../stores/queryClient';
 import { send } from '../../stores/register';
+import { useEditor } from '../forms/useEditor';
 import { Button, ChoiceField, FormField, notify, useLanguage } from '../ui';
 import FormScreen from './FormScreen';
 import MailStatus from './MailStatus';
@@ -21,7 +21,12 @@ const NO_SERVER = {
 // The SMTP server that sends the codes for forgotten passwords.
 const MailForm = ({ saved: { configured, hasPassword, lastSending, ...settings }, ...screen }) => {
   const { t, language } = useLanguage();
-  const form = useForm({ resolver: yupResolver(mailSettingsSchema), defaultValues: { ...NO_SERVER, ...settings } });
+  const editor = useEditor({
+    draft: 'settings:mail',
+    record: { ...NO_SERVER, ...settings },
+    schema: mailSettingsSchema,
+  });
+  const { form } = editor;
   const { control } = form;
   const security = useWatch({ control, name: 'security' });
   const securities = Object.keys(USUAL_MAIL_PORTS).map((value) => ({
@@ -44,8 +49,8 @@ const MailForm = ({ saved: { configured, hasPassword, lastSending, ...settings }
 
   return (
     <FormScreen
-      form={form}
-      onSave={(values) => send('put', '/settings/email', values)}
+      editor={editor}
+      onSave={({ values }) => send('put', '/settings/email', values)}
       otherButton={<Button variant="outline" label={t('mailSettings.test')} loading={isTesting} onPress={sendTest} />}
       above={<MailStatus />}
       below={(close) => configured && <StopMailRow onStopped={close} />}

@@ -1,20 +1,16 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { organisationSchema } from '../../../common/rules/accounts.js';
-import { send } from '../../stores/register';
+import { useEditor } from '../forms/useEditor';
 import FormScreen from './FormScreen';
 import OrganisationFields from './OrganisationFields';
+import { saveSettings } from './saveSettings';
 
 // The organisation's name and time zone.
-const OrganisationForm = ({ saved: { organisationName, timeZone }, ...screen }) => {
-  const form = useForm({
-    resolver: yupResolver(organisationSchema),
-    defaultValues: { organisationName, timeZone },
-  });
+const OrganisationForm = ({ saved, ...screen }) => {
+  const editor = useEditor({ draft: 'settings:organisation', record: saved, schema: organisationSchema });
 
   return (
-    <FormScreen form={form} onSave={(values) => send('put', '/settings', values)} {...screen}>
-      <OrganisationFields control={form.control} />
+    <FormScreen editor={editor} onSave={saveSettings} {...screen}>
+      <OrganisationFields control={editor.form.control} />
     </FormScreen>
   );
 };

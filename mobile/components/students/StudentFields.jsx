@@ -8,7 +8,7 @@ import BirthField from './BirthField';
 import CooperativeField from './CooperativeField';
 import { genderOptions } from './genderOptions';
 
-// The inputs of a `useStudentForm`, to go in a Form. What changes from one person to the next comes first.
+// The inputs of a `useStudentEditor`, to go in a Form. What changes from one person to the next comes first.
 const StudentFields = ({ form: { control, getFieldState, setFocus, trigger }, autoFocus, studentId, onPickMatch }) => {
   const { t } = useLanguage();
   const reference = useReference();

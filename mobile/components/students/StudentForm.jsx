@@ -1,50 +1,34 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useSubmit } from '../../hooks/useSubmit';
-import { newId, save } from '../../stores/register';
-import { recordSaver } from '../records/recordSaver';
-import UpdatedElsewhere from '../records/UpdatedElsewhere';
-import { useOpenedVersion } from '../records/useOpenedVersion';
-import { Button, Form, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
+import EditorForm from '../forms/EditorForm';
+import { useSave } from '../forms/useSave';
+import { Button, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
 import MissingLists from './MissingLists';
 import SaveButtons from './SaveButtons';
-import StudentDraft from './StudentDraft';
 import StudentFields from './StudentFields';
-import { toFormValues, useStudentForm } from './useStudentForm';
-
-const saveStudent = recordSaver('/students/:id', {
-  create: (student) => save('createStudent', student),
-  update: (student) => save('updateStudent', student),
-});
+import { saveStudent, useStudentEditor } from './useStudentEditor';
 
 // The screen that edits `student`, or without one, registers people one after another.
 const StudentForm = ({ student }) => {
   const { t } = useLanguage();
-  const form = useStudentForm(student);
-  const version = useOpenedVersion(form, student, toFormValues);
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const [id, setId] = useState(student?.id ?? newId);
+  const editor = useStudentEditor({ draft: `student:${student?.id ?? 'new'}`, record: student });
+  const { id } = editor;
+  const leave = useLeaveGuard(editor.isDirty);
   const [isSeries, setSeries] = useState(false);
 
-  const openOn = (record) => version.reopen({ opened: toFormValues(record), updatedAt: record?.updatedAt });
-
-  const startNext = ({ villageId, cooperativeId, specialtyId }) => {
-    openOn({ villageId, cooperativeId, specialtyId });
-    setId(newId());
-    form.setFocus('fullName');
-  };
-
-  const [submit, busy] = useSubmit(form, async (values, addsAnother) => {
+  const [submit, busy] = useSave(editor, async (edit, addsAnother) => {
+    const { fullName, gender, villageId, cooperativeId, specialtyId } = edit.values;
+    const goesOn = addsAnother || edit.hasNext;
+    if (goesOn) edit.startNext({ villageId, cooperativeId, specialtyId });
     try {
-      const { queued } = await saveStudent({ ...values, id, updatedAt: version.updatedAt });
-      const saved = student ? 'shell.saved' : `students.registered.${values.gender}`;
-      notify.success(t(queued ? 'students.savedOnDevice' : saved, { name: values.fullName }));
-      if (addsAnother) startNext(values);
-      else leave(() => router[student ? 'dismissTo' : 'replace'](`/students/${id}`));
+      const { queued } = await saveStudent(edit);
+      const saved = student ? 'shell.saved' : `students.registered.${gender}`;
+      notify.success(t(queued ? 'students.savedOnDevice' : saved, { name: fullName }));
+      if (!goesOn) leave(() => router[student ? 'dismissTo' : 'replace'](`/students/${id}`));
     } catch (error) {
-      if (error.held) leave(() => router.replace('/review'));
-      else if (error.current) version.catchUp(error.current);
-      throw error;
+      if (!error.held) throw error;
+      notify.failure(error);
+      if (!goesOn) leave(() => router.replace('/review'));
     }
   });
 
@@ -67,17 +51,9 @@ const StudentForm = ({ student }) => {
       }
     >
       <MissingLists />
-      <StudentDraft
-        control={form.control}
-        studentId={student?.id}
-        newId={student ? undefined : id}
-        version={version}
-        onStartOver={() => openOn(student)}
-      />
-      <UpdatedElsewhere theirs={version.theirs} />
-      <Form onSubmit={finish}>
-        <StudentFields form={form} autoFocus={!student} studentId={id} />
-      </Form>
+      <EditorForm editor={editor} onSubmit={finish}>
+        <StudentFields form={editor.form} autoFocus={!student} studentId={id} />
+      </EditorForm>
     </Screen>
   );
 };

@@ -4,7 +4,7 @@ import { overServers } from '../../services/offline/review/reviewChanges.js';
 import { confirmDiscard } from '../../stores/confirmDiscard';
 import { fixStudent } from '../../stores/reviewStore';
 import StudentFields from '../students/StudentFields';
-import { useStudentForm } from '../students/useStudentForm';
+import { useStudentEditor } from '../students/useStudentEditor';
 import { Button, Form, Notice, Sheet, useLanguage } from '../ui';
 import { announceSent } from './announceSent';
 import { describeObjection } from './describeWrite';
@@ -13,7 +13,7 @@ import { describeObjection } from './describeWrite';
 const FixStudentSheet = ({ reviewCase, title, onClose }) => {
   const { t } = useLanguage();
   const { refusal } = reviewCase.cause;
-  const form = useStudentForm(overServers(reviewCase.cause).input);
+  const { form } = useStudentEditor({ record: overServers(reviewCase.cause).input });
   const { isDirty } = form.formState;
   const [submit, busy] = useSubmit(form, (values) => fixStudent(reviewCase, values).then(announceSent).then(onClose));
 

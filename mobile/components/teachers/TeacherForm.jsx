@@ -1,21 +1,17 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { teacherSchema } from '../../../common/rules/teachers.js';
 import { useReference } from '../../hooks/useReference';
-import { useSubmit } from '../../hooks/useSubmit';
-import { newId, send } from '../../stores/register';
+import { send } from '../../stores/register';
+import EditorForm from '../forms/EditorForm';
+import { recordSaver } from '../forms/recordSaver';
+import { useEditor } from '../forms/useEditor';
+import { useSave } from '../forms/useSave';
 import { referenceOptions } from '../places/referenceOptions';
-import { recordSaver } from '../records/recordSaver';
-import UpdatedElsewhere from '../records/UpdatedElsewhere';
-import { useOpenedVersion } from '../records/useOpenedVersion';
 import { genderOptions } from '../students/genderOptions';
 import {
   Button,
   ChoiceField,
   Columns,
-  Form,
   FormField,
   MultiSelectField,
   notify,
@@ -25,7 +21,7 @@ import {
 } from '../ui';
 import { roleOptions } from './roleOptions';
 
-const toFormValues = (teacher = {}) => ({
+const toInputs = (teacher) => ({
   name: teacher.name ?? '',
   gender: teacher.gender ?? null,
   role: teacher.role ?? 'teacher',
@@ -35,7 +31,7 @@ const toFormValues = (teacher = {}) => ({
 });
 
 // Without `active`, whose default would bring an inactive teacher back at each edit.
-const resolver = yupResolver(teacherSchema.omit(['active']));
+const schema = teacherSchema.omit(['active']);
 
 const saveTeacher = recordSaver('/teachers/:id', {
   create: (teacher) => send('post', '/teachers', teacher),
@@ -46,19 +42,14 @@ const saveTeacher = recordSaver('/teachers/:id', {
 const TeacherForm = ({ teacher }) => {
   const { t } = useLanguage();
   const reference = useReference();
-  const form = useForm({ defaultValues: toFormValues(teacher), resolver });
-  const version = useOpenedVersion(form, teacher, toFormValues);
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const [id] = useState(teacher?.id ?? newId);
+  const draft = `teacher:${teacher?.id ?? 'new'}`;
+  const editor = useEditor({ draft, table: 'teachers', record: teacher, schema, toInputs });
+  const leave = useLeaveGuard(editor.isDirty);
+  const { id, form } = editor;
   const { control } = form;
 
-  const [save, busy] = useSubmit(form, async (values) => {
-    try {
-      await saveTeacher({ ...values, id, updatedAt: version.updatedAt });
-    } catch (error) {
-      if (error.current) version.catchUp(error.current);
-      throw error;
-    }
+  const [save, busy] = useSave(editor, async (edit) => {
+    await saveTeacher(edit);
     notify.success(t('shell.saved'));
     leave(() => router[teacher ? 'dismissTo' : 'replace'](`/teachers/${id}`));
   });
@@ -70,8 +61,7 @@ const TeacherForm = ({ teacher }) => {
       width="form"
       footer={<Button label={t('actions.save')} loading={busy} onPress={save} />}
     >
-      <UpdatedElsewhere theirs={version.theirs} />
-      <Form onSubmit={save}>
+      <EditorForm editor={editor} onSubmit={save}>
         <FormField
           control={control}
           name="name"
@@ -118,7 +108,7 @@ const TeacherForm = ({ teacher }) => {
           optional
           multiline
         />
-      </Form>
+      </EditorForm>
     </Screen>
   );
 };

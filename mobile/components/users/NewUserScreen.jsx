@@ -1,10 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { newUserSchema } from '../../../common/rules/accounts.js';
 import { suggestPassword } from '../../services/suggestPassword';
 import { send } from '../../stores/register';
 import EmailField from '../accounts/EmailField';
+import { useEditor } from '../forms/useEditor';
 import FormScreen from '../settings/FormScreen';
 import { FormField, useLanguage } from '../ui';
 import RoleField from './RoleField';
@@ -14,19 +13,16 @@ import TemporaryPasswordField from './TemporaryPasswordField';
 const NewUserScreen = () => {
   const { t } = useLanguage();
   const [password] = useState(suggestPassword);
-  const form = useForm({
-    resolver: yupResolver(newUserSchema),
-    defaultValues: { name: '', email: '', role: 'clerk', password },
-  });
-  const { control } = form;
+  const editor = useEditor({ draft: 'user:new', start: { role: 'clerk', password }, schema: newUserSchema });
+  const { control } = editor.form;
 
   return (
     <FormScreen
       title={t('users.add')}
       back="/settings/users"
-      form={form}
+      editor={editor}
       savedMessage={t('users.added')}
-      onSave={(user) => send('post', '/users', user)}
+      onSave={({ values }) => send('post', '/users', values)}
     >
       <FormField control={control} name="name" label={t('field.name')} autoCapitalize="words" autoComplete="off" />
       <EmailField control={control} hint={t('users.emailHint')} autoComplete="off" />

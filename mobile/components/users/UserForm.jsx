@@ -1,7 +1,6 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { userSchema } from '../../../common/rules/accounts.js';
 import { useSession } from '../../stores/sessionStore';
+import { useEditor } from '../forms/useEditor';
 import FormScreen from '../settings/FormScreen';
 import { confirm, FormField, Row, Text, useLanguage } from '../ui';
 import RoleField from './RoleField';
@@ -9,31 +8,28 @@ import { updateUser } from './updateUser';
 import UserActions from './UserActions';
 import UserStatus from './UserStatus';
 
-const resolver = yupResolver(userSchema.omit(['active']));
+const schema = userSchema.omit(['active']);
 
 // One user's name and role, above what else can be done to someone else's account.
 const UserForm = ({ saved: user, back }) => {
   const { t } = useLanguage();
   const isSelf = useSession((session) => session.user?.id) === user.id;
-  // The fields that are left alone follow the server, so that saving never undoes another administrator's change.
-  const form = useForm({
-    resolver,
-    values: { name: user.name, role: user.role },
-    resetOptions: { keepDirtyValues: true },
-  });
+  const editor = useEditor({ draft: `user:${user.email}`, table: 'users', record: user, schema });
+  const { control } = editor.form;
 
-  const save = async (values) => {
+  const save = async ({ values, changes }) => {
     const isSteppingDown = isSelf && values.role !== 'admin';
     const question = { title: t('users.stepDownTitle'), message: t('users.stepDownMessage'), danger: true };
     if (isSteppingDown && !(await confirm(question))) return false;
-    return updateUser(user, values);
+    // On the newest version, since the actions below the form change the account too.
+    return updateUser(user, changes);
   };
 
   return (
     <FormScreen
       title={user.name}
       back={back}
-      form={form}
+      editor={editor}
       onSave={save}
       below={(close) => !isSelf && <UserActions user={user} onDeleted={close} />}
     >
@@ -43,8 +39,8 @@ const UserForm = ({ saved: user, back }) => {
         </Text>
         <UserStatus user={user} />
       </Row>
-      <FormField control={form.control} name="name" label={t('field.name')} autoCapitalize="words" autoComplete="off" />
-      <FormField as={RoleField} control={form.control} name="role" />
+      <FormField control={control} name="name" label={t('field.name')} autoCapitalize="words" autoComplete="off" />
+      <FormField as={RoleField} control={control} name="role" />
     </FormScreen>
   );
 };

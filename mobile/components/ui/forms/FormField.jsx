@@ -25,6 +25,7 @@ const FormField = ({ control, name, as: Input = TextField, onChange, ...props })
   }));
 
   const change = (value) => {
+    reveal(null);
     field.onChange(value);
     onChange?.(value);
   };

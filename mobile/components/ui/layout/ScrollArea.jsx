@@ -5,21 +5,39 @@ import { afterPaint } from '../../../services/afterPaint';
 
 const RevealContext = createContext(() => {});
 
-/** Gives `reveal(ref)`, which scrolls that view to the top of the ScrollArea around it, once it is drawn. */
+/**
+ * Gives `reveal(ref)`, which scrolls that view to the top of the ScrollArea around it.
+ * It is held there, whatever appears above it, until `reveal(null)`.
+ */
 export const useReveal = () => use(RevealContext);
 
 // The scrolling body of a screen or sheet.
 const ScrollArea = ({ children, ...props }) => {
   const scroller = useRef(null);
   const content = useRef(null);
+  const held = useRef(null);
 
-  const reveal = useCallback((view) => {
+  const scrollToHeld = useCallback(() => {
     const scrollTo = (_left, top) => scroller.current?.scrollTo({ y: Math.max(top - space.lg, 0), animated: false });
-    afterPaint(() => view.current?.measureLayout(content.current, scrollTo));
+    held.current?.current?.measureLayout(content.current, scrollTo);
   }, []);
 
+  const reveal = useCallback(
+    (view) => {
+      held.current = view;
+      if (view) afterPaint(scrollToHeld);
+    },
+    [scrollToHeld],
+  );
+
   return (
-    <ScrollView ref={scroller} innerViewRef={content} keyboardShouldPersistTaps="handled" {...props}>
+    <ScrollView
+      ref={scroller}
+      innerViewRef={content}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={scrollToHeld}
+      {...props}
+    >
       <RevealContext value={reveal}>{children}</RevealContext>
     </ScrollView>
   );

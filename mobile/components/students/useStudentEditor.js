@@ -1,13 +1,15 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { studentSchema } from '../../../common/rules/students.js';
 import { useToday } from '../../hooks/useToday';
+import { save } from '../../stores/register';
+import { recordSaver } from '../forms/recordSaver';
+import { useEditor } from '../forms/useEditor';
 import { birthToTyped, typedToBirth } from './typedBirth';
 
 const checkStudent = yupResolver(studentSchema);
 
 /** A student, or any part of one, as the form holds it. */
-export const toFormValues = (student = {}) => ({
+const toInputs = (student) => ({
   fullName: student.fullName ?? '',
   gender: student.gender ?? null,
   birthDate: birthToTyped(student),
@@ -25,10 +27,18 @@ export const fromFormValues = (values) => ({
   birthDate: typedToBirth(values.birthDate) ?? values.birthDate,
 });
 
-/** The form behind StudentFields, opened on a stored student or on a few starting values. It submits clean values. */
-export const useStudentForm = (student) =>
-  useForm({
-    defaultValues: toFormValues(student),
-    context: { today: useToday(), storedBirthDate: student?.updatedAt && student.birthDate },
-    resolver: (values, context, options) => checkStudent(fromFormValues(values), context, options),
+/** The `useEditor` behind StudentFields. */
+export const useStudentEditor = ({ record, ...options }) =>
+  useEditor({
+    ...options,
+    table: 'students',
+    record,
+    toInputs,
+    context: { today: useToday(), storedBirthDate: record?.updatedAt && record.birthDate },
+    resolver: (values, context, more) => checkStudent(fromFormValues(values), context, more),
   });
+
+export const saveStudent = recordSaver('/students/:id', {
+  create: (student) => save('createStudent', student),
+  update: (changes, seen) => save('updateStudent', { ...changes, seen }),
+});
