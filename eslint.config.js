@@ -1,7 +1,9 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 const TESTS = ['**/__tests__/**', '**/*.test.{js,jsx}'];
+const FEATURES = readdirSync(new URL('mobile/components', import.meta.url)).filter((name) => name !== 'ui');
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },
@@ -51,6 +53,7 @@ export default [
   mayNotImport('backend', ['mobile', 'dev']),
   mayNotImport('backend/services', ['mobile', 'dev', 'routes', 'controllers', 'middleware']),
   mayNotImport('mobile', ['backend', 'dev']),
+  mayNotImport('mobile/components/ui', ['backend', 'dev', 'app', ...FEATURES.map((name) => `\\.\\./${name}`)]),
   mayNotImport('mobile/stores', ['backend', 'dev', 'app', 'components', 'hooks']),
   mayNotImport('mobile/services', ['backend', 'dev', 'app', 'components', 'hooks', 'stores']),
 ];

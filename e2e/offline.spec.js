@@ -132,6 +132,11 @@ test('a new version of the web app is taken up with queued work, which is then s
   await getReadyForField(page, site);
   await rename(page, site, awa, 'Awa Sow');
   site.release = 2;
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  const offer = await page.getByText('A new version').boundingBox();
+  expect(offer.y).toBeGreaterThan(page.viewportSize().height / 2);
+  await press(page, 'Close');
+  await expect(page.getByText('A new version')).toHaveCount(0);
   await page.reload();
   await Promise.all([page.waitForEvent('load'), press(page, 'Reload')]);
   await expect(bannerOf(page)).toContainText('1 change to send');

@@ -6,9 +6,14 @@ const printing = (paper, render) =>
   downloading(paper, async (req, wording) => {
     const { id, studentId } = paramsOf(req);
     const courseRoll = await readCourseRoll(req.site.reader, id, wording.language);
+    const student = courseRoll.roll.find((enrolled) => enrolled.studentId === studentId);
+    const subject =
+      student && paper === 'undertakings'
+        ? [wording.t('documentKind.undertaking'), student.fullName]
+        : [wording.t(`paper.${paper}`)];
     return {
       body: await render(req.site.reader, courseRoll, wording, studentId),
-      nameParts: [wording.t(`paper.${paper}`), courseRoll.course.title],
+      nameParts: [...subject, courseRoll.course.title],
       extension: 'pdf',
       about: { courseId: id, studentId },
     };

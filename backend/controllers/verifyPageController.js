@@ -13,13 +13,14 @@ const HEADERS = {
 const languageOf = (req) =>
   LANGUAGES.includes(req.query.lang) ? req.query.lang : req.acceptsLanguages('en', 'fr', 'ar') || 'en';
 
-const sendPage = (req, res, content) => res.set(HEADERS).send(verifyPage(languageOf(req), content));
+const sendPage = (req, res, content) =>
+  res.set(HEADERS).send(verifyPage(languageOf(req), { ...content, typedCode: req.query.code }));
 
 // The form comes back to whichever address showed it, so a typed code outranks the one in the path.
 export const show = async (req, res) => {
   const code = String(req.query.code ?? req.params.code ?? '');
   const certificate = code && (await verifyCertificate(req.site.reader, { code }));
-  sendPage(req, res, { certificate, typedCode: req.query.code });
+  sendPage(req, res, { certificate });
 };
 
 export const explainFailure = (error, req, res, next) => {

@@ -31,10 +31,14 @@ const certificateCard = (t, format, { valid, fullName, courseTitle, startDate, e
 ${valid ? `<p>${t('verify.compare')}</p>` : ''}`;
 };
 
-const codeForm = (t, language, failure) => `${verdict(failure ? 'failed' : 'asking', t(failure ?? 'verify.title'))}
+const codeForm = (
+  t,
+  language,
+  { failure, typedCode },
+) => `${verdict(failure ? 'failed' : 'asking', t(failure ?? 'verify.title'))}
 <form>
   <label for="code">${t('verify.prompt')}</label>
-  <input id="code" name="code" dir="ltr" required maxlength="40" placeholder="XXXX-XXXX-XXXX-XXXX"
+  <input id="code" name="code" value="${escapeHtml(typedCode ?? '')}" dir="ltr" required maxlength="40" placeholder="XXXX-XXXX-XXXX-XXXX"
     autocapitalize="characters" autocomplete="off" spellcheck="false">
   <input type="hidden" name="lang" value="${language}">
   <button>${t('verify.check')}</button>
@@ -55,7 +59,7 @@ export const verifyPage = (language, { certificate, typedCode, failure }) => {
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${t('verify.title')}</title>
 <style>${STYLE}</style>
-<main>${certificate ? certificateCard(t, formatter(language), certificate) : codeForm(t, language, failure)}</main>
+<main>${certificate ? certificateCard(t, formatter(language), certificate) : codeForm(t, language, { failure, typedCode })}</main>
 <nav>${languageLinks(t, language, typedCode)}</nav>
 </html>`;
 };

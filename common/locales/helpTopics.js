@@ -1,5 +1,4 @@
 import { can } from '../rules/permissions.js';
-import { searchWords } from '../rules/text.js';
 
 // By the permission that they need: the path and the title of the screen that each links to, then its icon.
 const TOPICS = {
@@ -41,20 +40,11 @@ const wordTopic = ([name, [path, screen, icon]], t) => ({
   steps: t(`help.topic.${name}.steps`).map((step) => partsOf(step, t)),
 });
 
-// Word by word: a whole text's key is cut short, and would match across the gaps between words.
-const mentions = ({ title, steps }, sought) => {
-  const words = searchWords([title, ...steps.flat().map(({ text }) => text)].join(' '));
-  return sought.every((part) => words.some((word) => word.includes(part)));
-};
-
-/** A role's help that matches a search, as groups of `{ title, topics }`. A step is a list of `{ text, isLabel }`. */
-export const findHelp = (role, search, t) =>
+/** A role's help, as groups of `{ title, topics }`. A step is a list of `{ text, isLabel }`. */
+export const helpFor = (role, t) =>
   Object.entries(TOPICS)
     .filter(([permission]) => can(role, permission))
     .map(([permission, topics]) => ({
       title: t(`help.group.${permission}`),
-      topics: Object.entries(topics)
-        .map((topic) => wordTopic(topic, t))
-        .filter((topic) => mentions(topic, searchWords(search))),
-    }))
-    .filter(({ topics }) => topics.length > 0);
+      topics: Object.entries(topics).map((topic) => wordTopic(topic, t)),
+    }));

@@ -1,4 +1,6 @@
-import { findHelp } from '../../common/locales/helpTopics.js';
+import { useMemo } from 'react';
+import { helpSearcher } from '../../common/locales/helpSearch.js';
+import { helpFor } from '../../common/locales/helpTopics.js';
 import HelpTopic from '../components/help/HelpTopic';
 import { EmptyState, Rows, Screen, SearchBox, useLanguage } from '../components/ui';
 import { useAddressFilters } from '../hooks/useAddressFilters';
@@ -9,7 +11,12 @@ const HelpScreen = () => {
   const { t } = useLanguage();
   const role = useSession(({ user }) => user?.role);
   const { filters, setFilters } = useAddressFilters(['search']);
-  const groups = findHelp(role, filters.search ?? '', t);
+  const help = useMemo(() => helpFor(role, t), [role, t]);
+  const search = useMemo(() => {
+    const everyTopic = help.flatMap(({ topics }) => topics);
+    return helpSearcher(everyTopic, t);
+  }, [help, t]);
+  const groups = filters.search ? [{ title: '', topics: search(filters.search) }] : help;
 
   return (
     <Screen
@@ -19,14 +26,15 @@ const HelpScreen = () => {
       width="form"
     >
       <SearchBox value={filters.search} placeholder={t('help.search')} onChange={(search) => setFilters({ search })} />
-      {groups.map(({ title, topics }) => (
-        <Rows key={title} title={title}>
-          {topics.map((topic) => (
-            <HelpTopic key={topic.name} topic={topic} />
-          ))}
-        </Rows>
-      ))}
-      {groups.length === 0 && (
+      {groups[0].topics.length > 0 ? (
+        groups.map(({ title, topics }) => (
+          <Rows key={title} title={title}>
+            {topics.map((topic) => (
+              <HelpTopic key={topic.name} topic={topic} />
+            ))}
+          </Rows>
+        ))
+      ) : (
         <EmptyState icon="help-buoy-outline" title={t('shell.noMatches')} message={t('help.noMatchesHint')} />
       )}
     </Screen>

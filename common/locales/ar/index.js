@@ -8,6 +8,7 @@ import documents from './documents.js';
 import duplicates from './duplicates.js';
 import forms from './forms.js';
 import help from './help.js';
+import helpSearch from './helpSearch.js';
 import history from './history.js';
 import imports from './imports.js';
 import operations from './operations.js';
@@ -28,6 +29,7 @@ export default [
   duplicates,
   forms,
   help,
+  helpSearch,
   history,
   imports,
   operations,

@@ -1,10 +1,14 @@
 import { Tabs } from 'expo-router';
+import { Platform } from 'react-native';
 import { SECTIONS } from '../../components/shell/sections';
 import TabBar from '../../components/shell/TabBar';
 
+// A browser's Back retraces every step, even to a section seen twice. Android's should reach the way out sooner.
+const BACK_BEHAVIOR = Platform.select({ web: 'fullHistory', default: 'history' });
+
 // The five sections.
 const SectionTabs = () => (
-  <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+  <Tabs backBehavior={BACK_BEHAVIOR} screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
     {SECTIONS.map(({ route }) => (
       <Tabs.Screen key={route} name={route} />
     ))}

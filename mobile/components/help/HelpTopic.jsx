@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
-import { SECTIONS } from '../shell/sections';
+import { SECTIONS, useOpenSection } from '../shell/sections';
 import { ActionRow, Button, Row, Text, useLanguage } from '../ui';
-
-// A section lies under this screen: pushing it would stack a second set of tabs.
-const openScreen = (path) =>
-  SECTIONS.some((section) => section.path === path) ? router.dismissTo(path) : router.push(path);
 
 // A title that unfolds into its steps and a link to their screen.
 const HelpTopic = ({ topic: { icon, title, steps, screen, path } }) => {
   const { t } = useLanguage();
   const [isOpen, setOpen] = useState(false);
+  const openSection = useOpenSection();
+  // A section lies under this screen: pushing it would stack a second set of tabs.
+  const section = SECTIONS.find((one) => one.path === path);
+  const openScreen = () => (section ? openSection(section) : router.push(path));
 
   return (
     <>
@@ -40,7 +40,7 @@ const HelpTopic = ({ topic: { icon, title, steps, screen, path } }) => {
             </View>
           ))}
           <Row>
-            <Button variant="outline" label={t('help.open', { screen })} onPress={() => openScreen(path)} />
+            <Button variant="outline" label={t('help.open', { screen })} onPress={openScreen} />
           </Row>
         </View>
       )}

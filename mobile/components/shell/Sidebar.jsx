@@ -1,18 +1,15 @@
-import { router, useGlobalSearchParams, useSegments } from 'expo-router';
+import { useGlobalSearchParams, useSegments } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { Brand, Icon, Text, Touchable, useLanguage } from '../ui';
-import { sectionOf, SECTIONS } from './sections';
+import { sectionOf, SECTIONS, useOpenSection } from './sections';
 
 // The sections at desk width.
 const Sidebar = () => {
   const { t } = useLanguage();
-  const segments = useSegments();
-  const current = sectionOf(segments, useGlobalSearchParams());
-  const isAboveTabs = segments[0] !== '(tabs)';
-  // Closing the screens above the tabs lets a form with unsaved changes ask first.
-  const open = (path) => (isAboveTabs ? router.dismissTo(path) : router.navigate(path));
+  const current = sectionOf(useSegments(), useGlobalSearchParams());
+  const open = useOpenSection();
 
   return (
     <SafeAreaView role="navigation" aria-label={t('shell.sections')} edges={['top', 'bottom']} style={styles.sidebar}>
@@ -26,7 +23,7 @@ const Sidebar = () => {
               key={route}
               aria-current={isCurrent ? 'page' : undefined}
               rippleColor={colors.navyRaised}
-              onPress={() => open(path)}
+              onPress={() => open({ route, path })}
               style={[styles.section, isCurrent && styles.current]}
             >
               <Icon name={icon} tone={tone} />

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Workbox } from 'workbox-window';
 import { Notice, useLanguage } from '../ui';
 
+const CHECK_EVERY_MS = 30 * 60_000;
+
 // Installs the service worker and offers a new version once it is downloaded. Left alone, it starts at the next opening.
 const UpdateNotice = () => {
   const { t } = useLanguage();
@@ -23,6 +25,15 @@ const UpdateNotice = () => {
       worker.addEventListener('controlling', () => setUpdate({ start: reload }));
     });
     worker.register().catch(console.warn);
+
+    // A browser looks for a new version only when a page loads. A look that fails offline is made again later.
+    const check = () => !document.hidden && worker.update().catch(() => {});
+    const timer = setInterval(check, CHECK_EVERY_MS);
+    document.addEventListener('visibilitychange', check);
+    return () => {
+      clearInterval(timer);
+      document.removeEventListener('visibilitychange', check);
+    };
   }, []);
 
   return (
@@ -30,6 +41,7 @@ const UpdateNotice = () => {
       <Notice
         message={t('shell.update.message')}
         action={{ label: t('shell.update.action'), onPress: update.start }}
+        onDismiss={() => setUpdate(null)}
         style={styles.strip}
       />
     )

@@ -1,3 +1,5 @@
+import { router, useNavigationContainerRef } from 'expo-router';
+
 export const SECTIONS = [
   {
     route: 'index',
@@ -20,4 +22,18 @@ export const sectionOf = ([first, second], { studentId, courseId }) => {
   if (first === 'history' && studentId) return 'students';
   if (first === 'history' && courseId) return 'courses';
   return ['duplicates', 'help', 'history', 'import', 'review', 'sync'].includes(first) ? 'settings' : first;
+};
+
+/** Gives `open(section)`, which shows it with the filters that it was left with. */
+export const useOpenSection = () => {
+  const container = useNavigationContainerRef();
+
+  return ({ route, path }) => {
+    const { routes } = container.getRootState().routes[0].state;
+    const tabs = routes.findLast(({ name }) => name === '(tabs)');
+    const address = { pathname: path, params: tabs?.state?.routes.find(({ name }) => name === route)?.params };
+    // Closing the screens above the tabs lets a form with unsaved changes ask first.
+    if (tabs === routes.at(-1)) router.navigate(address);
+    else router.dismissTo(address);
+  };
 };

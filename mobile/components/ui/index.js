@@ -1,3 +1,4 @@
+export { default as AboveKeyboard } from './layout/AboveKeyboard';
 export { default as ActionRow } from './buttons/ActionRow';
 export { default as Avatar } from './text/Avatar';
 export { default as Badge } from './text/Badge';

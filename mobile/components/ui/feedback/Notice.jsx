@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, space, textScale, tones } from '../../../config/theme';
+import { useLanguage } from '../../../stores/languageStore';
 import Button from '../buttons/Button';
+import IconButton from '../buttons/IconButton';
 import Icon from '../text/Icon';
 import Text from '../text/Text';
 
@@ -13,7 +15,8 @@ const ICONS = {
 };
 
 // A message in the flow of a page.
-const Notice = ({ tone = 'info', icon = ICONS[tone], title, message, action, style }) => {
+const Notice = ({ tone = 'info', icon = ICONS[tone], title, message, action, onDismiss, style }) => {
+  const { t } = useLanguage();
   const { color, tint } = tones[tone];
   return (
     <View role={tone === 'danger' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: tint }, style]}>
@@ -33,6 +36,16 @@ const Notice = ({ tone = 'info', icon = ICONS[tone], title, message, action, sty
         </View>
         {action && <Button variant="text" {...action} style={styles.action} />}
       </View>
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          size={20}
+          tone="quiet"
+          label={t('actions.close')}
+          onPress={onDismiss}
+          style={styles.action}
+        />
+      )}
     </View>
   );
 };

@@ -7,7 +7,7 @@ const Row = ({ gap, spread, style, ...props }) => (
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  row: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   spread: { justifyContent: 'space-between' },
 });
 

@@ -11,12 +11,15 @@ const CELL_PADDING = space.sm;
 const SORT_ICON = 14;
 // A badge with an icon and a word of twelve letters.
 const ELEMENT_WIDTH = 112;
+// Anything longer is an address, which may wrap.
+const LONGEST_WORD = 240 * textScale;
 
 const contentOf = ({ key, render }, record) => (render ? render(record) : record[key]) ?? '–';
 
 const leastWidthOf = (column, records) => {
   const { elementWidth = ELEMENT_WIDTH } = column;
-  const widthOf = (content) => (isValidElement(content) ? elementWidth * textScale : wordWidth(content, 'note'));
+  const widthOf = (content) =>
+    isValidElement(content) ? elementWidth * textScale : Math.min(wordWidth(content, 'note'), LONGEST_WORD);
   const heading = wordWidth(column.title, 'badge') + (column.sortable ? SORT_ICON + space.xs : 0);
   const contents = new Set(records.map((record) => contentOf(column, record)));
   return Math.max(heading, ...[...contents].map(widthOf)) + 2 * CELL_PADDING;
