@@ -52,6 +52,9 @@ describe('undertakings', () => {
   it('print for one enrolled student', async () => {
     const pages = await pdfPages(await bytesOf(paper('undertakings', { studentId: students[1].id })));
     expect(pages).toEqual([expect.stringContaining('Oumar Ba')]);
+    const { headers } = await paper('undertakings', { studentId: students[1].id, lang: 'en' });
+    const name = decodeURIComponent(headers['sanara-file-name']);
+    expect(name).toMatch(new RegExp(`^Undertaking\\b.*${students[1].fullName}`));
     expect((await paper('undertakings', { studentId: (await api.make.student()).id })).body.code).toBe('not_enrolled');
   });
 

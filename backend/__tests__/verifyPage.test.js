@@ -43,6 +43,12 @@ it('takes a code typed loosely into its form', async () => {
   expect((await open('').query({ code: typed })).text).toContain('is valid');
 });
 
+it('keeps a mistyped code in its box, as text', async () => {
+  const { status, text } = await open('').query({ code: `${code}"<` });
+  expect(status).toBe(404);
+  expect(text).toContain(`value="${code}&quot;&lt;"`);
+});
+
 it('answers every wrong code alike', async () => {
   const nearMiss = code.slice(0, -1) + (code.endsWith('A') ? 'B' : 'A');
   const wrongCodes = [nearMiss, code.slice(0, 9), '%25', '%3Cb%3E', 'X'.repeat(2000)];
