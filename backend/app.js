@@ -49,6 +49,10 @@ export const createApp = (site) => {
   );
   app.use(helmet({ contentSecurityPolicy: { directives: PAGE_POLICY } }));
   app.use('/verify', verifyRouter());
+  // For certificates that were printed with a screen's address as the public one.
+  app.get('/*screen/verify{/:code}', ({ params }, res) =>
+    res.redirect(`/verify/${encodeURIComponent(params.code ?? '')}`),
+  );
   app.use(webApp(), refuseUnknownRoute);
   app.use(answerError);
   return app;

@@ -1612,6 +1612,7 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
     put:
       summary: Change the settings that are sent
+      description: The body may add `seen`, an object of settings as you last read them. If one has changed since, the answer is 409 `updated_elsewhere`. `PUT /settings/email` takes it too.
       x-access: admin
       parameters: [{ $ref: '#/components/parameters/writeKey' }]
       requestBody:
@@ -1951,7 +1952,11 @@ paths:
             schema:
               type: object
               required: [file]
-              properties: { file: { type: string, contentMediaType: application/octet-stream } }
+              properties:
+                file: { type: string, contentMediaType: application/octet-stream }
+                replaces:
+                  type: string
+                  description: The `uploadedAt` of the document that you saw, or `none`. If the slot differs, the answer is 409 `updated_elsewhere`.
       responses:
         '201':
           description: Created

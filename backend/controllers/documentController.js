@@ -11,12 +11,13 @@ export const receive = uploading({ maxBytes: MAX_DOCUMENT_BYTES });
 // The file reaches the disk before its record, and goes again when the write is refused, repeated or fails.
 export const save = async (req, res) => {
   const { site, params, file } = req;
+  const slot = { ...params, replaces: req.body.replaces };
   const mimeType = documentTypeOf(file.buffer);
   const stored = { fileKey: await storeFile(site, file.buffer), mimeType, sizeBytes: file.size };
   let record;
   let answer;
   try {
-    answer = await writeFor(req, 201, async (tx) => (record = await recordDocument(tx, params, stored)));
+    answer = await writeFor(req, 201, async (tx) => (record = await recordDocument(tx, slot, stored)));
   } finally {
     if (record && answer?.body === record) await settleFile(site, stored.fileKey, { isRecorded: true });
     else await settleByRecords(site, [stored.fileKey]);

@@ -42,3 +42,9 @@ export const requireVersion = (current, updatedAt) => {
   if (typeof updatedAt !== 'string') throw invalidField('updatedAt', 'version_required');
   if (updatedAt !== current.updatedAt) throw new Refusal(409, 'updated_elsewhere', { current });
 };
+
+/** The same for what has no `updatedAt`: refuses if a value that the sender has `seen` is no longer the `current` one. */
+export const requireAsSeen = (current, seen) => {
+  const isOutdated = (name) => seen?.[name] !== undefined && seen[name] !== current[name];
+  if (Object.keys(current).some(isOutdated)) throw new Refusal(409, 'updated_elsewhere', { current });
+};

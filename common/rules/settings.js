@@ -9,6 +9,10 @@ const PAGES =
   'api|courses|duplicates|help|history|import|new-password|recover|reports|review|settings|setup|sign-in|students|sync|teachers|verify';
 const PAGE_ADDRESS = new RegExp(`^https?://[^/]+/(${PAGES})(/|$)`, 'i');
 
+// One that is already stored must not stop other settings from being saved.
+const isServerAddress = (address, { options }) =>
+  address === options.context?.storedPublicUrl || !PAGE_ADDRESS.test(address);
+
 const undertaking = () =>
   paragraph()
     .max(5000, 'undertaking_length')
@@ -21,7 +25,7 @@ export const settingsSchema = object({
   publicUrl: text((address) => cleanLine(address).replace(/\/+$/, ''))
     .max(200)
     .matches(/^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i, 'address_invalid')
-    .test('server', 'address_of_page', (address) => !PAGE_ADDRESS.test(address)),
+    .test('server', 'address_of_page', isServerAddress),
   completionPercent: wholeNumber(1, 100, 'percent_range').required().default(75),
   youthMinAge: wholeNumber(10, 100, 'youth_range').required().default(15),
   youthMaxAge: wholeNumber(10, 100, 'youth_range')

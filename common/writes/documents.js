@@ -1,6 +1,7 @@
 import { findRow } from '../queries/rows.js';
 import { presentDocument, survivorsOf } from '../queries/students.js';
-import { found } from '../rules/refusal.js';
+import { documentVersion } from '../rules/documents.js';
+import { found, Refusal } from '../rules/refusal.js';
 import { DOCUMENT_KINDS } from '../rules/students.js';
 
 /** Records a `file` that is already stored, as `{ fileKey, mimeType, sizeBytes }`, in place of any that the slot held. */
@@ -11,9 +12,12 @@ export const saveDocument = {
   access: 'edit',
   takesFile: true,
 
-  async check({ db }, { id, kind, file }) {
+  async check({ db }, { id, kind, file, replaces }) {
     found(DOCUMENT_KINDS.includes(kind));
     const student = found(await findRow(db, 'students', { id: (await survivorsOf(db, [id]))(id) }));
+    const stored = await findRow(db, 'documents', { studentId: student.id, kind });
+    if (replaces && replaces !== documentVersion(stored))
+      throw new Refusal(409, 'updated_elsewhere', { current: stored ? presentDocument(stored) : null });
     return { id: student.id, kind, file };
   },
 

@@ -3,8 +3,8 @@ import { findRow, findRows } from '../queries/rows.js';
 import { toColumns } from '../records/columns.js';
 import { allNames, REFERENCE_LISTS } from '../records/reference.js';
 import { validate } from '../rules/fields.js';
-import { ancestryUnder, levelBelow, referenceSchemas } from '../rules/reference.js';
-import { conflictOnField, invalidField, requireVersion } from '../rules/refusal.js';
+import { ancestryUnder, levelBelow, NAME_FIELDS, referenceSchemas } from '../rules/reference.js';
+import { invalidField, Refusal, requireVersion } from '../rules/refusal.js';
 import { uniqueKey } from '../rules/text.js';
 import { pointerRules, requireAll, requireUnused, requireVillage } from './checks.js';
 
@@ -34,15 +34,25 @@ const PARENT_CHECKS = {
   cooperatives: (db, _table, { villageId }) => requireVillage(db, villageId),
 };
 
+/** No name of an item, in any language, may be a sibling's. One that it already has among them is left alone. */
+const requireFreeNames = (item, siblings, id) => {
+  const others = siblings.filter((sibling) => sibling.id !== id);
+  const taken = new Set(others.flatMap(allNames).map(uniqueKey));
+  const stored = siblings.find((sibling) => sibling.id === id);
+  const isTaken = (field) => item[field] && item[field] !== stored?.[field] && taken.has(uniqueKey(item[field]));
+  const fields = [...Object.values(NAME_FIELDS), 'name'].filter(isTaken);
+  if (fields.length > 0)
+    throw new Refusal(409, 'name_taken', {
+      fieldCodes: Object.fromEntries(fields.map((field) => [field, 'name_taken'])),
+    });
+};
+
 const checkItem = async (db, table, input, current) => {
   const { parentField } = REFERENCE_LISTS[table];
   const item = validate(referenceSchemas[table], input);
   await (PARENT_CHECKS[table] ?? requireParent)(db, table, item, current);
-  const namesakes = await findRows(db, table, {
-    uniqueKey: uniqueKey(item.name),
-    ...(parentField && { [parentField]: item[parentField] }),
-  });
-  if (namesakes.some(({ id }) => id !== input.id)) throw conflictOnField('name', 'name_taken');
+  const siblings = await findRows(db, table, parentField ? { [parentField]: item[parentField] } : {});
+  requireFreeNames(item, siblings, input.id);
   return { ...item, id: input.id };
 };
 

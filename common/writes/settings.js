@@ -1,5 +1,6 @@
 import { getSettings } from '../queries/settings.js';
 import { validate } from '../rules/fields.js';
+import { requireAsSeen } from '../rules/refusal.js';
 import { settingsSchema } from '../rules/settings.js';
 
 /** Changes the settings that it is given, and leaves the others. */
@@ -10,9 +11,10 @@ export const changeSettings = {
   access: 'administer',
   schema: settingsSchema,
 
-  async check({ db }, input) {
+  async check({ db }, { seen, ...input }) {
     const current = await getSettings(db);
-    const settings = validate(settingsSchema, { ...current, ...input });
+    requireAsSeen(current, seen);
+    const settings = validate(settingsSchema, { ...current, ...input }, { storedPublicUrl: current.publicUrl });
     return Object.fromEntries(Object.entries(settings).filter(([name, value]) => value !== current[name]));
   },
 

@@ -31,7 +31,7 @@ const { warnings } = await generateSW({
   // Files named by their hash come from the HTTP cache, so a first visit downloads them once.
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   navigateFallback: '/index.html',
-  navigateFallbackDenylist: [/^\/(api|verify)(\/|\?|$)/],
+  navigateFallbackDenylist: [/(^\/api|\/verify)(\/|\?|$)/],
   clientsClaim: true,
   cleanupOutdatedCaches: true,
   inlineWorkboxRuntime: true,

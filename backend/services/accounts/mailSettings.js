@@ -1,7 +1,7 @@
 import { findRow } from '../../../common/queries/rows.js';
 import { mailSettingsSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
-import { invalidField } from '../../../common/rules/refusal.js';
+import { invalidField, requireAsSeen } from '../../../common/rules/refusal.js';
 
 // Written past the writer, whose changes go to history with their values.
 
@@ -36,6 +36,7 @@ export const checkMailSettings = async (db, input) => {
 };
 
 export const saveMailSettings = async (tx, input) => {
+  requireAsSeen(await getMailSettings(tx.db), input?.seen);
   const settings = await checkMailSettings(tx.db, input);
   await tx.db
     .replaceInto('mailSettings')

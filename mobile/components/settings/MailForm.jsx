@@ -50,7 +50,7 @@ const MailForm = ({ saved: { configured, hasPassword, lastSending, ...settings }
   return (
     <FormScreen
       editor={editor}
-      onSave={({ values }) => send('put', '/settings/email', values)}
+      onSave={({ values, seen }) => send('put', '/settings/email', { ...values, seen })}
       otherButton={<Button variant="outline" label={t('mailSettings.test')} loading={isTesting} onPress={sendTest} />}
       above={<MailStatus />}
       below={(close) => configured && <StopMailRow onStopped={close} />}
