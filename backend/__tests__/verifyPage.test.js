@@ -44,9 +44,9 @@ it('takes a code typed loosely into its form', async () => {
 });
 
 it('keeps a mistyped code in its box, as text', async () => {
-  const { status, text } = await open('').query({ code: `${code}"<` });
+  const { status, text } = await open('').query({ code: `${code}X"<` });
   expect(status).toBe(404);
-  expect(text).toContain(`value="${code}&quot;&lt;"`);
+  expect(text).toContain(`value="${code}X&quot;&lt;"`);
 });
 
 it('answers every wrong code alike', async () => {
