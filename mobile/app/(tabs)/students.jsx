@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import NoMatches from '../../components/records/NoMatches';
 import { useOpenRecord } from '../../components/records/useOpenRecord';
-import StudentFilters, { STUDENT_FILTERS } from '../../components/students/StudentFilters';
-import { studentListOf } from '../../components/students/studentList';
+import StudentFilters, { STUDENT_FILTERS, studentListOf } from '../../components/students/StudentFilters';
 import { useStudentRows } from '../../components/students/useStudentRows';
 import { EmptyState, RecordList, Screen, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';

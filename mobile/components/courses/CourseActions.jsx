@@ -1,13 +1,35 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useCan } from '../../hooks/useCan';
+import { send } from '../../stores/register';
+import DownloadRow from '../documents/DownloadRow';
 import CoursePaperRow from '../paper/CoursePaperRow';
 import CourseResultsRow from '../results/CourseResultsRow';
-import CourseDownloadRow from '../documents/CourseDownloadRow';
-import { ActionRow, Rows, useLanguage } from '../ui';
+import { ActionRow, notify, Rows, useAction, useLanguage } from '../ui';
 import ArchiveRow from './ArchiveRow';
 import DeleteCourseRow from './DeleteCourseRow';
-import UnarchiveRow from './UnarchiveRow';
+
+const filesOf = ({ id }) => ({
+  report: { icon: 'document-text-outline', url: `/courses/${id}/report.pdf` },
+  students: { icon: 'grid-outline', url: '/students/export.xlsx', params: { courseId: id } },
+  documents: { icon: 'folder-open-outline', url: `/courses/${id}/documents.zip`, large: true },
+});
+
+// Downloads a course's `report`, `students` or `documents`.
+const CourseDownloadRow = ({ course, file }) => {
+  const { t } = useLanguage();
+  return <DownloadRow title={t(`downloads.${file}`)} {...filesOf(course)[file]} />;
+};
+
+// Returns an archived course to finished.
+const UnarchiveRow = ({ course }) => {
+  const { t } = useLanguage();
+  const [unarchive, isBusy] = useAction(async () => {
+    await send('post', `/courses/${course.id}/unarchive`);
+    notify.success(t('courses.archive.undone'));
+  });
+  return <ActionRow icon="arrow-undo-outline" title={t('courses.archive.undo')} loading={isBusy} onPress={unarchive} />;
+};
 
 // What can be done with a whole course: its files, its results, and its end.
 const CourseActions = ({ course, mayChange }) => {

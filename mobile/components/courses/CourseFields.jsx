@@ -1,11 +1,25 @@
 import { useWatch } from 'react-hook-form';
 import { COURSE_KINDS } from '../../../common/rules/courses.js';
+import { useEveryPage } from '../../hooks/useEveryPage';
 import { useReference } from '../../hooks/useReference';
 import { referenceOptions } from '../places/referenceOptions';
 import VillageField from '../places/VillageField';
 import { ChoiceField, Columns, DateField, FormField, MultiSelectField, SelectField, useLanguage } from '../ui';
 import SubjectsField from './SubjectsField';
-import { useTeacherOptions } from './useTeacherOptions';
+
+/** Every active teacher, and then those of a course's `staff` who no longer are. */
+const useTeacherOptions = (staff = []) => {
+  const { t } = useLanguage();
+  const { records, total } = useEveryPage('/teachers', { active: true });
+  const unlisted = staff.filter(({ teacherId }) => !records.some(({ id }) => id === teacherId));
+  return [
+    ...records.map(({ id, name }) => ({ value: id, label: name })),
+    ...unlisted.map(({ teacherId, name, gender }) => ({
+      value: teacherId,
+      label: records.length === total ? t(`courses.form.inactive.${gender}`, { name }) : name,
+    })),
+  ];
+};
 
 // The inputs of a course.
 const CourseFields = ({ form, staff, autoFocus }) => {

@@ -7,9 +7,11 @@ import { useUnsent } from '../../hooks/useUnsent';
 import { useOpenRecord } from '../records/useOpenRecord';
 import { ActionRow, Loaded, useLanguage } from '../ui';
 import EnrollmentRow from './EnrollmentRow';
-import { foldedRollOf } from './foldedRoll';
-import FoldedRows from './FoldedRows';
+import FoldedRows, { FOLDED_ROWS } from './FoldedRows';
 import { useRollSearch } from './useRollSearch';
+
+/** The route and params that read as much of a roll as shows before it is unfolded. */
+export const foldedRollOf = (id) => ['/courses/:id/enrollments', { id, pageSize: FOLDED_ROWS }];
 
 const NOBODY = [];
 

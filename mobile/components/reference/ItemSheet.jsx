@@ -1,13 +1,26 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { localName, referenceSchemas } from '../../../common/rules/reference.js';
+import { localName, NAME_FIELDS, referenceSchemas } from '../../../common/rules/reference.js';
 import { send } from '../../stores/register';
 import EditorSheet from '../forms/EditorSheet';
 import { pick } from '../forms/inputs';
 import { useEditor } from '../forms/useEditor';
 import { useSave } from '../forms/useSave';
 import { Button, FormField, notify, useLanguage } from '../ui';
-import { nameFieldsOf } from './itemNames';
+
+const TRANSLATIONS = Object.values(NAME_FIELDS);
+
+/**
+ * Which of an item's names its form shows. The `main` one is that which a user of `language` sees in the lists.
+ * When that is a translation, the plain `name` is among the `others`, unless it only repeats one, which it then `follows`.
+ */
+const nameFieldsOf = (item, language) => {
+  const main = NAME_FIELDS[language];
+  if (!item[main]) return { main: 'name', others: TRANSLATIONS };
+  const others = TRANSLATIONS.filter((field) => field !== main);
+  const follows = [main, ...others].find((field) => item[field] === item.name);
+  return { main, others: follows ? others : [...others, 'name'], follows };
+};
 
 // Adds or renames an item of a reference list. `item` has an id when it exists; `parentField` is a FormField's props.
 const ItemSheet = ({ table, item, title, parentField, onClose }) => {

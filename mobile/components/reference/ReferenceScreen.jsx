@@ -1,13 +1,24 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { allNames } from '../../../common/rules/reference.js';
+import { holdsWords, nameKeyOfAll, searchWords } from '../../../common/rules/text.js';
 import { cardSurface, sizes, space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
 import RequirePermission from '../accounts/RequirePermission';
+import { referenceOptions } from '../places/referenceOptions';
 import { EmptyState, LongList, Screen, SearchBox, useIsWide, useLanguage } from '../ui';
 import ItemRow from './ItemRow';
 import ItemSheet from './ItemSheet';
-import { listedItems } from './listedItems';
+
+/** A list's items that match a search in any language, or else `filters`, in the order of the names that are shown. */
+const listedItems = (reference, table, search, filters = {}) => {
+  const words = searchWords(search);
+  const isFiltered = (item) => Object.entries(filters).every(([name, value]) => item[name] === value);
+  const isFound = (item) => holdsWords(nameKeyOfAll(allNames(item)), words);
+  const items = reference[table].filter(search.trim() ? isFound : isFiltered);
+  return referenceOptions(reference, items).map(({ value }) => reference.find(value));
+};
 
 // A reference list with search, add, rename and delete. `noun` picks its words; `filters` hold until a search is typed.
 const ReferenceScreen = ({

@@ -7,7 +7,12 @@ import ListFilters from '../filters/ListFilters';
 import SpecialtyFilter from '../filters/SpecialtyFilter';
 import PlaceFilter from '../places/PlaceFilter';
 import { useLanguage } from '../ui';
-import { studentListOf } from './studentList';
+
+// Short, since each typed letter reads a page.
+const PAGE_SIZE = 21;
+
+/** The route and params that read the list of students. */
+export const studentListOf = (filters) => ['/students', { ...filters, pageSize: PAGE_SIZE }];
 
 export const STUDENT_FILTERS = [
   'search',

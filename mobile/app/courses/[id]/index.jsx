@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import CourseDetail from '../../../components/courses/CourseDetail';
-import { foldedRollOf } from '../../../components/courses/foldedRoll';
+import { foldedRollOf } from '../../../components/courses/RollTab';
 import RecordAtAddress from '../../../components/records/RecordAtAddress';
 import { useRead } from '../../../hooks/useRead';
 
