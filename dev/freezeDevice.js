@@ -4,7 +4,14 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { createPhone } from '../mobile/services/offline/__tests__/support/phone.js';
-import { admitWalkIn, amend, editStudent, takeAttendance } from '../mobile/services/offline/__tests__/support/work.js';
+import {
+  admitWalkIn,
+  amend,
+  deleteStudent,
+  editStudent,
+  evaluate,
+  takeAttendance,
+} from '../mobile/services/offline/__tests__/support/work.js';
 import { apiClient, bodyOf } from './apiClient.js';
 import { TEST_PASSWORD, TEST_USERS } from './logins.js';
 import { day, recordMaker } from './records.js';
@@ -19,21 +26,17 @@ const doFieldWork = async (office, phone) => {
   const [awa, binta, coumba, dado, ...leavers] = students;
   const staff = { leadTeacherId: lead.id, assistantIds: [assistant.id] };
   const course = await make.course({ students, capacity: 20, ...staff });
-  const read = (route, params) => phone.read(route, { id: course.id, ...params });
   const mark = (days, statuses, more) => takeAttendance(phone, course, statuses, { sessionDate: day(days), ...more });
   const walkIn = async (fields) => ({ id: await admitWalkIn(phone, course, await make.studentFields(fields)) });
-  const erase = async ({ id }) => phone.save('deleteStudent', await read('/students/:id', { id }));
-  const evaluate = async ({ id: teacherId }, score) => {
-    const stored = (await read('/courses/:id/evaluations')).items.find((item) => item.teacherId === teacherId);
-    await phone.save('saveEvaluation', { courseId: course.id, teacherId, score, updatedAt: stored?.updatedAt });
-  };
+  const erase = (student) => deleteStudent(phone, student);
+  const score = ({ id }, value) => evaluate(phone, course, { teacherId: id, score: value });
 
   // Sent, and pulled since.
   await phone.sync();
   await walkIn({ fullName: 'Khadija Sow' });
   await editStudent(phone, awa, { phone: '20000001' });
   await mark(-3, { [awa.id]: 'present', [binta.id]: 'absent', [coumba.id]: null });
-  await evaluate(lead, 2);
+  await score(lead, 2);
   await erase(leavers[0]);
   await phone.sync();
 
@@ -42,7 +45,7 @@ const doFieldWork = async (office, phone) => {
   await walkIn({ fullName: 'مريم بنت سيدي', nationalId: '7001' });
   await editStudent(phone, binta, { fullName: 'Binta Ba' });
   await mark(-2, { [awa.id]: 'present', [binta.id]: 'present', [coumba.id]: 'present' });
-  await evaluate(assistant, 5);
+  await score(assistant, 5);
   await erase(leavers[1]);
   await amend(office, `/students/${binta.id}`, { nationalId: '7001' });
   await amend(office, `/students/${leavers[1].id}`, { phone: '20000002' });
@@ -53,7 +56,7 @@ const doFieldWork = async (office, phone) => {
   // Sent, and not pulled. The reply to the last is lost.
   const newcomer = await walkIn({ fullName: 'Salif Ndiaye', gender: 'male' });
   await editStudent(phone, coumba, { phone: '20000003' });
-  await evaluate(lead, 3);
+  await score(lead, 3);
   await erase(leavers[2]);
   phone.network = 'replyLost';
   await editStudent(phone, dado, { fullName: 'Dado Lô', phone: '20000004' });
@@ -68,12 +71,12 @@ const doFieldWork = async (office, phone) => {
   await mark(-1, { [awa.id]: 'absent', [binta.id]: null, [leavers[3].id]: 'present' });
   await mark(-1, { [awa.id]: 'present', [binta.id]: 'excused' });
   await mark(-3, { [awa.id]: 'excused', [coumba.id]: 'present' });
-  await evaluate(lead, 4);
-  await evaluate(lead, 5);
+  await score(lead, 4);
+  await score(lead, 5);
   await editStudent(phone, leavers[3], { phone: '20000006' });
   await erase(leavers[3]);
 
-  const opened = await read('/students/:id', awa);
+  const opened = await phone.read('/students/:id', awa);
   await phone.keepDraft('student:new', { values: { fullName: 'Oumou' }, opened: {}, newId: crypto.randomUUID() });
   await phone.keepDraft(`student:${awa.id}`, {
     values: { ...opened, phone: '2' },

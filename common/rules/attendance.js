@@ -9,6 +9,9 @@ const rowSchema = object({
   status: choice(MARKS).required(),
   marked: flag(true).test('default', 'invalid', (marked, { parent }) => marked || parent.status === 'absent'),
   updatedAt: text(),
+  seen: object({ status: choice(MARKS) })
+    .nullable()
+    .default(undefined),
 });
 
 export const sheetSchema = object({ sessionDate: calendarDate().required(), records: sheetRows(rowSchema) });
@@ -27,7 +30,8 @@ export const sessionDateFault = (course, sessionDate, today) => {
 export const markConflicts = (row, stored) => {
   if (!row.marked) return false;
   if (!stored) return Boolean(row.updatedAt);
-  return Boolean(stored.marked) && stored.status !== row.status && stored.updatedAt !== row.updatedAt;
+  const isKnown = [row.status, row.seen?.status].includes(stored.status) || stored.updatedAt === row.updatedAt;
+  return Boolean(stored.marked) && !isKnown;
 };
 
 /** A row left at the default never replaces a record, and any mark replaces such a row. */

@@ -20,12 +20,28 @@ const readRoll = async (db, courseId, records) => {
   return (row) => roll.get(survivorOf(row.studentId))?.studentId;
 };
 
+/** The date that a roll call opens on at that instant. */
+const usualDate = async (db, { courseId }, instant) => {
+  const [today, course] = [await todayOf(db, instant), await findRow(db, 'courses', { id: courseId })];
+  return course?.endDate < today ? course.endDate : today;
+};
+
 export const saveAttendance = {
   method: 'put',
   path: '/courses/:courseId/attendance',
   status: 200,
   access: 'edit',
-  queued: true,
+  queued: {
+    does: 'edit',
+    table: 'attendance',
+    rows: 'records',
+    fields: ['status', 'marked'],
+    needs: ['enrollments'],
+    isBlank: (row) => !row.marked,
+    either: strongerMark,
+    date: { field: 'sessionDate', usual: usualDate },
+    remedies: { not_enrolled: ({ courseId, studentId }) => ['enrollStudents', { courseId, studentIds: [studentId] }] },
+  },
   schema: sheetSchema,
 
   async check({ db, now }, { courseId, ...input }) {

@@ -50,6 +50,9 @@ export const requireVillage = async (db, villageId, ...others) => {
   return village;
 };
 
+/** Refusals whose cause is a record of that table. A device's user settles all that one record causes together. */
+export const SHARED_CAUSES = { course_archived: 'courses' };
+
 /** Gives the course's row, unless it is archived and so read-only. */
 export const requireOpenCourse = async (db, id) => {
   const course = found(await findRow(db, 'courses', { id }));

@@ -25,6 +25,9 @@ const COURSE_COUNTERS = {
   sessionCount: sql`(select count(distinct sessionDate) from attendance where courseId = courses.id)`,
 };
 
+/** Each table's counters, after those that they add up. */
+export const COUNTERS = { enrollments: ENROLLMENT_COUNTERS, students: STUDENT_COUNTERS, courses: COURSE_COUNTERS };
+
 // Counters are counted again, never moved by a difference, so applying a write twice cannot skew them.
 
 const recountStudents = (tx, studentIds) => tx.derive('students', { id: studentIds }, STUDENT_COUNTERS);

@@ -14,7 +14,15 @@ export const enrollStudents = {
   path: '/courses/:courseId/enrollments',
   status: 201,
   access: 'edit',
-  queued: true,
+  queued: {
+    does: 'create',
+    table: 'enrollments',
+    doneCode: 'already_enrolled',
+    // One write for each student, so that a full course holds back only those without a seat.
+    clean: (_tx, { courseId, ...input }) =>
+      validate(enrollmentSchema, input).studentIds.map((id) => ({ courseId, studentIds: [id] })),
+    asRow: ({ courseId, studentIds }) => ({ courseId, studentId: studentIds[0] }),
+  },
   schema: enrollmentSchema,
 
   async check({ db }, { courseId, ...input }) {

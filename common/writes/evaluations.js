@@ -4,35 +4,39 @@ import { validate } from '../rules/fields.js';
 import { found, Refusal } from '../rules/refusal.js';
 import { evaluationSchema } from '../rules/teachers.js';
 import { requireOpenCourse } from './checks.js';
+import { pick, readsAs } from './edits.js';
+
+const FIELDS = ['score', 'comment'];
 
 export const saveEvaluation = {
   method: 'put',
   path: '/courses/:courseId/evaluations/:teacherId',
   status: 200,
   access: 'edit',
-  queued: true,
+  queued: { does: 'edit', table: 'evaluations', fields: FIELDS },
   schema: evaluationSchema,
 
-  async check({ db }, { courseId, teacherId, ...input }) {
+  async check({ db }, { courseId, teacherId, seen, ...input }) {
     await requireOpenCourse(db, courseId);
-    const { score, comment, updatedAt } = validate(evaluationSchema, input);
-    if (!(await findRow(db, 'courseStaff', { courseId, teacherId }))) throw new Refusal(409, 'not_on_staff');
     const stored = await findRow(db, 'evaluations', { courseId, teacherId });
-    if (updatedAt !== (stored?.updatedAt ?? null)) {
+    const unchanged = seen && pick(stored ?? seen, FIELDS);
+    const { score, comment, updatedAt } = validate(evaluationSchema, { ...unchanged, ...input });
+    if (!(await findRow(db, 'courseStaff', { courseId, teacherId }))) throw new Refusal(409, 'not_on_staff');
+    if (updatedAt !== (stored?.updatedAt ?? null) && !readsAs(stored, seen, FIELDS)) {
       throw new Refusal(409, 'updated_elsewhere', { current: stored ? presentEvaluation(stored) : null });
     }
-    return { courseId, teacherId, score, comment: comment ?? '', updatedAt };
+    return { courseId, teacherId, score, comment };
   },
 
-  async apply(tx, { courseId, teacherId, score, comment }) {
+  async apply(tx, { courseId, teacherId, ...values }) {
     const key = { courseId, teacherId };
     if (!(await findRow(tx.db, 'courseStaff', key))) return;
     const stored = await findRow(tx.db, 'evaluations', key);
-    if (stored) await tx.update('evaluations', stored, { score, comment });
-    else
-      await tx.insert('evaluations', [
-        { ...key, id: tx.newId(), score, comment, createdBy: tx.userId, updatedAt: tx.now },
-      ]);
+    const { score, comment } = { ...stored, ...values };
+    const fields = { score, comment: comment ?? '' };
+    if (stored) await tx.update('evaluations', stored, fields);
+    else if (score)
+      await tx.insert('evaluations', [{ ...key, ...fields, id: tx.newId(), createdBy: tx.userId, updatedAt: tx.now }]);
   },
 
   answer: ({ db }, { courseId, teacherId }) => getEvaluation(db, { id: courseId, teacherId }),

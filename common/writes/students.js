@@ -1,16 +1,21 @@
 import { sql } from 'kysely';
-import { findRow } from '../queries/rows.js';
+import { dependentsOf } from '../queries/pointers.js';
+import { findRow, findRows } from '../queries/rows.js';
 import { todayOf } from '../queries/settings.js';
 import { findSurvivor, presentStudent } from '../queries/students.js';
-import { toColumns } from '../records/columns.js';
+import { formFields, MARK_COUNTS, toColumns } from '../records/columns.js';
 import { students } from '../records/students.js';
 import { validate } from '../rules/fields.js';
 import { ancestryUnder } from '../rules/reference.js';
-import { found, requireVersion, conflictOnField } from '../rules/refusal.js';
+import { conflictOnField, found, Refusal } from '../rules/refusal.js';
 import { studentSchema } from '../rules/students.js';
+import { rowKeyOf } from '../schema/tables.js';
 import { pointerRules, requireVillage } from './checks.js';
 import { recountSessions } from './counters.js';
+import { pick, requireUnchanged } from './edits.js';
 import { removeWithDependents } from './writer.js';
+
+const FIELDS = formFields(students);
 
 const checkFields = async ({ db, now }, input, known) => {
   const stored = known.student;
@@ -41,7 +46,7 @@ export const createStudent = {
   path: '/students',
   status: 201,
   access: 'edit',
-  queued: true,
+  queued: { does: 'create', table: 'students', twinCode: 'national_id_taken' },
   creates: 'students',
   schema: studentSchema,
   check: async (tx, input, known = {}) => ({ ...(await checkFields(tx, input, known)), id: input.id }),
@@ -59,23 +64,55 @@ export const updateStudent = {
   path: '/students/:id',
   status: 200,
   access: 'edit',
-  queued: true,
+  queued: {
+    does: 'edit',
+    table: 'students',
+    context: (input) => ({ storedBirthDate: studentSchema.cast(input.seen ?? input, { assert: false }).birthDate }),
+  },
   schema: studentSchema,
   async check(tx, input, known = {}) {
     known.student = found(await findSurvivor(tx.db, input.id));
     const current = presentStudent(known.student);
-    requireVersion(current, input.updatedAt);
+    requireUnchanged(current, input, FIELDS);
     // A full date given for someone known only by their year replaces that year.
     const dayGiven =
       typeof input.birthDate === 'string' && current.birthYearOnly && /-(?!07-01)\d\d-\d\d$/.test(input.birthDate);
     const edited = { ...current, ...input, ...(dayGiven && { birthYearOnly: false }) };
     return { ...(await checkFields(tx, edited, known)), id: current.id, updatedAt: input.updatedAt };
   },
-  async apply(tx, { id, updatedAt, ...fields }, known) {
-    const stored = known?.student ?? (await findSurvivor(tx.db, id));
+  async apply(tx, values, known) {
+    const stored = known?.student ?? (await findSurvivor(tx.db, values.id));
+    const fields = pick({ ...(stored && presentStudent(stored)), ...values }, FIELDS);
     if (stored) await tx.update('students', stored, await columnsFor(tx.db, fields, known));
   },
   answer: savedStudent,
+};
+
+const countMarks = (student) => MARK_COUNTS.reduce((total, column) => total + student[column], 0);
+
+const keysOf = (table, rows) => rows.map((row) => rowKeyOf(table, row));
+
+/**
+ * The keys of what goes with a student, by table, taken from `student` where it lists them.
+ * Marks are only counted, since a device has none of an archived course.
+ */
+const attachedTo = async (db, student) => {
+  const attached = { attendance: countMarks(student) };
+  for (const table of ['enrollments', 'documents']) attached[table] = student[table] && keysOf(table, student[table]);
+  for (const { table, match } of db ? await dependentsOf(db, 'students', student.id) : [])
+    attached[table] ??= keysOf(table, await findRows(db, table, match));
+  return attached;
+};
+
+const requireNothingNew = async (db, current, shown) => {
+  const attached = {};
+  for (const [table, now] of Object.entries(await attachedTo(db, current))) {
+    if (typeof shown[table] !== typeof now) continue;
+    const known = new Set([shown[table]].flat());
+    const count = Array.isArray(now) ? now.filter((key) => !known.has(key)).length : now - shown[table];
+    if (count > 0) attached[table] = count;
+  }
+  if (Object.keys(attached).length > 0) throw new Refusal(409, 'attached_since', { current, attached });
 };
 
 export const deleteStudent = {
@@ -83,11 +120,21 @@ export const deleteStudent = {
   path: '/students/:id',
   status: 204,
   access: 'edit',
-  queued: true,
-  async check({ db }, { id, updatedAt }) {
+  queued: {
+    does: 'delete',
+    table: 'students',
+    doneCode: 'not_found',
+    clean: async ({ db }, { id, updatedAt, seen }) => ({
+      id,
+      updatedAt,
+      ...(seen && { seen: pick(seen, FIELDS), attached: await attachedTo(db, seen) }),
+    }),
+  },
+  async check({ db }, { id, attached, ...edit }) {
     const current = presentStudent(found(await findRow(db, 'students', { id })));
-    if (updatedAt) requireVersion(current, updatedAt);
-    return { id, updatedAt };
+    if (attached) await requireNothingNew(db, current, attached);
+    if (edit.updatedAt) requireUnchanged(current, edit, FIELDS);
+    return { id };
   },
   async apply(tx, { id }) {
     const { attendance: marks } = await removeWithDependents(tx, 'students', id);

@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import ReviewCard from '../components/sync/ReviewCard';
-import { casesOf } from '../services/offline/review/reviewCases.js';
+import { casesOf } from '../services/offline/review/cases.js';
 
 jest.mock('../hooks/useCan', () => ({ useCan: () => true }));
 jest.mock('../hooks/useRead', () => ({ useRead: () => ({ data: mockLists }) }));
@@ -20,21 +20,31 @@ const MARK = {
   kind: 'saveAttendance',
   input: { courseId: 'nets', sessionDate: '2027-01-05', records: [{ studentId: 'awa', status: 'present' }] },
 };
-const ORPHANED_MARK = { ...MARK, isStudentMissing: true };
+const ORPHANED_MARK = { ...MARK, missing: ['awa'] };
 const ENROLLMENT = { kind: 'enrollStudents', input: { courseId: 'nets', studentIds: ['awa'] } };
 const EDIT = { kind: 'updateStudent', input: { id: 'awa', fullName: 'Awa Sy' } };
 
 const showCase = (write, refusal) => {
   const names = { awa: { name: 'Awa Sy' }, nets: { name: 'Nets' } };
-  render(<ReviewCard reviewCase={casesOf([{ ...write, id: 'held', names, refusal }])[0]} />);
+  render(
+    <ReviewCard
+      reviewCase={casesOf([{ ...write, id: 'held', names, refusal: { ...refusal, missing: write.missing } }])[0]}
+    />,
+  );
 };
 
 test.each([
   ['the mark of a deleted student', ORPHANED_MARK, 'not_enrolled', /can’t be saved without/, ['Discard']],
-  ['their enrollment', ENROLLMENT, 'missing_students', /can’t be saved without/, ['Discard']],
-  ['their edit', EDIT, 'not_found', /Register them again/, ['Discard', 'Register again']],
+  ['their enrollment', { ...ENROLLMENT, missing: ['awa'] }, 'missing_students', /can’t be saved without/, ['Discard']],
+  ['their edit', { ...EDIT, missing: ['awa'] }, 'not_found', /Register them again/, ['Discard', 'Register again']],
   ['the mark of an unenrolled student', MARK, 'not_enrolled', /Enroll the/, ['Discard', 'Enroll again']],
-  ['a sheet of a deleted course', MARK, 'not_found', /course is not in the register/, ['Discard']],
+  [
+    'a sheet of a deleted course',
+    { ...MARK, missing: ['nets'] },
+    'not_found',
+    /course is not in the register/,
+    ['Discard'],
+  ],
   ['an edit that the server fails on', EDIT, 'server_error', /keeps failing/, ['Discard', 'Edit', 'Try again']],
 ])('%s says why it waits, and offers only what can work', (_what, write, code, reason, buttons) => {
   showCase(write, { code });

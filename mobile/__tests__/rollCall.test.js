@@ -38,7 +38,7 @@ describe('what a roll call sends', () => {
   test('a reopened roll call sends its changed rows, and leaves a student with no record unrecorded', () => {
     const marks = [stored(AWA, 'present'), stored(BABA, 'present'), stored(COUMBA, 'absent', { marked: false })];
     expect(sent(marks, tap(marks, {}, BABA, 'excused'))).toEqual([
-      { studentId: BABA, status: 'excused', marked: true, updatedAt: EARLIER },
+      { studentId: BABA, status: 'excused', marked: true, updatedAt: EARLIER, seen: { status: 'present' } },
     ]);
     expect(markRows(ROLL, marks, {}).map((row) => row.status)).toEqual(['present', 'present', 'absent', null]);
     expect(sent(marks, tap(marks, {}, DEMBA, 'absent'))).toMatchObject([{ studentId: DEMBA, marked: true }]);
@@ -70,7 +70,7 @@ describe('what a roll call sends', () => {
     ['had a mark', [stored(AWA, 'present')]],
     ['had no record', []],
   ])('a row that %s never takes its version from a pull that the user has not seen', (_, seen) => {
-    const pulled = [stored(AWA, 'present', { updatedAt: LATER })];
+    const pulled = [stored(AWA, 'absent', { updatedAt: LATER })];
     const [record] = sent(pulled, tap(pulled, tap(seen, {}, AWA, 'absent'), AWA, 'excused'));
     expect(markConflicts(record, pulled[0])).toBe(true);
   });
@@ -95,7 +95,9 @@ describe('after a save', () => {
   test('a conflict stays beside the other mark, and no longer conflicts once seen', () => {
     const current = stored(AWA, 'excused');
     const left = withoutSaved(edits, edits, [{ studentId: AWA, code: 'updated_elsewhere', current }]);
-    expect(left).toEqual({ [AWA]: { status: 'present', theirs: 'excused', updatedAt: EARLIER } });
+    expect(left).toEqual({
+      [AWA]: { status: 'present', theirs: 'excused', updatedAt: EARLIER, seen: { status: 'excused' } },
+    });
     expect(markConflicts(sent([current], left)[0], current)).toBe(false);
   });
 });

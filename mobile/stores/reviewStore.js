@@ -1,30 +1,19 @@
 import { newId } from '../services/ids';
-import { asNewStudent, onDate, overServers, withFields } from '../services/offline/review/reviewChanges.js';
-import { lacksStudent } from '../services/offline/review/reviewCases.js';
-import { studentsOf } from '../services/offline/queue/writeKinds.js';
+import * as decisions from '../services/offline/review/decisions.js';
 import { activeRegister } from './activeRegister';
-import { save } from './register';
 
-// What the user can decide for a case under review. Those that send resolve to whether the writes are still queued.
+// What the user can decide for a case under review. Each resolves to whether its writes are still queued.
 
-const idsOf = (writes) => writes.map((write) => write.id);
+const carryingOut =
+  (decision) =>
+  async (...choices) =>
+    (await activeRegister()).decide(decision(...choices));
 
-const replace = async (writes, change) => (await activeRegister()).replace(idsOf(writes), change);
-
-export const sendAgain = async ({ writes }) => (await activeRegister()).retry(idsOf(writes));
-
-export const discard = async ({ writes }) => (await activeRegister()).discard(idsOf(writes));
-
-export const applyMine = ({ writes }) => replace(writes, overServers);
-
-export const confirmDate = (reviewCase, date) =>
-  date === reviewCase.cause.input.sessionDate ? sendAgain(reviewCase) : replace(reviewCase.writes, onDate(date));
-
-export const fixStudent = ({ cause, writes }, fields) =>
-  lacksStudent(cause) ? replace(writes, asNewStudent(newId(), fields, writes)) : replace([cause], withFields(fields));
-
-export const enrollAgain = async (reviewCase) => {
-  const { cause } = reviewCase;
-  await save('enrollStudents', { courseId: cause.input.courseId, studentIds: studentsOf(cause) });
-  return sendAgain(reviewCase);
-};
+export const discard = carryingOut(decisions.discard);
+export const sendAgain = carryingOut(decisions.sendAgain);
+export const applyMine = carryingOut(decisions.applyMine);
+export const edit = carryingOut(decisions.edit);
+export const sameRecord = carryingOut(decisions.sameRecord);
+export const changeDate = carryingOut(decisions.changeDate);
+export const remedy = carryingOut(decisions.remedy);
+export const createAgain = carryingOut((reviewCase, values) => decisions.createAgain(reviewCase, values, newId()));

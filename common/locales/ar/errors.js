@@ -51,6 +51,7 @@ export default {
     session_in_future: 'لا يمكن تسجيل الحضور لتاريخ لم يأتِ بعد',
     student_repeated: 'ورد أحد المتدربين مرتين في هذا الكشف',
     updated_elsewhere: 'عُدِّل في مكان آخر – يُرجى المراجعة',
+    attached_since: 'لم يُحذف السجل: أُضيفت إليه بيانات بعد فتحه',
     version_required: 'أرسل قيمة updatedAt للسجل كما قرأته',
     in_use: {
       zero: 'غير مستخدم في أي سجل',

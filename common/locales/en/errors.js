@@ -51,6 +51,7 @@ export default {
     session_in_future: 'Attendance cannot be taken for a future date',
     student_repeated: 'A student appears twice on this sheet',
     updated_elsewhere: 'Updated elsewhere – review',
+    attached_since: 'Not deleted: something has been added to this record since you opened it',
     version_required: 'Send the updatedAt of the record as you read it',
     in_use: {
       one: 'In use by 1 record',

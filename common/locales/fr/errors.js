@@ -51,6 +51,7 @@ export default {
     session_in_future: 'On ne peut pas faire l’appel pour une date à venir',
     student_repeated: 'Un apprenant figure deux fois sur cette feuille',
     updated_elsewhere: 'Modifié ailleurs – à vérifier',
+    attached_since: 'Cette fiche n’a pas été supprimée, car des éléments y ont été ajoutés depuis son ouverture',
     version_required: 'Envoyez le champ updatedAt de la fiche telle que vous l’avez lue',
     in_use: {
       one: 'Utilisé par %{count} fiche',

@@ -2,7 +2,7 @@ import { MARKS } from '../../../common/rules/attendance.js';
 import { daysAfter } from '../../../common/rules/dates.js';
 
 // A roll call is a course's roll, the marks stored for one date, and the user's unsaved `edits`.
-// Those are `{ status, updatedAt }` by student id, where `updatedAt` is that of the mark which the user saw.
+// Those are `{ status, updatedAt, seen }` by student id, where the last two tell of the mark that the user saw.
 
 /** The newest date on which attendance can be taken: today, or the last day of a finished course. */
 export const latestSessionDate = (course, today) => (today < course.endDate ? today : course.endDate);
@@ -38,6 +38,11 @@ export const countMarks = (rows) =>
 
 const isStoredAs = ({ stored }, status) => Boolean(stored?.marked) && stored.status === status;
 
+const sightOf = (mark) => ({
+  updatedAt: mark?.updatedAt ?? null,
+  ...(mark?.marked && { seen: { status: mark.status } }),
+});
+
 /** The edits after `rows` are given `status`. A row put back to its stored mark is no longer an edit. */
 export const withMarks = (edits, rows, status) => {
   const next = { ...edits };
@@ -45,7 +50,7 @@ export const withMarks = (edits, rows, status) => {
     const { studentId } = row.student;
     if (isStoredAs(row, status)) delete next[studentId];
     // An edit hides what a pull brings for its row, so it keeps the version that it began from.
-    else next[studentId] = { status, updatedAt: (edits[studentId] ?? row.stored)?.updatedAt ?? null };
+    else next[studentId] = { ...(edits[studentId] ?? sightOf(row.stored)), status, theirs: undefined };
   }
   return next;
 };
@@ -64,7 +69,7 @@ export const recordsToSend = (rows) =>
     const { studentId } = row.student;
     const { status, marked, edit, stored } = row;
     if (!edit) return stored || !status ? [] : { studentId, status, marked };
-    return isStoredAs(row, status) ? [] : { studentId, status, marked, updatedAt: edit.updatedAt };
+    return isStoredAs(row, status) ? [] : { studentId, status, marked, updatedAt: edit.updatedAt, seen: edit.seen };
   });
 
 /** The marks of those who left the roll after being marked, such as a walk-in refused a seat. They too must be sent. */
@@ -88,7 +93,7 @@ export const withoutSaved = (edits, sent, faults = []) => {
     if (code !== 'updated_elsewhere' || !edits[studentId]) continue;
     left[studentId] = {
       status: edits[studentId].status,
-      updatedAt: current?.updatedAt ?? null,
+      ...sightOf(current),
       theirs: current?.status,
     };
   }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useToday } from '../../hooks/useToday';
-import { confirmDate } from '../../stores/reviewStore';
+import { changeDate } from '../../stores/reviewStore';
 import { DateField, useLanguage } from '../ui';
 import Decision from './Decision';
 
@@ -8,7 +8,7 @@ import Decision from './Decision';
 const DateDecision = ({ reviewCase }) => {
   const { t } = useLanguage();
   const today = useToday();
-  const [date, setDate] = useState(reviewCase.cause.refusal.values.date);
+  const [date, setDate] = useState(reviewCase.date.likelier ?? reviewCase.date.saved);
 
   return (
     <>
@@ -16,7 +16,7 @@ const DateDecision = ({ reviewCase }) => {
       <Decision
         reviewCase={reviewCase}
         sendLabel={t('review.confirmDate')}
-        onSend={() => confirmDate(reviewCase, date)}
+        onSend={() => changeDate(reviewCase, date)}
       />
     </>
   );

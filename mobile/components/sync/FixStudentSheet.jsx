@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
 import { showFaults, useSubmit } from '../../hooks/useSubmit';
-import { overServers } from '../../services/offline/review/reviewChanges.js';
 import { confirmDiscard } from '../../stores/confirmDiscard';
-import { fixStudent } from '../../stores/reviewStore';
+import { createAgain, edit } from '../../stores/reviewStore';
 import StudentFields from '../students/StudentFields';
 import { useStudentEditor } from '../students/useStudentEditor';
 import { Button, Form, Notice, Sheet, useLanguage } from '../ui';
@@ -13,8 +12,9 @@ import { describeObjection } from './describeWrite';
 const FixStudentSheet = ({ reviewCase, title, onClose }) => {
   const { t } = useLanguage();
   const { refusal } = reviewCase.cause;
-  const { form } = useStudentEditor({ record: overServers(reviewCase.cause).input });
+  const { form } = useStudentEditor({ record: reviewCase.values });
   const { isDirty } = form.formState;
+  const fixStudent = reviewCase.decisions.includes('createAgain') ? createAgain : edit;
   const [submit, busy] = useSubmit(form, (values) => fixStudent(reviewCase, values).then(announceSent).then(onClose));
 
   useEffect(() => {

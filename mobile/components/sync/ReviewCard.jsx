@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
 import { useCan } from '../../hooks/useCan';
-import { applyMine, enrollAgain, sendAgain } from '../../stores/reviewStore';
+import { applyMine, remedy, sendAgain } from '../../stores/reviewStore';
 import { ActionRow, Card, Notice, Text, useLanguage } from '../ui';
 import DateDecision from './DateDecision';
 import Decision from './Decision';
@@ -15,12 +15,13 @@ const DISCARD_ONLY = {};
 const WAYS_OUT = {
   updated_elsewhere: { send: 'review.applyMine', onSend: applyMine, discard: 'review.keepTheirs', fix: 'actions.edit' },
   edited_before_deletion: { send: 'review.deleteAnyway', onSend: applyMine, discard: 'review.keepTheirs' },
+  attached_since: { send: 'review.deleteAnyway', onSend: applyMine, discard: 'review.keepTheirs' },
   not_in_backup: { send: 'review.sendAgain', onSend: sendAgain },
-  not_enrolled: { send: 'review.enrollAgain', onSend: enrollAgain },
+  not_enrolled: { send: 'review.enrollAgain', onSend: remedy },
   server_error: { ...RETRY, fix: 'actions.edit' },
   edited_after_deletion: { fix: 'review.registerAgain' },
-  student_deleted: DISCARD_ONLY,
-  course_deleted: DISCARD_ONLY,
+  students_deleted: DISCARD_ONLY,
+  courses_deleted: DISCARD_ONLY,
 };
 
 // Rows that were split off one sheet read better as that sheet.
@@ -39,8 +40,9 @@ const ReviewCard = ({ reviewCase }) => {
   const isConflict = situation === 'updated_elsewhere';
   const others = isConflict ? [] : writes.filter((write) => write !== cause);
 
-  const isFixable = Boolean(input.fullName && refusal.fieldCodes);
+  const isFixable = Boolean(reviewCase.table === 'students' && refusal.fieldCodes);
   const way = mayEdit ? (WAYS_OUT[situation] ?? (isFixable ? FIX : RETRY)) : DISCARD_ONLY;
+  const why = `review.why.${situation.replace('s_deleted', '_deleted')}`;
   const advice = t(isFixable ? 'review.correctIt' : 'review.goesByItself');
 
   return (
@@ -49,8 +51,8 @@ const ReviewCard = ({ reviewCase }) => {
       <View style={styles.section}>
         <Notice
           tone="warning"
-          title={t(`review.why.${situation}.title`, { defaultValue: describeObjection(refusal) })}
-          message={t(`review.why.${situation}.message`, { defaultValue: advice, date: format.date(input.sessionDate) })}
+          title={t(`${why}.title`, { defaultValue: describeObjection(refusal) })}
+          message={t(`${why}.message`, { defaultValue: advice, date: format.date(input.sessionDate) })}
         />
         {isConflict && <MineAndTheirs writes={writes} />}
       </View>
@@ -63,13 +65,13 @@ const ReviewCard = ({ reviewCase }) => {
         </View>
       )}
       <View style={styles.section}>
-        {mayEdit && situation === 'date_unconfirmed' ? (
+        {mayEdit && reviewCase.decisions.includes('changeDate') ? (
           <DateDecision reviewCase={reviewCase} />
         ) : (
           <Decision
             reviewCase={reviewCase}
             discardLabel={way.discard && t(way.discard)}
-            fixLabel={way.fix && input.fullName && t(way.fix)}
+            fixLabel={way.fix && reviewCase.table === 'students' && t(way.fix)}
             sendLabel={way.send && t(way.send)}
             onSend={way.onSend}
           />

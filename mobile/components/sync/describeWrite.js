@@ -1,4 +1,3 @@
-import { studentsOf } from '../../services/offline/queue/writeKinds.js';
 import { describeError } from '../ui';
 
 const ICONS = {
@@ -10,15 +9,17 @@ const ICONS = {
   saveEvaluation: 'star-outline',
 };
 
+const studentIn = ({ input }) => input.records?.[0].studentId ?? input.studentIds?.[0] ?? input.id;
+
 /** The one person that a queued write is about, by the name that they had when it was saved. */
 export const personIn = (write) => {
   const { input, names } = write;
-  return input.records?.length > 1 ? null : (input.fullName ?? names[input.teacherId ?? studentsOf(write)[0]]?.name);
+  return input.records?.length > 1 ? null : (input.fullName ?? names[input.teacherId ?? studentIn(write)]?.name);
 };
 
 /** The word for a mark of the first student on a queued sheet. */
 export const markWord = (t, write, { status }) =>
-  t(write.names[studentsOf(write)[0]]?.gender === 'female' ? `attendance.feminineMark.${status}` : `mark.${status}`);
+  t(write.names[studentIn(write)]?.gender === 'female' ? `attendance.feminineMark.${status}` : `mark.${status}`);
 
 /** A refusal in words. Its first field at fault says more than "some fields need correcting". */
 export const describeObjection = (refusal) =>

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { casesOf } from '../../services/offline/review/reviewCases.js';
+import { casesOf } from '../../services/offline/review/cases.js';
 import { useSync } from '../../stores/syncStore';
 
 export const useReviewCases = () => {

@@ -1,34 +1,51 @@
 import { Refusal } from '../../../common/rules/refusal.js';
-import { missingStudents } from './copy/copy.js';
 import { readCopyState } from './copy/copyState.js';
-import { listWrites, UNSENT } from './queue/queue.js';
-import { ensureLaid } from './queue/replay.js';
-import { studentsOf } from './queue/writeKinds.js';
-
-/** The server refuses a deleted student's mark as it does an unenrolled one's. Only a whole copy tells them apart. */
-const listUnsent = async (tx, { isComplete }) => {
-  const writes = await listWrites(tx, { state: UNSENT });
-  const offRoll = writes.filter(({ refusal }) => refusal?.code === 'not_enrolled');
-  if (offRoll.length === 0 || !isComplete) return writes;
-  const missing = await missingStudents(tx.db, offRoll.flatMap(studentsOf));
-  for (const write of offRoll) write.isStudentMissing = missing.has(studentsOf(write)[0]);
-  return writes;
-};
+import { applyQueue, revertOutdated } from './queue/overlay.js';
+import { loadQueue } from './queue/queue.js';
+import { ignore } from './tasks.js';
 
 /** One user's hold on the local database and the server, which the steps of a sync work through. */
 export const createDevice = ({ db, client, link, room, newId, owner, userId, signal, onChange, onStatus }) => {
-  const touched = new Set();
+  const [touched, awaited] = [new Set(), new Set()];
   const touch = (tables) => tables.forEach((table) => touched.add(table));
+
+  // Keys that differ only in a number compress to almost nothing, both ways.
+  const keyPrefix = newId();
+  let keyCount = 0;
+  const newKey = () => `${keyPrefix}-${++keyCount}`;
 
   // The client goes on to carry the next user's token, and the copy is cleared for them.
   const requireRunning = () => {
     if (signal.aborted) throw new Refusal(401, 'signed_out');
   };
 
+  let loaded = null;
+  let lastTurn = Promise.resolve();
+
+  /** Runs `use(queue)` by itself. What a failed transaction left changed in memory is read again. */
+  const withQueue = (use) => {
+    const turn = lastTurn.then(async () => {
+      if (!loaded || loaded.hasChanges()) loaded = await loadQueue({ db, owner });
+      return use(loaded);
+    });
+    lastTurn = turn.catch(ignore);
+    return turn;
+  };
+
   const transact = (work) =>
-    db.transaction().execute((trx) => {
-      requireRunning();
-      return work({ db: trx, owner, userId, newId, touch, now: link.now(), clockOffset: link.offset });
+    withQueue(async (queue) => {
+      const result = await db.transaction().execute(async (trx) => {
+        requireRunning();
+        const time = { now: link.now(), clockOffset: link.offset };
+        const tx = { db: trx, queue, owner, userId, newId, newKey, touch, awaited, ...time };
+        const outcome = await work(tx);
+        // A copy that is still downloading shows the queue only when it is read.
+        if (queue.hasChanges()) await ((await readCopyState(tx)).isComplete ? applyQueue : revertOutdated)(tx);
+        await queue.store(tx);
+        return outcome;
+      });
+      queue.onCommitted();
+      return result;
     });
 
   const device = {
@@ -37,10 +54,11 @@ export const createDevice = ({ db, client, link, room, newId, owner, userId, sig
     link,
     touch,
     copy: null,
-    /** The positions of writes whose form is waiting, and will show their refusal itself. */
-    awaited: new Set(),
-    /** How often the server has failed on each write, by its id. */
+    /** The tickets of writes whose form is waiting, and will show their refusal itself. */
+    awaited,
+    /** How often the server has failed on each write, by its serial. */
     faults: new Map(),
+    readQueue: withQueue,
 
     async request(config) {
       requireRunning();
@@ -51,18 +69,15 @@ export const createDevice = ({ db, client, link, room, newId, owner, userId, sig
     /** For the steps of sending, which may use the room that is held back. `work` may run twice. */
     transactWithRoom: (work) => room.lend(() => transact(work)),
 
-    async reportStatus() {
-      device.copy = await readCopyState(device);
-      // Holding the connection keeps an older report from ending after a newer one.
-      const writes = await db.connection().execute((connection) => listUnsent({ db: connection, owner }, device.copy));
-      const inState = (state) => writes.filter((write) => write.state === state && !device.awaited.has(write.position));
-      if (!signal.aborted) onStatus({ copy: device.copy, unsent: inState('pending'), held: inState('held') });
-    },
+    reportStatus: () =>
+      withQueue(async (queue) => {
+        device.copy = await readCopyState(device);
+        const inState = (state) => queue.list(state).filter(({ ticket }) => !awaited.has(ticket));
+        if (!signal.aborted) onStatus({ copy: device.copy, unsent: inState('pending'), held: inState('held') });
+      }),
 
     /** Tells the app where things stand, and which tables it should read again. */
     async report() {
-      const { isComplete, isLaid } = await readCopyState(device);
-      if (isComplete && !isLaid) await device.transact(ensureLaid);
       await device.reportStatus();
       const tables = [...touched];
       touched.clear();

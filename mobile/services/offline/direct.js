@@ -1,49 +1,45 @@
-import { COPIED_TABLES } from '../../../common/schema/tables.js';
-import { QUEUED_WRITES, requestFor } from '../../../common/writes/index.js';
+import { RECORDS } from '../../../common/records/index.js';
+import { dateIn } from '../../../common/rules/dates.js';
 import { readFromServer } from './copy/reads.js';
-import { createSender } from './queue/sender.js';
-import { withNewIds } from './queue/writeKinds.js';
+import { createAttempts, deliver, sendOnce } from './queue/delivery.js';
+import { cleanWrite, faultOf, mapParts, partsOf, withNewIds } from './queue/parts.js';
 
 const nothing = async () => {};
 
 /** The register with no local database: every read and save goes straight to the server. */
 export const createDirectRegister = ({ client, newId, onChange, onUser }) => {
-  const send = createSender(client.request, newId);
-  let unfinished = null;
+  const attempt = createAttempts(newId);
 
-  const saveOne = async ({ kind, input }) => {
-    try {
-      await send(requestFor(QUEUED_WRITES[kind], input));
-    } catch (refusal) {
-      const atFault = new Set(refusal.rows?.map((row) => row.studentId));
-      const others = refusal.rows ? input.records.filter((row) => !atFault.has(row.studentId)) : [];
-      if (others.length > 0) await saveOne({ kind, input: { ...input, records: others } });
-      throw refusal;
-    }
+  const saveOne = async (write, nextId) => {
+    const [{ refusal }] = await deliver(client.request, [{ ...write, key: nextId() }]);
+    if (!refusal) return;
+    const isAtFault = (part) => faultOf({ ...write, refusal }, part);
+    const others = mapParts(write, (part) => (isAtFault(part) ? null : part.row));
+    if (others) await saveOne(others, nextId);
+    if (!refusal.rows || partsOf(write).some((part) => isAtFault(part) && !part.isBlank)) throw refusal;
   };
 
   return {
     read: (route, params) => readFromServer(client.request, route, params),
 
-    async saveAll(given) {
-      // A second try goes on where the first stopped, with the same ids, so that nobody is registered twice.
-      const signature = JSON.stringify(given);
-      if (unfinished?.signature !== signature) unfinished = { signature, writes: withNewIds(given, newId), done: 0 };
-      const batch = unfinished;
-      try {
-        for (; batch.done < batch.writes.length; batch.done++) await saveOne(batch.writes[batch.done]);
-      } catch (refusal) {
-        if (refusal.status !== 0) await onChange([]);
-        throw refusal;
-      }
-      unfinished = null;
-      await onChange([]);
-      return batch.writes.map(({ input }) => ({ id: input.id, queued: false }));
-    },
+    saveAll: (given) =>
+      attempt(given, async (nextId) => {
+        const writes = withNewIds(given, nextId);
+        try {
+          for (const write of writes)
+            for (const clean of await cleanWrite(write, { today: dateIn('UTC', Date.now()) }))
+              await saveOne(clean, nextId);
+        } catch (refusal) {
+          if (refusal.status !== 0) await onChange([]);
+          throw refusal;
+        }
+        await onChange([]);
+        return writes.map(({ input }) => ({ id: input.id, queued: false }));
+      }),
 
     async send(config) {
-      const body = await send(config);
-      await onChange(Object.keys(COPIED_TABLES));
+      const body = await sendOnce(attempt, client.request, config);
+      await onChange(Object.keys(RECORDS));
       return body;
     },
 

@@ -1,48 +1,46 @@
-import { COPIED_TABLES } from '../../../common/schema/tables.js';
+import { RECORDS } from '../../../common/records/index.js';
 import { clearCopy } from './copy/copy.js';
 import { readCopyState } from './copy/copyState.js';
-import { createDevice } from './device.js';
-import { dropDraft, dropSavedDrafts, keepDraft, loadDraft } from './storage/drafts.js';
-import { enqueue } from './queue/enqueue.js';
-import { settleOutcome } from './queue/outcome.js';
-import { createSyncLoop } from './link/syncLoop.js';
-import { sendNextWrite } from './queue/push.js';
-import { deleteWrites } from './queue/queue.js';
 import { isInCopy, readFromCopy, readFromServer } from './copy/reads.js';
-import { ensureLaid } from './queue/replay.js';
-import { replaceHeld, retryHeld } from './review/review.js';
-import { createSender } from './queue/sender.js';
+import { createDevice } from './device.js';
+import { createSyncLoop } from './link/syncLoop.js';
+import { forgetApplied } from './queue/aroundPull.js';
+import { createAttempts, isVerdict, sendOnce } from './queue/delivery.js';
+import { enqueue, settle } from './queue/enqueue.js';
+import { applyQueue } from './queue/overlay.js';
+import { withNewIds } from './queue/parts.js';
+import { sendBatch } from './queue/send.js';
+import { decide } from './review/release.js';
+import { dropDraft, dropSavedDrafts, keepDraft, loadDraft } from './storage/drafts.js';
 import { ignore, waitAtMost } from './tasks.js';
-import { isVerdict } from './queue/verdicts.js';
-import { partsOf, withNewIds } from './queue/writeKinds.js';
 
 const SERVER_ROWS = 'rows that only the server has';
-// How long a form waits for the server.
-const FORM_PATIENCE = 8000;
 
 export const ownerOf = ({ serverId, user }) => `${serverId} ${user.email}`;
 
 /**
  * The register of one user on a device that has a local database. See docs/offline.md.
- * `requestSync` asks for a sync in the background. The engine does nothing more once `signal` is aborted.
+ * `requestSync` asks for a sync in the background, and `patience` is how many ms a form waits for the server.
+ * The engine does nothing more once `signal` is aborted.
  */
-export const openEngine = async ({ onUser, requestSync, ...parts }) => {
+export const openEngine = async ({ onUser, requestSync, patience = 1500, ...parts }) => {
   const { db, link, newId } = parts;
   const device = createDevice(parts);
-  const sendNow = createSender(device.request, newId);
+  const attempt = createAttempts(newId);
 
-  const { cursor, clockOffset } = await readCopyState(device);
+  const { cursor, isComplete, clockOffset } = await readCopyState(device);
   link.recallOffset(clockOffset);
   // Whatever the tables hold is then another user's.
-  if (!cursor) await device.transact((tx) => clearCopy(tx.db));
+  if (!cursor) await device.transact((tx) => clearCopy(tx.db).then(() => forgetApplied(tx)));
   // Full storage must not keep the register shut.
+  if (isComplete) await device.transactWithRoom(applyQueue).catch(ignore);
   await dropSavedDrafts(device).catch(ignore);
   await device.reportStatus();
 
   const { push, pull, sync, tryToPush } = createSyncLoop(device, {
     onUser,
     async sendBatch() {
-      const hasSent = await sendNextWrite(device);
+      const hasSent = await sendBatch(device);
       // Screens are reading from the server, whose rows have just changed.
       if (hasSent && !device.copy.isComplete) device.touch([SERVER_ROWS]);
       return hasSent;
@@ -51,29 +49,50 @@ export const openEngine = async ({ onUser, requestSync, ...parts }) => {
 
   const isCurrent = () => link.isUp && device.copy.isComplete;
 
-  /** Queues through `work(tx)`, which gives positions. Resolves to whether they still wait to be sent. */
+  /**
+   * Queues through `work(tx)`, which gives tickets. Resolves to whether they still wait to be sent.
+   * The form waits for the verdict only if it can come soon: the link has been quick, and nothing is queued ahead.
+   */
   const submit = async (work, options) => {
-    const positions = await device.transact(work).catch(async (refusal) => {
-      if (!isCurrent() || !(refusal.status < 500)) throw refusal;
-      // The copy may only be behind.
-      await waitAtMost(FORM_PATIENCE, pull());
-      return device.transact(work);
-    });
+    const deadline = performance.now() + patience;
+    const wait = (step) => waitAtMost(Math.max(deadline - performance.now(), 0), step);
+    const canPull = () => link.isQuick && isCurrent();
+    let tickets = new Set();
+    const stopWaiting = () => tickets.forEach((ticket) => device.awaited.delete(ticket));
 
-    if (link.isUp) {
-      positions.forEach((position) => device.awaited.add(position));
-      await waitAtMost(FORM_PATIENCE, push());
-    }
-    // The writes are stored by now, so a failure from here on must not read as "nothing was saved".
-    const outcome = await device
-      .transact((tx) => settleOutcome(tx, positions, options))
-      .catch(() => ({ queued: true }));
-    positions.forEach((position) => device.awaited.delete(position));
-    if (outcome.refusal && isCurrent()) await waitAtMost(FORM_PATIENCE, pull());
+    const queueAll = async (tx) => {
+      const isFirst = tx.queue.list('pending').length === 0;
+      tickets = new Set(await work(tx));
+      if (!link.isQuick || !isFirst || tx.queue.list('pending').length === 0) return settle(tx, tickets, options);
+      tickets.forEach((ticket) => device.awaited.add(ticket));
+    };
+    const queueAfterPull = async (refusal) => {
+      stopWaiting();
+      if (!canPull() || !(refusal.status < 500)) throw refusal;
+      // The copy may only be behind.
+      await wait(pull());
+      return device.transact(queueAll);
+    };
+    const awaitVerdict = async () => {
+      await wait(push());
+      const settleNow = (tx) => {
+        stopWaiting();
+        return settle(tx, tickets, options);
+      };
+      // The writes are stored by now, so a failure must not read as "nothing was saved".
+      return device.transact(settleNow).catch(() => ({ queued: true }));
+    };
+
+    const { queued, refusal } = await device
+      .transact(queueAll)
+      .catch(queueAfterPull)
+      .then((outcome) => outcome ?? awaitVerdict())
+      .finally(stopWaiting);
+    if (refusal && canPull()) await wait(pull());
     await device.report().catch(ignore);
     requestSync();
-    if (outcome.refusal) throw outcome.refusal;
-    return outcome.queued;
+    if (refusal) throw refusal;
+    return queued;
   };
 
   return {
@@ -82,7 +101,7 @@ export const openEngine = async ({ onUser, requestSync, ...parts }) => {
     async read(route, params) {
       const fromServer = () => readFromServer(device.request, route, params);
       const fromCopy = async () => {
-        if (!device.copy.isComplete || !device.copy.isLaid) await device.transact(ensureLaid);
+        if (!device.copy.isComplete) await device.transact(applyQueue);
         return readFromCopy(db, route, params, link.now());
       };
       if (!(await isInCopy(db, route, params))) return fromServer();
@@ -101,33 +120,29 @@ export const openEngine = async ({ onUser, requestSync, ...parts }) => {
 
     async saveAll(given) {
       const writes = withNewIds(given, newId);
-      const queueAll = async (tx) => {
-        const positions = [];
-        for (const write of writes) positions.push(await enqueue(tx, write));
-        return positions;
+      const enqueueEach = async (tx) => {
+        const tickets = [];
+        for (const write of writes) tickets.push(...(await enqueue(tx, { ...write, isTyped: true })));
+        return tickets;
       };
-      const queued = await submit(queueAll, { partsInForm: writes.flatMap(partsOf).length });
+      const queued = await submit(enqueueEach, { canGoBack: true });
       return writes.map(({ input }) => ({ id: input.id, queued }));
     },
 
     async send(config) {
       await tryToPush();
       try {
-        return await sendNow({ ...config, headers: { 'Sanara-Epoch': device.copy.epoch, ...config.headers } });
+        const headers = { 'Sanara-Epoch': device.copy.epoch, ...config.headers };
+        return await sendOnce(attempt, device.request, { ...config, headers });
       } finally {
         // Screens that read from the server need telling even when the copy does not change.
-        device.touch(device.copy.isComplete ? [SERVER_ROWS] : Object.keys(COPIED_TABLES));
+        device.touch(device.copy.isComplete ? [SERVER_ROWS] : Object.keys(RECORDS));
         const isBehind = await (isCurrent() ? pull() : device.report().then(() => true)).catch(() => true);
         if (isBehind) requestSync();
       }
     },
 
-    retry: (ids) => submit((tx) => retryHeld(tx, ids)),
-    replace: (ids, change) => submit((tx) => replaceHeld(tx, ids, change)),
-    async discard(ids) {
-      await device.transact((tx) => deleteWrites(tx, { id: ids, state: 'held' }));
-      await device.report();
-    },
+    decide: (decision) => submit((tx) => decide(tx, decision), { canGoBack: false }),
 
     loadDraft: (name) => loadDraft(device, name),
     keepDraft: (name, value) => keepDraft(device, name, value),

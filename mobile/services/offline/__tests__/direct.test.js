@@ -19,7 +19,7 @@ test('with no local database, saving again after a lost reply registers one stud
   expect(await register.read('/students', { search: 'Coumba' })).toMatchObject({ items: [{ id }] });
 });
 
-test('with no local database, the rows of a sheet that are not at fault are saved', async () => {
+test('with no local database, the rows of a roll call that are not at fault are saved', async () => {
   const { awa, binta, course } = field;
   await field.make.session(course, day(), [awa], ['absent']);
   const records = [awa, binta].map(({ id }) => ({ studentId: id, status: 'present' }));

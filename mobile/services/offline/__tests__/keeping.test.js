@@ -25,7 +25,7 @@ test('signing out clears the register; the next user neither sees nor sends the 
   await expectSameAsServer(field, phone);
 });
 
-test('after an expired sign-in, another user does not see the unsent work laid over the copy', async () => {
+test('after an expired sign-in, another user does not see the unsent work applied to the copy', async () => {
   const phone = await field.phone('down');
   await editStudent(phone, field.awa, { fullName: 'Awa Sow' });
   await phone.start(await field.signIn('admin'));
@@ -65,7 +65,7 @@ test.each(['at the next pull', 'after signing in again'])(
     await phone.sync();
 
     expect(storedText(phone)).not.toMatch(new RegExp(`Awa|22334455|${awa.id}`));
-    expect(phone.rows('queue')[0].input).toContain(binta.id);
+    expect(phone.rows('queue')[0].write).toContain(binta.id);
     expect(await phone.loadDraft(`sheet:${course.id}`)).toEqual({ [day()]: { edits: { [binta.id]: 'absent' } } });
   },
 );
@@ -81,17 +81,20 @@ test('the draft of a new student outlives a kill, unless they had already been s
   expect(await phone.loadDraft('student:new')).toBeUndefined();
 });
 
-test('sent writes are kept for 30 days', async () => {
+test('sent writes are kept for 30 days of syncing, even if the server’s clock jumps a year ahead and back', async () => {
   const phone = await field.phone();
-  for (const [student, age] of [
-    [field.awa, 31],
-    [field.binta, 29],
-  ]) {
-    await editStudent(phone, student, { phone: '22334455' });
-    phone.database.prepare('update queue set sentAt = ? where instr(input, ?)').run(day(-age), student.id);
-  }
-  await phone.clear();
-  await phone.start();
-  await phone.sync();
-  expect(phone.rows('queue').map(({ input }) => JSON.parse(input).id)).toEqual([field.binta.id]);
+  const syncOn = (days) => {
+    phone.link.now = () => `${day(days)}T12:00:00.000Z`;
+    return phone.sync();
+  };
+  const keptIds = () => phone.rows('queue').map(({ write }) => JSON.parse(write).input.id);
+  await editStudent(phone, field.awa, { phone: '22334455' });
+  await syncOn(1);
+  await editStudent(phone, field.binta, { phone: '22334455' });
+  await syncOn(365);
+  for (let days = 2; days < 30; days++) await syncOn(days);
+  expect(keptIds()).toEqual([field.awa.id, field.binta.id]);
+
+  await syncOn(30);
+  expect(keptIds()).toEqual([field.binta.id]);
 });

@@ -42,8 +42,8 @@ test('during the first download reads come from the server, and a save made with
 
 test('during the first download, a second edit neither hides nor conflicts with the first', async () => {
   const phone = await halfDownloaded();
-  await phone.save('updateStudent', { ...field.awa, fullName: 'Awa Sow' });
-  await phone.save('updateStudent', { ...field.awa, fullName: 'Awa Sow Ba' });
+  await phone.save('updateStudent', { ...field.awa, seen: field.awa, fullName: 'Awa Sow' });
+  await phone.save('updateStudent', { ...field.awa, seen: field.awa, fullName: 'Awa Sow Ba' });
   phone.network = 'up';
   await phone.start();
 
@@ -83,7 +83,7 @@ test('a pull never hides a pending write, and the counters hold both', async () 
   });
 });
 
-test('a sent write stays laid over the copy until a pull reaches it', async () => {
+test('a sent write stays applied to the copy until a pull reaches it', async () => {
   const phone = await field.phone();
   await editStudent(phone, field.awa, { fullName: 'Awa Sow' });
   await phone.start();

@@ -5,8 +5,10 @@ import {
   bodyOf,
   day,
   editStudent,
+  evaluate,
   expectSameAsServer,
   fieldPerTest,
+  openStudent,
   takeAttendance,
 } from './support/field.js';
 
@@ -138,14 +140,12 @@ describe('a second edit never conflicts with the first from the same device', ()
   test('when both are made offline', async () => {
     const phone = await field.phone('down');
     const student = await register(phone, 'Coumba Dia');
-    const evaluation = { courseId: field.course.id, teacherId: field.teacher.id };
     for (const [score, status] of [
       [3, 'present'],
       [4, 'absent'],
       [5, 'excused'],
     ]) {
-      const { items } = await phone.read('/courses/:id/evaluations', field.course);
-      await phone.save('saveEvaluation', { ...evaluation, score, updatedAt: items[0]?.updatedAt });
+      await evaluate(phone, field.course, { score });
       await editStudent(phone, student, { fullName: `Coumba ${status}` });
       await takeAttendance(phone, field.course, { [field.awa.id]: status });
     }
@@ -160,11 +160,11 @@ describe('a second edit never conflicts with the first from the same device', ()
   test('when its form was opened before the first was sent', async () => {
     const phone = await field.phone('down');
     await editStudent(phone, field.awa, { fullName: 'Awa Sow' });
-    const form = await phone.read('/students/:id', field.awa);
+    const saveForm = await openStudent(phone, field.awa);
     await phone.reconnect();
     await phone.start();
 
-    expect(await phone.save('updateStudent', { ...form, fullName: 'Awa Sow Ba' })).toMatchObject({ queued: false });
+    expect(await saveForm({ fullName: 'Awa Sow Ba' })).toMatchObject({ queued: false });
     expect(await field.names()).toContain('Awa Sow Ba');
   });
 

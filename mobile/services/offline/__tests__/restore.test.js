@@ -1,4 +1,3 @@
-import { casesOf } from '../review/reviewCases.js';
 import { admitWalkIn, day, editStudent, expectSameAsServer, fieldPerTest, takeAttendance } from './support/field.js';
 
 const field = fieldPerTest();
@@ -23,12 +22,10 @@ test.each(['stayed signed in', 'had signed out'])(
     await phone.reconnect();
     const namesOnPhone = async () => (await phone.read('/students', {})).items.map((student) => student.fullName);
     expect(await namesOnPhone()).toEqual(['Awa Backed Up', 'Binta Unsent']);
-    expect(casesOf(phone.held)).toMatchObject([
-      { cause: { refusal: { code: 'not_in_backup' } }, writes: { length: 5 } },
-    ]);
+    expect(phone.cases()).toMatchObject([{ cause: { refusal: { code: 'not_in_backup' } }, writes: { length: 3 } }]);
     await expectSameAsServer(field, phone);
 
-    await phone.retry(phone.heldIds());
+    await phone.choose('sendAgain');
     await phone.sync();
     expect(phone.held).toEqual([]);
     expect(await phone.read('/students/:id', { id })).toMatchObject({ fullName: 'Coumba Dia', excusedCount: 1 });
@@ -45,9 +42,9 @@ test('an unsent mark waits with the registration that the backup lacks, and goes
   await restore();
   await phone.start(await field.signIn());
   await phone.reconnect();
-  expect(casesOf(phone.held)).toMatchObject([{ situation: 'not_in_backup', writes: { length: 4 } }]);
+  expect(phone.cases()).toMatchObject([{ situation: 'not_in_backup', writes: { length: 4 } }]);
 
-  await phone.retry(phone.heldIds());
+  await phone.choose('sendAgain');
   await phone.sync();
   expect(await phone.read('/students/:id', { id })).toMatchObject({ presentCount: 1, excusedCount: 1 });
   await expectSameAsServer(field, phone);

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { casesOf } from '../review/reviewCases.js';
 import { admitWalkIn, editStudent, expectSameAsServer, fieldPerTest, takeAttendance } from './support/field.js';
 
 const HOUR = 3_600_000;
@@ -31,9 +30,7 @@ describe('the server fails on one write and takes others', () => {
   test('it waits under review with what depends on it, and the rest is sent', async () => {
     expect(await field.names()).toEqual(['Awa Sy', 'Binta Sow']);
     expect(await field.marks()).toEqual({ [field.awa.id]: 'present' });
-    expect(casesOf(phone.held)).toMatchObject([
-      { cause: { kind: 'createStudent', refusal: { code: 'server_error' } } },
-    ]);
+    expect(phone.cases()).toMatchObject([{ cause: { kind: 'createStudent', refusal: { code: 'server_error' } } }]);
     await expectSameAsServer(field, phone);
   });
 
@@ -52,9 +49,9 @@ describe('the server fails on one write and takes others', () => {
   });
 
   test('its user can try it again, and hears at once if it still fails', async () => {
-    await expect(phone.retry(phone.heldIds())).rejects.toMatchObject({ code: 'server_error', held: true });
+    await expect(phone.choose('sendAgain')).rejects.toMatchObject({ code: 'server_error', held: true });
     await mendServer();
-    await phone.retry(phone.heldIds());
+    await phone.choose('sendAgain');
     expect(await field.names()).toEqual(['Awa Sy', 'Binta Sow', 'Coumba Dia']);
   });
 });

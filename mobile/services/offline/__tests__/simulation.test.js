@@ -1,43 +1,48 @@
+import Database from 'better-sqlite3';
 import fc from 'fast-check';
-import { sql } from 'kysely';
 import winston from 'winston';
 import { startBackend } from '../../../../backend/__tests__/support/backend.js';
+import { SHARED_READS } from '../../../../common/queries/index.js';
+import { RECORDS } from '../../../../common/records/index.js';
 import { MARKS } from '../../../../common/rules/attendance.js';
-import { SERVER_FAULT } from '../queue/serverFaults.js';
+import { requestFor } from '../../../../common/writes/index.js';
+import { applyQueue, revertQueue } from '../queue/overlay.js';
+import { loadQueue } from '../queue/queue.js';
+import { ownerOf } from '../engine.js';
+import { sendAgain } from '../review/decisions.js';
+import { LOST, SERVER_FAULT } from '../review/hold.js';
+import { prepareDatabase } from '../storage/database.js';
 import { expectSameAsServer } from './support/field.js';
-import { createWorld, play, stories } from './support/simulation.js';
+import { asExpoDatabase } from './support/nodeSqlite.js';
+import { createWorld, play, stories, unwatched } from './support/simulation.js';
 
 const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 6);
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const SILENT_LOG = winston.createLogger({ silent: true });
 
-// The name and value of a record, as the simulation's `promised` facts spell them.
-const FACTS = {
-  students: 'new.id, new.phone',
-  evaluations: 'new.courseId, new.comment',
-  enrollments: "concat(new.courseId, '/', new.studentId), 'enrolled'",
-  attendance:
-    "concat(new.courseId, '/', new.studentId, '/', new.sessionDate), case when new.marked then new.status end",
-};
+const factsOf = ({ input: { id, courseId, studentIds, sessionDate, records, ...values } }) =>
+  records
+    ?.filter((row) => row.marked)
+    .map((row) => ({ record: `${courseId}/${row.studentId}/${sessionDate} status`, value: row.status })) ??
+  studentIds?.map((studentId) => ({ record: `${courseId}/${studentId} enrolled`, value: 'yes' })) ??
+  Object.entries(values).map(([field, value]) => ({ record: `${id ?? courseId} ${field}`, value }));
 
-/** The database itself logs each value that is applied, whatever the code under test believes. */
-const logAppliedValues = async (db) => {
-  const run = (text) => sql.raw(text).execute(db);
-  await run('create table applied (record text, value text)');
-  for (const [table, fact] of Object.entries(FACTS)) {
-    const log = (event, condition) =>
-      run(`create trigger ${table}_${event} after ${event} on ${table} for each row
-        begin insert into applied select ${fact} from serverState where ${condition}; end`);
-    await log('insert', 'true');
-    if (table !== 'enrollments') await log('update', 'new.updatedAt <> old.updatedAt');
-  }
-};
+/** A pull reverts only some writes. The copy must still be what applying them all afresh would make it. */
+const expectQueueShown = async (phone) => {
+  if (!phone.copy.isComplete) return;
+  const database = new Database(phone.database.serialize());
+  const tx = { db: await prepareDatabase(asExpoDatabase(database)), owner: ownerOf(phone.session), touch: () => {} };
+  Object.assign(tx, { queue: await loadQueue(tx), userId: phone.session.user.id, newId: () => 'new' });
+  await revertQueue(tx).then(() => applyQueue(tx));
 
-const factsOf = ({ input: { id, phone, courseId, comment, studentIds, sessionDate, records } }) =>
-  records?.map((row) => `${courseId}/${row.studentId}/${sessionDate} ${row.status}`) ??
-  studentIds?.map((studentId) => `${courseId}/${studentId} enrolled`) ?? [
-    id ? `${id} ${phone}` : `${courseId} ${comment}`,
-  ];
+  const contents = (source, table) =>
+    source
+      .prepare(`select * from ${table} order by ${RECORDS[table].key}`)
+      .all()
+      .map(({ id, stamp, updatedAt, ...row }) => row);
+  for (const table in RECORDS) expect(contents(phone.database, table)).toEqual(contents(database, table));
+  database.close();
+};
 
 const settle = async ({ phones, site }) => {
   const readStamp = async () => (await site.db.selectFrom('serverState').select('stamp').executeTakeFirst()).stamp;
@@ -45,39 +50,69 @@ const settle = async ({ phones, site }) => {
     const before = await readStamp();
     for (const phone of phones) {
       await phone.reconnect();
-      const setAside = phone.held.filter(({ refusal }) => refusal.code === SERVER_FAULT);
-      await phone.retry(setAside.map(({ id }) => id)).catch((refusal) => expect(refusal.held).toBe(true));
+      for (const reviewCase of phone.cases().filter(({ situation }) => [LOST, SERVER_FAULT].includes(situation)))
+        await phone.decide(sendAgain(reviewCase)).catch((refusal) => expect(refusal.held).toBe(true));
     }
     if (before === (await readStamp())) return;
   }
   throw new Error('The phones never stop sending.');
 };
 
-const expectPromisesKept = async ({ site, promised, erased }) => {
-  const applied = (await site.db.selectFrom('applied').selectAll().execute()).map(
-    (row) => `${row.record} ${row.value}`,
-  );
-  for (const [index, { phone, record, value }] of promised.entries()) {
-    const fact = `${record} ${value}`;
-    const places = [...applied, ...phone.held.flatMap(factsOf)].filter((other) => other === fact).length;
-    // A later edit on the same phone takes the place of one under review.
-    const isOvertaken =
-      promised.slice(index + 1).some((later) => later.phone === phone && later.record === record) ||
-      erased.some((id) => record.includes(id));
-    if (places === 0 && !isOvertaken && value) throw new Error(`Lost: ${fact}`);
-    if (places > 1 && /^\d+$/.test(value)) throw new Error(`Counted twice: ${fact}`);
+/** The world's facts, in which two records that turned out to be one person have one id. */
+const factsIn = ({ promised, applied, erased, givenUp, phones, samePeople }) => {
+  const swaps = [];
+  const unite = (text) => swaps.reduce((united, [from, to]) => united.replace(from, to), text);
+  for (const pair of samePeople) swaps.push(pair.map(unite));
+  const united = (facts) => facts.map((fact) => ({ ...fact, record: unite(fact.record) }));
+  const isExcused = ({ record, wasKilled }) =>
+    wasKilled || givenUp.includes(record) || erased.some((id) => unite(record).includes(unite(id)));
+  return {
+    promised: united(promised.map((fact) => ({ ...fact, isExcused: isExcused(fact) }))),
+    applied: united(applied),
+    held: united(phones.flatMap((phone) => phone.held.flatMap(factsOf))),
+  };
+};
+
+const countOf = ({ record, value }, facts) =>
+  facts.filter((fact) => fact.record === record && fact.value === value).length;
+
+const expectPromisesKept = ({ promised, applied, held }) => {
+  for (const [index, fact] of promised.entries()) {
+    const { phone, record, value, isExcused } = fact;
+    const places = countOf(fact, [...applied, ...held]);
+    const isSuperseded = promised.slice(index + 1).some((later) => later.phone === phone && later.record === record);
+    if (places === 0 && !isSuperseded && !isExcused) throw new Error(`Lost: ${record} ${value}`);
+    if (places > 1 && /^\d+$/.test(value)) throw new Error(`Counted twice: ${record} ${value}`);
   }
 };
 
+/** A field never takes a value more often than users typed it there. "Enroll again" types no enrollment. */
+const expectNothingUntyped = ({ promised, applied }) => {
+  for (const fact of applied.filter(({ value }) => value !== 'yes'))
+    if (countOf(fact, applied) > countOf(fact, promised)) throw new Error(`Nobody typed: ${fact.record} ${fact.value}`);
+};
+
 /** A mark under review is the last that its phone made for that student and day, unless a kill cut that save short. */
-const expectNoStaleMarks = ({ phones, promised }) => {
+const expectNoStaleMarks = ({ phones, promised, samePeople }) => {
+  const isPlainMark = ({ record }) => record.endsWith('status') && !samePeople.flat().some((id) => record.includes(id));
   for (const phone of phones) {
-    for (const { courseId, sessionDate, records = [] } of phone.held.map(({ input }) => input)) {
-      for (const { studentId, status } of records.filter((row) => row.marked)) {
-        const record = `${courseId}/${studentId}/${sessionDate}`;
-        const { value } = promised.findLast((fact) => fact.phone === phone && fact.record === record);
-        if (value && value !== status) throw new Error(`Stale under review: ${record} ${status}`);
-      }
+    for (const { record, value } of phone.held.flatMap(factsOf).filter(isPlainMark)) {
+      const last = promised.findLast((fact) => fact.phone === phone && fact.record === record);
+      if (!last.wasKilled && last.value !== value) throw new Error(`Stale under review: ${record} ${value}`);
+    }
+  }
+};
+
+/** A device has no ids for enrollments and marks. */
+const expectSameAnswers = async ({ admin, courses }, phone) => {
+  const comparable = (answer) => JSON.stringify(answer, (key, value) => (/^(id|enrollmentId)$/.test(key) ? 0 : value));
+  for (const path in SHARED_READS) {
+    const table = path.match(/^\/(\w+)\/:id/)?.[1];
+    for (const { id } of table ? phone.rows(table).slice(-3) : [{}]) {
+      const params = { id, ...(path.includes(':teacherId') && { teacherId: courses[0].leadTeacherId }) };
+      const { ok, body } = await admin.get(requestFor({ method: 'get', path }, params).url);
+      const answer = await phone.read(path, params).catch((refusal) => refusal.code);
+      expect([path, JSON.parse(comparable(answer))]).toEqual([path, JSON.parse(comparable(ok ? body : body.code))]);
     }
   }
 };
@@ -101,15 +136,18 @@ const simulate = (sabotage) =>
   fc.asyncProperty(stories, async (story) => {
     const backend = await startBackend({ log: SILENT_LOG });
     try {
-      await logAppliedValues(backend.site.db);
-      sabotage?.(backend.site);
       const world = await createWorld(backend);
-      await play(world, story);
+      await play(world, story, sabotage);
+      for (const phone of world.phones) await expectQueueShown(phone);
       await settle(world);
+      await unwatched(world);
 
-      await expectPromisesKept(world);
+      expectPromisesKept(factsIn(world));
+      if (sabotage) return;
+      expectNothingUntyped(factsIn(world));
       expectNoStaleMarks(world);
       await expectCountersTrue(world);
+      await expectSameAnswers(world, world.phones[0]);
       for (const phone of world.phones) {
         await expectSameAsServer(world, phone);
         expect(phone.held.filter(({ input }) => input.id === phone.ownStudent.id)).toEqual([]);
@@ -121,18 +159,12 @@ const simulate = (sabotage) =>
   });
 
 test.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(
-  'seed %i: through faults and kills, five phones end equal to the server with nothing lost or counted twice',
+  'seed %i: through faults, kills, merges and restores, the phones end equal to the server with nothing lost or counted twice',
   (seed) => fc.assert(simulate(), { seed, numRuns: 1, unbiased: true, endOnFailure: true }),
 );
 
 test('the simulation fails when the server forgets its idempotency keys', async () => {
-  const forgetKeys = (site) => {
-    const blind = {
-      transformQuery: ({ node }) => node,
-      transformResult: async ({ result }) => ({ ...result, rows: result.rows.filter((row) => !('body' in row)) }),
-    };
-    Object.assign(site, { db: site.db.withPlugin(blind), reader: site.reader.withPlugin(blind) });
-  };
+  const forgetKeys = ({ site }) => site.db.deleteFrom('storedAnswers').execute();
   const { errorInstance } = await fc.check(simulate(forgetKeys), {
     seed: 1,
     numRuns: 50,

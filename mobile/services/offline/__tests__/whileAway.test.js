@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { asNewStudent, onDate, withFields } from '../review/reviewChanges.js';
-import { casesOf } from '../review/reviewCases.js';
 import {
   admitWalkIn,
   amend,
   bodyOf,
   day,
+  deleteStudent,
   editStudent,
   expectSameAsServer,
   fieldPerTest,
+  mergeInto,
   takeAttendance,
 } from './support/field.js';
 
@@ -18,14 +18,7 @@ const field = fieldPerTest();
 const changeClerk = (change) =>
   field.site.db.updateTable('users').set(change).where('id', '=', field.sessions.clerk.user.id).execute();
 
-const mergeInto = async (kept, other) => {
-  const url = `/duplicates/${kept.id}/${other.id}`;
-  const { version, clashes } = await bodyOf(field.admin.get(url));
-  const choices = Object.fromEntries(clashes.map(({ key }) => [key, 'kept']));
-  await bodyOf(field.admin.post(`${url}/merge`, { version, choices }));
-};
-
-test('its course is archived: only that sheet waits, and it goes when the course is unarchived', async () => {
+test('its course is archived: only that roll call waits, and it goes when the course is unarchived', async () => {
   const { awa, admin } = field;
   const finished = await field.make.course({ students: [awa], endDate: day(-1) });
   const phone = await field.phone('down');
@@ -42,16 +35,17 @@ test('its course is archived: only that sheet waits, and it goes when the course
   expect(await field.marks(day(-1), finished)).toEqual({ [awa.id]: 'present' });
 });
 
-test('its course is archived: a refused sheet that corrects a waiting one stays under review with it', async () => {
+test('its course is archived: a refused roll call that corrects a waiting one stays under review with it', async () => {
   const { awa, binta } = field;
   const finished = await field.make.course({ students: [awa, binta], endDate: day(-1) });
   const phone = await field.phone('serverError');
   const mark = (statuses) => takeAttendance(phone, finished, statuses, { sessionDate: day(-1) });
   await mark({ [awa.id]: 'present' });
   await bodyOf(field.admin.post(`/courses/${finished.id}/archive`));
-  phone.network = 'up';
+  await mark({ [awa.id]: 'excused', [binta.id]: 'absent' });
+  await phone.reconnect();
 
-  await expect(mark({ [awa.id]: 'excused', [binta.id]: 'absent' })).rejects.toMatchObject({ held: true });
+  expect(phone.cases()).toHaveLength(1);
   expect(phone.held.flatMap(({ input }) => input.records)).toMatchObject([{ status: 'excused' }, { status: 'absent' }]);
 });
 
@@ -63,10 +57,10 @@ test('a village is deleted: its walk-in waits as one case, and choosing another 
   await bodyOf(field.admin.delete(`/regions/${village.id}`));
   await phone.reconnect();
 
-  const cases = casesOf(phone.held);
+  const cases = phone.cases();
   expect(cases).toMatchObject([{ cause: { refusal: { code: 'missing_regions' } }, writes: [{}, {}, {}] }]);
 
-  await phone.replace([cases[0].id], withFields({ villageId: field.awa.villageId }));
+  await phone.choose('edit', { villageId: field.awa.villageId });
   expect(await field.names()).toContain('Coumba Dia');
   expect(await field.marks()).toEqual({ [id]: 'present' });
   expect(phone.held).toEqual([]);
@@ -83,8 +77,8 @@ test('a student is deleted: only their writes wait, and registering them again s
   expect(phone.reasons()).toEqual(['saveAttendance: not_enrolled', 'updateStudent: not_found']);
   expect(await field.marks()).toEqual({ [binta.id]: 'absent' });
 
-  const [[{ cause, writes }], id] = [casesOf(phone.held), randomUUID()];
-  await phone.replace(phone.heldIds(), asNewStudent(id, cause.input, writes));
+  const id = randomUUID();
+  await phone.choose('createAgain', {}, id);
   expect(await field.names()).toEqual(['Awa Sow', 'Binta Ba']);
   expect(await field.marks()).toEqual({ [id]: 'present', [binta.id]: 'absent' });
 });
@@ -97,12 +91,12 @@ test('a student is deleted: their marks in every course wait as one case that sa
   await bodyOf(field.admin.delete(`/students/${awa.id}`));
   await phone.reconnect();
 
-  expect(casesOf(phone.held)).toMatchObject([{ situation: 'student_deleted', writes: [{}, {}] }]);
+  expect(phone.cases()).toMatchObject([{ situation: 'students_deleted', writes: [{}, {}] }]);
 });
 
 test('a student is edited, then deleted: the deletion that was held for that edit is done', async () => {
   const phone = await field.phone('down');
-  await phone.save('deleteStudent', field.awa);
+  await deleteStudent(phone, field.awa);
   await amend(field, `/students/${field.awa.id}`, { fullName: 'Awa Sow' });
   await phone.reconnect();
   expect(phone.reasons()).toEqual(['deleteStudent: updated_elsewhere']);
@@ -130,7 +124,7 @@ test('a national ID is taken: that student waits, and goes when the ID is freed'
 test('a refused registration that its clerk had since deleted does not come back', async () => {
   const phone = await field.phone('down');
   const { id } = await phone.save('createStudent', await field.make.studentFields({ nationalId: '77' }));
-  await phone.save('deleteStudent', await phone.read('/students/:id', { id }));
+  await deleteStudent(phone, { id });
   await amend(field, `/students/${field.awa.id}`, { nationalId: '77' });
   await phone.reconnect();
 
@@ -142,7 +136,7 @@ test('a student is merged into another: their marks go to the record that was ke
   const { awa, binta } = field;
   const phone = await field.phone('down');
   await takeAttendance(phone, field.course, { [awa.id]: 'absent' });
-  await mergeInto(binta, awa);
+  await mergeInto(field, binta, awa);
   phone.network = ({ method }) => (method === 'get' ? 'up' : 'serverError');
   await expect(phone.sync()).rejects.toMatchObject({ code: 'server_error' });
   expect(await phone.read('/students/:id', binta)).toMatchObject({ absentCount: 1 });
@@ -157,13 +151,12 @@ test('a student is merged, then unenrolled: their mark waits for an enrollment, 
   const { awa, binta, course } = field;
   const phone = await field.phone('down');
   await takeAttendance(phone, course, { [awa.id]: 'present' });
-  await mergeInto(binta, awa);
+  await mergeInto(field, binta, awa);
   await bodyOf(field.admin.delete(`/courses/${course.id}/enrollments/${binta.id}`));
   await phone.reconnect();
-  expect(casesOf(phone.held)).toMatchObject([{ situation: 'not_enrolled' }]);
+  expect(phone.cases()).toMatchObject([{ situation: 'not_enrolled' }]);
 
-  await phone.save('enrollStudents', { courseId: course.id, studentIds: [awa.id] });
-  await phone.retry(phone.heldIds());
+  expect(await phone.choose('remedy')).toBe(false);
   expect(await field.marks()).toEqual({ [binta.id]: 'present' });
 });
 
@@ -213,7 +206,7 @@ describe('the clock turns out to be wrong', () => {
     takeAttendance(phone, field.course, { [field.awa.id]: 'present' }, { sessionDate: day(days), dateFromClock: true });
 
   test.each([-2, 2])(
-    'by %i days: a sheet that took its date from it waits for the date to be confirmed',
+    'by %i days: a roll call that took its date from it waits for the date to be confirmed',
     async (days) => {
       const phone = await field.phone('down');
       phone.clockError = days * DAY;
@@ -225,12 +218,12 @@ describe('the clock turns out to be wrong', () => {
       expect(await field.marks(day(days))).toEqual({});
       expect(await field.marks(day(-4))).toEqual({ [field.binta.id]: 'present' });
 
-      await phone.replace(phone.heldIds(), onDate(day()));
+      await phone.choose('changeDate', day());
       expect(await field.marks()).toEqual({ [field.awa.id]: 'present' });
     },
   );
 
-  test('and was put right before the server saw it: the sheet still waits, and can keep its date', async () => {
+  test('and was put right before the server saw it: the roll call still waits, and can keep its date', async () => {
     const phone = await field.phone('down');
     phone.clockError = -2 * DAY;
     await markByClock(phone, -2);
@@ -238,7 +231,7 @@ describe('the clock turns out to be wrong', () => {
     await phone.reconnect();
     expect(phone.reasons()).toEqual(['saveAttendance: date_unconfirmed']);
 
-    await phone.retry(phone.heldIds());
+    await phone.choose('changeDate', day(-2));
     expect(await field.marks(day(-2))).toEqual({ [field.awa.id]: 'present' });
   });
 

@@ -72,13 +72,6 @@ export const applyBatches = async (db, batches) => {
   return tables;
 };
 
-/** Those of `ids` that name neither a student nor one who was merged into another. */
-export const missingStudents = async (db, ids) => {
-  const { rows } = await sql`select value from json_each(${JSON.stringify([...new Set(ids)])})
-    where value not in (select id from students) and value not in (select id from merges)`.execute(db);
-  return new Set(rows.map((row) => row.value));
-};
-
 /** Empties the register, whoever downloaded it. Queues and drafts stay. */
 export const clearCopy = async (db) => {
   for (const table of [...Object.keys(COPIED_TABLES), 'coveredRows', 'waitingPages'])

@@ -1,34 +1,60 @@
+import { RECORDS } from '../../../../common/records/index.js';
 import { can } from '../../../../common/rules/permissions.js';
 import { applyBatches, refreshStatistics } from '../copy/copy.js';
-import { changeCopyState } from '../copy/copyState.js';
-import { eraseDeletedStudents, forgetOldWrites } from './erasure.js';
-import { liftOverlay } from './overlay.js';
-import { ACCEPTED, changeWrites, listWrites } from './queue.js';
-import { replayQueue } from './replay.js';
+import { reconsiderHeld } from '../review/release.js';
+import { eraseDeleted, forgetOldWrites } from './erasure.js';
+import { applyQueue, revertOutdated, revertQueue, revertUnder } from './overlay.js';
+import { ACCEPTED, SHOWN } from './queue.js';
 
-export const afterCopyCleared = (tx) => changeWrites(tx, { state: ACCEPTED }, { doubted: 1 });
+/** The emptied copy shows no write any more. */
+export const forgetApplied = ({ queue }) => {
+  for (const write of queue.list(...SHOWN)) if (write.covers) queue.change(write, { covers: null });
+};
 
-export const beforeDownloadPage = async (tx) => {
-  await liftOverlay(tx);
-  await changeCopyState(tx, { isLaid: false });
+/** The server may have been restored: it may lack what it accepted, and its stamps may have gone back. */
+export const afterCopyCleared = ({ queue }) => {
+  forgetApplied({ queue });
+  for (const write of queue.list(...ACCEPTED)) queue.change(write, { isDoubted: true });
+  for (const write of queue.list('held')) queue.change(write, { refusal: { ...write.refusal, stamp: undefined } });
+};
+
+export const beforeDownloadPage = revertQueue;
+
+/** The rows that batches of the feed change and delete, each as `{ entity, rowKey }`. */
+const rowsIn = (batches) => {
+  const keysIn = ({ columns, rows }, key) => rows.map((row) => key.map((column) => row[columns.indexOf(column)]));
+  return {
+    changed: batches
+      .filter(({ table }) => RECORDS[table])
+      .flatMap((batch) =>
+        keysIn(batch, RECORDS[batch.table].key).map((key) => ({ entity: batch.table, rowKey: key.join('/') })),
+      ),
+    deleted: batches
+      .filter(({ table }) => table === 'tombstones')
+      .flatMap((batch) => keysIn(batch, ['entity', 'rowKey']).map(([entity, rowKey]) => ({ entity, rowKey }))),
+  };
 };
 
 /**
- * Ends a pull: the server's rows go back, its changes go in, and the queue goes on top.
+ * Ends a pull: the writes that it bears on are reverted, its rows go in, and those writes are applied again.
  * `before` is the copy's state as the last pull left it. Gives how many held writes were released.
  */
 export const landChanges = async (tx, batches, { stamp, user, before }) => {
-  const reached = (await listWrites(tx, { state: 'sent' })).filter((write) => write.stamp <= stamp);
+  const { queue } = tx;
   const isNewDay = before.syncedAt?.slice(0, 10) !== tx.now.slice(0, 10);
-  const isDue = isNewDay || !before.isReviewed || before.role !== user.role;
-  if (batches.length === 0 && reached.length === 0 && !isDue) return 0;
+  for (const write of queue.list('sent')) if (write.stamp <= stamp) queue.change(write, { state: 'landed' });
 
-  await changeCopyState(tx, { isReviewed: true });
-  await liftOverlay(tx);
+  const pulled = rowsIn(queue.list(...SHOWN, 'held').length > 0 ? batches : []);
+  if (!before.isComplete) await revertQueue(tx);
+  else if (batches.length > 0) await revertUnder(tx, pulled);
+  else await revertOutdated(tx);
   tx.touch(await applyBatches(tx.db, batches));
-  await changeWrites(tx, { id: reached.map((write) => write.id) }, { state: 'landed' });
-  if (isDue || batches.some((batch) => batch.table === 'tombstones')) await eraseDeletedStudents(tx);
-  if (isNewDay) await forgetOldWrites(tx);
-  await refreshStatistics(tx.db);
-  return replayQueue(tx, { reconsider: can(user.role, 'edit') });
+
+  if (isNewDay || batches.some(({ table }) => table === 'tombstones')) await eraseDeleted(tx);
+  if (isNewDay) await forgetOldWrites(tx, before);
+  if (isNewDay || batches.length > 0) await refreshStatistics(tx.db);
+  await applyQueue(tx);
+  if (!can(user.role, 'edit')) return 0;
+  const records = [...pulled.changed, ...pulled.deleted].map(({ entity, rowKey }) => `${entity}/${rowKey}`);
+  return reconsiderHeld(tx, { stamp, pulled: isNewDay || before.role !== user.role ? null : new Set(records) });
 };

@@ -1,80 +1,111 @@
-import { matching } from '../../../../common/queries/conditions.js';
-import { findRow } from '../../../../common/queries/rows.js';
+import { namesOf } from '../../../../common/queries/lookups.js';
 import { todayOf } from '../../../../common/queries/settings.js';
+import { Refusal } from '../../../../common/rules/refusal.js';
+import { isSame } from '../../../../common/writes/edits.js';
 import { QUEUED_WRITES } from '../../../../common/writes/index.js';
-import { changeCopyState, readCopyState } from '../copy/copyState.js';
-import { CONFLICT, holdWrite } from '../review/holding.js';
-import { layWrite } from './overlay.js';
-import { insertWrite } from './queue.js';
-import { ensureLaid } from './replay.js';
-import { localVersion, noteEdits, withCopyVersions, withLocalVersions } from './versions.js';
-import { studentsOf, WRITE_KINDS } from './writeKinds.js';
+import { readCopyState } from '../copy/copyState.js';
+import { CONFLICT, gatherHeld, hold, UNDATED } from '../review/hold.js';
+import { dropSuperseded } from '../review/superseded.js';
+import { missingIds } from './erasure.js';
+import { applyQueue } from './overlay.js';
+import { cleanWrite, factsOf, faultOf, mapParts, partsOf } from './parts.js';
+import { ACCEPTED, asTyped } from './queue.js';
 
-const BIRTH = ['birthDate', 'birthYearOnly'];
+const ownersOf = (write) => [...new Set(partsOf(write).flatMap(({ owners }) => owners))].map((key) => key.split('/'));
 
 /** Kept with the write, so that it can still be explained once its records are gone. */
 const namesIn = async (db, write) => {
-  const { courseId, teacherId } = write.input;
-  const names = {};
-  for (const [table, columns, id] of [
-    ['students', ['fullName as name', 'gender'], studentsOf(write)],
-    ['courses', ['title as name'], courseId],
-    ['teachers', ['name'], teacherId],
-  ]) {
-    const rows = id ? await db.selectFrom(table).select('id').select(columns).where(matching({ id })).execute() : [];
-    for (const { id: key, ...named } of rows) names[key] = named;
+  const [owners, names] = [ownersOf(write), { ...write.names }];
+  for (const table of new Set(owners.map(([name]) => name))) {
+    const ids = owners.filter(([name, id]) => name === table && !names[id]).map(([, id]) => id);
+    if (ids.length > 0) Object.assign(names, await namesOf(db, table, ids));
   }
   return names;
 };
 
-/** The fields that an edit leaves as it found them, if the copy still shows what it was made on. */
-const untouchedBy = async (db, { fullName, id, updatedAt, ...fields }) => {
-  const stored = fullName && updatedAt && (await findRow(db, 'students', { id, updatedAt }));
-  if (!stored) return null;
-  const edited = { fullName, ...fields, birthYearOnly: Number(fields.birthYearOnly) };
-  const isKept = (field) => edited[field] === stored[field];
-  return Object.keys(edited).filter((field) => (BIRTH.includes(field) ? BIRTH : [field]).every(isKept));
-};
-
-/** Gives the cleaned `values`, with the `refusal` if it is one that belongs under review. Any other is thrown. */
-const checkOnCopy = async (tx, { kind, input }, canVouch) => {
-  const clean = async (fields) => WRITE_KINDS[kind].clean(fields, await todayOf(tx.db, tx.now));
-  const current = await withCopyVersions(tx, { kind, input }, canVouch);
-  if (!canVouch) return { values: await clean(current) };
+/** What the server would say if it were as the copy is, with the ids of the write's records that are `missing`. */
+export const refusalByCopy = async (tx, write) => {
+  await applyQueue(tx);
   try {
-    return { values: await QUEUED_WRITES[kind].check(tx, current) };
+    await QUEUED_WRITES[write.kind].check(tx, write.input, {});
+    return null;
   } catch (refusal) {
-    if (refusal.code !== CONFLICT && !refusal.rows) throw refusal;
-    return { values: await clean({ ...refusal.current, ...current }), refusal };
+    if (!(refusal.status < 500)) throw refusal;
+    const ids = ownersOf(write).map(([, id]) => id);
+    return Object.assign(refusal, { isByCopy: true, missing: [...(await missingIds(tx.db, ids))] });
   }
 };
 
-// A full course then holds back one student, not all who were enrolled with them.
-const oneByOne = (values) => values.studentIds?.map((id) => ({ ...values, studentIds: [id] })) ?? [values];
+/** A form that stayed open while this device edited its record again has, in effect, seen that edit. */
+const afterOwnEdits = ({ queue }, write, refusal) => {
+  const records = new Set(partsOf(write).map(({ record }) => record));
+  const ownParts = asTyped(queue.list(...ACCEPTED, 'pending'))
+    .filter((other) => factsOf(other).table === factsOf(write).table && factsOf(other).does === 'edit')
+    .flatMap((other) => partsOf(other).filter(({ record }) => records.has(record)));
 
-/** Checks a write, queues it last or at its given `position`, and shows it in the copy. Gives that position. */
-export const enqueue = async (tx, { kind, input, position, isCopyBehind }) => {
-  const { isComplete, syncedAt, lastPosition } = await readCopyState(tx);
-  if (isComplete) await ensureLaid(tx);
-  const { values, refusal } = await checkOnCopy(tx, { kind, input }, isComplete && !isCopyBehind);
-  const next = lastPosition + 1;
-  await changeCopyState(tx, { lastPosition: next, isLaid: isComplete });
+  return mapParts(write, (part) => {
+    const { row } = part;
+    const isSince = (own) => own.record === part.record && (own.row.updatedAt ?? '') >= (row.updatedAt ?? '');
+    const seen = { ...row.seen };
+    for (const own of ownParts.filter(isSince))
+      for (const field in own.values) if (isSame(own.row.seen?.[field], seen[field])) seen[field] = own.values[field];
+    const isAtFault = !refusal || faultOf({ ...write, refusal }, part)?.code === CONFLICT;
+    return isAtFault && !isSame(seen, { ...row.seen }) ? { ...row, seen } : row;
+  });
+};
 
-  for (const single of oneByOne(values)) {
-    const write = await insertWrite(tx, {
-      kind,
-      state: 'pending',
-      position: position ?? next,
-      input: await withLocalVersions(tx, { kind, input: single }),
-      names: await namesIn(tx.db, { input: single }),
-      version: localVersion(tx.now, next),
-      savedAt: tx.now,
-      untouched: await untouchedBy(tx.db, single),
-      clock: input.dateFromClock ? { offset: tx.clockOffset, syncedAt } : null,
-    });
-    await noteEdits(tx, write);
-    if (refusal) await holdWrite(tx, write, refusal);
-    else if (isComplete) await layWrite(tx, write);
+/** Adds a write to the end of the queue under a new key, and holds what the copy's `refusal` is about. Gives its ticket. */
+export const append = (tx, { kind, input, names, savedAt, serial, clock, releasedFrom }, refusal) => {
+  const fields = { kind, input, names, savedAt, clock, releasedFrom, ...(serial && { serial }) };
+  const added = tx.queue.add({ ...fields, state: 'pending', key: tx.newKey() });
+  if (refusal && refusal.code !== factsOf(added).doneCode) hold(tx, added, refusal);
+  return added.ticket;
+};
+
+/**
+ * Checks a write against the copy and queues it. Gives the tickets of what it became.
+ * One that `isTyped` comes from a form: it is cleaned, and a refusal that the form can put right is thrown.
+ */
+export const enqueue = async (tx, { isTyped, ...given }) => {
+  const copy = await readCopyState(tx);
+  // Until a pull reaches the server's refusal, the copy cannot see its cause.
+  const canJudge = copy.isComplete && !(given.refusal?.stamp > copy.stamp);
+  const judge = (write) => (canJudge ? refusalByCopy(tx, write) : null);
+  const clock = given.input.dateFromClock && { offset: tx.clockOffset, syncedAt: copy.syncedAt };
+  const tickets = [];
+
+  for (const clean of isTyped ? await cleanWrite(given, { ...tx, today: await todayOf(tx.db, tx.now) }) : [given]) {
+    const isDisputed = (refusal) => refusal?.code === CONFLICT || refusal?.rows;
+    let refusal = await judge(clean);
+    const write = !canJudge || isDisputed(refusal) ? afterOwnEdits(tx, clean, refusal) : clean;
+    if (write !== clean) refusal = await judge(write);
+    if (refusal && isTyped && !isDisputed(refusal)) throw refusal;
+    tickets.push(append(tx, { savedAt: tx.now, ...write, clock, names: await namesIn(tx.db, write) }, refusal));
   }
-  return position ?? next;
+  return tickets;
+};
+
+/**
+ * What became of the writes just queued as `tickets`: whether any is still `queued`, and the `refusal` to show.
+ * When `canGoBack` and all were refused for something that their form can put right, they leave the queue.
+ */
+export const settle = async (tx, tickets, { canGoBack }) => {
+  const { queue } = tx;
+  const isOwn = (write) => tickets.has(write.ticket);
+  const [held, others] = [queue.list('held').filter(isOwn), queue.list(...ACCEPTED, 'pending').filter(isOwn)];
+  const [refused] = held.filter((write) => !write.refusal.rows || partsOf(write).some(({ isBlank }) => !isBlank));
+  const { status, code, ...details } = refused?.refusal ?? {};
+  const isWhole = held.length === tickets.size && others.length === 0 && !details.rows;
+  const goesBack = refused && canGoBack && isWhole && ![CONFLICT, UNDATED].includes(code);
+
+  if (goesBack) held.forEach(queue.remove);
+  else {
+    // A deletion takes earlier work with it only once the server has agreed.
+    const edits = others.filter((write) => factsOf(write).does !== 'delete');
+    await dropSuperseded(tx, queue.list('held'), edits);
+    await gatherHeld(tx, held);
+  }
+  if (!refused) return { queued: others.some(({ state }) => state === 'pending') };
+  const rows = details.rows && held.flatMap((write) => write.refusal.rows ?? []);
+  return { refusal: new Refusal(status, code, { ...details, rows, held: !goesBack }) };
 };

@@ -1,85 +1,72 @@
 import { sql } from 'kysely';
-import { UUID } from '../../../../common/rules/fields.js';
-import { clearCopy, missingStudents } from '../copy/copy.js';
+import { RECORDS } from '../../../../common/records/index.js';
+import { clearCopy } from '../copy/copy.js';
+import { changeCopyState } from '../copy/copyState.js';
 import { dropDraft, keepDraft, listDrafts } from '../storage/drafts.js';
-import { ACCEPTED, listWrites, narrowWrite, UNSENT } from './queue.js';
-import { partsOf, studentOf, studentsOf } from './writeKinds.js';
+import { factsOf, IDS, mapParts, partsOf } from './parts.js';
 
-const KEPT_FOR = 30 * 86_400_000;
+const KEPT_FOR_DAYS = 30;
 
-/** Takes these students out of each write, and deletes a write that was about nobody else. */
-export const eraseFromWrites = async (tx, writes, studentIds) => {
-  for (const write of writes) {
-    if (![...studentsOf(write), ...Object.keys(write.names)].some((id) => studentIds.has(id))) continue;
-    const others = partsOf(write).filter((part) => !studentIds.has(studentOf(part)));
-    await narrowWrite(tx, write, others, { names: without(write.names, studentIds) });
-  }
+const idsIn = (text) => text.match(IDS) ?? [];
+
+/** Those of `ids` that name no record, be it merged into another or hidden by a queued deletion. */
+export const missingIds = async (db, ids) => {
+  const tables = Object.keys(RECORDS).filter((table) => String(RECORDS[table].key) === 'id');
+  const absences = tables.map((table) => sql`value not in (select id from ${sql.table(table)})`);
+  const { rows } = await sql`select value from json_each(${JSON.stringify([...new Set(ids)])})
+    where ${sql.join(absences, sql` and `)} and not exists
+    (select 1 from coveredRows where entity in (${sql.join(tables.map(sql.lit))}) and rowKey = value)`.execute(db);
+  return new Set(rows.map((row) => row.value));
 };
 
 const isObject = (value) => typeof value === 'object' && value !== null;
 
-// A draft names a student as a key, or as the `studentId` of an item.
-const studentsIn = (value) =>
-  Object.entries(isObject(value) ? value : {}).flatMap(([key, inner]) => {
-    if (key === 'studentId') return inner;
-    return UUID.test(key) ? key : studentsIn(inner);
-  });
+const keysIn = (value) =>
+  Object.entries(isObject(value) ? value : {}).flatMap(([key, inner]) => [key, ...keysIn(inner)]);
 
-const without = (value, studentIds) => {
-  if (!isObject(value)) return value;
-  const kept = Object.entries(value)
-    .filter(([key, inner]) => !studentIds.has(key) && !studentIds.has(inner?.studentId))
-    .map(([key, inner]) => [key, without(inner, studentIds)]);
-  return Array.isArray(value) ? kept.map(([, inner]) => inner) : Object.fromEntries(kept);
-};
-
-const editedIn = ({ name }) => name.match(/^student:(.{36})$/)?.[1];
-
-const namedIn = ({ names, input }) =>
-  Object.keys(names).filter((id) => ![input.courseId, input.teacherId].includes(id));
-
-/** Erases from kept writes and drafts whoever the server no longer has. The copy must be whole, with no overlay. */
-export const eraseDeletedStudents = async (tx) => {
-  const writes = await listWrites(tx);
-  const isSettled = (write) => write.state === 'landed' && !write.doubted;
-  const [kept, drafts] = [writes.filter(isSettled), await listDrafts(tx)];
-  const deleted = await missingStudents(tx.db, [
-    ...kept.flatMap((write) => [...studentsOf(write), ...namedIn(write)]),
-    ...drafts.flatMap((draft) => editedIn(draft) ?? studentsIn(draft.value)),
-  ]);
-  for (const write of writes) if (write.kind === 'createStudent' && !isSettled(write)) deleted.delete(write.input.id);
+/** Erases from landed writes and from drafts the records that the server no longer has. The copy must be whole. */
+export const eraseDeleted = async (tx) => {
+  const isSettled = (write) => write.state === 'landed' && !write.isDoubted;
+  const writes = tx.queue.list('landed', 'held', 'sent', 'pending');
+  const idsOf = (write) => partsOf(write).flatMap(({ record }) => idsIn(record));
+  // A deletion holds only ids, and must be offered again if a restore brings its record back.
+  const kept = writes.filter((write) => isSettled(write) && factsOf(write).does !== 'delete');
+  const drafts = await listDrafts(tx);
+  const inDrafts = drafts.flatMap(({ name, value }) => [name, ...keysIn(value)].flatMap(idsIn));
+  const deleted = await missingIds(tx.db, [...kept.flatMap(idsOf), ...inDrafts]);
+  for (const write of writes) if (factsOf(write).does === 'create' && !isSettled(write)) deleted.delete(write.input.id);
   if (deleted.size === 0) return;
 
-  // A deletion holds only an id, and must be offered again if a restore brings the student back.
-  await eraseFromWrites(
-    tx,
-    kept.filter((write) => write.kind !== 'deleteStudent'),
-    deleted,
-  );
-  for (const draft of drafts) {
-    if (deleted.has(editedIn(draft))) await dropDraft(tx, draft.name);
-    else await keepDraft(tx, draft.name, without(draft.value, deleted));
+  const namesDeleted = (text) => idsIn(text).some((id) => deleted.has(id));
+  for (const write of kept) {
+    const left = mapParts(write, ({ record, row }) => (namesDeleted(record) ? null : row));
+    tx.queue.narrow(write, left);
+  }
+  for (const { name, value } of drafts) {
+    const left = JSON.stringify(value, (key, inner) => (deleted.has(key) ? undefined : inner));
+    if (namesDeleted(name)) await dropDraft(tx, name);
+    else if (left !== JSON.stringify(value)) await keepDraft(tx, name, JSON.parse(left));
   }
 };
 
-/** Forgets what any user of this device sent more than 30 days ago. */
-export const forgetOldWrites = async ({ db, now }) => {
-  const limit = new Date(Date.parse(now) - KEPT_FOR).toISOString();
-  const queue = db.selectFrom('queue');
-  await db.deleteFrom('queue').where('state', 'in', ACCEPTED).where('sentAt', '<', limit).execute();
-  await db
-    .deleteFrom('versions')
-    .where('local', '<', limit)
-    .where('local', 'not in', queue.select('version'))
-    .where('owner', 'not in', queue.select('owner').where('state', 'in', UNSENT))
-    .execute();
+/**
+ * Forgets what any user of this device sent before its last 30 days of syncing.
+ * Days are counted and not measured, so that a server whose clock jumps a year ahead costs one of them.
+ */
+export const forgetOldWrites = async (tx, { syncDays = [] }) => {
+  const today = tx.now.slice(0, 10);
+  const days = [...syncDays.filter((day) => day < today), today].slice(-KEPT_FOR_DAYS);
+  await changeCopyState(tx, { syncDays: days });
+  if (days.length < KEPT_FOR_DAYS) return;
+  for (const write of tx.queue.list('landed')) if (write.sentAt < days[0]) tx.queue.remove(write);
+  await tx.db.deleteFrom('queue').where('owner', '<>', tx.owner).where('sentAt', '<', days[0]).execute();
 };
 
 /** Removes the register from the device, and from a lost one the sent writes too. Unsent work and drafts stay. */
 export const clearDevice = async (db, { isLost }) => {
   await db.transaction().execute(async (trx) => {
     await clearCopy(trx);
-    if (isLost) await trx.deleteFrom('queue').where('state', 'in', ACCEPTED).execute();
+    if (isLost) await trx.deleteFrom('queue').where('sentAt', 'is not', null).execute();
   });
   // Deleted rows stay readable in the file's free pages until it is rewritten.
   await sql`vacuum`.execute(db);

@@ -1,61 +1,135 @@
+import { sql } from 'kysely';
 import { findRows } from '../../../../common/queries/rows.js';
+import { RECORDS } from '../../../../common/records/index.js';
 import { rowKeyOf } from '../../../../common/schema/tables.js';
+import { COUNTERS } from '../../../../common/writes/counters.js';
 import { QUEUED_WRITES } from '../../../../common/writes/index.js';
 import { createWriter } from '../../../../common/writes/writer.js';
-import { addNewRows, deleteRows, putRows } from '../copy/copy.js';
+import { deleteRows, putRows } from '../copy/copy.js';
+import { partsOf } from './parts.js';
+import { SHOWN } from './queue.js';
 
-// Queued writes are applied to the copy itself, so every query sees them. The server's rows wait in `coveredRows`.
+// Queued writes are applied to the copy itself, so that every query sees them. The server's rows wait in `coveredRows`,
+// and a write's `covers` lists, by their ids there, the rows that it `edited` and those whose counters it `counted`.
 
-/** Shows a queued write in the copy. The rows that it edits take its `version` as their `updatedAt`. */
-export const layWrite = async ({ db, userId, touch }, { kind, input, savedAt, version }) => {
-  const writer = createWriter(db, { stamp: 0, now: savedAt, userId, newId: () => version });
-  const versioned = (row) => row.updatedAt && { updatedAt: version };
-  const covered = [];
-  const cover = (entity, rows, existed = true) =>
-    rows.forEach((row) =>
-      covered.push({ entity, rowKey: rowKeyOf(entity, row), serverRow: existed ? JSON.stringify(row) : null }),
-    );
+const among = (values) => sql`(select value from json_each(${JSON.stringify([...values])}))`;
 
-  const coveringWriter = {
+const rowsUnder = ({ covers }) => [...covers.edited, ...covers.counted];
+
+const coversAny = ({ covers }, ids) =>
+  covers.edited.some((id) => ids.has(id)) || covers.counted.some((id) => ids.has(id));
+
+const appliedWrites = ({ queue }) => queue.list(...SHOWN).filter((write) => write.covers);
+
+/** Keeps the server's rows, unless an earlier write has. Gives the write's `covers`. */
+const keepCovered = async (db, covered) => {
+  if (covered.size === 0) return { edited: [], counted: [] };
+  const { rows } = await sql`insert into coveredRows (entity, rowKey, serverRow)
+    select value ->> 'entity', value ->> 'rowKey', value ->> 'row' from json_each(${JSON.stringify([...covered.values()])})
+    where true on conflict do update set serverRow = serverRow returning id, entity, rowKey`.execute(db);
+  const covers = { edited: [], counted: [] };
+  for (const { id, entity, rowKey } of rows) covers[covered.get(`${entity}/${rowKey}`).how].push(id);
+  return covers;
+};
+
+const applyWrite = async ({ db, queue, userId, newId, touch }, write) => {
+  const writer = createWriter(db, { stamp: 0, now: write.savedAt, userId, newId });
+  const covered = new Map();
+  const cover = (entity, rows, { how = 'edited', isNew } = {}) => {
+    for (const row of rows) {
+      const rowKey = rowKeyOf(entity, row);
+      const first = covered.get(`${entity}/${rowKey}`) ?? { entity, rowKey, how, row: isNew ? null : row };
+      covered.set(`${entity}/${rowKey}`, how === 'edited' ? { ...first, how } : first);
+    }
+    if (rows.length > 0) touch([entity]);
+    return rows;
+  };
+  const covering = {
     ...writer,
-    insert(table, rows) {
-      cover(table, rows, false);
-      return writer.insert(
-        table,
-        rows.map((row) => ({ ...row, ...versioned(row) })),
-      );
-    },
-    update(table, before, values) {
-      cover(table, [before]);
-      return writer.update(table, { ...before, updatedAt: null }, { ...values, ...versioned(before) });
-    },
-    async remove(table, match) {
-      const rows = await writer.remove(table, match);
-      cover(table, rows);
-      return rows;
-    },
+    insert: (table, rows) => writer.insert(table, cover(table, rows, { isNew: true })),
+    update: (table, before, values) => writer.update(table, cover(table, [before])[0], values),
+    remove: async (table, match) => cover(table, await writer.remove(table, match)),
     async derive(table, match, values) {
-      cover(table, await findRows(db, table, match));
+      cover(table, await findRows(db, table, match), { how: 'counted' });
       return writer.derive(table, match, values);
     },
   };
-
-  await QUEUED_WRITES[kind].apply(coveringWriter, input);
-  touch(covered.map((row) => row.entity));
-  // Only the first cover of a row is the server's.
-  if (covered.length > 0) await addNewRows(db, 'coveredRows', Object.keys(covered[0]), covered.map(Object.values));
+  await QUEUED_WRITES[write.kind].apply(covering, write.input);
+  queue.change(write, { covers: await keepCovered(db, covered) });
 };
 
-/** Puts the server's rows back. */
-export const liftOverlay = async ({ db, touch }) => {
-  const covered = await db.selectFrom('coveredRows').selectAll().execute();
+/** Puts back the server's rows that the SQL `condition` picks. Gives their tables. */
+export const restoreRows = async (db, condition = sql`true`) => {
+  const { rows: covered } = await sql`delete from coveredRows where ${condition} returning *`.execute(db);
   const tables = [...new Set(covered.map((row) => row.entity))];
-  const added = covered.filter((row) => !row.serverRow);
-  await deleteRows(db, added);
+  await deleteRows(
+    db,
+    covered.filter((row) => !row.serverRow),
+  );
   for (const table of tables) {
     const rows = covered.filter((row) => row.entity === table && row.serverRow).map((row) => JSON.parse(row.serverRow));
-    if (rows.length > 0) await putRows(db, table, Object.keys(rows[0]), rows.map(Object.values));
+    // A migration may have added a column since the oldest was kept.
+    const columns = Object.keys(Object.assign({}, ...rows));
+    const valuesOf = (row) => columns.map((column) => row[column]);
+    if (rows.length > 0) await putRows(db, table, columns, rows.map(valuesOf));
   }
-  if (covered.length > 0) await db.deleteFrom('coveredRows').execute();
-  touch(tables);
+  return tables;
+};
+
+const recount = async ({ db, touch }, ids) => {
+  if (ids.size === 0) return;
+  for (const [table, counters] of Object.entries(COUNTERS)) {
+    const { key } = RECORDS[table];
+    const keyParts = key.map((_, index) => sql`('["' || replace(rowKey, '/', '","') || '"]') ->> ${sql.lit(index)}`);
+    const isAmong = sql`(${sql.join(key.map((column) => sql.id(column)))}) in
+      (select ${sql.join(keyParts)} from coveredRows where id in ${among(ids)} and +entity = ${table})`;
+    await db.updateTable(table).set(counters).where(isAmong).execute();
+  }
+  touch(Object.keys(COUNTERS));
+};
+
+/**
+ * Takes writes out of the copy, along with the outdated ones and any that build on a row of theirs.
+ * Writes that share only a counter with them stay, and that counter is counted again.
+ */
+const revert = async (tx, writes = []) => {
+  const [edited, rows] = [new Set(), new Set()];
+  for (let next = [...writes, ...tx.queue.outdated.splice(0)]; next.length > 0;) {
+    for (const write of next) {
+      write.covers.edited.forEach((id) => edited.add(id));
+      rowsUnder(write).forEach((id) => rows.add(id));
+      if (tx.queue.get(write.id)?.covers) tx.queue.change(write, { covers: null });
+    }
+    next = appliedWrites(tx).filter((write) => coversAny(write, edited));
+  }
+  if (rows.size === 0) return;
+  const sharing = appliedWrites(tx).filter((write) => coversAny(write, rows));
+  const shared = new Set(sharing.flatMap(rowsUnder).filter((id) => rows.has(id)));
+  tx.touch(await restoreRows(tx.db, sql`id in ${among([...rows].filter((id) => !shared.has(id)))}`));
+  await recount(tx, shared);
+};
+
+export const revertOutdated = (tx) => revert(tx);
+
+export const revertQueue = (tx) => revert(tx, appliedWrites(tx));
+
+/** Reverts the writes that a pull bears on. It has `changed` and `deleted` rows, each as `{ entity, rowKey }`. */
+export const revertUnder = async (tx, { changed, deleted }) => {
+  const keys = JSON.stringify([...changed, ...deleted]);
+  const { rows } = await sql`select id from coveredRows
+    where (entity, rowKey) in (select value ->> 'entity', value ->> 'rowKey' from json_each(${keys}))`.execute(tx.db);
+  const ids = new Set(rows.map(({ id }) => id));
+  const gone = new Set(deleted.map(({ entity, rowKey }) => `${entity}/${rowKey}`));
+  const lacksRecord = ({ record, needs }) => gone.has(record) || needs.some((other) => gone.has(other));
+  // One that changed nothing may only have lacked a row that is now coming.
+  const wasIdle = ({ covers }) => covers.edited.length === 0;
+  const isAffected = (write) =>
+    wasIdle(write) || coversAny(write, ids) || (gone.size > 0 && partsOf(write).some(lacksRecord));
+  await revert(tx, appliedWrites(tx).filter(isAffected));
+};
+
+/** Makes the copy show the queue as it now stands. */
+export const applyQueue = async (tx) => {
+  await revertOutdated(tx);
+  for (const write of tx.queue.list(...SHOWN)) if (!write.covers) await applyWrite(tx, write);
 };

@@ -1,66 +1,85 @@
-import { matching } from '../../../../common/queries/conditions.js';
+import { sql } from 'kysely';
 
 // A write is `pending` until the server answers, and then `held` for review or `sent`.
 // A sent one is `landed` once a pull has brought its rows, and is kept in case the server is restored without it.
-export const UNSENT = ['pending', 'held'];
-export const ACCEPTED = ['sent', 'landed'];
+export const SHOWN = ['sent', 'pending'];
+export const ACCEPTED = ['landed', 'sent'];
 
-const JSON_COLUMNS = ['input', 'names', 'clock', 'untouched', 'refusal'];
+// Writes leave in the order of their `id`. One that is queued again gets a new id, and keeps its first as `serial`.
+// Rows split off a write keep its `ticket`, by which a waiting form finds them.
 
-const converting = (convert) => (row) =>
-  Object.fromEntries(
-    Object.entries(row).map(([column, value]) => [
-      column,
-      value && JSON_COLUMNS.includes(column) ? convert(value) : value,
-    ]),
-  );
-const [fromRow, toRow] = [converting(JSON.parse), converting(JSON.stringify)];
+export const asTyped = (writes) =>
+  [...writes].sort((first, second) => first.serial - second.serial || first.id - second.id);
 
-const inOrder = ({ db, owner }, match) =>
-  db
-    .selectFrom('queue')
-    .selectAll()
-    .where(matching({ owner, ...match }))
-    .orderBy('position')
-    .orderBy('rowid');
-
-export const listWrites = async (tx, match) => (await inOrder(tx, match).execute()).map(fromRow);
-
-export const listWritesAfter = async (tx, { position }, match) =>
-  (await inOrder(tx, match).where('position', '>', position).execute()).map(fromRow);
-
-export const firstWrite = async (tx, match) => (await inOrder(tx, match).limit(1).execute()).map(fromRow)[0];
-
-export const insertWrite = async ({ db, owner, newId }, fields) => {
-  const write = { ...fields, owner, id: newId(), writeKey: newId() };
-  await db.insertInto('queue').values(toRow(write)).execute();
-  return write;
-};
-
-export const changeWrites = ({ db, owner }, match, change) =>
-  db
-    .updateTable('queue')
-    .set(toRow(change))
-    .where(matching({ owner, ...match }))
-    .execute();
-
-export const changeWrite = async (tx, write, change) => {
-  await changeWrites(tx, { id: write.id }, change);
-  return { ...write, ...change };
-};
-
-export const deleteWrites = ({ db, owner }, match) =>
-  db
-    .deleteFrom('queue')
-    .where(matching({ owner, ...match }))
-    .execute();
-
-/** Leaves a write with only these of its parts. With none it is deleted, and null is given. */
-export const narrowWrite = async (tx, write, parts, change) => {
-  if (parts.length > 0) {
-    const input = write.input.records ? { ...write.input, records: parts } : parts[0];
-    return changeWrite(tx, write, { input, ...change });
+const storeChanges = async ({ db, owner }, writes, removedIds) => {
+  const each = (values) => sql`json_each(${JSON.stringify(values)})`;
+  if (removedIds.length > 0)
+    await sql`delete from queue where owner = ${owner} and id in (select value from ${each(removedIds)})`.execute(db);
+  if (writes.length > 0) {
+    await sql`replace into queue (owner, id, sentAt, write)
+      select ${owner}, value ->> 'id', value ->> 'sentAt', value from ${each(writes)}`.execute(db);
   }
-  await deleteWrites(tx, { id: write.id });
-  return null;
+};
+
+/**
+ * One user's writes, read once and then worked on in memory, since in a browser each statement is a trip to a worker.
+ * A transaction ends with `store`, which saves what has changed.
+ */
+export const loadQueue = async ({ db, owner }) => {
+  const byState = { pending: new Map(), held: new Map(), sent: new Map(), landed: new Map() };
+  const byId = new Map();
+  const changedIds = new Set();
+  let lastId = 0;
+
+  const place = (id, write) => {
+    const before = byId.get(id);
+    if (before && before.state !== write?.state) byState[before.state].delete(id);
+    if (write) [byId, byState[write.state]].forEach((writes) => writes.set(id, write));
+    else byId.delete(id);
+    lastId = Math.max(lastId, id);
+    return write;
+  };
+
+  const replace = (id, write) => {
+    const before = byId.get(id);
+    const isOutdated = before?.covers && (write?.input !== before.input || !SHOWN.includes(write.state));
+    if (isOutdated) queue.outdated.push(before);
+    changedIds.add(id);
+    return place(id, write && isOutdated ? { ...write, covers: null } : write);
+  };
+
+  const queue = {
+    /** Writes as the copy still shows them, which have since changed or left. */
+    outdated: [],
+    get: (id) => byId.get(id),
+    list: (...states) => [].concat(...states.map((state) => [...byState[state].values()])),
+    add: (write) =>
+      replace(lastId + 1, { serial: lastId + 1, ticket: lastId + 1, ...write, id: lastId + 1, covers: null }),
+    change: ({ id }, fields) => replace(id, { ...byId.get(id), ...fields }),
+    remove: ({ id }) => replace(id, null),
+    /** Gives a write the input of `narrowed`, or removes it if that is null. */
+    narrow(write, narrowed) {
+      if (narrowed === write) return write;
+      return narrowed ? queue.change(write, { input: narrowed.input, names: narrowed.names }) : queue.remove(write);
+    },
+    hasChanges: () => changedIds.size > 0,
+    async store(tx) {
+      const ids = [...changedIds];
+      await storeChanges(
+        tx,
+        ids.flatMap((id) => byId.get(id) ?? []),
+        ids.filter((id) => !byId.has(id)),
+      );
+    },
+    onCommitted: () => changedIds.clear(),
+  };
+
+  for (const row of await db
+    .selectFrom('queue')
+    .select(['id', 'write'])
+    .where('owner', '=', owner)
+    .orderBy('id')
+    .execute())
+    place(row.id, JSON.parse(row.write));
+  return queue;
 };

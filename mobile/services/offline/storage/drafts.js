@@ -15,8 +15,6 @@ export const keepDraft = ({ db, owner }, name, value) =>
 
 export const dropDraft = ({ db, owner }, name) => db.deleteFrom('drafts').where(matching({ owner, name })).execute();
 
-/** An app killed while a form waited for the server leaves both the registration and its draft. */
+/** An app killed while a form waited for the server leaves both a new record and its draft. */
 export const dropSavedDrafts = ({ db }) =>
-  sql`delete from drafts where value ->> 'newId' in (select input ->> 'id' from queue where kind = 'createStudent')`.execute(
-    db,
-  );
+  sql`delete from drafts where value ->> 'newId' in (select write ->> '$.input.id' from queue)`.execute(db);

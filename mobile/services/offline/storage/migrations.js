@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { COUNT, defineTable, ID, INSTANT, LINE, required, TEXT, WORD } from '../../../../common/schema/defineTable.js';
 import { createRegisterTables } from '../../../../common/schema/register.js';
+import { upgradeQueue } from './queueUpgrade.js';
 
 const owner = required(LINE);
 
@@ -63,4 +64,4 @@ const createLinkTables = async (db) => {
  * Only ever add to this list, since devices hold unsent work in every released layout.
  * A change to a copied table goes in common/schema/migrations.js.
  */
-export const MIGRATIONS = [createFirstTables, createLinkTables];
+export const MIGRATIONS = [createFirstTables, createLinkTables, upgradeQueue];

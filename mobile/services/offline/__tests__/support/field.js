@@ -15,7 +15,7 @@ export { bodyOf, day };
 
 const byKey = (table, rows) => Object.fromEntries(rows.map((row) => [rowKeyOf(table, row), row]));
 
-/** The phone holds exactly the server's rows, with nothing laid over them. */
+/** The phone holds exactly the server's rows, with nothing applied on top. */
 export const expectSameAsServer = async ({ site }, phone) => {
   const open = site.db.selectFrom('courses').select('id').where('archivedAt', 'is', null);
   for (const [table, { serverOnly = [] }] of Object.entries(COPIED_TABLES)) {
@@ -31,6 +31,13 @@ export const expectSameAsServer = async ({ site }, phone) => {
   }
   expect(phone.rows('coveredRows')).toEqual([]);
   expect(phone.unsent).toEqual([]);
+};
+
+/** Gives the function that restores this backup. */
+export const backUp = async ({ site }) => {
+  const file = path.join(site.dataDir, 'backup.zip');
+  await writeFile(file, archiveChunks(site));
+  return () => withArchive(file, (archive) => restoreArchive(site, archive, { replace: true }));
 };
 
 /** For each test, a backend with a course of two students, `awa` and `binta`, and its `teacher`. */
@@ -60,12 +67,7 @@ export const fieldPerTest = () => {
         return Object.fromEntries(items.map((mark) => [mark.studentId, mark.marked ? mark.status : null]));
       },
       names: async () => (await bodyOf(admin.get('/students'))).items.map((student) => student.fullName),
-      /** Gives the function that restores this backup. */
-      async backUp() {
-        const file = path.join(site.dataDir, 'backup.zip');
-        await writeFile(file, archiveChunks(site));
-        return () => withArchive(file, (archive) => restoreArchive(site, archive, { replace: true }));
-      },
+      backUp: () => backUp(field),
     });
   });
   return field;

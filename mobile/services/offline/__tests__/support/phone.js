@@ -5,17 +5,20 @@ import { openEngine, ownerOf } from '../../engine.js';
 import { clearDevice } from '../../queue/erasure.js';
 import { createHttpClient } from '../../link/httpClient.js';
 import { createLink } from '../../link/link.js';
+import { casesOf } from '../../review/cases.js';
+import * as decisions from '../../review/decisions.js';
 import { createRoom } from '../../storage/room.js';
 import { NETWORKS, WRITE_FAULTS } from './network.js';
 import { asExpoDatabase } from './nodeSqlite.js';
 
+const DECISIONS = { ...decisions };
 const ADAPTERS = { ...NETWORKS, ...WRITE_FAULTS };
 // A database in memory has no journal on disk.
 const NO_SPARE_FILES = { hold: async () => {}, release: async () => {} };
 
 /**
  * The app's engine on an in-memory database. A test sets `network` (a name in ADAPTERS, or a function from a request
- * to one), `clockError`, `pageSize`, and `statementsToLive`, after which the app is killed.
+ * to one or to an adapter), `clockError`, `pageSize`, and `statementsToLive`, after which the app is killed.
  */
 export const createPhone = (url, database = new Database(':memory:')) => {
   let controller;
@@ -29,6 +32,7 @@ export const createPhone = (url, database = new Database(':memory:')) => {
     database,
     network: 'up',
     clockError: 0,
+    patience: 30_000,
     statementsToLive: Infinity,
     requests: [],
     changes: [],
@@ -44,7 +48,8 @@ export const createPhone = (url, database = new Database(':memory:')) => {
       const adapter = async (config) => {
         if (config.url === '/changes') config.params.limit = phone.pageSize ?? config.params.limit;
         phone.requests.push(config);
-        return ADAPTERS[typeof phone.network === 'function' ? await phone.network(config) : phone.network](config);
+        const network = typeof phone.network === 'function' ? await phone.network(config) : phone.network;
+        return (ADAPTERS[network] ?? network)(config);
       };
       const link = createLink({ deviceTime: () => Date.now() + phone.clockError, quickMs: Infinity });
       const client = createHttpClient({
@@ -72,6 +77,7 @@ export const createPhone = (url, database = new Database(':memory:')) => {
         onChange: (tables) => phone.changes.push(tables),
         onUser: (user) => Object.assign(phone, { user }),
         requestSync: () => {},
+        patience: phone.patience,
       });
       return Object.assign(phone, engine);
     },
@@ -94,7 +100,13 @@ export const createPhone = (url, database = new Database(':memory:')) => {
         .all()
         .map((row) => ({ ...row })),
     reasons: () => phone.held.map(({ kind, refusal }) => `${kind}: ${refusal.code}`),
-    heldIds: () => phone.held.map((write) => write.id),
+    cases: () => casesOf(phone.held),
+
+    /** Takes a decision of decisions.js for the first case that offers it. */
+    choose(name, ...choices) {
+      const offering = phone.cases().find((reviewCase) => reviewCase.decisions.includes(name));
+      return phone.decide(DECISIONS[name](offering, ...choices));
+    },
   };
   return phone;
 };

@@ -1,5 +1,4 @@
-import { onDate, overServers } from '../review/reviewChanges.js';
-import { amend, bodyOf, day, editStudent, fieldPerTest, takeAttendance } from './support/field.js';
+import { amend, bodyOf, day, editStudent, evaluate, fieldPerTest, takeAttendance } from './support/field.js';
 
 const field = fieldPerTest();
 
@@ -43,13 +42,12 @@ test('a held mark outlives a newer one that is refused and stays in its form', a
 test('evaluating a teacher again retires the held evaluation', async () => {
   const { course, teacher } = field;
   const phone = await field.phone('down');
-  const evaluate = (more) => phone.save('saveEvaluation', { courseId: course.id, teacherId: teacher.id, ...more });
-  await evaluate({ score: 2 });
-  const { updatedAt } = await bodyOf(field.admin.put(`/courses/${course.id}/evaluations/${teacher.id}`, { score: 3 }));
+  await evaluate(phone, course, { score: 2 });
+  await bodyOf(field.admin.put(`/courses/${course.id}/evaluations/${teacher.id}`, { score: 3 }));
   await phone.reconnect();
   expect(phone.held).toHaveLength(1);
 
-  await evaluate({ score: 5, updatedAt });
+  await evaluate(phone, course, { score: 5 });
   expect(phone.held).toEqual([]);
 });
 
@@ -72,7 +70,7 @@ describe('a held edit of a student', () => {
   test('can still be applied for its other fields, and then undoes nothing newer', async () => {
     const phone = await phoneWithHeldEdit({ fullName: 'Awa Mine', phone: '11111111' });
     await editStudent(phone, field.awa, { phone: '22222222', nationalId: '78' });
-    await phone.replace(phone.heldIds(), overServers);
+    await phone.choose('applyMine');
     await phone.reconnect();
 
     expect(await bodyOf(field.admin.get(`/students/${field.awa.id}`))).toMatchObject({
@@ -83,7 +81,7 @@ describe('a held edit of a student', () => {
   });
 });
 
-describe('a sheet that waits for its date', () => {
+describe('a roll call that waits for its date', () => {
   const phoneWithUndatedSheet = async () => {
     const phone = Object.assign(await field.phone('down'), { clockError: -2 * 86_400_000 });
     const everyone = { [field.awa.id]: 'present', [field.binta.id]: 'present' };
@@ -93,12 +91,12 @@ describe('a sheet that waits for its date', () => {
   };
 
   test.each([
-    ['moved to today', 0, (phone) => phone.replace(phone.heldIds(), onDate(day()))],
-    ['left on its day', -2, (phone) => phone.retry(phone.heldIds())],
-  ])('and is %s leaves the marks made there since', async (_how, days, decide) => {
+    ['moved to today', 0],
+    ['left on its day', -2],
+  ])('and is %s leaves the marks made there since', async (_how, days) => {
     const phone = await phoneWithUndatedSheet();
     await takeAttendance(phone, field.course, { [field.awa.id]: 'excused' }, { sessionDate: day(days) });
-    await decide(phone);
+    await phone.choose('changeDate', day(days));
 
     expect(await field.marks(day(days))).toEqual({ [field.awa.id]: 'excused', [field.binta.id]: 'present' });
     expect(phone.held).toEqual([]);
@@ -107,7 +105,7 @@ describe('a sheet that waits for its date', () => {
   test('loses nothing to marks made for the day that it wrongly bears', async () => {
     const phone = await phoneWithUndatedSheet();
     await takeAttendance(phone, field.course, { [field.awa.id]: 'excused' }, { sessionDate: day(-2) });
-    await phone.replace(phone.heldIds(), onDate(day()));
+    await phone.choose('changeDate', day());
     expect(await field.marks()).toEqual({ [field.awa.id]: 'present', [field.binta.id]: 'present' });
   });
 });

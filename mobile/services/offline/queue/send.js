@@ -1,0 +1,121 @@
+import { readCopyState } from '../copy/copyState.js';
+import { gatherHeld, hold, LOST, SERVER_FAULT, UNDATED } from '../review/hold.js';
+import { dropSuperseded } from '../review/superseded.js';
+import { deliver, findAnswer, isVerdict } from './delivery.js';
+import { eraseDeleted } from './erasure.js';
+import { factsOf } from './parts.js';
+import { ACCEPTED } from './queue.js';
+
+const HOUR = 3_600_000;
+const TRIES_BEFORE_HOLDING = 3;
+// Before compression. The server's limit is higher, and a slow phone's patience is not.
+const LARGEST_BATCH_TEXT = 1_000_000;
+
+const holdAll = (tx, writes, refusal) =>
+  gatherHeld(
+    tx,
+    writes.flatMap((write) => hold(tx, write, refusal)),
+  );
+
+/** After the copy is rebuilt, holds the accepted writes that the server no longer has. */
+const findLostWrites = async (device, doubted) => {
+  doubted.sort((first, second) => first.stamp - second.stamp);
+  // A backup that has a write has all before it. Most often nothing was restored, so the newest is asked for first.
+  let [kept, end] = [0, doubted.length];
+  for (let asked = end - 1; kept < end; asked = (kept + end) >> 1) {
+    if (await findAnswer(device.request, doubted[asked])) kept = asked + 1;
+    else end = asked;
+  }
+  await device.transactWithRoom(async (tx) => {
+    const settled = doubted.map(({ id }) => tx.queue.get(id) && tx.queue.change({ id }, { isDoubted: false }));
+    await holdAll(tx, settled.slice(kept).filter(Boolean), { code: LOST });
+    if ((await readCopyState(tx)).isComplete) await eraseDeleted(tx);
+  });
+};
+
+/** For a write dated by the device's clock, its likelier date now that the server has told the time, or null. */
+const likelierDate = async ({ db, now, clockOffset }, write) => {
+  const { input, savedAt, clock } = write;
+  const drift = clockOffset - clock.offset;
+  const corrected = Date.parse(savedAt) + drift;
+  // A clock that was put right before the server saw it shows no drift, only a save at an impossible time.
+  const isImpossible = corrected > Date.parse(now) + HOUR || corrected < Date.parse(clock.syncedAt) - HOUR;
+  if (!isImpossible && Math.abs(drift) < HOUR) return null;
+  const { field, usual } = factsOf(write).date;
+  const date = await usual(db, input, isImpossible ? now : corrected);
+  return date === input[field] ? null : date;
+};
+
+/** Each is checked once, before its first try: after that the server may have it under its present date. */
+const checkDates = async (device) => {
+  if (!device.link.isClockFresh()) await device.request({ url: '/health' });
+  await device.transactWithRoom(async (tx) => {
+    for (const write of tx.queue.list('pending').filter(({ clock }) => clock)) {
+      const date = await likelierDate(tx, write);
+      const checked = tx.queue.change(write, { clock: null });
+      if (date) hold(tx, checked, { code: UNDATED, values: { date } });
+    }
+  });
+};
+
+const firstOf = (pending, size) => {
+  let room = LARGEST_BATCH_TEXT;
+  return pending.slice(0, size).filter(({ input }, index) => (room -= JSON.stringify(input).length) > 0 || index === 0);
+};
+
+const askServer = async (device, pending) => {
+  const { epoch } = await readCopyState(device);
+  try {
+    return await device.link.paces.writes.run((size) => deliver(device.request, firstOf(pending, size), epoch));
+  } catch (refusal) {
+    if (refusal.code !== 'forbidden') throw refusal;
+    // A clerk who has since become a viewer must still learn what had landed.
+    const kept = await findAnswer(device.request, pending[0]);
+    return kept ? [kept] : pending.map(() => ({ refusal }));
+  }
+};
+
+/** A server that is failing as a whole cannot say that it lacks the write, and one that has it will say so next time. */
+const keepsFailing = async (device, write, { code }) => {
+  if (code !== SERVER_FAULT || (await findAnswer(device.request, write))) return false;
+  device.faults.set(write.serial, (device.faults.get(write.serial) ?? 0) + 1);
+  return device.faults.get(write.serial) >= TRIES_BEFORE_HOLDING;
+};
+
+const accept = (tx, write, stamp) => {
+  const { seen, ...input } = write.input;
+  const erased = factsOf(write).does === 'delete' && { input, names: {} };
+  return tx.queue.change(write, { state: 'sent', stamp, sentAt: tx.now, refusal: null, ...erased });
+};
+
+const recordVerdicts = async (tx, writes, verdicts) => {
+  const [accepted, held] = [[], []];
+  for (const [index, { stamp, refusal }] of verdicts.entries()) {
+    // It may have changed or left while it was on its way.
+    const write = tx.queue.get(writes[index].id);
+    if (write && !refusal) accepted.push(accept(tx, write, stamp));
+    else if (write?.state === 'pending') held.push(...hold(tx, write, refusal));
+  }
+  const newest = Math.max(...accepted.map(({ serial }) => serial));
+  const passed = tx.queue.list('held', 'pending').filter(({ serial }) => serial < newest);
+  await dropSuperseded(tx, passed, accepted);
+  await gatherHeld(tx, held);
+};
+
+/** Takes the next step of sending, and resolves to false if there is none. Rejects when a write gets no verdict. */
+export const sendBatch = async (device) => {
+  const [pending, accepted] = await device.readQueue((queue) => [queue.list('pending'), queue.list(...ACCEPTED)]);
+  const doubted = accepted.filter(({ isDoubted }) => isDoubted);
+  if (doubted.length > 0) return findLostWrites(device, doubted).then(() => true);
+  if (pending.some(({ clock }) => clock)) return checkDates(device).then(() => true);
+  if (pending.length === 0) return false;
+
+  const answers = await askServer(device, pending);
+  const { refusal } = answers.at(-1);
+  const isOpen = refusal && !refusal.stamp && !isVerdict(refusal);
+  const mustWait = isOpen && !(await keepsFailing(device, pending[answers.length - 1], refusal));
+  const verdicts = mustWait ? answers.slice(0, -1) : answers;
+  if (verdicts.length > 0) await device.transactWithRoom((tx) => recordVerdicts(tx, pending, verdicts));
+  if (mustWait) throw refusal;
+  return true;
+};

@@ -1,0 +1,126 @@
+import { RECORDS } from '../../../../common/records/index.js';
+import { SHARED_CAUSES } from '../../../../common/writes/checks.js';
+import { isSame, pick } from '../../../../common/writes/edits.js';
+import { factsOf, faultOf, fieldsOf, IDS, kindThat, partsOf, withParts } from '../queue/parts.js';
+import { asTyped } from '../queue/queue.js';
+import { CONFLICT, LOST, SERVER_FAULT, UNDATED } from './hold.js';
+
+const BY_REASON_ALONE = [LOST, 'forbidden'];
+
+const deletedOwnerOf = ({ refusal }, { owners }) =>
+  owners.find((owner) => refusal.missing?.includes(owner.split('/')[1]));
+
+const hasWrongDate = (write) =>
+  write.refusal.code === UNDATED || Boolean(write.refusal.fieldCodes?.[factsOf(write).date?.field]);
+
+/** Parts with the same key are settled by one decision. `keyOfCreation` has the keys of the records held so far. */
+const keyOf = (write, part, keyOfCreation) => {
+  const { code } = faultOf(write, part);
+  if (BY_REASON_ALONE.includes(code)) return code;
+  const awaited = [part.record, ...part.needs].find((record) => keyOfCreation.has(record));
+  if (awaited && code !== UNDATED) return keyOfCreation.get(awaited);
+  if (deletedOwnerOf(write, part)) return deletedOwnerOf(write, part);
+  if (SHARED_CAUSES[code]) return `${code} ${part.owners.find((owner) => owner.startsWith(`${SHARED_CAUSES[code]}/`))}`;
+  const { rows, remedies } = factsOf(write);
+  if (remedies?.[code]) return JSON.stringify(remedies[code](part.whole));
+  return `${code} ${rows ? JSON.stringify({ ...write.input, [rows]: write.kind }) : `${write.kind} ${part.record}`}`;
+};
+
+/** The write with only these parts, and the refusal of the first. */
+const cutDown = (write, parts) => {
+  const faults = parts.map((part) => faultOf(write, part));
+  const [{ code, current }] = faults;
+  return {
+    ...withParts(write, parts),
+    refusal: { ...write.refusal, code, current, rows: write.refusal.rows && faults },
+  };
+};
+
+/** A key under `review.why`, and the decisions of decisions.js that fit besides discarding. The main one comes last. */
+const situationOf = (cause) => {
+  const [{ does, rows, twinCode, remedies }, [part]] = [factsOf(cause), partsOf(cause)];
+  const { code, fieldCodes, current } = cause.refusal;
+  const edit = rows || Object.keys(part.values).length === 0 ? [] : ['edit'];
+  const deleted = deletedOwnerOf(cause, part);
+
+  if (code === 'id_taken' || (deleted === part.record && does === 'edit' && kindThat('create', cause)))
+    return ['edited_after_deletion', 'createAgain'];
+  if (deleted) return [`${deleted.split('/')[0]}_deleted`];
+  if (does === 'delete' && current) return [code === CONFLICT ? 'edited_before_deletion' : code, 'applyMine'];
+  if (code === CONFLICT) return [code, ...edit, 'applyMine'];
+  if (hasWrongDate(cause)) return [code, 'changeDate'];
+  if (remedies?.[code]) return [code, 'remedy'];
+  if (fieldCodes && edit.length > 0) return code === twinCode ? [code, 'edit', 'sameRecord'] : [code, 'edit'];
+  return code === SERVER_FAULT ? [code, ...edit, 'sendAgain'] : [code, 'sendAgain'];
+};
+
+const rowsOf = (write) => {
+  const { rows, table } = factsOf(write);
+  const wholeOf = (field) => RECORDS[table].fields[field]?.partOf ?? field;
+  return partsOf(write).flatMap((part) => {
+    const { record, values, row } = part;
+    const { code, current } = faultOf(write, part);
+    const differs = (field) => code !== CONFLICT || !isSame(values[field], current?.[field]);
+    const about = rows ? (write.names[JSON.stringify(row).match(IDS)] ?? {}) : null;
+    return [...new Set(Object.keys(values).filter(differs).map(wholeOf))].map((field) => ({
+      id: `${write.id} ${record} ${field}`,
+      record,
+      field,
+      about,
+      mine: values[field],
+      ...(code === CONFLICT && { theirs: current?.[field] ?? null }),
+    }));
+  });
+};
+
+const caseOf = (id, group) => {
+  const isOwnRecordDeleted = (write) => partsOf(write).some((part) => deletedOwnerOf(write, part) === part.record);
+  const cause =
+    ((factsOf(group[0]).does !== 'create' || !group[0].input.id) && group.find(isOwnRecordDeleted)) || group[0];
+  const [situation, ...decisions] = situationOf(cause);
+  const [{ table, rows, date }, { input, refusal }] = [factsOf(cause), cause];
+  const isAlike = (write) => write === cause || (rows && write.kind === cause.kind && situation !== LOST);
+  return {
+    id,
+    situation,
+    table,
+    cause,
+    writes: [cause, ...group.filter((write) => write !== cause)],
+    rows: group.filter(isAlike).flatMap(rowsOf),
+    values: { ...input.seen, ...pick(refusal.current, fieldsOf(cause)), ...input, seen: undefined },
+    date: date && { saved: input[date.field], likelier: refusal.values?.date },
+    decisions: ['discard', ...decisions],
+  };
+};
+
+/**
+ * Gathers the held writes that one decision settles. A case has:
+ * - its `situation`, the `decisions` on offer, and its `writes`, of which the first is the `cause` and writes to `table`
+ * - `rows` of what was typed, as `{ id, record, field, about, mine, theirs }`. `about` names the row of a list.
+ * - `values` for an Edit form, and for a dated write its `date`, as `saved` and perhaps `likelier`
+ */
+export const casesOf = (held) => {
+  const [groups, keyOfCreation] = [new Map(), new Map()];
+  for (const write of asTyped(held)) {
+    for (const part of partsOf(write)) {
+      const key = keyOf(write, part, keyOfCreation);
+      if (part.does === 'create') keyOfCreation.set(part.record, key);
+      if (!groups.has(key)) groups.set(key, new Map());
+      if (!groups.get(key).has(write)) groups.get(key).set(write, []);
+      groups.get(key).get(write).push(part);
+    }
+  }
+  return [...groups].map(([key, parts]) =>
+    caseOf(
+      key,
+      [...parts].map((entry) => cutDown(...entry)),
+    ),
+  );
+};
+
+/** The case with only the records of these `rows`, for a decision on them alone. */
+export const onlyRows = (reviewCase, rows) => {
+  const isChosen = (part) => rows.some(({ record }) => record === part.record);
+  const writes = reviewCase.writes.flatMap((write) => withParts(write, partsOf(write).filter(isChosen)) ?? []);
+  return { ...reviewCase, cause: writes[0], writes, rows };
+};

@@ -1,0 +1,101 @@
+import { Refusal } from '../../../../common/rules/refusal.js';
+import { pick } from '../../../../common/writes/edits.js';
+import { factsOf, faultOf, fieldsOf, kindThat, mapParts, partsOf, withRows } from '../queue/parts.js';
+import { CONFLICT } from './hold.js';
+
+// What the user can decide for a case. Each gives the engine's `decide` the `writes` to take out of review, and a
+// `change` from those to the writes that are queued in their place.
+
+const deciding = ({ writes }, change) => ({ writes, change });
+
+/** Replaces the cause with what `change(cause, followers)` gives. */
+const replacingCause = (reviewCase, change) =>
+  deciding(reviewCase, ([cause, ...followers]) => {
+    // A pull has just released it, so what was typed for it could only be lost.
+    if (cause?.id !== reviewCase.cause.id) throw new Refusal(409, CONFLICT);
+    return change(cause, followers);
+  });
+
+const unseen = (row) => ({ ...row, updatedAt: null, seen: undefined });
+
+/** The write as it would be had it been made for the record `to`. Of two rows that are now one, the description picks. */
+const repointed = (write, from, to) => {
+  const swapped = (value) => JSON.parse(JSON.stringify(value).replaceAll(from, to));
+  const { rows, either } = factsOf(write);
+  const fresh = mapParts(write, ({ row, record }) => (rows && record.includes(from) ? unseen(row) : row));
+  const moved = { ...write, input: swapped(fresh.input), names: swapped(write.names) };
+  const kept = new Map();
+  for (const { record, row } of partsOf(moved)) kept.set(record, either?.(kept.get(record) ?? row, row) ?? row);
+  return withRows(moved, [...kept.values()]);
+};
+
+/** The writes that put right what these were refused for, each once. */
+const remediesFor = (writes) => {
+  const remedies = new Map();
+  for (const write of writes) {
+    for (const part of partsOf(write)) {
+      const [kind, input] = factsOf(write).remedies?.[faultOf(write, part).code]?.(part.whole) ?? [];
+      const { serial, names, refusal } = write;
+      if (kind && !remedies.has(JSON.stringify(input)))
+        remedies.set(JSON.stringify(input), { kind, input, serial, names, refusal });
+    }
+  }
+  return [...remedies.values()];
+};
+
+export const discard = (reviewCase) => deciding(reviewCase, () => []);
+
+export const sendAgain = (reviewCase) => ({ ...deciding(reviewCase, (writes) => writes), isUnchecked: true });
+
+/** The same changes, made on the server's copy that the user was shown. */
+const overTheirs = (write) =>
+  mapParts(write, (part) => {
+    const { current } = faultOf(write, part);
+    const seen = part.does === 'delete' ? current : pick(current, fieldsOf(write));
+    // With no record left, the fields that were not changed must come back too.
+    return { ...(!current && part.row.seen), ...part.row, seen, updatedAt: current?.updatedAt ?? null };
+  });
+
+export const applyMine = (reviewCase) =>
+  deciding(reviewCase, (writes) => writes.map((write) => ({ ...overTheirs(write), isTyped: true })));
+
+/** `values` are the fields that the user changed in a form opened on the case's. */
+export const edit = (reviewCase, values) =>
+  replacingCause(reviewCase, (cause, followers) => {
+    const { input } = cause.refusal.code === CONFLICT ? overTheirs(cause) : cause;
+    // It is now the latest thing typed, but a new record must stay ahead of the writes that need it.
+    const serial = factsOf(cause).does === 'create' ? cause.serial : undefined;
+    return [{ ...cause, input: { ...input, ...pick(values, fieldsOf(cause)) }, serial, isTyped: true }, ...followers];
+  });
+
+/** The new record is the `existing` one. What waited follows it, and what it lacks is filled in from the new one. */
+export const sameRecord = (reviewCase, existing) =>
+  replacingCause(reviewCase, (cause, followers) => {
+    const seen = pick(existing, fieldsOf(cause));
+    const isNew = (field) => existing[field] === null && !Object.values(seen).includes(cause.input[field]);
+    const input = { ...pick(cause.input, fieldsOf(cause).filter(isNew)), ...pick(existing, ['id', 'updatedAt']), seen };
+    return [
+      { ...cause, kind: kindThat('edit', cause), input, isTyped: true },
+      ...followers.map((write) => repointed(write, cause.input.id, existing.id)),
+    ];
+  });
+
+/** A deleted record's id cannot come back, so it is made again under `id`, with whatever its followers need. */
+export const createAgain = (reviewCase, values, id) =>
+  replacingCause(reviewCase, (cause, followers) => {
+    const input = { ...pick({ ...reviewCase.values, ...values }, fieldsOf(cause)), id };
+    const serial = Math.min(cause.serial, ...followers.map((write) => write.serial));
+    const following = [...remediesFor(followers), ...followers].map((write) => repointed(write, cause.input.id, id));
+    return [{ kind: kindThat('create', cause), input, serial, isTyped: true }, ...following];
+  });
+
+export const remedy = (reviewCase) =>
+  deciding(reviewCase, (writes) => [...remediesFor(writes).map((write) => ({ ...write, isTyped: true })), ...writes]);
+
+export const changeDate = (reviewCase, date) => {
+  const dated = (write) => {
+    const { input } = mapParts(write, ({ row }) => unseen(row));
+    return { ...write, input: { ...input, [factsOf(write).date.field]: date }, isTyped: true };
+  };
+  return date === reviewCase.date.saved ? sendAgain(reviewCase) : deciding(reviewCase, (writes) => writes.map(dated));
+};

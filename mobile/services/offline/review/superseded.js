@@ -1,0 +1,44 @@
+import { readAliases } from '../../../../common/queries/lookups.js';
+import { IDS, mapParts, partsOf } from '../queue/parts.js';
+
+// What a user typed last stands: a write that is sent late never brings back what they have since replaced or deleted.
+
+export const UNDATED = 'date_unconfirmed';
+
+/** A write whose date is in doubt may be about other records than those that it names. */
+export const isUndated = ({ refusal }) => refusal?.code === UNDATED;
+
+/** Gives a function from a record's name to the one that it has since any merge. */
+export const followingMerges = async ({ db }) => {
+  const aliases = await readAliases(db);
+  return (record) => (aliases.size > 0 ? record.replace(IDS, (id) => aliases.get(id) ?? id) : record);
+};
+
+/** Gives a function from a write to what is left of it after those of `others` that were typed later, or null. */
+export const remainderAfter = async (tx, others) => {
+  const follow = await followingMerges(tx);
+  const [setAt, deletedAt] = [new Map(), new Map()];
+  const note = (serials, key, serial) => serials.set(key, Math.max(serial, serials.get(key) ?? 0));
+  for (const other of others) {
+    for (const { does, record, values } of partsOf(other)) {
+      if (does === 'delete') note(deletedAt, record, other.serial);
+      if (does === 'edit') for (const field in values) note(setAt, `${follow(record)} ${field}`, other.serial);
+    }
+  }
+
+  return (write) =>
+    mapParts(write, ({ does, row, record, needs, values }) => {
+      if ([record, ...needs].some((key) => deletedAt.get(follow(key)) > write.serial)) return null;
+      const isRetyped = (field) => setAt.get(`${follow(record)} ${field}`) > write.serial;
+      if (does !== 'edit' || !Object.keys(values).some(isRetyped)) return row;
+      if (Object.keys(values).every(isRetyped)) return null;
+      return Object.fromEntries(Object.entries(row).filter(([field]) => !isRetyped(field)));
+    });
+};
+
+/** Takes out of queued `writes` what the later of `others` supersede. */
+export const dropSuperseded = async (tx, writes, others) => {
+  if (writes.length === 0 || others.length === 0) return;
+  const remainderOf = await remainderAfter(tx, others);
+  for (const write of writes) if (!isUndated(write)) tx.queue.narrow(write, remainderOf(write));
+};
