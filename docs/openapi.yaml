@@ -2743,6 +2743,7 @@ components:
         issuedAt: { type: string, format: date-time }
         revokedAt: { type: [string, 'null'], format: date-time }
         completed: { type: boolean }
+        archived: { type: boolean, description: Whether its course is }
         status: { type: string }
     Settings:
       x-record: settings

@@ -47,7 +47,15 @@ export const readCertificates = async (db, column, value, terms) => {
         .onRef('enrollments.studentId', '=', 'certificates.studentId'),
     )
     .selectAll('certificates')
-    .select(['fullName', 'gender', 'endDate', 'sessionCount', 'completionPercent', 'enrollments.presentCount'])
+    .select([
+      'fullName',
+      'gender',
+      'endDate',
+      'archivedAt',
+      'sessionCount',
+      'completionPercent',
+      'enrollments.presentCount',
+    ])
     .where(`certificates.${column}`, '=', value)
     .orderBy('issuedAt', 'desc')
     .orderBy('code')
@@ -58,7 +66,8 @@ export const readCertificates = async (db, column, value, terms) => {
     const { code, courseId, studentId, issuedAt, revokedAt, fullName, gender } = row;
     const completed = hasCompleted(row, row, terms);
     const certificate = { code, courseId, studentId, facts: JSON.parse(row.facts), issuedAt, revokedAt, completed };
-    return { ...certificate, status: statusOf(certificate, { fullName, gender, ...courseFacts.get(courseId) }) };
+    const status = statusOf(certificate, { fullName, gender, ...courseFacts.get(courseId) });
+    return { ...certificate, archived: Boolean(row.archivedAt), status };
   });
   return BEST_FIRST.flatMap((status) => certificates.filter((certificate) => certificate.status === status));
 };
@@ -74,7 +83,7 @@ export const getResults = async (db, { id }, now) => {
     const completed = hasCompleted(course, enrollment, terms);
     const certificates = issued.filter((certificate) => certificate.studentId === studentId);
     const scores = { scoreBefore, scoreAfter, gain: scoreGain(enrollment) };
-    const standing = standingOf(completed, certificates);
+    const standing = standingOf(course, completed, certificates);
     return { studentId, fullName, gender, presentCount, completed, ...scores, standing, certificates };
   });
   return {

@@ -29,7 +29,10 @@ export const stillHolds = (printed, current) =>
  * Where an enrollment stands, given its certificates as `readCertificates` orders them.
  * Someone whose certificate was revoked is never `due`: only an administrator gives them another.
  */
-export const standingOf = (completed, [certificate]) => certificate?.status ?? (completed ? 'due' : null);
+export const standingOf = ({ archivedAt }, completed, [certificate]) => {
+  if (certificate || !completed) return certificate?.status ?? null;
+  return archivedAt ? 'unissued' : 'due';
+};
 
 /** The standings of those whom a course's print run includes. */
 export const PRINTED_STANDINGS = ['valid', 'outdated'];

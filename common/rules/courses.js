@@ -29,3 +29,7 @@ export const courseStatus = ({ archivedAt, startDate, endDate }, today) => {
   if (today < startDate) return 'planned';
   return today <= endDate ? 'active' : 'finished';
 };
+
+/** True for a course whose head count the reports take in. One of another kind keeps its figures, but they don't count. */
+export const hasCrowd = ({ kind, headCountFemale, headCountMale }) =>
+  kind === 'awareness' && headCountFemale + headCountMale > 0;

@@ -1,4 +1,5 @@
 import { findRow, findRows, pageOfList } from '../../../common/queries/rows.js';
+import { hasCrowd } from '../../../common/rules/courses.js';
 import { validate } from '../../../common/rules/fields.js';
 import { BREAKDOWNS, figureSchema, monthsBetween, periodSchema } from '../../../common/rules/periodReport.js';
 import { levelBelow } from '../../../common/rules/reference.js';
@@ -34,12 +35,7 @@ const breakdownOf = (breakdown, records, placeLevel, period) => {
 // A crowd has no cooperative, so none is counted under that filter.
 const headCountsOf = (courses, { to, gender, cooperativeId }, { today }) => {
   const counted = courses.filter(
-    (course) =>
-      !cooperativeId &&
-      course.kind === 'awareness' &&
-      course.endDate <= to &&
-      course.endDate <= today &&
-      course.headCountFemale + course.headCountMale > 0,
+    (course) => !cooperativeId && hasCrowd(course) && course.endDate <= to && course.endDate <= today,
   );
   const sum = (column) => counted.reduce((total, course) => total + course[column], 0);
   return {

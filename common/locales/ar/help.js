@@ -71,7 +71,7 @@ export default {
         steps: [
           'افتح الدورة واضغط [courses.evaluation.action] لتعطي كل مدرب درجة من 1 إلى 5.',
           'بعد تاريخ النهاية افتح [results.title] واضغط [certificates.issue].',
-          'اضغط [courses.archive.action] في الأخير، فلا يعيد فتح الدورة بعدها إلا مسؤول.',
+          'اضغط [courses.archive.action] في الأخير، فلا تصدر بعدها أي شهادة، ولا يعيد فتح الدورة إلا مسؤول.',
         ],
       },
       find: {

@@ -28,6 +28,12 @@ export default {
   headCount: {
     title: 'Head count',
     hint: 'People who came without being enrolled. Reports show them apart from named students.',
+    leftOut: {
+      title: 'Leave the head count out of the reports?',
+      message:
+        'Only an awareness course has a head count. This one’s (%{crowd}) will count again only if you change the kind back.',
+      proceed: 'Change the kind',
+    },
     counted: {
       headCountFemale: { one: '1 woman', other: '%{number} women' },
       headCountMale: { one: '1 man', other: '%{number} men' },
@@ -41,6 +47,7 @@ export default {
     ofStudent: 'Certificates issued',
     standing: {
       due: 'To issue',
+      unissued: 'Not issued',
       valid: 'Valid',
       outdated: 'Details changed',
       flagged: 'To review',
@@ -64,6 +71,11 @@ export default {
     print: 'Print',
     dueCount: { one: '1 new certificate', other: '%{count} new certificates' },
     frozen: 'Once issued, a certificate keeps its wording. Check the names and the signatory first.',
+    unsent: {
+      message:
+        'A certificate keeps what the server has today, without the corrections and marks still waiting on this device.',
+      proceed: 'Issue anyway',
+    },
     beforeFirstPrint: 'Before the first print',
     besideArabic: 'Language beside Arabic',
     addressNeeded: 'Set the public address first',

@@ -33,6 +33,12 @@ export default {
       done: 'Course archived',
       title: 'Archive this course?',
       message: 'Its students, attendance and evaluations become read-only. Only an administrator can undo this.',
+      due: 'Certificates still to issue: %{number}',
+      dueHint: 'None can be issued once the course is archived.',
+      unsent: {
+        message: 'If any of them is for this course, it will be refused once the course is archived.',
+        proceed: 'Archive anyway',
+      },
       notice: 'This course is archived and read-only.',
       undo: 'Unarchive',
       undone: 'Course unarchived',
@@ -45,6 +51,7 @@ export default {
       enrollments: { one: '1 enrollment', other: '%{count} enrollments' },
       sessions: { one: 'The attendance of 1 session', other: 'The attendance of %{count} sessions' },
       evaluations: { one: '1 evaluation', other: '%{count} evaluations' },
+      crowd: 'The head count: %{crowd}',
       done: 'Course deleted',
     },
     roll: {

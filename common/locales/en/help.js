@@ -72,7 +72,7 @@ export default {
         steps: [
           'Open the course and press [courses.evaluation.action] to give each teacher a score from 1 to 5.',
           'After the end date, open [results.title] and press [certificates.issue].',
-          'Press [courses.archive.action] last. Only an administrator can then reopen the course.',
+          'Press [courses.archive.action] last. No certificate can be issued after that, and only an administrator can reopen the course.',
         ],
       },
       find: {

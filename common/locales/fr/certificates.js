@@ -29,6 +29,12 @@ export default {
   headCount: {
     title: 'Public compté',
     hint: 'Les personnes venues sans être inscrites. Les rapports les présentent à part des apprenants nommés.',
+    leftOut: {
+      title: 'Retirer le public compté des rapports ?',
+      message:
+        'Seule une sensibilisation a un public compté. Celui-ci (%{crowd}) ne comptera de nouveau que si vous rétablissez ce type.',
+      proceed: 'Changer le type',
+    },
     counted: {
       headCountFemale: { one: '%{number} femme', other: '%{number} femmes' },
       headCountMale: { one: '%{number} homme', other: '%{number} hommes' },
@@ -42,6 +48,7 @@ export default {
     ofStudent: 'Certificats délivrés',
     standing: {
       due: 'À délivrer',
+      unissued: 'Non délivré',
       valid: 'Valide',
       outdated: 'Fiche modifiée',
       flagged: 'À vérifier',
@@ -66,6 +73,11 @@ export default {
     print: 'Imprimer',
     dueCount: { one: '%{count} nouveau certificat', other: '%{count} nouveaux certificats' },
     frozen: 'Une fois délivré, un certificat garde son texte. Vérifiez d’abord les noms et le signataire.',
+    unsent: {
+      message:
+        'Un certificat garde les données actuelles du serveur, sans les corrections ni les présences qui attendent sur cet appareil.',
+      proceed: 'Délivrer quand même',
+    },
     beforeFirstPrint: 'Avant la première impression',
     besideArabic: 'Langue à côté de l’arabe',
     addressNeeded: 'Il faut d’abord l’adresse publique',

@@ -40,6 +40,12 @@ export default {
       title: 'Archiver cette formation ?',
       message:
         'Ses inscriptions, présences et évaluations ne seront plus modifiables. Seul un administrateur peut revenir en arrière.',
+      due: 'Certificats encore à délivrer : %{number}',
+      dueHint: 'Aucun ne pourra l’être une fois la formation archivée.',
+      unsent: {
+        message: 'Celles qui concernent cette formation seront refusées une fois la formation archivée.',
+        proceed: 'Archiver quand même',
+      },
       notice: 'Cette formation est archivée, en lecture seule.',
       undo: 'Désarchiver',
       undone: 'Formation désarchivée',
@@ -52,6 +58,7 @@ export default {
       enrollments: { one: '%{count} inscription', other: '%{count} inscriptions' },
       sessions: { one: 'Les présences d’une séance', other: 'Les présences de %{count} séances' },
       evaluations: { one: '%{count} évaluation', other: '%{count} évaluations' },
+      crowd: 'Le public compté : %{crowd}',
       done: 'Formation supprimée',
     },
     roll: {

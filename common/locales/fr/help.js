@@ -71,7 +71,7 @@ export default {
         steps: [
           'Ouvrez la formation et appuyez sur [courses.evaluation.action] pour noter chaque formateur de 1 à 5.',
           'Après la date de fin, ouvrez [results.title] et appuyez sur [certificates.issue].',
-          'Terminez par [courses.archive.action]. Seul un administrateur pourra rouvrir la formation.',
+          'Terminez par [courses.archive.action]. Aucun certificat ne pourra plus être délivré, et seul un administrateur pourra rouvrir la formation.',
         ],
       },
       find: {

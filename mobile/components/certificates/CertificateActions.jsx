@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCan } from '../../hooks/useCan';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import { Button, Row, useLanguage } from '../ui';
-import { replaceCertificate, revokeCertificate } from './certificateCalls';
+import { send } from '../../stores/register';
+import { sendUnsentOrAsk } from '../../stores/transfers';
+import { Button, notify, Row, useLanguage } from '../ui';
 import PrintSheet from './PrintSheet';
 
-// Anyone can print a certificate again; an administrator can also replace or revoke it.
-const CertificateActions = ({ certificate: { code, facts, revokedAt, completed } }) => {
+// Anyone can print a certificate again; an administrator can also revoke it, or replace it until its course is archived.
+const CertificateActions = ({ certificate: { code, facts, revokedAt, completed, archived } }) => {
   const { t } = useLanguage();
   const isAdministrator = useCan('administer');
   const [isPrinting, setPrinting] = useState(false);
@@ -19,13 +20,16 @@ const CertificateActions = ({ certificate: { code, facts, revokedAt, completed }
   });
   const [revoke, isRevoking] = useConfirmedAction({
     question: { ...questionOf('revoke'), danger: true },
-    act: () => revokeCertificate(code),
+    act: () => send('post', `/certificates/${code}/revoke`),
     done: t('certificates.revoked'),
   });
   const [replace, isReplacing] = useConfirmedAction({
     question: questionOf('replace'),
-    act: () => replaceCertificate(code),
-    done: t('certificates.replaced'),
+    act: async () => {
+      if (!(await sendUnsentOrAsk('certificates.unsent'))) return;
+      await send('post', `/certificates/${code}/replace`);
+      notify.success(t('certificates.replaced'));
+    },
   });
 
   const button = (action, props) => (
@@ -35,9 +39,9 @@ const CertificateActions = ({ certificate: { code, facts, revokedAt, completed }
   return (
     <Row>
       {!revokedAt && button('print', { icon: 'print-outline', onPress: () => setPrinting(true) })}
-      {isAdministrator && completed && button('replace', { loading: isReplacing, onPress: replace })}
+      {isAdministrator && completed && !archived && button('replace', { loading: isReplacing, onPress: replace })}
       {isAdministrator && !revokedAt && button('revoke', { variant: 'danger', loading: isRevoking, onPress: revoke })}
-      {isPrinting && <PrintSheet url={`/certificates/${code}/certificate.pdf`} onClose={() => setPrinting(false)} />}
+      {isPrinting && <PrintSheet code={code} onClose={() => setPrinting(false)} />}
     </Row>
   );
 };

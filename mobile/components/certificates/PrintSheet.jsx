@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useCan } from '../../hooks/useCan';
 import { useProgress } from '../../hooks/useProgress';
 import { useRead } from '../../hooks/useRead';
-import { downloadFile } from '../../stores/transfers';
+import { send } from '../../stores/register';
+import { downloadFile, sendUnsentOrAsk } from '../../stores/transfers';
 import { Button, ChoiceField, Fact, Loaded, Notice, ProgressBar, Sheet, useAction, useLanguage } from '../ui';
 import AddressForm from './AddressForm';
 import { languageOptions } from './languageOptions';
 
-// Downloads the certificates at `url`, first issuing any that are due. Without a public address it asks for that.
-const PrintSheet = ({ url, dueCount = 0, onIssue, onClose }) => {
+// Downloads the certificate `code`, or a course's, first issuing any that are due. Without a public address it asks for that.
+const PrintSheet = ({ code, courseId, dueCount = 0, onClose }) => {
   const { t, language, format } = useLanguage();
   const isAdministrator = useCan('administer');
   const settings = useRead('/settings');
@@ -16,8 +17,11 @@ const PrintSheet = ({ url, dueCount = 0, onIssue, onClose }) => {
   const [track, progress] = useProgress();
 
   const [print, isPrinting] = useAction(async () => {
-    if (dueCount > 0) await onIssue();
-    await track((onProgress) => downloadFile(url, { lang }, { onProgress }));
+    const isIssuing = dueCount > 0;
+    if (isIssuing && !(await sendUnsentOrAsk('certificates.unsent'))) return;
+    if (isIssuing) await send('post', `/courses/${courseId}/certificates`);
+    const url = code ? `/certificates/${code}/certificate.pdf` : `/courses/${courseId}/certificates.pdf`;
+    await track((onProgress) => downloadFile(url, { lang }, { onProgress, hasAsked: isIssuing }));
     onClose();
   });
 
@@ -49,7 +53,7 @@ const PrintSheet = ({ url, dueCount = 0, onIssue, onClose }) => {
 
   return (
     <Sheet
-      title={t(onIssue ? 'certificates.title' : 'documentKind.certificate')}
+      title={t(code ? 'documentKind.certificate' : 'certificates.title')}
       onClose={onClose}
       footer={
         settings.data?.publicUrl && (

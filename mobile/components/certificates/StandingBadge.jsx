@@ -2,6 +2,7 @@ import { Badge, useLanguage } from '../ui';
 
 export const STANDING_LOOKS = {
   due: { tone: 'info' },
+  unissued: { tone: 'neutral' },
   valid: { tone: 'success', icon: 'ribbon-outline' },
   outdated: { tone: 'warning', icon: 'ribbon-outline' },
   flagged: { tone: 'warning', icon: 'flag-outline' },

@@ -1,11 +1,13 @@
+import { hasCrowd } from '../../../common/rules/courses.js';
 import { send } from '../../stores/register';
+import { describeCrowd } from './describeCrowd';
 import { ActionRow, useLanguage } from '../ui';
 import { goBack } from '../ui/screen/goBack';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 
 // Deletes a course, after listing what goes with it.
 const DeleteCourseRow = ({ course }) => {
-  const { t } = useLanguage();
+  const { t, format } = useLanguage();
   const losses = Object.entries({
     enrollments: course.enrolledCount,
     sessions: course.sessionCount,
@@ -13,6 +15,7 @@ const DeleteCourseRow = ({ course }) => {
   })
     .filter(([, count]) => count > 0)
     .map(([what, count]) => `• ${t(`courses.remove.${what}`, { count })}`);
+  if (hasCrowd(course)) losses.push(`• ${t('courses.remove.crowd', { crowd: describeCrowd(course, { t, format }) })}`);
   const along = losses.length > 0 ? [t('courses.remove.along'), ...losses, ''] : [];
 
   const [remove, isRemoving] = useConfirmedAction({

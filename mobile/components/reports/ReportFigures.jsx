@@ -16,7 +16,8 @@ const ICONS = {
 const ReportFigures = ({ report, onOpen, children }) => {
   const wording = useLanguage();
   const { t, format } = wording;
-  const { totals } = report;
+  const hasNamed = report.totals.people + report.totals.completions > 0;
+  const hasCrowds = report.headCounts.courses > 0;
 
   return (
     <>
@@ -32,14 +33,13 @@ const ReportFigures = ({ report, onOpen, children }) => {
         ))}
       </Grid>
       {children}
-      {totals.people + totals.completions > 0 ? (
-        <ReportCharts report={report} onOpen={onOpen} />
-      ) : (
+      {hasNamed && <ReportCharts report={report} onOpen={onOpen} />}
+      {!hasNamed && !hasCrowds && (
         <Card>
           <EmptyState icon="calendar-outline" title={t('reports.empty')} message={onOpen && t('reports.emptyHint')} />
         </Card>
       )}
-      {report.headCounts.courses > 0 && (
+      {hasCrowds && (
         <Card title={t('reports.figure.headCounts')}>
           {headCountFigures(report, wording).map(({ label, value }) => (
             <Fact key={label} label={label} value={format.number(value)} />

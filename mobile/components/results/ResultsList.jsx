@@ -5,7 +5,6 @@ import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { useCan } from '../../hooks/useCan';
 import { refresh } from '../../stores/register';
 import { Button, EmptyState, RecordList, Screen, useIsWide, useLanguage } from '../ui';
-import { issueCertificates } from '../certificates/certificateCalls';
 import CertificateSheet from '../certificates/CertificateSheet';
 import PrintSheet from '../certificates/PrintSheet';
 import ResultsSummary from './ResultsSummary';
@@ -57,14 +56,7 @@ const ResultsList = ({ frame, course, results }) => {
         empty={<EmptyState icon="ribbon-outline" title={t('results.empty')} message={t('results.emptyHint')} />}
       />
       {opened && <CertificateSheet certificates={opened.certificates} onClose={() => setOpenedId(null)} />}
-      {isPrinting && (
-        <PrintSheet
-          url={`/courses/${course.id}/certificates.pdf`}
-          dueCount={dueCount}
-          onIssue={() => issueCertificates(course.id)}
-          onClose={() => setPrinting(false)}
-        />
-      )}
+      {isPrinting && <PrintSheet courseId={course.id} dueCount={dueCount} onClose={() => setPrinting(false)} />}
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-const STANDINGS = ['flagged', 'outdated', 'due', 'valid', 'revoked'];
+const STANDINGS = ['flagged', 'outdated', 'due', 'unissued', 'valid', 'revoked'];
 
 // The roll comes in order of name.
 const VALUES = {
