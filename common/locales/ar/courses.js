@@ -82,7 +82,7 @@ export default {
         many: '%{count} تقييمًا',
         other: '%{count} تقييم',
       },
-      crowd: 'عدد الحاضرين: %{crowd}',
+      crowd: 'عدد الجمهور: %{crowd}',
       done: 'حُذفت الدورة',
     },
     roll: {
