@@ -1,3 +1,4 @@
+import { MAX_KEY_LENGTH } from '../../common/rules/batches.js';
 import { can } from '../../common/rules/permissions.js';
 import { invalidField, Refusal } from '../../common/rules/refusal.js';
 import { sendAnswer } from '../controllers/answers.js';
@@ -24,7 +25,7 @@ const requireOwnPassword = (req, _res, next) => {
 // Before the role is checked: a clerk who has since become a viewer must still learn that their write landed.
 const repeatStoredAnswer = async (req, res, next) => {
   req.writeKey = req.get('Idempotency-Key');
-  if (req.writeKey?.length > 200) throw invalidField('Idempotency-Key', 'too_long');
+  if (req.writeKey?.length > MAX_KEY_LENGTH) throw invalidField('Idempotency-Key', 'too_long');
   const stored = await findAnswer(req.site.reader, req);
   if (stored) sendAnswer(res, stored);
   else next();

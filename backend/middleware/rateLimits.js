@@ -37,3 +37,6 @@ export const limitRequests = (rule) => {
     return limiters.get(req.site)(req, res, next);
   };
 };
+
+/** One count for a certificate's public page and its API route. */
+export const limitVerifications = limitRequests({ name: 'verify', limit: 60, minutes: 1 });

@@ -1,7 +1,7 @@
 import * as certificates from '../controllers/certificateController.js';
 import * as papers from '../controllers/fieldPaperController.js';
 import * as logo from '../controllers/logoController.js';
-import { limitVerifications } from '../middleware/verifyLimit.js';
+import { limitVerifications } from '../middleware/rateLimits.js';
 import { del, get, post } from './route.js';
 
 export default [

@@ -8,9 +8,9 @@ import {
   sessionsNeeded,
 } from '../rules/completion.js';
 import { found } from '../rules/refusal.js';
-import { completionTerms } from './completion.js';
 import { listEnrollments } from './enrollments.js';
 import { findRow } from './rows.js';
+import { completionTerms } from './settings.js';
 
 // `outdated`: something that it prints has been corrected since. `flagged`: the marks no longer make a completion.
 // Both stay valid in public until an administrator acts.

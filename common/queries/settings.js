@@ -21,3 +21,9 @@ export const todayOf = async (db, now) => {
   if (db.isTransaction) zoneOfTransaction.set(db, zone);
   return dateIn(zone, now);
 };
+
+/** The `terms` that the rules of completion take. */
+export const completionTerms = async (db, now) => {
+  const { timeZone, completionPercent } = await getSettings(db);
+  return { today: dateIn(timeZone, now), completionPercent };
+};

@@ -1,18 +1,34 @@
-import { deleteSession, saveAttendance } from './attendance.js';
-import { issueCertificates, replaceCertificate, revokeCertificate } from './certificates.js';
-import { archiveCourse, createCourse, deleteCourse, unarchiveCourse, updateCourse } from './courses.js';
-import { deleteDocument, saveDocument } from './documents.js';
-import { enrollStudents, unenrollStudent } from './enrollments.js';
-import { deleteEvaluation, saveEvaluation } from './evaluations.js';
-import { mergeStudents } from './merges.js';
-import { addTrainingFields, listWrites } from './reference.js';
-import { saveHeadCount, saveScores } from './results.js';
-import { changeSettings } from './settings.js';
-import { createStudent, deleteStudent, updateStudent } from './students.js';
-import { createTeacher, deleteTeacher, updateTeacher } from './teachers.js';
+import * as attendance from './attendance.js';
+import * as certificates from './certificates.js';
+import * as courses from './courses.js';
+import * as documents from './documents.js';
+import * as enrollments from './enrollments.js';
+import * as evaluations from './evaluations.js';
+import * as merges from './merges.js';
+import * as reference from './reference.js';
+import * as results from './results.js';
+import * as settings from './settings.js';
+import * as students from './students.js';
+import * as teachers from './teachers.js';
+
+const FILES = [
+  students,
+  attendance,
+  enrollments,
+  evaluations,
+  courses,
+  results,
+  certificates,
+  documents,
+  merges,
+  teachers,
+  reference,
+  settings,
+];
 
 /**
- * Every write to the register. The backend makes a route of each, and a device can hold back those marked `queued`.
+ * Every write to the register, by its kind: the name that its file exports it under, which devices store.
+ * The backend makes a route of each, and a device can hold back those that are `queued`.
  * - `method`, `path`, `status` and `access` describe the route. The path's parameters are fields of the input.
  * - `creates` names the table in which the input's `id` is a new record, and `schema` says what the caller sends.
  * - `takesFile` marks an upload, whose own route stores the file first.
@@ -22,39 +38,7 @@ import { createTeacher, deleteTeacher, updateTeacher } from './teachers.js';
  *   `known`, when the write may already have landed or its records may be gone.
  * - `answer(tx, values, known)` gives the body of the server's reply, if it has one.
  */
-export const WRITES = {
-  createStudent,
-  updateStudent,
-  deleteStudent,
-  mergeStudents,
-  saveDocument,
-  deleteDocument,
-  createCourse,
-  updateCourse,
-  deleteCourse,
-  archiveCourse,
-  unarchiveCourse,
-  enrollStudents,
-  unenrollStudent,
-  saveAttendance,
-  deleteSession,
-  saveEvaluation,
-  deleteEvaluation,
-  saveScores,
-  saveHeadCount,
-  issueCertificates,
-  revokeCertificate,
-  replaceCertificate,
-  createTeacher,
-  updateTeacher,
-  deleteTeacher,
-  ...listWrites('regions', 'Region'),
-  ...listWrites('cooperatives', 'Cooperative'),
-  ...listWrites('specialties', 'Specialty'),
-  ...listWrites('subjects', 'Subject'),
-  addTrainingFields,
-  changeSettings,
-};
+export const WRITES = Object.fromEntries(FILES.flatMap(Object.entries).filter(([, exported]) => exported.path));
 
 export const QUEUED_WRITES = Object.fromEntries(Object.entries(WRITES).filter(([, write]) => write.queued));
 

@@ -67,12 +67,11 @@ const addItem = async (tx, table, { id, ...item }) => {
   await tx.insert(table, [{ id, ...(await columnsFor(tx.db, table, item)), updatedAt: tx.now }]);
 };
 
-/** The three writes of a reference list, such as `createRegion` for the `noun` Region. */
-export const listWrites = (table, noun) => {
+const writesOf = (table) => {
   const savedItem = ({ db }, { id }) => getItemOf(table)(db, { id });
   const saving = { access: 'administer', schema: referenceSchemas[table], answer: savedItem };
   return {
-    [`create${noun}`]: {
+    create: {
       ...saving,
       method: 'post',
       path: `/${table}`,
@@ -82,7 +81,7 @@ export const listWrites = (table, noun) => {
       apply: (tx, item) => addItem(tx, table, item),
     },
 
-    [`update${noun}`]: {
+    update: {
       ...saving,
       method: 'put',
       path: `/${table}/:id`,
@@ -95,7 +94,7 @@ export const listWrites = (table, noun) => {
       apply: async (tx, { id, ...item }) => tx.updateIfThere(table, { id }, await columnsFor(tx.db, table, item)),
     },
 
-    [`delete${noun}`]: {
+    remove: {
       method: 'delete',
       path: `/${table}/:id`,
       status: 204,
@@ -105,6 +104,15 @@ export const listWrites = (table, noun) => {
     },
   };
 };
+
+export const { create: createRegion, update: updateRegion, remove: deleteRegion } = writesOf('regions');
+export const {
+  create: createCooperative,
+  update: updateCooperative,
+  remove: deleteCooperative,
+} = writesOf('cooperatives');
+export const { create: createSpecialty, update: updateSpecialty, remove: deleteSpecialty } = writesOf('specialties');
+export const { create: createSubject, update: updateSubject, remove: deleteSubject } = writesOf('subjects');
 
 /** Adds those of the programme's five fields that the list lacks under any of their names. */
 export const addTrainingFields = {

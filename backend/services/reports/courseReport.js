@@ -1,4 +1,4 @@
-import { completionTerms } from '../../../common/queries/completion.js';
+import { completionTerms } from '../../../common/queries/settings.js';
 import { getCourse } from '../../../common/queries/courses.js';
 import { listEnrollments } from '../../../common/queries/enrollments.js';
 import { getReference } from '../../../common/queries/reference.js';
