@@ -14,12 +14,16 @@ const sendUnsent = async () => {
   return unsent.length + held.length === 0;
 };
 
-const agreesToShortFile = (t) =>
-  confirm({
+/** Sends what waits, and resolves to whether to go on. If some stays behind, it asks with the texts under `warning`. */
+export const sendUnsentOrAsk = async (warning) => {
+  const { t } = useLanguage.getState();
+  if (await sendUnsent()) return true;
+  return confirm({
     title: t('downloads.unsent.title'),
-    message: t('downloads.unsent.message'),
-    confirmLabel: t('downloads.unsent.proceed'),
+    message: t(`${warning}.message`),
+    confirmLabel: t(`${warning}.proceed`),
   });
+};
 
 // Android refuses a multipart body under any other type.
 const MULTIPART = { 'Content-Type': 'multipart/form-data' };
@@ -32,9 +36,9 @@ const formOf = async (file, fields = {}) => {
 };
 
 /** Saves or shares a file that the server makes, in the user's language unless `params` names another. */
-export const downloadFile = async (url, params, { large, file, fields, onProgress }) => {
-  const { t, language } = useLanguage.getState();
-  if (!(await sendUnsent()) && !(await agreesToShortFile(t))) return;
+export const downloadFile = async (url, params, { large, file, fields, onProgress, hasAsked }) => {
+  const { language } = useLanguage.getState();
+  if (!hasAsked && !(await sendUnsentOrAsk('downloads.unsent'))) return;
   const options = {
     params: { lang: language, ...params },
     onDownloadProgress: ({ progress }) => onProgress(progress ?? null),

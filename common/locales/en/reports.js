@@ -50,7 +50,7 @@ export default {
       firstTime: 'Those whose earliest present mark of all, whatever the filters, falls in the period.',
       participations: 'Enrollments with at least one present mark in the period.',
       completions:
-        'Enrollments in a course that ended in the period, with a presence at %{completionPercent}% or more of its sessions. An excused absence is not a presence.',
+        'Enrollments in a course that ended in the period, with a presence at %{completionPercent}% or more of its sessions. An excused absence is not a presence. An archived course keeps the share that it was archived with.',
       headCounts:
         'Head counts of the awareness courses that ended in the period. They have no names or cooperative, and are part of no other figure.',
       groups:

@@ -50,7 +50,7 @@ export default {
       firstTime: 'Les personnes dont la toute première présence, quels que soient les filtres, tombe dans la période.',
       participations: 'Les inscriptions qui comptent au moins une présence dans la période.',
       completions:
-        'Les inscriptions à une formation terminée dans la période, avec une présence à au moins %{completionPercent} % des séances. Une absence excusée n’est pas une présence.',
+        'Les inscriptions à une formation terminée dans la période, avec une présence à au moins %{completionPercent} % des séances. Une absence excusée n’est pas une présence. Une formation archivée garde le seuil en vigueur à son archivage.',
       headCounts:
         'Le public compté aux sensibilisations terminées dans la période. Sans noms ni coopérative, il n’entre dans aucun autre chiffre.',
       groups:

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
-import { courseSchema } from '../../../common/rules/courses.js';
+import { courseSchema, hasCrowd } from '../../../common/rules/courses.js';
 import { send } from '../../stores/register';
 import { useSync } from '../../stores/syncStore';
 import EditorForm from '../forms/EditorForm';
 import { recordSaver } from '../forms/recordSaver';
 import { useEditor } from '../forms/useEditor';
 import { useSave } from '../forms/useSave';
-import { Button, Notice, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
+import { describeCrowd } from '../results/describeCrowd';
+import { Button, confirm, Notice, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
 import { goBack } from '../ui/screen/goBack';
 import CourseFields from './CourseFields';
 
@@ -24,7 +25,7 @@ const saveCourse = recordSaver('/courses/:id', {
 
 // The form of a new course, or of `course` as it was when the form opened.
 const CourseForm = ({ frame, course }) => {
-  const { t } = useLanguage();
+  const { t, format } = useLanguage();
   const isOnline = useSync((state) => state.isOnline);
   const editor = useEditor({
     draft: `course:${course?.id ?? 'new'}`,
@@ -36,7 +37,16 @@ const CourseForm = ({ frame, course }) => {
   });
   const leave = useLeaveGuard(editor.isDirty);
 
+  const agreesToDropCrowd = () =>
+    confirm({
+      title: t('headCount.leftOut.title'),
+      message: t('headCount.leftOut.message', { crowd: describeCrowd(editor.shown, { t, format }) }),
+      confirmLabel: t('headCount.leftOut.proceed'),
+    });
+
   const [submit, isSaving] = useSave(editor, async (edit) => {
+    const dropsCrowd = hasCrowd(editor.shown) && !hasCrowd({ ...editor.shown, ...edit.values });
+    if (dropsCrowd && !(await agreesToDropCrowd())) return;
     await saveCourse(edit);
     notify.success(t('shell.saved'));
     leave(() => (course ? goBack(frame.back) : router.replace(`/courses/${edit.id}`)));

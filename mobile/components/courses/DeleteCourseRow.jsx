@@ -1,6 +1,6 @@
 import { hasCrowd } from '../../../common/rules/courses.js';
 import { send } from '../../stores/register';
-import { describeCrowd } from './describeCrowd';
+import { describeCrowd } from '../results/describeCrowd';
 import { ActionRow, useLanguage } from '../ui';
 import { goBack } from '../ui/screen/goBack';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';

@@ -1,14 +1,8 @@
-const FIELD_LABELS = {
-  fullName: 'fullName',
-  gender: 'gender',
-  birthDate: 'birthDate',
-  nationalId: 'nationalId',
-  phone: 'phone',
-  villageId: 'village',
-  cooperativeId: 'cooperative',
-  specialtyId: 'mainSpecialty',
-  extraSpecialtyId: 'extraSpecialty',
-};
+import { fieldsWhere } from '../../../common/records/columns.js';
+import { RECORDS } from '../../../common/records/index.js';
+import { labelOf } from '../records/fieldWords';
+
+const FIELDS = fieldsWhere(RECORDS.students, ({ partOf }) => !partOf);
 
 const wordField = (field, student, { t, format, find, nameOf }) => {
   const value = student?.[field];
@@ -22,8 +16,8 @@ const wordField = (field, student, { t, format, find, nameOf }) => {
 
 /** Each field of a student as `{ key, label }`, with its value in words under each name in `students`. */
 export const compareStudents = (students, wording) =>
-  Object.entries(FIELD_LABELS).map(([key, label]) => ({
+  FIELDS.map((key) => ({
     key,
-    label: wording.t(`field.${label}`),
+    label: labelOf(key, wording.t),
     ...Object.fromEntries(Object.entries(students).map(([side, student]) => [side, wordField(key, student, wording)])),
   }));

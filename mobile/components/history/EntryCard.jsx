@@ -2,16 +2,16 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
-import { Badge, Button, Card, Row, Text, useLanguage } from '../ui';
+import { Badge, Button, Card, Notice, Row, Text, useLanguage } from '../ui';
 import ChangedField from './ChangedField';
-import { describeFields, describeSubject } from './describeEntry';
+import { describeFields, describeOrigin, describeSubject } from './describeEntry';
 
 const ACTION_TONES = { create: 'success', update: 'info', delete: 'danger' };
 
 // One entry of the history: what happened, who did it, and the values. A batch opens into its own list.
 const EntryCard = ({ entry, shownId, onOpenBatch }) => {
-  const { t, format } = useLanguage();
-  const wording = { t, format, nameOf: useReference().nameOf };
+  const { t, format, language } = useLanguage();
+  const wording = { t, format, language, nameOf: useReference().nameOf };
   const isBatch = entry.batchSize > 1;
   const fields = isBatch ? [] : describeFields(entry, wording);
   const subject = describeSubject(entry, wording, shownId);
@@ -23,9 +23,12 @@ const EntryCard = ({ entry, shownId, onOpenBatch }) => {
         <Badge label={t(`history.action.${entry.action}`)} tone={ACTION_TONES[entry.action] ?? 'neutral'} />
       </Row>
       {Boolean(subject) && <Text>{subject}</Text>}
+      {!isBatch && Boolean(entry.mergedFrom) && (
+        <Notice tone="neutral" icon="git-merge-outline" message={t('history.onMergedRecord')} />
+      )}
       <Row spread>
         <Text variant="note" tone="quiet">
-          {format.parts(entry.userName ?? t('history.system'), format.dateTime(entry.at))}
+          {describeOrigin(entry, wording)}
         </Text>
         {isBatch && (
           <Button

@@ -1,31 +1,33 @@
 import { useState } from 'react';
-import { COPIED_TABLES } from '../../../common/schema/tables.js';
-import { useEveryPage } from '../../hooks/useEveryPage';
+import { useRead } from '../../hooks/useRead';
 import { bindFilters } from '../filters/bindFilters';
 import { FilterPill, Pill, PillRow, useLanguage } from '../ui';
 import DatesSheet from './DatesSheet';
 
-const ACTIONS = ['create', 'update', 'delete', 'signIn', 'download'];
-const ENTITIES = [...Object.keys(COPIED_TABLES), 'users'];
-
 // The administrator's filters: who, what, on which kind of record, and between which dates.
 const HistoryFilters = ({ filters, onChange }) => {
-  const { t, format } = useLanguage();
-  const users = useEveryPage('/users').records;
+  const { t, format, language } = useLanguage();
+  const users = useRead('/history/users').data?.items ?? [];
   const [isAskingDates, setAskingDates] = useState(false);
   const { from, to } = filters;
-  const worded = (values, group) => values.map((value) => ({ value, label: t(`history.${group}.${value}`) }));
+  const worded = (group) =>
+    Object.entries(t(`history.${group}`))
+      .map(([value, label]) => ({ value, label }))
+      .sort((one, other) => one.label.localeCompare(other.label, language));
   const bound = bindFilters(filters, onChange);
 
   return (
     <PillRow>
       <FilterPill
         label={t('history.user')}
-        options={users.map(({ id, name }) => ({ value: id, label: name }))}
+        options={users.map(({ id, name, deleted }) => ({
+          value: id,
+          label: deleted ? t('history.deletedUser', { name }) : name,
+        }))}
         {...bound('userId')}
       />
-      <FilterPill label={t('history.actionFilter')} options={worded(ACTIONS, 'action')} {...bound('action')} />
-      <FilterPill label={t('history.entityFilter')} options={worded(ENTITIES, 'entity')} {...bound('entity')} />
+      <FilterPill label={t('history.actionFilter')} options={worded('action')} {...bound('action')} />
+      <FilterPill label={t('history.entityFilter')} options={worded('entity')} {...bound('entity')} />
       <Pill
         opens
         icon="calendar-outline"

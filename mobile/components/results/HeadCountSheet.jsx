@@ -4,8 +4,7 @@ import EditorSheet from '../forms/EditorSheet';
 import { useEditor } from '../forms/useEditor';
 import { useSave } from '../forms/useSave';
 import { FormField, Grid, notify, Text, useLanguage } from '../ui';
-
-export const HEAD_COUNT_FIELDS = Object.keys(headCountSchema.fields);
+import { HEAD_COUNT_FIELDS } from './describeCrowd';
 
 // Takes the number of women and of men in a crowd.
 const HeadCountSheet = ({ course, onClose }) => {

@@ -1,3 +1,4 @@
+import { plainStudentFields } from '../../../common/records/students.js';
 import { ageOn } from '../../../common/rules/dates.js';
 import { useReference } from '../../hooks/useReference';
 import { useToday } from '../../hooks/useToday';
@@ -21,8 +22,9 @@ const StudentFacts = ({ student }) => {
       badge={isUnsent && <UnsentBadge />}
     >
       <Fact label={t(student.birthYearOnly ? 'field.birthYear' : 'field.birthDate')} value={format.birth(student)} />
-      <Fact label={t('field.nationalId')} value={student.nationalId} />
-      <Fact label={t('field.phone')} value={student.phone} />
+      {plainStudentFields.map((field) => (
+        <Fact key={field} label={t(`field.${field}`)} value={student[field]} />
+      ))}
       <Fact label={t('field.village')}>
         <Text selectable>{reference.nameOf(student.villageId)}</Text>
         <Text variant="caption" tone="quiet">

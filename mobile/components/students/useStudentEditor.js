@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { plainStudentFields } from '../../../common/records/students.js';
 import { studentSchema } from '../../../common/rules/students.js';
 import { useToday } from '../../hooks/useToday';
 import { save } from '../../stores/register';
@@ -13,8 +14,7 @@ const toInputs = (student) => ({
   fullName: student.fullName ?? '',
   gender: student.gender ?? null,
   birthDate: birthToTyped(student),
-  nationalId: student.nationalId ?? '',
-  phone: student.phone ?? '',
+  ...Object.fromEntries(plainStudentFields.map((field) => [field, String(student[field] ?? '')])),
   villageId: student.villageId ?? null,
   cooperativeId: student.cooperativeId ?? null,
   specialtyId: student.specialtyId ?? null,
