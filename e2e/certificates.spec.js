@@ -111,3 +111,58 @@ test('an administrator’s own text is printed on a student’s undertaking', as
   const file = await bytesFrom(page.getByRole('radio', { name: 'Binta Ba' }));
   expect(await pdfPages(file)).toEqual([expect.stringContaining('Promised by Binta Ba')]);
 });
+
+test('Archive offers the certificates first, and Cancel at the warning issues none', async ({ page, backend }) => {
+  const course = await endedCourse(backend.make, { 'Awa Si': 'p' });
+  const [student] = course.students;
+  const issued = async () => (await bodyOf(backend.admin.get(`/courses/${course.id}/certificates`))).total;
+  await bodyOf(backend.admin.put('/settings', { publicUrl: backend.url }));
+  await getReadyForField(page, backend, 'admin');
+  await page.context().setOffline(true);
+  await page.goto(`/students/${student.id}/edit`);
+  await page.getByLabel('Full name').fill('Awa Sy');
+  await button(page, 'Save').click();
+  await page.waitForURL(`**/students/${student.id}`);
+  await bodyOf(backend.admin.put(`/students/${student.id}`, { ...student, fullName: 'Hawa Si' }));
+  await page.context().setOffline(false);
+
+  await page.goto(`/courses/${course.id}`);
+  await button(page, 'Archive').click();
+  await button(page, 'Issue certificates').click();
+  await button(page, 'Issue and download').click();
+  await expect(page.getByText('without the corrections')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await button(page, 'Issue and download').click();
+  await expect(button(page, 'Issue anyway')).toBeVisible();
+  expect(await issued()).toBe(0);
+  await bytesFrom(button(page, 'Issue anyway'));
+  expect(await issued()).toBe(1);
+
+  await expect(page.getByText('Certificates still to issue')).toBeHidden();
+  await button(page, 'Archive').click();
+  await button(page, 'Archive anyway').click();
+  await expect(button(page, 'Unarchive')).toBeVisible();
+  await page.goto(`/courses/${course.id}/results`);
+  await button(page, 'Hawa Si').click();
+  await expect(button(page, 'Revoke')).toBeVisible();
+  await expect(button(page, 'Issue a new one')).toBeHidden();
+});
+
+test('a crowd is not reported as nobody, and leaves the reports only after a question', async ({ page, backend }) => {
+  const { id, updatedAt } = await backend.make.course({ kind: 'awareness', startDate: day(0), endDate: day(0) });
+  await bodyOf(backend.admin.put(`/courses/${id}/head-count`, { headCountFemale: 205, updatedAt }));
+  await signIn(page, backend, 'clerk');
+  await page.goto(`/reports?from=${day(0)}&to=${day(0)}`);
+  await expect(page.getByText('205', { exact: true })).toBeVisible();
+  await expect(page.getByText('Nobody attended')).toBeHidden();
+
+  await page.goto(`/courses/${id}`);
+  await button(page, 'Delete course').click();
+  await expect(page.getByRole('dialog').last()).toContainText('205 women');
+  await page.goto(`/courses/${id}/edit`);
+  await page.getByRole('radio', { name: 'Training' }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog').last()).toContainText('205 women');
+  await button(page, 'Cancel').click();
+  expect((await bodyOf(backend.admin.get(`/courses/${id}`))).kind).toBe('awareness');
+});

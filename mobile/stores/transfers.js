@@ -37,7 +37,7 @@ const formOf = async (file, fields = {}) => {
 
 /** Saves or shares a file that the server makes, in the user's language unless `params` names another. */
 export const downloadFile = async (url, params, { large, file, fields, onProgress, hasAsked }) => {
-  const { language } = useLanguage.getState();
+  const { t, language } = useLanguage.getState();
   if (!hasAsked && !(await sendUnsentOrAsk('downloads.unsent'))) return;
   const options = {
     params: { lang: language, ...params },
