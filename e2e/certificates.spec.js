@@ -8,7 +8,7 @@ import { greyPng } from '../dev/sampleFiles.js';
 import { day } from '../dev/records.js';
 import { bytesFrom, pickFileBy } from './support/files.js';
 import { expect, signIn, test } from './support/fixtures.js';
-import { getReadyForField } from './support/offline.js';
+import { getReadyForField, rename } from './support/offline.js';
 
 const button = (page, name) => page.getByRole('button', { name }).last();
 
@@ -119,10 +119,7 @@ test('Archive offers the certificates first, and Cancel at the warning issues no
   await bodyOf(backend.admin.put('/settings', { publicUrl: backend.url }));
   await getReadyForField(page, backend, 'admin');
   await page.context().setOffline(true);
-  await page.goto(`/students/${student.id}/edit`);
-  await page.getByLabel('Full name').fill('Awa Sy');
-  await button(page, 'Save').click();
-  await page.waitForURL(`**/students/${student.id}`);
+  await rename(page, backend, student, 'Awa Sy');
   await bodyOf(backend.admin.put(`/students/${student.id}`, { ...student, fullName: 'Hawa Si' }));
   await page.context().setOffline(false);
 

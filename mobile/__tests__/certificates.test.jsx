@@ -4,19 +4,20 @@ import { DEFAULT_SETTINGS } from '../../common/rules/settings.js';
 import PrintSheet from '../components/certificates/PrintSheet';
 import UndertakingField from '../components/paper/UndertakingField';
 import { useRead } from '../hooks/useRead';
+import { send } from '../stores/register';
 import { downloadFile } from '../stores/transfers';
 
 jest.mock('../hooks/useCan', () => ({ useCan: () => true }));
 jest.mock('../hooks/useRead', () => ({ useRead: jest.fn() }));
-jest.mock('../stores/register', () => ({}));
-jest.mock('../stores/transfers', () => ({ downloadFile: jest.fn() }));
+jest.mock('../stores/register', () => ({ send: jest.fn() }));
+jest.mock('../stores/transfers', () => ({ downloadFile: jest.fn(), sendUnsentOrAsk: async () => true }));
 
 // iOS cannot present a modal while it is dismissing another.
 test('the address and the print are asked for in one and the same modal', async () => {
-  const [onIssue, onClose] = [jest.fn(), jest.fn()];
+  const onClose = jest.fn();
   const sheetWith = (publicUrl) => {
     useRead.mockReturnValue({ data: { ...DEFAULT_SETTINGS, publicUrl } });
-    return <PrintSheet url="/all.pdf" dueCount={2} onIssue={onIssue} onClose={onClose} />;
+    return <PrintSheet courseId="one" dueCount={2} onClose={onClose} />;
   };
   render(sheetWith(null));
   expect(screen.getByLabelText('Public address')).toBeTruthy();
@@ -26,8 +27,8 @@ test('the address and the print are asked for in one and the same modal', async 
   expect(screen.UNSAFE_getByType(Modal) === modal).toBe(true);
   fireEvent.press(screen.getByText('Issue and download'));
   await waitFor(() => expect(onClose).toHaveBeenCalled());
-  expect(onIssue).toHaveBeenCalledTimes(1);
-  expect(downloadFile).toHaveBeenCalledWith('/all.pdf', { lang: 'en' }, expect.anything());
+  expect(send.mock.calls).toEqual([['post', '/courses/one/certificates']]);
+  expect(downloadFile).toHaveBeenCalledWith('/courses/one/certificates.pdf', { lang: 'en' }, expect.anything());
 });
 
 test('a placeholder goes in at the caret, in the language of the text', () => {
