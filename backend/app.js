@@ -2,6 +2,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
+import { Refusal } from '../common/rules/refusal.js';
 import { answerError, refuseUnknownRoute } from './middleware/errors.js';
 import { webApp } from './middleware/webApp.js';
 import { apiRouter } from './routes/index.js';
@@ -31,6 +32,13 @@ const restoreEncoding = ({ headers }, _res, next) => {
   next();
 };
 
+// Reads go on, so that what is left can still be exported.
+const requireData = async ({ method, path, site }, _res, next) => {
+  const needsData = !['GET', 'HEAD'].includes(method) || path === '/health';
+  if (needsData && !(await site.hasItsData())) throw new Refusal(503, 'data_missing');
+  next();
+};
+
 export const createApp = (site) => {
   const app = express();
   app.request.site = site;
@@ -42,6 +50,7 @@ export const createApp = (site) => {
     // Any origin may call: requests carry a bearer token, never a cookie.
     cors({ exposedHeaders: '*', maxAge: 86_400 }),
     markAsOurs,
+    requireData,
     compression(),
     restoreEncoding,
     apiRouter(),

@@ -189,7 +189,7 @@ describe('an archive is refused', () => {
       ['documents/', () => null, 'damaged'],
       ['checksums', (text) => text.replace(/"records\/students\/1.json":"\w+",/, ''), 'students are missing'],
       ['sanara', (text) => text.replace('"rows":3', '"rows":2'), 'altered'],
-      ['sanara', (text) => text.replace('"format":1', '"format":2'), 'newer version'],
+      ['sanara', (text) => text.replace(/"format":\d+/, '"format":99'), 'newer version'],
       ['sanara', (text) => text.replace(/"level":"\d+/, '"level":"999'), 'newer version'],
     ]) {
       await expect(withArchive(await altered(file, start, change), checkArchive)).rejects.toThrow(words);

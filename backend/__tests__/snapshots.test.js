@@ -166,6 +166,17 @@ test('a document that the site has lost stays in its snapshots', async () => {
   expect(await contentsOf(site)).toEqual(before);
 });
 
+test('those taken while the clock was a year ahead are neither the last nor kept for longer', async () => {
+  const { site, statusAfter } = await setUp({ snapshotsKept: 2 });
+  const nextYear = Date.parse('2027-03-01T03:00Z');
+  await statusAfter(nextYear);
+  const release = await takeSnapshotLock(site, nextYear);
+  atTheEnd(() => release(null));
+  const datesAfter = async (now) => (await statusAfter(now)).snapshots.map(({ createdAt }) => Date.parse(createdAt));
+  expect(await datesAfter(march(2))).toEqual([march(2), nextYear]);
+  expect(await datesAfter(march(3))).toEqual([march(3), march(2)]);
+});
+
 test('a new site in the same folder never prunes the snapshots of the one before', async () => {
   const former = await setUp();
   await former.statusAfter(march(1));

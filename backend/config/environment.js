@@ -63,6 +63,7 @@ export const readConfig = (env) => {
     trustProxy: trustedProxies(env),
     logLevel: logLevel(env),
     snapshotDir: folder(env, 'SNAPSHOT_DIR', path.join(dataDir, 'snapshots')),
+    backupKey: env.SANARA_BACKUP_KEY || undefined,
     snapshotsKept: wholeNumber(env, 'SNAPSHOTS_KEPT', 7, 365),
     snapshotReserveMb: wholeNumber(env, 'SNAPSHOT_RESERVE_MB', 1024, 1_000_000_000),
   };

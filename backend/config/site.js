@@ -1,5 +1,5 @@
 import { createSecretKey } from 'node:crypto';
-import { access, constants, mkdir } from 'node:fs/promises';
+import { access, constants, mkdir, stat } from 'node:fs/promises';
 import { unlessGone } from '../services/storage/disk.js';
 import { documentsDir } from '../services/storage/fileStore.js';
 import { closeDatabase, openDatabase, sqliteFileOf } from './database.js';
@@ -11,6 +11,19 @@ import { migrate } from './migrate.js';
 const requireWritable = async (config) => {
   const places = [config.dataDir, `${documentsDir(config)}/`, ...(config.databaseUrl ? [] : [sqliteFileOf(config)])];
   for (const place of places) await access(place, constants.W_OK).catch(unlessGone);
+};
+
+/** Gives a check that the data is still there. SQLite goes on saving into a file that was deleted or replaced. */
+const watchData = async (config) => {
+  const files = config.databaseUrl ? [] : [sqliteFileOf(config), `${sqliteFileOf(config)}-wal`];
+  const look = async () => {
+    const [folder, ...others] = await Promise.all(
+      [config.dataDir, ...files].map((place) => stat(place).catch(() => null)),
+    );
+    return [Boolean(folder), ...others.map((stats) => stats?.ino)].join();
+  };
+  const atStart = await look();
+  return async () => (await look()) === atStart;
 };
 
 /** Opens one installation: its database, data folder and log. Services take this as `site`. */
@@ -31,6 +44,7 @@ export const openSite = async (settings, log = createLogger(settings.logLevel)) 
       dataDir: config.dataDir,
       log,
       tokenKey: createSecretKey(secret, 'hex'),
+      hasItsData: await watchData(config),
       unfinished,
       close,
     };

@@ -30,6 +30,7 @@ command('backup')
   .argument('<file>')
   .option('--force', 'replace the file if it exists')
   .description('write the records and documents to one archive');
+command('backup-key').description('print the recovery key, and encrypt every backup from now on');
 command('restore')
   .argument('<file>')
   .option('--force', 'replace the records and documents that are here')

@@ -8,6 +8,7 @@ import { apiClient, bodyOf } from '../../../dev/apiClient.js';
 import { TEST_PASSWORD, TEST_USERS } from '../../../dev/logins.js';
 import { commandEnv, SANARA_COMMAND, startServerProcess } from '../../../dev/serverProcess.js';
 import { checkArchive, withArchive } from '../../services/backups/readArchive.js';
+import { readKeys } from '../../services/backups/recoveryKey.js';
 import { restoreArchive } from '../../services/backups/restore.js';
 import { describeTables } from '../../services/backups/tables.js';
 import { writeWholeFile } from '../../services/backups/wholeFiles.js';
@@ -84,8 +85,10 @@ export const backUp = async (site) => {
   return file;
 };
 
-export const restore = (site, file) =>
-  withArchive(file, (archive) => checkArchive(archive).then(() => restoreArchive(site, archive, { replace: true })));
+export const restore = async (site, file) =>
+  withArchive(file, (archive) => checkArchive(archive).then(() => restoreArchive(site, archive, { replace: true })), {
+    keys: await readKeys(site),
+  });
 
 export const signInAgain = async ({ nobody, url }) => {
   const { token } = await bodyOf(nobody.post('/auth/login', { ...TEST_USERS.admin, password: TEST_PASSWORD }));

@@ -1,5 +1,4 @@
 import { text } from 'node:stream/consumers';
-import askPassword from '@inquirer/password';
 import { newUserSchema, signInSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
 import { OperatorError } from '../../config/faults.js';
@@ -7,6 +6,8 @@ import { openSite } from '../../config/site.js';
 import { hashPassword } from '../../services/accounts/passwords.js';
 import { ensureAdministrator } from '../../services/accounts/userService.js';
 import { runWrite } from '../../services/writes/runWrite.js';
+import { checkIfNew, describePlace } from '../existingSite.js';
+import { askSecret } from '../terminal.js';
 
 // This is also the way back into an existing account, whatever its address.
 const accountSchema = newUserSchema.shape({ email: signInSchema.fields.email });
@@ -19,15 +20,10 @@ const checked = (field, value) => {
   }
 };
 
-const ask = (message) =>
-  askPassword({ message, mask: true }).catch((error) => {
-    throw error.name === 'ExitPromptError' ? new OperatorError('Nothing was changed.') : error;
-  });
-
 const readPassword = async () => {
   if (!process.stdin.isTTY) return (await text(process.stdin)).split(/\r?\n/)[0];
-  const typed = await ask('Password:');
-  if (typed !== (await ask('Password again:'))) throw new OperatorError('The two passwords differ.');
+  const typed = await askSecret('Password:');
+  if (typed !== (await askSecret('Password again:'))) throw new OperatorError('The two passwords differ.');
   return typed;
 };
 
@@ -40,10 +36,15 @@ const describeOutcome = (email, before) => {
 export default async (config, typedEmail) => {
   const email = checked('email', typedEmail);
   const passwordHash = await hashPassword(checked('password', await readPassword()));
+  const isNew = await checkIfNew(config);
   const site = await openSite(config);
   try {
     const before = await runWrite(site, null, (tx) => ensureAdministrator(tx, email, passwordHash));
     console.log(describeOutcome(email, before));
+    if (isNew)
+      console.log(
+        `This is a new, empty register, in ${describePlace(config)}. If you meant an existing one, check SANARA_DATA.`,
+      );
   } finally {
     await site.close();
   }

@@ -2,10 +2,12 @@ import { openSite } from '../../config/site.js';
 import { startServer } from '../../server.js';
 import { setupLink } from '../../services/accounts/setup.js';
 import { startUpkeep } from '../../services/storage/upkeep.js';
+import { checkIfNew } from '../existingSite.js';
 
 export default async (config) => {
   // A log that cannot be written, as on a full disk, must not stop the server.
   process.stdout.on('error', () => {});
+  await checkIfNew(config);
   const site = await openSite(config);
   const { url, stop } = await startServer(site);
   const stopUpkeep = startUpkeep(site);

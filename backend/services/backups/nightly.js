@@ -4,7 +4,8 @@ import { dateIn } from '../../../common/rules/dates.js';
 import { DISK_FULL, isFileFault } from '../../config/faults.js';
 import { describeForLog } from '../../config/logger.js';
 import { readServerState } from '../sync/serverState.js';
-import { addSnapshot, readSnapshots } from './snapshotFolder.js';
+import { currentKey } from './recoveryKey.js';
+import { addSnapshot, isPlain, readSnapshots } from './snapshotFolder.js';
 import { readLastTry, takeSnapshotLock } from './snapshotLock.js';
 
 const HOUR_MS = 60 * 60_000;
@@ -17,24 +18,29 @@ const reasonOf = (error) => {
   return error.name === 'AbortError' ? 'interrupted' : 'unexpected';
 };
 
+const presentSnapshot = ({ file, header }) => ({
+  file: path.basename(file),
+  createdAt: header.createdAt,
+  encrypted: !isPlain(file),
+  students: header.tables.students.rows,
+  documents: header.tables.documents.rows,
+  lostFiles: header.lostFiles.length,
+  damagedFiles: header.damagedFiles.length,
+});
+
 // A folder that cannot be read lists as empty, so that the next try reports it.
-const listSnapshots = (site) =>
-  readSnapshots(site, ({ file, header }) => ({
-    file: path.basename(file),
-    createdAt: header.createdAt,
-    students: header.tables.students.rows,
-    documents: header.tables.documents.rows,
-    lostFiles: header.lostFiles.length,
-  })).catch((error) => (isFileFault(error) ? [] : Promise.reject(error)));
+const listSnapshots = async (site) =>
+  (await readSnapshots(site).catch((error) => (isFileFault(error) ? [] : Promise.reject(error)))).map(presentSnapshot);
 
 /** Whether none was taken since the last 02:00 in the organisation's time zone, so a machine that was off catches up. */
 const isDue = async (site, now, snapshots) => {
   if (site.config.snapshotsKept === 0 || (await readServerState(site.reader)).stamp === 0) return false;
   const { timeZone } = await getSettings(site.reader);
   const nightOf = (ms) => dateIn(timeZone, ms - DUE_AFTER_MIDNIGHT_MS);
-  return !(snapshots ?? (await listSnapshots(site))).some(
-    ({ createdAt }) => nightOf(Date.parse(createdAt)) === nightOf(now),
-  );
+  const taken = snapshots ?? (await listSnapshots(site));
+  // Taking one encrypts those from before the key.
+  if (taken.some(({ encrypted }) => !encrypted) && (await currentKey(site))) return true;
+  return !taken.some(({ createdAt }) => nightOf(Date.parse(createdAt)) === nightOf(now));
 };
 
 /** Starts the night's snapshot unless it is taken or under way. Gives `{ ended }`, a promise that never rejects. */
@@ -70,5 +76,6 @@ export const readBackupStatus = async (site, now = Date.now()) => {
   const lastTry = await readLastTry(site.reader, now);
   const snapshots = await listSnapshots(site);
   const { snapshotDir: folder, snapshotsKept: kept } = site.config;
-  return { ...lastTry, due: await isDue(site, now, snapshots), folder, kept, snapshots };
+  const encrypted = Boolean(await currentKey(site));
+  return { ...lastTry, encrypted, due: await isDue(site, now, snapshots), folder, kept, snapshots };
 };

@@ -1,11 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import yauzl from 'yauzl';
 import { OperatorError } from '../../config/faults.js';
 import { knownMigrations } from '../../config/migrate.js';
-import { unlessGone } from '../storage/disk.js';
-import { poolFolder } from './documentPool.js';
+import { poolFolder, readPooled } from './documentPool.js';
 import { CHECKSUMS, DOCUMENTS, FORMAT, HEADER, newChecksum, recordsFolder } from './format.js';
+import { openZip } from './openZip.js';
+import { fileTablesIn } from './tables.js';
 
 export class DamagedArchive extends OperatorError {
   constructor(file, fault = 'it is cut short, damaged or not a Sanara backup') {
@@ -18,7 +17,7 @@ const asDamage = (file) => (error) => {
   throw error instanceof OperatorError || (error.syscall && error.code !== 'EISDIR') ? error : new DamagedArchive(file);
 };
 
-const indexArchive = async (file, zip) => {
+const indexArchive = async (file, { zip, key }, keys = []) => {
   const entries = new Map();
   for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);
   const unzip = async (name) => Buffer.concat(await (await zip.openReadStreamPromise(entries.get(name))).toArray());
@@ -28,15 +27,16 @@ const indexArchive = async (file, zip) => {
     throw new OperatorError(`${file} was written by a newer version of Sanara; upgrade the program to restore it.`);
   }
   const checksums = JSON.parse(await unzip(CHECKSUMS));
+  const recoveryKey = key ?? header.recoveryKey;
 
-  const readPooled = async (name) => {
+  const fromPool = async (name) => {
     const pool = poolFolder(path.dirname(file), header.serverId);
-    const bytes = await readFile(path.join(pool, path.basename(checksums[name]))).catch(unlessGone);
+    const bytes = await readPooled(pool, checksums[name], recoveryKey ? [recoveryKey] : keys);
     if (!bytes) throw new DamagedArchive(file, `this snapshot needs a document that is not in ${pool}`);
     return bytes;
   };
   const read = async (name) => {
-    const bytes = await (header.pooled && name.startsWith(DOCUMENTS) ? readPooled : unzip)(name).catch(asDamage(file));
+    const bytes = await (header.pooled && name.startsWith(DOCUMENTS) ? fromPool : unzip)(name).catch(asDamage(file));
     if (newChecksum().update(bytes).digest('hex') !== checksums[name]) {
       throw new DamagedArchive(file, `${name} is damaged or was altered`);
     }
@@ -55,32 +55,43 @@ const indexArchive = async (file, zip) => {
   }
 
   await read(HEADER);
-  return { file, header, checksums, batchesOf, readDocument: (fileKey) => read(DOCUMENTS + fileKey) };
+  return { file, header, recoveryKey, checksums, batchesOf, readDocument: (fileKey) => read(DOCUMENTS + fileKey) };
 };
 
-/** Gives `work` the archive's `header`, `batchesOf(table)` and `readDocument(fileKey)`, which check what they read. */
-export const withArchive = async (file, work) => {
-  const zip = await yauzl.openPromise(file, { autoClose: false }).catch(asDamage(file));
+/**
+ * Gives `work` the archive's `header`, `batchesOf(table)` and `readDocument(fileKey)`, which check what they read.
+ * `unlocking` is for `openZip`.
+ */
+export const withArchive = async (file, work, unlocking = {}) => {
+  const opened = await openZip(file, unlocking).catch(asDamage(file));
   try {
-    return await work(await indexArchive(file, zip).catch(asDamage(file)));
+    return await work(await indexArchive(file, opened, unlocking.keys).catch(asDamage(file)));
   } finally {
-    zip.close();
+    opened.zip.close();
   }
 };
 
-/** The keys of the documents whose bytes an archive must have. */
-export async function* fileKeysOf({ header, batchesOf }) {
+/** The records of the files whose bytes an archive must have. */
+export async function* filesOf({ header, batchesOf }) {
   const lost = new Set(header.lostFiles);
-  for await (const rows of batchesOf('documents'))
-    yield* rows.map(({ fileKey }) => fileKey).filter((key) => !lost.has(key));
+  for (const table of fileTablesIn(Object.keys(header.tables))) {
+    for await (const rows of batchesOf(table)) yield* rows.filter(({ fileKey }) => !lost.has(fileKey));
+  }
 }
 
-/** Reads every record and document, and refuses the archive unless all are there and unchanged. */
+/**
+ * Reads every record and document, and refuses the archive unless all are there and unchanged.
+ * Gives the keys of the files that were damaged before it was written.
+ */
 export const checkArchive = async (archive) => {
   for (const [table, { rows: expected }] of Object.entries(archive.header.tables)) {
     let total = 0;
     for await (const rows of archive.batchesOf(table)) total += rows.length;
     if (total !== expected) throw new DamagedArchive(archive.file, `some of its ${table} are missing`);
   }
-  for await (const fileKey of fileKeysOf(archive)) await archive.readDocument(fileKey);
+  const damaged = [];
+  for await (const { fileKey, sizeBytes } of filesOf(archive)) {
+    if ((await archive.readDocument(fileKey)).length !== sizeBytes) damaged.push(fileKey);
+  }
+  return damaged;
 };

@@ -6,11 +6,19 @@ import { closeDatabase, openDatabase } from '../../config/database.js';
 import { OperatorError } from '../../config/faults.js';
 import { knownMigrations, migrate } from '../../config/migrate.js';
 import { removeFolder } from '../storage/disk.js';
-import { documentPath, markLoose, recordedFileKeys, settleByRecords, storeFile } from '../storage/fileStore.js';
+import {
+  documentPath,
+  FILE_TABLES,
+  markLoose,
+  recordedFileKeys,
+  settleByRecords,
+  storeFile,
+} from '../storage/fileStore.js';
 import { readServerState } from '../sync/serverState.js';
 import { recordHistory } from '../history/recordHistory.js';
 import { betweenWrites } from './freeze.js';
-import { fileKeysOf } from './readArchive.js';
+import { filesOf } from './readArchive.js';
+import { adoptKey } from './recoveryKey.js';
 import { makeScratchFolder } from './scratch.js';
 import { describeTables, readBatches } from './tables.js';
 
@@ -52,7 +60,7 @@ const withCurrentRecords = async (site, { header, batchesOf }, work) => {
 const withFileKeys = (batchesOf, newKeys) =>
   async function* (table) {
     const rekeyed = (row) => ({ ...row, fileKey: newKeys.get(row.fileKey) ?? row.fileKey });
-    for await (const rows of batchesOf(table)) yield table === 'documents' ? rows.map(rekeyed) : rows;
+    for await (const rows of batchesOf(table)) yield FILE_TABLES.includes(table) ? rows.map(rekeyed) : rows;
   };
 
 const beginEpoch = async (db) => {
@@ -76,8 +84,8 @@ export const restoreArchive = async (site, archive, { replace = false } = {}) =>
   const newKeys = new Map();
   let formerKeys = [];
   try {
-    for await (const key of fileKeysOf(archive))
-      newKeys.set(key, await storeFile(site, await archive.readDocument(key)));
+    for await (const { fileKey } of filesOf(archive))
+      newKeys.set(fileKey, await storeFile(site, await archive.readDocument(fileKey)));
     await withCurrentRecords(site, archive, (batchesOf) =>
       betweenWrites(site, async (db, state) => {
         requireConsent(state);
@@ -87,6 +95,8 @@ export const restoreArchive = async (site, archive, { replace = false } = {}) =>
         // A running server sweeps files that have long been loose, so the new ones are marked afresh, then checked.
         await markLoose(site, [...formerKeys, ...newKeys.values()]);
         for (const fileKey of newKeys.values()) await access(documentPath(site, fileKey));
+        // Before the commit, so that no kill leaves the restored site writing plain backups.
+        if (archive.recoveryKey) await adoptKey(site, archive.recoveryKey);
       }),
     );
   } finally {

@@ -1,6 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { countOf } from '../../../common/queries/rows.js';
+import { FILE_TABLES } from '../storage/fileStore.js';
 
+// What an archive holds: every table but these, and the files of those in FILE_TABLES.
 const SHORT_LIVED = ['recoveryCodes', 'downloadLinks', 'requestCounts', 'snapshotLock', 'mailResults'];
 const BATCH_ROWS = 2000;
 const BATCH_CHARACTERS = 1_000_000;
@@ -15,6 +17,9 @@ export const describeTables = async (db) => {
   }
   return tables;
 };
+
+/** Those of the named tables whose rows have files. An older database or archive may lack some. */
+export const fileTablesIn = (names) => FILE_TABLES.filter((table) => names.includes(table));
 
 /** A table's rows, in batches of a bounded size. */
 export async function* readBatches(db, table, { columns, rows: expected }) {

@@ -1,9 +1,14 @@
 import { randomBytes } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
+import { createReadStream, createWriteStream } from 'node:fs';
 import { access, constants, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { flushFolder } from '../storage/disk.js';
+
+// The file is opened only once it is read, so an abandoned download leaves none open.
+export async function* fileChunks(file) {
+  yield* createReadStream(file, { highWaterMark: 256 * 1024 });
+}
 
 export const isUnfinished = (name) => /\.[0-9a-f]{8}\.unfinished$/.test(name);
 

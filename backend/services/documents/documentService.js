@@ -7,19 +7,20 @@ import { performWrite } from '../writes/runWrite.js';
 
 export const recordDocument = (tx, input, file) => performWrite(tx, saveDocument, { ...input, file });
 
-/** Gives a slot's record with a `handle` on its file, unless that is lost. An empty slot gives nothing. */
-export const openDocument = async (site, slot, triedKey) => {
+/** Gives a slot's record with a `handle` on its file, or that file's `fault`. An empty slot gives nothing. */
+export const openDocument = async (site, slot, tried) => {
   const record = await findRow(site.reader, 'documents', slot);
-  if (!record || record.fileKey === triedKey) return record;
-  const handle = await openFile(site, record.fileKey);
+  if (!record) return;
+  if (record.fileKey === tried?.fileKey) return tried;
+  const opened = { ...record, ...(await openFile(site, record)) };
   // It may have been replaced since its record was read.
-  return handle ? { ...record, handle } : openDocument(site, slot, record.fileKey);
+  return opened.handle ? opened : openDocument(site, slot, opened);
 };
 
 export const documentFile = async (site, { id, kind }, { t }) => {
   const { fullName } = found(await findRow(site.reader, 'students', { id }));
-  const { handle, mimeType, sizeBytes } = found(await openDocument(site, { studentId: id, kind }));
-  if (!handle) throw new Refusal(404, 'file_lost');
+  const { handle, fault, mimeType, sizeBytes } = found(await openDocument(site, { studentId: id, kind }));
+  if (fault) throw new Refusal(404, `file_${fault}`);
   return {
     nameParts: [t(`documentKind.${kind}`), fullName],
     extension: DOCUMENT_EXTENSIONS[mimeType],

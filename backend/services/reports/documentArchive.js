@@ -13,6 +13,7 @@ const MOST_FILES_WITHOUT_ZIP64 = 150;
 const CHUNK_BYTES = 256 * 1024;
 // Without it, Windows reads Arabic and accents in another encoding.
 const BYTE_ORDER_MARK = '\ufeff';
+const FAULT_LINES = { lost: 'documentArchive.fileLost', damaged: 'documentArchive.fileDamaged' };
 
 /** Each student's number in the course report and name, with what tells namesakes apart. */
 const slotsOf = (roll, { t, format }) => {
@@ -31,7 +32,7 @@ const slotsOf = (roll, { t, format }) => {
 const listMissing = (missing, t) => {
   if (missing.length === 0) return t('courseReport.noStudents');
   const lines = missing.map(({ label, document }) =>
-    document ? t('documentArchive.fileLost', { document: label.join(' - ') }) : label.join(' - '),
+    document ? t(FAULT_LINES[document.fault], { document: label.join(' - ') }) : label.join(' - '),
   );
   return [t('documentArchive.missingCount', { count: missing.length }), '', ...lines].join('\r\n');
 };

@@ -8,6 +8,9 @@ import { flushFolder, unlessGone } from './disk.js';
 // Far longer than a write can wait for its turn, so a younger file may still get its record from another backend.
 const SWEEP_AFTER_MS = 60 * 60 * 1000;
 
+/** The tables whose rows each have a stored file, by `fileKey` and `sizeBytes`. Sweeps and backups follow this list. */
+export const FILE_TABLES = ['documents'];
+
 export const documentsDir = (site) => path.join(site.dataDir, 'documents');
 
 /** A stored file never changes: a replacement gets a new key. */
@@ -19,8 +22,10 @@ const markEnding = (site) => `.${digestOf(site, 'loose files').slice(0, 8)}.loos
 
 const markPath = (site, fileKey) => documentPath(site, fileKey) + markEnding(site);
 
-export const recordedFileKeys = async (db) =>
-  (await db.selectFrom('documents').select('fileKey').execute()).map(({ fileKey }) => fileKey);
+export const recordedFiles = async (db, tables = FILE_TABLES) =>
+  (await Promise.all(tables.map((table) => db.selectFrom(table).select(['fileKey', 'sizeBytes']).execute()))).flat();
+
+export const recordedFileKeys = async (db) => (await recordedFiles(db)).map(({ fileKey }) => fileKey);
 
 export const markLoose = async (site, fileKeys) => {
   for (const fileKey of fileKeys) await writeFile(markPath(site, fileKey), '', { mode: 0o600 }).catch(unlessGone);
@@ -51,8 +56,14 @@ export const storeFile = async (site, bytes) => {
   }
 };
 
-/** Gives a handle that stays readable even if the file is then removed, or nothing when it already has been. */
-export const openFile = (site, fileKey) => open(documentPath(site, fileKey)).catch(unlessGone);
+/** Gives a `handle` that stays readable even if the file is then removed, or the `fault`: `lost` or `damaged`. */
+export const openFile = async (site, { fileKey, sizeBytes }) => {
+  const handle = await open(documentPath(site, fileKey)).catch(unlessGone);
+  if (!handle) return { fault: 'lost' };
+  if ((await handle.stat()).size === sizeBytes) return { handle };
+  await handle.close();
+  return { fault: 'damaged' };
+};
 
 /** Asks the database, since a commit can succeed and still report a failure. Gives the number of files removed. */
 export const settleByRecords = async (site, fileKeys) => {
@@ -63,7 +74,7 @@ export const settleByRecords = async (site, fileKeys) => {
 
 /** The keys of the files that a write leaves without a record. */
 const releasedBy = (changes) => {
-  const documents = changes.filter(({ table }) => table === 'documents');
+  const documents = changes.filter(({ table }) => FILE_TABLES.includes(table));
   const kept = new Set(documents.map(({ after }) => after?.fileKey));
   return documents.map(({ before }) => before?.fileKey).filter((fileKey) => fileKey && !kept.has(fileKey));
 };

@@ -142,8 +142,9 @@ export default {
       backups: {
         title: 'Back up the register',
         steps: [
-          '[settings.backups] shows whether last night’s copy was made.',
-          'Press [backups.download] regularly, and keep the file locked away in another building.',
+          'In [settings.backups], press [recoveryKey.off.action] once. Print the key and lock it away: on another server, only it opens a backup.',
+          'The same screen shows whether last night’s copy was made.',
+          'Press [backups.download] regularly, and keep the file in another building, apart from the key.',
         ],
       },
     },

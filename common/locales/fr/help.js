@@ -141,8 +141,9 @@ export default {
       backups: {
         title: 'Sauvegarder le registre',
         steps: [
-          'La page [settings.backups] indique si la copie de la nuit a été faite.',
-          'Appuyez régulièrement sur [backups.download], et gardez le fichier sous clé dans un autre bâtiment.',
+          'Dans [settings.backups], appuyez une fois sur [recoveryKey.off.action]. Imprimez la clé et rangez-la en lieu sûr : sur un autre serveur, elle seule ouvre une sauvegarde.',
+          'La même page indique si la copie de la nuit a été faite.',
+          'Appuyez régulièrement sur [backups.download], et gardez le fichier dans un autre bâtiment, à l’écart de la clé.',
         ],
       },
     },

@@ -23,12 +23,18 @@ const SnapshotCard = ({ status, onStarted }) => {
   const [start, isStarting] = useAction(() => send('post', '/backups/snapshots').then(() => onStarted()));
   const { due, running, failure, kept, folder, snapshots } = status;
   const startAction = { label: t(failure ? 'actions.retry' : 'backups.takeNow'), loading: isStarting, onPress: start };
-  const lostFiles = snapshots[0]?.lostFiles;
+  const faults = ['lostFiles', 'damagedFiles'].filter((fault) => snapshots[0]?.[fault] > 0);
 
   return (
     <Card title={t('backups.nightly')}>
       <Notice {...headlineOf(status, t, format)} action={due && !running ? startAction : null} />
-      {lostFiles > 0 && <Notice tone="warning" message={t('backups.lostFiles', { total: format.number(lostFiles) })} />}
+      {faults.map((fault) => (
+        <Notice
+          key={fault}
+          tone="warning"
+          message={t(`backups.${fault}`, { total: format.number(snapshots[0][fault]) })}
+        />
+      ))}
       {kept > 0 && (
         <Text selectable variant="note" tone="quiet">
           {t('backups.schedule', { count: kept })}

@@ -7,12 +7,16 @@ const SnapshotList = ({ snapshots }) => {
 
   return (
     <Rows title={t('backups.kept')}>
-      {snapshots.map(({ file, createdAt, students, documents }) => (
+      {snapshots.map(({ file, createdAt, encrypted, students, documents }) => (
         <ActionRow
           key={file}
-          start={<Icon name="moon-outline" size={22} tone="quiet" />}
+          start={<Icon name={encrypted ? 'lock-closed-outline' : 'lock-open-outline'} size={22} tone="quiet" />}
           title={format.dateTime(createdAt)}
-          note={format.parts(counted('backups.students', students), counted('backups.documents', documents))}
+          note={format.parts(
+            counted('backups.students', students),
+            counted('backups.documents', documents),
+            !encrypted && t('backups.plain'),
+          )}
         />
       ))}
     </Rows>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useCan } from '../../hooks/useCan';
+import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
 import { hasVillages } from '../places/villageSearch';
 import useAddTrainingFields from '../reference/useAddTrainingFields';
@@ -13,6 +14,7 @@ const FirstSteps = () => {
   const mayEdit = useCan('edit');
   const mayAdminister = useCan('administer');
   const [addFields, isAdding] = useAddTrainingFields();
+  const { data: backups } = useRead('/backups', {}, { enabled: mayAdminister });
 
   if (!mayEdit) {
     return (
@@ -42,8 +44,16 @@ const FirstSteps = () => {
       { label: t('dashboard.start.addFields'), loading: isAdding, onPress: addFields },
     ]),
   ];
+  const keyStep = {
+    title: t('recoveryKey.title'),
+    hint: t('recoveryKey.stepHint'),
+    isDone: backups?.encrypted,
+    actions: [link('recoveryKey.off.action', '/settings/backups')],
+  };
+  // The guide goes with the first student, so that step comes last.
   const steps = [
     ...lists,
+    ...(mayAdminister ? [keyStep] : []),
     {
       title: t('dashboard.start.student'),
       hint: t('students.emptyHint'),
