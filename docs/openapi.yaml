@@ -2221,6 +2221,24 @@ paths:
                       properties: { id: { type: string, format: uuid }, country: { type: [string, 'null'] } }
                   total: { type: integer }
         default: { $ref: '#/components/responses/Refusal' }
+  /uploads/{id}:
+    put:
+      summary: Send a piece of a file, under an id of your choice
+      description:
+        'An empty piece asks how much has arrived. Once all has, any route that takes a multipart `file` takes
+        the JSON `{ "upload": { "id", "size", "name" } }` in its place, with its other fields beside it.'
+      x-access: clerk
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { name: offset, in: query, required: true, schema: { type: integer, minimum: 0 } }
+      requestBody: { content: { application/octet-stream: {} } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { type: object, properties: { received: { type: integer, description: The next offset } } }
+        default: { $ref: '#/components/responses/Refusal' }
   /users:
     get:
       summary: List users

@@ -110,15 +110,22 @@ test('a photo replaces a document after a warning, is shrunk, outlasts a lost co
   await stored().expect(404);
 });
 
-test('a file that a proxy finds too large is not put down to the connection', async ({ page, backend }) => {
+test('a file gets through a cut, and past a proxy that refuses large bodies', async ({ page, backend }) => {
   const student = await backend.make.student();
   await signIn(page, backend, 'clerk');
   await page.goto(`/students/${student.id}`);
-  await page.context().route('**/documents/undertaking', (route) => route.fulfill({ status: 413, body: '<html>' }));
+  let pieces = 0;
+  await page.context().route('**/uploads/*', (route) => {
+    if (++pieces === 3) return route.abort();
+    const isTooLarge = route.request().postDataBuffer()?.length > MEGABYTE / 2;
+    return isTooLarge ? route.fulfill({ status: 413, body: '<html>' }) : route.continue();
+  });
 
   await button(page, 'Upload the undertaking').click();
   await pick(page, 'Choose a file', pdf(pdfOfSize(2 * MEGABYTE)));
-  await expect(page.getByRole('alert').getByText('The server is set to refuse a file this large')).toBeVisible();
+  await expect(page.getByText('Document saved')).toBeVisible();
+  const { body } = await backend.admin.get(`/students/${student.id}`);
+  expect(body.documents).toMatchObject([{ sizeBytes: 2 * MEGABYTE }]);
 });
 
 test('a linked download that fails says why, and leaves the app in place', async ({ page, backend }) => {

@@ -11,6 +11,7 @@ import importRoutes from './importRoutes.js';
 import registerRoutes from './registerRoutes.js';
 import reportRoutes from './reportRoutes.js';
 import siteRoutes from './siteRoutes.js';
+import uploadRoutes from './uploadRoutes.js';
 
 // They are tried in turn, so the busiest come early. Fixed paths such as /students/export.xlsx come before /students/:id.
 export const ROUTES = [
@@ -20,6 +21,7 @@ export const ROUTES = [
   ...registerRoutes,
   ...accountRoutes,
   ...importRoutes,
+  ...uploadRoutes,
   ...documentRoutes,
   ...certificateRoutes,
   ...reportRoutes,

@@ -16,6 +16,7 @@ jest.mock('expo-file-system', () => {
       this.uri = parts.map((part) => part.uri ?? part).join('/');
     }
     create() {}
+    bytes = async () => Uint8Array.of(7, 8, 9);
     text = async () => mockDisk.get(this.uri);
     write = (content) => mockDisk.set(this.uri, content);
     delete = () => [...mockDisk.keys()].forEach((uri) => uri.startsWith(this.uri) && mockDisk.delete(uri));
@@ -106,10 +107,13 @@ test('a slow download finishes, and only 30 seconds with no progress end one', a
 
 test('the answer to a posted file is saved and shared too', async () => {
   const headers = { 'content-type': 'application/pdf', 'sanara-file-name': PDF['Sanara-File-Name'] };
-  const request = jest.spyOn(api, 'request').mockResolvedValueOnce({ headers, data: Uint8Array.of(1, 2).buffer });
+  const request = jest.spyOn(api, 'request');
+  for (const received of [0, 3]) request.mockResolvedValueOnce({ data: { received } });
+  request.mockResolvedValueOnce({ headers, data: Uint8Array.of(1, 2).buffer });
   await download({ file: { uri: 'file:///cache/list.csv', name: 'list.csv' } });
 
-  expect(request.mock.lastCall[0]).toMatchObject({ method: 'post', data: expect.any(FormData) });
+  expect([...new Uint8Array(request.mock.calls.at(-2)[0].data)]).toEqual([7, 8, 9]);
+  expect(request.mock.lastCall[0]).toMatchObject({ method: 'post', data: { upload: { name: 'list.csv', size: 3 } } });
   expect([...mockDisk.get(shareAsync.mock.lastCall[0])]).toEqual([1, 2]);
 });
 

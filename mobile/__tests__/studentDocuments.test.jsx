@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import StudentDocuments from '../components/documents/StudentDocuments';
 import { useCan } from '../hooks/useCan';
+import { api } from '../services/api/client';
 import { send } from '../stores/register';
 
 const mockResize = jest.fn();
@@ -22,13 +23,21 @@ jest.mock('expo-image-manipulator', () => {
   };
 });
 jest.mock('../hooks/useCan', () => ({ useCan: jest.fn() }));
-jest.mock('../services/ids', () => ({}));
+jest.mock('../services/ids', () => ({ newId: require('node:crypto').randomUUID }));
+// Each file holds its own address.
+jest.mock('../services/files/deviceFiles', () => ({ readBytes: async ({ uri }) => new TextEncoder().encode(uri) }));
 jest.mock('../stores/register', () => ({ refresh: jest.fn(), send: jest.fn() }));
 
 jest.useFakeTimers();
 
 const SCAN = { uri: 'file:///scan.pdf', name: 'scan.pdf', mimeType: 'application/pdf', size: 2000 };
-const appendToForm = jest.spyOn(FormData.prototype, 'append');
+const sendPiece = jest.spyOn(api, 'request');
+let uploaded;
+
+const receivePiece = async ({ url, data }) => {
+  uploaded[url] = (uploaded[url] ?? '') + String.fromCharCode(...new Uint8Array(data));
+  return { data: { received: uploaded[url].length } };
+};
 
 const press = (name) => userEvent.press(screen.getByRole('button', { name }));
 const show = (documents = []) => render(<StudentDocuments student={{ id: 's1', documents }} />);
@@ -36,6 +45,8 @@ const startUpload = () => show() && press('Upload the undertaking');
 
 beforeEach(() => {
   jest.clearAllMocks();
+  uploaded = {};
+  sendPiece.mockImplementation(receivePiece);
   useCan.mockReturnValue(true);
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchCameraAsync.mockResolvedValue({
@@ -45,19 +56,18 @@ beforeEach(() => {
 });
 
 test('a camera photo is shrunk to a JPEG, and after a failure is sent again without being retaken', async () => {
-  send.mockRejectedValueOnce({ status: 0, code: 'no_connection' });
+  sendPiece.mockRejectedValue({ status: 0, code: 'no_connection' });
   await startUpload();
   await press('Take a photo');
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  sendPiece.mockImplementation(receivePiece);
+  send.mockRejectedValueOnce({ status: 500, code: 'server_error' });
+  await press('Try again');
   await press('Try again');
 
   expect(mockResize.mock.calls).toEqual([[{ height: 2000 }]]);
   expect(send.mock.calls.map(([, url]) => url)).toEqual(Array(2).fill('/students/s1/documents/undertaking'));
-  expect(appendToForm).toHaveBeenLastCalledWith('file', {
-    uri: 'file:///small.jpeg',
-    name: 'photo.jpeg',
-    type: 'image/jpeg',
-  });
+  expect(Object.values(uploaded)).toEqual(['file:///small.jpeg']);
   expect(screen.queryByText('Take a photo')).toBeNull();
 });
 
@@ -72,7 +82,7 @@ test.each([
   expect(launch).not.toHaveBeenCalled();
 
   await press('Choose a file');
-  expect(appendToForm).toHaveBeenCalledWith('file', { uri: SCAN.uri, name: SCAN.name, type: SCAN.mimeType });
+  expect(Object.values(uploaded)).toEqual([SCAN.uri]);
 });
 
 test('nothing is sent when the user backs out or the file is too large', async () => {
@@ -85,16 +95,18 @@ test('nothing is sent when the user backs out or the file is too large', async (
 });
 
 test('an upload shows its progress, outlasts its sheet, and stops on Cancel', async () => {
-  send.mockImplementationOnce((...[, , , options]) => new Promise(() => options.onUploadProgress({ progress: 0.4 })));
+  sendPiece
+    .mockResolvedValueOnce({ data: { received: SCAN.uri.length / 4 } })
+    .mockReturnValueOnce(new Promise(() => {}));
   await startUpload();
   await press('Choose a file');
-  expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
+  expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
 
   await press('Close');
-  expect(send.mock.lastCall[3].signal.aborted).toBe(false);
+  expect(sendPiece.mock.lastCall[0].signal.aborted).toBe(false);
   await press(/Sending/);
   await press('Cancel');
-  expect(send.mock.lastCall[3].signal.aborted).toBe(true);
+  expect(sendPiece.mock.lastCall[0].signal.aborted).toBe(true);
 });
 
 test('a viewer sees which documents exist, and no control', () => {

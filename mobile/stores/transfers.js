@@ -1,10 +1,13 @@
 import { fileTooLarge } from '../../common/rules/documents.js';
 import { Refusal } from '../../common/rules/refusal.js';
-import { asFormPart, downloadLarge, fetchFile, handOver } from '../services/files/deviceFiles';
+import { api } from '../services/api/client';
+import { downloadLarge, fetchFile, handOver, readBytes } from '../services/files/deviceFiles';
+import { newId } from '../services/ids';
+import { sendInPieces } from '../services/offline/link/uploader.js';
 import { confirm, notify } from './dialogStore';
 import { useLanguage } from './languageStore';
 import { refresh, send } from './register';
-import { useSync } from './syncStore';
+import { link, useSync } from './syncStore';
 
 /** Resolves to whether the server now has all that was saved on this device, with nothing held for review. */
 const sendUnsent = async () => {
@@ -25,14 +28,24 @@ export const sendUnsentOrAsk = async (warning) => {
   });
 };
 
-// Android refuses a multipart body under any other type.
-const MULTIPART = { 'Content-Type': 'multipart/form-data' };
+/** The upload id of each picked file that a lost connection stopped, so that "Try again" goes on from there. */
+const interrupted = new WeakMap();
 
-const formOf = async (file, fields = {}) => {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.append(name, value);
-  form.append('file', await asFormPart(file));
-  return form;
+/** Sends a file ahead in pieces, and then makes `call(options)` name it to its route. `options` are axios's. */
+const withFileSent = async (file, { fields, signal, onProgress }, call) => {
+  const bytes = file.bytes ?? (await readBytes(file));
+  const id = file.uploadId ?? interrupted.get(file) ?? newId();
+  interrupted.delete(file);
+  // A slow upload can outlast its sign-in, and must not go on under the next user's.
+  const { Authorization } = api.defaults.headers.common;
+  const request = (config) => api.request({ ...config, headers: { ...config.headers, Authorization } });
+  const finish = (upload) => call({ data: { ...fields, upload }, headers: { Authorization, 'Idempotency-Key': id } });
+  try {
+    return await sendInPieces({ request, link }, { id, name: file.name, bytes }, { finish, signal, onProgress });
+  } catch (refusal) {
+    if (refusal.status === 0 || refusal.status >= 500) interrupted.set(file, id);
+    throw refusal;
+  }
 };
 
 /** Saves or shares a file that the server makes, in the user's language unless `params` names another. */
@@ -42,24 +55,25 @@ export const downloadFile = async (url, params, { large, file, fields, onProgres
   const options = {
     params: { lang: language, ...params },
     onDownloadProgress: ({ progress }) => onProgress(progress ?? null),
-    ...(file && { method: 'post', headers: MULTIPART, data: await formOf(file, fields) }),
   };
   if (large) {
     if (await downloadLarge(url, options)) notify.info(t('downloads.started'));
     return;
   }
-  const fetched = await fetchFile(url, options);
+  const post = (named) => fetchFile(url, { ...options, ...named, method: 'post' });
+  const fetched = await (file ? withFileSent(file, { fields }, post) : fetchFile(url, options));
   await handOver(fetched);
   fetched.release();
 };
 
-/** Sends a picked file with any text `fields`, after the unsent writes, which may hold the student that it is for. */
+/**
+ * Sends a file with any text `fields`, after the unsent writes, which may hold the record that it is for.
+ * `file` is a picked one, or `{ name, bytes }`. Given an `uploadId` of its own, it resumes after a restart too.
+ */
 export const uploadFile = async (url, file, { method = 'post', fields, maxBytes, onProgress, ...options }) => {
   if (file.size > maxBytes) throw fileTooLarge(maxBytes);
   await sendUnsent();
-  return send(method, url, await formOf(file, fields), {
-    ...options,
-    headers: { ...MULTIPART, ...options.headers },
-    onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
-  });
+  return withFileSent(file, { fields, onProgress, signal: options.signal }, ({ data, headers }) =>
+    send(method, url, data, { ...options, headers: { ...headers, ...options.headers } }),
+  );
 };

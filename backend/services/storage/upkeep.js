@@ -4,6 +4,7 @@ import { describeForLog } from '../../config/logger.js';
 import { takeNightlySnapshot } from '../backups/nightly.js';
 import { sweepScratch } from '../backups/scratch.js';
 import { sweepStrayFiles } from './fileStore.js';
+import { sweepUploads } from './partialUploads.js';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -11,6 +12,7 @@ const HOUR_MS = 60 * MINUTE_MS;
 const CHORES = [
   { name: 'statistics', everyMs: HOUR_MS, run: (site) => refreshStatistics(site) },
   { name: 'stray files', everyMs: 24 * HOUR_MS, run: (site) => sweepStrayFiles(site) },
+  { name: 'unfinished uploads', everyMs: HOUR_MS, run: (site) => sweepUploads(site) },
   { name: 'scratch folders', everyMs: 24 * HOUR_MS, run: (site) => sweepScratch(site) },
   // Not at once: after a restart, the devices that were waiting come first.
   { name: 'snapshot', firstMs: MINUTE_MS, everyMs: 10 * MINUTE_MS, run: takeNightlySnapshot },

@@ -100,7 +100,7 @@ export default {
   errors: {
     file_required: 'اختر ملفًا',
     file_too_large: 'حجم هذا الملف يتجاوز %{megabytes} ميغابايت',
-    file_over_proxy_limit: 'إعدادات الخادم لا تقبل ملفًا بهذا الحجم. اختر ملفًا أصغر، أو أبلغ أحد المسؤولين.',
+    upload_incomplete: 'لم يصل إلى الخادم إلا جزء من هذا الملف. أعد إرساله.',
     wrong_document_type: 'يجب أن تكون الوثيقة ملف PDF أو JPEG أو PNG',
     camera_denied: 'لم يُسمح لصنّارة باستخدام الكاميرا',
     library_denied: 'لم يُسمح لصنّارة بفتح صورك',

@@ -85,8 +85,7 @@ export default {
   errors: {
     file_required: 'Choose a file',
     file_too_large: 'This file is larger than %{megabytes} MB',
-    file_over_proxy_limit:
-      'The server is set to refuse a file this large. Choose a smaller one, or tell an administrator.',
+    upload_incomplete: 'Only part of this file reached the server. Send it again.',
     wrong_document_type: 'A document must be a PDF, JPEG or PNG file',
     camera_denied: 'Sanara isn’t allowed to use the camera',
     library_denied: 'Sanara isn’t allowed to open your photos',

@@ -88,8 +88,7 @@ export default {
   errors: {
     file_required: 'Choisissez un fichier',
     file_too_large: 'Ce fichier dépasse %{megabytes} Mo',
-    file_over_proxy_limit:
-      'Le serveur est réglé pour refuser un fichier de cette taille. Choisissez-en un plus petit, ou prévenez un administrateur.',
+    upload_incomplete: 'Seule une partie de ce fichier est arrivée au serveur. Renvoyez-le.',
     wrong_document_type: 'Un document doit être un fichier PDF, JPEG ou PNG',
     camera_denied: 'Sanara n’a pas accès à l’appareil photo',
     library_denied: 'Sanara n’a pas accès à vos photos',

@@ -68,7 +68,7 @@ export const downloadLarge = async (url, options) => {
   return false;
 };
 
-export const asFormPart = ({ uri, name, mimeType }) => ({ uri, name, type: mimeType ?? 'application/octet-stream' });
+export const readBytes = ({ uri }) => new File(uri).bytes();
 
 /** Removes every file that was downloaded or picked: they hold people's details. */
 export const clearDeviceFiles = () => {

@@ -25,9 +25,9 @@ export const downloadLarge = async (url, { params }) => {
   return true;
 };
 
-export const asFormPart = async ({ uri, name }) => {
+export const readBytes = async ({ uri }) => {
   try {
-    return new File([await (await fetch(uri)).arrayBuffer()], name);
+    return new Uint8Array(await (await fetch(uri)).arrayBuffer());
   } catch {
     // A browser no longer reads a file that was saved again or moved after it was picked.
     throw new Refusal(400, 'file_changed');

@@ -57,12 +57,6 @@ export const stampOf = ({ headers }) => Number(headers['sanara-stamp']) || undef
 // A captive portal or a proxy can answer with any status, but not with the server's time.
 const isOurs = (response) => Boolean(response?.headers['sanara-time']);
 
-// Only the refusal of a file is believed, since sending it again would not help.
-const strangersRefusal = ({ status, config }) =>
-  status === 413 && config.data instanceof FormData
-    ? new Refusal(413, 'file_over_proxy_limit')
-    : new Refusal(0, 'no_connection');
-
 // The refusal of a download arrives as bytes.
 const bodyOf = async ({ data }) => (data?.code ? data : new Response(data).json());
 
@@ -83,7 +77,7 @@ export const createHttpClient = ({ onReply, onFailure, ...defaults }) => {
   client.interceptors.response.use(
     async (response) => {
       response.config.endWatch();
-      if (!isOurs(response)) fail(strangersRefusal(response), response.config);
+      if (!isOurs(response)) fail(new Refusal(0, 'no_connection'), response.config);
       onReply({ ...response, elapsed: performance.now() - response.config.startedAt });
       if (response.status < 400) return response;
       const { code, message, fields, ...details } = await bodyOf(response);

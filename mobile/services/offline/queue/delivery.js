@@ -45,7 +45,7 @@ export const createAttempts = (newId) => {
   let failed = null;
 
   return async (asked, work) => {
-    const signature = JSON.stringify(asked, (_key, value) => (value instanceof FormData ? newId() : value));
+    const signature = JSON.stringify(asked);
     const [earlier, used] = [failed?.signature === signature ? failed.ids : [], []];
     const nextId = () => used[used.push(earlier[used.length] ?? newId()) - 1];
     failed = null;

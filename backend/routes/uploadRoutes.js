@@ -1,0 +1,4 @@
+import * as uploads from '../controllers/uploadController.js';
+import { put } from './route.js';
+
+export default [put('/uploads/:id', 'edit', uploads.receivePiece)];
