@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { text, validate, wholeNumber } from '../../common/rules/fields.js';
+import { compareApp } from '../config/version.js';
 import { touchSignIn } from '../services/accounts/signIns.js';
 import { readChanges } from '../services/sync/changeFeed.js';
 import { readServerState } from '../services/sync/serverState.js';
@@ -12,7 +13,8 @@ export const health = async (req, res) => {
 };
 
 export const changes = async (req, res) => {
-  const page = await readChanges(req.site, validate(pullSchema, { ...req.query }));
+  const app = compareApp(req.get('Sanara-App'));
+  const page = await readChanges(req.site, validate(pullSchema, { ...req.query }), app);
   if (!page.more) touchSignIn(req.site, req.signIn, 'lastSyncAt');
-  res.json({ ...page, user: { name: req.user.name, role: req.user.role } });
+  res.json({ ...page, isAppOutdated: app.isOutdated, user: { name: req.user.name, role: req.user.role } });
 };

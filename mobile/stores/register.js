@@ -1,11 +1,24 @@
 import { newId } from '../services/ids';
+import { isLeftToDownload } from '../services/offline/copy/reads.js';
 import { activeRegister, syncNow } from './activeRegister';
 import { readAgainFromServer } from './queryClient';
-import { useSync } from './syncStore';
+import { link, useSync } from './syncStore';
 
 // Each of these rejects with a Refusal: `code`, `status`, and perhaps `values`, `fieldCodes`, `current` and `rows`.
 
-export const read = async (route, params = {}) => (await activeRegister()).read(route, params);
+const areListsComing = ({ copy, isSyncing, problem }) =>
+  isSyncing && !problem && copy?.isComplete === false && !copy.hasLists;
+
+const untilListsHaveCome = () =>
+  new Promise((resolve) => {
+    const stop = useSync.subscribe((sync) => areListsComing(sync) || resolve(stop()));
+  });
+
+export const read = async (route, params = {}) => {
+  const register = await activeRegister();
+  if (isLeftToDownload(route, link) && areListsComing(useSync.getState())) await untilListsHaveCome();
+  return register.read(route, params);
+};
 
 /** Sends what waits and brings what has changed. It never rejects, and doesn't wait for a first download. */
 export const refresh = async () => {

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
-import { array, mixed, number, object, string } from 'yup';
+import { array, boolean, mixed, number, object, string } from 'yup';
 import { countOf } from '../../../common/queries/rows.js';
 import { invalidField, Refusal } from '../../../common/rules/refusal.js';
 import { COPIED_TABLES } from '../../../common/schema/tables.js';
 import { readSnapshot } from '../../config/database.js';
 import { readServerState } from './serverState.js';
+import { packPage } from './packPage.js';
 
 // A pull is made of passes. A pass sends each table's rows stamped after `since` and up to `upTo`, deletions first.
 // A row written meanwhile is left to the next pass, and the pull ends when a pass ends with nothing newer.
@@ -15,6 +16,8 @@ const cursorSchema = object({
   epoch: string().required(),
   since: number().integer().min(0).required(),
   upTo: number().integer(),
+  missedSince: number().integer().min(0),
+  hasCopy: boolean(),
   table: string().oneOf(TABLES.map(([table]) => table)),
   after: array(mixed((value) => ['string', 'number'].includes(typeof value)).required()),
 }).json();
@@ -29,12 +32,13 @@ const decodeCursor = (text) => {
   }
 };
 
-const rowsOfPass = (db, table, { since, upTo }) => {
+const rowsOfPass = (db, table, { since, upTo, hasCopy }) => {
   const rows = db.selectFrom(table).where('stamp', '<=', upTo);
   if (table === 'attendance')
     return rows.where(sql`(select archivedAt from courses where courses.id = courseId) is null`);
   // An empty copy has nothing to delete.
-  if (table === 'tombstones') return rows.where('entity', 'in', since > 0 ? Object.keys(COPIED_TABLES) : ['']);
+  if (table === 'tombstones')
+    return rows.where('entity', 'in', since > 0 || hasCopy ? Object.keys(COPIED_TABLES) : ['']);
   return rows;
 };
 
@@ -60,41 +64,49 @@ const continuePass = async (db, engine, cursor, batches, room) => {
       .execute();
     if (rows.length === 0) continue;
     const columns = Object.keys(rows[0]).filter((column) => !serverOnly.includes(column));
-    batches.push({ table, columns, rows: rows.map((row) => columns.map((column) => row[column])) });
+    batches.push({ table, upTo, columns, rows: rows.map((row) => columns.map((column) => row[column])) });
     room -= rows.length;
-    if (room === 0) return { epoch, since, upTo, table, after: order.map((column) => rows.at(-1)[column]) };
+    if (room === 0) return { ...cursor, table, after: order.map((column) => rows.at(-1)[column]) };
   }
   return { epoch, since: upTo };
 };
 
-const countAll = async (db, upTo) => {
+const countToCome = async (db, pass) => {
   let total = 0;
-  for (const table of Object.keys(COPIED_TABLES)) total += await countOf(rowsOfPass(db, table, { since: 0, upTo }));
+  for (const [table] of TABLES) total += await countOf(rowsOfPass(db, table, pass).where('stamp', '>', pass.since));
   return total;
 };
 
-/** One page of what changed after `cursor`. The first page of all also tells the `total` of rows to come. */
-export const readChanges = (site, { cursor: text, limit }) =>
+// An outdated app drops the columns and tables that it doesn't know. Once updated, it is sent those rows again.
+const rewind = ({ epoch, missedSince }) => ({ epoch, since: missedSince, hasCopy: true });
+
+/**
+ * One page of what changed after `cursor`. The first of several also tells the `total` of rows to come.
+ * `app` says whether the caller `isOutdated`, or `isSameRelease` and can unpack what this server packs.
+ */
+export const readChanges = (site, { cursor: text, limit }, app) =>
   readSnapshot(site, async (db) => {
     const { serverId, epoch, stamp } = await readServerState(db);
-    let cursor = text ? decodeCursor(text) : { epoch, since: 0 };
+    const given = text ? decodeCursor(text) : { epoch, since: 0 };
     // A cursor from the future means that the database was put back by hand, without a new epoch.
-    if (cursor.epoch !== epoch || Math.max(cursor.since, cursor.upTo ?? 0) > stamp)
-      throw new Refusal(409, 'other_epoch');
+    if (given.epoch !== epoch || Math.max(given.since, given.upTo ?? 0) > stamp) throw new Refusal(409, 'other_epoch');
 
+    const start = !app.isOutdated && 'missedSince' in given ? rewind(given) : given;
     const batches = [];
     const room = () => limit - batches.reduce((sent, batch) => sent + batch.rows.length, 0);
+    let cursor = start;
     while (cursor.since < stamp && room() > 0) {
       cursor = await continuePass(db, site.engine, { upTo: stamp, table: 'tombstones', ...cursor }, batches, room());
     }
-    const total = text ? undefined : await countAll(db, stamp);
+    const more = cursor.since < stamp;
+    const missedSince = app.isOutdated ? (given.missedSince ?? given.since) : undefined;
     return {
-      cursor: encodeCursor(cursor),
-      more: cursor.since < stamp,
+      cursor: encodeCursor({ ...cursor, missedSince }),
+      more,
       serverId,
       epoch,
       stamp: cursor.since,
-      total,
-      batches,
+      total: !text || (more && !start.upTo) ? await countToCome(db, { ...start, upTo: stamp }) : undefined,
+      batches: app.isSameRelease ? await packPage(db, batches) : batches,
     };
   });

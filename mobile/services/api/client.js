@@ -1,9 +1,11 @@
+import { version } from '../../package.json';
 import { createHttpClient } from '../offline/link/httpClient.js';
 
 const observers = new Set();
 
 /** Addresses are relative to /api. */
 export const api = createHttpClient({
+  headers: { 'Sanara-App': version },
   onReply: (response) => observers.forEach((observer) => observer.onReply?.(response)),
   onFailure: (refusal, config) => observers.forEach((observer) => observer.onFailure?.(refusal, config)),
 });

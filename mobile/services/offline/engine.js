@@ -1,7 +1,7 @@
 import { RECORDS } from '../../../common/records/index.js';
 import { clearCopy } from './copy/copy.js';
 import { readCopyState } from './copy/copyState.js';
-import { isInCopy, readFromCopy, readFromServer } from './copy/reads.js';
+import { isInCopy, isLeftToDownload, readFromCopy, readFromServer } from './copy/reads.js';
 import { createDevice } from './device.js';
 import { createSyncLoop } from './link/syncLoop.js';
 import { forgetApplied } from './queue/aroundPull.js';
@@ -105,7 +105,7 @@ export const openEngine = async ({ onUser, requestSync, patience = 1500, ...part
         return readFromCopy(db, route, params, link.now());
       };
       if (!(await isInCopy(db, route, params))) return fromServer();
-      if (device.copy.isComplete) return fromCopy();
+      if (device.copy.isComplete || (device.copy.hasLists && isLeftToDownload(route, link))) return fromCopy();
       if (device.copy.cursor && !link.isUp) return fromCopy();
       try {
         // During the first download the server answers, once it has all that was saved here.

@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import { invalidField } from '../../../../common/rules/refusal.js';
+import { asObjects, restorePlaces } from '../../../../common/schema/packing.js';
 import { COPIED_TABLES, keyFromText } from '../../../../common/schema/tables.js';
 import { changeCopyState, NO_COPY } from './copyState.js';
 
@@ -51,8 +53,16 @@ export const deleteRows = async (db, named) => {
   return tables;
 };
 
-const asObjects = ({ columns, rows }) =>
-  rows.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
+const findByShortIds = async (db, table, shortIds) => {
+  // In this order, the server's row wins over one that was made here and happens to start alike.
+  const { rows } = await sql`select short.value as shortId, found.* from json_each(${JSON.stringify(shortIds)}) as short
+    cross join ${sql.id(table)} as found on found.id between short.value and short.value || '~'
+    order by found.stamp`.execute(db);
+  const found = new Map(rows.map((row) => [row.shortId, row]));
+  // The copy isn't what its cursor says, so it must be downloaded again.
+  if (found.size < shortIds.length) throw invalidField('cursor', 'invalid');
+  return found;
+};
 
 const dropArchivedMarks = async (db, courses) => {
   const ids = courses.filter((course) => course.archivedAt).map((course) => [course.id]);
@@ -65,7 +75,8 @@ export const applyBatches = async (db, batches) => {
   for (const batch of batches) {
     if (batch.table === 'tombstones') tables.push(...(await deleteRows(db, asObjects(batch))));
     if (!COPIED_TABLES[batch.table]) continue;
-    await putRows(db, batch.table, batch.columns, batch.rows);
+    const { rows } = await restorePlaces(batch, (table, shortIds) => findByShortIds(db, table, shortIds));
+    await putRows(db, batch.table, batch.columns, rows);
     if (batch.table === 'courses') await dropArchivedMarks(db, asObjects(batch));
     tables.push(batch.table);
   }

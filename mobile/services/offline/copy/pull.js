@@ -1,11 +1,18 @@
-import { COPIED_TABLES } from '../../../../common/schema/tables.js';
+import { RECORDS } from '../../../../common/records/index.js';
+import { REFERENCE_LISTS } from '../../../../common/records/reference.js';
+import { unpackBatch } from '../../../../common/schema/packing.js';
 import { afterCopyCleared, beforeDownloadPage, landChanges } from '../queue/aroundPull.js';
 import { applyBatches, clearCopy } from './copy.js';
 import { changeCopyState, readCopyState } from './copyState.js';
 
+const TABLES = Object.keys(RECORDS);
+
+const comesAfterLists = ({ table }) =>
+  Object.keys(REFERENCE_LISTS).every((list) => TABLES.indexOf(list) < TABLES.indexOf(table));
+
 const fetchPage = async ({ link, request }, cursor) => {
   const { data } = await link.paces.rows.run((limit) => request({ url: '/changes', params: { cursor, limit } }));
-  return data;
+  return { ...data, batches: data.batches.map(unpackBatch) };
 };
 
 const startCopy = async (tx, { epoch }) => {
@@ -16,7 +23,7 @@ const startCopy = async (tx, { epoch }) => {
 
 /** A first download fills the tables at once. A whole copy must never show half of a write, so its pages wait. */
 const storePage = async (tx, { batches, cursor, total }) => {
-  const { isComplete, rowsDone, rowsTotal } = await readCopyState(tx);
+  const { isComplete, hasLists, rowsDone, rowsTotal } = await readCopyState(tx);
   if (isComplete) {
     await tx.db
       .insertInto('waitingPages')
@@ -29,6 +36,7 @@ const storePage = async (tx, { batches, cursor, total }) => {
   await changeCopyState(tx, {
     cursor,
     clockOffset: tx.clockOffset,
+    hasLists: hasLists || batches.some(comesAfterLists),
     rowsDone: batches.reduce((count, batch) => count + batch.rows.length, rowsDone),
     rowsTotal: total ? rowsDone + total : rowsTotal,
   });
@@ -41,7 +49,7 @@ const takeWaitingBatches = async (db) => {
 };
 
 /** Applies the last page with all that waited for it. Resolves to whether the queue may now have work. */
-const finishPull = async (tx, { batches, cursor, stamp, user }) => {
+const finishPull = async (tx, { batches, cursor, stamp, user, isAppOutdated }) => {
   const before = await readCopyState(tx);
   await changeCopyState(tx, {
     cursor,
@@ -49,11 +57,12 @@ const finishPull = async (tx, { batches, cursor, stamp, user }) => {
     syncedAt: tx.now,
     clockOffset: tx.clockOffset,
     role: user.role,
+    isAppOutdated,
     isComplete: true,
     rowsDone: 0,
     rowsTotal: 0,
   });
-  if (!before.isComplete) tx.touch(Object.keys(COPIED_TABLES));
+  if (!before.isComplete) tx.touch(TABLES);
   const released = await landChanges(tx, [...(await takeWaitingBatches(tx.db)), ...batches], { stamp, user, before });
   return released > 0 || !before.isComplete;
 };

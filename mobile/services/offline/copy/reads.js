@@ -1,34 +1,27 @@
-import { SHARED_READS } from '../../../../common/queries/index.js';
+import { readShared, SHARED_READS } from '../../../../common/queries/index.js';
 import { findRow } from '../../../../common/queries/rows.js';
-import { typedPersonSchema } from '../../../../common/rules/duplicates.js';
-import { validate } from '../../../../common/rules/fields.js';
-import { validateFilters } from '../../../../common/rules/filters.js';
+import { requestFor } from '../../../../common/writes/index.js';
 
 const READS_OF_MARKS = ['/courses/:id/sessions', '/courses/:id/attendance'];
-// Every other read takes a list's filters.
-const QUERY_SCHEMAS = { '/likely-matches': typedPersonSchema };
 
-const splitParams = (route, params) => {
-  const [named, query] = [{}, { ...params }];
-  const url = route.replace(/:(\w+)/g, (_match, name) => {
-    named[name] = String(params[name]);
-    delete query[name];
-    return encodeURIComponent(params[name]);
-  });
-  return { url, named, query };
-};
+const requestOf = (route, params) => requestFor({ method: 'get', path: route }, params);
 
-export const readFromServer = async (request, route, params) => {
-  const { url, query } = splitParams(route, params);
-  return (await request({ url, params: query })).data;
-};
+export const readFromServer = async (request, route, params) => (await request(requestOf(route, params))).data;
 
-export const readFromCopy = async (db, route, params, now) => {
-  const { named, query } = splitParams(route, params);
-  const asked = QUERY_SCHEMAS[route] ? validate(QUERY_SCHEMAS[route], query) : validateFilters(query);
-  return SHARED_READS[route](db, { ...asked, ...named }, now);
+export const readFromCopy = (db, route, given = {}, now) => {
+  const { params: query } = requestOf(route, given);
+  const inPath = Object.keys(given).filter((name) => !(name in query));
+  return readShared(
+    db,
+    route,
+    { query, params: Object.fromEntries(inPath.map((name) => [name, String(given[name])])) },
+    now,
+  );
 };
 
 /** A device has no marks for an archived course. */
 export const isInCopy = async (db, route, { id }) =>
   route in SHARED_READS && !(READS_OF_MARKS.includes(route) && (await findRow(db, 'courses', { id }))?.archivedAt);
+
+/** The reference lists are large, and the first download starts with them, so a slow link shouldn't carry them twice. */
+export const isLeftToDownload = (route, link) => route === '/reference' && !link.isQuick;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import Database from 'better-sqlite3';
+import { VERSION } from '../../../../../backend/config/version.js';
 import { prepareDatabase } from '../../storage/database.js';
 import { openEngine, ownerOf } from '../../engine.js';
 import { clearDevice } from '../../queue/erasure.js';
@@ -30,6 +31,8 @@ export const createPhone = (url, database = new Database(':memory:')) => {
 
   const phone = {
     database,
+    version: VERSION,
+    quickMs: Infinity,
     network: 'up',
     clockError: 0,
     patience: 30_000,
@@ -51,10 +54,10 @@ export const createPhone = (url, database = new Database(':memory:')) => {
         const network = typeof phone.network === 'function' ? await phone.network(config) : phone.network;
         return (ADAPTERS[network] ?? network)(config);
       };
-      const link = createLink({ deviceTime: () => Date.now() + phone.clockError, quickMs: Infinity });
+      const link = createLink({ deviceTime: () => Date.now() + phone.clockError, quickMs: phone.quickMs });
       const client = createHttpClient({
         baseURL: `${url}/api`,
-        headers: { Authorization: `Bearer ${session.token}` },
+        headers: { Authorization: `Bearer ${session.token}`, 'Sanara-App': phone.version },
         proxy: false,
         adapter,
         onReply: link.onReply,
