@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import FieldReadiness from '../components/sync/FieldReadiness';
 import { useReviewCases } from '../components/sync/useReviewCases';
 import SyncBadge from '../components/sync/SyncBadge';
+import SyncProgress from '../components/sync/SyncProgress';
 import WriteRows from '../components/sync/WriteRows';
 import {
   ActionRow,
@@ -25,8 +26,10 @@ const HOUR = 3_600_000;
 // How this device stands with the server.
 const Sync = () => {
   const { t, format } = useLanguage();
-  const { copy, unsent, problem, isOnline, isPersistent, clockOffset } = useSync();
+  const { copy, unsent, problem, isOnline, isPersistent, expiresUnlessInstalled, install, clockOffset } = useSync();
   const toReview = useReviewCases().length;
+  // Full storage has a notice of its own.
+  const hasFailed = problem && isOnline && problem.code !== 'device_storage';
   const lastSync = copy?.syncedAt ? format.relative(Date.parse(copy.syncedAt) - clockOffset) : t('sync.never');
 
   const [syncNow, isBusy] = useAction(async () => {
@@ -44,8 +47,9 @@ const Sync = () => {
       onRefresh={refresh}
       footer={<Button icon="sync-outline" label={t('sync.now')} loading={isBusy} onPress={syncNow} />}
     >
-      {problem && isOnline && <Notice tone="danger" title={t('sync.failed')} message={describeError(problem)} />}
+      {hasFailed && <Notice tone="danger" title={t('sync.failed')} message={describeError(problem)} />}
       <FieldReadiness />
+      <SyncProgress />
       {Math.abs(clockOffset) > HOUR && <Notice tone="warning" icon="time-outline" message={t('sync.wrongClock')} />}
       <Card>
         <Fact label={t('field.status')}>
@@ -69,7 +73,16 @@ const Sync = () => {
           <WriteRows writes={unsent} atFirst={10} />
         </Card>
       )}
-      {copy && !isPersistent && <Notice message={t('sync.field.mayBeCleared')} />}
+      {copy && install && (
+        <Notice
+          icon="download-outline"
+          message={t('sync.field.whyInstall')}
+          action={{ label: t('sync.field.install'), onPress: install }}
+        />
+      )}
+      {copy && !isPersistent && !install && !expiresUnlessInstalled && (
+        <Notice message={t('sync.field.mayBeCleared')} />
+      )}
     </Screen>
   );
 };

@@ -6,7 +6,9 @@ export const claimStorage = async () => 'local';
 
 export const askToKeepStorage = async () => ({ isPersistent: true });
 
-export const whenInstalled = async () => {};
+export const whenAppIsStored = async () => {};
+
+export const watchInstalling = () => {};
 
 const spareFile = (name) => new File(Paths.document, `${name}.spare`);
 

@@ -29,7 +29,20 @@ export const claimStorage = (onFreed) =>
 export const askToKeepStorage = async () => ({ isPersistent: await navigator.storage.persist() });
 
 /** Resolves once the app's own files are stored, so that it reopens with no network. */
-export const whenInstalled = () => navigator.serviceWorker.ready;
+export const whenAppIsStored = () => navigator.serviceWorker.ready;
+
+/** Tells `onChange` whether this storage `expiresUnlessInstalled`, and gives it `install` while the browser offers that. */
+export const watchInstalling = (onChange) => {
+  // Apple's engine, which every browser on an iPhone uses, erases a tab's storage after seven days without a visit.
+  const isInstalled = window.matchMedia('(display-mode: standalone)').matches;
+  onChange({ expiresUnlessInstalled: navigator.vendor.startsWith('Apple') && !isInstalled });
+
+  const withdraw = () => onChange({ install: null });
+  window.addEventListener('beforeinstallprompt', (offer) =>
+    onChange({ install: () => offer.prompt().finally(withdraw) }),
+  );
+  window.addEventListener('appinstalled', () => askToKeepStorage().then(onChange).finally(withdraw));
+};
 
 const SPARE_CACHE = 'sanara.spare';
 const NOISE_BYTES = 65_536;

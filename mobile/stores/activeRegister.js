@@ -1,7 +1,13 @@
 import { AppState } from 'react-native';
 import { Refusal } from '../../common/rules/refusal.js';
 import { api } from '../services/api/client';
-import { claimStorage, askToKeepStorage, spareFiles, whenInstalled } from '../services/deviceStorage';
+import {
+  claimStorage,
+  askToKeepStorage,
+  spareFiles,
+  watchInstalling,
+  whenAppIsStored,
+} from '../services/deviceStorage';
 import { clearDeviceFiles } from '../services/files/deviceFiles';
 import { newId } from '../services/ids';
 import { openLocalDatabase } from '../services/localDatabase';
@@ -50,7 +56,7 @@ const openRegister = async (session, signal) => {
   if (!db) return createDirectRegister(parts);
 
   askToKeepStorage().then(updateSync);
-  whenInstalled().then(() => updateSync({ isInstalled: true }));
+  whenAppIsStored().then(() => updateSync({ isStored: true }));
   const user = { owner: ownerOf(session), userId: session.user.id };
   return openEngine({ ...parts, ...user, db, room, link, signal, onStatus: updateSync, requestSync: syncNow });
 };
@@ -104,6 +110,7 @@ export const followSession = () => {
     else queryClient.clear();
   });
   reopen();
+  watchInstalling(updateSync);
   watchNetwork((isConnected) => (isConnected ? syncNow() : link.markDown()));
   AppState.addEventListener('change', (state) => state === 'active' && syncNow().then(readAgainFromServer));
 };

@@ -1,25 +1,62 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { observeApi } from '../services/api/client';
+import { createCountdown } from '../services/offline/link/countdown.js';
 import { createLink } from '../services/offline/link/link.js';
 
-export const NO_REGISTER = { storage: null, copy: null, unsent: [], held: [], isSyncing: false, problem: null };
+export const NO_REGISTER = {
+  storage: null,
+  copy: null,
+  unsent: [],
+  held: [],
+  isSyncing: false,
+  isResuming: false,
+  problem: null,
+};
 
 /**
  * How this device stands with the server. `unsent` and `held` list queued writes, and `problem` is the last sync's error.
+ * `sending` and `receiving` are countdowns of the writes and rows that are left.
  * `storage` is `local`, or why there is no copy: `sharedComputer`, `otherTab`, `plainHttp` or `unavailable`.
+ * The app `isStored` once it can reopen with no network. `install` is a function while the browser offers that.
  */
 export const useSync = create(() => ({
   ...NO_REGISTER,
+  sending: null,
+  receiving: null,
   isOnline: true,
   clockOffset: 0,
   isFull: null,
   isPersistent: false,
-  isInstalled: false,
+  isStored: false,
+  expiresUnlessInstalled: false,
+  install: null,
 }));
 
+/** A cut in a transfer that goes straight on isn't worth showing. */
+export const isConnected = ({ isOnline, isResuming }) => isOnline || isResuming;
+
+export const isOutOfRoom = ({ copy, isFull, problem }) =>
+  Boolean(copy) && (isFull || problem?.code === 'device_storage');
+
+/** Only once the queue has gone, since someone may update by uninstalling. */
+export const needsUpdate = ({ copy, unsent }) => Boolean(copy?.isAppOutdated) && unsent.length === 0;
+
+const [countWritesDown, countRowsDown] = [createCountdown(), createCountdown()];
+
+// Rows written during a download can exceed its announced total.
+const rowsLeftOf = (copy) => (copy?.rowsTotal ? Math.max(copy.rowsTotal - copy.rowsDone, 1) : 0);
+
 /** What is unchanged keeps its identity, so that a quiet sync draws nothing again. */
-export const updateSync = (change) => useSync.setState((state) => replaceEqualDeep(state, { ...state, ...change }));
+export const updateSync = (change) =>
+  useSync.setState((state) => {
+    const next = { ...state, ...change };
+    const [sending, receiving] = [countWritesDown(next.unsent.length), countRowsDown(rowsLeftOf(next.copy))];
+    const hasMoved = sending?.left < state.sending?.left || receiving?.left < state.receiving?.left;
+    // The last sync's failure is old news once this one is moving.
+    const problem = hasMoved && next.isSyncing ? null : next.problem;
+    return replaceEqualDeep(state, { ...next, sending, receiving, problem });
+  });
 
 export const link = createLink({ onChange: ({ isUp, offset }) => updateSync({ isOnline: isUp, clockOffset: offset }) });
 

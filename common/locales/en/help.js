@@ -48,6 +48,7 @@ export default {
           'Before you leave, open [tabs.settings], then [settings.sync], and wait for [sync.field.ready].',
           'Offline you can register and enroll students, take attendance and evaluate teachers.',
           'Work marked [sync.unsent] is kept on the device, and goes by itself when you open Sanara with a connection.',
+          'On a weak signal, leave Sanara open. [sync.title] shows what is left and about how long, and a cut loses nothing.',
           'Uploads and downloads need a connection.',
         ],
       },

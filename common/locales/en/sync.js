@@ -37,6 +37,15 @@ export default {
       saveAttendance: 'Attendance',
       saveEvaluation: 'Evaluation',
     },
+    progress: {
+      sending: 'Sending your changes',
+      catchingUp: 'Updating the register: %{percent}%',
+      starting: 'Waiting for the first records',
+      changesLeft: 'Changes left: %{number}',
+      recordsLeft: 'Records left: %{number}',
+      underAMinute: 'less than a minute',
+      minutes: { one: 'about a minute', other: 'about %{count} minutes' },
+    },
     field: {
       ready: 'Ready for the field',
       readyMessage:
@@ -50,6 +59,21 @@ export default {
         'The download goes on from here when the connection is back. Until then, lists and totals are incomplete.',
       mayBeCleared:
         'This browser may clear Sanara’s data if it runs short of space. Install Sanara from the browser’s menu to prevent that.',
+      full: 'This device’s storage is full',
+      freeSpace:
+        'What is already saved here can still be sent, but new work may not fit. Delete some videos, photos or apps before you leave.',
+      outdated: 'Sanara needs updating',
+      installUpdate:
+        'The server has a newer version. Ask your administrator for it, and install it over this one, without uninstalling.',
+      reopenToUpdate:
+        'The server has a newer version. Stay connected while it downloads, then close Sanara and open it again.',
+      notInstalled: 'Install Sanara before you leave',
+      addToHomeScreen:
+        'This browser erases Sanara’s data after seven days without a visit. Press Share, then Add to Home Screen (on a Mac, Add to Dock), and sign in there.',
+      syncThenInstall:
+        'This browser erases Sanara’s data after seven days without a visit. Sync first, then install: changes that wait in this tab don’t move to the installed app.',
+      whyInstall: 'Install Sanara to open it from your home screen, and so that the browser keeps its data.',
+      install: 'Install',
       sharedComputer: 'You signed in on a shared computer, so nothing is kept here.',
       otherTab: 'Another Sanara tab holds the offline copy. Close that tab to use the copy here.',
       plainHttp: 'A browser keeps the register only at an https address. Ask your administrator for one.',

@@ -47,6 +47,7 @@ export default {
           'Avant de partir, ouvrez [tabs.settings], puis [settings.sync], et attendez le message [sync.field.ready].',
           'Hors ligne, vous pouvez enregistrer et inscrire des apprenants, faire l’appel et évaluer les formateurs.',
           'Ce qui est marqué [sync.unsent] reste sur l’appareil, et part tout seul quand vous ouvrez Sanara avec une connexion.',
+          'Si le réseau est faible, laissez Sanara ouvert. L’écran [sync.title] indique ce qui reste et la durée prévue, et une coupure ne fait rien perdre.',
           'Il faut une connexion pour joindre ou télécharger un fichier.',
         ],
       },

@@ -39,6 +39,15 @@ export default {
       saveAttendance: 'Présences',
       saveEvaluation: 'Évaluation',
     },
+    progress: {
+      sending: 'Envoi de vos modifications',
+      catchingUp: 'Mise à jour du registre : %{percent} %',
+      starting: 'En attente des premières données',
+      changesLeft: 'Modifications restantes : %{number}',
+      recordsLeft: 'Éléments restants : %{number}',
+      underAMinute: 'moins d’une minute',
+      minutes: { one: 'environ une minute', other: 'environ %{count} minutes' },
+    },
     field: {
       ready: 'Prêt pour le terrain',
       readyMessage:
@@ -54,6 +63,22 @@ export default {
         'Le téléchargement reprendra ici au retour de la connexion. D’ici là, les listes et les totaux sont incomplets.',
       mayBeCleared:
         'Ce navigateur peut effacer les données de Sanara s’il manque d’espace. Pour l’éviter, installez Sanara depuis son menu.',
+      full: 'Le stockage de cet appareil est plein',
+      freeSpace:
+        'Ce qui est déjà enregistré ici peut encore être envoyé, mais la place risque de manquer pour la suite. Supprimez des vidéos, des photos ou des applications avant de partir.',
+      outdated: 'Sanara doit être mis à jour',
+      installUpdate:
+        'Le serveur a une version plus récente. Demandez-la à votre administrateur et installez-la par-dessus celle-ci, sans désinstaller.',
+      reopenToUpdate:
+        'Le serveur a une version plus récente. Gardez la connexion pendant son téléchargement, puis fermez Sanara et rouvrez-le.',
+      notInstalled: 'Installez Sanara avant de partir',
+      addToHomeScreen:
+        'Ce navigateur efface les données de Sanara après sept jours sans visite. Appuyez sur « Partager », puis « Sur l’écran d’accueil » (sur Mac, « Ajouter au Dock »), et connectez-vous dans l’application.',
+      syncThenInstall:
+        'Ce navigateur efface les données de Sanara après sept jours sans visite. Synchronisez d’abord, installez ensuite : les modifications en attente dans cet onglet ne passent pas dans l’application installée.',
+      whyInstall:
+        'Installez Sanara pour l’ouvrir depuis l’écran d’accueil et pour que le navigateur conserve ses données.',
+      install: 'Installer',
       sharedComputer: 'Vous utilisez un ordinateur partagé : rien n’y est conservé.',
       otherTab: 'Un autre onglet Sanara détient la copie hors ligne. Fermez-le pour utiliser la copie ici.',
       plainHttp:

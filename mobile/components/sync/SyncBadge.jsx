@@ -1,12 +1,13 @@
-import { useSync } from '../../stores/syncStore';
+import { isConnected, useSync } from '../../stores/syncStore';
 import { Badge, useLanguage } from '../ui';
-import { percentOf } from './downloadProgress';
+import { percentOf } from './progress';
 
-const lookOf = ({ isOnline, copy, unsent, held, problem }) => {
-  if (!isOnline) return ['offline', 'warning', 'cloud-offline-outline'];
+const lookOf = (sync) => {
+  const { copy, receiving, unsent, held, problem } = sync;
+  if (!isConnected(sync)) return ['offline', 'warning', 'cloud-offline-outline'];
   if (held.length > 0) return ['toReview', 'danger', 'alert-circle-outline'];
   if (problem) return ['notSynced', 'warning', 'sync-outline'];
-  if (copy && !copy.isComplete) return ['downloading', 'info', 'cloud-download-outline'];
+  if (receiving || copy?.isComplete === false) return ['downloading', 'info', 'cloud-download-outline'];
   if (unsent.length > 0) return ['sending', 'info', 'cloud-upload-outline'];
   return [copy ? 'upToDate' : 'online', 'success', 'cloud-done-outline'];
 };

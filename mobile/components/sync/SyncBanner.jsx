@@ -5,31 +5,50 @@ import { StyleSheet, View } from 'react-native';
 import { radius, sizes, space, tones } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useLanguage } from '../../stores/languageStore';
-import { useSync } from '../../stores/syncStore';
+import { isConnected, isOutOfRoom, needsUpdate, useSync } from '../../stores/syncStore';
 import { Icon, Text, Touchable } from '../ui';
+import { describeTimeLeft, percentOf } from './progress';
 import { useReviewCases } from './useReviewCases';
 
 const ITS_OWN_SCREENS = /^(sync|review)/;
+
+const lookOf = (sync, toReview) => {
+  if (!isConnected(sync)) return ['warning', 'cloud-offline-outline'];
+  if (toReview > 0 || isOutOfRoom(sync)) return ['danger', 'alert-circle-outline'];
+  if (needsUpdate(sync)) return ['warning', 'warning-outline'];
+  return ['info', sync.unsent.length > 0 ? 'cloud-upload-outline' : 'cloud-download-outline'];
+};
+
+const hasNews = (sync) =>
+  !isConnected(sync) ||
+  sync.unsent.length + sync.held.length > 0 ||
+  Boolean(sync.receiving?.isLong) ||
+  isOutOfRoom(sync) ||
+  needsUpdate(sync);
 
 const Strip = ({ style }) => {
   const { t, format } = useLanguage();
   const isWide = useIsWide();
   const route = useRoute();
-  const isOnline = useSync((state) => state.isOnline);
-  const isPartial = useSync((state) => state.copy?.isComplete === false);
-  const isElsewhere = useSync((state) => state.storage === 'otherTab');
-  const waiting = useSync((state) => state.unsent.length);
+  const sync = useSync();
   const toReview = useReviewCases().length;
   if (ITS_OWN_SCREENS.test(route.name)) return null;
 
-  const onlineLook = toReview > 0 ? ['danger', 'alert-circle-outline'] : ['info', 'cloud-upload-outline'];
-  const [tone, icon] = isOnline ? onlineLook : ['warning', 'cloud-offline-outline'];
+  const { copy, storage, sending, receiving } = sync;
+  const isOnline = isConnected(sync);
+  const waiting = sync.unsent.length;
+  const [tone, icon] = lookOf(sync, toReview);
   const { color, tint } = tones[tone];
+  const long = [sending, receiving].filter((transfer) => isOnline && transfer?.isLong);
   const text = format.parts(
     !isOnline && t('sync.offline'),
-    (!isOnline || waiting > 0) && isPartial && t('sync.partial'),
-    !isOnline && isElsewhere && t('sync.useOtherTab'),
+    (!isOnline || waiting > 0) && copy?.isComplete === false && t('sync.partial'),
+    !isOnline && storage === 'otherTab' && t('sync.useOtherTab'),
+    isOutOfRoom(sync) && t('sync.field.full'),
+    needsUpdate(sync) && t('sync.field.outdated'),
     waiting > 0 && t('sync.waiting', { count: waiting }),
+    long.includes(receiving) && t('sync.badge.downloading', { percent: percentOf(copy) }),
+    describeTimeLeft(t, Math.max(0, ...long.map(({ msLeft }) => msLeft))),
     toReview > 0 && t('sync.toReview', { count: toReview }),
   );
 
@@ -50,9 +69,8 @@ const Strip = ({ style }) => {
   );
 };
 
-// The strip under every header that says when the device is offline, has unsent work, or needs a decision.
-const SyncBanner = ({ style }) =>
-  useSync(({ isOnline, unsent, held }) => !isOnline || unsent.length + held.length > 0) && <Strip style={style} />;
+// The strip under every header that says when the device is offline, has work to send or fetch, or needs attention.
+const SyncBanner = ({ style }) => useSync(hasNews) && <Strip style={style} />;
 
 const styles = StyleSheet.create({
   strip: {
