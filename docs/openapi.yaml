@@ -180,11 +180,47 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
   /backups/archive.zip:
     get:
-      summary: Download a full archive
+      summary: Download a full archive, encrypted once the recovery key is held
       x-access: admin
       parameters: [{ $ref: '#/components/parameters/lang' }]
       responses:
-        '200': { description: OK, content: { application/zip: {} } }
+        '200': { description: OK, content: { application/vnd.age: {}, application/zip: {} } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /backups/key:
+    post:
+      summary: See the recovery key, with one’s own password
+      x-access: admin
+      requestBody:
+        content:
+          application/json:
+            schema: { type: object, required: [password], properties: { password: { type: string } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { type: object, properties: { key: { type: string } } } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /backups/key.pdf:
+    post:
+      summary: Download the recovery key as a page to print, with one’s own password
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/lang' }]
+      requestBody:
+        content:
+          application/json:
+            schema: { type: object, required: [password], properties: { password: { type: string } } }
+      responses:
+        '200': { description: OK, content: { application/pdf: {} } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /backups/key/confirm:
+    post:
+      summary: Confirm that the key is stored, which encrypts every later backup
+      x-access: admin
+      requestBody:
+        content:
+          application/json:
+            schema: { type: object, required: [key], properties: { key: { type: string } } }
+      responses:
+        '204': { description: No Content }
         default: { $ref: '#/components/responses/Refusal' }
   /backups/snapshots:
     post:
@@ -2874,6 +2910,7 @@ components:
       properties:
         running: { type: boolean }
         failure: { type: [object, 'null'] }
+        encrypted: { type: boolean }
         due: { type: boolean }
         folder: { type: string }
         kept: { type: integer }
@@ -2886,7 +2923,9 @@ components:
               createdAt: { type: string, format: date-time }
               students: { type: integer }
               documents: { type: integer }
+              encrypted: { type: boolean }
               lostFiles: { type: integer }
+              damagedFiles: { type: integer }
     MailSettings:
       type: object
       properties:
