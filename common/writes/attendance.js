@@ -1,12 +1,21 @@
-import { readMarks } from '../queries/attendance.js';
+import { listSessions, readMarks } from '../queries/attendance.js';
 import { byKey, findRow, findRows } from '../queries/rows.js';
 import { todayOf } from '../queries/settings.js';
 import { survivorsOf } from '../queries/students.js';
-import { markConflicts, markReplaces, sessionDateFault, sheetSchema, strongerMark } from '../rules/attendance.js';
+import {
+  markConflicts,
+  markReplaces,
+  MARKS,
+  sessionDateFault,
+  sheetSchema,
+  strongerMark,
+} from '../rules/attendance.js';
 import { validate } from '../rules/fields.js';
 import { found, invalidField, Refusal } from '../rules/refusal.js';
 import { requireOpenCourse } from './checks.js';
 import { recountMarks } from './counters.js';
+import { pick, requireNoMore } from './edits.js';
+import { ENROLL_AGAIN } from './enrollments.js';
 
 const byStudent = (rows) => byKey(rows, 'studentId');
 const studentsIn = (rows) => rows.map((row) => row.studentId);
@@ -36,11 +45,14 @@ export const saveAttendance = {
     table: 'attendance',
     rows: 'records',
     fields: ['status', 'marked'],
-    needs: ['enrollments'],
+    needs: ({ courseId, studentId, sessionDate }) => [
+      ['enrollments', { courseId, studentId }],
+      ['attendance', { courseId, sessionDate }],
+    ],
     isBlank: (row) => !row.marked,
     either: strongerMark,
     date: { field: 'sessionDate', usual: usualDate },
-    remedies: { not_enrolled: ({ courseId, studentId }) => ['enrollStudents', { courseId, studentIds: [studentId] }] },
+    remedies: ENROLL_AGAIN,
   },
   schema: sheetSchema,
 
@@ -98,12 +110,22 @@ export const deleteSession = {
   path: '/courses/:courseId/attendance',
   status: 204,
   access: 'edit',
+  // To a queue, a session is the record of attendance that names no student.
+  queued: {
+    does: 'delete',
+    table: 'attendance',
+    doneCode: 'not_found',
+    undoneBy: 'saveAttendance',
+    clean: (_tx, { courseId, seen }) => ({ courseId, sessionDate: seen.sessionDate, attached: pick(seen, MARKS) }),
+  },
   schema: sheetSchema.pick(['sessionDate']),
 
-  async check({ db }, { courseId, ...input }) {
+  async check({ db }, { courseId, attached, ...input }) {
     await requireOpenCourse(db, courseId);
     const session = { courseId, ...validate(deleteSession.schema, input) };
-    found(await findRow(db, 'attendance', session));
+    const { items } = await listSessions(db, { id: courseId });
+    const current = found(items.find(({ sessionDate }) => sessionDate === session.sessionDate));
+    requireNoMore(current, pick(current, MARKS), attached);
     return session;
   },
 

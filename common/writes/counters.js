@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { MARK_COUNTS } from '../records/columns.js';
 import { MARKS } from '../rules/attendance.js';
 
 const ofMarks = (figure, status) =>
@@ -27,6 +28,9 @@ const COURSE_COUNTERS = {
 
 /** Each table's counters, after those that they add up. */
 export const COUNTERS = { enrollments: ENROLLMENT_COUNTERS, students: STUDENT_COUNTERS, courses: COURSE_COUNTERS };
+
+/** How many marks a student or an enrollment has. */
+export const countMarks = (row) => MARK_COUNTS.reduce((total, column) => total + row[column], 0);
 
 // Counters are counted again, never moved by a difference, so applying a write twice cannot skew them.
 

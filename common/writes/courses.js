@@ -1,21 +1,34 @@
+import { listSessions } from '../queries/attendance.js';
 import { getCourse } from '../queries/courses.js';
 import { byKey, countRows, findRow, findRows } from '../queries/rows.js';
 import { getSettings, todayOf } from '../queries/settings.js';
 import { toColumns } from '../records/columns.js';
 import { courses } from '../records/courses.js';
+import { MARKS } from '../rules/attendance.js';
 import { courseSchema, courseStatus } from '../rules/courses.js';
 import { validate } from '../rules/fields.js';
 import { ancestryUnder } from '../rules/reference.js';
-import { conflictOnField, found, invalidField, Refusal, requireVersion } from '../rules/refusal.js';
+import { conflictOnField, found, invalidField, Refusal } from '../rules/refusal.js';
 import { pointerRules, requireNoValidCertificate, requireOpenCourse, requireVillage } from './checks.js';
 import { recountMarks } from './counters.js';
+import { pick, requireNoMore, requireUnchanged } from './edits.js';
 import { removeWithDependents } from './writer.js';
 
 const STAFF_FIELDS = { lead: 'leadTeacherId', assistant: 'assistantIds' };
+const FIELDS = Object.keys(courseSchema.fields);
+
+const QUEUED_FORM = {
+  table: 'courses',
+  fields: FIELDS,
+  needs: ({ leadTeacherId, assistantIds = [] }) =>
+    [leadTeacherId, ...assistantIds].filter(Boolean).map((id) => ['teachers', { id }]),
+};
 
 /** How the stored staff differs from the one that a course's form names. */
 const compareStaff = async (db, { id: courseId, leadTeacherId, assistantIds }) => {
-  const wanted = assistantIds.map((teacherId) => ({ courseId, teacherId, role: 'assistant' }));
+  // A device may lay its new lead over a pulled copy in which they assist.
+  const assisting = assistantIds.filter((teacherId) => teacherId !== leadTeacherId);
+  const wanted = assisting.map((teacherId) => ({ courseId, teacherId, role: 'assistant' }));
   if (leadTeacherId) wanted.push({ courseId, teacherId: leadTeacherId, role: 'lead' });
   const stored = await findRows(db, 'courseStaff', { courseId });
   const [wantedById, storedById] = [wanted, stored].map((members) => byKey(members, 'teacherId'));
@@ -78,6 +91,7 @@ export const createCourse = {
   path: '/courses',
   status: 201,
   access: 'edit',
+  queued: { does: 'create', ...QUEUED_FORM },
   creates: 'courses',
   schema: courseSchema,
   check: ({ db }, input) => checkCourse(db, input),
@@ -96,23 +110,40 @@ export const updateCourse = {
   path: '/courses/:id',
   status: 200,
   access: 'edit',
+  queued: { does: 'edit', ...QUEUED_FORM },
   schema: courseSchema,
 
   async check(tx, input) {
     await requireOpenCourse(tx.db, input.id);
     const current = await savedCourse(tx, input);
-    requireVersion(current, input.updatedAt);
+    requireUnchanged(current, input, FIELDS);
     const course = await checkCourse(tx.db, { ...current, ...input });
     await requireRoomForRecords(tx.db, course);
     return { ...course, updatedAt: input.updatedAt };
   },
 
-  async apply(tx, course) {
-    if (await tx.updateIfThere('courses', { id: course.id }, await columnsFor(tx.db, course)))
-      await saveStaff(tx, course);
+  async apply(tx, { id, ...changes }, known) {
+    const stored = await findRow(tx.db, 'courses', { id });
+    if (!stored) return;
+    const course = pick(known ? changes : { ...(await savedCourse(tx, { id })), ...changes }, FIELDS);
+    await tx.update('courses', stored, await columnsFor(tx.db, course));
+    await saveStaff(tx, { ...course, id });
   },
 
   answer: savedCourse,
+};
+
+/** How much goes with a course. Its marks are left out where there is no `db` to count them in. */
+const attachedTo = async (db, course) => {
+  const sessions = db ? (await listSessions(db, course)).items : [];
+  const marks = MARKS.map((mark) => [mark, db && sessions.reduce((total, session) => total + session[mark], 0)]);
+  return {
+    enrollments: course.enrolledCount,
+    sessions: course.sessionCount,
+    evaluations: course.staff.filter(({ evaluation }) => evaluation).length,
+    crowd: course.headCountFemale + course.headCountMale,
+    ...Object.fromEntries(marks),
+  };
 };
 
 export const deleteCourse = {
@@ -120,10 +151,24 @@ export const deleteCourse = {
   path: '/courses/:id',
   status: 204,
   access: 'edit',
+  queued: {
+    does: 'delete',
+    table: 'courses',
+    doneCode: 'not_found',
+    clean: async ({ db }, { id, updatedAt, seen }) => ({
+      id,
+      updatedAt,
+      seen: pick(seen, FIELDS),
+      attached: await attachedTo(db, seen),
+    }),
+  },
 
-  async check({ db }, { id }) {
-    await requireOpenCourse(db, id);
-    await requireNoValidCertificate(db, { courseId: id });
+  async check(tx, { id, attached, ...edit }) {
+    await requireOpenCourse(tx.db, id);
+    await requireNoValidCertificate(tx.db, { courseId: id });
+    const current = await savedCourse(tx, { id });
+    requireNoMore(current, await attachedTo(tx.db, current), attached);
+    if (edit.updatedAt) requireUnchanged(current, edit, FIELDS);
     return { id };
   },
 

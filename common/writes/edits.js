@@ -1,5 +1,5 @@
 import { validate } from '../rules/fields.js';
-import { requireVersion } from '../rules/refusal.js';
+import { Refusal, requireVersion } from '../rules/refusal.js';
 
 // An edit may carry `seen`: the record's fields as its user was shown them. A device can't know the `updatedAt` that
 // its last edit will get, but it does know how that edit leaves the record.
@@ -17,6 +17,13 @@ export const readsAs = (current, seen, fields) =>
 /** Refuses an edit of a record that has changed since its user read it. */
 export const requireUnchanged = (current, { updatedAt, seen }, fields) => {
   if (!readsAs(current, seen, fields)) requireVersion(current, updatedAt);
+};
+
+/** Refuses a deletion that would take more than its user was `shown`. Both that and `now` are counts, by name. */
+export const requireNoMore = (current, now, shown) => {
+  const more = Object.keys(now).filter((name) => typeof shown?.[name] === 'number' && now[name] > shown[name]);
+  const attached = Object.fromEntries(more.map((name) => [name, now[name] - shown[name]]));
+  if (more.length > 0) throw new Refusal(409, 'attached_since', { current, attached });
 };
 
 /** What a device queues of a form's `input`: only the `fields` of the `record` that differ from what the form showed. */

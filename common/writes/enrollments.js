@@ -4,8 +4,10 @@ import { survivorsOf } from '../queries/students.js';
 import { enrollmentSchema } from '../rules/courses.js';
 import { validate } from '../rules/fields.js';
 import { found, Refusal } from '../rules/refusal.js';
+import { SCORE_FIELDS } from '../rules/results.js';
 import { requireExisting, requireNoValidCertificate, requireOpenCourse } from './checks.js';
-import { recountMarks } from './counters.js';
+import { countMarks, recountMarks } from './counters.js';
+import { requireNoMore } from './edits.js';
 
 const survivingIds = async (db, studentIds) => [...new Set(studentIds.map(await survivorsOf(db, studentIds)))];
 
@@ -55,22 +57,43 @@ export const enrollStudents = {
   }),
 };
 
+/** For a queued sheet's row whose student has left the roll. */
+export const ENROLL_AGAIN = {
+  not_enrolled: ({ courseId, studentId }) => ['enrollStudents', { courseId, studentIds: [studentId] }],
+};
+
 /** Takes students off a course, with their marks. */
 export const removeEnrollments = async (tx, courseId, studentIds) => {
   for (const table of ['attendance', 'enrollments']) await tx.remove(table, { courseId, studentId: studentIds });
   await recountMarks(tx, courseId, studentIds);
 };
 
+const attachedTo = (enrollment) => ({
+  attendance: countMarks(enrollment),
+  scores: SCORE_FIELDS.filter((field) => enrollment[field] !== null).length,
+});
+
 export const unenrollStudent = {
   method: 'delete',
   path: '/courses/:courseId/enrollments/:studentId',
   status: 204,
   access: 'edit',
+  queued: {
+    does: 'delete',
+    table: 'enrollments',
+    doneCode: 'not_found',
+    undoneBy: 'enrollStudents',
+    clean: (_tx, { seen }) => ({ courseId: seen.courseId, studentId: seen.studentId, attached: attachedTo(seen) }),
+  },
 
-  async check({ db }, { courseId, studentId }) {
+  async check({ db }, { courseId, studentId, attached }) {
     await requireOpenCourse(db, courseId);
-    found(await findRow(db, 'enrollments', { courseId, studentId }));
+    const enrolled = { courseId, studentId: attached ? await survivingIds(db, [studentId]) : studentId };
+    const current = presentEnrollment(found(await findRow(db, 'enrollments', enrolled)));
+    // The user may have meant to remove only the duplicate that has since been merged.
+    if (current.studentId !== studentId) throw new Refusal(409, 'updated_elsewhere', { current });
     await requireNoValidCertificate(db, { courseId, studentId });
+    requireNoMore(current, attachedTo(current), attached);
     return { courseId, studentId };
   },
 

@@ -4,7 +4,7 @@ import { validate } from '../rules/fields.js';
 import { found, Refusal } from '../rules/refusal.js';
 import { evaluationSchema } from '../rules/teachers.js';
 import { requireOpenCourse } from './checks.js';
-import { pick, readsAs } from './edits.js';
+import { pick, readsAs, requireUnchanged } from './edits.js';
 
 const FIELDS = ['score', 'comment'];
 
@@ -47,10 +47,18 @@ export const deleteEvaluation = {
   path: '/courses/:courseId/evaluations/:teacherId',
   status: 204,
   access: 'edit',
+  queued: {
+    does: 'delete',
+    table: 'evaluations',
+    doneCode: 'not_found',
+    undoneBy: 'saveEvaluation',
+    clean: (_tx, { seen }) => ({ ...pick(seen, ['courseId', 'teacherId', 'updatedAt']), seen: pick(seen, FIELDS) }),
+  },
 
-  async check({ db }, { courseId, teacherId }) {
+  async check({ db }, { courseId, teacherId, ...edit }) {
     await requireOpenCourse(db, courseId);
-    found(await findRow(db, 'evaluations', { courseId, teacherId }));
+    const stored = found(await findRow(db, 'evaluations', { courseId, teacherId }));
+    if (edit.updatedAt) requireUnchanged(presentEvaluation(stored), edit, FIELDS);
     return { courseId, teacherId };
   },
 

@@ -33,7 +33,7 @@ const FILES = [
  * - `creates` names the table in which the input's `id` is a new record, and `schema` says what the caller sends.
  * - `takesFile` marks an upload, whose own route stores the file first.
  * - `check(tx, input, known)` gives the cleaned values or throws a refusal. It changes nothing, and may leave in
- *   `known` the rows that it read.
+ *   `known` the rows that it read. On a device, `known.isCopy` is true.
  * - `apply(tx, values, known)` changes the tables and never refuses. A device runs it again after each pull, without
  *   `known`, when the write may already have landed or its records may be gone.
  * - `answer(tx, values, known)` gives the body of the server's reply, if it has one.

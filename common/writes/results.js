@@ -1,15 +1,21 @@
 import { byKey, findRows } from '../queries/rows.js';
+import { survivorsOf } from '../queries/students.js';
 import { validate } from '../rules/fields.js';
-import { Refusal, requireVersion } from '../rules/refusal.js';
-import { changedScores, headCountSchema, scoresConflict, scoreSheetSchema } from '../rules/results.js';
+import { Refusal } from '../rules/refusal.js';
+import { changedScores, headCountSchema, SCORE_FIELDS, scoresConflict, scoreSheetSchema } from '../rules/results.js';
 import { requireOpenCourse } from './checks.js';
 import { savedCourse } from './courses.js';
+import { pick, requireUnchanged } from './edits.js';
+import { ENROLL_AGAIN } from './enrollments.js';
 
-const readRoll = async (db, courseId) => byKey(await findRows(db, 'enrollments', { courseId }), 'studentId');
+const HEAD_COUNTS = Object.keys(headCountSchema.fields);
 
-// The rows name no scores: a refusal is stored under its key, where deleting a student could not erase them.
-const refuseRows = (code, rows) => {
-  if (rows.length > 0) throw new Refusal(409, code, { rows: rows.map(({ studentId }) => ({ studentId, code })) });
+/** Gives a function from a row of the sheet to its student's enrollment, or undefined. */
+const readRoll = async (db, courseId, records) => {
+  const studentIds = records.map((row) => row.studentId);
+  const survivorOf = await survivorsOf(db, studentIds);
+  const roll = byKey(await findRows(db, 'enrollments', { courseId }), 'studentId');
+  return (row) => roll.get(survivorOf(row.studentId));
 };
 
 /** Saves a course's test scores, all or none. */
@@ -18,25 +24,29 @@ export const saveScores = {
   path: '/courses/:courseId/scores',
   status: 200,
   access: 'edit',
+  queued: { does: 'edit', table: 'enrollments', rows: 'records', fields: SCORE_FIELDS, remedies: ENROLL_AGAIN },
   schema: scoreSheetSchema,
 
-  async check({ db }, { courseId, ...input }) {
+  async check({ db }, { courseId, ...input }, known) {
     await requireOpenCourse(db, courseId);
     const { records } = validate(scoreSheetSchema, input);
-    const roll = await readRoll(db, courseId);
-    const strangers = records.filter((row) => !roll.has(row.studentId));
-    refuseRows('not_enrolled', strangers);
-    const stale = records.filter((row) => scoresConflict(row, roll.get(row.studentId)));
-    refuseRows('updated_elsewhere', stale);
+    const enrollmentOf = await readRoll(db, courseId, records);
+    const rows = records.flatMap((row) => {
+      const [{ studentId }, stored] = [row, enrollmentOf(row)];
+      if (!stored) return { studentId, code: 'not_enrolled' };
+      if (!scoresConflict(row, stored)) return [];
+      // The server names no scores: it stores a refusal under its key, where deleting a student could not erase them.
+      return { studentId, code: 'updated_elsewhere', ...(known.isCopy && { current: pick(stored, SCORE_FIELDS) }) };
+    });
+    if (rows.length > 0) throw new Refusal(409, rows[0].code, { rows });
     return { courseId, records };
   },
 
   async apply(tx, { courseId, records }) {
-    const roll = await readRoll(tx.db, courseId);
-    for (const row of records.filter(({ studentId }) => roll.has(studentId))) {
-      const stored = roll.get(row.studentId);
-      const scores = changedScores(row, stored).map((field) => [field, row[field]]);
-      if (scores.length > 0) await tx.update('enrollments', stored, Object.fromEntries(scores));
+    const enrollmentOf = await readRoll(tx.db, courseId, records);
+    for (const row of records.filter(enrollmentOf)) {
+      const changed = changedScores(row, enrollmentOf(row));
+      if (changed.length > 0) await tx.update('enrollments', enrollmentOf(row), pick(row, changed));
     }
   },
 
@@ -48,16 +58,16 @@ export const saveHeadCount = {
   path: '/courses/:id/head-count',
   status: 200,
   access: 'edit',
+  queued: { does: 'edit', table: 'courses', fields: HEAD_COUNTS },
   schema: headCountSchema,
 
-  async check(tx, { id, updatedAt, ...input }) {
+  async check(tx, { id, ...input }) {
     const stored = await requireOpenCourse(tx.db, id);
     if (stored.kind !== 'awareness') throw new Refusal(409, 'not_awareness');
-    requireVersion(await savedCourse(tx, { id }), updatedAt);
-    return { ...validate(headCountSchema, { ...stored, ...input }), id, updatedAt };
+    requireUnchanged(await savedCourse(tx, { id }), input, HEAD_COUNTS);
+    return { ...validate(headCountSchema, { ...stored, ...input }), id };
   },
 
-  apply: (tx, { id, headCountFemale, headCountMale }) =>
-    tx.updateIfThere('courses', { id }, { headCountFemale, headCountMale }),
+  apply: (tx, { id, ...counts }) => tx.updateIfThere('courses', { id }, pick(counts, HEAD_COUNTS)),
   answer: savedCourse,
 };

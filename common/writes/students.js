@@ -3,7 +3,7 @@ import { dependentsOf } from '../queries/pointers.js';
 import { findRow, findRows } from '../queries/rows.js';
 import { todayOf } from '../queries/settings.js';
 import { findSurvivor, presentStudent } from '../queries/students.js';
-import { formFields, MARK_COUNTS, toColumns } from '../records/columns.js';
+import { formFields, toColumns } from '../records/columns.js';
 import { students } from '../records/students.js';
 import { validate } from '../rules/fields.js';
 import { ancestryUnder } from '../rules/reference.js';
@@ -11,7 +11,7 @@ import { conflictOnField, found, Refusal } from '../rules/refusal.js';
 import { studentSchema } from '../rules/students.js';
 import { rowKeyOf } from '../schema/tables.js';
 import { pointerRules, requireVillage } from './checks.js';
-import { recountSessions } from './counters.js';
+import { countMarks, recountSessions } from './counters.js';
 import { pick, requireUnchanged } from './edits.js';
 import { removeWithDependents } from './writer.js';
 
@@ -87,8 +87,6 @@ export const updateStudent = {
   },
   answer: savedStudent,
 };
-
-const countMarks = (student) => MARK_COUNTS.reduce((total, column) => total + student[column], 0);
 
 const keysOf = (table, rows) => rows.map((row) => rowKeyOf(table, row));
 

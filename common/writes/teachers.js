@@ -1,11 +1,13 @@
 import { findRow } from '../queries/rows.js';
 import { getTeacher } from '../queries/teachers.js';
-import { toColumns } from '../records/columns.js';
+import { formFields, presenterOf, toColumns } from '../records/columns.js';
 import { teachers } from '../records/teachers.js';
 import { validate } from '../rules/fields.js';
-import { requireVersion } from '../rules/refusal.js';
 import { teacherSchema } from '../rules/teachers.js';
 import { pointerRules, requireAll, requireUnused } from './checks.js';
+import { pick, requireUnchanged } from './edits.js';
+
+const FIELDS = formFields(teachers);
 
 const checkTeacher = async (db, input) => {
   const teacher = validate(teacherSchema, input);
@@ -20,6 +22,7 @@ export const createTeacher = {
   path: '/teachers',
   status: 201,
   access: 'edit',
+  queued: { does: 'create', table: 'teachers' },
   creates: 'teachers',
   schema: teacherSchema,
   check: ({ db }, input) => checkTeacher(db, input),
@@ -37,15 +40,21 @@ export const updateTeacher = {
   path: '/teachers/:id',
   status: 200,
   access: 'edit',
+  queued: { does: 'edit', table: 'teachers' },
   schema: teacherSchema,
 
   async check(tx, input) {
     const current = await savedTeacher(tx, input);
-    requireVersion(current, input.updatedAt);
+    requireUnchanged(current, input, FIELDS);
     return { ...(await checkTeacher(tx.db, { ...current, ...input })), updatedAt: input.updatedAt };
   },
 
-  apply: (tx, { id, ...teacher }) => tx.updateIfThere('teachers', { id }, toColumns(teachers, teacher)),
+  async apply(tx, { id, ...changes }) {
+    const stored = await findRow(tx.db, 'teachers', { id });
+    if (stored)
+      await tx.update('teachers', stored, toColumns(teachers, { ...presenterOf(teachers)(stored), ...changes }));
+  },
+
   answer: savedTeacher,
 };
 
@@ -54,6 +63,18 @@ export const deleteTeacher = {
   path: '/teachers/:id',
   status: 204,
   access: 'edit',
-  check: ({ db }, { id }) => requireUnused(db, 'teachers', id),
+  queued: {
+    does: 'delete',
+    table: 'teachers',
+    doneCode: 'not_found',
+    clean: (_tx, { id, updatedAt, seen }) => ({ id, updatedAt, seen: seen && pick(seen, FIELDS) }),
+  },
+
+  async check(tx, { id, ...edit }) {
+    await requireUnused(tx.db, 'teachers', id);
+    if (edit.updatedAt) requireUnchanged(await savedTeacher(tx, { id }), edit, FIELDS);
+    return { id };
+  },
+
   apply: (tx, { id }) => tx.remove('teachers', { id }),
 };

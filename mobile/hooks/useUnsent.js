@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useSync } from '../stores/syncStore';
 
 const rowsOf = ({ input: { id, courseId, teacherId, sessionDate, studentIds = [], records = [] } }) => [
-  ['student', id],
-  ['course', courseId],
+  ['record', id],
+  ['record', courseId],
   ['session', courseId, sessionDate],
   ['evaluation', courseId, teacherId],
   ...studentIds.map((studentId) => ['enrollment', courseId, studentId]),
@@ -18,8 +18,9 @@ export const useUnsent = () => {
     const rows = new Set(writes.flatMap(rowsOf).map(String));
     const has = (...row) => rows.has(String(row));
     return {
-      student: (id) => has('student', id),
-      course: (id) => has('course', id),
+      student: (id) => has('record', id),
+      course: (id) => has('record', id),
+      teacher: (id) => has('record', id),
       session: (courseId, sessionDate) => has('session', courseId, sessionDate),
       evaluation: (courseId, teacherId) => has('evaluation', courseId, teacherId),
       enrollment: (courseId, studentId) => has('enrollment', courseId, studentId),

@@ -27,7 +27,6 @@ export default {
     form: {
       newTitle: 'دورة جديدة',
       editTitle: 'تعديل الدورة',
-      needsConnection: 'لا يمكن حفظ الدورة دون اتصال.',
       noSpecialties: 'لا توجد تخصصات بعد. يضيفها المسؤول من الإعدادات.',
       specialtyFirst: 'اختر التخصص أولًا',
       noSubjects: 'لا توجد مواد لهذا التخصص. يضيفها المسؤول من الإعدادات.',

@@ -5,6 +5,7 @@ export default {
     file_cut: 'هذا الملف ناقص ولا يمكن فتحه. انسخه أو امسحه ضوئيًا من جديد.',
   },
   forms: {
+    savedOnDevice: 'تم الحفظ على هذا الجهاز',
     draftRestored: 'احتُفظ بما كنت تكتبه.',
     startOver: 'البدء من جديد',
     changedMeanwhile:

@@ -17,7 +17,6 @@ export default {
     form: {
       newTitle: 'New course',
       editTitle: 'Edit course',
-      needsConnection: 'A course can be saved only with a connection.',
       noSpecialties: 'No specialties yet. An administrator adds them in Settings.',
       specialtyFirst: 'Choose the specialty first',
       noSubjects: 'This specialty has no subjects. An administrator adds them in Settings.',

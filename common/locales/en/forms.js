@@ -5,6 +5,7 @@ export default {
     file_cut: 'This file is incomplete and can’t be opened. Copy or scan it again.',
   },
   forms: {
+    savedOnDevice: 'Saved on this device',
     draftRestored: 'What you were typing was kept.',
     startOver: 'Start over',
     changedMeanwhile:

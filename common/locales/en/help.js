@@ -29,7 +29,7 @@ export default {
         title: 'Create a course and enroll students',
         steps: [
           'First add whoever teaches it, in [tabs.teachers].',
-          'In [tabs.courses], press [courses.add]. This needs a connection.',
+          'In [tabs.courses], press [courses.add].',
           'Open the course, press [courses.enroll.action] and tick the names.',
         ],
       },
@@ -46,10 +46,11 @@ export default {
         title: 'Work with no signal',
         steps: [
           'Before you leave, open [tabs.settings], then [settings.sync], and wait for [sync.field.ready].',
-          'Offline you can register and enroll students, take attendance and evaluate teachers.',
+          'Offline you can add students, teachers and courses, enroll, take attendance, enter scores and head counts, and evaluate.',
           'Work marked [sync.unsent] is kept on the device, and goes by itself when you open Sanara with a connection.',
           'On a weak signal, leave Sanara open. [sync.title] shows what is left and about how long, and a cut loses nothing.',
           'Uploads and downloads need a connection.',
+          'So do archiving, certificates, imports and administration.',
         ],
       },
       review: {

@@ -23,7 +23,6 @@ export default {
     form: {
       newTitle: 'Nouvelle formation',
       editTitle: 'Modifier la formation',
-      needsConnection: 'Il faut une connexion pour enregistrer une formation.',
       noSpecialties: 'Aucune spécialité pour l’instant. Un administrateur les ajoute dans les Réglages.',
       specialtyFirst: 'Choisissez d’abord la spécialité',
       noSubjects: 'Cette spécialité n’a aucune matière. Un administrateur les ajoute dans les Réglages.',

@@ -5,6 +5,7 @@ export default {
     file_cut: 'Ce fichier est incomplet et ne peut pas s’ouvrir. Copiez-le ou numérisez-le de nouveau.',
   },
   forms: {
+    savedOnDevice: 'Enregistré sur cet appareil',
     draftRestored: 'Votre saisie en cours a été conservée.',
     startOver: 'Recommencer',
     changedMeanwhile:

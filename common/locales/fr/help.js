@@ -28,7 +28,7 @@ export default {
         title: 'Créer une formation et y inscrire des apprenants',
         steps: [
           'Ajoutez d’abord les personnes qui l’animent, dans [tabs.teachers].',
-          'Dans [tabs.courses], appuyez sur [courses.add]. Il faut une connexion.',
+          'Dans [tabs.courses], appuyez sur [courses.add].',
           'Ouvrez la formation, appuyez sur [courses.enroll.action] et cochez les noms.',
         ],
       },
@@ -45,10 +45,11 @@ export default {
         title: 'Travailler sans réseau',
         steps: [
           'Avant de partir, ouvrez [tabs.settings], puis [settings.sync], et attendez le message [sync.field.ready].',
-          'Hors ligne, vous pouvez enregistrer et inscrire des apprenants, faire l’appel et évaluer les formateurs.',
+          'Hors ligne, vous pouvez ajouter des apprenants, des formateurs et des formations, inscrire, faire l’appel, saisir les notes et le public compté, et évaluer.',
           'Ce qui est marqué [sync.unsent] reste sur l’appareil, et part tout seul quand vous ouvrez Sanara avec une connexion.',
           'Si le réseau est faible, laissez Sanara ouvert. L’écran [sync.title] indique ce qui reste et la durée prévue, et une coupure ne fait rien perdre.',
           'Il faut une connexion pour joindre ou télécharger un fichier.',
+          'Il en faut une aussi pour l’archivage, les certificats, les imports et l’administration.',
         ],
       },
       review: {

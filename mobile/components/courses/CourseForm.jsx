@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { courseSchema, hasCrowd } from '../../../common/rules/courses.js';
-import { send } from '../../stores/register';
-import { useSync } from '../../stores/syncStore';
+import { save } from '../../stores/register';
+import { announceSaved } from '../forms/announceSaved';
 import EditorForm from '../forms/EditorForm';
 import { recordSaver } from '../forms/recordSaver';
 import { useEditor } from '../forms/useEditor';
 import { useSave } from '../forms/useSave';
 import { describeCrowd } from '../results/describeCrowd';
-import { Button, confirm, Notice, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
+import { Button, confirm, Screen, useLanguage, useLeaveGuard } from '../ui';
 import { goBack } from '../ui/screen/goBack';
 import CourseFields from './CourseFields';
 
@@ -19,14 +19,13 @@ const toInputs = (course) => ({
 });
 
 const saveCourse = recordSaver('/courses/:id', {
-  create: (course) => send('post', '/courses', course),
-  update: (course) => send('put', `/courses/${course.id}`, course),
+  create: (course) => save('createCourse', course),
+  update: (changes, seen) => save('updateCourse', { ...changes, seen }),
 });
 
 // The form of a new course, or of `course` as it was when the form opened.
 const CourseForm = ({ frame, course }) => {
   const { t, format } = useLanguage();
-  const isOnline = useSync((state) => state.isOnline);
   const editor = useEditor({
     draft: `course:${course?.id ?? 'new'}`,
     table: 'courses',
@@ -47,14 +46,12 @@ const CourseForm = ({ frame, course }) => {
   const [submit, isSaving] = useSave(editor, async (edit) => {
     const dropsCrowd = hasCrowd(editor.shown) && !hasCrowd({ ...editor.shown, ...edit.values });
     if (dropsCrowd && !(await agreesToDropCrowd())) return;
-    await saveCourse(edit);
-    notify.success(t('shell.saved'));
+    if (!(await announceSaved(saveCourse(edit)))) return leave(() => router.replace('/review'));
     leave(() => (course ? goBack(frame.back) : router.replace(`/courses/${edit.id}`)));
   });
 
   return (
     <Screen {...frame} footer={<Button label={t('actions.save')} loading={isSaving} onPress={submit} />}>
-      {!isOnline && <Notice icon="cloud-offline-outline" message={t('courses.form.needsConnection')} />}
       <EditorForm editor={editor} onSubmit={submit}>
         <CourseFields form={editor.form} staff={editor.shown.staff} autoFocus={!course} />
       </EditorForm>

@@ -1,5 +1,5 @@
 import { hasCrowd } from '../../../common/rules/courses.js';
-import { send } from '../../stores/register';
+import { save } from '../../stores/register';
 import { describeCrowd } from '../results/describeCrowd';
 import { ActionRow, useLanguage } from '../ui';
 import { goBack } from '../ui/screen/goBack';
@@ -26,7 +26,7 @@ const DeleteCourseRow = ({ course }) => {
       danger: true,
     },
     act: async () => {
-      await send('delete', `/courses/${course.id}`);
+      await save('deleteCourse', { id: course.id, updatedAt: course.updatedAt, seen: course });
       goBack('/courses');
     },
     done: t('courses.remove.done'),

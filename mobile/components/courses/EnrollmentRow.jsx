@@ -6,7 +6,7 @@ import RemoveButton from './RemoveButton';
 // One student on a course's roll, with their attendance rate in it.
 const EnrollmentRow = ({ enrollment, village, isUnsent, mayChange, onOpen }) => {
   const { t, format } = useLanguage();
-  const { courseId, studentId, fullName: name, gender, attendanceRate } = enrollment;
+  const { studentId, fullName: name, gender, attendanceRate } = enrollment;
   const count = enrollment.presentCount + enrollment.absentCount + enrollment.excusedCount;
   const consequences = [
     count > 0 && t('courses.unenroll.marks', { count }),
@@ -37,7 +37,7 @@ const EnrollmentRow = ({ enrollment, village, isUnsent, mayChange, onOpen }) => 
               message: consequences.filter(Boolean).join(' '),
               confirmLabel: t('courses.unenroll.action'),
             }}
-            url={`/courses/${courseId}/enrollments/${studentId}`}
+            deletion={['unenrollStudent', { seen: enrollment }]}
             done={t('courses.unenroll.done')}
           />
         )

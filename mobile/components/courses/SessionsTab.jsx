@@ -36,7 +36,7 @@ const SessionsTab = ({ course: { id }, mayChange }) => {
                 title: t('courses.session.removeTitle', { date }),
                 message: t('courses.session.removeMessage', { count: counts.present + counts.absent + counts.excused }),
               }}
-              url={`/courses/${id}/attendance?sessionDate=${sessionDate}`}
+              deletion={['deleteSession', { courseId: id, seen: { sessionDate, ...counts } }]}
               done={t('courses.session.removed')}
             />
           )

@@ -36,7 +36,7 @@ const StaffTab = ({ course: { id, staff }, mayChange }) => {
               title: t('courses.evaluation.removeTitle', { name }),
               message: t('courses.evaluation.removeMessage'),
             }}
-            url={`/courses/${id}/evaluations/${teacherId}`}
+            deletion={['deleteEvaluation', { seen: evaluation }]}
             done={t('courses.evaluation.removed')}
           />
         )

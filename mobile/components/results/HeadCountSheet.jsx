@@ -1,9 +1,10 @@
 import { headCountSchema } from '../../../common/rules/results.js';
-import { send } from '../../stores/register';
+import { save } from '../../stores/register';
+import { announceSaved } from '../forms/announceSaved';
 import EditorSheet from '../forms/EditorSheet';
 import { useEditor } from '../forms/useEditor';
 import { useSave } from '../forms/useSave';
-import { FormField, Grid, notify, Text, useLanguage } from '../ui';
+import { FormField, Grid, Text, useLanguage } from '../ui';
 import { HEAD_COUNT_FIELDS } from './describeCrowd';
 
 // Takes the number of women and of men in a crowd.
@@ -12,10 +13,9 @@ const HeadCountSheet = ({ course, onClose }) => {
   const editor = useEditor({ draft: `headCount:${course.id}`, record: course, schema: headCountSchema });
   const { control } = editor.form;
 
-  const [submit, isSaving] = useSave(editor, async ({ changes, updatedAt }) => {
-    await send('put', `/courses/${course.id}/head-count`, { ...changes, updatedAt });
+  const [submit, isSaving] = useSave(editor, async ({ id, changes, seen, updatedAt }) => {
+    await announceSaved(save('saveHeadCount', { ...changes, id, updatedAt, seen }));
     onClose();
-    notify.success(t('shell.saved'));
   });
 
   return (

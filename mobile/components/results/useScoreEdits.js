@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useDraft } from '../../hooks/useDraft';
-import { read, refresh, send } from '../../stores/register';
+import { read, refresh, save } from '../../stores/register';
 import { notify, useAction, useLanguage, useLeaveGuard } from '../ui';
 import { faultyFields, recordsOf, withNewerScores, withScore } from './scoreEdits';
 
@@ -26,20 +26,20 @@ export const useScoreEdits = (courseId, roll, { onFault, onSaved }) => {
     setEdits((current) => withNewerScores(current, stale));
   };
 
-  const [save, isSaving] = useAction(async () => {
+  const [submit, isSaving] = useAction(async () => {
     const faults = roll.map(({ studentId }) => faultyFields(edits[studentId])[0]);
     if (faults.some(Boolean)) return onFault(faults.findIndex(Boolean), faults.find(Boolean));
     try {
-      if (isDirty) await send('put', `/courses/${courseId}/scores`, { records });
+      const { queued } = isDirty && (await save('saveScores', { courseId, records }));
+      notify.success(t(queued ? 'forms.savedOnDevice' : 'shell.saved'));
     } catch (refusal) {
       if (refusal.rows) await showNewerScores(refusal.rows.filter(({ code }) => code === 'updated_elsewhere'));
       throw refusal;
     }
-    notify.success(t('shell.saved'));
     leave(onSaved);
   });
 
   const type = useCallback((...cell) => setEdits((current) => withScore(current, ...cell)), []);
 
-  return { edits, type, save, isSaving, isRestored, startOver: () => openOn(null) };
+  return { edits, type, save: submit, isSaving, isRestored, startOver: () => openOn(null) };
 };

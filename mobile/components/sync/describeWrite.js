@@ -7,14 +7,28 @@ const ICONS = {
   enrollStudents: 'book-outline',
   saveAttendance: 'checkmark-done-outline',
   saveEvaluation: 'star-outline',
+  deleteEvaluation: 'trash-outline',
+  unenrollStudent: 'person-remove-outline',
+  deleteSession: 'trash-outline',
+  saveScores: 'trending-up-outline',
+  saveHeadCount: 'people-outline',
+  createCourse: 'book-outline',
+  updateCourse: 'create-outline',
+  deleteCourse: 'trash-outline',
+  createTeacher: 'school-outline',
+  updateTeacher: 'create-outline',
+  deleteTeacher: 'trash-outline',
+  proposeVillage: 'location-outline',
+  proposeCooperative: 'people-circle-outline',
 };
 
-const studentIn = ({ input }) => input.records?.[0].studentId ?? input.studentIds?.[0] ?? input.id;
+const studentIn = ({ input }) => input.records?.[0].studentId ?? input.studentIds?.[0] ?? input.studentId ?? input.id;
 
-/** The one person that a queued write is about, by the name that they had when it was saved. */
+/** The one person or record that a queued write is about, by the name that they had when it was saved. */
 export const personIn = (write) => {
   const { input, names } = write;
-  return input.records?.length > 1 ? null : (input.fullName ?? names[input.teacherId ?? studentIn(write)]?.name);
+  const typed = input.fullName ?? input.name ?? input.title;
+  return input.records?.length > 1 ? null : (typed ?? names[input.teacherId ?? studentIn(write)]?.name);
 };
 
 /** The word for a mark of the first student on a queued sheet. */
@@ -29,7 +43,8 @@ export const describeObjection = (refusal) =>
 export const describeWrite = (write, { t, format }) => {
   const { courseId, sessionDate, records } = write.input;
   const marks =
-    records && (records.length > 1 ? t('sync.marks', { count: records.length }) : markWord(t, write, records[0]));
+    records?.[0].status &&
+    (records.length > 1 ? t('sync.marks', { count: records.length }) : markWord(t, write, records[0]));
   const [title, course] = [personIn(write), write.names[courseId]?.name].filter(Boolean);
   const kind = t(`sync.kind.${write.kind}`);
   return {

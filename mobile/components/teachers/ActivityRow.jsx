@@ -1,13 +1,14 @@
-import { send } from '../../stores/register';
-import { ActionRow, notify, Rows, useAction, useLanguage } from '../ui';
+import { save } from '../../stores/register';
+import { announceSaved } from '../forms/announceSaved';
+import { ActionRow, Rows, useAction, useLanguage } from '../ui';
 
 // Takes a teacher out of the course form's pickers, or brings them back. Their history stays either way.
-const ActivityRow = ({ teacher: { id, updatedAt, active, gender } }) => {
+const ActivityRow = ({ teacher }) => {
+  const { id, updatedAt, active, gender } = teacher;
   const { t } = useLanguage();
-  const [toggle, busy] = useAction(async () => {
-    await send('put', `/teachers/${id}`, { active: !active, updatedAt });
-    notify.success(t('shell.saved'));
-  });
+  const [toggle, busy] = useAction(() =>
+    announceSaved(save('updateTeacher', { id, active: !active, updatedAt, seen: teacher })),
+  );
 
   return (
     <Rows>

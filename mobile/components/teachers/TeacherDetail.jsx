@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useCan } from '../../hooks/useCan';
 import { useReference } from '../../hooks/useReference';
-import { refresh, send } from '../../stores/register';
+import { refresh, save } from '../../stores/register';
 import PersonCard from '../records/PersonCard';
 import { useDeletion } from '../records/useDeletion';
 import { Columns, Fact, Grid, Screen, Tile, useLanguage } from '../ui';
@@ -21,7 +21,7 @@ const TeacherDetail = ({ teacher }) => {
     name: teacher.name,
     list: '/teachers',
     describe: () => t('students.remove.final'),
-    remove: () => send('delete', path),
+    remove: () => save('deleteTeacher', { id: teacher.id, updatedAt: teacher.updatedAt, seen: teacher }),
   });
 
   return (

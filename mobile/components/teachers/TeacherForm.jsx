@@ -1,24 +1,15 @@
 import { router } from 'expo-router';
 import { teacherSchema } from '../../../common/rules/teachers.js';
 import { useReference } from '../../hooks/useReference';
-import { send } from '../../stores/register';
+import { save } from '../../stores/register';
+import { announceSaved } from '../forms/announceSaved';
 import EditorForm from '../forms/EditorForm';
 import { recordSaver } from '../forms/recordSaver';
 import { useEditor } from '../forms/useEditor';
 import { useSave } from '../forms/useSave';
 import { referenceOptions } from '../places/referenceOptions';
 import { genderOptions } from '../students/genderOptions';
-import {
-  Button,
-  ChoiceField,
-  Columns,
-  FormField,
-  MultiSelectField,
-  notify,
-  Screen,
-  useLanguage,
-  useLeaveGuard,
-} from '../ui';
+import { Button, ChoiceField, Columns, FormField, MultiSelectField, Screen, useLanguage, useLeaveGuard } from '../ui';
 import { roleOptions } from './roleOptions';
 
 const toInputs = (teacher) => ({
@@ -34,8 +25,8 @@ const toInputs = (teacher) => ({
 const schema = teacherSchema.omit(['active']);
 
 const saveTeacher = recordSaver('/teachers/:id', {
-  create: (teacher) => send('post', '/teachers', teacher),
-  update: (teacher) => send('put', `/teachers/${teacher.id}`, teacher),
+  create: (teacher) => save('createTeacher', teacher),
+  update: (changes, seen) => save('updateTeacher', { ...changes, seen }),
 });
 
 // The screen that edits `teacher`, or without one, adds a teacher.
@@ -48,9 +39,9 @@ const TeacherForm = ({ teacher }) => {
   const { id, form } = editor;
   const { control } = form;
 
-  const [save, busy] = useSave(editor, async (edit) => {
-    await saveTeacher(edit);
-    notify.success(t('shell.saved'));
+  const [submit, busy] = useSave(editor, async (edit) => {
+    const saving = saveTeacher({ ...edit, seen: editor.shown });
+    if (!(await announceSaved(saving))) return leave(() => router.replace('/review'));
     leave(() => router[teacher ? 'dismissTo' : 'replace'](`/teachers/${id}`));
   });
 
@@ -59,9 +50,9 @@ const TeacherForm = ({ teacher }) => {
       title={t(teacher ? 'teachers.editTitle' : 'teachers.newTitle')}
       back={teacher ? `/teachers/${id}` : '/teachers'}
       width="form"
-      footer={<Button label={t('actions.save')} loading={busy} onPress={save} />}
+      footer={<Button label={t('actions.save')} loading={busy} onPress={submit} />}
     >
-      <EditorForm editor={editor} onSubmit={save}>
+      <EditorForm editor={editor} onSubmit={submit}>
         <FormField
           control={control}
           name="name"

@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 import { useReference } from '../../hooks/useReference';
+import { useUnsent } from '../../hooks/useUnsent';
+import UnsentBadge from '../sync/UnsentBadge';
 import { useLanguage } from '../ui';
 import InactiveBadge from './InactiveBadge';
 import ScoreBadge from './ScoreBadge';
@@ -8,21 +10,22 @@ import ScoreBadge from './ScoreBadge';
 export const useTeacherRows = () => {
   const { t, format } = useLanguage();
   const { nameOf } = useReference();
+  const { teacher: isUnsent } = useUnsent();
 
   return useMemo(() => {
     const roleOf = ({ role, gender }) => t(`teachers.role.${role}.${gender}`);
     const specialtiesOf = ({ specialtyIds }) => format.parts(...specialtyIds.map(nameOf)) || null;
     const averageOf = ({ averageScore }) => averageScore && <ScoreBadge score={format.decimal(averageScore)} />;
-    const inactive = (teacher) => <InactiveBadge teacher={teacher} />;
+    const badgeOf = (teacher) => (isUnsent(teacher.id) ? <UnsentBadge /> : <InactiveBadge teacher={teacher} />);
     return {
       card: (teacher) => ({
         title: teacher.name,
         avatar: teacher.name,
         note: format.parts(roleOf(teacher), specialtiesOf(teacher)),
-        end: teacher.active ? averageOf(teacher) : inactive(teacher),
+        end: teacher.active && !isUnsent(teacher.id) ? averageOf(teacher) : badgeOf(teacher),
       }),
       columns: [
-        { key: 'name', title: t('field.name'), flex: 2, sortable: true, badge: inactive },
+        { key: 'name', title: t('field.name'), flex: 2, sortable: true, badge: badgeOf },
         { key: 'role', title: t('field.role'), flex: 1.1, sortable: true, render: roleOf },
         {
           key: 'gender',
@@ -49,5 +52,5 @@ export const useTeacherRows = () => {
         },
       ],
     };
-  }, [format, nameOf, t]);
+  }, [format, isUnsent, nameOf, t]);
 };

@@ -27,7 +27,7 @@ const namesIn = async (db, write) => {
 export const refusalByCopy = async (tx, write) => {
   await applyQueue(tx);
   try {
-    await QUEUED_WRITES[write.kind].check(tx, write.input, {});
+    await QUEUED_WRITES[write.kind].check(tx, write.input, { isCopy: true });
     return null;
   } catch (refusal) {
     if (!(refusal.status < 500)) throw refusal;

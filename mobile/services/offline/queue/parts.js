@@ -13,11 +13,12 @@ export const factsOf = ({ kind }) => QUEUED_WRITES[kind].queued;
 
 export const fieldsOf = (write) => factsOf(write).fields ?? formFields(RECORDS[factsOf(write).table]);
 
-/** The kind of write that does something else to the same table. */
+/** The kind of write that does something else with the same fields. */
 export const kindThat = (does, write) =>
   Object.keys(QUEUED_WRITES).find((kind) => {
     const facts = factsOf({ kind });
-    return facts.does === does && facts.table === factsOf(write).table;
+    const hasFields = String(fieldsOf({ kind })) === String(fieldsOf(write));
+    return facts.does === does && facts.table === factsOf(write).table && hasFields;
   });
 
 /** A record's name in the queue: its table and key, as one text. */
@@ -36,7 +37,7 @@ const oncePer = (property, compute) => {
  * - `isBlank`: a form filled it in, and nobody typed it
  */
 export const partsOf = oncePer('input', (write) => {
-  const { does, table, rows, needs = [], asRow = (row) => row, isBlank } = factsOf(write);
+  const { does, table, rows, needs = () => [], asRow = (row) => row, isBlank } = factsOf(write);
   const [fields, pointers] = [fieldsOf(write), POINTERS.filter((pointer) => pointer.table === table)];
   const cascading = pointers.filter(({ onDelete }) => onDelete === 'cascade');
 
@@ -51,7 +52,7 @@ export const partsOf = oncePer('input', (write) => {
       record,
       values: isBlank?.(row) ? {} : pick(row, fields),
       isBlank: Boolean(isBlank?.(row)),
-      needs: [...pointers.flatMap(targets), ...needs.map((other) => recordOf(other, whole))],
+      needs: [...pointers.flatMap(targets), ...needs(whole).map((other) => recordOf(...other))],
       owners: [...(whole.id && does !== 'create' ? [record] : []), ...cascading.flatMap(targets)],
     };
   });

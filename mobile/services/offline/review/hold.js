@@ -59,7 +59,10 @@ export const gatherHeld = async (tx, justHeld) => {
 
     const [held] = isHeld ? [narrowed] : holdParts(tx, narrowed, partsOf(narrowed).filter(waits), { code: 'waiting' });
     if (held && !isHeld) newIds.add(held.id);
-    for (const part of held ? partsOf(held) : [])
-      if (part.does !== 'delete') holders.set(follow(part.record), { id: held.id, part, fields: fieldsOf(held) });
+    for (const part of held ? partsOf(held) : []) {
+      const record = follow(part.record);
+      const isUnmade = part.does === 'edit' && holders.get(record)?.part.does === 'create';
+      if (part.does !== 'delete' && !isUnmade) holders.set(record, { id: held.id, part, fields: fieldsOf(held) });
+    }
   }
 };

@@ -1,5 +1,5 @@
 import { readAliases } from '../../../../common/queries/lookups.js';
-import { IDS, mapParts, partsOf } from '../queue/parts.js';
+import { factsOf, IDS, mapParts, partsOf } from '../queue/parts.js';
 
 // What a user typed last stands: a write that is sent late never brings back what they have since replaced or deleted.
 
@@ -17,10 +17,11 @@ export const followingMerges = async ({ db }) => {
 /** Gives a function from a write to what is left of it after those of `others` that were typed later, or null. */
 export const remainderAfter = async (tx, others) => {
   const follow = await followingMerges(tx);
-  const [setAt, deletedAt] = [new Map(), new Map()];
+  const [setAt, deletedAt, usedAt] = [new Map(), new Map(), new Map()];
   const note = (serials, key, serial) => serials.set(key, Math.max(serial, serials.get(key) ?? 0));
   for (const other of others) {
-    for (const { does, record, values } of partsOf(other)) {
+    for (const { does, record, needs, values } of partsOf(other)) {
+      for (const key of [record, ...needs]) note(usedAt, `${other.kind} ${key}`, other.serial);
       if (does === 'delete') note(deletedAt, record, other.serial);
       if (does === 'edit') for (const field in values) note(setAt, `${follow(record)} ${field}`, other.serial);
     }
@@ -29,6 +30,7 @@ export const remainderAfter = async (tx, others) => {
   return (write) =>
     mapParts(write, ({ does, row, record, needs, values }) => {
       if ([record, ...needs].some((key) => deletedAt.get(follow(key)) > write.serial)) return null;
+      if (usedAt.get(`${factsOf(write).undoneBy} ${record}`) > write.serial) return null;
       const isRetyped = (field) => setAt.get(`${follow(record)} ${field}`) > write.serial;
       if (does !== 'edit' || !Object.keys(values).some(isRetyped)) return row;
       if (Object.keys(values).every(isRetyped)) return null;

@@ -64,3 +64,28 @@ export const admitWalkIn = async (phone, course, fields) => {
   ]);
   return id;
 };
+
+const ROUTES = { Course: '/courses/:id', HeadCount: '/courses/:id', Teacher: '/teachers/:id' };
+
+/** Edits or deletes a course or a teacher, as the phone shows it. */
+export const changeRecord = async (phone, kind, { id }, change) => {
+  const seen = await phone.read(ROUTES[kind.replace(/^[a-z]+/, '')], { id });
+  return phone.save(kind, { id, updatedAt: seen.updatedAt, seen, ...change });
+};
+
+export const rollOf = async (phone, { id }) => (await phone.read('/courses/:id/enrollments', { id })).items;
+
+export const unenroll = async (phone, course, { id }) =>
+  phone.save('unenrollStudent', { seen: (await rollOf(phone, course)).find(({ studentId }) => studentId === id) });
+
+export const deleteSession = async (phone, { id }, date = day()) => {
+  const { items } = await phone.read('/courses/:id/sessions', { id });
+  return phone.save('deleteSession', { courseId: id, seen: items.find(({ sessionDate }) => sessionDate === date) });
+};
+
+/** Saves `{ studentId: { scoreBefore, scoreAfter } }`. */
+export const enterScores = async (phone, course, scores) => {
+  const scored = (await rollOf(phone, course)).filter(({ studentId }) => scores[studentId]);
+  const records = scored.map((seen) => ({ studentId: seen.studentId, ...scores[seen.studentId], seen }));
+  return phone.save('saveScores', { courseId: course.id, records });
+};
