@@ -22,8 +22,8 @@ test('a clean file of places takes two taps, and can be undone later from the pa
   await page.setViewportSize(DESK);
   await signIn(page, backend, 'admin');
   await page.goto('/import/places');
-  await chooseFile(page, 'old.xls', Buffer.from('d0cf11e0a1b11ae10000', 'hex'));
-  await expect(page.getByText('save it as .xlsx')).toBeVisible();
+  await chooseFile(page, 'scan.pdf', Buffer.from('%PDF-1.7'));
+  await expect(page.getByText('Save it as .xlsx')).toBeVisible();
 
   await chooseFile(page, 'places.csv', ['Wilaya,Moughataa,Commune,Village', 'Trarza,Rosso,Jidr,Garak']);
   await press(page, 'Import 4 places');
@@ -76,7 +76,7 @@ test('a clerk settles a column, a default and a village, enrolls everyone and do
   expect(await totalOf(backend, '/students', { courseId: course.id })).toBe(2);
 
   const sheets = await sheetsOf(await bytesFrom(page.getByRole('button', { name: 'Download the rows to fix' })));
-  expect(sheets['Rows to fix'].map(([name]) => name)).toEqual(['Personne', 'Demba Sow']);
+  expect(sheets['Rows to fix'].map(([name]) => name)).toEqual(['Full name', 'Demba Sow']);
 });
 
 test('a preview that could not be brought up to date cannot be imported, and keeps its options for a retry', async ({
@@ -98,4 +98,72 @@ test('a preview that could not be brought up to date cannot be imported, and kee
   await page.context().setOffline(false);
   await page.getByRole('alert').getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('5 Apr 1988')).toBeVisible();
+});
+
+test('a list is mended in its preview, survives a lost reply, and its undoing is told beforehand', async ({
+  page,
+  backend,
+}) => {
+  await addLists(backend);
+  const awa = await backend.make.student({ fullName: 'Awa Sy', nationalId: '77' });
+  await backend.make.student({ fullName: 'Coumba Tall' });
+  await signIn(page, backend, 'admin');
+  await page.goto('/import/students');
+  await chooseFile(page, 'list.csv', [
+    HEADINGS,
+    line({ id: '77', phone: '22000001' }),
+    line({ name: 'Demba Sow', born: '31/02/1990' }),
+    line({ name: 'Hawa Kane', municipality: 'Boghé', village: 'Bakaw', specialty: 'Couture' }),
+    line({ name: 'Néné Dia' }),
+    line({ name: 'Total Diallo' }),
+  ]);
+  const openTab = (name) => page.getByRole('tab', { name }).click();
+  const pick = (name) => page.getByRole('dialog').last().getByRole('radio', { name }).click();
+
+  await press(page, 'Create all that are new (2)');
+  await press(page, 'Demba Sow');
+  await page.getByRole('textbox', { name: 'Birth date' }).fill('28/02/1990');
+  expect(await faultsOf(page)).toEqual([]);
+  await press(page, 'Done');
+  await openTab('Left out');
+  await press(page, 'Total Diallo');
+  await pick('Import');
+  await press(page, 'Done');
+  await openTab('To add');
+  await press(page, 'Néné Dia');
+  await pick('The same person as…');
+  await pick('Coumba Tall');
+  await expect(page.getByRole('radio', { name: 'The same person as Coumba Tall' })).toBeChecked();
+  await press(page, 'Done');
+  await openTab('Already registered');
+  await press(page, 'Awa Sy');
+  await pick('Fill in what is missing');
+  await press(page, 'Done');
+  await expect(page.getByText('Records updated: 1')).toBeVisible();
+
+  // The server gets the whole request, and the app hears only of a failure.
+  await page.evaluate(() => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (body instanceof FormData) {
+        XMLHttpRequest.prototype.send = send;
+        this.onloadend = this.onerror;
+      }
+      send.call(this, body);
+    };
+  });
+  await press(page, 'Import 3 students');
+  await expect.poll(() => totalOf(backend, '/students')).toBe(5);
+  await press(page, 'Import 3 students');
+  await expect(page.getByRole('heading', { name: '3 students added' })).toBeVisible();
+  expect(await bodyOf(backend.admin.get(`/students/${awa.id}`))).toMatchObject({
+    phone: '22000001',
+    villageId: awa.villageId,
+  });
+
+  await press(page, 'Undo this import');
+  await expect(page.getByText('Records put back: 1')).toBeVisible();
+  await press(page, 'Undo the import');
+  await expect(page.getByText('This import was undone')).toBeVisible();
+  expect(await totalOf(backend, '/students')).toBe(2);
 });

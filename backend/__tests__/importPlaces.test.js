@@ -1,7 +1,7 @@
 import { indexReference } from '../../common/rules/reference.js';
 import { bodyOf } from '../../dev/apiClient.js';
 import { backendPerTest } from './support/backend.js';
-import { causesOf, idOf, noticesOf, sendFile } from './support/importFiles.js';
+import { causesOf, idOf, noticesOf, sendFile, workbookOf } from './support/importFiles.js';
 
 const backend = backendPerTest();
 const HEADINGS = 'Région,Département,Commune,Village';
@@ -71,6 +71,55 @@ test('places named once for several rows are repeated, while a gap is reported a
   ]);
   expect(answer.problems).toMatchObject([{ row: 7, column: 'Département', code: 'required' }]);
   expect(noticesOf(answer)).toEqual({ filled_down: [4, 5], rows_ignored: [2, 6, 8, 10] });
+});
+
+test('ditto marks repeat a place, a village may be named after a date, and a subtotal and a footer are left out', async () => {
+  const answer = await run([
+    ...[
+      `N°,${HEADINGS}`,
+      '1,Trarza,Rosso,Jidr,Garak',
+      '2,idem,»,//,Breun',
+      '3,,,,Cité 28 Novembre 1960',
+      ',,,S/Total Jidr,3',
+    ],
+    ...['', 'Voir :,Annuaire des localités', ',Service du plan'],
+  ]);
+  expect((await leaves()).map((path) => path.replace('Trarza > Rosso > Jidr > ', ''))).toEqual([
+    'Breun',
+    'Cité 28 Novembre 1960',
+    'Garak',
+  ]);
+  expect(answer.leftOut).toEqual([
+    { row: 5, reason: 'total' },
+    { row: 7, reason: 'note' },
+    { row: 8, reason: 'note' },
+  ]);
+});
+
+test('a place that was taken for a total can be brought back, and a gap filled in', async () => {
+  const file = [HEADINGS, 'Trarza,Rosso,Jidr,Ensemble Nord', 'Brakna,,Boghé,Thidé'];
+  await run(file, {
+    choices: [{ row: 2, action: 'read' }],
+    corrections: [{ row: 3, field: 'department', text: 'Boghé' }],
+  });
+  expect(await leaves()).toEqual(['Brakna > Boghé > Boghé > Thidé', 'Trarza > Rosso > Jidr > Ensemble Nord']);
+});
+
+test('a workbook with a sheet for each level is read from the deepest', async () => {
+  const upper = [
+    ['ADM1_FR', 'ADM1_AR', 'ADM2_FR', 'ADM2_AR'],
+    ['Trarza', 'الترارزة', 'Rosso', 'روصو'],
+  ];
+  await run(
+    await workbookOf({
+      Two: upper,
+      Three: [
+        ['ADM1', 'ADM2', 'ADM3'],
+        ['Trarza', 'Rosso', 'Jidr'],
+      ],
+    }),
+  );
+  expect(await leaves()).toEqual(['Trarza > Rosso > Jidr']);
 });
 
 test('a dated credit right under the table is not a state', async () => {

@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import { bodyOf } from '../../dev/apiClient.js';
 import { day } from '../../dev/records.js';
 import { ageOn, daysAfter } from '../../common/rules/dates.js';
-import { recogniseHeadings } from '../services/imports/tables/headings.js';
+import { placeReader } from '../services/imports/places/planPlaces.js';
+import { studentReader } from '../services/imports/students/planStudents.js';
+import { fieldsOfHeadings } from '../services/imports/tables/findTable.js';
 import { readBirth } from '../services/imports/values/births.js';
 import { backendPerFile } from './support/backend.js';
 import { addLists, causesOf, HEADINGS, line, noticesOf, sendFile } from './support/importFiles.js';
@@ -26,8 +28,9 @@ describe('headings', () => {
     ['Nom / الاسم|الجنس Sexe|Quartier|Village', 'fullName|gender||village'],
     ['Prénoms et Nom|Lieu de naissance|Commune de naissance|Nom du père|ID|Date', 'fullName|||||'],
     ['Nom du village|Nom du bénéficiaire|N° participant|Chef de village', 'village|fullName||'],
+    ['1.1. Nom et prénom|Q2_Sexe|B3a) Quel est votre âge ?|groupe/village', 'fullName|gender|age|village'],
   ])('%s', (headings, fields) => {
-    expect(recogniseHeadings(headings.split('|'), 'students').join('|')).toBe(fields);
+    expect(fieldsOfHeadings(headings.split('|'), studentReader).join('|')).toBe(fields);
   });
 
   test.each([
@@ -38,7 +41,113 @@ describe('headings', () => {
     ],
     ['Région|Province|Commune', 'state|department|municipality'],
   ])('%s, for places', (headings, fields) => {
-    expect(recogniseHeadings(headings.split('|'), 'regions').join('|')).toBe(fields);
+    expect(fieldsOfHeadings(headings.split('|'), placeReader).join('|')).toBe(fields);
+  });
+});
+
+describe('columns are known by their cells too', () => {
+  const read = (headings, rows, options) =>
+    bodyOf(
+      sendFile(
+        backend.clerk,
+        'students',
+        [`${headings};Village;Spécialité`, ...rows.map((row) => `${row};Thidé;Pisciculture`)],
+        options,
+        { preview: true },
+      ),
+    );
+  const fullNames = (...names) => names.map((fullName) => ({ fullName }));
+
+  test.each([
+    [
+      'a name in four parts',
+      'الاسم;اسم الأب;اسم الجد;اللقب;الجنس;الميلاد',
+      ['علي;عمر;سالم;النهري;ذكر;1990'],
+      fullNames('علي عمر سالم النهري'),
+      [],
+    ],
+    [
+      'a father between two names',
+      'Prénom;Prénom du père;Nom;Sexe;Né le',
+      ['Ali;Omar;Sy;H;1990'],
+      fullNames('Ali Omar Sy'),
+      ['guessed_columns'],
+    ],
+    [
+      'empty name columns beside filled ones',
+      'Full name;Local first name;Local surname;Sex;Born',
+      [';Awa;Sy;F;1990'],
+      fullNames('Awa Sy'),
+      [],
+    ],
+    [
+      'names in two scripts',
+      'الاسم;اللقب;Nom;Prénom;Sexe;Né le',
+      ['حواء;سي;Sy;Awa;F;1990', ';;Sow;Demba;H;1980', 'بنت;كان;;;F;1970', ';;Ba;Ali;H;1960'],
+      fullNames('Awa Sy', 'Demba Sow', 'بنت كان', 'Ali Ba'),
+      ['unread_columns'],
+    ],
+    [
+      'vague headings over numbers',
+      'N°;Nom;Sexe;Né le;Numéro;ID',
+      ['1;Awa Sy;F;1990;77 123 45 67;2751199000001'],
+      [{ phone: '771234567', nationalId: '2751199000001' }],
+      ['guessed_columns'],
+    ],
+    [
+      'numbers that are something else',
+      'Nom;Sexe;Né le;Compte;_id;Téléphone du chef de village',
+      ['Awa Sy;F;1990;77123456;312456789;22000001'],
+      [{ phone: null, nationalId: null }],
+      ['unread_columns'],
+    ],
+    [
+      'headings that nobody knows',
+      'Nom;Catégorie;Repère',
+      ['Awa Sy;Femme;25/03/1994'],
+      [{ gender: 'female', birthDate: '1994-03-25' }],
+      ['guessed_columns'],
+    ],
+    [
+      'a column for each gender',
+      'Nom;Homme;Femme;Né le',
+      ['Awa Sy;0;1;1990', 'Ali Ba;x;;1980'],
+      [{ gender: 'female' }, { gender: 'male' }],
+      ['guessed_columns'],
+    ],
+    [
+      'years of two digits',
+      'Nom;Sexe;Année de naissance',
+      ['Awa Sy;F;85', 'Ali Ba;H;2'],
+      [{ birthDate: '1985-07-01' }, { birthDate: '2002-07-01' }],
+      ['short_year'],
+    ],
+    [
+      'ditto marks',
+      'Prénom;Nom;Sexe;Né le',
+      ['Awa;Sy;F;1990', 'Binta;idem;»;1980'],
+      fullNames('Awa Sy', 'Binta Sy'),
+      ['ditto'],
+    ],
+  ])('%s', async (_, headings, rows, people, notices) => {
+    const answer = await read(headings, rows);
+    expect([answer.sample, Object.keys(noticesOf(answer))]).toMatchObject([people, notices]);
+  });
+
+  test('genders ticked under a header of two rows', async () => {
+    const file = [
+      'Nom;Sexe;;Né le;Village;Spécialité;Présence',
+      ';H;F;;;;04/05/2026',
+      'Awa Sy;;X;1990;Thidé;Pisciculture;P',
+    ];
+    const answer = await bodyOf(sendFile(backend.clerk, 'students', file, {}, { preview: true }));
+    expect(answer).toMatchObject({ sample: [{ gender: 'female' }], failed: 0, layout: { headerRows: [1, 2] } });
+  });
+
+  test('and the user can overrule that, or add a column to the name', async () => {
+    const columns = ['givenName', 'givenName', 'familyName', 'gender', 'birthDate', null, 'village', 'specialty'];
+    const answer = await read('Prénom;Surnom;Nom;Sexe;Né le;Numéro', ['Awa;Néné;Sy;F;1990;20260001'], { columns });
+    expect(answer.sample).toMatchObject([{ fullName: 'Awa Néné Sy', phone: null }]);
   });
 });
 
@@ -95,7 +204,7 @@ describe('cells', () => {
     [{ id: 'CNI 1234567890' }, 'NNI', 'id_unreadable'],
     [{ id: '#N/A' }, 'NNI', 'cell_error'],
     [{ phone: '2,2222E+10' }, 'Téléphone', 'phone_rounded'],
-    [{ phone: '22000001 / 33000001' }, 'Téléphone', 'phone_invalid'],
+    [{ phone: '2200 / 3300' }, 'Téléphone', 'phone_invalid'],
     [{ village: 'Medina' }, 'Village', 'village_ambiguous'],
     [{ municipality: 'Bababé' }, 'Village', 'village_elsewhere'],
     [{ village: 'Atlantis' }, 'Village', 'village_unknown'],
@@ -105,6 +214,20 @@ describe('cells', () => {
     const { created, problems } = await preview([cells]);
     expect(created).toBe(0);
     expect(problems).toMatchObject([{ row: 2, column, code, message: expect.not.stringContaining('missing') }]);
+  });
+
+  test.each([
+    ...['22000001/36000001', '22 00 00 01 - 36 00 00 01', '22000001 ou 36000001', '22 00 00 01 36 00 00 01'].map(
+      (phone) => [{ phone }, { phone: '22000001' }, 'second_phone'],
+    ),
+    [{ phone: 'néant' }, { phone: null }, 'read_as_empty'],
+    [{ id: 'en cours' }, { nationalId: null }, 'read_as_empty'],
+    [{ born: '25/03/94' }, { birthDate: '1994-03-25' }, 'short_year'],
+    [{ born: '03/1994' }, { birthYearOnly: true }, 'part_of_birth'],
+    [{ born: '25/03/1994 à Boghé' }, { birthDate: '1994-03-25' }, 'part_of_birth'],
+  ])('%j is read as %j, with the notice %s', async (cells, fields, notice) => {
+    const answer = await preview([cells]);
+    expect([answer.sample, noticesOf(answer)]).toMatchObject([[fields], { [notice]: [2] }]);
   });
 
   test('an age gives a year of birth at which the student has that age today', async () => {
@@ -161,7 +284,7 @@ describe('the order of dates', () => {
         year: 'numeric',
         timeZone: 'UTC',
       });
-      expect(readBirth(text, false, context)).toEqual({ value: date });
+      expect(readBirth(text, 'birthDate', context)).toEqual({ value: date });
     };
     fc.assert(fc.property(fc.nat(27_000), locales, fc.constantFrom('long', 'short'), readsBack), {
       seed: 5,

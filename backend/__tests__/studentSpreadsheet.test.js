@@ -1,3 +1,4 @@
+import { UUID } from '../../common/rules/fields.js';
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { eachStudent } from '../services/reports/eachStudent.js';
@@ -21,7 +22,7 @@ test('cells keep their type: real dates, a year alone, and text that looks like 
   expect(headings.slice(0, 3)).toEqual(['Nom complet', 'Sexe', 'Date de naissance']);
   expect(first).toEqual([
     ...['=A1+<b>&', 'Femme', new Date('1994-03-25'), '0012345678901234567', '0022246123456'],
-    ...['Trarza', 'Tékane', 'Lexeiba', 'Breun', null, 'Net mending', null],
+    ...['Trarza', 'Tékane', 'Lexeiba', 'Breun', null, 'Net mending', null, expect.stringMatching(UUID)],
   ]);
   expect(second.slice(0, 4)).toEqual(['Oumar Kane', 'Homme', 1980, null]);
   expect(await sheetXml()).not.toContain('<f>');

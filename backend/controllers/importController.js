@@ -2,24 +2,29 @@ import { object } from 'yup';
 import { languageSchema } from '../../common/rules/accounts.js';
 import { flag, validate } from '../../common/rules/fields.js';
 import { importOptionsSchemas } from '../../common/rules/imports.js';
+import { can } from '../../common/rules/permissions.js';
+import { Refusal } from '../../common/rules/refusal.js';
 import { previewImport, runImport } from '../services/imports/importService.js';
 import { writeFailedRows, writeTemplate } from '../services/imports/importSheets.js';
 import { getImport, listImports } from '../services/imports/pastImports.js';
-import { undoImport } from '../services/imports/undoImport.js';
+import { previewUndo, undoImport } from '../services/imports/undo/undoImport.js';
 import { reading, sendAnswer, writeFor, writing } from './answers.js';
 import { downloading } from './downloading.js';
 
 const querySchema = languageSchema.shape({ preview: flag(false) });
 
-const requestOf = (kind, { file, body, query }) => {
+const requestOf = (kind, { file, body, query, user }) => {
   const { lang, preview } = validate(querySchema, { ...query });
   const { options } = validate(object({ options: importOptionsSchemas[kind].json() }), { options: body.options || {} });
-  return { kind, file, options, preview, language: lang };
+  // The lists are the administrator's, in an import too.
+  if (options.matches?.some(({ create }) => create) && !can(user.role, 'administer'))
+    throw new Refusal(403, 'forbidden');
+  return { kind, file, options, isPreview: preview, language: lang };
 };
 
 export const run = (kind) => async (req, res) => {
   const request = requestOf(kind, req);
-  if (request.preview) res.json(await previewImport(req.site, request));
+  if (request.isPreview) res.json(await previewImport(req.site, request));
   else sendAnswer(res, await runImport(req.site, request, (work) => writeFor(req, 201, work)));
 };
 
@@ -39,4 +44,6 @@ export const failedRows = (kind) =>
 
 export const list = (kind) => reading(listImports(kind));
 export const show = reading(getImport);
-export const undo = writing(200, (tx, { params }) => undoImport(tx, params.id));
+export const showUndo = async ({ site, user, params }, res) =>
+  res.json(await previewUndo(site.reader, user, params.id));
+export const undo = writing(200, (tx, { params, query }) => undoImport(tx, params.id, query.plan));

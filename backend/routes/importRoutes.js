@@ -16,5 +16,6 @@ export default [
   ...routesOf('students', 'edit'),
   ...routesOf('regions', 'administer'),
   get('/imports/:id', 'edit', imports.show),
+  get('/imports/:id/undo', 'edit', imports.showUndo),
   del('/imports/:id', 'edit', imports.undo),
 ];

@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { translator } from '../../common/locales/index.js';
+import { Refusal } from '../../common/rules/refusal.js';
 import ImportPlacesScreen from '../app/import/places';
 import ImportStudentsScreen from '../app/import/students';
 import { useLanguage } from '../stores/languageStore';
@@ -11,6 +12,7 @@ import { uploadFile } from '../stores/transfers';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('../stores/register', () => ({ read: jest.fn() }));
 jest.mock('../stores/transfers', () => ({ uploadFile: jest.fn() }));
+jest.mock('../services/ids', () => ({ newId: require('node:crypto').randomUUID }));
 jest.mock('../hooks/useCan', () => ({ useCan: () => true }));
 
 const FILE = { uri: 'file:///list.csv', name: 'list.csv', size: 300 };
@@ -18,7 +20,7 @@ const NO_LISTS = { items: [], regions: [], cooperatives: [], specialties: [], su
 const LAYOUT = { sheets: [], encoding: 'UTF-8', headerRow: 1, dateOrder: 'dmy', columns: [], missing: [] };
 
 const answerOf = (created) => ({
-  ...{ created, existing: 0, failed: 1, notices: [], skipped: [], unknown: [], likely: [], layout: LAYOUT },
+  ...{ created, existing: 0, failed: 1, notices: [], skipped: [], leftOut: [], unknown: [], layout: LAYOUT },
   problems: [{ row: 3, column: '', field: null, message: 'Too many cells' }],
 });
 
@@ -55,6 +57,23 @@ test('a slow preview never replaces a later one, and the import goes with the op
   expect([file, params]).toEqual([FILE, { lang: 'en' }]);
   expect(JSON.parse(fields.options)).toMatchObject({ dateOrder: 'mdy', fillDown: true });
   expect(screen.getByText('7 students added')).toBeTruthy();
+});
+
+test('Import sends the same key again after a lost reply, and a new one after a refusal', async () => {
+  const outcomes = [new Refusal(0, 'no_connection'), new Refusal(409, 'course_full')];
+  uploadFile.mockReset().mockImplementation(async (_url, _file, { params }) => {
+    if (!params.preview && outcomes.length > 0) throw outcomes.shift();
+    return answerOf(2);
+  });
+  open(ImportStudentsScreen);
+
+  await tap('Choose a file');
+  for (let tries = 0; tries < 3; tries += 1) await tap('Import 2 students');
+  const [first, second, third] = uploadFile.mock.calls.flatMap(
+    ([, , { headers }]) => headers?.['Idempotency-Key'] ?? [],
+  );
+  expect([second === first, third === first]).toEqual([true, false]);
+  expect(screen.getByText('2 students added')).toBeTruthy();
 });
 
 test.each([

@@ -1,42 +1,60 @@
 import { translator } from '../../../common/locales/index.js';
-import { IMPORT_FIELDS, importFieldLabel, NAME_PARTS } from '../../../common/rules/imports.js';
+import { importFieldLabel, NAME_PARTS, STUDENT_SHEET_FIELDS } from '../../../common/rules/imports.js';
 import { LEVELS } from '../../../common/rules/reference.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
-import { planImport } from './planImport.js';
-import { headingAt, isOurColumn, wordProblems } from './wording.js';
+import { findProblems } from './importService.js';
+import { headingAt } from './wording.js';
 
-const TEMPLATE_FIELDS = {
-  students: IMPORT_FIELDS.students.filter((field) => ![...NAME_PARTS, 'age'].includes(field)),
-  regions: LEVELS,
-};
+const TEMPLATE_FIELDS = { students: STUDENT_SHEET_FIELDS, regions: LEVELS };
+
+const columnFor = (t, field) => ({ title: importFieldLabel(t, field), width: field === 'fullName' ? 30 : 18 });
 
 export const writeTemplate = (kind, language) => {
   const t = translator(language);
-  const columns = TEMPLATE_FIELDS[kind].map((field) => ({
-    title: importFieldLabel(t, field),
-    width: field === 'fullName' ? 30 : 18,
-  }));
+  const columns = TEMPLATE_FIELDS[kind].map((field) => columnFor(t, field));
   return writeSpreadsheet([{ name: t(`imports.${kind}.sheet`), columns, rows: [] }], language);
 };
 
-/** The rows of a file that cannot be imported, under its own headings, each with its number and its causes. */
+/**
+ * The file's columns, such that its failed rows read back as they were read, with no option given: each field once,
+ * under our own heading, and what was not read under a heading in brackets.
+ */
+const standaloneColumns = ({ columns, dateOrder }, rows, t) => {
+  const ofField = (field) => {
+    const column = { ...columnFor(t, field), cellOf: ({ texts }) => texts[field] };
+    // A date that is still to be mended stays as it was typed.
+    return field === 'birthDate' && dateOrder === 'mdy' ? { ...column, title: `${column.title} (MM/DD/YYYY)` } : column;
+  };
+  const fields = columns.map(({ field }) => field);
+  const own = columns.flatMap(({ field, reason, heading, example }, index) => {
+    if (field && fields.indexOf(field) === index) return ofField(field);
+    if (reason === 'ours' || !example || ['fullName', ...NAME_PARTS].includes(field)) return [];
+    const title = heading.startsWith('[') ? heading : `[${headingAt(columns, index).replace(/[()[\]]/g, '')}]`;
+    return { title, width: 8, cellOf: ({ cells }) => cells[index] };
+  });
+  const added = new Set(rows.flatMap(({ texts }) => Object.keys(texts).filter((field) => !fields.includes(field))));
+  return [...own, ...[...added].map(ofField)];
+};
+
+/** The rows of a file that cannot be imported, each with its number and its causes. */
 export const writeFailedRows = async (site, request) => {
   const t = translator(request.language);
-  const { layout, problems, failedRows } = await planImport(site, { ...request, withFailedRows: true });
-  const causes = new Map(failedRows.map(({ row }) => [row, []]));
-  for (const { row, column, message } of wordProblems(problems, layout, t))
-    causes.get(row).push(column ? t('imports.sheet.cause', { column, message }) : message);
+  const { plan, problems, courseId, courseTitle } = await findProblems(site, request);
+  const course = courseId && { enrollIn: `${courseTitle} (${courseId})` };
+  const failed = new Map();
+  for (const { row, column, message } of problems) {
+    if (!failed.has(row)) {
+      const { cells, texts, standalone } = JSON.parse(plan.rows.get(row).json);
+      failed.set(row, { row, cells, texts: { ...texts, ...standalone, ...course }, causes: [] });
+    }
+    failed.get(row).causes.push(column ? t('imports.sheet.cause', { column, message }) : message);
+  }
 
-  const kept = layout.columns.flatMap((column, index) => (isOurColumn(column) ? [] : index));
   const columns = [
-    ...kept.map((index) => ({ title: headingAt(layout.columns, index), width: layout.columns[index].field ? 18 : 8 })),
-    { title: t('imports.sheet.row'), type: 'number' },
-    { title: t('imports.sheet.problem'), width: 90 },
+    ...standaloneColumns(plan.layout, [...failed.values()], t),
+    { title: t('imports.sheet.row'), type: 'number', cellOf: ({ row }) => row },
+    { title: t('imports.sheet.problem'), width: 90, cellOf: ({ causes }) => causes.join(' | ') },
   ];
-  const rows = failedRows.map(({ row, cells }) => [
-    ...kept.map((index) => cells[index]),
-    row,
-    causes.get(row).join(' | '),
-  ]);
+  const rows = [...failed.values()].map((row) => columns.map(({ cellOf }) => cellOf(row)));
   return writeSpreadsheet([{ name: t('imports.sheet.failedRows'), columns, rows }], request.language);
 };

@@ -1,24 +1,16 @@
-import { LANGUAGES, translator } from '../../../common/locales/index.js';
 import { columnLetter, importFieldLabel, NAME_PARTS, nameFieldsOf } from '../../../common/rules/imports.js';
 import { isGarbled } from './values/damage.js';
 
 const ITEMS_NAMED = 5;
 // Beyond this many, a row is listed for its first problem only, which keeps the answer to a size that can be stored.
 const PROBLEMS_IN_FULL = 5000;
-const ROW_NUMBERS = /^(n[°ºo]?\.?|#|num[ée]ro|id|م|ر\.?ت|(ال)?رقم)$/i;
-const OUR_HEADINGS = new Set(
-  LANGUAGES.map(translator).flatMap((t) => [t('imports.sheet.row'), t('imports.sheet.problem')]),
-);
-
-/** Whether a column is one of the two that the spreadsheet of failed rows adds. */
-export const isOurColumn = ({ heading }) => OUR_HEADINGS.has(heading);
 
 export const headingAt = (columns, index) => columns[index].heading || columnLetter(index);
 
-const listOf = (t, items) =>
-  items.slice(0, ITEMS_NAMED).join(t('imports.comma')) + (items.length > ITEMS_NAMED ? '…' : '');
+const listOf = (t, items, most = ITEMS_NAMED) =>
+  items.slice(0, most).join(t('imports.comma')) + (items.length > most ? '…' : '');
 
-/** Gives a function that words a cause. No message quotes a person's details, since answers are stored. */
+/** Gives a function that words a cause. */
 export const causeWriter = (t) => {
   const worded = new Map();
   return ({ code, values }) => {
@@ -27,6 +19,7 @@ export const causeWriter = (t) => {
       worded.set(
         key,
         t(`imports.cause.${code}`, {
+          holder: t('imports.anotherPerson'),
           ...values,
           places: listOf(t, values?.places ?? []),
           defaults: [{ scope: `errors.${code}` }],
@@ -36,42 +29,61 @@ export const causeWriter = (t) => {
   };
 };
 
+/** Without `withDetails`, nothing quotes a cell or names a person, so the problems can be stored. */
 export const wordProblems = (problems, { columns }, t, withDetails) => {
   const causeOf = causeWriter(t);
   const columnOf = (field) => {
     if (!field) return '';
     const sources = field === 'fullName' ? [field, ...NAME_PARTS] : nameFieldsOf(field);
     const index = columns.findIndex((column) => sources.includes(column.field));
-    return index < 0 ? importFieldLabel(t, field) : headingAt(columns, index);
+    const isTicked = field !== 'fullName' && columns.filter((column) => column.field === field).length > 1;
+    return index < 0 || isTicked ? importFieldLabel(t, field) : headingAt(columns, index);
   };
   return problems
     .toSorted((a, b) => a.row - b.row)
     .filter(({ row }, index, all) => index < PROBLEMS_IN_FULL || row !== all[index - 1].row)
-    .map(({ row, field, code, values, name, value }) => ({
+    .map(({ row, field, code, values, value, match }) => ({
       row,
       column: columnOf(field),
       field,
       code,
-      message: causeOf({ code, values }),
-      ...(withDetails && { name, value }),
+      message: causeOf({ code, values: match && withDetails ? { holder: match.fullName } : values }),
+      holderId: match?.id,
+      ...(withDetails && { value }),
     }));
 };
 
-export const wordNotices = (notices, { sheets, sheet, columns }, t) => {
-  const notice = (code, values, more) => ({ code, message: t(`imports.notice.${code}`, values), ...more });
-  const unread = columns.flatMap((column, index) =>
-    column.field || !column.example || isOurColumn(column) || ROW_NUMBERS.test(column.heading)
-      ? []
-      : headingAt(columns, index),
-  );
-  const aboutRows = ([code, rows]) => {
-    const where = t('imports.whichRows', { count: rows.length, rows: listOf(t, rows) });
-    return notice(code, { where }, { count: rows.length, rows });
+/** What was decided about the file as a whole, and about its columns. */
+const noticesOfLayout = ({ layout: { sheets, sheet, columns }, hidesSomething }, t) => {
+  const aboutColumns = (code, test, describe = (index) => headingAt(columns, index)) => {
+    const indexes = columns.flatMap((column, index) => (column.example && test(column) ? index : []));
+    return indexes.length > 0 && { code, columns: indexes, values: { columns: listOf(t, indexes.map(describe), 20) } };
   };
+  const readAs = (index) =>
+    t('imports.readAs', { column: headingAt(columns, index), field: importFieldLabel(t, columns[index].field) });
+  const others = sheets.filter((name) => name !== sheet);
   return [
-    ...(columns.some(({ heading }) => isGarbled(heading)) ? [notice('garbled_headings')] : []),
-    ...Object.entries(notices).map(aboutRows),
-    ...(sheets.length > 1 ? [notice('one_sheet', { sheet })] : []),
-    ...(unread.length > 0 ? [notice('unread_columns', { columns: listOf(t, unread) })] : []),
-  ];
+    columns.some(({ heading }) => isGarbled(heading)) && { code: 'garbled_headings' },
+    others.length > 0 && { code: 'one_sheet', values: { sheet, others: listOf(t, others) } },
+    aboutColumns('unread_columns', ({ field, reason }) => !field && !['ours', 'row_numbers'].includes(reason)),
+    aboutColumns('guessed_columns', ({ field, reason }) => field && reason === 'contents', readAs),
+    aboutColumns('hidden_columns', ({ field, hidden }) => field && hidden),
+    hidesSomething && { code: 'hidden_parts' },
+  ].filter(Boolean);
+};
+
+export const wordNotices = ({ notices, leftOut }, plan, fileNotices, t) => {
+  const remarks = leftOut.filter(({ reason }) => ['total', 'note'].includes(reason)).map(({ row }) => row);
+  const aboutRows = Object.entries({ ...notices, ...(remarks.length > 0 && { rows_ignored: remarks }) }).map(
+    ([code, rows]) => ({
+      code,
+      count: rows.length,
+      rows,
+      values: { where: t('imports.whichRows', { count: rows.length, rows: listOf(t, rows) }) },
+    }),
+  );
+  return [...fileNotices, ...noticesOfLayout(plan, t), ...aboutRows].map(({ values, ...notice }) => ({
+    ...notice,
+    message: t(`imports.notice.${notice.code}`, values),
+  }));
 };

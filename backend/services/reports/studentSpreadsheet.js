@@ -1,45 +1,51 @@
 import { getReference } from '../../../common/queries/reference.js';
 import { findRow } from '../../../common/queries/rows.js';
 import { todayOf } from '../../../common/queries/settings.js';
-import { fieldsWhere, formFields } from '../../../common/records/columns.js';
-import { plainStudentFields, students } from '../../../common/records/students.js';
+import { students } from '../../../common/records/students.js';
+import {
+  birthAsGiven,
+  choicesOf,
+  importFieldLabel,
+  STUDENT_COLUMNS,
+  valueInWords,
+} from '../../../common/rules/imports.js';
 import { indexReference, LEVELS } from '../../../common/rules/reference.js';
 import { eachStudent } from './eachStudent.js';
 import { writeSpreadsheet } from './spreadsheet.js';
 
-const NAMING_ITEMS = fieldsWhere(students, ({ pointsAt }) => pointsAt);
+const STORED = Object.keys(students.fields);
+const WIDTHS = { fullName: 32, nationalId: 20, phone: 17 };
+const LISTED_COLUMNS = STUDENT_COLUMNS.filter(({ list }) => list);
 
-// The importer knows these headings, so an export can be read back.
+// The importer knows these headings, and the last column tells it whose row each is, so an export can be edited and read back.
 const columnsFor = ({ regions, nameOf, pathNames }, t) => {
-  const genders = t('gender');
   const paths = new Map(regions.map(({ id }) => [id, pathNames(id)]));
+  const columnOf = ({ column, field, list, rule }) => {
+    const title = field === 'specialty' ? t('field.mainSpecialty') : importFieldLabel(t, field);
+    if (field === 'birthDate') return { title, type: 'date', cellOf: birthAsGiven };
+    if (field === 'village')
+      return LEVELS.map((level, depth) => ({
+        title: importFieldLabel(t, level),
+        width: 20,
+        cellOf: (student) => paths.get(student.villageId)?.[depth],
+      }));
+    if (list) return { title, width: 30, cellOf: (student) => nameOf(student[column]) };
+    // By the value as it is stored, where yes is 1.
+    const words = new Map(
+      choicesOf(rule).map((value) => [value === Boolean(value) ? Number(value) : value, valueInWords(t, field, value)]),
+    );
+    return { title, width: WIDTHS[field], cellOf: (student) => words.get(student[column]) ?? student[column] };
+  };
   return [
-    { title: t('field.fullName'), width: 32, cellOf: (student) => student.fullName },
-    { title: t('field.gender'), cellOf: (student) => genders[student.gender] },
-    {
-      title: t('field.birthDate'),
-      type: 'date',
-      cellOf: ({ birthDate, birthYearOnly }) => (birthYearOnly ? birthDate.slice(0, 4) : birthDate),
-    },
-    ...plainStudentFields.map((field) => ({
-      title: t(`field.${field}`),
-      width: 20,
-      cellOf: (student) => student[field],
-    })),
-    ...LEVELS.map((level, depth) => ({
-      title: t(`level.${level}`),
-      width: 20,
-      cellOf: (student) => paths.get(student.villageId)?.[depth],
-    })),
-    { title: t('field.cooperative'), width: 30, cellOf: (student) => nameOf(student.cooperativeId) },
-    { title: t('field.mainSpecialty'), width: 30, cellOf: (student) => nameOf(student.specialtyId) },
-    { title: t('field.extraSpecialty'), width: 30, cellOf: (student) => nameOf(student.extraSpecialtyId) },
+    ...STUDENT_COLUMNS.flatMap(columnOf),
+    { title: importFieldLabel(t, 'recordId'), width: 38, cellOf: ({ id }) => id },
   ];
 };
 
 const readLayout = async (db, { language, t }) => {
   const reference = indexReference(await getReference(db), language);
-  const canName = (student) => NAMING_ITEMS.every((field) => !student[field] || reference.find(student[field]));
+  const canName = (student) =>
+    LISTED_COLUMNS.every(({ column }) => !student[column] || reference.find(student[column]));
   return { columns: columnsFor(reference, t), canName };
 };
 
@@ -52,7 +58,7 @@ export const studentSpreadsheet = async ({ reader }, filters, wording) => {
   };
   const title = wording.t('tabs.students');
   const course = filters.courseId && (await findRow(reader, 'courses', { id: filters.courseId }));
-  const rows = eachStudent(reader, filters, { columns: formFields(students), present });
+  const rows = eachStudent(reader, filters, { columns: STORED, present });
   return {
     nameParts: [title, course?.title ?? (await todayOf(reader, Date.now()))],
     extension: 'xlsx',

@@ -1,4 +1,3 @@
-import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
 import { ActionRow, Rows, useLanguage } from '../ui';
 import ColumnsSheet from './ColumnsSheet';
@@ -20,7 +19,6 @@ const Adjustments = ({ flow, openSheet, onOpen }) => {
   const { nameOf } = useReference();
   const { kind, options, preview } = flow;
   const { sheet, encoding, dateOrder, columns } = preview.layout;
-  const { data: course } = useRead('/courses/:id', { id: options.courseId }, { enabled: Boolean(options.courseId) });
   const { gender, ...otherDefaults } = options.defaults;
   const defaultNames = Object.values(otherDefaults).map(kind === 'students' ? nameOf : String);
   const OpenSheet = SHEETS[openSheet];
@@ -33,7 +31,7 @@ const Adjustments = ({ flow, openSheet, onOpen }) => {
       dateOrder && t(`imports.reading.${dateOrder}`),
     ),
     defaults: format.parts(gender && t(`gender.${gender}`), ...defaultNames) || t('imports.defaults.note'),
-    ...(kind === 'students' && { course: course?.title }),
+    ...(kind === 'students' && { course: preview.courseTitle }),
   };
 
   return (

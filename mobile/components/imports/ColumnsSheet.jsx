@@ -1,7 +1,9 @@
 import { useState } from 'react';
-import { columnLetter, IMPORT_FIELDS, importFieldLabel } from '../../../common/rules/imports.js';
+import { columnLetter, IMPORT_FIELDS, importFieldLabel, NAME_PARTS } from '../../../common/rules/imports.js';
 import { SelectField, useLanguage } from '../ui';
 import OptionsSheet from './OptionsSheet';
+
+const FROM_SEVERAL_COLUMNS = [...NAME_PARTS, 'gender', 'phone'];
 
 // What each column of the file is read as.
 const ColumnsSheet = ({ flow: { kind, preview, adjust }, ...sheet }) => {
@@ -11,19 +13,28 @@ const ColumnsSheet = ({ flow: { kind, preview, adjust }, ...sheet }) => {
   const fields = chosen ?? columns.map(({ field }) => field);
   const options = IMPORT_FIELDS[kind].map((value) => ({ value, label: importFieldLabel(t, value) }));
 
-  // A field comes from one column, so giving it to this one takes it from any other.
+  // Any other field comes from one column, so giving it to this one takes it from the last.
   const assign = (column, field) =>
-    setChosen(fields.map((other, index) => (index === column ? field : other === field ? null : other)));
+    setChosen(
+      fields.map((other, index) => {
+        if (index === column) return field;
+        return other === field && !FROM_SEVERAL_COLUMNS.includes(field) ? null : other;
+      }),
+    );
 
   return (
     <OptionsSheet {...sheet} onApply={chosen && (() => adjust({ columns: chosen }))}>
       {columns.map(
-        ({ heading, example }, index) =>
+        ({ heading, example, reason }, index) =>
           Boolean(heading || example) && (
             <SelectField
               key={index}
               label={heading || t('imports.columns.column', { letter: columnLetter(index) })}
-              hint={format.parts(t('imports.columns.column', { letter: columnLetter(index) }), example)}
+              hint={format.parts(
+                t('imports.columns.column', { letter: columnLetter(index) }),
+                example,
+                t(`imports.columns.reason.${fields[index] === columns[index].field ? reason : 'chosen'}`),
+              )}
               placeholder={t('imports.columns.unread')}
               options={options}
               value={fields[index]}

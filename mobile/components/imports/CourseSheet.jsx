@@ -3,7 +3,7 @@ import CourseOptions from '../filters/CourseOptions';
 import { OptionRow, Sheet, useLanguage } from '../ui';
 
 // The course that everyone in the file joins, whether they are new or already in the register.
-const CourseSheet = ({ flow: { options, adjust }, title, onClose }) => {
+const CourseSheet = ({ flow: { preview, adjust }, title, onClose }) => {
   const { t } = useLanguage();
 
   const pick = (courseId) => {
@@ -15,8 +15,8 @@ const CourseSheet = ({ flow: { options, adjust }, title, onClose }) => {
     <Sheet tall title={title} scroll={false} onClose={onClose}>
       <CourseOptions
         filters={{ archived: false }}
-        value={options.courseId}
-        header={<OptionRow label={t('imports.course.none')} checked={!options.courseId} onPress={() => pick(null)} />}
+        value={preview.courseId}
+        header={<OptionRow label={t('imports.course.none')} checked={!preview.courseId} onPress={() => pick(null)} />}
         detailOf={(course) => t('imports.course.free', { free: freeSeats(course) })}
         onPick={pick}
       />

@@ -1,20 +1,49 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
-import { Badge, Row, Text, useLanguage } from '../ui';
+import { useReference } from '../../hooks/useReference';
+import { identityOf } from '../students/identityOf';
+import { Badge, Icon, Row, Text, Touchable, useLanguage } from '../ui';
+import Changes from './Changes';
 
-// One row of the file, by its number in the spreadsheet, with any `problems` column by column.
-const FileRow = ({ row, name, note, problems = [] }) => {
+// One row of the file, by its number in the spreadsheet: what it will be saved as, or what is wrong with it.
+const FileRow = ({ entry, onPress }) => {
   const { t, format } = useLanguage();
+  const reference = useReference();
+  const { row, name, outcome, fields, texts, path, match, changes, action, isCorrected, problems = [] } = entry;
+
+  const itemIn = (field) => reference.nameOf(fields[`${field}Id`]) || texts[field];
+  const notes = [
+    path && format.parts(...path.slice(0, -1).reverse()),
+    fields &&
+      format.parts(
+        t(`gender.${fields.gender}`),
+        format.birth(fields),
+        itemIn('village'),
+        itemIn('specialty'),
+        fields.nationalId,
+        fields.phone,
+      ),
+  ].filter(Boolean);
 
   return (
-    <View style={styles.frame}>
+    <Touchable style={styles.frame} onPress={onPress}>
       <Row spread style={styles.top}>
         <Text style={styles.name}>{name || '–'}</Text>
+        {isCorrected && <Badge iconOnly tone="info" icon="pencil" label={t('imports.mend.corrected')} />}
         <Badge label={t('imports.row', { row })} />
+        {onPress && <Icon name="chevron-forward" size={18} />}
       </Row>
-      {Boolean(note) && (
-        <Text variant="note" tone="quiet">
+      {notes.map((note) => (
+        <Text key={note} variant="note" tone="quiet">
           {note}
+        </Text>
+      ))}
+      {outcome === 'new' && match && (
+        <Text variant="note" tone="warning">
+          {format.parts(
+            t('duplicates.resembles', { name: match.fullName }),
+            match.id ? identityOf(reference, format, match) : t('imports.row', { row: match.row }),
+          )}
         </Text>
       )}
       {problems.map(({ field, column, value, message }) => (
@@ -29,12 +58,13 @@ const FileRow = ({ row, name, note, problems = [] }) => {
           </Text>
         </View>
       ))}
-    </View>
+      {outcome === 'known' && changes?.length > 0 && <Changes changes={changes} texts={texts} action={action} />}
+    </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
-  frame: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: 2 },
+  frame: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: 2, outlineOffset: -2 },
   top: { flexWrap: 'nowrap' },
   name: { flex: 1 },
 });

@@ -1,27 +1,35 @@
+import { useMemo, useState } from 'react';
 import { useRead } from '../../hooks/useRead';
 import { ActionRow, Columns, Rows, useLanguage } from '../ui';
 import Figures from './Figures';
-import KeptRecords from './KeptRecords';
 import Notices from './Notices';
+import { groupRows, rowsOf } from './rowGroups';
 import RowTabs from './RowTabs';
 import Stage from './Stage';
-import { useUndo } from './useUndo';
+import UndoSheet from './UndoSheet';
+import UndoSteps from './UndoSteps';
 
 // What an import did, what it left out, and the way back.
 const ImportResult = ({ flow }) => {
   const { t, format } = useLanguage();
-  const { kind, file, result, reset } = flow;
-  const { id, created, enrolled } = result;
+  const { kind, file, options, result, reset } = flow;
+  const { id, created, updated, enrolled } = result;
   const { data: past } = useRead('/imports/:id', { id });
-  const [undo, isUndoing] = useUndo(kind, id);
-  const hasChanged = created > 0 || enrolled > 0;
+  const [isUndoing, setUndoing] = useState(false);
+  const groups = useMemo(() => groupRows(rowsOf(result, options)), [result, options]);
+  const hasChanged = created > 0 || updated > 0 || enrolled > 0;
   const another = <ActionRow icon="push-outline" title={t('imports.importAnother')} onPress={reset} />;
 
   if (past?.undoneAt) {
     return (
       <>
-        <Stage icon="arrow-undo-outline" tone="neutral" title={t('imports.undo.done')} message={file.name} />
-        <KeptRecords past={past} />
+        <Stage
+          icon="arrow-undo-outline"
+          tone="neutral"
+          title={t(`imports.undo.${past.kept.length > 0 ? 'partly' : 'done'}`)}
+          message={file.name}
+        />
+        <UndoSteps title={t('imports.undo.kept')} steps={past.kept} onLeave={() => {}} />
         <Rows>{another}</Rows>
       </>
     );
@@ -45,7 +53,7 @@ const ImportResult = ({ flow }) => {
           >
             <Figures flush kind={kind} answer={result} />
           </Stage>
-          <RowTabs flow={flow} answer={result} />
+          <RowTabs flow={flow} groups={groups} />
         </>
       }
       end={
@@ -58,11 +66,11 @@ const ImportResult = ({ flow }) => {
                 danger
                 icon="arrow-undo-outline"
                 title={t('imports.undo.action')}
-                loading={isUndoing}
-                onPress={undo}
+                onPress={() => setUndoing(true)}
               />
             )}
           </Rows>
+          {isUndoing && <UndoSheet id={id} kind={kind} onClose={() => setUndoing(false)} />}
         </>
       }
     />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import RequirePermission from '../accounts/RequirePermission';
 import { Button, Screen, useLanguage, useLeaveGuard } from '../ui';
+import { hasDecisions } from './decisions';
 import ImportButton from './ImportButton';
 import ImportPreview from './ImportPreview';
 import ImportProgress from './ImportProgress';
@@ -22,7 +23,7 @@ const ImportScreen = ({ kind, permission, listRoute }) => {
   const flow = useImport(kind);
   const step = stepOf(flow);
   const Step = STEPS[step];
-  useLeaveGuard(step === 'preview' && (flow.options.matches.length > 0 || Boolean(flow.options.columns)));
+  useLeaveGuard(step === 'preview' && hasDecisions(flow.options));
 
   const footer =
     (step === 'preview' && <ImportButton flow={flow} />) ||

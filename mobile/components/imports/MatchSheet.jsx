@@ -6,11 +6,14 @@ import VillageList from '../places/VillageList';
 import { genderOptions } from '../students/genderOptions';
 import { Button, OptionList, Sheet, Text, useLanguage } from '../ui';
 import { isSearchable } from '../ui/pickers/OptionList';
+import CreateValue from './CreateValue';
 
 const NO_RECENT = [];
 
 // What one value of the file stands for. A village's namesakes are offered before all the others.
-const MatchSheet = ({ entry: { field, value, message, to, candidates = [] }, onPick, onClose }) => {
+const MatchSheet = ({ entry, onDecide, onClose }) => {
+  const { field, value, message, to, candidates = [] } = entry;
+  const onPick = (picked) => onDecide(picked && { to: picked });
   const { t, format } = useLanguage();
   const reference = useReference();
   const [showsAllVillages, setShowsAllVillages] = useState(field === 'village' && candidates.length === 0);
@@ -41,9 +44,12 @@ const MatchSheet = ({ entry: { field, value, message, to, candidates = [] }, onP
       footer={footer}
       onClose={onClose}
     >
-      <Text variant="note" tone="quiet">
-        {message}
-      </Text>
+      {message && (
+        <Text variant="note" tone="quiet">
+          {message}
+        </Text>
+      )}
+      {message && field !== 'gender' && <CreateValue entry={entry} onDecide={onDecide} />}
       {showsAllVillages ? (
         <VillageList value={to} recentIds={NO_RECENT} onPick={onPick} />
       ) : (

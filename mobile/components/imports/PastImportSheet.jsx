@@ -1,22 +1,22 @@
+import { useState } from 'react';
 import { useRead } from '../../hooks/useRead';
 import { Button, Loaded, Notice, Sheet, Text, useLanguage } from '../ui';
 import Figures from './Figures';
-import KeptRecords from './KeptRecords';
-import { useUndo } from './useUndo';
+import UndoSheet from './UndoSheet';
+import UndoSteps from './UndoSteps';
 
 // An earlier import, which can be undone from here.
-const PastImportSheet = ({ id, kind, fileName, onClose }) => {
+const PastImportSheet = ({ id, kind, fileName, onUndone, onClose }) => {
   const { t, format } = useLanguage();
   const query = useRead('/imports/:id', { id });
-  const [undo, isUndoing] = useUndo(kind, id);
+  const [isUndoing, setUndoing] = useState(false);
   const { undoneAt, kept } = query.data ?? {};
 
   const footer = Boolean(query.data) && (!undoneAt || kept.length > 0) && (
     <Button
       variant="danger"
       label={t(`imports.undo.${undoneAt ? 'again' : 'action'}`)}
-      loading={isUndoing}
-      onPress={undo}
+      onPress={() => setUndoing(true)}
     />
   );
 
@@ -33,14 +33,15 @@ const PastImportSheet = ({ id, kind, fileName, onClose }) => {
               <Notice
                 tone="neutral"
                 icon="arrow-undo-outline"
-                title={t('imports.undo.done')}
+                title={t(`imports.undo.${kept.length > 0 ? 'partly' : 'done'}`)}
                 message={format.dateTime(undoneAt)}
               />
             )}
-            <KeptRecords past={past} onLeave={onClose} />
+            <UndoSteps title={t('imports.undo.kept')} steps={kept} onLeave={onClose} />
           </>
         )}
       </Loaded>
+      {isUndoing && <UndoSheet id={id} kind={kind} onUndone={onUndone} onClose={() => setUndoing(false)} />}
     </Sheet>
   );
 };

@@ -14,10 +14,10 @@ const PastImports = ({ kind }) => {
     <ActionRow
       key={past.id}
       title={past.fileName}
-      note={format.parts(format.dateTime(past.importedAt), past.userName)}
+      note={format.parts(format.dateTime(past.importedAt), past.userName, past.courseTitle)}
       end={
         past.undoneAt ? (
-          <Badge label={t('imports.past.undone')} />
+          <Badge label={t(`imports.past.${past.keptCount > 0 ? 'partly' : 'undone'}`)} />
         ) : (
           <Badge tone="success" icon="add" label={format.number(past.created)} />
         )

@@ -1,85 +1,67 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../config/theme';
-import { useReference } from '../../hooks/useReference';
-import { Button, Tabs, Text, useLanguage } from '../ui';
-import FileRow from './FileRow';
+import { useState } from 'react';
+import { columnLetter } from '../../../common/rules/imports.js';
+import { ActionRow, Button, Tabs, Text, useLanguage } from '../ui';
 import LongRows from './LongRows';
+import RowGroup from './RowGroup';
 
-const groupByRow = (problems) => {
-  const rows = [];
-  for (const problem of problems) {
-    if (rows.at(-1)?.row !== problem.row) rows.push({ row: problem.row, name: problem.name, problems: [] });
-    rows.at(-1).problems.push(problem);
-  }
-  return rows;
-};
-
-// The rows behind the figures: those at fault, the first new ones, and those skipped.
-const RowTabs = ({ flow: { kind, downloadFailed, isDownloading }, answer: { problems, skipped, sample = [] } }) => {
+// Every row of the file under what becomes of it, and every column that is not read. `onOpen` makes them mendable.
+const RowTabs = ({ flow, groups, columns = [], onOpen, onOpenColumns }) => {
   const { t, format } = useLanguage();
-  const { nameOf } = useReference();
   const [chosen, setChosen] = useState(null);
-  const failed = useMemo(() => groupByRow(problems), [problems]);
+  const { kind, downloadFailed, isDownloading } = flow;
+  const unread = columns
+    .map((column, index) => ({ ...column, index }))
+    .filter(({ field, example }) => !field && example);
 
-  const describePlace = ({ row, path }) => ({
-    row,
-    name: path.at(-1),
-    note: format.parts(...path.slice(0, -1).reverse()),
-  });
-  const describeStudent = ({ row, fullName, gender, villageId, specialtyId, nationalId, phone, ...birth }) => ({
-    row,
-    name: fullName,
-    note: format.parts(
-      t(`gender.${gender}`),
-      format.birth(birth),
-      nameOf(villageId),
-      nameOf(specialtyId),
-      nationalId,
-      phone,
-    ),
-  });
+  // Rows that need a decision come before those that don't.
+  const groupsOf = (outcome) =>
+    groups
+      .filter((group) => group.outcome === outcome)
+      .sort((a, b) => (b.reason === 'differs') - (a.reason === 'differs'));
+  const known = groupsOf('known').reduce((sum, { count }) => sum + count, 0);
   const tabs = [
-    { value: 'failed', label: t('imports.toFix'), rows: failed, intro: t('imports.leftOut') },
-    {
-      value: 'new',
-      label: t('imports.toAdd'),
-      rows: sample.map(kind === 'students' ? describeStudent : describePlace),
-      intro: t('imports.firstRows'),
-    },
-    {
-      value: 'skipped',
-      label: t(`imports.${kind}.existing`, { count: skipped.length }),
-      rows: skipped,
-      intro: t(`imports.${kind}.skipped`),
-    },
-  ].filter(({ rows }) => rows.length > 0);
+    { value: 'failed', label: t('imports.toFix'), intro: `intro.${onOpen ? 'failed' : 'failedBefore'}` },
+    { value: 'new', label: t('imports.toAdd'), intro: 'intro.new' },
+    { value: 'known', label: t(`imports.${kind}.existing`, { count: known }), intro: `${kind}.skipped` },
+    { value: 'leftOut', label: t('imports.leftOut'), intro: onOpen && 'intro.leftOut' },
+  ].filter(({ value }) => groupsOf(value).length > 0 || (value === 'leftOut' && unread.length > 0));
   const tab = tabs.find(({ value }) => value === chosen) ?? tabs[0];
   if (!tab) return null;
+
+  const renderColumn = ({ index, heading, example, reason }) => (
+    <ActionRow
+      key={index}
+      title={heading || t('imports.columns.column', { letter: columnLetter(index) })}
+      note={format.parts(t(`imports.columns.reason.${reason}`), example)}
+      onPress={onOpenColumns}
+    />
+  );
 
   return (
     <>
       {tabs.length > 1 && <Tabs options={tabs} value={tab.value} onChange={setChosen} />}
-      <LongRows key={tab.value} items={tab.rows} renderItem={(row) => <FileRow key={row.row} {...row} />}>
-        <View style={styles.intro}>
-          <Text variant="note" tone="quiet">
-            {tab.intro}
-          </Text>
-          {tab.value === 'failed' && (
-            <Button
-              variant="outline"
-              icon="download-outline"
-              label={t('imports.downloadFailed')}
-              loading={isDownloading}
-              onPress={downloadFailed}
-            />
-          )}
-        </View>
-      </LongRows>
+      {tab.intro && (
+        <Text variant="note" tone="quiet">
+          {t(`imports.${tab.intro}`)}
+        </Text>
+      )}
+      {groupsOf(tab.value).map((group) => (
+        <RowGroup key={group.key} flow={flow} group={group} onOpen={onOpen} />
+      ))}
+      {tab.value === 'leftOut' && unread.length > 0 && (
+        <LongRows title={t('imports.columns.unreadTitle')} items={unread} renderItem={renderColumn} />
+      )}
+      {tab.value === 'failed' && (
+        <Button
+          variant="outline"
+          icon="download-outline"
+          label={t('imports.downloadFailed')}
+          loading={isDownloading}
+          onPress={downloadFailed}
+        />
+      )}
     </>
   );
 };
-
-const styles = StyleSheet.create({ intro: { alignItems: 'flex-start', padding: space.lg, gap: space.md } });
 
 export default RowTabs;

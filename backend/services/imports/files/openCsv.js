@@ -1,14 +1,12 @@
 import iconv from 'iconv-lite';
 import { detect } from 'jschardet';
 import Papa from 'papaparse';
-import { tooManyRows } from '../../../../common/rules/imports.js';
+import { MAX_IMPORT_LINES, tooManyRows } from '../../../../common/rules/imports.js';
 import { Refusal } from '../../../../common/rules/refusal.js';
-import { countFilled } from '../tables/records.js';
+import { countFilled } from '../tables/rowShapes.js';
 import { addRow } from './rowList.js';
 
 const SAMPLE_BYTES = 64 * 1024;
-// A spreadsheet may save all its million empty rows.
-const MOST_LINES = 1_100_000;
 const DETECTED = ['UTF-8', 'UTF-8-SIG', 'windows-1252', 'windows-1256', 'UTF-16LE', 'UTF-16BE'];
 const SEPARATORS = [',', ';', '\t', '|'];
 // Excel obeys this first line and does not show it.
@@ -34,7 +32,7 @@ const readRows = (text, delimiter, preview) => {
     // Fast mode splits the whole text first, however many lines it has.
     fastMode: false,
     step: ({ data, errors }) => {
-      if (++number > MOST_LINES) throw tooManyRows();
+      if (++number > MAX_IMPORT_LINES) throw tooManyRows();
       if (errors.length > 0) reading.refusal ??= new Refusal(400, 'import_open_quote', { values: { row: number } });
       addRow(
         reading.rows,
@@ -50,7 +48,7 @@ export const openCsv = (bytes, options) => {
   const encoding = options.encoding ?? detectEncoding(bytes);
   if (!encoding) throw new Refusal(415, 'import_wrong_type');
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n').replace(SEPARATOR_LINE, '');
-  if (WEB_PAGE.test(text)) throw new Refusal(415, 'import_old_excel');
+  if (WEB_PAGE.test(text)) throw new Refusal(415, 'import_wrong_type');
 
   // A title above the table misleads the library's own guess, so the caller judges each separator by its headings.
   const widthWith = (separator) =>

@@ -11,9 +11,9 @@ const NOT_TABLES = ['pdf', 'png', 'jpeg', 'gif', 'webp', 'rar', '7z', 'gz', 'rtf
  */
 export const openFile = async (bytes, options) => {
   const types = magicBytes.filetypename(bytes.subarray(0, 100));
-  if (bytes.subarray(0, 8).equals(OLD_OFFICE)) throw new Refusal(415, 'import_old_excel');
   if (types.some((type) => NOT_TABLES.includes(type))) throw new Refusal(415, 'import_wrong_type');
-  return types.includes('zip')
-    ? (await import('./openWorkbook.js')).openWorkbook(bytes, options)
+  const isArchive = types.includes('zip');
+  return isArchive || bytes.subarray(0, 8).equals(OLD_OFFICE)
+    ? (await import('./openWorkbook.js')).openWorkbook(bytes, options, isArchive)
     : (await import('./openCsv.js')).openCsv(bytes, options);
 };

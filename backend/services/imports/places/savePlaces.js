@@ -43,18 +43,15 @@ const newRegion = (names, parent) => ({
 });
 
 /** Holds a plan against the register as it is now. A preview shows the outcome, and an import saves it. */
-export const settlePlaces = async (db, { paths = [] }, findings) => {
+export const settlePlaces = async (db, { entries }, findings) => {
   const tree = createTree();
   await inBatches(await findRows(db, 'regions', {}), (regions) => regions.forEach(tree.add));
-  const [newRegions, skipped, sample, reached] = [[], [], [], new Set()];
+  const [newRegions, rows, reached] = [[], [], new Set()];
   const namesDownTo = (region) => (region ? [...namesDownTo(tree.byId.get(region.parentId)), region.name] : []);
 
   const follow = ({ row, parentId, places }) => {
     let region = tree.byId.get(parentId);
-    if (parentId && !region) {
-      findings.problems.push({ row, field: null, code: 'missing_regions' });
-      return;
-    }
+    if (parentId && !region) return findings.fail(row, [{ field: null, code: 'missing_regions' }]);
     const countBefore = newRegions.length;
     for (const names of places) {
       const known = tree.find(region?.id ?? null, names);
@@ -64,19 +61,23 @@ export const settlePlaces = async (db, { paths = [] }, findings) => {
       tree.add(region);
       newRegions.push(region);
     }
-    if (newRegions.length === countBefore) skipped.push({ row, id: region.id, name: region.name });
-    else if (sample.length < SAMPLE_SIZE) sample.push({ row, path: namesDownTo(region) });
+    const path = namesDownTo(region);
+    if (newRegions.length > countBefore) rows.push({ row, outcome: 'new', reason: 'new', path });
+    else rows.push({ row, outcome: 'known', reason: 'registered', id: region.id, path });
     if (reached.has(region.id)) findings.notice('repeated_rows', row);
     reached.add(region.id);
   };
-  await inBatches(paths, (batch) => batch.forEach(follow));
+  await inBatches(entries, (batch) => batch.forEach(follow));
 
   const countAt = (level) => newRegions.filter((region) => region.level === level).length;
   const byLevel = Object.fromEntries(LEVELS.map((level) => [level, countAt(level)]));
-  return { newRegions, skipped, counts: { created: newRegions.length, byLevel }, preview: { sample } };
+  const sample = rows
+    .filter(({ outcome }) => outcome === 'new')
+    .slice(0, SAMPLE_SIZE)
+    .map(({ row, path }) => ({ row, path }));
+  return { newRegions, rows, summary: { created: newRegions.length, byLevel }, preview: { sample, likely: [] } };
 };
 
-/** Gives the ids of the new records. */
 export const savePlaces = async (tx, { newRegions }) => {
   await inBatches(newRegions, (batch) =>
     tx.insert(
@@ -84,5 +85,5 @@ export const savePlaces = async (tx, { newRegions }) => {
       batch.map((region) => ({ ...region, updatedAt: tx.now })),
     ),
   );
-  return newRegions.map(({ id }) => id);
+  return { recordIds: newRegions.map(({ id }) => id) };
 };

@@ -1,50 +1,80 @@
 import { Refusal } from '../../../../common/rules/refusal.js';
 import { openFile } from '../files/openFile.js';
+import { placeReader } from '../places/planPlaces.js';
+import { studentReader } from '../students/planStudents.js';
+import { readColumns } from '../tables/columns.js';
 import { findTable } from '../tables/findTable.js';
 import { listReaders } from '../values/listItems.js';
 import { createFindings } from './findings.js';
-import { missingPlaceColumns, planPlaces } from '../places/planPlaces.js';
-import { missingStudentColumns, planStudents } from '../students/planStudents.js';
 
-const KINDS = {
-  students: { findMissing: missingStudentColumns, plan: planStudents },
-  regions: { findMissing: missingPlaceColumns, plan: planPlaces },
-};
+/**
+ * How each kind of file is read. None of this sees the database.
+ * - `readHeadings(columns, rows)`, then `readContents(columns, rows, context)`, set each column's `field`
+ * - `scoreOf(fields)` says how good a header is, and `findMissing(fields, options)` what it lacks
+ * - `plan(table, findings, context)` gives the `entries` to save, and whatever else the kind's `settle` needs
+ * - `nameIn(texts)` is what a row is listed under
+ */
+const READERS = { students: studentReader, regions: placeReader };
 const SHOWN_LENGTH = 80;
 
-const describeColumns = ({ headings, fields, rows }) =>
-  headings.map((heading, column) => ({
-    heading: heading.slice(0, SHOWN_LENGTH),
-    field: fields[column],
-    example: rows.find(({ cells }) => cells[column])?.cells[column].slice(0, SHOWN_LENGTH) ?? '',
-  }));
+const describeColumn = ({ heading, field, example, reason, isHidden }) => ({
+  heading: heading.slice(0, SHOWN_LENGTH),
+  field,
+  example: example.slice(0, SHOWN_LENGTH),
+  reason,
+  hidden: Boolean(isHidden),
+});
 
-/** The failed rows with their merged and repeated cells written out, so that each can stand alone. */
-const failedRowsOf = ({ rows, fields }, problems) => {
-  const failed = new Set(problems.map(({ row }) => row));
-  return rows
-    .filter(({ number }) => failed.has(number))
-    .map(({ number, cells, texts }) => ({
-      row: number,
-      cells: fields.map((field, column) => texts[field] || cells[column]),
-    }));
-};
+/** Each row's `name`, and its `texts` and `cells` as JSON, which crosses between threads far quicker than objects. */
+const describeRows = (rows, reader) =>
+  new Map(
+    rows.map(({ number, cells, texts = {}, standalone }) => {
+      const name = reader.nameIn(texts) || cells.filter(Boolean).join(' ');
+      return [number, { name: name.slice(0, 2 * SHOWN_LENGTH), json: JSON.stringify({ cells, texts, standalone }) }];
+    }),
+  );
 
-const planFile = async ({ kind, bytes, options, reference, today, language, withFailedRows }) => {
-  const file = await openFile(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), options);
-  const table = await findTable(file, kind, options);
-  const { sheets, sheet = null, encoding, headerRow } = table;
-  const missing = KINDS[kind].findMissing(table, options);
-  const findings = createFindings();
-  const lists = listReaders(reference, language);
-  const { dateOrder = null, ...planned } =
-    missing.length > 0 ? {} : KINDS[kind].plan(table, findings, { options, lists, today });
+const planFile = async ({ kind, bytes, options, reference, today, language, withRows, standalone }) => {
+  const reader = READERS[kind];
+  const context = { options, today, standalone, lists: listReaders(reference, language) };
+  const table = findTable(
+    await openFile(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), options),
+    reader,
+    options,
+  );
+  table.columns = readColumns(table, reader, context);
+  const { sheets, sheet = null, encoding, headerRow, headerRows, hidesSomething, columns } = table;
+  const missing = reader.findMissing(
+    columns.map(({ field }) => field),
+    options,
+  );
+  const findings = createFindings(options);
+  const { dateOrder = null, ...planned } = missing.length > 0 ? {} : reader.plan(table, findings, context);
+
+  const { problems, leftOut, notices } = findings;
+  const rows = withRows ? describeRows([...table.above, ...table.rows], reader) : undefined;
+  const layout = {
+    sheets,
+    sheet,
+    encoding,
+    headerRow,
+    headerRows,
+    dateOrder,
+    columns: columns.map(describeColumn),
+    missing,
+  };
   return {
+    entries: [],
+    unknown: [],
+    newItems: [],
     ...planned,
-    layout: { sheets, sheet, encoding, headerRow, dateOrder, columns: describeColumns(table), missing },
-    problems: findings.problems,
-    notices: findings.notices,
-    failedRows: withFailedRows && failedRowsOf(table, findings.problems),
+    layout,
+    hidesSomething,
+    today,
+    problems,
+    leftOut,
+    notices,
+    rows,
   };
 };
 

@@ -1,14 +1,26 @@
-import { NAME_PARTS } from '../../../../common/rules/imports.js';
+import { UUID } from '../../../../common/rules/fields.js';
+import { BIRTH_FIELDS, NAME_PARTS, STUDENT_COLUMNS } from '../../../../common/rules/imports.js';
 import { LEVELS } from '../../../../common/rules/reference.js';
-import { fillPlacesDown, hasLetters, isTotal, readRecords, startsAsRemark } from '../tables/records.js';
-import { detectDateOrder, readBirth } from '../values/births.js';
+import { checkRecords } from '../plans/findings.js';
+import { fillPlacesDown } from '../tables/placeCells.js';
+import { readRecords } from '../tables/records.js';
+import { hasLetters, isTotal, remarkIn } from '../tables/rowShapes.js';
+import { findDateOrder, readBirths } from '../values/births.js';
+import { choiceReader } from '../values/choiceReader.js';
 import { readGender } from '../values/genders.js';
 import { readNationalId, readPhone } from '../values/numbers.js';
-import { checkRecords } from '../plans/findings.js';
-import { studentChecker } from './studentChecker.js';
-import { choiceReader } from '../values/choiceReader.js';
+import { plainReader } from '../values/plainValues.js';
+import { CHOSEN_COLUMNS, studentChecker } from './studentChecker.js';
+import { findMissing, readContents, readHeadings } from './studentColumns.js';
 
 const NOT_A_NAME = /[:=\p{Nd}]|^[([]/u;
+const ANY_UUID = new RegExp(UUID.source.slice(1, -1));
+
+const OWN_READERS = { nationalId: readNationalId, phone: readPhone };
+/** The columns that come from one cell each, with the function that reads it. */
+const TYPED_COLUMNS = STUDENT_COLUMNS.filter(
+  ({ column }) => !['fullName', 'birthDate', ...CHOSEN_COLUMNS].includes(column),
+).map(({ column, rule }) => [column, OWN_READERS[column] ?? plainReader(column, rule)]);
 
 const nameIn = (texts) =>
   texts.fullName ||
@@ -16,76 +28,92 @@ const nameIn = (texts) =>
     .filter(Boolean)
     .join(' ');
 
-const classify = (row) => {
-  const { gender, birthDate, age, nationalId, phone } = row.texts;
+const idIn = (text) => text && ANY_UUID.exec(text.toLowerCase())?.[0];
+
+const whyLeftOut = (row) => {
+  const { gender, nationalId, phone, village } = row.texts;
   const name = nameIn(row.texts);
-  const details = [gender, birthDate, age, nationalId, phone].filter(Boolean);
+  const birth = BIRTH_FIELDS.map((field) => row.texts[field]).find(Boolean);
+  const details = [gender, birth, nationalId, phone].filter(Boolean);
   // A person's row can start like a remark too, as with a cooperative named "Ensemble".
   const isPerson = () =>
-    hasLetters(name) &&
-    !isTotal(name) &&
-    (readGender(gender ?? '').value || (birthDate && hasLetters(row.texts.village ?? '')));
-  if (startsAsRemark(row) && !isPerson()) return 'remark';
-  if (name) return details.length === 0 && !row.texts.village && NOT_A_NAME.test(name) ? 'remark' : 'record';
+    hasLetters(name) && !isTotal(name) && (readGender(gender ?? '').value || (birth && hasLetters(village ?? '')));
+  const remark = remarkIn(row);
+  if (remark && !isPerson()) return remark;
+  if (name) return details.length === 0 && !village && NOT_A_NAME.test(name) ? 'note' : null;
   const ownDetails = details.filter((text) => row.cells.includes(text));
-  if (ownDetails.length > 1 || (ownDetails.length > 0 && row.texts.village)) return 'record';
-  return ownDetails.length > 0 || row.cells.some(hasLetters) ? 'remark' : 'blank';
+  if (ownDetails.length > 1 || (ownDetails.length > 0 && village)) return null;
+  return ownDetails.length > 0 || row.cells.some(hasLetters) ? 'note' : 'no_details';
 };
 
 /** A spreadsheet drops the zeros before a number, which leaves some IDs shorter than the usual length. */
-const noticeShortIds = (students, findings) => {
-  const numbered = students.filter(({ fields }) => /^\d+$/.test(fields.nationalId));
+const noticeShortIds = (entries, findings) => {
+  const numbered = entries.filter(({ fields }) => /^\d+$/.test(fields.nationalId));
   const lengths = numbered.map(({ fields }) => fields.nationalId.length).sort((a, b) => a - b);
   const usual = lengths[Math.floor(lengths.length / 2)];
   for (const { row, fields } of numbered) if (fields.nationalId.length < usual) findings.notice('short_ids', row);
 };
 
-export const missingStudentColumns = ({ fields }, { defaults }) => {
-  const has = (field) => fields.includes(field);
-  // One part alone would save half of everybody's name.
-  const givenOtherwise = { ...defaults, fullName: NAME_PARTS.filter(has).length > 1, birthDate: has('age') };
-  return ['fullName', 'gender', 'birthDate', 'village', 'specialty'].filter(
-    (field) => !has(field) && !givenOtherwise[field],
-  );
+const withoutRepeatedIds = (entries, findings) => {
+  const rowOfId = new Map();
+  return entries.filter(({ row, fields: { nationalId: value } }) => {
+    const first = rowOfId.get(value);
+    if (first) findings.fail(row, [{ field: 'nationalId', code: 'id_repeated', values: { row: first }, value }]);
+    else if (value) rowOfId.set(value, row);
+    return !first;
+  });
 };
 
-/** Gives the rows that pass every rule, as `students` of `{ row, fields, age }`, and reports the others to `findings`. */
-export const planStudents = (table, findings, { options, lists, today }) => {
-  const records = readRecords(table, findings, classify);
-  if (options.fillDown) fillPlacesDown(records, findings, () => LEVELS.length);
-  const order = options.dateOrder
-    ? { dateOrder: options.dateOrder, isProven: true }
-    : detectDateOrder(records.map(({ texts }) => texts.birthDate || texts.age || ''));
+/**
+ * Gives `read(record)`, which puts the person of a row through the form's rules. Their entry is
+ * `{ fields, age, recordId, defaulted }`, where `defaulted` lists the fields that the row left to a default.
+ */
+export const personReader = (table, records, { options, lists, today, standalone }) => {
+  const order = findDateOrder(
+    options.dateOrder,
+    table.columns.find(({ field }) => field === 'birthDate')?.heading,
+    records.map(({ texts }) => texts.birthDate || texts.birthYear || texts.age || ''),
+  );
   const dates = { ...order, today, dayZero: table.dayZero };
-  const { readChoices, unknown } = choiceReader(lists, options);
+  const choices = choiceReader(lists, options);
   const check = studentChecker(today);
-  const [students, rowOfId] = [[], new Map()];
+  const withDefault = Object.keys(options.defaults).filter((field) => options.defaults[field]);
 
-  const readStudent = ({ number: row, texts }) => {
-    const birthField = texts.birthDate || (!texts.age && 'birthDate' in texts) ? 'birthDate' : 'age';
-    const birthDate = readBirth(texts[birthField], birthField === 'age', dates);
-    const typed = {
-      fullName: { value: nameIn(texts) },
-      birthDate,
-      nationalId: readNationalId(texts.nationalId),
-      phone: readPhone(texts.phone),
-    };
-    const { fields, faults } = check(typed, readChoices(texts), birthField);
-    if (faults.length === 0 && rowOfId.has(fields.nationalId))
-      faults.push({ field: 'nationalId', code: 'id_repeated', values: { row: rowOfId.get(fields.nationalId) } });
-    if (faults.length > 0) {
-      // Among the failed rows alone, nothing would show which way round the file's dates are.
-      if (birthDate.value?.length === 10 && faults.every(({ field }) => field !== birthField))
-        texts[birthField] = birthDate.value;
-      return faults;
+  const read = (record) => {
+    const { texts, notices } = record;
+    const typed = { fullName: { value: nameIn(texts) }, birthDate: readBirths(texts, dates) };
+    for (const [column, readCell] of TYPED_COLUMNS) typed[column] = readCell(texts[column]);
+    for (const column in typed) if (typed[column].notices) notices.push(...typed[column].notices);
+    const chosen = choices.read(texts);
+    const { fields, faults } = check(typed, chosen);
+
+    const { field: birthField, value: born, age } = typed.birthDate;
+    // Among the failed rows alone, nothing would show the file's order of dates, its defaults or its matches.
+    if (standalone) {
+      const isSound = born?.length === 10 && faults.every(({ field }) => field !== birthField);
+      record.standalone = { ...choices.inWords(chosen, texts), ...(isSound && { [birthField]: born }) };
     }
-    if (fields.nationalId) rowOfId.set(fields.nationalId, row);
-    if (birthDate.notice) findings.notice(birthDate.notice, row);
-    students.push({ row, fields, age: birthDate.age });
-    return faults;
+    const defaulted = withDefault.length > 0 ? withDefault.filter((field) => !texts[field]) : undefined;
+    return { faults, entry: { fields, age, recordId: idIn(texts.recordId), defaulted } };
   };
+  return { read, dateOrder: order.dateOrder, choices };
+};
 
-  checkRecords(table, records, findings, readStudent, nameIn);
-  noticeShortIds(students, findings);
-  return { students, unknown: [...unknown.values()], dateOrder: order.dateOrder };
+const plan = (table, findings, context) => {
+  const records = readRecords(table, findings, context.options, whyLeftOut);
+  if (context.options.fillDown) fillPlacesDown(records, () => LEVELS.length);
+  const { read, dateOrder, choices } = personReader(table, records, context);
+  const entries = withoutRepeatedIds(checkRecords(table, records, findings, read), findings);
+  noticeShortIds(entries, findings);
+  const courseId = records.map(({ texts }) => idIn(texts.enrollIn)).find(Boolean);
+  return { entries, dateOrder, courseId, unknown: choices.unknown(), newItems: choices.newItems() };
+};
+
+export const studentReader = {
+  readHeadings,
+  readContents,
+  scoreOf: (fields) => new Set(fields).size + fields.length / 100,
+  findMissing,
+  plan,
+  nameIn,
 };

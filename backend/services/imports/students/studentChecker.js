@@ -1,8 +1,12 @@
+import { STUDENT_COLUMNS } from '../../../../common/rules/imports.js';
 import { studentSchema } from '../../../../common/rules/students.js';
 import { tryRules } from '../plans/findings.js';
 
-const CHOSEN = ['gender', 'villageId', 'cooperativeId', 'specialtyId', 'extraSpecialtyId'];
-const [typedSchema, chosenSchema] = [studentSchema.omit(CHOSEN), studentSchema.pick(CHOSEN)];
+/** The columns whose cells name one of a set of values, which the user can match. */
+export const CHOSEN_COLUMNS = ['gender', ...STUDENT_COLUMNS.filter(({ list }) => list).map(({ column }) => column)];
+
+const [typedSchema, chosenSchema] = [studentSchema.omit(CHOSEN_COLUMNS), studentSchema.pick(CHOSEN_COLUMNS)];
+const FIELD_OF = Object.fromEntries(STUDENT_COLUMNS.map(({ column, field }) => [column, field]));
 
 const valuesOf = (readings) => {
   const values = {};
@@ -20,18 +24,13 @@ export const studentChecker = (today) => {
     return verdicts.get(key);
   };
 
-  return (typed, chosen, birthField) => {
+  return (typed, chosen) => {
     const faults = [];
     const noteFaults = (readings, fieldCodes) => {
       for (const name in readings) {
         // A cell that could not be read keeps its own cause.
-        const { code = fieldCodes?.[name], values } = readings[name];
-        if (code)
-          faults.push({
-            code,
-            values,
-            field: name === 'birthDate' ? birthField : name.replace(/(?<!national)Id$/, ''),
-          });
+        const { code = fieldCodes?.[name], values, field = FIELD_OF[name] } = readings[name];
+        if (code) faults.push({ code, values, field });
       }
     };
     const { values = {}, fieldCodes } = tryRules(typedSchema, valuesOf(typed), { today });

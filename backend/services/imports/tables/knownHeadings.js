@@ -21,18 +21,19 @@ export const STUDENT_HEADINGS = {
   // Whole, given or family, by which other columns stand beside it.
   name: list('Name, Nom, الاسم, الأسماء'),
   givenName: list('Given name, First name, Forename, Prénom, الاسم الأول, الاسم الشخصي'),
-  fatherName: list('Middle name, اسم الأب, الاسم الأوسط'),
+  fatherName: list('Middle name, Second name, اسم الأب, اسم الوالد, الاسم الأوسط, الاسم الثاني'),
+  grandfatherName: list('Grandfather name, Third name, اسم الجد, الجد, الاسم الثالث'),
   familyName: list(
-    'Family name, Last name, Surname, Nom de famille, Patronyme, اللقب, اسم العائلة, الاسم العائلي, النسب',
+    'Family name, Last name, Surname, Nom de famille, Patronyme, اللقب, اسم العائلة, الاسم العائلي, النسب, العائلة, الاسم الأخير, الاسم الرابع',
   ),
   gender: list('Gender, Sex, Sexe, Genre, H F, M F, الجنس, النوع, Civilité'),
   birthDate: list(`Birth date, Date de naissance, Date naiss, Né le, Née le, Lieu et date de naissance, DOB, DDN, Born,
     Date and place of birth, Naissance, تاريخ الميلاد, تاريخ الازدياد, تاريخ الولادة, تاريخ ومكان الميلاد,
-    تاريخ ومحل الميلاد, مكان وتاريخ الميلاد, تاريخ ومكان الازدياد, تاريخ مكان الميلاد, الميلاد,
-    Birth year, Année de naissance, سنة الميلاد`),
-  age: list(
-    'Age, Date de naissance ou âge, Birth date or age, العمر, السن, Birth year, Année de naissance, سنة الميلاد',
+    تاريخ ومحل الميلاد, مكان وتاريخ الميلاد, تاريخ ومكان الازدياد, تاريخ مكان الميلاد, الميلاد`),
+  birthYear: list(
+    'Birth year, Année de naissance, Année naiss, An de naissance, YOB, سنة الميلاد, سنة الازدياد, سنة الولادة',
   ),
+  age: list('Age, Date de naissance ou âge, Birth date or age, العمر, السن'),
   nationalId: list(`National ID, NNI, NIN, CNI, CIN, NINA, Numéro national, Numéro national d'identification,
     Numéro d'identification nationale, Identifiant national, Carte d'identité, Carte nationale d'identité,
     Pièce d'identité, Numéro d'identité, ID card, الرقم الوطني, رقم التعريف, رقم التعريف الوطني, الرقم الوطني للتعريف,
@@ -51,13 +52,19 @@ export const STUDENT_HEADINGS = {
 
 /** A column of names when no other is, and a filler in any longer heading. */
 export const PERSON_WORDS = list(
-  'Participant, Bénéficiaire, Beneficiary, Apprenant, Student, Trainee, Stagiaire, المتدرب, المستفيد, المشارك',
+  'Participant, Bénéficiaire, Beneficiary, Apprenant, Student, Trainee, Stagiaire, Respondent, Répondant, Enquêté, المتدرب, المستفيد, المشارك',
 );
 
 export const NAME_WORDS = list('Name, Nom, Libellé, الاسم');
 
 export const FILLERS = list(
-  'de, du, des, d, la, le, l, et, ou, of, the, and, or, s, و, أو, n, no, num, numéro, number, رقم',
+  `de, du, des, d, la, le, l, et, ou, of, the, and, or, s, و, أو, n, no, num, numéro, number, رقم,
+  quel, quelle, est, votre, what, is, your, ما, هو, هي, local`,
+);
+
+/** Headings that say only that their column holds some number. */
+export const ID_WORDS = list(
+  'ID, Identifiant, Identité, Identity, Identification, Carte, Pièce, المعرف, البطاقة, الهوية',
 );
 
 export const LANGUAGE_WORDS = {

@@ -1,71 +1,91 @@
-import { LIST_OF_FIELD, MAX_IMPORT_ROWS, nameFieldsOf, tooManyRows } from '../../../../common/rules/imports.js';
+import {
+  LIST_OF_FIELD,
+  MAX_IMPORT_ROWS,
+  NAME_PARTS,
+  nameFieldsOf,
+  tooManyRows,
+} from '../../../../common/rules/imports.js';
 import { LEVELS } from '../../../../common/rules/reference.js';
-import { uniqueKey } from '../../../../common/rules/text.js';
 
 // Longer than any rule allows, so that the rule still refuses it.
-const LONGEST_CELL = 300;
+const LONGEST_CELL = 5000;
 // What several rows can share through one merged cell. A merged name is one person.
 const SHARED_FIELDS = new Set([...LEVELS.flatMap(nameFieldsOf), ...Object.keys(LIST_OF_FIELD), 'gender', 'phone']);
-const NOTHING = /^([-–—_./\s]+|\?|n\/a|n\.a\.?|n\/d|null|none|n[ée]ant|aucune?|ras|لا يوجد|لا توجد|لا شيء|بدون)$/i;
-const TOTAL = /^((sous|sub|grand)[- ]?)?(totals?|totaux|effectifs?|ensemble|(ال)?مجموع|(ال)?[إا]جمالي)(?!\p{L})/iu;
-const REMARK = new RegExp(
-  `^((sources?|notes?|المصدر|ملاحظة|hommes|femmes|men|women|الذكور|الإناث) ?(:|=|$)|n\\.?b\\b|\\*|\`{3}|nombre |dont |` +
-    `fait [àa] |arr[êe]t[ée]e? |signature|visa |cachet|l[ea] (coordinat|direct|responsable|chef |format|président)|` +
-    `page \\d|(ال)?عدد |(ال)?توقيع|حرر )`,
-  'iu',
-);
+const NAME_FIELDS = ['fullName', ...NAME_PARTS];
+const NOTHING =
+  /^([-–—_./\s]+|\?|n\/a|n\.a\.?|n\/d|null|none|n[ée]ant|aucune?|r\.?a\.?s|لا يوجد|لا توجد|لا شيء|بدون)$/i;
+const DITTO =
+  /^(["“”„«»〃″]{1,2}|['’,]{2}|-?(\/\/|\|\||")-?|-do-|idem\.?|id\.|ditto|same|m[êe]me|نفسه|نفسها|نفس الشيء|كذلك)$/i;
+const TICK = /^([x×✓✔☑√*+1]|oui|yes|true|vrai|نعم)$/i;
+const NO_TICK = /^([0☐]|non?|false|faux|لا)$/i;
 
-export const countFilled = (cells) => cells.filter(Boolean).length;
-export const hasLetters = (text) => /\p{L}/u.test(text);
-export const isTotal = (text) => TOTAL.test(text);
+export const meansNothing = (text) => NOTHING.test(text);
 
-/** Whether a row starts as totals, sources and signatures do. */
-export const startsAsRemark = ({ cells }) => {
-  const first = cells.find(hasLetters) ?? cells.find(Boolean);
-  return isTotal(first) || REMARK.test(first);
+/** True for a tick, false for its opposite, and undefined for any other text. */
+export const readTick = (text) => TICK.test(text) || (NO_TICK.test(text) ? false : undefined);
+
+/** Gives the function that reads these columns of a row into its `texts`, and notes what it had to assume. */
+const textReader = (columns, fieldOf) => {
+  const sources = columns.filter(fieldOf).map((column, _, read) => ({
+    ...column,
+    field: fieldOf(column),
+    isShared: SHARED_FIELDS.has(fieldOf(column)),
+    isName: NAME_FIELDS.includes(fieldOf(column)),
+    isOneOfSeveral: read.some((other) => other !== column && fieldOf(other) === fieldOf(column)),
+  }));
+
+  return ({ cells, merged, texts, notices }, above) => {
+    for (const { index, heading, field, isShared, isName, isOneOfSeveral } of sources) {
+      let text = cells[index] || (isShared && merged?.[index]) || '';
+      texts[field] ??= '';
+      if (!text) continue;
+      if (DITTO.test(text)) {
+        text = above?.[field] ?? '';
+        notices.push(text ? 'ditto' : 'read_as_empty');
+        if (texts[field]) continue;
+      } else if (meansNothing(text)) {
+        text = '';
+        notices.push('read_as_empty');
+      } else if (isOneOfSeveral && !isName && readTick(text) !== undefined) {
+        // A tick under "F" says what "F" would.
+        text = readTick(text) ? heading : '';
+      }
+      if (!texts[field]) texts[field] = text.slice(0, LONGEST_CELL);
+      else if (text && isName) texts[field] += ` ${text.slice(0, LONGEST_CELL)}`;
+      else if (text && text !== texts[field]) notices.push('second_value');
+    }
+  };
 };
 
 /**
- * Gives each row its `texts` by field, and keeps those that `classify` calls a `record`.
- * A `blank` row is passed over in silence, and a `remark` with a notice.
+ * Gives each row its `texts` by field, with the user's corrections, and gives the rows that are records.
+ * Every other filled row goes to `findings` as left out, with the reason that `whyLeftOut(row)` gives.
  */
-export const readRecords = (table, findings, classify) => {
-  const columns = table.fields.flatMap((field, column) =>
-    field ? { field, column, isShared: SHARED_FIELDS.has(field) } : [],
-  );
+export const readRecords = ({ above, rows, columns }, findings, { corrections }, whyLeftOut) => {
+  const readTexts = textReader(columns, ({ field }) => field);
+  const readStandIns = textReader(columns, ({ standsInFor }) => standsInFor);
+  const corrected = new Map();
+  for (const { row, field, text } of corrections) corrected.set(row, { ...corrected.get(row), [field]: text ?? '' });
   // Lists made for printing repeat their header on each page.
-  const repeatsHeader = ({ cells }) => columns.every(({ column }) => cells[column] === table.headings[column]);
+  const headed = columns.filter(({ field, heading }) => field && heading);
+  const repeatsHeader = ({ cells }) =>
+    headed.length > 0 && headed.every(({ index, heading }) => cells[index] === heading);
+
   const records = [];
-  for (const row of table.rows) {
+  [...above, ...rows].forEach((row, index) => {
+    const previous = records.at(-1)?.texts;
     row.texts = {};
-    for (const { field, column, isShared } of columns) {
-      const text = row.cells[column] || (isShared && row.merged?.[column]) || '';
-      row.texts[field] = NOTHING.test(text) ? '' : text.slice(0, LONGEST_CELL);
-    }
-    const kind = repeatsHeader(row) ? 'blank' : classify(row);
-    if (kind === 'record') records.push(row);
-    if (kind === 'remark') findings.notice('rows_ignored', row.number);
-  }
+    readTexts(row, previous);
+    if (!NAME_FIELDS.some((field) => row.texts[field])) readStandIns(row, previous);
+    row.isCorrected = corrected.has(row.number);
+    Object.assign(row.texts, corrected.get(row.number));
+
+    const reason = index < above.length ? 'above_header' : repeatsHeader(row) ? 'repeated_header' : whyLeftOut(row);
+    const { action } = findings.choiceFor(row.number, reason ? [reason] : []);
+    if (reason && (action ?? 'skip') === 'skip') return findings.leaveOut(row.number, reason);
+    // A record that the user skips is left out later: the rows under it may take their places from it.
+    records.push(row);
+  });
   if (records.length > MAX_IMPORT_ROWS) throw tooManyRows();
   return records;
-};
-
-export const placeName = (texts, level) =>
-  texts[level] || texts[`${level}Fr`] || texts[`${level}Ar`] || texts[`${level}En`] || '';
-
-/**
- * Repeats the places of the row above in a row's empty place cells, as far down as `deepestOf(texts)`.
- * It stops where the two rows name different places: a new department does not inherit the last one's municipality.
- */
-export const fillPlacesDown = (records, findings, deepestOf) => {
-  records.forEach(({ number, texts }, index) => {
-    const above = records[index - 1]?.texts ?? {};
-    for (const level of LEVELS.slice(0, deepestOf(texts) + 1)) {
-      const [own, inherited] = [placeName(texts, level), placeName(above, level)];
-      if (own && uniqueKey(own) !== uniqueKey(inherited)) return;
-      if (own || !inherited) continue;
-      for (const field of nameFieldsOf(level)) if (field in texts) texts[field] = above[field];
-      findings.notice('filled_down', number);
-    }
-  });
 };

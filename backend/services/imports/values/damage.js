@@ -14,8 +14,9 @@ const ANY_DAMAGE = new RegExp(DAMAGES.map(([, { source }]) => source).join('|'),
 export const isGarbled = (text) => WRONG_ENCODING.test(text);
 
 /** The faults of a row that was spoilt on its way into the file, as `{ field, code }`. */
-export const findDamage = ({ cells, texts }, { isText, headerWidth }) => {
-  if (isText && headerWidth > 0 && cells.length > headerWidth && cells.slice(headerWidth).some(Boolean))
+export const findDamage = ({ cells, texts, isCorrected }, { isText, headings, columns }) => {
+  const isStray = (cell, index) => cell && index >= headings.length && !columns[index]?.field;
+  if (isText && !isCorrected && headings.length > 0 && cells.length > headings.length && cells.some(isStray))
     return [{ field: null, code: 'too_many_cells' }];
   const faults = [];
   for (const field in texts) {

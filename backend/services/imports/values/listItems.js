@@ -1,3 +1,4 @@
+import { translator } from '../../../../common/locales/index.js';
 import { allNames, indexReference, LEVELS } from '../../../../common/rules/reference.js';
 import { searchKey, uniqueKey } from '../../../../common/rules/text.js';
 
@@ -40,6 +41,10 @@ export const listReaders = (lists, language) => {
     items.length === 1 ? { value: items[0].id } : doubt(`${what}_${items.length > 0 ? 'ambiguous' : 'unknown'}`, items);
 
   return {
+    find: reference.find,
+    nameOf: reference.nameOf,
+    pathNames: reference.pathNames,
+    genderName: (gender) => translator(language)(`gender.${gender}`),
     /** `names` runs from the state down to the place wanted. Those above it may be empty. */
     place(names, what = 'village') {
       let [fitting, isInside] = [[], undefined];

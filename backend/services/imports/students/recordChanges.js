@@ -1,0 +1,38 @@
+import { birthAsGiven, STUDENT_COLUMNS } from '../../../../common/rules/imports.js';
+import { samePhone } from '../../../../common/rules/phones.js';
+import { searchKey } from '../../../../common/rules/text.js';
+
+const valueIn = (person, column) => (column === 'birthDate' ? birthAsGiven(person) : person[column]);
+
+/** Whether another list says the same thing in its own way, or less exactly. */
+const SAYS_NO_MORE = {
+  fullName: (before, after) => searchKey(before) === searchKey(after),
+  birthDate: (before, after, { age }) => Boolean(age) || before.startsWith(after),
+  phone: samePhone,
+};
+
+/**
+ * Where a row differs from its person's record, as `{ field, before, after, fills }`. One that `fills` loses nothing.
+ * A row of our own export is taken to the letter: there, an emptied cell of one of the `fieldsRead` empties the field.
+ */
+export const changesOf = (entry, record, isExport, fieldsRead) =>
+  STUDENT_COLUMNS.flatMap(({ column, field, rule }) => {
+    const [before, after] = [valueIn(record, column), valueIn(entry.fields, column)];
+    if (before === after) return [];
+    const isUnsaid = after === null || (after === rule.getDefault() && !fieldsRead.includes(field));
+    if (isUnsaid && !(isExport && fieldsRead.includes(field))) return [];
+    if (before !== null && entry.defaulted?.includes(field)) return [];
+    if (!isExport && SAYS_NO_MORE[column]?.(before, after, entry)) return [];
+    return { field, before, after, fills: before === null || (column === 'birthDate' && after.startsWith(before)) };
+  });
+
+/** The record's fields as the form would send them with these changes. */
+export const withChanges = (record, changes) => {
+  const afterOf = new Map(changes.map(({ field, after }) => [field, after]));
+  return Object.fromEntries(
+    STUDENT_COLUMNS.map(({ column, field }) => [
+      column,
+      afterOf.has(field) ? afterOf.get(field) : valueIn(record, column),
+    ]),
+  );
+};

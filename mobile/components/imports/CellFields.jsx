@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { IMPORT_FIELDS, importFieldLabel, LIST_OF_FIELD } from '../../../common/rules/imports.js';
+import { LEVELS } from '../../../common/rules/reference.js';
+import { useReference } from '../../hooks/useReference';
+import { IconButton, TextField, useLanguage } from '../ui';
+import MatchSheet from './MatchSheet';
+
+const NOT_TYPED = ['recordId', 'enrollIn'];
+const PICKED = ['gender', 'village', ...Object.keys(LIST_OF_FIELD)];
+const KEYPADS = { phone: 'tel', age: 'numeric', birthYear: 'numeric' };
+
+// A row's cells as text. One that names something of the register can also be picked from its list.
+const CellFields = ({ kind, texts, problems, onChange }) => {
+  const { t } = useLanguage();
+  const { nameOf, pathNames } = useReference();
+  const [picking, setPicking] = useState(null);
+  const errorOf = (field) => problems.find((problem) => problem.field === field)?.message;
+  // Those at fault come first, where they are seen without scrolling. They don't move as they are mended.
+  const [atFault] = useState(problems.map(({ field }) => field));
+  const fields = IMPORT_FIELDS[kind]
+    .filter((field) => !NOT_TYPED.includes(field) && (field in texts || atFault.includes(field)))
+    .sort((a, b) => atFault.includes(b) - atFault.includes(a));
+
+  const pick = ({ to }) => {
+    setPicking(null);
+    // With its whole path, a village cannot be taken for a namesake.
+    if (picking === 'village') onChange(Object.fromEntries(pathNames(to).map((name, depth) => [LEVELS[depth], name])));
+    else onChange({ [picking]: picking === 'gender' ? t(`gender.${to}`) : nameOf(to) });
+  };
+
+  const renderField = (field) => {
+    const label = importFieldLabel(t, field);
+    const end = kind !== 'regions' && PICKED.includes(field) && (
+      <IconButton
+        icon="list-outline"
+        label={t('imports.mend.pick', { field: label })}
+        onPress={() => setPicking(field)}
+      />
+    );
+    return (
+      <TextField
+        key={field}
+        {...{ label, end }}
+        value={texts[field]}
+        error={errorOf(field)}
+        keypad={KEYPADS[field]}
+        maxLength={300}
+        onChange={(text) => onChange({ [field]: text })}
+      />
+    );
+  };
+
+  return (
+    <>
+      {fields.map(renderField)}
+      {picking && (
+        <MatchSheet
+          entry={{ field: picking, value: importFieldLabel(t, picking) }}
+          onDecide={pick}
+          onClose={() => setPicking(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default CellFields;
