@@ -1,4 +1,4 @@
-import { button, pickFrom, shown } from './support/controls.js';
+import { button, choose, pickFrom, shown } from './support/controls.js';
 import { DESK, expect, signIn, test } from './support/fixtures.js';
 
 test.use({ viewport: DESK });
@@ -56,4 +56,13 @@ test('every Back climbs one level of Regions, and the trail climbs several', asy
   await expect(page).toHaveURL('/settings/regions');
   await page.goBack();
   await expectHeading(page, 'Settings');
+});
+
+test('a report’s quarter outlasts a look at its year', async ({ page, backend }) => {
+  await signIn(page, backend, 'viewer');
+  await page.goto('/reports?from=2025-07-01&to=2025-09-30');
+  await choose(page, 'Year');
+  await expect(page).toHaveURL(/from=2025-01-01&to=2025-12-31/);
+  await page.getByRole('radio', { name: 'Quarter' }).press('Space');
+  await expect(page).toHaveURL(/from=2025-07-01&to=2025-09-30/);
 });

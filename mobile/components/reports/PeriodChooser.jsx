@@ -13,12 +13,16 @@ const PeriodChooser = ({ period, onChange }) => {
   const { t } = wording;
   const isWide = useIsWide();
   const [wantsDates, setWantsDates] = useState(spanOf(period) === 'dates');
+  // The month and day that the period began on before it was widened to a year, for narrowing it again.
+  const [placeInYear, setPlaceInYear] = useState(period.from.slice(4));
   const span = wantsDates ? 'dates' : spanOf(period);
   const step = (steps) => onChange(periodAround(span, period.from, steps));
 
   const chooseSpan = (next) => {
+    const date = span === 'year' ? period.from.slice(0, 4) + placeInYear : period.from;
+    setPlaceInYear(date.slice(4));
     setWantsDates(next === 'dates');
-    if (next !== 'dates') onChange(periodAround(next, period.from));
+    if (next !== 'dates') onChange(periodAround(next, date));
   };
 
   const stepper = (
