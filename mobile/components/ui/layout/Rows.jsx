@@ -1,6 +1,7 @@
 import { Children, Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../../config/theme';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { space } from '../../../config/theme';
 import Card from './Card';
 
 // A card of rows with a line between them.
@@ -8,15 +9,13 @@ const Rows = ({ children, ...card }) => (
   <Card flush {...card}>
     {Children.toArray(children).map((row, index) => (
       <Fragment key={row.key}>
-        {index > 0 && DIVIDER}
+        {index > 0 && <Divider bold style={styles.divider} />}
         {row}
       </Fragment>
     ))}
   </Card>
 );
 
-const styles = StyleSheet.create({ divider: { height: 1, marginHorizontal: space.lg, backgroundColor: colors.line } });
-
-const DIVIDER = <View style={styles.divider} />;
+const styles = StyleSheet.create({ divider: { marginHorizontal: space.lg } });
 
 export default Rows;

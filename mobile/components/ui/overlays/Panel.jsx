@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, space } from '../../../config/theme';
@@ -9,7 +10,12 @@ import Directed from '../layout/Directed';
 import IconButton from '../buttons/IconButton';
 import ScrollArea from '../layout/ScrollArea';
 import Text from '../text/Text';
-import { useReturnFocus } from './useReturnFocus';
+
+/** Gives a browser's focus back to whatever opened the modal. Modal looks too late when a field inside has `autoFocus`. */
+const useReturnFocus = () => {
+  const [opener] = useState(() => (Platform.OS === 'web' ? document.activeElement : null));
+  useEffect(() => () => queueMicrotask(() => opener?.focus()), [opener]);
+};
 
 // The frame under Sheet and the confirm dialog. React Native's Modal, unlike Paper's, traps focus and closes on Escape.
 const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, isCovered, above, children }) => {

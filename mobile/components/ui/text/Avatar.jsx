@@ -1,36 +1,24 @@
 import { memo } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Avatar as PaperAvatar } from 'react-native-paper';
 import { colors, fonts } from '../../../config/theme';
 
-const USUAL_SIZE = 40;
-
-const circleOf = (size) => ({
-  width: size,
-  height: size,
-  borderRadius: size / 2,
-  fontSize: size * 0.4,
-  lineHeight: size,
-});
-
 // The first letter of a name, in a circle.
-const Avatar = ({ name, size }) => {
+const Avatar = ({ name, size = 40 }) => {
   const [initial = ''] = name?.trim() ?? '';
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.avatar, size && circleOf(size)]}>
-      {initial.toUpperCase()}
-    </Text>
+    <PaperAvatar.Text
+      aria-hidden
+      label={initial.toUpperCase()}
+      size={size}
+      color={colors.info}
+      maxFontSizeMultiplier={1}
+      style={styles.circle}
+      labelStyle={[styles.letter, { fontSize: size * 0.4, lineHeight: size }]}
+    />
   );
 };
 
-const styles = StyleSheet.create({
-  avatar: {
-    ...circleOf(USUAL_SIZE),
-    flexShrink: 0,
-    backgroundColor: colors.infoTint,
-    color: colors.info,
-    fontFamily: fonts.bold,
-    textAlign: 'center',
-  },
-});
+const styles = StyleSheet.create({ circle: { backgroundColor: colors.infoTint }, letter: { fontFamily: fonts.bold } });
 
 export default memo(Avatar);
