@@ -1,7 +1,7 @@
 import { createDownloadResumable } from 'expo-file-system/legacy';
-import { shareAsync } from 'expo-sharing';
 import { api, pointApiAt } from '../services/api/client';
 import { clearDeviceFiles } from '../services/files/deviceFiles';
+import { handOver } from '../stores/handOver';
 import { useDialogs } from '../stores/dialogStore';
 import { refresh } from '../stores/register';
 import { useSync } from '../stores/syncStore';
@@ -29,7 +29,7 @@ jest.mock('expo-file-system', () => {
   return { File: Entry, Directory: Entry, Paths: { cache: 'file:///cache', availableDiskSpace: 1e9 } };
 });
 jest.mock('expo-file-system/legacy', () => ({ createDownloadResumable: jest.fn(), FileSystemSessionType: {} }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('../stores/handOver', () => ({ handOver: jest.fn() }));
 jest.mock('../services/ids', () => ({ newId: () => 'id' }));
 jest.mock('../stores/register', () => ({ refresh: jest.fn() }));
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
@@ -75,7 +75,7 @@ test('a file is fetched with the token in a header, shared under its own name, a
     'https://sanara.test/api/courses/1/report.pdf?lang=en',
     { Authorization: 'Bearer secret' },
   ]);
-  expect(shareAsync).toHaveBeenCalledWith(SAVED, { mimeType: 'application/pdf', dialogTitle: 'تقرير.pdf' });
+  expect(handOver.mock.lastCall[0]).toMatchObject({ uri: SAVED, mimeType: 'application/pdf', name: 'تقرير.pdf' });
   expect([...mockDisk]).toEqual([[SAVED, '%PDF']]);
   clearDeviceFiles();
   expect(mockDisk.size).toBe(0);
@@ -88,7 +88,7 @@ test.each([
 ])('%s is neither shared nor kept', async (_, reply, code) => {
   serve(reply);
   await expect(download()).rejects.toMatchObject({ code });
-  expect(shareAsync).not.toHaveBeenCalled();
+  expect(handOver).not.toHaveBeenCalled();
   expect(mockDisk.size).toBe(0);
 });
 
@@ -96,7 +96,7 @@ test('a slow download finishes, and only 30 seconds with no progress end one', a
   serve({ pauses: [29_000, 29_000] });
   await Promise.all([download({ large: true }), jest.advanceTimersByTimeAsync(58_000)]);
   expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
-  expect(shareAsync).toHaveBeenCalledTimes(1);
+  expect(handOver).toHaveBeenCalledTimes(1);
 
   serve({ pauses: [1000, 31_000] });
   await Promise.all([
@@ -114,7 +114,7 @@ test('the answer to a posted file is saved and shared too', async () => {
 
   expect([...new Uint8Array(request.mock.calls.at(-2)[0].data)]).toEqual([7, 8, 9]);
   expect(request.mock.lastCall[0]).toMatchObject({ method: 'post', data: { upload: { name: 'list.csv', size: 3 } } });
-  expect([...mockDisk.get(shareAsync.mock.lastCall[0])]).toEqual([1, 2]);
+  expect([...mockDisk.get(handOver.mock.lastCall[0].uri)]).toEqual([1, 2]);
 });
 
 describe('with unsent writes', () => {
@@ -129,7 +129,7 @@ describe('with unsent writes', () => {
       useSync.setState({ unsent: [] });
     });
     await download();
-    expect([refresh, shareAsync].map(({ mock }) => mock.calls.length)).toEqual([1, 1]);
+    expect([refresh, handOver].map(({ mock }) => mock.calls.length)).toEqual([1, 1]);
   });
 
   test.each(['unsent', 'held'])('the user is asked when some remain %s', async (list) => {

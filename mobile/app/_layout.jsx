@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import DayWatch from '../components/shell/DayWatch';
+import PhotoRecovery from '../components/shell/PhotoRecovery';
 import SessionGuard from '../components/shell/SessionGuard';
 import Shell from '../components/shell/Shell';
 import { useLaunch } from '../components/shell/useLaunch';
@@ -25,6 +26,7 @@ const RootLayout = () => {
       <Shell>
         <Stack screenOptions={{ headerShown: false }} screenLayout={guarded} screenListeners={LISTENERS} />
       </Shell>
+      {mayRead && <PhotoRecovery />}
     </QueryClientProvider>
   );
 };

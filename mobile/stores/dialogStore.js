@@ -10,7 +10,10 @@ export const pileSheet = (id) => {
   return () => useDialogs.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== id) }));
 };
 
-/** Asks `{ title, message, confirmLabel, cancelLabel, danger }` and resolves to whether the user agreed. */
+/**
+ * Asks `{ title, message, confirmLabel, cancelLabel, danger }` and resolves to whether the user agreed.
+ * Given `choices` of `{ label, icon }`, it resolves to the chosen one, or to false.
+ */
 export const confirm = (wording) =>
   new Promise((resolve) => {
     useDialogs.getState().question?.answer(false);

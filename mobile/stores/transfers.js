@@ -1,10 +1,11 @@
 import { fileTooLarge } from '../../common/rules/documents.js';
 import { Refusal } from '../../common/rules/refusal.js';
 import { api } from '../services/api/client';
-import { downloadLarge, fetchFile, handOver, readBytes } from '../services/files/deviceFiles';
+import { fetchFile, leaveToBrowser, readBytes } from '../services/files/deviceFiles';
 import { newId } from '../services/ids';
 import { sendInPieces } from '../services/offline/link/uploader.js';
 import { confirm, notify } from './dialogStore';
+import { handOver } from './handOver';
 import { useLanguage } from './languageStore';
 import { refresh, send } from './register';
 import { link, useSync } from './syncStore';
@@ -56,8 +57,8 @@ export const downloadFile = async (url, params, { large, file, fields, onProgres
     params: { lang: language, ...params },
     onDownloadProgress: ({ progress }) => onProgress(progress ?? null),
   };
-  if (large) {
-    if (await downloadLarge(url, options)) notify.info(t('downloads.started'));
+  if (large && (await leaveToBrowser(url, options))) {
+    notify.info(t('downloads.started'));
     return;
   }
   const post = (named) => fetchFile(url, { ...options, ...named, method: 'post' });

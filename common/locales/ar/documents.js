@@ -4,7 +4,12 @@ export default {
     onFile: 'في الملف',
     missing: 'لم تُرفع الوثيقة بعد',
     accepted: 'ملف PDF أو JPEG أو PNG لا يتجاوز 10 ميغابايت.',
-    source: { camera: 'التقاط صورة', library: 'اختيار صورة', file: 'اختيار ملف' },
+    source: {
+      recovered: 'استخدام الصورة الملتقطة للتو',
+      camera: 'التقاط صورة',
+      library: 'اختيار صورة',
+      file: 'اختيار ملف',
+    },
     attach: 'رفع',
     upload: { undertaking: 'رفع التعهّد', certificate: 'رفع الشهادة' },
     replace: { undertaking: 'استبدال التعهّد', certificate: 'استبدال الشهادة' },

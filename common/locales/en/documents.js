@@ -4,7 +4,12 @@ export default {
     onFile: 'On file',
     missing: 'Not uploaded yet',
     accepted: 'PDF, JPEG or PNG, up to 10 MB.',
-    source: { camera: 'Take a photo', library: 'Choose a photo', file: 'Choose a file' },
+    source: {
+      recovered: 'Use the photo you just took',
+      camera: 'Take a photo',
+      library: 'Choose a photo',
+      file: 'Choose a file',
+    },
     attach: 'Upload',
     upload: { undertaking: 'Upload the undertaking', certificate: 'Upload the certificate' },
     replace: { undertaking: 'Replace the undertaking', certificate: 'Replace the certificate' },

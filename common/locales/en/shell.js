@@ -119,6 +119,18 @@ export default {
     title: 'Title',
     village: 'Village',
   },
+  fileUse: {
+    ready: 'The file is ready',
+    choose: 'Open, save or share',
+    open: 'Open',
+    save: 'Save to a folder',
+    share: 'Share',
+    saved: 'File saved',
+  },
+  errors: {
+    no_app_for_file: 'No app on this phone opens this kind of file. Save or share it instead.',
+    file_not_saved: 'The file couldn’t be saved there. Free some room, or choose another folder.',
+  },
   units: {
     justNow: 'just now',
     kilobytes: '%{size} KB',

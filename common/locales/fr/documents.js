@@ -4,7 +4,12 @@ export default {
     onFile: 'Au dossier',
     missing: 'Pas encore au dossier',
     accepted: 'PDF, JPEG ou PNG, 10 Mo au plus.',
-    source: { camera: 'Prendre une photo', library: 'Choisir une photo', file: 'Choisir un fichier' },
+    source: {
+      recovered: 'Utiliser la photo déjà prise',
+      camera: 'Prendre une photo',
+      library: 'Choisir une photo',
+      file: 'Choisir un fichier',
+    },
     attach: 'Joindre',
     upload: { undertaking: 'Joindre l’engagement', certificate: 'Joindre le certificat' },
     replace: { undertaking: 'Remplacer l’engagement', certificate: 'Remplacer le certificat' },

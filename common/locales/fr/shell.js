@@ -119,6 +119,18 @@ export default {
     title: 'Intitulé',
     village: 'Village',
   },
+  fileUse: {
+    ready: 'Le fichier est prêt',
+    choose: 'Ouvrir, enregistrer ou partager',
+    open: 'Ouvrir',
+    save: 'Enregistrer dans un dossier',
+    share: 'Partager',
+    saved: 'Fichier enregistré',
+  },
+  errors: {
+    no_app_for_file: 'Aucune application de ce téléphone n’ouvre ce type de fichier. Enregistrez-le ou partagez-le.',
+    file_not_saved: 'Le fichier n’a pas pu être enregistré ici. Libérez de la place ou choisissez un autre dossier.',
+  },
   units: {
     justNow: 'à l’instant',
     kilobytes: '%{size} Ko',

@@ -1,7 +1,7 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../config/theme';
-import { Page, ScrollArea, Text, useIsWide } from '../ui';
+import { AboveKeyboard, Page, ScrollArea, Text, useIsWide } from '../ui';
 import BrandPanel from './BrandPanel';
 import LanguageSwitch from './LanguageSwitch';
 
@@ -13,7 +13,7 @@ const EntryPage = ({ title, intro, children }) => {
   return (
     <Page title={title} style={[styles.page, { paddingTop: insets.top }]}>
       {isWide && <BrandPanel tall />}
-      <KeyboardAvoidingView behavior="padding" style={styles.side}>
+      <AboveKeyboard style={styles.side}>
         <ScrollArea contentContainerStyle={styles.scrolled}>
           {!isWide && <BrandPanel />}
           <View style={[styles.column, { paddingBottom: space.lg + insets.bottom }]}>
@@ -29,7 +29,7 @@ const EntryPage = ({ title, intro, children }) => {
             </View>
           </View>
         </ScrollArea>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Page>
   );
 };

@@ -1,18 +1,20 @@
 import { useState } from 'react';
 import { useCan } from '../../hooks/useCan';
+import { forgetRecoveredPhoto, useRecoveredPhoto } from '../../stores/photoStore';
 import { ActionRow, Button, Icon, IconButton, notify, useLanguage } from '../ui';
 import PreviewSheet from './PreviewSheet';
 import UploadSheet from './UploadSheet';
 import { useDocumentUpload } from './useDocumentUpload';
 
-// One document of a student. A viewer learns only whether it exists.
-const DocumentSlot = ({ kind, url, stored }) => {
+// One document of a student, on the screen at `path`. A viewer learns only whether it exists.
+const DocumentSlot = ({ kind, url, path, stored }) => {
   const { t, format } = useLanguage();
   const mayEdit = useCan('edit');
-  const [sheet, setSheet] = useState(null);
+  const hasRecovered = useRecoveredPhoto(({ slot }) => slot === url);
+  const [sheet, setSheet] = useState(hasRecovered ? 'upload' : null);
   const title = t(`documentKind.${kind}`);
-  const upload = useDocumentUpload(url, stored, () => {
-    setSheet(null);
+  const upload = useDocumentUpload({ url, path, stored }, () => {
+    closeSheet();
     notify.success(t('documents.saved'));
   });
   const openUpload = () => {
@@ -22,6 +24,7 @@ const DocumentSlot = ({ kind, url, stored }) => {
   const closeSheet = () => {
     setSheet(null);
     upload.forgetFault();
+    if (hasRecovered) forgetRecoveredPhoto();
   };
 
   const status = (
@@ -54,7 +57,14 @@ const DocumentSlot = ({ kind, url, stored }) => {
     <>
       <ActionRow start={status} title={title} {...(sending || filled || empty)} />
       {(sheet === 'upload' || upload.fault) && (
-        <UploadSheet kind={kind} url={url} stored={stored} upload={upload} onClose={closeSheet} />
+        <UploadSheet
+          kind={kind}
+          url={url}
+          stored={stored}
+          upload={upload}
+          hasRecovered={hasRecovered}
+          onClose={closeSheet}
+        />
       )}
       {sheet === 'preview' && stored && <PreviewSheet title={title} url={url} stored={stored} onClose={closeSheet} />}
     </>

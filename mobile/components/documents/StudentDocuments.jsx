@@ -12,6 +12,7 @@ const StudentDocuments = ({ student }) => {
           key={kind}
           kind={kind}
           url={`/students/${student.id}/documents/${kind}`}
+          path={`/students/${student.id}`}
           stored={student.documents.find((stored) => stored.kind === kind)}
         />
       ))}

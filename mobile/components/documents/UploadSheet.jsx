@@ -7,7 +7,7 @@ import OutdatedUploadSheet from './OutdatedUploadSheet';
 const SOURCE_ICONS = { camera: 'camera-outline', library: 'images-outline', file: 'document-attach-outline' };
 
 // Asks where a document is to come from, then shows it being sent. Closing it does not stop that.
-const UploadSheet = ({ kind, url, stored, upload, onClose }) => {
+const UploadSheet = ({ kind, url, stored, upload, hasRecovered, onClose }) => {
   const { choose, cancel, picking, progress, fault } = upload;
   const { t } = useLanguage();
   const isOnline = useSync((state) => state.isOnline);
@@ -46,6 +46,9 @@ const UploadSheet = ({ kind, url, stored, upload, onClose }) => {
           message={isDenied && t('documents.fileInstead')}
           action={fault.retry && { label: t('actions.retry'), onPress: fault.retry }}
         />
+      )}
+      {hasRecovered && (
+        <Button icon="checkmark" label={t('documents.source.recovered')} onPress={() => choose('recovered')} />
       )}
       {Object.entries(SOURCE_ICONS).map(([source, icon]) => (
         <Button

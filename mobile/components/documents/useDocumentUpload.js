@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { DOCUMENT_TYPES, documentVersion, MAX_DOCUMENT_BYTES } from '../../../common/rules/documents.js';
 import { useUpload } from '../../hooks/useUpload';
 import { pickFile } from '../../services/files/pickFile';
-import { pickPhoto } from '../../services/files/pickPhoto';
 import { notify } from '../../stores/dialogStore';
+import { photoFor } from '../../stores/photoStore';
 
 const mayPassLater = ({ status }) => status === 0 || status >= 500;
 
@@ -12,7 +12,7 @@ const mayPassLater = ({ status }) => status === 0 || status >= 500;
  * `retry` sends the same file, so that a weak signal does not cost a photo.
  * It replaces only the document that was `stored` at `begin()`. Another makes it `isOutdated`, until `replaceAnyway()`.
  */
-export const useDocumentUpload = (url, stored, onSent) => {
+export const useDocumentUpload = ({ url, path, stored }, onSent) => {
   const [upload, progress] = useUpload();
   const [fault, setFault] = useState(null);
   const [picking, setPicking] = useState(null);
@@ -41,7 +41,7 @@ export const useDocumentUpload = (url, stored, onSent) => {
 
   const choose = async (source) => {
     setPicking(source);
-    const picked = source === 'file' ? pickFile(DOCUMENT_TYPES) : pickPhoto(source);
+    const picked = source === 'file' ? pickFile(DOCUMENT_TYPES) : photoFor(source, { slot: url, path });
     const file = await picked.catch((error) => setFault({ error }));
     setPicking(null);
     if (file) await sendFile(file, seen);

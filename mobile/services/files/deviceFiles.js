@@ -2,7 +2,6 @@ import { AxiosError, AxiosHeaders } from 'axios';
 import { Directory, File, Paths } from 'expo-file-system';
 // Only this API reports progress and gives the reply's status and headers.
 import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
-import { shareAsync } from 'expo-sharing';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { api } from '../api/client';
 import { newId } from '../ids';
@@ -58,15 +57,8 @@ export const fetchFile = async (url, options) => {
   }
 };
 
-export const HAND_OVER = { icon: 'share-outline', label: 'documents.openOrShare' };
-
-export const handOver = ({ uri, name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name });
-
-/** Resolves to false: unlike a browser, a phone has the whole file by then. */
-export const downloadLarge = async (url, options) => {
-  await handOver(await fetchFile(url, options));
-  return false;
-};
+/** Resolves to false: on a phone, `fetchFile` takes a file of any size. */
+export const leaveToBrowser = async () => false;
 
 export const readBytes = ({ uri }) => new File(uri).bytes();
 

@@ -13,13 +13,8 @@ export const fetchFile = async (url, options) => {
   return { ...describeDownload(reply), uri, release };
 };
 
-export const HAND_OVER = { icon: 'download-outline', label: 'actions.download' };
-
-export const handOver = ({ uri, name }) =>
-  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
-
 /** Resolves to true once the browser has taken over, saving the file as it arrives and showing its own progress. */
-export const downloadLarge = async (url, { params }) => {
+export const leaveToBrowser = async (url, { params }) => {
   const { data: link } = await api.post('/download-links', { url: api.getUri({ baseURL: '', url, params }) });
   await followLink(link);
   return true;

@@ -23,14 +23,21 @@ const shrink = async ({ uri, mimeType, width, height }) => {
   return { uri: saved.uri, name: `photo.${format}`, mimeType: `image/${format}` };
 };
 
-/** Gives a photo from the `camera` or `library` as `pickFile` would. Without permission, the refusal has `denied`. */
-export const pickPhoto = async (source) => {
-  const [askPermission, launch] = SOURCES[source];
-  if (!(await askPermission()).granted) throw new Refusal(0, `${source}_denied`, { denied: true });
+const photoIn = async (picking) => {
   try {
-    const { assets } = await launch({ mediaTypes: ['images'] });
+    const assets = (await picking)?.assets;
     return assets ? await shrink(assets[0]) : null;
   } catch {
     throw new Refusal(0, 'photo_unreadable');
   }
 };
+
+/** Gives a photo from the `camera` or `library` as `pickFile` would. Without permission, the refusal has `denied`. */
+export const pickPhoto = async (source) => {
+  const [askPermission, launch] = SOURCES[source];
+  if (!(await askPermission()).granted) throw new Refusal(0, `${source}_denied`, { denied: true });
+  return photoIn(launch({ mediaTypes: ['images'] }));
+};
+
+/** The photo that Android kept for an app that it closed behind the camera, or null. */
+export const pendingPhoto = () => photoIn(ImagePicker.getPendingResultAsync());

@@ -6,9 +6,17 @@ import Text from '../text/Text';
 import ToastHost from './ToastHost';
 
 // What `confirm` shows.
-const Question = ({ title, message, confirmLabel, cancelLabel, danger, answer }) => {
+const Question = ({ title, message, confirmLabel, cancelLabel, danger, choices, answer }) => {
   const { t } = useLanguage();
-  const footer = (
+  const footer = choices?.map((choice, index) => (
+    <Button
+      key={choice.label}
+      variant={index === 0 ? 'primary' : 'outline'}
+      icon={choice.icon}
+      label={choice.label}
+      onPress={() => answer(choice)}
+    />
+  )) ?? (
     <>
       <Button variant="outline" label={cancelLabel ?? t('actions.cancel')} onPress={() => answer(false)} />
       <Button
