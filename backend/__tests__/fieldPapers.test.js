@@ -23,6 +23,31 @@ describe('the sign-in sheet', () => {
     expect(text).not.toMatch(/7788990011|22334455/);
   });
 
+  it('names the course and the date on every page, has the teacher sign each, and asks a walk-in’s birth year', async () => {
+    const many = await Promise.all(Array.from({ length: 22 }, () => api.make.student()));
+    course = await api.make.course({ title: 'Fumage', capacity: 30, students: many });
+    const pages = await pdfPages(await bytesOf(paper('sign-in-sheet')));
+    expect(pages.length).toBeGreaterThan(1);
+    for (const page of pages) expect(page).toMatch(/Fumage.*Session date.*Full name.*Teacher’s signature/);
+    expect(pages.at(-1)).toContain('Birth year');
+  });
+
+  it('tells namesakes apart as the roll, the results and the course report do', async () => {
+    const namesakes = [];
+    for (const more of [{ birthDate: '1975' }, { nationalId: '7788990123' }, {}])
+      namesakes.push(await api.make.student({ fullName: 'Ahmed Ould Sidi', birthDate: '1990', ...more }));
+    course = await api.make.course({ students: [...namesakes, students[1]] });
+    for (const name of ['sign-in-sheet', 'report'])
+      expect(await pdfText(await bytesOf(paper(name)))).toMatch(
+        /Sidi · 1975.*Sidi · 1990 · (…|\.{3})123 · #1.*Sidi · 1990 · #2.*Oumar Ba [^·]/,
+      );
+
+    const listed = async (list, query) =>
+      (await bodyOf(api.clerk.get(`/courses/${course.id}/${list}`, query))).items.map(({ namesake }) => namesake);
+    expect(await listed('results')).toMatchObject([{ birthDate: '1975-07-01' }, { number: 1 }, { number: 2 }, null]);
+    expect(await listed('enrollments', { pageSize: 1 })).toEqual([{ birthDate: '1975-07-01', birthYearOnly: true }]);
+  });
+
   it('prints for a course with nobody enrolled, unlike the undertakings', async () => {
     course = await api.make.course();
     expect(await pdfText(await bytesOf(paper('sign-in-sheet', { lang: 'fr' })))).toContain('Personnes non inscrites');

@@ -79,12 +79,12 @@ export const getResults = async (db, { id }, now) => {
   const { items: roll } = await listEnrollments(db, { id });
   const issued = await readCertificates(db, 'courseId', id, terms);
   const items = roll.map((enrollment) => {
-    const { studentId, fullName, gender, presentCount, scoreBefore, scoreAfter } = enrollment;
+    const { studentId, fullName, namesake, gender, presentCount, scoreBefore, scoreAfter } = enrollment;
     const completed = hasCompleted(course, enrollment, terms);
     const certificates = issued.filter((certificate) => certificate.studentId === studentId);
     const scores = { scoreBefore, scoreAfter, gain: scoreGain(enrollment) };
     const standing = standingOf(course, completed, certificates);
-    return { studentId, fullName, gender, presentCount, completed, ...scores, standing, certificates };
+    return { studentId, fullName, namesake, gender, presentCount, completed, ...scores, standing, certificates };
   });
   return {
     settled: completionIsSettled(course, terms),

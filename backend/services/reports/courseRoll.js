@@ -1,20 +1,21 @@
 import { MARKS } from '../../../common/rules/attendance.js';
 import { scoreGain } from '../../../common/rules/completion.js';
+import { distinctName } from '../../../common/rules/namesakes.js';
 import { scoreCells, scoreHeadings } from './scoreColumns.js';
 
 // As many as fit across an A4 page on its side, at a size that can be read.
 const MOST_SESSIONS_ACROSS = 30;
 
 /** A section with a numbered line for each student, which `cellsOf(enrollment)` completes. */
-const studentSection = (roll, t, headings, cellsOf) => ({
+const studentSection = (roll, { t, format }, headings, cellsOf) => ({
   headings: [t('courseReport.number'), t('field.fullName'), ...headings],
   widths: [1, 6, ...headings.map(() => 3)],
-  rows: roll.map((row, index) => [String(index + 1), row.fullName, ...cellsOf(row)]),
+  rows: roll.map((row, index) => [String(index + 1), distinctName(row, format), ...cellsOf(row)]),
 });
 
-const plainRoll = ({ roll, reference }, { t }) => ({
+const plainRoll = ({ roll, reference }, { t, format }) => ({
   title: t('courseReport.roll'),
-  ...studentSection(roll, t, [t('field.gender'), t('field.village')], (row) => [
+  ...studentSection(roll, { t, format }, [t('field.gender'), t('field.village')], (row) => [
     t(`gender.${row.gender}`),
     reference.nameOf(row.villageId),
   ]),
@@ -24,7 +25,7 @@ const plainRoll = ({ roll, reference }, { t }) => ({
 
 const scoresByStudent = ({ roll }, { t, format }) => ({
   title: t('courseReport.scoresByStudent'),
-  ...studentSection(roll, t, scoreHeadings(t), (row) =>
+  ...studentSection(roll, { t, format }, scoreHeadings(t), (row) =>
     scoreCells({ before: row.scoreBefore, after: row.scoreAfter, gain: scoreGain(row) }, format),
   ),
 });
@@ -44,7 +45,7 @@ const attendanceGrid = ({ course, roll, marks }, { t, format }) => {
   const marksOf = new Map(roll.map((row) => [row.studentId, new Map()]));
   for (const { studentId, sessionDate, status } of marks) marksOf.get(studentId).set(sessionDate, status);
   const students = roll.map((row) => ({
-    name: row.fullName,
+    name: distinctName(row, format),
     marks: dates.map((date) => marksOf.get(row.studentId).get(date) ?? 'notRecorded'),
     rate: format.percent(row.attendanceRate),
   }));

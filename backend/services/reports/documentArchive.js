@@ -4,7 +4,6 @@ import { findRow } from '../../../common/queries/rows.js';
 import { DOCUMENT_EXTENSIONS } from '../../../common/rules/documents.js';
 import { found } from '../../../common/rules/refusal.js';
 import { DOCUMENT_KINDS } from '../../../common/rules/students.js';
-import { uniqueKey } from '../../../common/rules/text.js';
 import { openDocument } from '../documents/documentService.js';
 import { fileName } from '../downloads/fileNames.js';
 
@@ -16,18 +15,15 @@ const BYTE_ORDER_MARK = '\ufeff';
 const FAULT_LINES = { lost: 'documentArchive.fileLost', damaged: 'documentArchive.fileDamaged' };
 
 /** Each student's number in the course report and name, with what tells namesakes apart. */
-const slotsOf = (roll, { t, format }) => {
-  const names = roll.map(({ fullName }) => uniqueKey(fullName));
-  return roll.flatMap((student, index) => {
+const slotsOf = (roll, { t, format }) =>
+  roll.flatMap((student, index) => {
     const number = String(index + 1).padStart(String(roll.length).length, '0');
-    const hasNamesake = names.indexOf(names[index]) !== names.lastIndexOf(names[index]);
-    const who = [number, student.fullName, ...(hasNamesake ? [student.nationalId ?? format.birth(student)] : [])];
+    const who = [number, student.fullName, ...(student.namesake ? [student.nationalId ?? format.birth(student)] : [])];
     return DOCUMENT_KINDS.map((kind) => ({
       key: { studentId: student.studentId, kind },
       label: [...who, t(`documentKind.${kind}`)],
     }));
   });
-};
 
 const listMissing = (missing, t) => {
   if (missing.length === 0) return t('courseReport.noStudents');

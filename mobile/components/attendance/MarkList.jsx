@@ -1,6 +1,4 @@
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { searchKey } from '../../../common/rules/text.js';
 import { space } from '../../config/theme';
 import { useUnsent } from '../../hooks/useUnsent';
 import { useRollSearch } from '../courses/useRollSearch';
@@ -12,13 +10,6 @@ import UnsavedNotice from './UnsavedNotice';
 
 const LONG_ROLL = 12;
 
-const namesakesIn = (roll) => {
-  const names = roll.map(({ fullName }) => searchKey(fullName));
-  const counts = new Map();
-  for (const name of names) counts.set(name, (counts.get(name) ?? 0) + 1);
-  return new Set(roll.filter((_, index) => counts.get(names[index]) > 1));
-};
-
 const keyOf = (row) => row.student.studentId;
 
 // A roll call's rows under its tally: walk-ins first, then by name. A roll call that is only read leaves out those with no record.
@@ -26,7 +17,6 @@ const MarkList = ({ course, roll, rollCall, walkInIds, mayMark }) => {
   const { t, format } = useLanguage();
   const unsent = useUnsent();
   const { searchBox, isFound } = useRollSearch(roll);
-  const namesakes = useMemo(() => namesakesIn(roll), [roll]);
   const rows = mayMark ? rollCall.rows : rollCall.rows.filter((row) => row.stored || row.edit);
   const arrival = (row) => walkInIds.lastIndexOf(keyOf(row));
   const shown = rows.filter((row) => isFound(row.student)).sort((first, second) => arrival(second) - arrival(first));
@@ -44,7 +34,6 @@ const MarkList = ({ course, roll, rollCall, walkInIds, mayMark }) => {
   const renderItem = ({ item: { student, status, marked, edit } }) => (
     <MarkRow
       student={student}
-      hasNamesake={namesakes.has(student)}
       status={status}
       marked={marked}
       theirs={edit?.theirs}

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MARKS } from '../../../common/rules/attendance.js';
+import { distinctName } from '../../../common/rules/namesakes.js';
 import { cardSurface, space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
 import { identityOf } from '../students/identityOf';
@@ -15,8 +16,8 @@ const Identity = ({ student }) => (
 );
 
 // One student's mark. Without `onMark` it is only read. Absent by default is grey, so that rows not yet called stand out.
-const MarkRow = ({ student, hasNamesake, status, marked, theirs, isUnsent, onMark }) => {
-  const { t } = useLanguage();
+const MarkRow = ({ student, status, marked, theirs, isUnsent, onMark }) => {
+  const { t, format } = useLanguage();
   const isOneLine = useIsWide() || !onMark;
   const wordFor = (mark) => t(student.gender === 'female' ? `attendance.feminineMark.${mark}` : `mark.${mark}`);
   const optionOf = (value) => ({
@@ -30,14 +31,14 @@ const MarkRow = ({ student, hasNamesake, status, marked, theirs, isUnsent, onMar
       <View style={[styles.line, isOneLine && styles.fill]}>
         <View style={styles.fill}>
           <Text variant="strong">{student.fullName}</Text>
-          {hasNamesake && <Identity student={student} />}
+          {student.namesake && <Identity student={student} />}
         </View>
         {!status && <Badge label={t('attendance.notRecorded')} />}
         {isUnsent && <UnsentBadge iconOnly />}
       </View>
       {onMark ? (
         <ChoiceField
-          aria-label={student.fullName}
+          aria-label={distinctName(student, format)}
           options={MARKS.map(optionOf)}
           value={status}
           error={theirs && t('courses.form.savedElsewhere', { value: wordFor(theirs) })}

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { distinctName, namesakeNote } from '../../../common/rules/namesakes.js';
 import UnsentBadge from '../sync/UnsentBadge';
 import { ActionRow, Text, useLanguage } from '../ui';
 import RemoveButton from './RemoveButton';
@@ -6,7 +7,8 @@ import RemoveButton from './RemoveButton';
 // One student on a course's roll, with their attendance rate in it.
 const EnrollmentRow = ({ enrollment, village, isUnsent, mayChange, onOpen }) => {
   const { t, format } = useLanguage();
-  const { studentId, fullName: name, gender, attendanceRate } = enrollment;
+  const { studentId, fullName, gender, attendanceRate } = enrollment;
+  const name = distinctName(enrollment, format);
   const count = enrollment.presentCount + enrollment.absentCount + enrollment.excusedCount;
   const consequences = [
     count > 0 && t('courses.unenroll.marks', { count }),
@@ -16,8 +18,8 @@ const EnrollmentRow = ({ enrollment, village, isUnsent, mayChange, onOpen }) => 
 
   return (
     <ActionRow
-      title={name}
-      note={village}
+      title={fullName}
+      note={format.parts(village, namesakeNote(enrollment, format))}
       onPress={() => onOpen({ id: studentId })}
       end={
         (isUnsent || attendanceRate !== null) && (

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { distinctName, namesakeNote } from '../../../common/rules/namesakes.js';
 import { SCORE_FIELDS } from '../../../common/rules/results.js';
 import { colors, space } from '../../config/theme';
 import { Text, TextField, useLanguage } from '../ui';
@@ -21,12 +22,19 @@ const ScoreRow = ({ student, index, edit, onType, onInput, onMove }) => {
   return (
     <View style={scoreStyles.row}>
       <View style={scoreStyles.line}>
-        <Text style={scoreStyles.name}>{student.fullName}</Text>
+        <View style={scoreStyles.name}>
+          <Text>{student.fullName}</Text>
+          {student.namesake && (
+            <Text variant="note" tone="quiet">
+              {namesakeNote(student, format)}
+            </Text>
+          )}
+        </View>
         {SCORE_FIELDS.map((field) => (
           <TextField
             key={field}
             ref={(input) => onInput(index, field, input)}
-            aria-label={format.parts(student.fullName, t(`scores.${field}`))}
+            aria-label={format.parts(distinctName(student, format), t(`scores.${field}`))}
             keypad="decimal"
             enterKeyHint="next"
             blurOnSubmit={false}

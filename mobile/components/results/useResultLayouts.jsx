@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { distinctName, namesakeNote } from '../../../common/rules/namesakes.js';
 import { SCORE_FIELDS } from '../../../common/rules/results.js';
 import { Badge, Text, useLanguage } from '../ui';
 import StandingBadge from '../certificates/StandingBadge';
@@ -28,7 +29,7 @@ export const useResultLayouts = ({ settled, sessionCount, items }) => {
     return {
       card: (item) => ({
         title: item.fullName,
-        note: t('results.attended', share(item)),
+        note: format.parts(namesakeNote(item, format), t('results.attended', share(item))),
         body: isScored(item) && (
           <Text variant="note" tone="quiet">
             {format.parts(
@@ -39,7 +40,7 @@ export const useResultLayouts = ({ settled, sessionCount, items }) => {
         end: outcome(item),
       }),
       columns: [
-        { key: 'fullName', title: t('field.name'), flex: 3 },
+        { key: 'fullName', title: t('field.name'), flex: 3, render: (item) => distinctName(item, format) },
         { key: 'presence', title: t('results.presence'), flex: 2, render: (item) => t('results.outOf', share(item)) },
         ...(hasScores ? SCORES.map(scoreColumn) : []),
         { key: 'standing', title: t('documentKind.certificate'), flex: 2, render: outcome },

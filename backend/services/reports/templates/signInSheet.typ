@@ -1,24 +1,37 @@
 // A course's roll to sign at one session, followed by blank lines for those who turn up unenrolled.
 #import "style.typ": *
-#show: report.with(title: data.title, kicker: data.kicker)
 
-// Rows are tall enough for a thumbprint.
-#let sheet(rows) = listing(
-  data.headings,
-  rows,
-  columns: (11mm, 3fr, 2fr, 20mm, 50mm),
-  stroke: 0.5pt + colors.quiet,
+// Pages get parted, so each names the course and the date, and is signed by the teacher.
+#let date = data.facts.first()
+#show: report.with(
+  title: data.title,
+  kicker: data.kicker,
+  header: grid(
+    columns: (1fr, auto),
+    column-gutter: 8mm,
+    strong(isolate(data.title)), [#quiet(date.label) #date.value],
+  ),
+  closing: block(width: 100%, align(end)[#data.teacherSignature #box(width: 50mm, repeat[.])]),
 )
+
+#let sheet = listing.with(stroke: 0.5pt + colors.quiet)
+// Rows are tall enough for a thumbprint.
 #let room = block(height: 10mm)
 
 #facts(data.facts, columns: 9)
 #v(3mm)
 
 #if data.students.len() > 0 {
-  sheet(data.students.enumerate(start: 1).map(((number, cells)) => (str(number), ..cells.map(isolate), room)))
+  sheet(
+    data.headings,
+    data.students.enumerate(start: 1).map(((number, cells)) => (str(number), ..cells.map(isolate), room)),
+    columns: (11mm, 2fr, 1fr, 20mm, 45mm),
+  )
 }
 
 = #data.walkIns
-#sheet(range(8).map(_ => (none, none, none, none, room)))
-
-#block(above: 10mm, width: 100%, align(end)[#data.teacherSignature #box(width: 50mm, repeat[.])])
+#sheet(
+  (..data.headings.slice(0, 2), data.birthYear, ..data.headings.slice(2)),
+  range(8).map(_ => (none, none, none, none, none, room)),
+  columns: (11mm, 1fr, 20mm, 34mm, 20mm, 45mm),
+)

@@ -55,14 +55,21 @@
 }
 
 // An A4 document with the letterhead, a title and numbered pages: `#show: report.with(title: …)`.
-#let report(title: "", kicker: none, body) = in-language(data.language, {
+// `header` tops each page after the first, and `closing` ends every page.
+#let report(title: "", kicker: none, header: none, closing: none, body) = in-language(data.language, {
   set document(title: title)
   set text(size: 11pt, fill: colors.text)
-  set page(paper: "a4", margin: (x: 16mm, top: 16mm, bottom: 20mm), footer: context quiet(grid(
-    columns: (1fr, auto),
-    column-gutter: 8mm,
-    isolate(title), text(dir: ltr, counter(page).display("1 / 1", both: true)),
-  )))
+  set page(
+    paper: "a4",
+    margin: (x: 16mm, top: if header == none { 16mm } else { 22mm }, bottom: if closing == none { 20mm } else { 32mm }),
+    header: context if here().page() > 1 { header },
+    header-ascent: 3mm,
+    footer: closing + context quiet(grid(
+      columns: (1fr, auto),
+      column-gutter: 8mm,
+      isolate(title), text(dir: ltr, counter(page).display("1 / 1", both: true)),
+    )),
+  )
   show heading: set text(size: 13pt, fill: colors.ocean)
   show heading: set block(above: 7mm, below: 2.5mm)
 
