@@ -1,5 +1,6 @@
 import { bodyOf } from '../dev/apiClient.js';
 import { day } from '../dev/records.js';
+import { attachDocument } from '../dev/sampleFiles.js';
 import { press } from './support/controls.js';
 import { markOf } from './support/coursePages.js';
 import { expect, signIn, test } from './support/fixtures.js';
@@ -68,4 +69,55 @@ test('an administrator merges one pair side by side, and dismisses another', asy
     {},
     {},
   ]);
+});
+
+test('a clerk flags two records that look nothing alike', async ({ page, backend }) => {
+  const student = await backend.make.student({ fullName: 'Awa Diallo' });
+  await backend.make.student({ fullName: 'Mame Sy', phone: '46001122' });
+  await signIn(page, backend, 'clerk');
+  await page.goto(`/students/${student.id}`);
+  await press(page, 'Flag as a duplicate');
+  await page.getByPlaceholder('Name, national ID or phone').fill('+222 46 00 11 22');
+  await press(page, /^Mame Sy/);
+  await press(page, 'Flag them');
+  await expect(page.getByText('Flagged for an administrator')).toBeVisible();
+  expect((await bodyOf(backend.admin.get('/duplicates'))).items).toMatchObject([{ flagged: true }]);
+});
+
+test('an administrator merges from a student’s page, after undoing a dismissal and looking at the documents', async ({
+  page,
+  backend,
+}) => {
+  const students = [];
+  for (const fullName of ['Awa Diallo', 'Mame Sy', 'Awa Jallo'])
+    students.push(await backend.make.student({ fullName }));
+  const [kept, other, third] = students;
+  for (const student of [kept, other])
+    await bodyOf(attachDocument(backend.admin, student, 'undertaking', Buffer.from(`%PDF-1.4\n${student.id}\n%%EOF`)));
+  await bodyOf(backend.admin.post(`/duplicates/${kept.id}/${other.id}/dismiss`));
+  await signIn(page, backend, 'admin');
+
+  await page.goto(`/students/${kept.id}`);
+  await press(page, 'Merge with another record');
+  await press(page, /^Mame Sy/);
+  await press(page, 'Undo the decision');
+  await expect(page.getByRole('button', { name: 'Different people', exact: true })).toBeVisible();
+  const download = page.waitForResponse(new RegExp(`${other.id}/documents/undertaking`));
+  await page.getByRole('button', { name: 'View', exact: true }).last().click();
+  expect((await download).ok()).toBe(true);
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  for (const name of ['Full name', 'Undertaking'])
+    await page.getByRole('radiogroup', { name }).getByRole('radio').first().click();
+  await page.getByRole('button', { name: 'Merge', exact: true }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Merge' }).click();
+  await expect(page).toHaveURL(`/students/${kept.id}`);
+
+  await page.goto(`/students/${other.id}`);
+  await expect(page).toHaveURL(`/students/${kept.id}`);
+
+  await page.goto(`/duplicates/compare?id=${kept.id}&otherId=${third.id}`);
+  await press(page, 'Second record');
+  await press(page, 'Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('No likely duplicates')).toBeVisible();
 });

@@ -38,6 +38,37 @@ describe('likely matches', () => {
     await api.admin.post(`${pair()}/dismiss`).expect(204);
     await api.admin.post(`/duplicates/${other.id}/${kept.id}/dismiss`).expect(204);
     expect((await read('/duplicates')).total).toBe(0);
+    expect((await read('/duplicates', { dismissed: true })).total).toBe(1);
+    expect((await read(pair())).dismissed).toBe(true);
+
+    await api.admin.delete(`${pair()}/dismiss`).expect(204);
+    expect((await read('/duplicates')).total).toBe(1);
+  });
+
+  it('are found in another village by a phone with its country code, or by the day of birth', async () => {
+    const villageId = (await api.make.place(['A', 'B', 'C', 'D'])).village.id;
+    await api.make.student({ fullName: 'Vatimetou Vall', birthDate: '1980', phone: '22246001122' });
+    await api.make.student({ fullName: 'Khadijetou Ba', birthDate: '1970-02-03' });
+    expect((await read('/duplicates')).total).toBe(1);
+    for (const typed of [
+      { fullName: 'Fatimetou Fall', birthDate: '1981', phone: '46001122', villageId },
+      { fullName: 'خديجة با', birthDate: '1970-02-03', villageId },
+    ]) {
+      expect((await read('/likely-matches', typed)).total).toBe(1);
+      await api.make.student(typed);
+    }
+    expect((await read('/duplicates')).total).toBe(3);
+  });
+
+  it('come after the pairs that a clerk has flagged, which follow a merge and end with a dismissal', async () => {
+    const third = await api.make.student({ fullName: 'Dah Sy', gender: 'male' });
+    await api.clerk.post(`/duplicates/${third.id}/${other.id}/flag`).expect(204);
+    expect((await read('/duplicates')).items).toMatchObject([{ flagged: true }, { flagged: false }]);
+    await bodyOf(merge({ fullName: 'kept' }));
+    expect((await read('/duplicates')).items).toMatchObject([{ first: { id: kept.id }, second: { id: third.id } }]);
+    expect((await read(`/students/${other.id}`)).id).toBe(kept.id);
+    await api.admin.post(`/duplicates/${kept.id}/${third.id}/dismiss`).expect(204);
+    expect((await read('/duplicates')).total).toBe(0);
   });
 
   it('are pointed out in an import’s preview, which still adds them', async () => {

@@ -1,9 +1,8 @@
-import { previewMerge } from '../../common/queries/mergePlan.js';
-import { readAtLength } from '../config/database.js';
-import { dismissPair, listLikelyPairs } from '../services/duplicates/likelyPairs.js';
+import { comparePair, dismissPair, flagPair, listPairs, undoDismissal } from '../services/duplicates/pairList.js';
 import { paramsOf, reading, writing } from './answers.js';
 
-export const pairs = async (req, res) =>
-  res.json(await readAtLength(req.site, (db) => listLikelyPairs(db, paramsOf(req))));
-export const compare = reading(previewMerge);
+export const pairs = async (req, res) => res.json(await listPairs(req.site, paramsOf(req)));
+export const compare = reading(comparePair);
+export const flag = writing(204, (tx, { params }) => flagPair(tx, params));
 export const dismiss = writing(204, (tx, { params }) => dismissPair(tx, params));
+export const undismiss = writing(204, (tx, { params }) => undoDismissal(tx, params));

@@ -45,7 +45,8 @@ const describer = () => {
     name: parseName(person.fullName),
     year: yearOf(person.birthDate),
     day: dayOf(person),
-    tail: person.phone && phoneTail(person.phone),
+    village: person.villageId,
+    phone: person.phone && phoneTail(person.phone),
   });
 };
 
@@ -59,25 +60,26 @@ const nothingTellsApart = ({ person: first }, { person: second }) =>
   !differ(first.gender, second.gender) && !differ(first.nationalId, second.nationalId);
 
 // Namesakes are common, so two people are compared only if they share a phone, the very day of their birth or a village.
-const cluesOf = ({ tail, day, person }) => [tail, day, person.villageId].filter(Boolean);
+const CLUES = ['phone', 'day', 'village'];
 
 const entryOf = (map, key, create) => map.get(key) ?? map.set(key, create()).get(key);
 
 /** Remembers people, and tells which of them someone is likely to be. */
-export const createMatcher = () => {
+export const createMatcher = (clues = CLUES) => {
+  const cluesOf = (described) => clues.map((clue) => described[clue]).filter(Boolean);
   const describe = describer();
   const byYearAndClue = new Map();
   const byPhoneAndDay = new Map();
 
   const remember = (described) => {
-    const { year, tail, day } = described;
+    const { year, phone, day } = described;
     const byClue = entryOf(byYearAndClue, year, () => new Map());
     for (const clue of cluesOf(described)) entryOf(byClue, clue, () => new NameIndex()).add(described);
-    if (tail && day) entryOf(byPhoneAndDay, tail + day, () => []).push(described);
+    if (phone && day) entryOf(byPhoneAndDay, phone + day, () => []).push(described);
   };
 
   const matchesOf = (described) => {
-    const { name, year, tail, day } = described;
+    const { name, year, phone, day } = described;
     const matches = new Set();
     const take = (others, isMatch) => {
       for (const other of others ?? []) {
@@ -87,8 +89,8 @@ export const createMatcher = () => {
     };
 
     // A family shares its village and its phone, so only the phone and the day of birth together excuse a looser name.
-    if (tail && day)
-      take(byPhoneAndDay.get(tail + day), (other) => sharePhone(described, other) && looselyNamed(described, other));
+    if (phone && day)
+      take(byPhoneAndDay.get(phone + day), (other) => sharePhone(described, other) && looselyNamed(described, other));
     const peers = Number.isNaN(year)
       ? [...byYearAndClue.values()]
       : [...yearsNear(described.person.birthDate), NaN].map((near) => byYearAndClue.get(near));
@@ -101,6 +103,11 @@ export const createMatcher = () => {
 
   return {
     remember: (person) => remember(describe(person)),
+
+    forget() {
+      byYearAndClue.clear();
+      byPhoneAndDay.clear();
+    },
 
     /** Gives the likely matches among those met so far, the same phone or day first, then remembers this person too. */
     meet(person) {

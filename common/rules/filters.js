@@ -29,6 +29,7 @@ export const filterSchema = object({
   level: choice(LEVELS),
   qualification: text().max(200),
   archived: boolean(),
+  dismissed: boolean(),
   active: boolean(),
   sessionDate: calendarDate(),
 });

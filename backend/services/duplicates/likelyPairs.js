@@ -1,35 +1,59 @@
-import { PERSON_COLUMNS } from '../../../common/queries/duplicates.js';
-import { byKey, findRow, findRows, pageOfList } from '../../../common/queries/rows.js';
+import { sql } from 'kysely';
+import { storedPhoneTail } from '../../../common/queries/conditions.js';
+import { PERSON_COLUMNS, phoneEndsIn } from '../../../common/queries/duplicates.js';
 import { createMatcher } from '../../../common/rules/duplicates.js';
-import { requireTwoStudents } from '../../../common/queries/mergePlan.js';
 
-const STUDENTS_PER_READ = 1000;
-export const COMPARED_COLUMNS = [...PERSON_COLUMNS, 'nameKey'];
+const STUDENTS_AT_ONCE = 2000;
 
-const pairId = (first, second) => [first.id, second.id].sort().join('/');
+const columnClue = (column) => ({ value: sql.ref(column), isAmong: (values) => (eb) => eb(column, 'in', values) });
 
-/** The pairs of records that are likely to be one person, less those that an administrator has dismissed. */
-export const listLikelyPairs = async (db, params) => {
-  const dismissed = byKey(await findRows(db, 'dismissedPairs', {}), 'id');
-  const students = db.selectFrom('students').select(COMPARED_COLUMNS).orderBy('id').limit(STUDENTS_PER_READ);
-  const matcher = createMatcher();
-  const pairs = [];
-  for (
-    let some = await students.execute();
-    some.length > 0;
-    some = await students.where('id', '>', some.at(-1).id).execute()
-  ) {
-    pairs.push(
-      ...some.flatMap((second) => matcher.meet(second).map((first) => ({ id: pairId(first, second), first, second }))),
-    );
-  }
-  return pageOfList(
-    pairs.filter(({ id }) => !dismissed.has(id)),
-    params,
-  );
+// What two records must share to be compared, by the matcher's name for it.
+const CLUES = {
+  phone: { value: storedPhoneTail, isAmong: phoneEndsIn },
+  day: { ...columnClue('birthDate'), only: { birthYearOnly: 0 } },
+  village: columnClue('villageId'),
 };
 
-export const dismissPair = async (tx, ids) => {
-  const id = pairId(...(await requireTwoStudents(tx.db, ids)));
-  if (!(await findRow(tx.db, 'dismissedPairs', { id }))) await tx.insert('dismissedPairs', [{ id }]);
+export const pairId = (...studentIds) => studentIds.sort().join('/');
+
+/** The values that several students share, in lots that a bounded number of students have. */
+const sharedValues = async (db, value) => {
+  const shared = await db
+    .selectFrom('students')
+    .select([value.as('value'), sql`count(*)`.as('count')])
+    .where(value, 'is not', null)
+    .groupBy('value')
+    .having(sql`count(*) > 1`)
+    .execute();
+  const lots = [];
+  let room = 0;
+  for (const { value, count } of shared) {
+    if (room < count) {
+      lots.push([]);
+      room = STUDENTS_AT_ONCE;
+    }
+    lots.at(-1).push(value);
+    room -= count;
+  }
+  return lots;
+};
+
+/** The id of each pair of records that are likely to be one person. The register is never in memory whole. */
+export const findLikelyPairs = async (db) => {
+  const ids = new Set();
+  for (const [clue, { value, isAmong, only = {} }] of Object.entries(CLUES)) {
+    const matcher = createMatcher([clue]);
+    const students = db
+      .selectFrom('students')
+      .select(PERSON_COLUMNS)
+      .where((eb) => eb.and(only))
+      .orderBy('id');
+    for (const values of await sharedValues(db, value)) {
+      for (const student of await students.where(isAmong(values)).execute()) {
+        for (const match of matcher.meet(student)) ids.add(pairId(match.id, student.id));
+      }
+      matcher.forget();
+    }
+  }
+  return [...ids];
 };

@@ -1,11 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '../../config/theme';
-import { Icon, Text, Touchable } from '../ui';
+import { Button, Icon, Text, Touchable, useLanguage } from '../ui';
+import { SIDES } from './comparedLines';
 
-export const SIDES = ['kept', 'other'];
+const ViewButtons = ({ documents, onView }) => {
+  const { t } = useLanguage();
+  return (
+    <View style={styles.sides}>
+      {documents.map((document) => (
+        <View key={document.url} style={styles.side}>
+          <Button variant="text" icon="eye-outline" label={t('duplicates.view')} onPress={() => onView(document)} />
+        </View>
+      ))}
+    </View>
+  );
+};
 
 // One value of two records, side by side. Where they clash, each side is a choice.
-const ComparedLine = ({ line, choice, isMissed, onChoose }) => (
+const ComparedLine = ({ line, choice, isMissed, onChoose, onView }) => (
   <View style={styles.line}>
     <Text variant="label" tone={isMissed ? 'danger' : 'quiet'}>
       {line.label}
@@ -37,6 +49,7 @@ const ComparedLine = ({ line, choice, isMissed, onChoose }) => (
         ),
       )}
     </View>
+    {line.documents && <ViewButtons documents={line.documents} onView={onView} />}
   </View>
 );
 

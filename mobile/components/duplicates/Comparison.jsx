@@ -1,12 +1,13 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
 import { send } from '../../stores/register';
-import { Button, confirm, Grid, Loaded, notify, Rows, Screen, Text, useAction, useLanguage } from '../ui';
+import PreviewSheet from '../documents/PreviewSheet';
+import { Button, confirm, Grid, Loaded, Notice, notify, Rows, Screen, Text, useAction, useLanguage } from '../ui';
 import { goBack } from '../ui/screen/goBack';
-import ComparedLine, { SIDES } from './ComparedLine';
-import { comparedLines } from './comparedLines';
+import ComparedLine from './ComparedLine';
+import { comparedLines, SIDES } from './comparedLines';
 
 // Two records side by side, to merge or to mark as different people.
 const Comparison = () => {
@@ -15,11 +16,20 @@ const Comparison = () => {
   const { id, otherId } = useLocalSearchParams();
   const [isDeciding, setDeciding] = useState(false);
   const query = useRead('/duplicates/:id/:otherId', { id, otherId }, { enabled: !isDeciding });
-  const { version, clashes } = query.data ?? {};
+  const { version, clashes, dismissed, flagged } = query.data ?? {};
   const [chosen, setChosen] = useState({});
   const [hasTried, setHasTried] = useState(false);
+  const [viewed, setViewed] = useState(null);
   // A choice holds only for the values that it was made on.
   const choices = chosen.version === version ? (chosen.choices ?? {}) : {};
+
+  // Either record can be opened from here and deleted, which leaves nothing to compare.
+  const isGone = query.error?.code === 'not_found';
+  useFocusEffect(
+    useCallback(() => {
+      if (isGone) router.dismissTo('/duplicates');
+    }, [isGone]),
+  );
 
   const decide = async (decision, body, done) => {
     setDeciding(true);
@@ -34,6 +44,10 @@ const Comparison = () => {
   };
 
   const [dismiss, isDismissing] = useAction(() => decide('dismiss', {}, 'duplicates.dismissed'));
+  const [undo, isUndoing] = useAction(async () => {
+    await send('delete', `/duplicates/${id}/${otherId}/dismiss`);
+    notify.success(t('duplicates.undone'));
+  });
   const [merge, isMerging] = useAction(async () => {
     setHasTried(true);
     if (clashes.some(({ key }) => !choices[key])) return notify.error(t('errors.merge_undecided'));
@@ -48,7 +62,11 @@ const Comparison = () => {
 
   const footer = query.data && (
     <>
-      <Button variant="outline" label={t('duplicates.dismiss')} loading={isDismissing} onPress={dismiss} />
+      {dismissed && !flagged ? (
+        <Button variant="outline" label={t('duplicates.undo')} loading={isUndoing} onPress={undo} />
+      ) : (
+        <Button variant="outline" label={t('duplicates.dismiss')} loading={isDismissing} onPress={dismiss} />
+      )}
       <Button label={t('duplicates.merge')} loading={isMerging} onPress={merge} />
     </>
   );
@@ -58,6 +76,7 @@ const Comparison = () => {
       <Loaded query={query}>
         {(preview) => (
           <>
+            {dismissed && <Notice tone="warning" title={t('duplicates.wereDismissed')} />}
             {clashes.length > 0 && (
               <Text variant="note" tone="quiet">
                 {t('duplicates.choose')}
@@ -80,6 +99,7 @@ const Comparison = () => {
                   line={line}
                   choice={choices[line.key]}
                   isMissed={hasTried && line.isClash && !choices[line.key]}
+                  onView={setViewed}
                   onChoose={(side) => setChosen({ version, choices: { ...choices, [line.key]: side } })}
                 />
               ))}
@@ -87,6 +107,7 @@ const Comparison = () => {
           </>
         )}
       </Loaded>
+      {viewed && <PreviewSheet {...viewed} onClose={() => setViewed(null)} />}
     </Screen>
   );
 };

@@ -1,23 +1,27 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { space } from '../../config/theme';
+import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import { useReference } from '../../hooks/useReference';
 import { identityOf } from '../students/identityOf';
-import { EmptyState, RecordList, Screen, Text, useLanguage } from '../ui';
+import { Badge, EmptyState, RecordList, Screen, Tabs, Text, useLanguage } from '../ui';
+import { openComparison } from './openComparison';
 
-const compare = ({ first, second }) =>
-  router.push({ pathname: '/duplicates/compare', params: { id: first.id, otherId: second.id } });
+const compare = ({ first, second }) => openComparison(first.id, second.id);
 
-// The pairs of records that are likely to be one person.
+// The pairs of records that are likely to be one person, and those found to be different people.
 const DuplicatesScreen = () => {
   const { t, format } = useLanguage();
   const reference = useReference();
-  const { total, ...pairs } = usePagedRead('/duplicates');
+  const { filters, setFilters } = useAddressFilters([], ['dismissed']);
+  const dismissed = filters.dismissed === 'true';
+  const { total, ...pairs } = usePagedRead('/duplicates', { dismissed }, { placeholderData: undefined });
+  const hint = t(dismissed ? 'duplicates.dismissedHint' : 'duplicates.method');
 
-  const card = ({ first, second }) => ({
+  const card = ({ first, second, flagged }) => ({
     title: first.fullName,
     note: identityOf(reference, format, first),
+    end: flagged && <Badge tone="warning" icon="flag-outline" label={t('duplicates.flagged')} />,
     body: (
       <View style={{ marginTop: space.sm }}>
         <Text variant="strong">{second.fullName}</Text>
@@ -36,18 +40,32 @@ const DuplicatesScreen = () => {
       width="form"
       scroll={false}
     >
+      <View style={{ marginVertical: space.sm }}>
+        <Tabs
+          options={[
+            { value: false, label: t('duplicates.toDecide') },
+            { value: true, label: t('duplicates.setAside') },
+          ]}
+          value={dismissed}
+          onChange={(value) => setFilters({ dismissed: value || null })}
+        />
+      </View>
       <RecordList
         {...pairs}
         card={card}
         header={
           total > 0 && (
             <Text variant="note" tone="quiet">
-              {t('duplicates.method')}
+              {hint}
             </Text>
           )
         }
         empty={
-          <EmptyState icon="checkmark-done-outline" title={t('duplicates.none')} message={t('duplicates.method')} />
+          <EmptyState
+            icon="checkmark-done-outline"
+            title={t(dismissed ? 'duplicates.noneDismissed' : 'duplicates.none')}
+            message={hint}
+          />
         }
         onOpen={compare}
       />

@@ -1,5 +1,7 @@
 import { compareStudents } from './compareStudents';
 
+export const SIDES = ['kept', 'other'];
+
 const wordClash = ({ field, kind, courseTitle, sessionDate }, { t, format }) => {
   if (field === 'status') return [format.parts(courseTitle, format.date(sessionDate)), (status) => t(`mark.${status}`)];
   if (field === 'document')
@@ -9,6 +11,13 @@ const wordClash = ({ field, kind, courseTitle, sessionDate }, { t, format }) => 
     ];
   return [format.parts(courseTitle, t(`history.field.${field}`)), format.score];
 };
+
+// What a PreviewSheet needs to show one side's document.
+const documentOf = (stored, side, { t, format }) => ({
+  title: format.parts(t(`documentKind.${stored.kind}`), t(`duplicates.side.${side}`)),
+  url: `/students/${stored.studentId}/documents/${stored.kind}`,
+  stored,
+});
 
 /** A merge's preview as lines of `{ key, label, kept, other, isClash }`: each field, then the marks, scores and documents that clash. */
 export const comparedLines = ({ kept, other, clashes }, wording) => {
@@ -21,7 +30,8 @@ export const comparedLines = ({ kept, other, clashes }, wording) => {
       .filter(({ key }) => !fields.some((field) => field.key === key))
       .map((clash) => {
         const [label, word] = wordClash(clash, wording);
-        return { key: clash.key, label, kept: word(clash.kept), other: word(clash.other), isClash: true };
+        const documents = clash.field === 'document' && SIDES.map((side) => documentOf(clash[side], side, wording));
+        return { key: clash.key, label, kept: word(clash.kept), other: word(clash.other), isClash: true, documents };
       }),
   ];
 };

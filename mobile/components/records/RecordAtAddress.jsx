@@ -1,4 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import { useRead } from '../../hooks/useRead';
 import { ScreenGate, useLanguage } from '../ui';
 
@@ -11,6 +12,14 @@ const RecordAtAddress = ({ section, staysOpen, children }) => {
     record: useRead(`/${section}/:id`, { id }),
     lists: useRead('/reference'),
   };
+
+  // The address of a record that was merged away becomes that of the one kept.
+  const navigation = useNavigation();
+  const keptId = queries.record.data?.id;
+  useEffect(() => {
+    if (keptId && keptId !== id) navigation.setParams({ id: keptId });
+  }, [id, keptId, navigation]);
+
   const frame = { title: t(`tabs.${section}`), back: `/${section}`, width: 'detail' };
   return (
     <ScreenGate frame={frame} queries={queries} staysOpen={staysOpen}>

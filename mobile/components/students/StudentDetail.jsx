@@ -3,6 +3,7 @@ import { useCan } from '../../hooks/useCan';
 import { refresh, save } from '../../stores/register';
 import StudentCertificates from '../certificates/StudentCertificates';
 import StudentDocuments from '../documents/StudentDocuments';
+import DuplicateRow from '../duplicates/DuplicateRow';
 import { useDeletion } from '../records/useDeletion';
 import { ActionRow, Columns, Rows, Screen, useLanguage } from '../ui';
 import { describeDeletion } from './describeDeletion';
@@ -47,6 +48,7 @@ const StudentDetail = ({ student }) => {
                 title={t('students.history')}
                 onPress={() => router.push(`/history?studentId=${id}`)}
               />
+              {mayEdit && <DuplicateRow student={student} />}
             </Rows>
           </>
         }

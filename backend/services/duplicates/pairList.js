@@ -1,0 +1,88 @@
+import { PERSON_COLUMNS } from '../../../common/queries/duplicates.js';
+import { matching } from '../../../common/queries/conditions.js';
+import { previewMerge, requireTwoStudents } from '../../../common/queries/mergePlan.js';
+import { byKey, countRows, findRow, findRows, pageOfList } from '../../../common/queries/rows.js';
+import { readAtLength } from '../../config/database.js';
+import { rowsAmong } from '../storage/batches.js';
+import { findLikelyPairs, pairId } from './likelyPairs.js';
+
+const latestSearches = new WeakMap();
+
+/** The search takes seconds, so its result serves each page, and each reader, until a student changes. */
+const likelyPairsOf = async (site) => {
+  const students = site.reader.selectFrom('students');
+  const { stamp } = await students.select(({ fn }) => fn.max('stamp').as('stamp')).executeTakeFirst();
+  const version = `${stamp} ${await countRows(site.reader, 'students', {})}`;
+  if (latestSearches.get(site)?.version !== version) {
+    const ids = readAtLength(site, findLikelyPairs);
+    ids.catch(() => latestSearches.delete(site));
+    latestSearches.set(site, { version, ids });
+  }
+  return latestSearches.get(site).ids;
+};
+
+/** The pairs of `table` that are still two students, each with its `storedId`. A merge since has changed its `id`. */
+const standingPairs = async (db, table) => {
+  const stored = (await findRows(db, table, {})).sort((first, second) => second.stamp - first.stamp);
+  const named = stored.flatMap(({ id }) => id.split('/'));
+  const merges = byKey(await rowsAmong(db, 'merges', 'id', named, ['id', 'studentId']), 'id');
+  const survivorOf = (id) => merges.get(id)?.studentId ?? id;
+  const students = byKey(await rowsAmong(db, 'students', 'id', named.map(survivorOf)), 'id');
+  return stored.flatMap(({ id: storedId }) => {
+    const ids = new Set(
+      storedId
+        .split('/')
+        .map(survivorOf)
+        .filter((id) => students.has(id)),
+    );
+    return ids.size === 2 ? [{ id: pairId(...ids), storedId }] : [];
+  });
+};
+
+const idsIn = async (db, table) => new Set((await standingPairs(db, table)).map(({ id }) => id));
+
+/** The pairs for an administrator to decide, flagged ones first, or else those `dismissed` as different people. */
+export const listPairs = async (site, params) => {
+  const db = site.reader;
+  const likely = params.dismissed ? [] : await likelyPairsOf(site);
+  const [flagged, dismissed] = [await idsIn(db, 'flaggedPairs'), await idsIn(db, 'dismissedPairs')];
+  const open = [...flagged, ...likely.filter((id) => !dismissed.has(id) && !flagged.has(id))];
+  const { items: ids, total } = pageOfList(params.dismissed ? [...dismissed] : open, params);
+
+  const named = matching({ id: ids.flatMap((id) => id.split('/')) });
+  const students = byKey(await db.selectFrom('students').select(PERSON_COLUMNS).where(named).execute(), 'id');
+  const items = ids.map((id) => {
+    const [first, second] = id.split('/').map((studentId) => students.get(studentId));
+    return { id, first, second, flagged: flagged.has(id) };
+  });
+  return { items: items.filter(({ first, second }) => first && second), total };
+};
+
+export const comparePair = async (db, ids) => {
+  const preview = await previewMerge(db, ids);
+  const id = pairId(preview.kept.id, preview.other.id);
+  const isIn = async (table) => (await idsIn(db, table)).has(id);
+  return { ...preview, flagged: await isIn('flaggedPairs'), dismissed: await isIn('dismissedPairs') };
+};
+
+const requirePair = async (db, ids) => pairId(...(await requireTwoStudents(db, ids)).map(({ id }) => id));
+
+const putIn = async (tx, table, id) => {
+  if (!(await findRow(tx.db, table, { id }))) await tx.insert(table, [{ id }]);
+};
+
+const takeOutOf = async (tx, table, id) => {
+  const pairs = (await standingPairs(tx.db, table)).filter((pair) => pair.id === id);
+  await tx.remove(table, { id: pairs.map(({ storedId }) => storedId) });
+};
+
+/** Puts a pair before the administrators, even one that they have dismissed. */
+export const flagPair = async (tx, ids) => putIn(tx, 'flaggedPairs', await requirePair(tx.db, ids));
+
+export const dismissPair = async (tx, ids) => {
+  const id = await requirePair(tx.db, ids);
+  await takeOutOf(tx, 'flaggedPairs', id);
+  await putIn(tx, 'dismissedPairs', id);
+};
+
+export const undoDismissal = async (tx, ids) => takeOutOf(tx, 'dismissedPairs', await requirePair(tx.db, ids));
