@@ -120,6 +120,16 @@ const addStudents = async (post, chance, villages, fields) => {
   return students;
 };
 
+// One pair that the likeness of names finds, and one that only a clerk could know of.
+const addDuplicates = async (post, [{ villageId, specialtyId }]) => {
+  const register = (fullName, birthDate) =>
+    post('/students', { fullName, gender: 'female', birthDate, villageId, specialtyId });
+  await register('Vatimetou Mint Moctar', '1986');
+  await register('فاطمة منت المختار', '1986-04-12');
+  const [first, second] = [await register('Salimata Wone', '1979'), await register('Néné Wone', '1983')];
+  await post(`/duplicates/${first.id}/${second.id}/flag`);
+};
+
 const holdCourse = async ({ post, put }, chance, { start, field, kind, village, students }) => {
   const { specialtyId, subjectIds, teachers, titles } = field;
   const staff = { leadTeacherId: teachers[0].id, assistantIds: [teachers[1].id] };
@@ -166,6 +176,7 @@ export const addDemoProgramme = async (admin) => {
   const villages = await addPlaces(post, PLACES);
   const fields = await addFields(post, chance);
   const students = await addStudents(post, chance, villages, fields);
+  await addDuplicates(post, students);
   for (const [index, start] of COURSE_STARTS.entries()) {
     const field = fields[index % fields.length];
     const kind =

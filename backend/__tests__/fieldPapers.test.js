@@ -39,7 +39,7 @@ describe('the sign-in sheet', () => {
     course = await api.make.course({ students: [...namesakes, students[1]] });
     for (const name of ['sign-in-sheet', 'report'])
       expect(await pdfText(await bytesOf(paper(name)))).toMatch(
-        /Sidi · 1975.*Sidi · 1990 · (…|\.{3})123 · #1.*Sidi · 1990 · #2.*Oumar Ba [^·]/,
+        /Sidi[ ·]+1975.*Sidi[ ·]+1990 · (…|\.{3})123 · #1.*Sidi[ ·]+1990 · #2.*Oumar Ba [^·]/,
       );
 
     const listed = async (list, query) =>

@@ -29,7 +29,8 @@ const hasWord = (key, word) => {
   const holds = (text, part) => sql`${text} like concat('%', ${part}, '%')`;
   const splits = splitsOf(word).map((split) => holds(sql`concat(' ', ${key})`, split));
   const runsOn = sql`${holds(sql`replace(${key}, ' ', '')`, word)} and (${sql.join([NOTHING, ...splits], sql` or `)})`;
-  return sql`(${holds(key, word)} or (${runsOn}))`;
+  // Few keys have even its letters in order, which is the quickest to test.
+  return sql`${holds(key, [...word].join('%'))} and (${holds(key, word)} or (${runsOn}))`;
 };
 
 /** `holdsWords`, of a column. A search with no letter or digit in it finds nothing. */

@@ -6,7 +6,14 @@ import { refillColumns } from './refillColumns.js';
 /** A migration: keys keep their words apart, translations get keys to sort by, and students an index of births. */
 export const keepWordsInKeys = async (db, engine) => {
   if (engine === 'sqlite') {
-    for (const index of ['students_latin', 'students_arabic']) await db.schema.dropIndex(index).ifExists().execute();
+    for (const index of ['students_latin', 'students_arabic', 'students_village'])
+      await db.schema.dropIndex(index).ifExists().execute();
+    // With these in it, a sort by village never touches the table.
+    await db.schema
+      .createIndex('students_village')
+      .on('students')
+      .columns(['villageId', 'nameKey', 'id', 'gender'])
+      .execute();
   }
   await addIndex(db, engine, 'students', 'birthDate');
   await refillColumns(db, 'students', { nameKey: (row) => nameKeyOf(row.fullName) });

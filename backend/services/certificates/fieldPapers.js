@@ -2,7 +2,7 @@ import { getCourse } from '../../../common/queries/courses.js';
 import { listEnrollments } from '../../../common/queries/enrollments.js';
 import { byKey, findRows } from '../../../common/queries/rows.js';
 import { getSettings } from '../../../common/queries/settings.js';
-import { distinctName } from '../../../common/rules/namesakes.js';
+import { namesakeNote } from '../../../common/rules/namesakes.js';
 import { localName } from '../../../common/rules/reference.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { parseUndertaking, undertakingText } from '../../../common/rules/undertakings.js';
@@ -36,7 +36,11 @@ export const renderSignInSheet = (db, { course, roll, villageOf }, wording) => {
     headings: ['paper.number', 'field.fullName', 'field.village', 'field.gender', 'paper.signature'].map((key) =>
       t(key),
     ),
-    students: roll.map((student) => [distinctName(student, format), villageOf(student), t(`gender.${student.gender}`)]),
+    students: roll.map((student) => [
+      [student.fullName, namesakeNote(student, format)].filter(Boolean).join('\n'),
+      villageOf(student),
+      t(`gender.${student.gender}`),
+    ]),
     walkIns: t('paper.walkIns'),
     birthYear: t('field.birthYear'),
     teacherSignature: t('paper.teacherSignature'),

@@ -29,9 +29,16 @@
   )
 }
 
-= #data.walkIns
-#sheet(
-  (..data.headings.slice(0, 2), data.birthYear, ..data.headings.slice(2)),
-  range(8).map(_ => (none, none, none, none, none, room)),
-  columns: (11mm, 1fr, 20mm, 34mm, 20mm, 45mm),
-)
+#block(above: 0pt, height: 0.1pt)[#metadata(none) <roll-end>]
+
+// Blank lines fill the rest of the page, or start a new one if fewer than four would fit.
+#context {
+  let (margin, headings, line) = (32mm, 31mm, 13.2mm)
+  let fitting = calc.floor((page.height - locate(<roll-end>).position().y - margin - headings) / line)
+  heading(data.walkIns)
+  block(breakable: false, sheet(
+    (..data.headings.slice(0, 2), data.birthYear, ..data.headings.slice(2)),
+    range(if fitting < 4 { 8 } else { fitting }).map(_ => (none, none, none, none, none, room)),
+    columns: (11mm, 1fr, 20mm, 34mm, 20mm, 45mm),
+  ))
+}
