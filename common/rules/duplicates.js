@@ -45,6 +45,8 @@ const describer = () => {
     name: parseName(person.fullName),
     year: yearOf(person.birthDate),
     day: dayOf(person),
+    gender: person.gender,
+    nationalId: person.nationalId,
     village: person.villageId,
     phone: person.phone && phoneTail(person.phone),
   });
@@ -56,7 +58,7 @@ const shareDay = (first, second) => first.day !== null && first.day === second.d
 const sharePhone = (first, second) => samePhone(first.person.phone, second.person.phone);
 const looselyNamed = ({ name: first }, { name: second }) => namesNear(first, second) || givenNamesNear(first, second);
 
-const nothingTellsApart = ({ person: first }, { person: second }) =>
+const nothingTellsApart = (first, second) =>
   !differ(first.gender, second.gender) && !differ(first.nationalId, second.nationalId);
 
 // Namesakes are common, so two people are compared only if they share a phone, the very day of their birth or a village.
@@ -64,22 +66,25 @@ const CLUES = ['phone', 'day', 'village'];
 
 const entryOf = (map, key, create) => map.get(key) ?? map.set(key, create()).get(key);
 
-/** Remembers people, and tells which of them someone is likely to be. */
+/** Remembers people, and tells which of them someone is likely to be, among those who share one of the `clues`. */
 export const createMatcher = (clues = CLUES) => {
   const cluesOf = (described) => clues.map((clue) => described[clue]).filter(Boolean);
   const describe = describer();
-  const byYearAndClue = new Map();
+  // Those of one birth year and gender.
+  const cohorts = [];
   const byPhoneAndDay = new Map();
 
   const remember = (described) => {
-    const { year, phone, day } = described;
-    const byClue = entryOf(byYearAndClue, year, () => new Map());
+    const { year, gender, phone, day } = described;
+    const isOwn = (cohort) => Object.is(cohort.year, year) && cohort.gender === gender;
+    if (!cohorts.some(isOwn)) cohorts.push({ year, gender, byClue: new Map() });
+    const { byClue } = cohorts.find(isOwn);
     for (const clue of cluesOf(described)) entryOf(byClue, clue, () => new NameIndex()).add(described);
     if (phone && day) entryOf(byPhoneAndDay, phone + day, () => []).push(described);
   };
 
   const matchesOf = (described) => {
-    const { name, year, phone, day } = described;
+    const { name, year, gender, phone, day } = described;
     const matches = new Set();
     const take = (others, isMatch) => {
       for (const other of others ?? []) {
@@ -91,12 +96,10 @@ export const createMatcher = (clues = CLUES) => {
     // A family shares its village and its phone, so only the phone and the day of birth together excuse a looser name.
     if (phone && day)
       take(byPhoneAndDay.get(phone + day), (other) => sharePhone(described, other) && looselyNamed(described, other));
-    const peers = Number.isNaN(year)
-      ? [...byYearAndClue.values()]
-      : [...yearsNear(described.person.birthDate), NaN].map((near) => byYearAndClue.get(near));
+    const peers = cohorts.filter((cohort) => !yearsApart(cohort.year, year) && !differ(cohort.gender, gender));
     const isAlike = (other) => namesAlike(name, other.name);
     for (const clue of cluesOf(described)) {
-      for (const byClue of peers) take(byClue?.get(clue)?.near(name), isAlike);
+      for (const { byClue } of peers) take(byClue.get(clue)?.near(name), isAlike);
     }
     return matches;
   };
@@ -105,7 +108,7 @@ export const createMatcher = (clues = CLUES) => {
     remember: (person) => remember(describe(person)),
 
     forget() {
-      byYearAndClue.clear();
+      cohorts.length = 0;
       byPhoneAndDay.clear();
     },
 
@@ -131,7 +134,7 @@ export const plainlyDifferent = (...people) => {
   if (people[0].fullName === people[1].fullName) return false;
   const [first, second] = people.map(describer());
   if (namesAlike(first.name, second.name)) return false;
-  if (differ(first.person.gender, second.person.gender) || yearsApart(first.year, second.year)) return true;
+  if (differ(first.gender, second.gender) || yearsApart(first.year, second.year)) return true;
   if (shareDay(first, second)) return !looselyNamed(first, second);
   return differ(first.day, second.day) || !namesNear(first.name, second.name);
 };
