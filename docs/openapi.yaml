@@ -978,9 +978,15 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
   /duplicates:
     get:
-      summary: List likely pairs
+      summary: List the flagged pairs, then the likely ones
       x-access: admin
-      parameters: [{ $ref: '#/components/parameters/page' }, { $ref: '#/components/parameters/pageSize' }]
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - name: dismissed
+          in: query
+          schema: { type: boolean }
+          description: List the pairs marked as different people instead
       responses:
         '200':
           description: OK
@@ -994,7 +1000,8 @@ paths:
                     items:
                       type: object
                       properties:
-                        id: { type: string, format: uuid }
+                        id: { type: string, description: 'The two ids, joined by a slash' }
+                        flagged: { type: boolean }
                         first:
                           type: object
                           properties:
@@ -1037,6 +1044,8 @@ paths:
                   kept: { $ref: '#/components/schemas/Student' }
                   other: { $ref: '#/components/schemas/Student' }
                   version: { type: integer }
+                  flagged: { type: boolean }
+                  dismissed: { type: boolean }
                   clashes:
                     type: array
                     items:
@@ -1047,6 +1056,23 @@ paths:
     post:
       summary: Mark two students as different people
       x-access: admin
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/otherIdInPath' }
+        - { $ref: '#/components/parameters/writeKey' }
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+    delete:
+      summary: Undo the marking of two students as different people
+      x-access: admin
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/otherIdInPath' }
+        - { $ref: '#/components/parameters/writeKey' }
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /duplicates/{id}/{otherId}/flag:
+    post:
+      summary: Flag two students as one person, for an administrator to decide
+      x-access: clerk
       parameters:
         - { $ref: '#/components/parameters/idInPath' }
         - { $ref: '#/components/parameters/otherIdInPath' }

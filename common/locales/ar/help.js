@@ -13,6 +13,7 @@ export default {
           'يكفي الاسم والجنس وسنة الميلاد والقرية والتخصص.',
           'إن كان هناك من ينتظر فاضغط [students.saveAndAdd]، فتبقى القرية والتخصص كما اخترتهما.',
           'إذا ظهر التنبيه [duplicates.warning] فراجع ذلك الملف قبل الحفظ.',
+          'إن كان لشخص واحد ملفان فافتح أحدهما واضغط [duplicates.flag].',
         ],
       },
       import: {
@@ -137,7 +138,8 @@ export default {
         steps: [
           'من [tabs.settings] افتح [settings.duplicates] ثم إحدى الحالات.',
           'اختر ما تريد إبقاءه حيث يختلف الملفان، ثم اضغط [duplicates.merge]. لا يمكن التراجع عن ذلك.',
-          'إن كان الأمر تشابه أسماء فاضغط [duplicates.dismiss].',
+          'إن كان الأمر تشابه أسماء فاضغط [duplicates.dismiss]. وللتراجع عن ذلك افتح الحالة من [duplicates.setAside].',
+          'إن لم تكن الحالة في القائمة فافتح أحد الملفين واضغط [duplicates.mergeWith].',
         ],
       },
       backups: {

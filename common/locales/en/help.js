@@ -14,6 +14,7 @@ export default {
           'A name, a gender, a birth year, a village and a specialty are enough.',
           'With people waiting, press [students.saveAndAdd]: the village and specialty stay filled in.',
           'If you see [duplicates.warning], look at that record before you save.',
+          'If someone has two records, open one and press [duplicates.flag].',
         ],
       },
       import: {
@@ -138,7 +139,8 @@ export default {
         steps: [
           'In [tabs.settings], open [settings.duplicates], then a pair.',
           'Choose what to keep wherever they differ, then press [duplicates.merge]. This cannot be undone.',
-          'For namesakes, press [duplicates.dismiss].',
+          'For namesakes, press [duplicates.dismiss]. To undo that, open the pair under [duplicates.setAside].',
+          'For a pair that is not listed, open either student and press [duplicates.mergeWith].',
         ],
       },
       backups: {

@@ -13,6 +13,7 @@ export default {
           'Un nom, un sexe, une année de naissance, un village et une spécialité suffisent.',
           'Si d’autres personnes attendent, appuyez sur [students.saveAndAdd] : le village et la spécialité restent remplis.',
           'Si le message [duplicates.warning] s’affiche, regardez cette fiche avant d’enregistrer.',
+          'Si une personne a deux fiches, ouvrez-en une et appuyez sur [duplicates.flag].',
         ],
       },
       import: {
@@ -137,7 +138,8 @@ export default {
         steps: [
           'Dans [tabs.settings], ouvrez [settings.duplicates], puis une paire.',
           'Choisissez quoi garder là où elles diffèrent, puis appuyez sur [duplicates.merge]. C’est définitif.',
-          'Pour des homonymes, appuyez sur [duplicates.dismiss].',
+          'Pour des homonymes, appuyez sur [duplicates.dismiss]. Pour revenir sur ce choix, ouvrez la paire dans [duplicates.setAside].',
+          'Pour une paire absente de la liste, ouvrez l’une des fiches et appuyez sur [duplicates.mergeWith].',
         ],
       },
       backups: {
