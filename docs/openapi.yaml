@@ -1184,9 +1184,15 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/PastImport' } } }
         default: { $ref: '#/components/responses/Refusal' }
     delete:
-      summary: Undo an import, except for records since changed or used. Regions need an administrator.
+      summary: Undo an import, except for what has since been built on. Regions need an administrator.
       x-access: clerk
-      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/writeKey' }
+        - name: plan
+          in: query
+          description: From the undo's preview. If the undo would now do something else, it is refused with `undo_changed`.
+          schema: { type: string }
       responses:
         '200':
           description: OK
@@ -1202,6 +1208,24 @@ paths:
                     items:
                       type: object
                       properties: { id: { type: string, format: uuid }, reason: { type: string } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /imports/{id}/undo:
+    get:
+      summary: Say what undoing an import would remove and keep
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  plan: { type: string }
+                  counts: { type: object, additionalProperties: { type: integer } }
+                  going: { type: array, maxItems: 500, items: { type: object } }
+                  kept: { type: array, items: { type: object } }
         default: { $ref: '#/components/responses/Refusal' }
   /imports/regions:
     get:
@@ -1221,7 +1245,7 @@ paths:
                   total: { type: integer }
         default: { $ref: '#/components/responses/Refusal' }
     post:
-      summary: Import regions from .xlsx or .csv. A preview writes nothing, and answers 200.
+      summary: Import regions from .xlsx, .xls, .ods or .csv. A preview writes nothing, and answers 200.
       x-access: admin
       parameters:
         - { name: preview, in: query, schema: { type: boolean } }
@@ -1288,7 +1312,7 @@ paths:
                   total: { type: integer }
         default: { $ref: '#/components/responses/Refusal' }
     post:
-      summary: Import students from .xlsx or .csv. A preview writes nothing, and answers 200.
+      summary: Import students from .xlsx, .xls, .ods or .csv. A preview writes nothing, and answers 200.
       x-access: clerk
       parameters:
         - { name: preview, in: query, schema: { type: boolean } }
@@ -2910,6 +2934,8 @@ components:
         existing: { type: integer }
         failed: { type: integer }
         enrolled: { type: integer }
+        updated: { type: integer }
+        courseTitle: { type: [string, 'null'] }
         keptCount: { type: integer }
         kept: { type: array, items: { type: object } }
     ImportResult:
@@ -2931,6 +2957,11 @@ components:
               message: { type: string }
         notices: { type: array, items: { type: object } }
         skipped: { type: array, items: { type: object } }
+        leftOut: { type: array, items: { type: object } }
+        updated: { type: integer }
+        newItems: { type: integer }
+        courseId: { type: [string, 'null'], format: uuid }
+        courseTitle: { type: [string, 'null'] }
     Backups:
       type: object
       properties:

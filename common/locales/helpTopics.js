@@ -5,6 +5,7 @@ const TOPICS = {
   edit: {
     register: ['/students/new', 'students.newTitle', 'person-add-outline'],
     import: ['/import/students', 'imports.students.title', 'push-outline'],
+    updateMany: ['/students', 'tabs.students', 'create-outline'],
     course: ['/courses/new', 'courses.form.newTitle', 'book-outline'],
     attendance: ['/courses', 'tabs.courses', 'checkbox-outline'],
     offline: ['/sync', 'sync.title', 'cloud-offline-outline'],

@@ -21,8 +21,16 @@ export default {
         steps: [
           'في قسم [tabs.students] اضغط [actions.import] ثم [imports.choose].',
           'راجع المعاينة. لا يُحفظ شيء قبل تأكيدك.',
-          'الأسطر الخاطئة لا تُستورد: اضغط [imports.downloadFailed]، وصحّحها ثم استورد ذلك الملف.',
+          'في [imports.toFix] افتح السطر لتصحيحه، وفي [imports.leftOut] افتح السطر لإعادته.',
           'يمكن التراجع عن استيراد خاطئ من [imports.past.title].',
+        ],
+      },
+      updateMany: {
+        title: 'تحديث عدة سجلات دفعة واحدة',
+        steps: [
+          'نزّل القائمة من قسم [tabs.students] وعدّلها في إكسل، دون تغيير عمود [imports.field.recordId].',
+          'استورد ذلك الملف. تظهر في [imports.students.existing] كل قيمة قديمة بجانب الجديدة.',
+          'اختر [imports.choice.fill] أو [imports.choice.update]، ثم اضغط [imports.updateOnly].',
         ],
       },
       course: {

@@ -22,8 +22,16 @@ export default {
         steps: [
           'In [tabs.students], press [actions.import], then [imports.choose].',
           'Check the preview. Nothing is saved until you confirm.',
-          'Rows with a fault are left out: press [imports.downloadFailed], correct them and import that file.',
+          'Under [imports.toFix], open a row to correct it. Under [imports.leftOut], open one to bring it back.',
           'A wrong import can be undone under [imports.past.title].',
+        ],
+      },
+      updateMany: {
+        title: 'Update many students at once',
+        steps: [
+          'Download the list from [tabs.students] and edit it in Excel. Leave the column [imports.field.recordId] as it is.',
+          'Import that file. [imports.students.existing] shows each old value beside the new one.',
+          'Choose [imports.choice.fill] or [imports.choice.update], then press [imports.updateOnly].',
         ],
       },
       course: {

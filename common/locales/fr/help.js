@@ -21,8 +21,16 @@ export default {
         steps: [
           'Dans [tabs.students], appuyez sur [actions.import], puis sur [imports.choose].',
           'Vérifiez l’aperçu. Rien n’est enregistré avant votre confirmation.',
-          'Les lignes erronées sont laissées de côté : appuyez sur [imports.downloadFailed], corrigez-les et importez ce fichier.',
+          'Dans [imports.toFix], ouvrez une ligne pour la corriger. Dans [imports.leftOut], ouvrez-en une pour la reprendre.',
           'Un import fait par erreur s’annule dans [imports.past.title].',
+        ],
+      },
+      updateMany: {
+        title: 'Mettre à jour plusieurs fiches à la fois',
+        steps: [
+          'Téléchargez la liste depuis [tabs.students] et modifiez-la dans Excel, sans toucher à la colonne [imports.field.recordId].',
+          'Importez ce fichier. [imports.students.existing] montre chaque ancienne valeur à côté de la nouvelle.',
+          'Choisissez [imports.choice.fill] ou [imports.choice.update], puis appuyez sur [imports.updateOnly].',
         ],
       },
       course: {

@@ -18,7 +18,7 @@ const Changes = ({ changes, texts, action }) => {
   };
   const cell = (text, isStrong) => (
     <Text variant={isStrong ? 'label' : 'note'} tone={isStrong ? 'text' : 'quiet'} style={styles.cell}>
-      {text}
+      {format.isolated(text)}
     </Text>
   );
 

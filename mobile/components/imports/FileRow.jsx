@@ -28,7 +28,7 @@ const FileRow = ({ entry, onPress }) => {
   return (
     <Touchable style={styles.frame} onPress={onPress}>
       <Row spread style={styles.top}>
-        <Text style={styles.name}>{name || '–'}</Text>
+        <Text style={styles.name}>{format.isolated(name) || '–'}</Text>
         {isCorrected && <Badge iconOnly tone="info" icon="pencil" label={t('imports.mend.corrected')} />}
         <Badge label={t('imports.row', { row })} />
         {onPress && <Icon name="chevron-forward" size={18} />}
