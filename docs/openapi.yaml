@@ -427,6 +427,7 @@ paths:
                 leadTeacherId: { type: [string, 'null'], format: uuid }
                 assistantIds: { type: array, maxItems: 50, items: { type: string, format: uuid } }
                 id: { type: string, format: uuid }
+                plannedSessions: { type: [integer, 'null'], minimum: 1, maximum: 1000 }
       responses:
         '201':
           description: Created
@@ -464,6 +465,7 @@ paths:
                 leadTeacherId: { type: [string, 'null'], format: uuid }
                 assistantIds: { type: array, maxItems: 50, items: { type: string, format: uuid } }
                 updatedAt: { type: string, description: As last read }
+                plannedSessions: { type: [integer, 'null'], minimum: 1, maximum: 1000 }
       responses:
         '200':
           description: OK
@@ -528,6 +530,9 @@ paths:
                       status: { type: string, enum: [present, absent, excused] }
                       marked: { type: boolean }
                       updatedAt: { type: [string, 'null'], format: date-time }
+                      seen:
+                        type: [object, 'null']
+                        properties: { status: { type: [string, 'null'], enum: [present, absent, excused, null] } }
       responses:
         '200':
           description: OK
@@ -781,6 +786,7 @@ paths:
                   settled: { type: boolean }
                   completionPercent: { type: integer }
                   sessionCount: { type: integer }
+                  sessionsCounted: { type: integer, description: The larger of planned and recorded }
                   sessionsNeeded: { type: integer }
                   meanScores: { type: [object, 'null'] }
                   items:
@@ -1425,6 +1431,10 @@ paths:
               schema:
                 type: object
                 properties:
+                  merged:
+                    type: array
+                    description: The ids of merged villages and cooperatives, each with that of the one kept
+                    items: { type: object, properties: { id: { type: string }, intoId: { type: string } } }
                   regions: { type: array, items: { $ref: '#/components/schemas/Region' } }
                   cooperatives: { type: array, items: { $ref: '#/components/schemas/Cooperative' } }
                   specialties: { type: array, items: { $ref: '#/components/schemas/Specialty' } }
@@ -1698,7 +1708,9 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
     put:
       summary: Change the settings that are sent
-      description: The body may add `seen`, an object of settings as you last read them. If one has changed since, the answer is 409 `updated_elsewhere`. `PUT /settings/email` takes it too.
+      description:
+        The body may add `seen`, an object of settings as you last read them. If one has changed since, the answer
+        is 409 `updated_elsewhere`. `PUT /settings/email` takes it too.
       x-access: admin
       parameters: [{ $ref: '#/components/parameters/writeKey' }]
       requestBody:
@@ -2042,7 +2054,9 @@ paths:
                 file: { type: string, contentMediaType: application/octet-stream }
                 replaces:
                   type: string
-                  description: The `uploadedAt` of the document that you saw, or `none`. If the slot differs, the answer is 409 `updated_elsewhere`.
+                  description:
+                    The `uploadedAt` of the document that you saw, or `none`. If the slot differs, the answer is 409
+                    `updated_elsewhere`.
       responses:
         '201':
           description: Created
@@ -2311,8 +2325,8 @@ paths:
     put:
       summary: Send a piece of a file, under an id of your choice
       description:
-        'An empty piece asks how much has arrived. Once all has, any route that takes a multipart `file` takes
-        the JSON `{ "upload": { "id", "size", "name" } }` in its place, with its other fields beside it.'
+        'An empty piece asks how much has arrived. Once all has, any route that takes a multipart `file` takes the
+        JSON `{ "upload": { "id", "size", "name" } }` in its place, with its other fields beside it.'
       x-access: clerk
       parameters:
         - { $ref: '#/components/parameters/idInPath' }
@@ -2470,6 +2484,116 @@ paths:
           description: OK
           content: { application/json: { schema: { $ref: '#/components/schemas/WriteResult' } } }
         default: { $ref: '#/components/responses/Refusal' }
+  /cooperatives/{id}/confirm:
+    post:
+      summary: Confirm a proposed cooperative
+      x-access: admin
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string } }
+        - { $ref: '#/components/parameters/writeKey' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Cooperative' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /regions/{id}/confirm:
+    post:
+      summary: Confirm a proposed village
+      x-access: admin
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string } }
+        - { $ref: '#/components/parameters/writeKey' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Region' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /cooperatives/{id}/merge:
+    post:
+      summary: Merge a cooperative into another
+      description: Its members move, and keep their `updatedAt`. Its id stays an alias of the one kept.
+      x-access: admin
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string } }
+        - { $ref: '#/components/parameters/writeKey' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Cooperative' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [intoId]
+              properties: { intoId: { type: string, format: uuid } }
+  /regions/{id}/merge:
+    post:
+      summary: Merge a village into another
+      description: Its students, courses and cooperatives move, and keep their `updatedAt`. Cooperatives of one name become one. Its id stays an alias of the village kept.
+      x-access: admin
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string } }
+        - { $ref: '#/components/parameters/writeKey' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Region' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [intoId]
+              properties: { intoId: { type: string, format: uuid } }
+  /cooperative-proposals:
+    post:
+      summary: Propose a cooperative, which can be used at once
+      description: If the village has one of that name, the answer is that one, and an `id` sent stays an alias of it.
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      responses:
+        '201':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Cooperative' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name, villageId]
+              properties:
+                {
+                  id: { type: string, format: uuid },
+                  name: { type: string, maxLength: 150 },
+                  villageId: { type: string, format: uuid },
+                }
+  /village-proposals:
+    post:
+      summary: Propose a village, which can be used at once
+      description: If the municipality has one of that name, the answer is that one, and an `id` sent stays an alias of it.
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      responses:
+        '201':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Region' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name, parentId]
+              properties:
+                {
+                  id: { type: string, format: uuid },
+                  name: { type: string, maxLength: 150 },
+                  parentId: { type: string, format: uuid },
+                }
 components:
   securitySchemes: { token: { type: http, scheme: bearer } }
   parameters:
@@ -2606,6 +2730,7 @@ components:
         level: { type: string }
         parentId: { type: [string, 'null'], format: uuid }
         updatedAt: { type: string, format: date-time }
+        proposed: { type: boolean }
     Cooperative:
       x-record: cooperatives
       type: object
@@ -2617,6 +2742,7 @@ components:
         nameEn: { type: [string, 'null'] }
         villageId: { type: string, format: uuid }
         updatedAt: { type: string, format: date-time }
+        proposed: { type: boolean }
     Specialty:
       x-record: specialties
       type: object
@@ -2760,6 +2886,7 @@ components:
               name: { type: string }
               gender: { type: string }
               evaluation: { oneOf: [{ $ref: '#/components/schemas/Evaluation' }, { type: 'null' }] }
+        plannedSessions: { type: [integer, 'null'] }
     Enrollment:
       type: object
       properties:

@@ -23,7 +23,11 @@ const scanQr = (pdf) => {
 };
 
 test('the QR on a printed certificate opens its page, which follows a revocation', async ({ page, backend }) => {
-  const course = await endedCourse(backend.make, { 'Awa Sy': 'pp', 'Binta Ba': 'pe' }, { title: 'Fish smoking' });
+  const course = await endedCourse(
+    backend.make,
+    { 'Awa Sy': 'pp', 'Binta Ba': 'pe' },
+    { title: 'Fish smoking', plannedSessions: 2 },
+  );
   await signIn(page, backend, 'admin');
   await page.goto(`/courses/${course.id}/results`);
   await button(page, 'Issue certificates').click();
@@ -113,7 +117,7 @@ test('an administrator’s own text is printed on a student’s undertaking', as
 });
 
 test('Archive offers the certificates first, and Cancel at the warning issues none', async ({ page, backend }) => {
-  const course = await endedCourse(backend.make, { 'Awa Si': 'p' });
+  const course = await endedCourse(backend.make, { 'Awa Si': 'p' }, { plannedSessions: 1 });
   const [student] = course.students;
   const issued = async () => (await bodyOf(backend.admin.get(`/courses/${course.id}/certificates`))).total;
   await bodyOf(backend.admin.put('/settings', { publicUrl: backend.url }));

@@ -39,6 +39,8 @@ test('acceptance 6: an archived course changes tab and is read-only until unarch
   await openCourse(page, backend, 'admin', course);
   await expect(button(page, 'Take attendance')).toBeVisible();
   await button(page, 'Archive').click();
+  await page.getByLabel('How many sessions were held?').fill('1');
+  await button(page, 'Continue').click();
   await agree(page, 'read-only', 'Archive');
   await expect(button(page, 'Unarchive')).toBeVisible();
   await expect(button(page, /Take attendance|Enroll|Un-enroll|Edit|Delete/)).toHaveCount(0);

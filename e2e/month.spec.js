@@ -145,6 +145,8 @@ const closeCourse = async ({ me, t, backend }) => {
 
   await me.press(new RegExp(t('results.title')));
   await me.press('certificates.issue');
+  await me.write('results.sessionsHeld', '1');
+  await me.press('actions.continue');
   await me.write('certificateSettings.publicUrl', backend.url);
   await me.press('actions.continue');
   expect(await pdfPages(await readFile(await me.download('certificates.issueAndPrint')))).toHaveLength(2);

@@ -4,6 +4,7 @@ import { can } from '../rules/permissions.js';
 const TOPICS = {
   edit: {
     register: ['/students/new', 'students.newTitle', 'person-add-outline'],
+    propose: ['/students/new', 'students.newTitle', 'location-outline'],
     import: ['/import/students', 'imports.students.title', 'push-outline'],
     updateMany: ['/students', 'tabs.students', 'create-outline'],
     course: ['/courses/new', 'courses.form.newTitle', 'book-outline'],
@@ -21,6 +22,7 @@ const TOPICS = {
   },
   administer: {
     lists: ['/settings/regions', 'settings.regions', 'location-outline'],
+    proposals: ['/settings/proposals', 'proposals.title', 'git-merge-outline'],
     users: ['/settings/users', 'users.title', 'people-circle-outline'],
     lostPhone: ['/settings/devices', 'devices.title', 'phone-portrait-outline'],
     duplicates: ['/duplicates', 'duplicates.title', 'copy-outline'],

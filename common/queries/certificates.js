@@ -5,6 +5,7 @@ import {
   hasCompleted,
   meanScores,
   scoreGain,
+  sessionsCounted,
   sessionsNeeded,
 } from '../rules/completion.js';
 import { found } from '../rules/refusal.js';
@@ -53,6 +54,7 @@ export const readCertificates = async (db, column, value, terms) => {
       'endDate',
       'archivedAt',
       'sessionCount',
+      'plannedSessions',
       'completionPercent',
       'enrollments.presentCount',
     ])
@@ -90,6 +92,7 @@ export const getResults = async (db, { id }, now) => {
     settled: completionIsSettled(course, terms),
     completionPercent: completionPercentOf(course, terms),
     sessionCount: course.sessionCount,
+    sessionsCounted: sessionsCounted(course),
     sessionsNeeded: sessionsNeeded(course, terms),
     meanScores: meanScores(roll),
     items,

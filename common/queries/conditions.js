@@ -42,11 +42,18 @@ export const hasWords = (column, search) => {
 /** A student's phone passes this test. The subquery reads the index of phones, not the table. */
 export const phoneWhere = (test) => sql`phone in (select phone from students where ${test})`;
 
+/** The id of a village or cooperative, or of the one that it was merged into. */
+export const keptItemId = (id) => sql`coalesce((select intoId from listMerges where id = ${id}), ${id})`;
+
 /** The row lies in the region, at any level, by the ancestry columns of `table`. */
 export const inRegion = async (db, table, regionId) => {
-  const region = await db.selectFrom('regions').select('level').where('id', '=', regionId).executeTakeFirst();
+  const region = await db
+    .selectFrom('regions')
+    .select(['id', 'level'])
+    .where('id', '=', keptItemId(regionId))
+    .executeTakeFirst();
   if (!region || (table === 'regions' && region.level === 'village')) return NOTHING;
-  const liesIn = (rows) => sql`${sql.ref(`${rows}.${region.level}Id`)} = ${regionId}`;
+  const liesIn = (rows) => sql`${sql.ref(`${rows}.${region.level}Id`)} = ${region.id}`;
   // Students are indexed by state and by village only, since each index slows an import and a first download.
   const isIndexed = table !== 'students' || ['state', 'village'].includes(region.level);
   return isIndexed ? liesIn(table) : sql`students.villageId in (select id from regions where ${liesIn('regions')})`;

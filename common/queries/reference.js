@@ -1,11 +1,16 @@
-import { REFERENCE_TABLES, referenceSchemas } from '../rules/reference.js';
+import { presenterOf } from '../records/columns.js';
+import { REFERENCE_LISTS } from '../records/reference.js';
+import { REFERENCE_TABLES } from '../rules/reference.js';
 import { found } from '../rules/refusal.js';
-import { givenFilters, hasWords, inRegion, whereAll } from './conditions.js';
+import { givenFilters, hasWords, inRegion, keptItemId, whereAll } from './conditions.js';
 import { pageOf } from './rows.js';
 
-const columnsOf = (table) => ['id', ...Object.keys(referenceSchemas[table].fields), 'updatedAt'];
+const columnsOf = (table) => ['id', ...Object.keys(REFERENCE_LISTS[table].fields), 'updatedAt'];
 
-const byName = (query, table) => query.select(columnsOf(table)).orderBy('uniqueKey').orderBy('id').execute();
+const byName = async (query, table) => {
+  const rows = await query.select(columnsOf(table)).orderBy('uniqueKey').orderBy('id').execute();
+  return rows.map(presenterOf(REFERENCE_LISTS[table]));
+};
 
 const FILTERS = {
   regions: async (db, { level, parentId, regionId }) => [
@@ -25,11 +30,11 @@ export const listItemsOf = (table) => async (db, params) => {
 export const getItemOf =
   (table) =>
   async (db, { id }) =>
-    found(await db.selectFrom(table).select(columnsOf(table)).where('id', '=', id).executeTakeFirst());
+    found((await byName(db.selectFrom(table).where('id', '=', keptItemId(id)), table))[0]);
 
 /** All four lists whole. Records carry only ids; `indexReference` turns these into names and paths. */
 export const getReference = async (db) => {
-  const lists = {};
+  const lists = { merged: await db.selectFrom('listMerges').select(['id', 'intoId']).orderBy('id').execute() };
   for (const table of REFERENCE_TABLES) lists[table] = await byName(db.selectFrom(table), table);
   return lists;
 };

@@ -1,3 +1,4 @@
+import { daysOf } from '../rules/dates.js';
 import { calendarDate, choice, dateNotBefore, reference, references, text, wholeNumber } from '../rules/fields.js';
 import { nameKeyOf } from '../rules/text.js';
 import { ANCESTRY, MARK_COUNTS } from './columns.js';
@@ -8,6 +9,12 @@ export const MAX_CAPACITY = 500;
 
 /** The field of a row that belongs to a course, and is deleted with it. */
 export const OF_COURSE = { pointsAt: 'courses', onDelete: 'cascade' };
+
+// A day has one roll at most, so with more sessions than days the last could never be recorded.
+const fitsTheDays = (sessions, { parent }) => {
+  const hasDates = [parent.startDate, parent.endDate].every((date) => typeof date === 'string');
+  return !(hasDates && typeof sessions === 'number' && daysOf(parent) > 0 && sessions > daysOf(parent));
+};
 
 export const courses = {
   key: ['id'],
@@ -21,6 +28,7 @@ export const courses = {
     startDate: { rule: calendarDate().required() },
     endDate: { rule: dateNotBefore('startDate').required() },
     capacity: { rule: wholeNumber(1, MAX_CAPACITY, 'capacity_range').required() },
+    plannedSessions: { rule: wholeNumber(1, 1000, 'sessions_range').test('fits', 'sessions_range', fitsTheDays) },
     headCountFemale: {},
     headCountMale: {},
     archivedAt: {},

@@ -1,5 +1,5 @@
 import { attendance, certificates, courses, courseStaff, enrollments, evaluations } from './courses.js';
-import { REFERENCE_LISTS } from './reference.js';
+import { listMerges, REFERENCE_LISTS } from './reference.js';
 import { documents, merges, students } from './students.js';
 import { teachers } from './teachers.js';
 
@@ -22,6 +22,7 @@ import { teachers } from './teachers.js';
 export const RECORDS = {
   settings: { key: ['id'], fields: { value: {} }, automatic: ['id'] },
   ...REFERENCE_LISTS,
+  listMerges,
   teachers,
   courses,
   courseStaff,

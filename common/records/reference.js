@@ -40,16 +40,26 @@ const listOf = ({ fields, ...facts }) => ({
   ...facts,
 });
 
+/** A village or cooperative that turned out to be another, under the name that it had. */
+export const listMerges = { key: ['id'], fields: { name: {}, intoId: {} }, automatic: ['id'] };
+
+/** A list to which a clerk may propose items, which can therefore need merging. */
+const openListOf = ({ fields, ...facts }) =>
+  listOf({
+    ...facts,
+    fields: { ...fields, proposed: { type: 'boolean' } },
+    aliases: { table: 'listMerges', field: 'intoId' },
+    internal: ANCESTRY,
+  });
+
 export const REFERENCE_LISTS = {
-  regions: listOf({
+  regions: openListOf({
     parentField: 'parentId',
     fields: { level: { rule: choice(LEVELS).required() }, parentId: { rule: reference(), pointsAt: 'regions' } },
-    internal: ANCESTRY,
   }),
-  cooperatives: listOf({
+  cooperatives: openListOf({
     parentField: 'villageId',
     fields: { villageId: { rule: reference().required(), pointsAt: 'regions' } },
-    internal: ANCESTRY,
   }),
   specialties: listOf({}),
   subjects: listOf({

@@ -1,4 +1,6 @@
-// Completion counts presence against every recorded session. Unlike in the attendance rate, an excuse is a miss.
+import { daysOf } from './dates.js';
+
+// Completion counts presence against every session. Unlike in the attendance rate, an excuse is a miss.
 // `terms` is `{ today, completionPercent }`.
 
 /** True once a course has ended with at least one session. Until then nobody has completed it, or failed to. */
@@ -7,8 +9,15 @@ export const completionIsSettled = ({ endDate, sessionCount }, { today }) => end
 /** An archived course has the share that it was archived with. */
 export const completionPercentOf = (course, terms) => course.completionPercent ?? terms.completionPercent;
 
+/** A session whose roll is missing still counts, or one roll of five would complete the course. */
+export const sessionsCounted = ({ plannedSessions, sessionCount }) => Math.max(plannedSessions ?? 0, sessionCount);
+
+/** True when a course has no plan, and so few rolls for its days that some may be missing. */
+export const sessionsInDoubt = (course) =>
+  !course.plannedSessions && course.sessionCount > 0 && course.sessionCount < daysOf(course) / 2;
+
 export const sessionsNeeded = (course, terms) =>
-  Math.ceil((course.sessionCount * completionPercentOf(course, terms)) / 100);
+  Math.ceil((sessionsCounted(course) * completionPercentOf(course, terms)) / 100);
 
 export const hasCompleted = (course, { presentCount }, terms) =>
   completionIsSettled(course, terms) && presentCount >= sessionsNeeded(course, terms);

@@ -35,6 +35,9 @@ export const ageOn = (date, birthDate) =>
 
 export const daysAfter = (date, days) => new Date(Date.parse(date) + days * 86_400_000).toISOString().slice(0, 10);
 
+/** How many days a course lasts, its first and last included. */
+export const daysOf = ({ startDate, endDate }) => (Date.parse(endDate) - Date.parse(startDate)) / 86_400_000 + 1;
+
 /** The next `updatedAt`. It is later than the last even when the clock has gone back. */
 export const nextVersion = (now, previous) =>
   !previous || now > previous ? now : new Date(Date.parse(previous) + 1).toISOString();

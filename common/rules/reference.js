@@ -1,5 +1,6 @@
 import { schemaOf } from '../records/columns.js';
 import { allNames, LEVELS, REFERENCE_LISTS } from '../records/reference.js';
+import { uniqueKey } from './text.js';
 
 export { allNames, LEVELS };
 export const REFERENCE_TABLES = Object.keys(REFERENCE_LISTS);
@@ -9,6 +10,19 @@ export const NAME_FIELDS = { ar: 'nameAr', fr: 'nameFr', en: 'nameEn' };
 export const referenceSchemas = Object.fromEntries(
   REFERENCE_TABLES.map((table) => [table, schemaOf(REFERENCE_LISTS[table])]),
 );
+
+export const proposalSchemas = {
+  regions: referenceSchemas.regions
+    .pick(['name'])
+    .shape({ parentId: referenceSchemas.regions.fields.parentId.required() }),
+  cooperatives: referenceSchemas.cooperatives.pick(['name', 'villageId']),
+};
+
+/** The one of `items` that goes by a name of `named`, in any language. */
+export const findNamesake = (items, named) => {
+  const keys = allNames(named).map(uniqueKey);
+  return items.find((item) => allNames(item).some((name) => keys.includes(uniqueKey(name))));
+};
 
 /** The level of a region's children: a state under no parent, and nothing under a village. */
 export const levelBelow = (level) => LEVELS[LEVELS.indexOf(level) + 1];
@@ -25,9 +39,10 @@ export const ancestryUnder = (region) => {
   };
 };
 
-/** Turns the four lists into look-ups by id, with names in one language. */
+/** Turns the four lists into look-ups by id, with names in one language. A merged item's id finds the one kept. */
 export const indexReference = (lists, language) => {
   const items = new Map(REFERENCE_TABLES.flatMap((table) => lists[table].map((item) => [item.id, item])));
+  for (const { id, intoId } of lists.merged ?? []) if (items.has(intoId)) items.set(id, items.get(intoId));
   const pathOf = (regionId) =>
     items.has(regionId) ? [...pathOf(items.get(regionId).parentId), items.get(regionId)] : [];
   return {

@@ -1,5 +1,5 @@
 import { getSettings } from '../queries/settings.js';
-import { addColumns } from './defineTable.js';
+import { addColumns, COUNT, defineTable, ID, LINE, required } from './defineTable.js';
 import { keepWordsInKeys } from './wordKeys.js';
 
 /**
@@ -14,4 +14,12 @@ export const COPY_MIGRATIONS = {
     await db.updateTable('courses').set({ completionPercent }).where('archivedAt', 'is not', null).execute();
   },
   '016-wordKeys': keepWordsInKeys,
+  async '021-fieldWork'(db, engine) {
+    await addColumns(db, engine, 'courses', { plannedSessions: 'integer' });
+    for (const table of ['regions', 'cooperatives']) await addColumns(db, engine, table, { proposed: COUNT });
+    await defineTable(db, engine, 'listMerges', {
+      columns: { id: required(ID), intoId: required(ID), name: required(LINE), stamp: required('bigint') },
+      indexes: [['stamp', 'id']],
+    });
+  },
 };

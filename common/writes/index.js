@@ -4,7 +4,9 @@ import * as courses from './courses.js';
 import * as documents from './documents.js';
 import * as enrollments from './enrollments.js';
 import * as evaluations from './evaluations.js';
+import { followingListMerges } from './lateWrites.js';
 import * as merges from './merges.js';
+import * as proposals from './proposals.js';
 import * as reference from './reference.js';
 import * as results from './results.js';
 import * as settings from './settings.js';
@@ -23,6 +25,7 @@ const FILES = [
   merges,
   teachers,
   reference,
+  proposals,
   settings,
 ];
 
@@ -38,7 +41,11 @@ const FILES = [
  *   `known`, when the write may already have landed or its records may be gone.
  * - `answer(tx, values, known)` gives the body of the server's reply, if it has one.
  */
-export const WRITES = Object.fromEntries(FILES.flatMap(Object.entries).filter(([, exported]) => exported.path));
+export const WRITES = Object.fromEntries(
+  FILES.flatMap(Object.entries)
+    .filter(([, exported]) => exported.path)
+    .map(([kind, write]) => [kind, followingListMerges(write)]),
+);
 
 export const QUEUED_WRITES = Object.fromEntries(Object.entries(WRITES).filter(([, write]) => write.queued));
 

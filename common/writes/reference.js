@@ -47,10 +47,13 @@ const requireFreeNames = (item, siblings, id) => {
     });
 };
 
+export const checkParent = (db, table, item, current) =>
+  (PARENT_CHECKS[table] ?? requireParent)(db, table, item, current);
+
 const checkItem = async (db, table, input, current) => {
   const { parentField } = REFERENCE_LISTS[table];
   const item = validate(referenceSchemas[table], input);
-  await (PARENT_CHECKS[table] ?? requireParent)(db, table, item, current);
+  await checkParent(db, table, item, current);
   const siblings = await findRows(db, table, parentField ? { [parentField]: item[parentField] } : {});
   requireFreeNames(item, siblings, input.id);
   return { ...item, id: input.id };
@@ -62,7 +65,7 @@ const columnsFor = async (db, table, item) => {
   return { ...toColumns(list, item), ...ancestryUnder(await findRow(db, 'regions', { id: item[list.parentField] })) };
 };
 
-const addItem = async (tx, table, { id, ...item }) => {
+export const addItem = async (tx, table, { id, ...item }) => {
   if (await findRow(tx.db, table, { id })) return;
   await tx.insert(table, [{ id, ...(await columnsFor(tx.db, table, item)), updatedAt: tx.now }]);
 };
@@ -89,7 +92,10 @@ const writesOf = (table) => {
       async check(tx, input) {
         const current = await savedItem(tx, input);
         requireVersion(current, input.updatedAt);
-        return { ...(await checkItem(tx.db, table, { ...current, ...input }, current)), updatedAt: input.updatedAt };
+        return {
+          ...(await checkItem(tx.db, table, { ...current, ...input, id: current.id }, current)),
+          updatedAt: input.updatedAt,
+        };
       },
       apply: async (tx, { id, ...item }) => tx.updateIfThere(table, { id }, await columnsFor(tx.db, table, item)),
     },

@@ -34,7 +34,7 @@ export const signedInScreens = ({ student, twin, teacher, course, endedCourse, u
   '/review',
   '/help',
   '/settings',
-  ...['regions', 'cooperatives', 'specialties', 'subjects'].map((list) => `/settings/${list}`),
+  ...['regions', 'cooperatives', 'proposals', 'specialties', 'subjects'].map((list) => `/settings/${list}`),
   ...['language', 'password', 'organisation', 'certificates', 'devices', 'email', 'backups'].map(
     (page) => `/settings/${page}`,
   ),
@@ -62,6 +62,7 @@ export const fillScreens = async ({ admin, sessions }) => {
       specialtyId,
     }),
   );
+  await bodyOf(admin.post('/cooperative-proposals', { name: 'Bokk Jom', villageId }));
   const report = await bodyOf(admin.post('/reports/kept', { from: day(-90), to: day(0) }));
 
   return {

@@ -17,7 +17,7 @@ test('the address and the print are asked for in one and the same modal', async 
   const onClose = jest.fn();
   const sheetWith = (publicUrl) => {
     useRead.mockReturnValue({ data: { ...DEFAULT_SETTINGS, publicUrl } });
-    return <PrintSheet courseId="one" dueCount={2} onClose={onClose} />;
+    return <PrintSheet course={{ id: 'one' }} dueCount={2} onClose={onClose} />;
   };
   render(sheetWith(null));
   expect(screen.getByLabelText('Public address')).toBeTruthy();

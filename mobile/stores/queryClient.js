@@ -4,7 +4,7 @@ import { REFERENCE_TABLES } from '../../common/rules/reference.js';
 import { useSync } from './syncStore';
 
 // Nearly every screen reads these, and they seldom change. Any other route may depend on any table.
-const TABLES_OF = { '/reference': REFERENCE_TABLES, '/settings': ['settings'] };
+const TABLES_OF = { '/reference': [...REFERENCE_TABLES, 'listMerges'], '/settings': ['settings'] };
 // By default a result waits for a timer, behind whatever else the device has to do.
 notifyManager.setScheduler(queueMicrotask);
 

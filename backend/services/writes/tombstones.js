@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { RECORDS } from '../../../common/records/index.js';
 import { newRecordSchema, validate } from '../../../common/rules/fields.js';
 import { conflictOnField } from '../../../common/rules/refusal.js';
 import { rowKeyOf } from '../../../common/schema/tables.js';
@@ -18,8 +19,10 @@ export const recordTombstones = ({ db, stamp, changes }) => {
 export const claimId = async ({ db, newId }, table, input) => {
   const { id } = validate(newRecordSchema, input);
   if (!id) return newId();
+  const holders = [table, RECORDS[table]?.aliases?.table].filter(Boolean);
+  const absences = holders.map((holder) => sql`not exists (select 1 from ${sql.table(holder)} where id = ${id})`);
   await requireAll(db, {
-    holds: sql`not exists (select 1 from ${sql.table(table)} where id = ${id})
+    holds: sql`${sql.join(absences, sql` and `)}
       and not exists (select 1 from tombstones where entity = ${table} and rowKey = ${id})`,
     refusal: () => conflictOnField('id', 'id_taken'),
   });

@@ -53,6 +53,8 @@ export default {
     updated_elsewhere: 'عُدِّل في مكان آخر – يُرجى المراجعة',
     attached_since: 'لم يُحذف السجل: أُضيفت إليه بيانات بعد فتحه',
     version_required: 'أرسل قيمة updatedAt للسجل كما قرأته',
+    merge_into_itself: 'اختر عنصرًا آخر للدمج فيه',
+    sessions_range: 'أدخل عددًا صحيحًا من 1 إلى عدد أيام الدورة',
     in_use: {
       zero: 'غير مستخدم في أي سجل',
       one: 'مستخدم في سجل واحد',

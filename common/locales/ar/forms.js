@@ -6,6 +6,7 @@ export default {
   },
   forms: {
     savedOnDevice: 'تم الحفظ على هذا الجهاز',
+    needsConnection: 'يحتاج هذا إلى اتصال. عُد إليه عند توفّر الشبكة.',
     draftRestored: 'احتُفظ بما كنت تكتبه.',
     startOver: 'البدء من جديد',
     changedMeanwhile:

@@ -16,6 +16,14 @@ export default {
           'إن كان لشخص واحد ملفان فافتح أحدهما واضغط [duplicates.flag].',
         ],
       },
+      propose: {
+        title: 'استخدام قرية أو تعاونية غير موجودة في القائمة',
+        steps: [
+          'في الاستمارة افتح [field.village] أو [field.cooperative]، ثم اضغط [proposals.add.regions] أو [proposals.add.cooperatives].',
+          'اكتب اسمها. إن ظهرت بكتابة أخرى فاخترها.',
+          'وإلا فحدّد مكانها واضغط [actions.save]. يمكنك استخدامها فورًا ولو دون اتصال.',
+        ],
+      },
       import: {
         title: 'استيراد قائمة من إكسل',
         steps: [
@@ -82,6 +90,7 @@ export default {
         steps: [
           'افتح الدورة واضغط [courses.evaluation.action] لتعطي كل مدرب درجة من 1 إلى 5.',
           'بعد تاريخ النهاية افتح [results.title] واضغط [certificates.issue].',
+          'إن سُجِّل الحضور في أيام قليلة وكانت خانة [field.plannedSessions] فارغة، تُسأل أولًا عن عدد الحصص التي عُقدت.',
           'اضغط [courses.archive.action] في الأخير، فلا تصدر بعدها أي شهادة، ولا يعيد فتح الدورة إلا مسؤول.',
         ],
       },
@@ -124,6 +133,15 @@ export default {
           'من [tabs.settings] افتح [settings.regions]. أضف ولاية، ثم افتحها لإضافة مقاطعاتها وبلدياتها وقراها.',
           'يضيفها [settings.importPlaces] كلها من جدول بيانات.',
           'تجد بجانبها [field.specialties] و[field.subjects] و[settings.cooperatives]. العنصر المستخدَم تمكن إعادة تسميته ولا يمكن حذفه.',
+        ],
+      },
+      proposals: {
+        title: 'تأكيد القرى والتعاونيات أو دمجها',
+        steps: [
+          'عند وجود اقتراحات يظهر في [tabs.settings] زر [proposals.open].',
+          'إن كانت جديدة فاضغط [proposals.confirm]، بعد [actions.rename] إن كان في اسمها خطأ.',
+          'وإن كانت موجودة في القائمة فاضغط [proposals.merge] واختر التي تبقى. تنتقل إليها سجلاتها، وكذلك ما لم يُرسل بعد من الهواتف.',
+          'يمكن دمج أي قرية أو تعاونية من سطرها في [settings.regions] أو [settings.cooperatives].',
         ],
       },
       users: {

@@ -85,6 +85,7 @@ export default {
     birthDate: 'تاريخ الميلاد',
     birthYear: 'سنة الميلاد',
     capacity: 'عدد المقاعد',
+    plannedSessions: 'الحصص المقررة',
     comment: 'ملاحظة',
     cooperative: 'التعاونية',
     course: 'الدورة',

@@ -4,7 +4,7 @@ export default {
     searchVillages: 'القرية أو البلدية',
     recent: 'المستخدمة مؤخرًا',
     otherVillages: 'قرى أخرى',
-    noVillageMatches: 'لا توجد قرية بهذا الاسم. يمكن للمسؤول إضافتها من الإعدادات.',
+    noVillageMatches: 'لا توجد قرية بهذا الاسم.',
     noVillages: 'لا توجد قرى بعد. يضيفها المسؤول من الإعدادات.',
     removed: 'لم تعد في السجل',
   },

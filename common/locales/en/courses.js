@@ -22,6 +22,7 @@ export default {
       noSubjects: 'This specialty has no subjects. An administrator adds them in Settings.',
       foreignSubjects: 'Kept from another specialty: %{names}',
       noLead: 'Not chosen yet',
+      plannedHint: 'One a day at most. Completion is counted on this, even if a roll is missing.',
       noTeachers: 'Add teachers under Teachers to choose them here.',
       inactive: { female: '%{name} (inactive)', male: '%{name} (inactive)' },
       savedElsewhere: 'Saved elsewhere as: %{value}',

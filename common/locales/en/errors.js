@@ -53,6 +53,8 @@ export default {
     updated_elsewhere: 'Updated elsewhere – review',
     attached_since: 'Not deleted: something has been added to this record since you opened it',
     version_required: 'Send the updatedAt of the record as you read it',
+    merge_into_itself: 'Choose another one to merge it into',
+    sessions_range: 'Give a whole number from 1 to the number of days of the course',
     in_use: {
       one: 'In use by 1 record',
       other: 'In use by %{count} records',

@@ -6,6 +6,7 @@ export default {
   },
   forms: {
     savedOnDevice: 'Saved on this device',
+    needsConnection: 'This needs a connection. Come back to it when you have a signal.',
     draftRestored: 'What you were typing was kept.',
     startOver: 'Start over',
     changedMeanwhile:

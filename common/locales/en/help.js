@@ -17,6 +17,14 @@ export default {
           'If someone has two records, open one and press [duplicates.flag].',
         ],
       },
+      propose: {
+        title: 'Use a village or cooperative that isn’t listed',
+        steps: [
+          'In the form, open [field.village] or [field.cooperative], then press [proposals.add.regions] or [proposals.add.cooperatives].',
+          'Type its name. If it appears under another spelling, choose that one.',
+          'Otherwise say where it is and press [actions.save]. You can use it at once, even offline.',
+        ],
+      },
       import: {
         title: 'Import a list from Excel',
         steps: [
@@ -83,6 +91,7 @@ export default {
         steps: [
           'Open the course and press [courses.evaluation.action] to give each teacher a score from 1 to 5.',
           'After the end date, open [results.title] and press [certificates.issue].',
+          'With few rolls and no [field.plannedSessions], you are first asked how many sessions were held.',
           'Press [courses.archive.action] last. No certificate can be issued after that, and only an administrator can reopen the course.',
         ],
       },
@@ -125,6 +134,15 @@ export default {
           'In [tabs.settings], open [settings.regions]. Add a state, then open it to add its departments, municipalities and villages.',
           '[settings.importPlaces] adds them all from a spreadsheet.',
           '[field.specialties], [field.subjects] and [settings.cooperatives] are beside it. An item in use can be renamed but not deleted.',
+        ],
+      },
+      proposals: {
+        title: 'Confirm or merge villages and cooperatives',
+        steps: [
+          'When some have been proposed, [tabs.settings] shows [proposals.open].',
+          'Press [proposals.confirm] for a new one, after [actions.rename] if it is misspelt.',
+          'If it is already listed, press [proposals.merge] and choose the one to keep. Its records move there, and so does work still on a phone.',
+          'Any village or cooperative can be merged from its line in [settings.regions] or [settings.cooperatives].',
         ],
       },
       users: {

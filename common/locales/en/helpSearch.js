@@ -5,6 +5,8 @@ export default {
       'a an and are at be can cannot cant could did do does for from have how i if in is it me my need of on or please should the to want was what when where which who why with you',
     also: {
       register: 'add new enter student beneficiary trainee participant person',
+      propose: 'missing unlisted unknown hamlet camp',
+      proposals: 'proposal approve spelling',
       import: 'load upload spreadsheet csv kobo students',
       course: 'add new course training class enrol',
       attendance: 'mark absent absence present roll call',

@@ -47,4 +47,32 @@ export default {
     confirmDelete: 'Delete %{name}?',
     deleteMessage: 'It leaves the lists on every device.',
   },
+  proposals: {
+    title: 'Proposals',
+    add: { regions: 'Propose a village', cooperatives: 'Propose a cooperative' },
+    isItOne: { regions: 'Is it one of these villages?', cooperatives: 'Is it one of these cooperatives?' },
+    hint: {
+      regions: 'You can use this village at once. An administrator will confirm it later.',
+      cooperatives: 'You can use this cooperative at once. An administrator will confirm it later.',
+    },
+    badge: 'To confirm',
+    waiting: 'Villages and cooperatives to confirm: %{number}',
+    open: 'See the proposals',
+    empty: 'Nothing to confirm',
+    emptyHint: 'When someone proposes a village or a cooperative, it waits here.',
+    likeNames: 'Like names nearby',
+    confirm: 'Confirm',
+    merge: 'Merge',
+    mergeNamed: 'Merge %{name}',
+    chooseKept: {
+      regions: 'Choose the village to keep in its place.',
+      cooperatives: 'Choose the cooperative to keep in its place.',
+    },
+    mergeQuestion: 'Merge %{name}?',
+    mergeWarning: {
+      regions: 'It leaves the list, and its students, courses and cooperatives move to %{kept}. You can’t undo this.',
+      cooperatives: 'It leaves the list, and its members move to %{kept}. You can’t undo this.',
+    },
+    merged: 'Merged',
+  },
 };

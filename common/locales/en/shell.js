@@ -85,6 +85,7 @@ export default {
     birthDate: 'Birth date',
     birthYear: 'Birth year',
     capacity: 'Capacity',
+    plannedSessions: 'Planned sessions',
     comment: 'Comment',
     cooperative: 'Cooperative',
     course: 'Course',

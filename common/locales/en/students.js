@@ -9,7 +9,7 @@ export default {
     searchVillages: 'Village or municipality',
     recent: 'Recent',
     otherVillages: 'Other villages',
-    noVillageMatches: 'No village has this name. An administrator can add it in Settings.',
+    noVillageMatches: 'No village has this name.',
     noVillages: 'No villages yet. An administrator adds them in Settings.',
     removed: 'No longer in the register',
   },

@@ -28,6 +28,8 @@ export default {
       noSubjects: 'Cette spécialité n’a aucune matière. Un administrateur les ajoute dans les Réglages.',
       foreignSubjects: 'Conservé d’une autre spécialité : %{names}',
       noLead: 'À désigner',
+      plannedHint:
+        'Une par jour au plus. Ce nombre sert à savoir qui a achevé la formation, même s’il manque un appel.',
       noTeachers: 'Ajoutez des formateurs dans la rubrique Formateurs pour les choisir ici.',
       inactive: { female: '%{name} (inactive)', male: '%{name} (inactif)' },
       savedElsewhere: 'Valeur enregistrée ailleurs : %{value}',

@@ -53,6 +53,8 @@ export default {
     updated_elsewhere: 'Modifié ailleurs – à vérifier',
     attached_since: 'Cette fiche n’a pas été supprimée, car des éléments y ont été ajoutés depuis son ouverture',
     version_required: 'Envoyez le champ updatedAt de la fiche telle que vous l’avez lue',
+    merge_into_itself: 'Choisissez un autre élément pour la fusion',
+    sessions_range: 'Indiquez un nombre entier, de 1 au nombre de jours de la formation',
     in_use: {
       one: 'Utilisé par %{count} fiche',
       other: 'Utilisé par %{count} fiches',

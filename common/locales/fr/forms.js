@@ -6,6 +6,7 @@ export default {
   },
   forms: {
     savedOnDevice: 'Enregistré sur cet appareil',
+    needsConnection: 'Il faut une connexion pour cela. Revenez-y quand vous aurez du réseau.',
     draftRestored: 'Votre saisie en cours a été conservée.',
     startOver: 'Recommencer',
     changedMeanwhile:

@@ -16,6 +16,14 @@ export default {
           'Si une personne a deux fiches, ouvrez-en une et appuyez sur [duplicates.flag].',
         ],
       },
+      propose: {
+        title: 'Utiliser un village ou une coopérative qui manque à la liste',
+        steps: [
+          'Dans le formulaire, ouvrez [field.village] ou [field.cooperative], puis appuyez sur [proposals.add.regions] ou [proposals.add.cooperatives].',
+          'Tapez son nom. S’il apparaît sous une autre orthographe, choisissez-le.',
+          'Sinon, indiquez le lieu et appuyez sur [actions.save]. Vous pouvez l’utiliser aussitôt, même hors ligne.',
+        ],
+      },
       import: {
         title: 'Importer une liste Excel',
         steps: [
@@ -82,6 +90,7 @@ export default {
         steps: [
           'Ouvrez la formation et appuyez sur [courses.evaluation.action] pour noter chaque formateur de 1 à 5.',
           'Après la date de fin, ouvrez [results.title] et appuyez sur [certificates.issue].',
+          'S’il y a peu d’appels et que [field.plannedSessions] est vide, Sanara demande d’abord combien de séances ont eu lieu.',
           'Terminez par [courses.archive.action]. Aucun certificat ne pourra plus être délivré, et seul un administrateur pourra rouvrir la formation.',
         ],
       },
@@ -124,6 +133,15 @@ export default {
           'Dans [tabs.settings], ouvrez [settings.regions]. Ajoutez une région, puis ouvrez-la pour ajouter ses départements, communes et villages.',
           '[settings.importPlaces] les ajoute tous à partir d’un tableur.',
           '[field.specialties], [field.subjects] et [settings.cooperatives] sont juste à côté. Un élément utilisé peut être renommé, mais pas supprimé.',
+        ],
+      },
+      proposals: {
+        title: 'Confirmer ou fusionner des villages et des coopératives',
+        steps: [
+          'Quand il y a des propositions, [tabs.settings] affiche [proposals.open].',
+          'Pour un nouveau nom, appuyez sur [proposals.confirm], après [actions.rename] s’il est mal écrit.',
+          'S’il figure déjà dans la liste, appuyez sur [proposals.merge] et choisissez celui à garder. Ses fiches y passent, tout comme les saisies encore sur un téléphone.',
+          'Tout village ou coopérative peut être fusionné depuis sa ligne, dans [settings.regions] ou [settings.cooperatives].',
         ],
       },
       users: {

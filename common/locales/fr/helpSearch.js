@@ -4,6 +4,8 @@ export default {
       'a ai au aux avec ce comment dans de des du en est et faire fait fais faut il je la le les ma me mes mon ne on ou par pas peut peux pour pourquoi puis que quel quelle qui se son sur un une veux voudrais y',
     also: {
       register: 'ajouter nouveau nouvel saisir apprenant élève étudiant bénéficiaire stagiaire',
+      propose: 'manquant introuvable inconnu hameau campement',
+      proposals: 'proposition valider orthographe',
       import: 'charger tableur fichier csv kobo',
       course: 'ajouter nouvelle formation cours',
       attendance: 'noter marquer présence absence absent pointer',

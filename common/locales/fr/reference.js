@@ -47,4 +47,33 @@ export default {
     confirmDelete: 'Supprimer %{name} ?',
     deleteMessage: 'Cet élément disparaîtra des listes sur tous les appareils.',
   },
+  proposals: {
+    title: 'Propositions',
+    add: { regions: 'Proposer un village', cooperatives: 'Proposer une coopérative' },
+    isItOne: { regions: 'Est-ce l’un de ces villages ?', cooperatives: 'Est-ce l’une de ces coopératives ?' },
+    hint: {
+      regions: 'Vous pouvez utiliser ce village tout de suite. Un administrateur le confirmera plus tard.',
+      cooperatives: 'Vous pouvez utiliser cette coopérative tout de suite. Un administrateur la confirmera plus tard.',
+    },
+    badge: 'À confirmer',
+    waiting: 'Villages et coopératives à confirmer : %{number}',
+    open: 'Voir les propositions',
+    empty: 'Rien à confirmer',
+    emptyHint: 'Les villages et les coopératives proposés sur le terrain apparaissent ici.',
+    likeNames: 'Noms semblables aux alentours',
+    confirm: 'Confirmer',
+    merge: 'Fusionner',
+    mergeNamed: 'Fusionner %{name}',
+    chooseKept: {
+      regions: 'Choisissez le village à garder à sa place.',
+      cooperatives: 'Choisissez la coopérative à garder à sa place.',
+    },
+    mergeQuestion: 'Fusionner %{name} ?',
+    mergeWarning: {
+      regions:
+        'Ce village quitte la liste. Ses apprenants, formations et coopératives passent à %{kept}. Cette action est définitive.',
+      cooperatives: 'Cette coopérative quitte la liste. Ses membres passent à %{kept}. Cette action est définitive.',
+    },
+    merged: 'Fusion effectuée',
+  },
 };

@@ -85,6 +85,7 @@ export default {
     birthDate: 'Date de naissance',
     birthYear: 'Année de naissance',
     capacity: 'Nombre de places',
+    plannedSessions: 'Séances prévues',
     comment: 'Commentaire',
     cooperative: 'Coopérative',
     course: 'Formation',

@@ -9,7 +9,7 @@ export default {
     searchVillages: 'Village ou commune',
     recent: 'Récents',
     otherVillages: 'Autres villages',
-    noVillageMatches: 'Aucun village ne porte ce nom. Un administrateur peut l’ajouter dans les Réglages.',
+    noVillageMatches: 'Aucun village ne porte ce nom.',
     noVillages: 'Aucun village pour l’instant. Un administrateur les ajoute dans les Réglages.',
     removed: 'Ne figure plus au registre',
   },

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import ProposalsNotice from '../../components/reference/ProposalsNotice';
 import AccountRows from '../../components/settings/AccountRows';
 import EverydayRows from '../../components/settings/EverydayRows';
 import LinkGroup from '../../components/settings/LinkGroup';
@@ -27,6 +28,7 @@ const Settings = () => {
       width={mayAdminister ? 'detail' : 'form'}
       actions={[isWide && { ...leaving, label: t('settings.signOut') }]}
     >
+      <ProposalsNotice />
       {mayAdminister ? (
         <Columns
           start={

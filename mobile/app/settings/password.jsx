@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import NewPasswordField from '../../components/accounts/NewPasswordField';
 import { usePasswordChange } from '../../components/accounts/usePasswordChange';
+import NeedsConnection from '../../components/sync/NeedsConnection';
 import { Button, Card, Form, FormField, Notice, Screen, useLanguage } from '../../components/ui';
 
 // Anyone's own password.
@@ -15,6 +16,7 @@ const Password = () => {
       width="form"
       footer={<Button label={t('password.save')} loading={isSaving} onPress={submit} />}
     >
+      <NeedsConnection />
       <Card>
         <Form onSubmit={submit}>
           <FormField

@@ -6,6 +6,7 @@ import { asText } from '../forms/inputs';
 import { useEditor } from '../forms/useEditor';
 import { useSave } from '../forms/useSave';
 import { saveSettings } from '../settings/saveSettings';
+import NeedsConnection from '../sync/NeedsConnection';
 import { Button, Card, Columns, FormField, Grid, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
 import IssuerFields from './IssuerFields';
 import LogoCard from './LogoCard';
@@ -41,6 +42,7 @@ const CertificateSettings = ({ saved, ...screen }) => {
 
   return (
     <Screen {...screen} footer={<Button label={t('actions.save')} loading={isSaving} onPress={submit} />}>
+      <NeedsConnection />
       <EditorForm editor={editor} onSubmit={submit}>
         <Columns
           start={

@@ -1,8 +1,12 @@
 import { useState } from 'react';
+import { sessionsInDoubt } from '../../../common/rules/completion.js';
 import { useRead } from '../../hooks/useRead';
 import { send } from '../../stores/register';
 import { sendUnsentOrAsk } from '../../stores/transfers';
 import PrintSheet from '../certificates/PrintSheet';
+import MissingRolls from '../results/MissingRolls';
+import SessionsHeldForm from '../results/SessionsHeldForm';
+import NeedsConnection from '../sync/NeedsConnection';
 import { Button, Loaded, Notice, notify, Sheet, Text, useAction, useLanguage } from '../ui';
 
 // Asks before a course is archived, and offers to issue the certificates that it could not have afterwards.
@@ -11,6 +15,7 @@ const ArchiveSheet = ({ course, onClose }) => {
   const results = useRead('/courses/:id/results', { id: course.id });
   const dueCount = results.data?.items.filter(({ standing }) => standing === 'due').length;
   const [isIssuing, setIssuing] = useState(false);
+  const asksSessions = sessionsInDoubt(course);
 
   const [archive, isArchiving] = useAction(async () => {
     if (!(await sendUnsentOrAsk('courses.archive.unsent'))) return;
@@ -37,10 +42,18 @@ const ArchiveSheet = ({ course, onClose }) => {
   );
 
   return (
-    <Sheet title={t('courses.archive.title')} footer={footer} onClose={onClose}>
-      <Text tone="quiet">{t('courses.archive.message')}</Text>
-      <Loaded query={results}>{offer}</Loaded>
-      {isIssuing && <PrintSheet courseId={course.id} dueCount={dueCount} onClose={() => setIssuing(false)} />}
+    <Sheet title={t('courses.archive.title')} footer={!asksSessions && footer} onClose={onClose}>
+      <NeedsConnection />
+      {asksSessions ? (
+        <SessionsHeldForm course={course} />
+      ) : (
+        <>
+          <Text tone="quiet">{t('courses.archive.message')}</Text>
+          <MissingRolls course={course} />
+          <Loaded query={results}>{offer}</Loaded>
+        </>
+      )}
+      {isIssuing && <PrintSheet course={course} dueCount={dueCount} onClose={() => setIssuing(false)} />}
     </Sheet>
   );
 };

@@ -65,6 +65,12 @@ const CourseFields = ({ form, staff, autoFocus }) => {
         start={field('startDate', 'startDate', { as: DateField, onChange: recheckEnd })}
         end={field('endDate', 'endDate', { as: DateField, min: startDate, openAt: startDate })}
       />
+      {field('plannedSessions', 'plannedSessions', {
+        optional: true,
+        keypad: 'numeric',
+        autoComplete: 'off',
+        hint: t('courses.form.plannedHint'),
+      })}
       <Columns
         start={field('leadTeacherId', 'leadTeacher', {
           as: SelectField,

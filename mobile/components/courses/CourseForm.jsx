@@ -16,6 +16,7 @@ const BLANK = { ...courseSchema.getDefault(), title: '', kind: 'training' };
 const toInputs = (course) => ({
   ...Object.fromEntries(Object.keys(BLANK).map((name) => [name, course[name]])),
   capacity: String(course.capacity ?? ''),
+  plannedSessions: String(course.plannedSessions ?? ''),
 });
 
 const saveCourse = recordSaver('/courses/:id', {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import RequirePermission from '../accounts/RequirePermission';
+import NeedsConnection from '../sync/NeedsConnection';
 import { Button, Screen, useLanguage, useLeaveGuard } from '../ui';
 import { hasDecisions } from './decisions';
 import ImportButton from './ImportButton';
@@ -33,6 +34,7 @@ const ImportScreen = ({ kind, permission, listRoute }) => {
     <RequirePermission permission={permission}>
       {/* The key makes each step start at the top. */}
       <Screen key={step} title={t(`imports.${kind}.title`)} back={listRoute} width="detail" footer={footer}>
+        <NeedsConnection />
         <Step flow={flow} />
       </Screen>
     </RequirePermission>

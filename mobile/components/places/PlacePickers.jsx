@@ -4,19 +4,20 @@ import { SelectField, useLanguage } from '../ui';
 import { referenceOptions } from './referenceOptions';
 
 // State › department › municipality › village. Each offers what lies in the one above it.
-const PlacePickers = ({ value, onChange }) => {
+const PlacePickers = ({ value, onChange, levels = LEVELS, required, error }) => {
   const { t } = useLanguage();
   const reference = useReference();
   const path = reference.pathOf(value);
 
-  return LEVELS.map((level, depth) => {
+  return levels.map((level, depth) => {
     const parentId = path[depth - 1]?.id ?? null;
     const regions = reference.regions.filter((region) => region.level === level && region.parentId === parentId);
     return (
       <SelectField
         key={level}
         label={t(`level.${level}`)}
-        placeholder={t(`places.every.${level}`)}
+        placeholder={t(required ? 'shell.choose' : `places.every.${level}`)}
+        error={depth === Math.min(path.length, levels.length - 1) && error}
         options={referenceOptions(reference, regions)}
         value={path[depth]?.id}
         disabled={depth > path.length}

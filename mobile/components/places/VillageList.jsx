@@ -2,11 +2,11 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
-import { LongList, OptionRow, SearchBox, Text, useLanguage } from '../ui';
+import { Button, LongList, OptionRow, SearchBox, Text, useLanguage } from '../ui';
 import { placesAbove, searchVillages } from './villageSearch';
 
 // Every village with its path, the recent ones first until something is typed. Enter picks the best match.
-const VillageList = ({ value, recentIds, onPick }) => {
+const VillageList = ({ value, recentIds, onPick, onPropose }) => {
   const { t, format } = useLanguage();
   const reference = useReference();
   const [typed, setTyped] = useState('');
@@ -14,7 +14,7 @@ const VillageList = ({ value, recentIds, onPick }) => {
 
   const rows = useMemo(() => {
     const found = searchVillages(reference, search);
-    const recent = search ? [] : recentIds.filter(reference.find);
+    const recent = search ? [] : [...new Set(recentIds.flatMap((id) => reference.find(id)?.id ?? []))];
     const others = found.filter((id) => !recent.includes(id));
     const section = (heading, ids) => ids.map((id, index) => ({ id, heading: index === 0 && heading }));
     return [...section('places.recent', recent), ...section(recent.length > 0 && 'places.otherVillages', others)];
@@ -34,8 +34,8 @@ const VillageList = ({ value, recentIds, onPick }) => {
       )}
       <OptionRow
         label={reference.nameOf(id)}
-        note={format.parts(...placesAbove(reference, id))}
-        checked={id === value}
+        note={format.parts(...placesAbove(reference, id), reference.find(id).proposed && t('proposals.badge'))}
+        checked={id === reference.find(value)?.id}
         onPress={() => onPick(id)}
       />
     </>
@@ -61,6 +61,14 @@ const VillageList = ({ value, recentIds, onPick }) => {
           </Text>
         }
       />
+      {onPropose && (
+        <Button
+          variant="outline"
+          icon="add"
+          label={t('proposals.add.regions')}
+          onPress={() => onPropose(typed.trim())}
+        />
+      )}
     </>
   );
 };

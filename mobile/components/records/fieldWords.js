@@ -12,7 +12,7 @@ const ENUM_WORDS = {
   'attendance.status': 'mark',
   'regions.level': 'level',
 };
-const FLAGS = ['active', 'birthYearOnly', 'mustChangePassword'];
+const FLAGS = ['active', 'birthYearOnly', 'mustChangePassword', 'proposed'];
 const RENAMED = { specialtyIds: 'specialties', subjectIds: 'subjects', assistantIds: 'assistants', parentId: 'place' };
 const LABEL_GROUPS = ['history.field', 'field', 'reference', 'mailSettings'];
 

@@ -6,6 +6,7 @@ import EditorSheet from '../forms/EditorSheet';
 import { pick } from '../forms/inputs';
 import { useEditor } from '../forms/useEditor';
 import { useSave } from '../forms/useSave';
+import NeedsConnection from '../sync/NeedsConnection';
 import { Button, FormField, notify, useLanguage } from '../ui';
 
 const TRANSLATIONS = Object.values(NAME_FIELDS);
@@ -67,6 +68,7 @@ const ItemSheet = ({ table, item, title, parentField, onClose }) => {
       onSubmit={submit}
       onClose={onClose}
     >
+      <NeedsConnection />
       <FormField control={control} name={main} label={t('field.name')} autoFocus />
       {parentField && <FormField control={control} {...parentField} />}
       {showsOthers ? (

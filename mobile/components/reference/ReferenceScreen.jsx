@@ -6,10 +6,13 @@ import { holdsWords, nameKeyOfAll, searchWords } from '../../../common/rules/tex
 import { cardSurface, sizes, space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
 import RequirePermission from '../accounts/RequirePermission';
+import { canBeMerged } from '../places/likeNames';
 import { referenceOptions } from '../places/referenceOptions';
+import NeedsConnection from '../sync/NeedsConnection';
 import { EmptyState, LongList, Screen, SearchBox, useIsWide, useLanguage } from '../ui';
 import ItemRow from './ItemRow';
 import ItemSheet from './ItemSheet';
+import MergeSheet from './MergeSheet';
 
 /** A list's items that match a search in any language, or else `filters`, in the order of the names that are shown. */
 const listedItems = (reference, table, search, filters = {}) => {
@@ -38,6 +41,7 @@ const ReferenceScreen = ({
   const isWide = useIsWide();
   const [search, setSearch] = useState('');
   const [edited, setEdited] = useState(null);
+  const [merged, setMerged] = useState(null);
   const isSearching = Boolean(search.trim());
   const reference = useReference();
   const addAction = { label: t(`reference.add.${noun}`), icon: 'add', onPress: () => setEdited(newItem) };
@@ -64,6 +68,7 @@ const ReferenceScreen = ({
         {...screen}
       >
         <View style={[styles.page, !isWide && styles.clearOfButton]}>
+          <NeedsConnection />
           <SearchBox value={search} onChange={setSearch} placeholder={searchLabel ?? t('actions.search')} />
           {!isSearching && header}
           <LongList
@@ -77,6 +82,7 @@ const ReferenceScreen = ({
                   note={noteOf?.(item, isSearching)}
                   onOpen={opener?.(item)}
                   onRename={() => setEdited(item)}
+                  onMerge={canBeMerged(item) && (() => setMerged(item))}
                 />
               </>
             )}
@@ -95,6 +101,7 @@ const ReferenceScreen = ({
             onClose={() => setEdited(null)}
           />
         )}
+        {merged && <MergeSheet table={table} item={merged} onClose={() => setMerged(null)} />}
       </Screen>
     </RequirePermission>
   );

@@ -3,7 +3,7 @@ import { Card, ProgressBar, Row, Text, useLanguage } from '../ui';
 // How many completed the course and by what rule, or why that is not known yet.
 const CompletionCard = ({ course, results }) => {
   const { t, format } = useLanguage();
-  const { settled, completionPercent: percent, sessionsNeeded, sessionCount, items, total } = results;
+  const { settled, completionPercent: percent, sessionsNeeded, sessionsCounted, items, total } = results;
 
   if (!settled) {
     const isAhead = ['planned', 'active'].includes(course.status);
@@ -26,7 +26,7 @@ const CompletionCard = ({ course, results }) => {
       </Row>
       <ProgressBar value={completed / total} label={label} />
       <Text variant="note" tone="quiet">
-        {t('results.ruleInSessions', { percent, part: sessionsNeeded, whole: sessionCount })}
+        {t('results.ruleInSessions', { percent, part: sessionsNeeded, whole: sessionsCounted })}
       </Text>
     </Card>
   );

@@ -56,7 +56,7 @@ const ResultsList = ({ frame, course, results }) => {
         empty={<EmptyState icon="ribbon-outline" title={t('results.empty')} message={t('results.emptyHint')} />}
       />
       {opened && <CertificateSheet certificates={opened.certificates} onClose={() => setOpenedId(null)} />}
-      {isPrinting && <PrintSheet courseId={course.id} dueCount={dueCount} onClose={() => setPrinting(false)} />}
+      {isPrinting && <PrintSheet course={course} dueCount={dueCount} onClose={() => setPrinting(false)} />}
     </Screen>
   );
 };

@@ -3,6 +3,7 @@ import { useMayChange } from '../courses/useMayChange';
 import { ActionRow, Columns, Notice, Rows, useLanguage } from '../ui';
 import CompletionCard from './CompletionCard';
 import HeadCountRow from './HeadCountRow';
+import MissingRolls from './MissingRolls';
 
 // A course's results as a whole, above its roll.
 const ResultsSummary = ({ course, results, flaggedCount }) => {
@@ -30,6 +31,7 @@ const ResultsSummary = ({ course, results, flaggedCount }) => {
 
   return (
     <>
+      <MissingRolls course={course} />
       <Columns start={<CompletionCard course={course} results={results} />} end={measures} />
       {flaggedCount > 0 && (
         <Notice tone="warning" icon="flag-outline" message={t('certificates.flaggedCount', { count: flaggedCount })} />

@@ -9,12 +9,12 @@ const SCORES = [...SCORE_FIELDS, 'gain'];
 const isScored = (item) => SCORE_FIELDS.some((field) => item[field] !== null);
 
 /** The `card` and `columns` of a course's results. Scores get columns only once there are some. */
-export const useResultLayouts = ({ settled, sessionCount, items }) => {
+export const useResultLayouts = ({ settled, sessionsCounted, items }) => {
   const { t, format } = useLanguage();
   const hasScores = items.some(isScored);
 
   return useMemo(() => {
-    const share = ({ presentCount }) => ({ part: presentCount, whole: sessionCount });
+    const share = ({ presentCount }) => ({ part: presentCount, whole: sessionsCounted });
     const outcome = ({ standing, gender }) => {
       if (standing) return <StandingBadge standing={standing} />;
       return settled ? <Badge label={t(`results.notCompleted.${gender}`)} /> : null;
@@ -46,5 +46,5 @@ export const useResultLayouts = ({ settled, sessionCount, items }) => {
         { key: 'standing', title: t('documentKind.certificate'), flex: 2, render: outcome },
       ].map((column) => ({ ...column, sortable: true })),
     };
-  }, [t, format, settled, sessionCount, hasScores]);
+  }, [t, format, settled, sessionsCounted, hasScores]);
 };

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import EditorForm from '../forms/EditorForm';
 import { useSave } from '../forms/useSave';
+import NeedsConnection from '../sync/NeedsConnection';
 import { Button, Card, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
 
 // A `useEditor` in Settings, which returns to `back` once saved. `onSave` gives false when the user thought better of it.
@@ -23,6 +24,7 @@ const FormScreen = ({ editor, onSave, savedMessage, back, otherButton, above, be
 
   return (
     <Screen back={back} width="form" footer={footer} {...screen}>
+      <NeedsConnection />
       {above}
       <Card>
         <EditorForm editor={editor} onSubmit={submit}>
