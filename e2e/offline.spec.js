@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import express from 'express';
 import { createApp } from '../backend/app.js';
 import { bodyOf } from '../dev/apiClient.js';
-import { press } from './support/controls.js';
+import { button, press } from './support/controls.js';
 import { markOf } from './support/coursePages.js';
 import { expect, expectStored, signIn, submitLogin, test } from './support/fixtures.js';
 import { bannerOf, getReadyForField, rename } from './support/offline.js';
@@ -123,7 +123,7 @@ test('a new version of the web app is taken up with queued work, which is then s
   const site = { release: 1, takesWrites: false };
   const server = express()
     .get('/sw.js', (_req, res) => res.type('js').send(`${worker}\n// release ${site.release}`))
-    .put('/api/*path', (_req, res, next) => (site.takesWrites ? next() : res.sendStatus(503)))
+    .post('/api/writes', (_req, res, next) => (site.takesWrites ? next() : res.sendStatus(503)))
     .use(createApp(backend.site))
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -198,7 +198,18 @@ test('signing out warns of unsent work and clears the register; the work waits f
   await press(page, 'Sign out');
   await expect.poll(() => storedNames(page, ['Awa Sow', 'Binta Ba'])).toEqual(['Awa Sow']);
 
+  await expect(page.getByText('1 change waits on this device')).toBeVisible();
+
   await context.setOffline(false);
+  await page.getByRole('checkbox', { name: /shared computer/ }).click();
+  await submitLogin(page, 'clerk');
+  await expect(bannerOf(page)).toContainText('1 change waits on this device');
+  await bannerOf(page).click();
+  await expect(page.getByText(/sign in without ticking/)).toBeVisible();
+  await signOut();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await page.waitForURL('/sign-in');
+
   await getReadyForField(page, backend, 'admin');
   await page.goto('/students');
   await expect(page.getByText('Awa Sy')).toBeVisible();

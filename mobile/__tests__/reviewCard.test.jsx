@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import ReviewCard from '../components/sync/ReviewCard';
+import ReviewCard from '../components/review/ReviewCard';
 import { casesOf } from '../services/offline/review/cases.js';
 
 jest.mock('../hooks/useCan', () => ({ useCan: () => true }));

@@ -1,5 +1,6 @@
 import { useShowMore } from '../components/records/useShowMore';
-import ReviewCard from '../components/sync/ReviewCard';
+import ReviewCard from '../components/review/ReviewCard';
+import UnsentElsewhere from '../components/sync/UnsentElsewhere';
 import { useReviewCases } from '../components/sync/useReviewCases';
 import { EmptyState, Screen, Spinner, Text, useLanguage } from '../components/ui';
 import { refresh } from '../stores/register';
@@ -16,7 +17,7 @@ const NeedsReview = () => {
   const empty = (
     <EmptyState icon="checkmark-done-outline" title={t('review.empty')} message={t('review.emptyMessage')} />
   );
-  const placeholder = isOpening ? <Spinner /> : empty;
+  const placeholder = isOpening ? <Spinner /> : <UnsentElsewhere>{empty}</UnsentElsewhere>;
 
   return (
     <Screen title={t('review.title')} back="/sync" width="form" onRefresh={refresh}>

@@ -1,19 +1,10 @@
-import { newId } from '../services/ids';
-import * as decisions from '../services/offline/review/decisions.js';
+import { DECISIONS } from '../services/offline/review/decisions.js';
 import { activeRegister } from './activeRegister';
+import { notify } from './dialogStore';
+import { useLanguage } from './languageStore';
 
-// What the user can decide for a case under review. Each resolves to whether its writes are still queued.
-
-const carryingOut =
-  (decision) =>
-  async (...choices) =>
-    (await activeRegister()).decide(decision(...choices));
-
-export const discard = carryingOut(decisions.discard);
-export const sendAgain = carryingOut(decisions.sendAgain);
-export const applyMine = carryingOut(decisions.applyMine);
-export const edit = carryingOut(decisions.edit);
-export const sameRecord = carryingOut(decisions.sameRecord);
-export const changeDate = carryingOut(decisions.changeDate);
-export const remedy = carryingOut(decisions.remedy);
-export const createAgain = carryingOut((reviewCase, values) => decisions.createAgain(reviewCase, values, newId()));
+/** Carries out the decision of that `name` for a case under review, and says whether the server has it yet. */
+export const decide = async (name, reviewCase, choice) => {
+  const isQueued = await (await activeRegister()).decide(DECISIONS[name](reviewCase, choice));
+  if (name !== 'discard') notify.success(useLanguage.getState().t(isQueued ? 'review.queued' : 'review.sent'));
+};

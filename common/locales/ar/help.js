@@ -75,6 +75,8 @@ export default {
           'تعني رسالة [errors.updated_elsewhere] أن غيرك عدّل البيانات نفسها قبلك.',
           'تجد تغييرك مع السبب في صفحة [review.title].',
           'قارن بين النسختين، ثم اضغط [review.applyMine] أو [review.keepTheirs].',
+          'في كشف الحضور، اضغط في كل سطر القيمة التي تريد إبقاءها، ثم [review.chooseRows].',
+          'إن سبقك غيرك إلى إضافة الشخص، فاضغط [review.sameRecord] ليلحق به التسجيل والحضور.',
         ],
       },
       documents: {

@@ -66,7 +66,7 @@ export default {
         many: 'تسجيل في %{count} دورة',
         other: 'تسجيل في %{count} دورة',
       },
-      marks: {
+      attendance: {
         zero: 'لا قيود حضور',
         one: 'قيد حضور واحد',
         two: 'قيدا حضور',

@@ -76,6 +76,8 @@ export default {
           '[errors.updated_elsewhere] means that someone changed the same record before you.',
           'Your change waits under [review.title], with the reason.',
           'Compare the two, then press [review.applyMine] or [review.keepTheirs].',
+          'On an attendance sheet, press the mark to keep in each row, then [review.chooseRows].',
+          'If someone else registered the same person, press [review.sameRecord]: the enrollment and marks follow.',
         ],
       },
       documents: {

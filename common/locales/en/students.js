@@ -50,7 +50,7 @@ export default {
       title: 'Delete %{name}?',
       along: 'These go with the record:',
       enrollments: { one: '1 enrollment', other: '%{count} enrollments' },
-      marks: { one: '1 attendance record', other: '%{count} attendance records' },
+      attendance: { one: '1 attendance record', other: '%{count} attendance records' },
       documents: { one: '1 document', other: '%{count} documents' },
       certificates: { one: '1 issued certificate', other: '%{count} issued certificates' },
       final: 'This cannot be undone.',

@@ -113,16 +113,19 @@ export default {
     theirs: 'On the server',
     same: 'The server already has the same values.',
     waitingWithIt: 'Waiting with it',
-    correctIt: 'Correct the student’s details to send them.',
+    correctIt: 'Correct the details to send them.',
+    whichDay: 'The sheet was saved for %{date}. On which day was the session held?',
     goesByItself: 'This is sent by itself once the cause is put right.',
     applyMine: 'Apply mine',
     keepTheirs: 'Keep the server’s',
     fix: 'Fix and send',
     sendAgain: 'Send again',
     deleteAnyway: 'Delete anyway',
-    enrollAgain: 'Enroll again',
-    registerAgain: 'Register again',
-    confirmDate: 'Confirm the date',
+    sameRecord: 'This is the same person',
+    chooseRows: 'Confirm my choices',
+    rowByRow: 'To decide row by row, press the value to keep.',
+    createAgain: 'Register again',
+    changeDate: 'Confirm the date',
     sent: 'Sent',
     queued: 'Saved on this device, to be sent at the next sync',
     discard: {
@@ -131,6 +134,13 @@ export default {
         one: 'This change will never be sent. You can’t undo this.',
         other: 'These %{count} changes will never be sent. You can’t undo this.',
       },
+    },
+    elsewhere: {
+      count: { one: '1 change waits on this device', other: '%{count} changes wait on this device' },
+      signedOut: 'Unsent work leaves once its author signs in here again.',
+      otherTab: 'Go to the Sanara tab that you opened first to send or review your work, or close that tab.',
+      sharedComputer:
+        'To send or review your work, sign out, then sign in without ticking “This is a shared computer”.',
     },
     why: {
       updated_elsewhere: {
@@ -147,14 +157,14 @@ export default {
       forbidden: {
         message: 'You can now only view the register. If an administrator lets you edit again, this is sent by itself.',
       },
-      not_enrolled: { message: 'Enroll the student again to keep these marks.' },
+      not_enrolled: { message: 'Enroll the student again to keep these marks.', remedy: 'Enroll again' },
       not_in_backup: { message: 'You sent this after the backup was made, so the server no longer has it.' },
       server_error: {
         title: 'The server keeps failing on this change',
         message:
           'Your other changes go on without it, and Sanara tries it again from time to time. If it stays here, tell your administrator.',
       },
-      student_deleted: {
+      students_deleted: {
         title: 'This student is not in the register',
         message:
           'Their record was deleted before your change arrived, and this can’t be saved without it. If that was a mistake, register them again and enter this anew. Then discard it here.',
@@ -163,13 +173,14 @@ export default {
         title: 'This student is not in the register',
         message: 'Their record was deleted before your change arrived. Register them again to keep what you entered.',
       },
-      course_deleted: {
+      courses_deleted: {
         title: 'This course is not in the register',
         message: 'It was deleted before your change arrived, so this can no longer be saved.',
       },
-      date_unconfirmed: {
-        title: 'This device’s clock was wrong',
-        message: 'The sheet was saved for %{date}. On which day was the session held?',
+      date_unconfirmed: { title: 'This device’s clock was wrong' },
+      attached_since: { title: 'The record was not deleted', message: 'Since you saw this record, someone has added:' },
+      national_id_taken: {
+        message: 'If this is the same person, what waits here goes to their record. If not, correct the national ID.',
       },
     },
   },

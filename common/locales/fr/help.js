@@ -75,6 +75,8 @@ export default {
           '[errors.updated_elsewhere] signifie que quelqu’un a modifié la même fiche avant vous.',
           'Votre saisie attend dans [review.title], avec son motif.',
           'Comparez les deux, puis appuyez sur [review.applyMine] ou sur [review.keepTheirs].',
+          'Sur une feuille de présence, appuyez sur le pointage à garder à chaque ligne, puis sur [review.chooseRows].',
+          'Si quelqu’un a déjà enregistré la personne, appuyez sur [review.sameRecord] : l’inscription et les pointages suivent.',
         ],
       },
       documents: {

@@ -54,7 +54,7 @@ export default {
       title: 'Supprimer %{name} ?',
       along: 'Avec la fiche disparaissent :',
       enrollments: { one: '1 inscription', other: '%{count} inscriptions' },
-      marks: { one: '1 relevé de présence', other: '%{count} relevés de présence' },
+      attendance: { one: '1 relevé de présence', other: '%{count} relevés de présence' },
       documents: { one: '1 document', other: '%{count} documents' },
       certificates: { one: '1 certificat délivré', other: '%{count} certificats délivrés' },
       final: 'Cette action est définitive.',

@@ -121,15 +121,18 @@ export default {
     same: 'Le serveur a déjà les mêmes valeurs.',
     waitingWithIt: 'Également en attente',
     correctIt: 'Corrigez la fiche pour l’envoyer.',
+    whichDay: 'La feuille a été enregistrée pour le %{date}. Quel jour la séance a-t-elle eu lieu ?',
     goesByItself: 'L’envoi se fera tout seul une fois la cause corrigée.',
     applyMine: 'Appliquer ma saisie',
     keepTheirs: 'Garder celle du serveur',
     fix: 'Corriger',
     sendAgain: 'Renvoyer',
     deleteAnyway: 'Supprimer quand même',
-    enrollAgain: 'Réinscrire',
-    registerAgain: 'Recréer la fiche',
-    confirmDate: 'Confirmer la date',
+    sameRecord: 'C’est la même personne',
+    chooseRows: 'Confirmer mes choix',
+    rowByRow: 'Pour décider ligne par ligne, appuyez sur la valeur à garder.',
+    createAgain: 'Recréer la fiche',
+    changeDate: 'Confirmer la date',
     sent: 'Envoyé',
     queued: 'Enregistré sur cet appareil, pour la prochaine synchronisation',
     discard: {
@@ -138,6 +141,13 @@ export default {
         one: 'Cette saisie ne sera jamais envoyée. C’est définitif.',
         other: 'Ces %{count} saisies ne seront jamais envoyées. C’est définitif.',
       },
+    },
+    elsewhere: {
+      count: { one: '%{count} saisie attend sur cet appareil', other: '%{count} saisies attendent sur cet appareil' },
+      signedOut: 'Le travail non envoyé partira quand son auteur se reconnectera ici.',
+      otherTab: 'Pour envoyer ou vérifier vos saisies, allez au premier onglet Sanara ouvert, ou fermez-le.',
+      sharedComputer:
+        'Pour envoyer ou vérifier vos saisies, déconnectez-vous, puis reconnectez-vous sans cocher « Cet ordinateur est partagé ».',
     },
     why: {
       updated_elsewhere: {
@@ -158,14 +168,14 @@ export default {
         message:
           'Vous ne pouvez plus que consulter le registre. Si un administrateur vous rend le droit de saisie, l’envoi se fera tout seul.',
       },
-      not_enrolled: { message: 'Réinscrivez cette personne pour garder ces pointages.' },
+      not_enrolled: { message: 'Réinscrivez cette personne pour garder ces pointages.', remedy: 'Réinscrire' },
       not_in_backup: { message: 'Votre envoi est postérieur à la sauvegarde : le serveur ne l’a plus.' },
       server_error: {
         title: 'Le serveur n’arrive pas à enregistrer cette saisie',
         message:
           'Vos autres saisies partent sans elle, et Sanara réessaie de temps en temps. Si elle reste ici, prévenez votre administrateur.',
       },
-      student_deleted: {
+      students_deleted: {
         title: 'Cette personne n’est pas dans le registre',
         message:
           'Sa fiche a été supprimée avant l’arrivée de votre saisie, qui ne peut pas être enregistrée sans elle. Si c’est une erreur, recréez la fiche et refaites la saisie. Abandonnez ensuite celle-ci.',
@@ -175,13 +185,17 @@ export default {
         message:
           'Sa fiche a été supprimée avant l’arrivée de votre saisie. Recréez-la pour garder ce que vous avez saisi.',
       },
-      course_deleted: {
+      courses_deleted: {
         title: 'Cette formation n’est pas dans le registre',
         message: 'Elle a été supprimée avant l’arrivée de votre saisie, qui ne peut donc plus être enregistrée.',
       },
-      date_unconfirmed: {
-        title: 'L’horloge de cet appareil était déréglée',
-        message: 'La feuille a été enregistrée pour le %{date}. Quel jour la séance a-t-elle eu lieu ?',
+      date_unconfirmed: { title: 'L’horloge de cet appareil était déréglée' },
+      attached_since: {
+        title: 'La fiche n’a pas été supprimée',
+        message: 'Depuis que vous avez vu cette fiche, quelqu’un y a ajouté :',
+      },
+      national_id_taken: {
+        message: 'Si c’est la même personne, ce qui attend ici rejoindra sa fiche. Sinon, corrigez le numéro.',
       },
     },
   },

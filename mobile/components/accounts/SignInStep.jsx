@@ -7,6 +7,7 @@ import { signInSchema } from '../../../common/rules/accounts.js';
 import { useSubmit } from '../../hooks/useSubmit';
 import { signIn, useTyped } from '../../stores/accountStore';
 import { useSession } from '../../stores/sessionStore';
+import UnsentElsewhere from '../sync/UnsentElsewhere';
 import { Button, CheckField, Form, FormField, Row, Text, useLanguage } from '../ui';
 import EmailField from './EmailField';
 import EntryPage from './EntryPage';
@@ -41,6 +42,7 @@ const SignInStep = ({ onChangeServer }) => {
   return (
     <EntryPage title={t('signIn.title')}>
       <SignInNotice refusal={formState.errors.root?.refusal} />
+      <UnsentElsewhere />
       <Form onSubmit={submit}>
         <EmailField control={control} enterKeyHint="next" onSubmitEditing={() => setFocus('password')} />
         <FormField

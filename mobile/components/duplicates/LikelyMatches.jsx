@@ -8,6 +8,7 @@ import { cleanNationalId } from '../../../common/rules/text.js';
 import { colors, radius } from '../../config/theme';
 import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
+import { useDialogs } from '../../stores/dialogStore';
 import { identityOf } from '../students/identityOf';
 import { fromFormValues } from '../students/useStudentEditor';
 import { ActionRow, Notice, useLanguage } from '../ui';
@@ -18,7 +19,7 @@ import StudentPeek from './StudentPeek';
 const LikelyMatches = ({ control, studentId, byNumber = false, onPick }) => {
   const { t, format } = useLanguage();
   const reference = useReference();
-  const [openId, setOpenId] = useState(null);
+  const [peek, setPeek] = useState(null);
   const { fullName, gender, birthDate, villageId, phone, nationalId } = fromFormValues(useWatch({ control }));
   // Once saved, the person would match their own new record.
   const isAsking = !useFormState({ control }).isSubmitting && fullName.trim().length > 2;
@@ -32,9 +33,10 @@ const LikelyMatches = ({ control, studentId, byNumber = false, onPick }) => {
   const matches = data?.items.filter((other) => sharesNumber(other) === byNumber) ?? [];
   if (!isAsking || matches.length === 0) return null;
 
-  const action = onPick
-    ? { label: t('duplicates.pickThis'), onPress: onPick }
-    : { label: t('duplicates.openRecord'), onPress: ({ id }) => router.push(`/students/${id}`) };
+  const picking = onPick && { label: t('duplicates.pickThis'), onPress: onPick };
+  const opening = { label: t('duplicates.openRecord'), onPress: ({ id }) => router.push(`/students/${id}`) };
+  // From a form in a sheet, the record's screen would open behind that sheet.
+  const action = picking ?? (peek?.isOverSheet ? null : opening);
 
   return (
     <View style={styles.warning}>
@@ -44,10 +46,10 @@ const LikelyMatches = ({ control, studentId, byNumber = false, onPick }) => {
           key={student.id}
           title={student.fullName}
           note={identityOf(reference, format, student)}
-          onPress={() => setOpenId(student.id)}
+          onPress={() => setPeek({ id: student.id, isOverSheet: useDialogs.getState().sheets.length > 0 })}
         />
       ))}
-      {openId && <StudentPeek id={openId} action={action} onClose={() => setOpenId(null)} />}
+      {peek && <StudentPeek id={peek.id} action={action} onClose={() => setPeek(null)} />}
     </View>
   );
 };

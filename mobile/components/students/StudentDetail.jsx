@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useCan } from '../../hooks/useCan';
-import { refresh, save } from '../../stores/register';
+import { read, refresh, save } from '../../stores/register';
 import StudentCertificates from '../certificates/StudentCertificates';
 import StudentDocuments from '../documents/StudentDocuments';
 import DuplicateRow from '../duplicates/DuplicateRow';
@@ -14,13 +14,14 @@ import StudentFacts from './StudentFacts';
 const StudentDetail = ({ student }) => {
   const { t } = useLanguage();
   const mayEdit = useCan('edit');
-  const { id, updatedAt } = student;
+  const { id } = student;
   const edit = { label: t('actions.edit'), icon: 'create-outline', onPress: () => router.push(`/students/${id}/edit`) };
   const deletion = useDeletion({
     name: student.fullName,
     list: '/students',
-    describe: () => describeDeletion(t, id),
-    remove: () => save('deleteStudent', { id, updatedAt }),
+    look: () => read('/students/:id', { id }),
+    describe: (seen) => describeDeletion(t, seen),
+    remove: (seen) => save('deleteStudent', { id, updatedAt: seen.updatedAt, seen }),
   });
 
   return (

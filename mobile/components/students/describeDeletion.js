@@ -1,13 +1,12 @@
 import { read } from '../../stores/register';
 
 /** What goes with a student, a line for each kind of record. */
-export const describeDeletion = async (t, id) => {
-  const student = await read('/students/:id', { id });
+export const describeDeletion = async (t, student) => {
   const counts = {
     enrollments: student.enrollments.length,
-    marks: student.presentCount + student.absentCount + student.excusedCount,
+    attendance: student.presentCount + student.absentCount + student.excusedCount,
     documents: student.documents.length,
-    certificates: (await read('/students/:id/certificates', { id })).total,
+    certificates: (await read('/students/:id/certificates', { id: student.id })).total,
   };
   const lines = Object.entries(counts)
     .filter(([, count]) => count > 0)

@@ -6,6 +6,7 @@ import { radius, sizes, space, tones } from '../../config/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useLanguage } from '../../stores/languageStore';
 import { isConnected, isOutOfRoom, needsUpdate, useSync } from '../../stores/syncStore';
+import { useUnsentElsewhere } from '../../stores/unsentCount';
 import { Icon, Text, Touchable } from '../ui';
 import { describeTimeLeft, percentOf } from './progress';
 import { useReviewCases } from './useReviewCases';
@@ -26,7 +27,7 @@ const hasNews = (sync) =>
   isOutOfRoom(sync) ||
   needsUpdate(sync);
 
-const Strip = ({ style }) => {
+const Strip = ({ outOfReach, style }) => {
   const { t, format } = useLanguage();
   const isWide = useIsWide();
   const route = useRoute();
@@ -50,13 +51,14 @@ const Strip = ({ style }) => {
     long.includes(receiving) && t('sync.badge.downloading', { percent: percentOf(copy) }),
     describeTimeLeft(t, Math.max(0, ...long.map(({ msLeft }) => msLeft))),
     toReview > 0 && t('sync.toReview', { count: toReview }),
+    outOfReach > 0 && t('review.elsewhere.count', { count: outOfReach }),
   );
 
   return (
     <View role="status" style={style}>
       <Touchable
         testID="sync-banner"
-        onPress={() => router.push(toReview > 0 ? '/review' : '/sync')}
+        onPress={() => router.push(toReview + outOfReach > 0 ? '/review' : '/sync')}
         style={[styles.strip, isWide && styles.wideStrip, { backgroundColor: tint }]}
       >
         <Icon name={icon} color={color} />
@@ -70,7 +72,10 @@ const Strip = ({ style }) => {
 };
 
 // The strip under every header that says when the device is offline, has work to send or fetch, or needs attention.
-const SyncBanner = ({ style }) => useSync(hasNews) && <Strip style={style} />;
+const SyncBanner = ({ style }) => {
+  const outOfReach = useUnsentElsewhere();
+  return (useSync(hasNews) || outOfReach > 0) && <Strip outOfReach={outOfReach} style={style} />;
+};
 
 const styles = StyleSheet.create({
   strip: {

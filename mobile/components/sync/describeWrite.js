@@ -1,5 +1,3 @@
-import { describeError } from '../ui';
-
 const ICONS = {
   createStudent: 'person-add-outline',
   updateStudent: 'create-outline',
@@ -25,26 +23,21 @@ const ICONS = {
 const studentIn = ({ input }) => input.records?.[0].studentId ?? input.studentIds?.[0] ?? input.studentId ?? input.id;
 
 /** The one person or record that a queued write is about, by the name that they had when it was saved. */
-export const personIn = (write) => {
+const personIn = (write) => {
   const { input, names } = write;
   const typed = input.fullName ?? input.name ?? input.title;
   return input.records?.length > 1 ? null : (typed ?? names[input.teacherId ?? studentIn(write)]?.name);
 };
 
-/** The word for a mark of the first student on a queued sheet. */
-export const markWord = (t, write, { status }) =>
-  t(write.names[studentIn(write)]?.gender === 'female' ? `attendance.feminineMark.${status}` : `mark.${status}`);
-
-/** A refusal in words. Its first field at fault says more than "some fields need correcting". */
-export const describeObjection = (refusal) =>
-  describeError({ ...refusal, code: Object.values(refusal.fieldCodes ?? {})[0] ?? refusal.code });
+export const markWord = (t, student, { status }) =>
+  t(student?.gender === 'female' ? `attendance.feminineMark.${status}` : `mark.${status}`);
 
 /** A queued write in words, as the `icon`, `title` and `note` of a row. */
 export const describeWrite = (write, { t, format }) => {
   const { courseId, sessionDate, records } = write.input;
   const marks =
     records?.[0].status &&
-    (records.length > 1 ? t('sync.marks', { count: records.length }) : markWord(t, write, records[0]));
+    (records.length > 1 ? t('sync.marks', { count: records.length }) : markWord(t, write.names[studentIn(write)], records[0]));
   const [title, course] = [personIn(write), write.names[courseId]?.name].filter(Boolean);
   const kind = t(`sync.kind.${write.kind}`);
   return {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   admitWalkIn,
   amend,
@@ -77,8 +76,8 @@ test('a student is deleted: only their writes wait, and registering them again s
   expect(phone.reasons()).toEqual(['saveAttendance: not_enrolled', 'updateStudent: not_found']);
   expect(await field.marks()).toEqual({ [binta.id]: 'absent' });
 
-  const id = randomUUID();
-  await phone.choose('createAgain', {}, id);
+  await phone.choose('createAgain', {});
+  const { id } = phone.rows('students').find(({ fullName }) => fullName === 'Awa Sow');
   expect(await field.names()).toEqual(['Awa Sow', 'Binta Ba']);
   expect(await field.marks()).toEqual({ [id]: 'present', [binta.id]: 'absent' });
 });

@@ -1,7 +1,7 @@
 import { RECORDS } from '../../../../common/records/index.js';
 import { SHARED_CAUSES } from '../../../../common/writes/checks.js';
 import { isSame, pick } from '../../../../common/writes/edits.js';
-import { factsOf, faultOf, fieldsOf, IDS, kindThat, partsOf, withParts } from '../queue/parts.js';
+import { factsOf, faultOf, fieldsOf, IDS, kindThat, partsOf, withParts, withRows } from '../queue/parts.js';
 import { asTyped } from '../queue/queue.js';
 import { CONFLICT, LOST, SERVER_FAULT, UNDATED } from './hold.js';
 
@@ -60,15 +60,15 @@ const rowsOf = (write) => {
   return partsOf(write).flatMap((part) => {
     const { record, values, row } = part;
     const { code, current } = faultOf(write, part);
-    const differs = (field) => code !== CONFLICT || !isSame(values[field], current?.[field]);
+    const differs = (field) => !isSame(values[field], (code === CONFLICT ? current : row.seen)?.[field]);
     const about = rows ? (write.names[JSON.stringify(row).match(IDS)] ?? {}) : null;
     return [...new Set(Object.keys(values).filter(differs).map(wholeOf))].map((field) => ({
       id: `${write.id} ${record} ${field}`,
       record,
       field,
       about,
-      mine: values[field],
-      ...(code === CONFLICT && { theirs: current?.[field] ?? null }),
+      mine: values,
+      ...(code === CONFLICT && { theirs: current ?? {} }),
     }));
   });
 };
@@ -79,16 +79,24 @@ const caseOf = (id, group) => {
     ((factsOf(group[0]).does !== 'create' || !group[0].input.id) && group.find(isOwnRecordDeleted)) || group[0];
   const [situation, ...decisions] = situationOf(cause);
   const [{ table, rows, date }, { input, refusal }] = [factsOf(cause), cause];
-  const isAlike = (write) => write === cause || (rows && write.kind === cause.kind && situation !== LOST);
+  const shared = (write) => ({ ...write.input, [rows]: write.kind });
+  // Rows that were split off one list read better as that list.
+  const alike = group.filter((write) => write === cause || (rows && isSame(shared(write), shared(cause))));
+  const names = Object.assign({}, ...alike.map((write) => write.names));
   return {
     id,
     situation,
     table,
     cause,
     writes: [cause, ...group.filter((write) => write !== cause)],
-    rows: group.filter(isAlike).flatMap(rowsOf),
+    subject: withRows(
+      { ...cause, names },
+      alike.flatMap(partsOf).map(({ row }) => row),
+    ),
+    followers: group.filter((write) => !alike.includes(write)),
+    rows: BY_REASON_ALONE.includes(situation) ? [] : alike.flatMap(rowsOf),
     values: { ...input.seen, ...pick(refusal.current, fieldsOf(cause)), ...input, seen: undefined },
-    date: date && { saved: input[date.field], likelier: refusal.values?.date },
+    date: date && { field: date.field, saved: input[date.field], likelier: refusal.values?.date },
     decisions: ['discard', ...decisions],
   };
 };
@@ -96,7 +104,8 @@ const caseOf = (id, group) => {
 /**
  * Gathers the held writes that one decision settles. A case has:
  * - its `situation`, the `decisions` on offer, and its `writes`, of which the first is the `cause` and writes to `table`
- * - `rows` of what was typed, as `{ id, record, field, about, mine, theirs }`. `about` names the row of a list.
+ * - its `subject`, the cause with all its rows, and the `followers` that wait with that
+ * - `rows` of what was typed: a `field` of a `record`, among `mine` and `theirs`. `about` names the row of a list.
  * - `values` for an Edit form, and for a dated write its `date`, as `saved` and perhaps `likelier`
  */
 export const casesOf = (held) => {
@@ -116,11 +125,4 @@ export const casesOf = (held) => {
       [...parts].map((entry) => cutDown(...entry)),
     ),
   );
-};
-
-/** The case with only the records of these `rows`, for a decision on them alone. */
-export const onlyRows = (reviewCase, rows) => {
-  const isChosen = (part) => rows.some(({ record }) => record === part.record);
-  const writes = reviewCase.writes.flatMap((write) => withParts(write, partsOf(write).filter(isChosen)) ?? []);
-  return { ...reviewCase, cause: writes[0], writes, rows };
 };

@@ -1,6 +1,6 @@
 import { Refusal } from '../../../../common/rules/refusal.js';
 import { pick } from '../../../../common/writes/edits.js';
-import { factsOf, faultOf, fieldsOf, kindThat, mapParts, partsOf, withRows } from '../queue/parts.js';
+import { factsOf, faultOf, fieldsOf, kindThat, mapParts, partsOf, withParts, withRows } from '../queue/parts.js';
 import { CONFLICT } from './hold.js';
 
 // What the user can decide for a case. Each gives the engine's `decide` the `writes` to take out of review, and a
@@ -8,12 +8,12 @@ import { CONFLICT } from './hold.js';
 
 const deciding = ({ writes }, change) => ({ writes, change });
 
-/** Replaces the cause with what `change(cause, followers)` gives. */
+/** Replaces the cause with what `change(cause, followers, newId)` gives. */
 const replacingCause = (reviewCase, change) =>
-  deciding(reviewCase, ([cause, ...followers]) => {
+  deciding(reviewCase, ([cause, ...followers], newId) => {
     // A pull has just released it, so what was typed for it could only be lost.
     if (cause?.id !== reviewCase.cause.id) throw new Refusal(409, CONFLICT);
-    return change(cause, followers);
+    return change(cause, followers, newId);
   });
 
 const unseen = (row) => ({ ...row, updatedAt: null, seen: undefined });
@@ -43,9 +43,9 @@ const remediesFor = (writes) => {
   return [...remedies.values()];
 };
 
-export const discard = (reviewCase) => deciding(reviewCase, () => []);
+const discard = (reviewCase) => deciding(reviewCase, () => []);
 
-export const sendAgain = (reviewCase) => ({ ...deciding(reviewCase, (writes) => writes), isUnchecked: true });
+const sendAgain = (reviewCase) => ({ ...deciding(reviewCase, (writes) => writes), isUnchecked: true });
 
 /** The same changes, made on the server's copy that the user was shown. */
 const overTheirs = (write) =>
@@ -56,11 +56,23 @@ const overTheirs = (write) =>
     return { ...(!current && part.row.seen), ...part.row, seen, updatedAt: current?.updatedAt ?? null };
   });
 
-export const applyMine = (reviewCase) =>
+const applyMine = (reviewCase) =>
   deciding(reviewCase, (writes) => writes.map((write) => ({ ...overTheirs(write), isTyped: true })));
 
+/** `choices` has `mine` or `theirs` under the ids of some of the case's rows. The other rows stay under review. */
+const chooseRows = ({ writes, rows }, choices) => {
+  const sides = new Map(rows.map(({ id, record }) => [record, choices[id]]));
+  const keeping = (wanted) => (write) =>
+    withParts(
+      write,
+      partsOf(write).filter(({ record }) => wanted.includes(sides.get(record))),
+    ) ?? [];
+  const chosen = applyMine({ writes: writes.flatMap(keeping(['mine', 'theirs'])) });
+  return deciding(chosen, (taken) => chosen.change(taken.flatMap(keeping(['mine']))));
+};
+
 /** `values` are the fields that the user changed in a form opened on the case's. */
-export const edit = (reviewCase, values) =>
+const edit = (reviewCase, values) =>
   replacingCause(reviewCase, (cause, followers) => {
     const { input } = cause.refusal.code === CONFLICT ? overTheirs(cause) : cause;
     // It is now the latest thing typed, but a new record must stay ahead of the writes that need it.
@@ -69,7 +81,7 @@ export const edit = (reviewCase, values) =>
   });
 
 /** The new record is the `existing` one. What waited follows it, and what it lacks is filled in from the new one. */
-export const sameRecord = (reviewCase, existing) =>
+const sameRecord = (reviewCase, existing) =>
   replacingCause(reviewCase, (cause, followers) => {
     const seen = pick(existing, fieldsOf(cause));
     const isNew = (field) => existing[field] === null && !Object.values(seen).includes(cause.input[field]);
@@ -80,22 +92,35 @@ export const sameRecord = (reviewCase, existing) =>
     ];
   });
 
-/** A deleted record's id cannot come back, so it is made again under `id`, with whatever its followers need. */
-export const createAgain = (reviewCase, values, id) =>
-  replacingCause(reviewCase, (cause, followers) => {
+/** A deleted record's id cannot come back, so it is made again under another, with whatever its followers need. */
+const createAgain = (reviewCase, values) =>
+  replacingCause(reviewCase, (cause, followers, newId) => {
+    const id = newId();
     const input = { ...pick({ ...reviewCase.values, ...values }, fieldsOf(cause)), id };
     const serial = Math.min(cause.serial, ...followers.map((write) => write.serial));
     const following = [...remediesFor(followers), ...followers].map((write) => repointed(write, cause.input.id, id));
     return [{ kind: kindThat('create', cause), input, serial, isTyped: true }, ...following];
   });
 
-export const remedy = (reviewCase) =>
+const remedy = (reviewCase) =>
   deciding(reviewCase, (writes) => [...remediesFor(writes).map((write) => ({ ...write, isTyped: true })), ...writes]);
 
-export const changeDate = (reviewCase, date) => {
+const changeDate = (reviewCase, date) => {
   const dated = (write) => {
     const { input } = mapParts(write, ({ row }) => unseen(row));
     return { ...write, input: { ...input, [factsOf(write).date.field]: date }, isTyped: true };
   };
   return date === reviewCase.date.saved ? sendAgain(reviewCase) : deciding(reviewCase, (writes) => writes.map(dated));
+};
+
+export const DECISIONS = {
+  discard,
+  sendAgain,
+  applyMine,
+  chooseRows,
+  edit,
+  sameRecord,
+  createAgain,
+  remedy,
+  changeDate,
 };

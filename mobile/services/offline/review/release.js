@@ -80,7 +80,10 @@ const takeHeld = ({ queue }, shown) => {
 
 /** Carries out a decision of decisions.js. Gives the tickets of what it queued. */
 export const decide = async (tx, { writes, change, isUnchecked }) => {
-  const replacements = change(writes.flatMap((shown) => takeHeld(tx, shown)));
+  const replacements = change(
+    writes.flatMap((shown) => takeHeld(tx, shown)),
+    tx.newId,
+  );
   const oldest = Math.min(...replacements.map(({ serial }) => serial));
   const typedSince = tx.queue.list(...ACCEPTED, 'pending').filter(({ serial }) => serial > oldest);
   const tickets = [];

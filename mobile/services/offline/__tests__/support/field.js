@@ -1,17 +1,13 @@
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import { backendPerTest } from '../../../../../backend/__tests__/support/backend.js';
 import { startSignIn } from '../../../../../backend/services/accounts/signIns.js';
-import { withArchive } from '../../../../../backend/services/backups/readArchive.js';
-import { restoreArchive } from '../../../../../backend/services/backups/restore.js';
-import { archiveChunks } from '../../../../../backend/services/backups/writeArchive.js';
 import { COPIED_TABLES, rowKeyOf } from '../../../../../common/schema/tables.js';
 import { bodyOf } from '../../../../../dev/apiClient.js';
+import { backUp } from '../../../../../dev/backUp.js';
 import { day } from '../../../../../dev/records.js';
 import { createPhone } from './phone.js';
 
 export * from './work.js';
-export { bodyOf, day };
+export { backUp, bodyOf, day };
 
 const byKey = (table, rows) => Object.fromEntries(rows.map((row) => [rowKeyOf(table, row), row]));
 
@@ -31,13 +27,6 @@ export const expectSameAsServer = async ({ site }, phone) => {
   }
   expect(phone.rows('coveredRows')).toEqual([]);
   expect(phone.unsent).toEqual([]);
-};
-
-/** Gives the function that restores this backup. */
-export const backUp = async ({ site }) => {
-  const file = path.join(site.dataDir, 'backup.zip');
-  await writeFile(file, archiveChunks(site));
-  return () => withArchive(file, (archive) => restoreArchive(site, archive, { replace: true }));
 };
 
 /** For each test, a backend with a course of two students, `awa` and `binta`, and its `teacher`. */

@@ -7,12 +7,11 @@ import { clearDevice } from '../../queue/erasure.js';
 import { createHttpClient } from '../../link/httpClient.js';
 import { createLink } from '../../link/link.js';
 import { casesOf } from '../../review/cases.js';
-import * as decisions from '../../review/decisions.js';
+import { DECISIONS } from '../../review/decisions.js';
 import { createRoom } from '../../storage/room.js';
 import { NETWORKS, WRITE_FAULTS } from './network.js';
 import { asExpoDatabase } from './nodeSqlite.js';
 
-const DECISIONS = { ...decisions };
 const ADAPTERS = { ...NETWORKS, ...WRITE_FAULTS };
 // A database in memory has no journal on disk.
 const NO_SPARE_FILES = { hold: async () => {}, release: async () => {} };
