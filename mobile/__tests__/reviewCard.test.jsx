@@ -23,6 +23,8 @@ const MARK = {
 const ORPHANED_MARK = { ...MARK, missing: ['awa'] };
 const ENROLLMENT = { kind: 'enrollStudents', input: { courseId: 'nets', studentIds: ['awa'] } };
 const EDIT = { kind: 'updateStudent', input: { id: 'awa', fullName: 'Awa Sy' } };
+const COURSE_EDIT = { kind: 'updateCourse', input: { id: 'nets', title: 'Nets' } };
+const HEAD_COUNT = { kind: 'saveHeadCount', input: { id: 'nets', headCountFemale: 12 } };
 
 const showCase = (write, refusal) => {
   const names = { awa: { name: 'Awa Sy' }, nets: { name: 'Nets' } };
@@ -36,7 +38,7 @@ const showCase = (write, refusal) => {
 test.each([
   ['the mark of a deleted student', ORPHANED_MARK, 'not_enrolled', /can’t be saved without/, ['Discard']],
   ['their enrollment', { ...ENROLLMENT, missing: ['awa'] }, 'missing_students', /can’t be saved without/, ['Discard']],
-  ['their edit', { ...EDIT, missing: ['awa'] }, 'not_found', /Register them again/, ['Discard', 'Register again']],
+  ['their edit', { ...EDIT, missing: ['awa'] }, 'not_found', /Register it again/, ['Discard', 'Register again']],
   ['the mark of an unenrolled student', MARK, 'not_enrolled', /Enroll the/, ['Discard', 'Enroll again']],
   [
     'a sheet of a deleted course',
@@ -45,6 +47,14 @@ test.each([
     /course is not in the register/,
     ['Discard'],
   ],
+  [
+    'an edit of a deleted course',
+    { ...COURSE_EDIT, missing: ['nets'] },
+    'not_found',
+    /Register it again/,
+    ['Discard', 'Register again'],
+  ],
+  ['its head count', { ...HEAD_COUNT, missing: ['nets'] }, 'not_found', /course is not in the register/, ['Discard']],
   ['an edit that the server fails on', EDIT, 'server_error', /keeps failing/, ['Discard', 'Edit', 'Try again']],
 ])('%s says why it waits, and offers only what can work', (_what, write, code, reason, buttons) => {
   showCase(write, { code });
@@ -62,4 +72,11 @@ test('a conflict tells apart two villages of one name', () => {
   const [mine, theirs] = screen.getAllByRole('cell');
   expect(mine).toHaveTextContent(/Breun.*Rosso/);
   expect(theirs).toHaveTextContent(/Breun.*Tekane/);
+});
+
+test('a deletion that waits says what was added meanwhile', () => {
+  const deletion = { kind: 'deleteCourse', input: { id: 'nets' } };
+  showCase(deletion, { code: 'attached_since', current: {}, attached: { enrollments: 2, sessions: 1, crowd: 30 } });
+  expect(screen.getByText(/2 enrollments.*attendance of 1 session.*head count: 30/s)).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Delete anyway' })).toBeTruthy();
 });

@@ -115,6 +115,7 @@ export default {
     waitingWithIt: 'Waiting with it',
     correctIt: 'Correct the details to send them.',
     whichDay: 'The sheet was saved for %{date}. On which day was the session held?',
+    lacksRecord: 'The record that this belongs to was deleted, so it can no longer be saved.',
     goesByItself: 'This is sent by itself once the cause is put right.',
     applyMine: 'Apply mine',
     keepTheirs: 'Keep the server’s',
@@ -135,6 +136,13 @@ export default {
         other: 'These %{count} changes will never be sent. You can’t undo this.',
       },
     },
+    attached: {
+      present: 'Marked present: %{count}',
+      absent: 'Marked absent: %{count}',
+      excused: 'Marked excused: %{count}',
+      scores: 'Test scores: %{count}',
+      crowd: 'People in the head count: %{count}',
+    },
     elsewhere: {
       count: { one: '1 change waits on this device', other: '%{count} changes wait on this device' },
       signedOut: 'Unsent work leaves once its author signs in here again.',
@@ -146,9 +154,7 @@ export default {
       updated_elsewhere: {
         message: 'Someone changed this before yours arrived. Theirs stands unless you apply yours.',
       },
-      edited_before_deletion: {
-        message: 'Someone edited this student before your deletion arrived, so the record was kept.',
-      },
+      edited_before_deletion: { message: 'Someone edited this before your deletion arrived, so it was kept.' },
       course_full: {
         message:
           'The last seat was taken first. Raise the course’s capacity or free a seat, and this is sent by itself.',
@@ -170,15 +176,15 @@ export default {
           'Their record was deleted before your change arrived, and this can’t be saved without it. If that was a mistake, register them again and enter this anew. Then discard it here.',
       },
       edited_after_deletion: {
-        title: 'This student is not in the register',
-        message: 'Their record was deleted before your change arrived. Register them again to keep what you entered.',
+        title: 'This record is no longer in the register',
+        message: 'It was deleted before your change arrived. Register it again to keep what you entered.',
       },
       courses_deleted: {
         title: 'This course is not in the register',
         message: 'It was deleted before your change arrived, so this can no longer be saved.',
       },
       date_unconfirmed: { title: 'This device’s clock was wrong' },
-      attached_since: { title: 'The record was not deleted', message: 'Since you saw this record, someone has added:' },
+      attached_since: { title: 'Not deleted', message: 'Since you last saw it, someone has added:' },
       national_id_taken: {
         message: 'If this is the same person, what waits here goes to their record. If not, correct the national ID.',
       },

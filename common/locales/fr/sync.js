@@ -122,6 +122,7 @@ export default {
     waitingWithIt: 'Également en attente',
     correctIt: 'Corrigez la fiche pour l’envoyer.',
     whichDay: 'La feuille a été enregistrée pour le %{date}. Quel jour la séance a-t-elle eu lieu ?',
+    lacksRecord: 'La fiche dont dépend cette saisie a été supprimée : celle-ci ne peut plus être enregistrée.',
     goesByItself: 'L’envoi se fera tout seul une fois la cause corrigée.',
     applyMine: 'Appliquer ma saisie',
     keepTheirs: 'Garder celle du serveur',
@@ -142,6 +143,13 @@ export default {
         other: 'Ces %{count} saisies ne seront jamais envoyées. C’est définitif.',
       },
     },
+    attached: {
+      present: 'Présences : %{count}',
+      absent: 'Absences : %{count}',
+      excused: 'Absences excusées : %{count}',
+      scores: 'Notes de test : %{count}',
+      crowd: 'Personnes comptées : %{count}',
+    },
     elsewhere: {
       count: { one: '%{count} saisie attend sur cet appareil', other: '%{count} saisies attendent sur cet appareil' },
       signedOut: 'Le travail non envoyé partira quand son auteur se reconnectera ici.',
@@ -155,7 +163,7 @@ export default {
           'Une autre modification est arrivée avant la vôtre. Elle est conservée, sauf si vous appliquez votre saisie.',
       },
       edited_before_deletion: {
-        message: 'Quelqu’un a modifié cette fiche avant l’arrivée de votre suppression : elle a été conservée.',
+        message: 'Une modification est arrivée avant votre suppression : rien n’a été supprimé.',
       },
       course_full: {
         message:
@@ -181,9 +189,8 @@ export default {
           'Sa fiche a été supprimée avant l’arrivée de votre saisie, qui ne peut pas être enregistrée sans elle. Si c’est une erreur, recréez la fiche et refaites la saisie. Abandonnez ensuite celle-ci.',
       },
       edited_after_deletion: {
-        title: 'Cette personne n’est pas dans le registre',
-        message:
-          'Sa fiche a été supprimée avant l’arrivée de votre saisie. Recréez-la pour garder ce que vous avez saisi.',
+        title: 'Cette fiche n’est plus dans le registre',
+        message: 'Elle a été supprimée avant l’arrivée de votre saisie. Recréez-la pour garder ce que vous avez saisi.',
       },
       courses_deleted: {
         title: 'Cette formation n’est pas dans le registre',
@@ -191,8 +198,8 @@ export default {
       },
       date_unconfirmed: { title: 'L’horloge de cet appareil était déréglée' },
       attached_since: {
-        title: 'La fiche n’a pas été supprimée',
-        message: 'Depuis que vous avez vu cette fiche, quelqu’un y a ajouté :',
+        title: 'Suppression suspendue',
+        message: 'Depuis votre dernière consultation, quelqu’un a ajouté :',
       },
       national_id_taken: {
         message: 'Si c’est la même personne, ce qui attend ici rejoindra sa fiche. Sinon, corrigez le numéro.',

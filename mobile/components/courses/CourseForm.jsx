@@ -1,23 +1,15 @@
 import { router } from 'expo-router';
-import { courseSchema, hasCrowd } from '../../../common/rules/courses.js';
+import { hasCrowd } from '../../../common/rules/courses.js';
 import { save } from '../../stores/register';
 import { announceSaved } from '../forms/announceSaved';
 import EditorForm from '../forms/EditorForm';
 import { recordSaver } from '../forms/recordSaver';
-import { useEditor } from '../forms/useEditor';
 import { useSave } from '../forms/useSave';
 import { describeCrowd } from '../results/describeCrowd';
 import { Button, confirm, Screen, useLanguage, useLeaveGuard } from '../ui';
 import { goBack } from '../ui/screen/goBack';
 import CourseFields from './CourseFields';
-
-const BLANK = { ...courseSchema.getDefault(), title: '', kind: 'training' };
-
-const toInputs = (course) => ({
-  ...Object.fromEntries(Object.keys(BLANK).map((name) => [name, course[name]])),
-  capacity: String(course.capacity ?? ''),
-  plannedSessions: String(course.plannedSessions ?? ''),
-});
+import { useCourseEditor } from './useCourseEditor';
 
 const saveCourse = recordSaver('/courses/:id', {
   create: (course) => save('createCourse', course),
@@ -27,14 +19,7 @@ const saveCourse = recordSaver('/courses/:id', {
 // The form of a new course, or of `course` as it was when the form opened.
 const CourseForm = ({ frame, course }) => {
   const { t, format } = useLanguage();
-  const editor = useEditor({
-    draft: `course:${course?.id ?? 'new'}`,
-    table: 'courses',
-    record: course,
-    start: BLANK,
-    schema: courseSchema,
-    toInputs,
-  });
+  const editor = useCourseEditor({ draft: `course:${course?.id ?? 'new'}`, record: course });
   const leave = useLeaveGuard(editor.isDirty);
 
   const agreesToDropCrowd = () =>

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
 import { decide } from '../../stores/reviewStore';
 import { Button, confirm, useAction, useIsWide, useLanguage } from '../ui';
-import FixSheet, { hasFixSheet } from './FixSheet';
+import { fixFormOf } from './fixForms';
+import FixSheet from './FixSheet';
 
 const THROUGH_A_FORM = ['edit', 'createAgain'];
 
@@ -25,7 +26,7 @@ const DecisionButton = ({ act, ...button }) => {
 const Decisions = ({ reviewCase, names = reviewCase.decisions, choice, acts }) => {
   const { t } = useLanguage();
   const [fixing, setFixing] = useState(null);
-  const offered = names.filter((name) => !THROUGH_A_FORM.includes(name) || hasFixSheet(reviewCase));
+  const offered = names.filter((name) => !THROUGH_A_FORM.includes(name) || fixFormOf(reviewCase));
 
   const agreesToDiscard = () =>
     confirm({

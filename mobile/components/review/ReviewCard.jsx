@@ -25,7 +25,7 @@ const ReviewCard = ({ reviewCase }) => {
   const decisions = () => {
     if (offers('changeDate')) return <DateDecision reviewCase={reviewCase} />;
     if (offers('sameRecord')) return <SamePersonDecision reviewCase={reviewCase} />;
-    if (!rows.some(({ id }) => choices[id]))
+    if (!rows.some(({ record }) => choices[record]))
       return <Decisions reviewCase={reviewCase} names={mayEdit ? reviewCase.decisions : ['discard']} />;
     return <Decisions reviewCase={reviewCase} names={['chooseRows']} choice={choices} />;
   };

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space, tones } from '../../config/theme';
+import { useRead } from '../../hooks/useRead';
 import { useFieldWords } from '../records/fieldWords';
 import { useShowMore } from '../records/useShowMore';
 import { markWord } from '../sync/describeWrite';
@@ -25,15 +26,17 @@ const Choice = ({ label, isChosen, onPress, children }) => (
 const TypedRows = ({ reviewCase: { table, rows }, choices, onChoose }) => {
   const { t, format } = useLanguage();
   const { labelOf, wordsFor } = useFieldWords(table);
+  const { data: teachers } = useRead('/teachers', { pageSize: 500 }, { enabled: table === 'courses' });
+  const staff = teachers?.items?.map(({ id, name }) => ({ teacherId: id, name }));
   const sides = rows.some(({ theirs }) => theirs) ? ['mine', 'theirs'] : ['mine'];
   // A decision on a conflict overrides every row, so none is hidden.
   const [shown, showMore] = useShowMore(rows, sides.length > 1 ? Infinity : AT_FIRST);
 
-  const nameOf = ({ about, field }) => about?.name ?? labelOf(field);
+  const nameOf = ({ about, field }) => format.parts(about?.name, field !== 'status' && labelOf(field));
 
   const cellOf = (row, side) => {
-    const { id, field, about, [side]: values = {} } = row;
-    const words = about && values.status ? markWord(t, about, values) : wordsFor(field, values);
+    const { record, field, about, [side]: values = {} } = row;
+    const words = about && values.status ? markWord(t, about, values) : wordsFor(field, { ...values, staff });
     const text = (
       <Text {...LOOKS[side]} selectable={!onChoose} style={styles.words}>
         {words}
@@ -43,8 +46,8 @@ const TypedRows = ({ reviewCase: { table, rows }, choices, onChoose }) => {
     return (
       <Choice
         label={format.parts(nameOf(row), t(`review.${side}`), words)}
-        isChosen={choices[id] === side}
-        onPress={() => onChoose({ ...choices, [id]: choices[id] === side ? undefined : side })}
+        isChosen={choices[record] === side}
+        onPress={() => onChoose({ ...choices, [record]: choices[record] === side ? undefined : side })}
       >
         {text}
       </Choice>

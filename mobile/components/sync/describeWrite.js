@@ -37,7 +37,9 @@ export const describeWrite = (write, { t, format }) => {
   const { courseId, sessionDate, records } = write.input;
   const marks =
     records?.[0].status &&
-    (records.length > 1 ? t('sync.marks', { count: records.length }) : markWord(t, write.names[studentIn(write)], records[0]));
+    (records.length > 1
+      ? t('sync.marks', { count: records.length })
+      : markWord(t, write.names[studentIn(write)], records[0]));
   const [title, course] = [personIn(write), write.names[courseId]?.name].filter(Boolean);
   const kind = t(`sync.kind.${write.kind}`);
   return {

@@ -1,7 +1,8 @@
+import { isInCopy } from '../../../common/queries/deviceCopy.js';
 import { RECORDS } from '../../../common/records/index.js';
 import { clearCopy } from './copy/copy.js';
 import { readCopyState } from './copy/copyState.js';
-import { isInCopy, isLeftToDownload, readFromCopy, readFromServer } from './copy/reads.js';
+import { isLeftToDownload, readFromCopy, readFromServer } from './copy/reads.js';
 import { createDevice } from './device.js';
 import { createSyncLoop } from './link/syncLoop.js';
 import { forgetApplied } from './queue/aroundPull.js';

@@ -15,7 +15,7 @@ const names = new Set([
 ORDINARY_WORDS.forEach((word) => names.delete(word));
 
 const namesIn = (source) => {
-  const words = source.replace(/\/\*[^]*?\*\/|\/\/ .*/g, '').match(/\w+/g);
+  const words = source.replace(/\/\*[^]*?\*\/|\/\/ .*| from '.*';/g, '').match(/\w+/g);
   return [...new Set(words)].filter((word) => names.has(word));
 };
 

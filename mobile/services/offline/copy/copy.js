@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { pruneCopy } from '../../../../common/queries/deviceCopy.js';
 import { invalidField } from '../../../../common/rules/refusal.js';
 import { asObjects, restorePlaces } from '../../../../common/schema/packing.js';
 import { COPIED_TABLES, keyFromText } from '../../../../common/schema/tables.js';
@@ -64,11 +65,6 @@ const findByShortIds = async (db, table, shortIds) => {
   return found;
 };
 
-const dropArchivedMarks = async (db, courses) => {
-  const ids = courses.filter((course) => course.archivedAt).map((course) => [course.id]);
-  if (ids.length > 0) await sql`delete from attendance where courseId in (${selectFrom(ids, [0])})`.execute(db);
-};
-
 /** Applies batches of the change feed in order. Gives the tables touched. */
 export const applyBatches = async (db, batches) => {
   const tables = [];
@@ -77,7 +73,7 @@ export const applyBatches = async (db, batches) => {
     if (!COPIED_TABLES[batch.table]) continue;
     const { rows } = await restorePlaces(batch, (table, shortIds) => findByShortIds(db, table, shortIds));
     await putRows(db, batch.table, batch.columns, rows);
-    if (batch.table === 'courses') await dropArchivedMarks(db, asObjects(batch));
+    await pruneCopy(db, batch);
     tables.push(batch.table);
   }
   return tables;

@@ -1,8 +1,5 @@
-import { readShared, SHARED_READS } from '../../../../common/queries/index.js';
-import { findRow } from '../../../../common/queries/rows.js';
+import { readShared } from '../../../../common/queries/index.js';
 import { requestFor } from '../../../../common/writes/index.js';
-
-const READS_OF_MARKS = ['/courses/:id/sessions', '/courses/:id/attendance'];
 
 const requestOf = (route, params) => requestFor({ method: 'get', path: route }, params);
 
@@ -18,10 +15,6 @@ export const readFromCopy = (db, route, given = {}, now) => {
     now,
   );
 };
-
-/** A device has no marks for an archived course. */
-export const isInCopy = async (db, route, { id }) =>
-  route in SHARED_READS && !(READS_OF_MARKS.includes(route) && (await findRow(db, 'courses', { id }))?.archivedAt);
 
 /** The reference lists are large, and the first download starts with them, so a slow link shouldn't carry them twice. */
 export const isLeftToDownload = (route, link) => route === '/reference' && !link.isQuick;

@@ -13,6 +13,11 @@ const deletedOwnerOf = ({ refusal }, { owners }) =>
 const hasWrongDate = (write) =>
   write.refusal.code === UNDATED || Boolean(write.refusal.fieldCodes?.[factsOf(write).date?.field]);
 
+const holdsWholeRecord = (write) => {
+  const kind = kindThat('create', write);
+  return Boolean(kind) && isSame(fieldsOf({ kind }), fieldsOf(write));
+};
+
 /** Parts with the same key are settled by one decision. `keyOfCreation` has the keys of the records held so far. */
 const keyOf = (write, part, keyOfCreation) => {
   const { code } = faultOf(write, part);
@@ -43,7 +48,7 @@ const situationOf = (cause) => {
   const edit = rows || Object.keys(part.values).length === 0 ? [] : ['edit'];
   const deleted = deletedOwnerOf(cause, part);
 
-  if (code === 'id_taken' || (deleted === part.record && does === 'edit' && kindThat('create', cause)))
+  if (code === 'id_taken' || (deleted === part.record && does === 'edit' && holdsWholeRecord(cause)))
     return ['edited_after_deletion', 'createAgain'];
   if (deleted) return [`${deleted.split('/')[0]}_deleted`];
   if (does === 'delete' && current) return [code === CONFLICT ? 'edited_before_deletion' : code, 'applyMine'];

@@ -59,13 +59,12 @@ const overTheirs = (write) =>
 const applyMine = (reviewCase) =>
   deciding(reviewCase, (writes) => writes.map((write) => ({ ...overTheirs(write), isTyped: true })));
 
-/** `choices` has `mine` or `theirs` under the ids of some of the case's rows. The other rows stay under review. */
-const chooseRows = ({ writes, rows }, choices) => {
-  const sides = new Map(rows.map(({ id, record }) => [record, choices[id]]));
+/** `choices` has `mine` or `theirs` under the `record` of some of the case's rows. The others stay under review. */
+const chooseRows = ({ writes }, choices) => {
   const keeping = (wanted) => (write) =>
     withParts(
       write,
-      partsOf(write).filter(({ record }) => wanted.includes(sides.get(record))),
+      partsOf(write).filter(({ record }) => wanted.includes(choices[record])),
     ) ?? [];
   const chosen = applyMine({ writes: writes.flatMap(keeping(['mine', 'theirs'])) });
   return deciding(chosen, (taken) => chosen.change(taken.flatMap(keeping(['mine']))));

@@ -1,0 +1,18 @@
+import CourseFields from '../courses/CourseFields';
+import { useCourseEditor } from '../courses/useCourseEditor';
+import StudentFields from '../students/StudentFields';
+import { useStudentEditor } from '../students/useStudentEditor';
+import TeacherFields, { useTeacherEditor } from '../teachers/TeacherFields';
+
+const FORMS = [
+  {
+    kinds: ['createStudent', 'updateStudent'],
+    useRecordEditor: useStudentEditor,
+    Fields: ({ form, id, onSame }) => <StudentFields form={form} studentId={id} onPickMatch={onSame} />,
+  },
+  { kinds: ['createCourse', 'updateCourse'], useRecordEditor: useCourseEditor, Fields: CourseFields },
+  { kinds: ['createTeacher', 'updateTeacher'], useRecordEditor: useTeacherEditor, Fields: TeacherFields },
+];
+
+/** The form in which a case's cause can be corrected, if it has one. */
+export const fixFormOf = ({ cause }) => FORMS.find(({ kinds }) => kinds.includes(cause.kind));
