@@ -43,5 +43,7 @@ export const confirmKey = async ({ site, user, body }, res) => {
   if (digestOf(site, key) !== digestOf(site, await shownKey(site))) throw new Refusal(409, 'recovery_key_changed');
   await adoptKey(site, key);
   await runWrite(site, user, (tx) => tx.note('store', 'recoveryKey'));
+  // Taking one encrypts those from before the key.
+  await startDueSnapshot(site);
   res.status(204).end();
 };

@@ -11,6 +11,8 @@ import { describePlace } from '../existingSite.js';
 import { askSecret, isAtTerminal } from '../terminal.js';
 
 const MISTYPED = 'is mistyped or incomplete; a recovery key has 58 characters after AGE-SECRET-KEY-1.';
+const KEY_REPLACED =
+  'From now on, backups need the recovery key of this archive, not the one that this site had; keep both pages.';
 
 const askKey = async (file) => {
   if (!isAtTerminal()) throw new OperatorError(`${file} is encrypted; put its recovery key in SANARA_BACKUP_KEY.`);
@@ -35,11 +37,13 @@ export default async (config, file, { force, check }) => {
     if (check) {
       console.log(`${file} is whole, and holds ${describeArchive(archive.header)}.`);
     } else {
+      const [formerKey] = await readKeys(config);
       const site = await openSite(config);
       await restoreArchive(site, archive, { replace: force }).finally(site.close);
       console.log(
         `Restored ${describeArchive(archive.header)} into ${describePlace(config)}. Everyone must sign in again.`,
       );
+      if (formerKey && archive.recoveryKey && formerKey !== archive.recoveryKey) console.log(KEY_REPLACED);
     }
     await reportFaultyFiles({ ...archive.header, damagedFiles }, archive.batchesOf);
   };

@@ -4,7 +4,7 @@ import { dateIn } from '../../../common/rules/dates.js';
 import { DISK_FULL, isFileFault } from '../../config/faults.js';
 import { describeForLog } from '../../config/logger.js';
 import { readServerState } from '../sync/serverState.js';
-import { currentKey } from './recoveryKey.js';
+import { DamagedKey, isKeyHeld } from './recoveryKey.js';
 import { addSnapshot, isPlain, readSnapshots } from './snapshotFolder.js';
 import { readLastTry, takeSnapshotLock } from './snapshotLock.js';
 
@@ -15,6 +15,7 @@ const RETRY_AFTER_MS = HOUR_MS;
 const reasonOf = (error) => {
   if (DISK_FULL.includes(error.code)) return 'noRoom';
   if (isFileFault(error)) return 'unwritable';
+  if (error instanceof DamagedKey) return 'keyDamaged';
   return error.name === 'AbortError' ? 'interrupted' : 'unexpected';
 };
 
@@ -39,7 +40,7 @@ const isDue = async (site, now, snapshots) => {
   const nightOf = (ms) => dateIn(timeZone, ms - DUE_AFTER_MIDNIGHT_MS);
   const taken = snapshots ?? (await listSnapshots(site));
   // Taking one encrypts those from before the key.
-  if (taken.some(({ encrypted }) => !encrypted) && (await currentKey(site))) return true;
+  if (taken.some(({ encrypted }) => !encrypted) && (await isKeyHeld(site))) return true;
   return !taken.some(({ createdAt }) => nightOf(Date.parse(createdAt)) === nightOf(now));
 };
 
@@ -76,6 +77,6 @@ export const readBackupStatus = async (site, now = Date.now()) => {
   const lastTry = await readLastTry(site.reader, now);
   const snapshots = await listSnapshots(site);
   const { snapshotDir: folder, snapshotsKept: kept } = site.config;
-  const encrypted = Boolean(await currentKey(site));
+  const encrypted = await isKeyHeld(site);
   return { ...lastTry, encrypted, due: await isDue(site, now, snapshots), folder, kept, snapshots };
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream, openSync, unlinkSync } from 'node:fs';
-import { mkdir } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer, text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
@@ -21,10 +21,12 @@ const zipInMemory = async (plain) => yauzl.fromBufferPromise(await buffer(plain)
 
 // The file has no name, so that not even a kill leaves the register readable on the disk.
 const zipOnDisk = async (plain, folder) => {
-  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const madeFolder = await mkdir(folder, { recursive: true, mode: 0o700 });
   const name = path.join(folder, randomUUID());
   const fd = openSync(name, 'wx+', 0o600);
   unlinkSync(name);
+  // An archive that is then refused must leave no data folder behind.
+  if (madeFolder) await rm(madeFolder, { recursive: true });
   await pipeline(plain, createWriteStream(null, { fd, autoClose: false }));
   return yauzl.fromFdPromise(fd, { autoClose: false });
 };

@@ -8,7 +8,7 @@ import { encrypted, ENCRYPTED_ENDING } from './encryption.js';
 import { DOCUMENTS } from './format.js';
 import { WrongKey } from './openZip.js';
 import { DamagedArchive, withArchive } from './readArchive.js';
-import { readKeys } from './recoveryKey.js';
+import { currentKey, readKeys } from './recoveryKey.js';
 import { fileChunks, isUnfinished, writeWholeFile } from './wholeFiles.js';
 import { archiveChunks } from './writeArchive.js';
 
@@ -91,8 +91,8 @@ export const addSnapshot = async (site, { now, signal }) => {
   // It would make the folder again, empty, or open a database that is not the one being served.
   if (!(await site.hasItsData()))
     throw Object.assign(new Error('The data has gone.'), { code: 'ENOENT', path: site.dataDir });
+  const recoveryKey = (await currentKey(site)) ?? null;
   const keys = await readKeys(site);
-  const [recoveryKey = null] = keys;
   const file = path.join(snapshotDir, `sanara-${moment}${endingFor(serverId)}${recoveryKey ? ENCRYPTED_ENDING : ''}`);
 
   for (const leftover of (await ownFiles(site)).filter(isUnfinished)) await rm(leftover);

@@ -12,6 +12,7 @@ export default {
     reason: {
       noRoom: 'The server’s disk is nearly full. Ask whoever runs the server to free some space.',
       unwritable: 'The server cannot write to its folders. Ask whoever runs it to check the disk and its permissions.',
+      keyDamaged: 'The server’s copy of the recovery key is damaged. Give the printed key to whoever runs it.',
       interrupted: 'The server stopped before it had finished. It will try again by itself.',
       unexpected: 'The server had a problem. Whoever runs it will find the details in its log.',
     },

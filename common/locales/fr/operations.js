@@ -13,6 +13,8 @@ export default {
       noRoom: 'Le disque du serveur est presque plein. Demandez à la personne qui le gère de libérer de la place.',
       unwritable:
         'Le serveur ne peut pas écrire dans ses dossiers. Demandez à la personne qui le gère de vérifier le disque et ses droits.',
+      keyDamaged:
+        'La copie de la clé de récupération sur le serveur est endommagée. Remettez la clé imprimée à la personne qui le gère.',
       interrupted: 'Le serveur s’est arrêté avant la fin. Il réessaiera de lui-même.',
       unexpected: 'Le serveur a eu un problème. La personne qui le gère en trouvera le détail dans son journal.',
     },
