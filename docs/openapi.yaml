@@ -2378,6 +2378,8 @@ paths:
               properties:
                 name: { type: string, minLength: 2, maxLength: 100 }
                 role: { type: string, enum: [admin, clerk, viewer] }
+                regionIds: { type: array, maxItems: 100, items: { type: string, format: uuid } }
+                figuresOnly: { type: boolean }
                 email: { type: string, maxLength: 190 }
                 password: { type: string, minLength: 8 }
                 id: { type: string, format: uuid }
@@ -2409,6 +2411,8 @@ paths:
               properties:
                 name: { type: string, minLength: 2, maxLength: 100 }
                 role: { type: string, enum: [admin, clerk, viewer] }
+                regionIds: { type: array, maxItems: 100, items: { type: string, format: uuid } }
+                figuresOnly: { type: boolean }
                 active: { type: boolean }
                 updatedAt: { type: string, description: As last read }
       responses:
@@ -2714,6 +2718,11 @@ components:
         name: { type: string }
         email: { type: string }
         role: { type: string }
+        regionIds:
+          type: array
+          description: The places where they work, at any level. None means everywhere, as for every administrator.
+          items: { type: string, format: uuid }
+        figuresOnly: { type: boolean, description: A viewer who is shown no student }
         active: { type: boolean }
         mustChangePassword: { type: boolean }
         createdAt: { type: string, format: date-time }

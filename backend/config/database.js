@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Kysely, MysqlDialect, sql } from 'kysely';
 import mysql from 'mysql2';
+import { readScope } from '../../common/scope/places.js';
+import { everywhere, scopeOf, within } from '../../common/scope/within.js';
 import { givingWay } from './givingWay.js';
 import { openSqlite } from './sqlite.js';
 
@@ -33,12 +35,23 @@ export const closeDatabase = ({ db, reader }) =>
 
 /** Runs several reads on one state of the database. On SQLite other reads wait meanwhile, so do no I/O inside. */
 export const readSnapshot = ({ reader }, read) =>
-  reader.transaction().setIsolationLevel('repeatable read').execute(read);
+  everywhere(reader)
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute((db) => read(within(db, scopeOf(reader))));
 
 /** Like `readSnapshot`, but on a connection of its own, so that other requests are answered between its statements. */
 export const readAtLength = ({ openReader }, read) => {
-  const reader = openReader();
-  return readSnapshot({ reader: reader.withPlugin(givingWay()) }, read).finally(() => reader.destroy());
+  const opened = openReader();
+  const reader = within(everywhere(opened).withPlugin(givingWay()), scopeOf(opened));
+  return readSnapshot({ reader }, read).finally(() => opened.destroy());
+};
+
+/** The site with readers that find only what someone with `{ id, regionIds, figuresOnly }` sees. */
+export const siteSeenBy = async (site, user) => {
+  const scope = await readScope(site.reader, user, { engine: site.engine });
+  if (!scope) return site;
+  return { ...site, scope, reader: within(site.reader, scope), openReader: () => within(site.openReader(), scope) };
 };
 
 /** Lets SQLite's planner see which tables have grown. MySQL does so by itself. */

@@ -1,6 +1,7 @@
 import { MAX_KEY_LENGTH } from '../../common/rules/batches.js';
-import { can } from '../../common/rules/permissions.js';
+import { userCan } from '../../common/rules/permissions.js';
 import { invalidField, Refusal } from '../../common/rules/refusal.js';
+import { siteSeenBy } from '../config/database.js';
 import { sendAnswer } from '../controllers/answers.js';
 import { readSignIn, readSignInById, touchSignIn } from '../services/accounts/signIns.js';
 import { redeemLink } from '../services/downloads/downloadLinks.js';
@@ -12,7 +13,7 @@ const identifyUser = async (req, _res, next) => {
   const identity = req.ticket
     ? await readSignInById(req.site, await redeemLink(req.site, req.originalUrl))
     : await readSignIn(req.site, req.get('Authorization')?.replace(/^Bearer /i, ''));
-  Object.assign(req, identity);
+  Object.assign(req, identity, { site: await siteSeenBy(req.site, identity.user) });
   touchSignIn(req.site, req.signIn, 'lastUsedAt');
   next();
 };
@@ -32,11 +33,14 @@ const repeatStoredAnswer = async (req, res, next) => {
 };
 
 const requirePermission = (permission) => (req, _res, next) => {
-  if (!can(req.user.role, permission)) throw new Refusal(403, 'forbidden');
+  if (!userCan(req.user, permission)) throw new Refusal(403, 'forbidden');
   next();
 };
 
-/** `access` is `public`, `signedIn` (a temporary password will do), or a permission: `read`, `edit`, `administer`. */
+/**
+ * `access` is `public`, `signedIn` (a temporary password will do), or a permission: `figures` (it names no student),
+ * `read`, `edit` or `administer`.
+ */
 export const guardsFor = ({ method, access }) => {
   if (access === 'public') return [];
   if (access === 'signedIn') return [identifyUser];

@@ -33,8 +33,8 @@ const limiterFor = (site, { name, limit, minutes, by = [addressOf], failuresOnly
 export const limitRequests = (rule) => {
   const limiters = new WeakMap();
   return (req, res, next) => {
-    if (!limiters.has(req.site)) limiters.set(req.site, limiterFor(req.site, rule));
-    return limiters.get(req.site)(req, res, next);
+    if (!limiters.has(req.site.db)) limiters.set(req.site.db, limiterFor(req.site, rule));
+    return limiters.get(req.site.db)(req, res, next);
   };
 };
 

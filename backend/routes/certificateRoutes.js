@@ -12,7 +12,7 @@ export default [
   get('/courses/:id/sign-in-sheet.pdf', 'read', papers.signInSheet),
   get('/courses/:id/undertakings.pdf', 'read', papers.undertakings),
 
-  get('/settings/logo', 'read', logo.show),
+  get('/settings/logo', 'figures', logo.show),
   post('/settings/logo', 'administer', ...logo.save),
   del('/settings/logo', 'administer', logo.remove),
 ];

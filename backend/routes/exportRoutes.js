@@ -6,5 +6,5 @@ export default [
   get('/students/export.xlsx', 'read', files.students),
   get('/courses/:id/report.pdf', 'read', files.report),
   get('/courses/:id/documents.zip', 'edit', files.documents),
-  post('/download-links', 'read', links.create),
+  post('/download-links', 'figures', links.create),
 ];

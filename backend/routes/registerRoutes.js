@@ -1,4 +1,4 @@
-import { SHARED_READS } from '../../common/queries/index.js';
+import { permissionToRead, SHARED_READS } from '../../common/queries/index.js';
 import { MAX_BATCH_BYTES } from '../../common/rules/batches.js';
 import * as register from '../controllers/registerController.js';
 import { JSON_WRITES } from '../services/sync/writeBatch.js';
@@ -6,7 +6,7 @@ import { get, post } from './route.js';
 
 export default [
   ...JSON_WRITES.map((write) => ({ ...write, handlers: [register.write(write)] })),
-  ...Object.keys(SHARED_READS).map((path) => get(path, 'read', register.read(path))),
+  ...Object.keys(SHARED_READS).map((path) => get(path, permissionToRead(path), register.read(path))),
   { ...post('/writes', 'edit', register.writeBatch), bodyLimit: MAX_BATCH_BYTES },
   get('/writes/:key', 'read', register.showAnswer),
 ];

@@ -2,15 +2,15 @@ import * as reports from '../controllers/reportController.js';
 import { del, get, post } from './route.js';
 
 export default [
-  get('/reports/period', 'read', reports.show),
-  get('/reports/period.pdf', 'read', reports.pdf),
-  get('/reports/period.xlsx', 'read', reports.spreadsheet),
+  get('/reports/period', 'figures', reports.show),
+  get('/reports/period.pdf', 'figures', reports.pdf),
+  get('/reports/period.xlsx', 'figures', reports.spreadsheet),
   get('/reports/period/names', 'read', reports.names),
 
-  get('/reports/kept', 'read', reports.listKept),
+  get('/reports/kept', 'figures', reports.listKept),
   post('/reports/kept', 'edit', reports.keep),
-  get('/reports/kept/:id', 'read', reports.showKept),
-  get('/reports/kept/:id/report.pdf', 'read', reports.keptPdf),
-  get('/reports/kept/:id/report.xlsx', 'read', reports.keptSpreadsheet),
+  get('/reports/kept/:id', 'figures', reports.showKept),
+  get('/reports/kept/:id/report.pdf', 'figures', reports.keptPdf),
+  get('/reports/kept/:id/report.xlsx', 'figures', reports.keptSpreadsheet),
   del('/reports/kept/:id', 'administer', reports.removeKept),
 ];

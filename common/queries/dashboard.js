@@ -1,4 +1,5 @@
 import { attendanceRate } from '../rules/attendance.js';
+import { forFigures } from '../scope/within.js';
 import { whereAll } from './conditions.js';
 import { courseConditions } from './courses.js';
 import { countOf } from './rows.js';
@@ -10,7 +11,7 @@ const sumOf = (groups, figure) => groups.reduce((sum, group) => sum + group[figu
 /** Students narrow by every filter; courses by place and specialty; teachers by those and gender. */
 export const getDashboard = async (db, { regionId, cooperativeId, specialtyId, gender }) => {
   const groups = await whereAll(
-    db.selectFrom('students'),
+    forFigures(db).selectFrom('students'),
     await studentConditions(db, { regionId, cooperativeId, specialtyId, gender }),
   )
     .select(({ fn }) => [

@@ -46,6 +46,13 @@ export const SHARED_READS = {
   '/students/:id/certificates': listStudentCertificates,
 };
 
+const NAMING_NO_STUDENT = [
+  ...['/settings', '/reference', '/dashboard', '/courses', '/courses/:id', '/courses/:id/sessions'],
+  ...REFERENCE_TABLES.flatMap((table) => [`/${table}`, `/${table}/:id`]),
+];
+
+export const permissionToRead = (route) => (NAMING_NO_STUDENT.includes(route) ? 'figures' : 'read');
+
 // Every other read takes a list's filters.
 const QUERY_SCHEMAS = { '/likely-matches': typedPersonSchema };
 

@@ -1,17 +1,19 @@
 import { sql } from 'kysely';
-import { presenterOf } from '../records/columns.js';
+import { ANCESTRY, presenterOf } from '../records/columns.js';
 import { RECORDS } from '../records/index.js';
 import { attendanceRate } from '../rules/attendance.js';
 import { courseStatus } from '../rules/courses.js';
 import { searchedPhone } from '../rules/phones.js';
 import { found } from '../rules/refusal.js';
 import { cleanNationalId } from '../rules/text.js';
+import { liesWithin } from '../scope/places.js';
+import { everywhere, inAnyPlace, scopeOf } from '../scope/within.js';
 import { contains, givenFilters, hasWords, inRegion, phoneWhere, whereAll } from './conditions.js';
 import { presentEnrollment } from './enrollments.js';
 import { byNameOf, counting, findRows, pageOf, sorted } from './rows.js';
 import { todayOf } from './settings.js';
 
-const courseCount = sql`(select count(*) from enrollments where studentId = students.id)`;
+const courseCount = sql`(select count(*) from ${inAnyPlace('enrollments')} where studentId = students.id)`;
 const documentKinds = sql`(select group_concat(kind) from documents where studentId = students.id)`;
 
 const SORTS = {
@@ -97,15 +99,21 @@ export const findSurvivor = (db, id) =>
     .where('id', '=', sql`coalesce((select studentId from merges where id = ${id}), ${id})`)
     .executeTakeFirst();
 
+const presentCourseTaken = (row, scope, today) => {
+  const { villageId, stateId, departmentId, municipalityId, ...shown } = presentEnrollment(row);
+  const ifElsewhere = !liesWithin(scope, row) && { elsewhere: true, scoreBefore: null, scoreAfter: null };
+  return { ...shown, status: courseStatus(row, today), ...ifElsewhere };
+};
+
 export const getStudent = async (db, params, now) => {
   const student = presentStudent(found(await findSurvivor(db, params.id)));
   const { id } = student;
   const today = await todayOf(db, now);
-  const enrollments = await db
+  const enrollments = await everywhere(db)
     .selectFrom('enrollments')
     .innerJoin('courses', 'courses.id', 'enrollments.courseId')
     .selectAll('enrollments')
-    .select(['title', 'kind', 'startDate', 'endDate', 'archivedAt', 'sessionCount'])
+    .select(['title', 'kind', 'startDate', 'endDate', 'archivedAt', 'sessionCount', 'villageId', ...ANCESTRY])
     .where('studentId', '=', id)
     .orderBy('startDate', 'desc')
     .orderBy('courseId')
@@ -113,7 +121,7 @@ export const getStudent = async (db, params, now) => {
   const documents = await db.selectFrom('documents').selectAll().where('studentId', '=', id).orderBy('kind').execute();
   return {
     ...student,
-    enrollments: enrollments.map((row) => ({ ...presentEnrollment(row), status: courseStatus(row, today) })),
+    enrollments: enrollments.map((row) => presentCourseTaken(row, scopeOf(db), today)),
     documents: documents.map(presentDocument),
   };
 };

@@ -19,6 +19,7 @@ const fitsTheDays = (sessions, { parent }) => {
 export const courses = {
   key: ['id'],
   nameField: 'title',
+  seen: 'byPlace',
   fields: {
     title: { rule: text().required().max(200) },
     kind: { rule: choice(COURSE_KINDS).required() },
@@ -65,6 +66,7 @@ export const certificates = {
 
 export const enrollments = {
   key: ['courseId', 'studentId'],
+  seenWith: 'courseId',
   fields: { courseId: OF_COURSE, studentId: OF_STUDENT, scoreBefore: {}, scoreAfter: {} },
   automatic: ['id', 'enrolledAt', ...MARK_COUNTS, 'firstPresentOn', 'lastPresentOn'],
   serverOnly: ['id'],
@@ -72,6 +74,7 @@ export const enrollments = {
 
 export const attendance = {
   key: ['courseId', 'studentId', 'sessionDate'],
+  seenWith: 'courseId',
   fields: {
     courseId: OF_COURSE,
     studentId: { ...OF_STUDENT, foundThrough: 'enrollments' },

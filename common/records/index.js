@@ -10,17 +10,19 @@ import { teachers } from './teachers.js';
  * - `automatic`: columns that are set for it and shown, and `internal`: those that are not shown
  * - `searchKeys`: columns folded from its fields
  * - `serverOnly`: columns that are never sent, and are null on a device
+ * - `seen`: `byAll`, or `byPlace`. Otherwise a user limited to places sees a row only if they see each student and course
+ *   that it points at, or just the one in its field `seenWith`. If it points at neither, they see no row.
  * - `aliases`: the `table` whose `id` is that of a record merged away, and whose `field` names the one kept
  *
  * A field may hold:
  * - `rule`: its yup rule, if the record's form has it. Otherwise `type` says when it is a boolean, array or object.
- * - `personal`: it tells who someone is
+ * - `personal`: it tells who someone is. A figures-only viewer's queries lack it, unless it is needed `inFigures`.
  * - `partOf`: another field, without which it means nothing
  * - `pointsAt`: the table whose id, or list of ids, it holds. That record is then "in use", unless `onDelete` is
  *   `cascade` (this row goes with it) or `keep`. With no index on the field, rows are `foundThrough` another table.
  */
 export const RECORDS = {
-  settings: { key: ['id'], fields: { value: {} }, automatic: ['id'] },
+  settings: { key: ['id'], seen: 'byAll', fields: { value: {} }, automatic: ['id'] },
   ...REFERENCE_LISTS,
   listMerges,
   teachers,

@@ -28,6 +28,7 @@ const name = text().max(150);
 const listOf = ({ fields, ...facts }) => ({
   key: ['id'],
   nameField: 'name',
+  seen: 'byAll',
   fields: {
     name: { rule: name.required() },
     nameAr: { rule: name },

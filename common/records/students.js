@@ -19,11 +19,16 @@ export const OF_STUDENT = { pointsAt: 'students', onDelete: 'cascade' };
 export const students = {
   key: ['id'],
   nameField: 'fullName',
+  seen: 'byPlace',
   aliases: { table: 'merges', field: 'studentId' },
   fields: {
     fullName: { rule: personName(), personal: true },
     gender: { rule: choice(GENDERS).required() },
-    birthDate: { rule: calendarDate().required().test('age', 'age_range', hasAllowedAge), personal: true },
+    birthDate: {
+      rule: calendarDate().required().test('age', 'age_range', hasAllowedAge),
+      personal: true,
+      inFigures: true,
+    },
     birthYearOnly: { rule: flag(false), partOf: 'birthDate' },
     nationalId: { rule: text(cleanNationalId).max(40), personal: true },
     phone: { rule: phone(), personal: true },
@@ -37,7 +42,8 @@ export const students = {
   },
   automatic: ['id', ...ANCESTRY, ...MARK_COUNTS, 'createdBy', 'updatedAt'],
   searchKeys: { nameKey: ({ fullName }) => nameKeyOf(fullName) },
-  internal: ['firstPresentEver'],
+  internal: ['firstPresentEver', 'registeredBy'],
+  serverOnly: ['registeredBy'],
 };
 
 /** The fields that a spreadsheet or a student's page gives just as they are typed. A new field is one of them. */

@@ -19,6 +19,7 @@ const qualificationList = array(text().required())
 export const teachers = {
   key: ['id'],
   nameField: 'name',
+  seen: 'byAll',
   fields: {
     name: { rule: personName(), personal: true },
     gender: { rule: choice(GENDERS).required() },

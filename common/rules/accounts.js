@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 import { LANGUAGES } from '../locales/index.js';
-import { choice, email, flag, fullEmail, personName, text, wholeNumber } from './fields.js';
+import { choice, email, flag, fullEmail, personName, references, text, wholeNumber } from './fields.js';
 import { ROLES } from './permissions.js';
 import { settingsSchema } from './settings.js';
 import { cleanLine, latinDigits } from './text.js';
@@ -32,7 +32,17 @@ export const stubOf = (token) => token.slice(0, -21);
 
 export const lateSignOutSchema = object({ stub: secret().required() });
 
-export const userSchema = object({ name: personName(), role: choice(ROLES).required(), active: flag(true) });
+export const userSchema = object({
+  name: personName(),
+  role: choice(ROLES).required(),
+  active: flag(true),
+  regionIds: references(100),
+  figuresOnly: flag(false).test(
+    'viewer',
+    'figures_only_viewer',
+    (isOn, { parent }) => !isOn || parent.role === 'viewer',
+  ),
+});
 
 export const temporaryPasswordSchema = object({ password: password() });
 
@@ -49,7 +59,7 @@ export const organisationSchema = settingsSchema
   .pick(['timeZone'])
   .shape({ organisationName: settingsSchema.fields.organisationName.required() });
 
-export const setupSchema = newUserSchema.omit(['role']).concat(organisationSchema);
+export const setupSchema = newUserSchema.omit(['role', 'regionIds', 'figuresOnly']).concat(organisationSchema);
 
 export const codeRequestSchema = languageSchema.shape({ email: email().required() });
 

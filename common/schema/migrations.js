@@ -22,4 +22,5 @@ export const COPY_MIGRATIONS = {
       indexes: [['stamp', 'id']],
     });
   },
+  '022-registeredBy': (db, engine) => addColumns(db, engine, 'students', { registeredBy: ID }),
 };

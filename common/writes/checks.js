@@ -3,6 +3,7 @@ import { countUses } from '../queries/pointers.js';
 import { countRows, findRow } from '../queries/rows.js';
 import { POINTERS } from '../records/index.js';
 import { found, invalidField, Refusal } from '../rules/refusal.js';
+import { everywhere } from '../scope/within.js';
 
 // A rule is `{ holds, refusal }`: a condition in SQL, and what to throw when it is false.
 
@@ -69,7 +70,7 @@ export const requireNoValidCertificate = async (db, match) => {
 /** The check of a deletion that takes nothing else with it. */
 export const requireUnused = async (db, table, id) => {
   found(await findRow(db, table, { id }));
-  const count = await countUses(db, table, id);
+  const count = await countUses(everywhere(db), table, id);
   if (count > 0) throw new Refusal(409, 'in_use', { values: { count } });
   return { id };
 };

@@ -10,6 +10,7 @@ import { ancestryUnder } from '../rules/reference.js';
 import { conflictOnField, found, Refusal } from '../rules/refusal.js';
 import { studentSchema } from '../rules/students.js';
 import { rowKeyOf } from '../schema/tables.js';
+import { inAnyPlace } from '../scope/within.js';
 import { pointerRules, requireVillage } from './checks.js';
 import { countMarks, recountSessions } from './counters.js';
 import { pick, requireUnchanged } from './edits.js';
@@ -25,7 +26,7 @@ const checkFields = async ({ db, now }, input, known) => {
     values.villageId,
     ...pointerRules('students', values),
     values.nationalId && {
-      holds: sql`not exists (select 1 from students where nationalId = ${values.nationalId} and id <> ${stored?.id ?? ''})`,
+      holds: sql`not exists (select 1 from ${inAnyPlace('students')} where nationalId = ${values.nationalId} and id <> ${stored?.id ?? ''})`,
       refusal: () => conflictOnField('nationalId', 'national_id_taken'),
     },
   );
@@ -53,7 +54,13 @@ export const createStudent = {
   async apply(tx, { id, ...fields }, known) {
     if (!known?.isNewId && (await findSurvivor(tx.db, id))) return;
     await tx.insert('students', [
-      { id, ...(await columnsFor(tx.db, fields, known)), createdBy: tx.userId, updatedAt: tx.now },
+      {
+        id,
+        ...(await columnsFor(tx.db, fields, known)),
+        createdBy: tx.userId,
+        registeredBy: tx.userId,
+        updatedAt: tx.now,
+      },
     ]);
   },
   answer: savedStudent,

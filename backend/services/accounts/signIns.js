@@ -8,7 +8,7 @@ import { runWrite } from '../writes/runWrite.js';
 import { isLive, pruneDeadRows } from './lifetimes.js';
 import { isPasswordOf } from './passwords.js';
 import { signInIdOf, signInIdOfStub, tokenFor, unverifiedSignInIdOf } from './tokens.js';
-import { findActiveUser, presentUser } from './userQueries.js';
+import { findActiveUser, presentUser, requireUser } from './userQueries.js';
 
 // A sign-in that is over keeps its row, since its device may still hold the register and be reported lost.
 
@@ -55,7 +55,8 @@ const insertSignIn = async (site, tx, user, { device = null, sharedComputer = fa
 };
 
 /** Starts a sign-in for a user who has proved who they are. */
-export const startSignIn = (site, user, device) => runWrite(site, user, (tx) => insertSignIn(site, tx, user, device));
+export const startSignIn = (site, user, device) =>
+  runWrite(site, user, async (tx) => insertSignIn(site, tx, await requireUser(tx.db, user.id), device));
 
 /** Runs `work(tx, user)` as a write if the password is right, and throws `refusal` if not. */
 export const withPassword = async (site, { email, password }, refusal, work) => {

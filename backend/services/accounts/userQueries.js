@@ -10,12 +10,26 @@ const SORTS = {
   status: sql`case when active = 1 then mustChangePassword else 2 end`,
 };
 
-export const presentUser = ({ id, authId, name, email, role, active, mustChangePassword, createdAt, updatedAt }) => ({
+export const presentUser = ({
   id,
   authId,
   name,
   email,
   role,
+  regionIds,
+  figuresOnly,
+  active,
+  mustChangePassword,
+  createdAt,
+  updatedAt,
+}) => ({
+  id,
+  authId,
+  name,
+  email,
+  role,
+  regionIds: JSON.parse(regionIds ?? '[]'),
+  figuresOnly: Boolean(figuresOnly),
   active: Boolean(active),
   mustChangePassword: Boolean(mustChangePassword),
   createdAt,

@@ -3,6 +3,7 @@ import { userSchema } from '../../../common/rules/accounts.js';
 import { validate } from '../../../common/rules/fields.js';
 import { conflictOnField, Refusal, requireVersion } from '../../../common/rules/refusal.js';
 import { nameKeyOf } from '../../../common/rules/text.js';
+import { requireExisting } from '../../../common/writes/checks.js';
 import { revokeSignIns } from './devices.js';
 import { endSignIns } from './signIns.js';
 import { countAdministrators, getUser, presentUser, requireUser } from './userQueries.js';
@@ -16,9 +17,15 @@ const requireAnAdministrator = async (db) => {
   if ((await countAdministrators(db)) === 0) throw new Refusal(409, 'last_administrator');
 };
 
+const accessColumns = async (db, { role, regionIds = [], figuresOnly = false }) => {
+  const limits = role === 'admin' ? [] : regionIds;
+  await requireExisting(db, 'regions', 'regionIds', limits);
+  return { role, regionIds: limits.length > 0 ? JSON.stringify(limits) : null, figuresOnly: Number(figuresOnly) };
+};
+
 export const insertUser = async (
   tx,
-  { id = tx.newId(), email, name, role, passwordHash, mustChangePassword = false },
+  { id = tx.newId(), email, name, passwordHash, mustChangePassword = false, ...access },
 ) => {
   if (await countRows(tx.db, 'users', { email })) throw conflictOnField('email', 'email_taken');
   await tx.insert('users', [
@@ -28,7 +35,7 @@ export const insertUser = async (
       email,
       name,
       nameKey: userKeyOf(name, email),
-      role,
+      ...(await accessColumns(tx.db, access)),
       active: 1,
       passwordHash,
       mustChangePassword: Number(mustChangePassword),
@@ -44,8 +51,15 @@ export const updateUser = async (tx, id, input) => {
   const stored = await requireUser(tx.db, id);
   const current = presentUser(stored);
   requireVersion(current, input.updatedAt);
-  const { name, role, active } = validate(userSchema, { ...current, ...input });
-  await tx.update('users', stored, { name, nameKey: userKeyOf(name, stored.email), role, active: Number(active) });
+  // The limit goes with the role that it belongs to.
+  const lifted = current.figuresOnly && input.role && input.role !== 'viewer' && { figuresOnly: false };
+  const { name, active, ...access } = validate(userSchema, { ...current, ...input, ...lifted });
+  await tx.update('users', stored, {
+    name,
+    nameKey: userKeyOf(name, stored.email),
+    ...(await accessColumns(tx.db, access)),
+    active: Number(active),
+  });
   await requireAnAdministrator(tx.db);
   if (!active) await revokeSignIns(tx, { userId: id });
   return getUser(tx.db, { id });

@@ -5,6 +5,7 @@ import { byKey } from '../../../common/queries/rows.js';
 import { getSettings, todayOf } from '../../../common/queries/settings.js';
 import { hasCompleted } from '../../../common/rules/completion.js';
 import { ageOn } from '../../../common/rules/dates.js';
+import { everywhere } from '../../../common/scope/within.js';
 import { perStatement } from '../../../common/writes/writer.js';
 
 const COURSES_PER_READ = 50;
@@ -78,8 +79,9 @@ export const readPeriodRecords = async (db, params, { now, engine }, studentColu
     records.push({ person, course, months: months?.split(',') ?? [], attended, completed, isFirstTime });
   };
 
+  // Whoever sees a course sees all of its roll.
   for (const courseIds of perStatement([...courses.keys()], COURSES_PER_READ))
-    (await readEnrollments(db, engine, courseIds, params, studentColumns)).forEach(addRecord);
+    (await readEnrollments(everywhere(db), engine, courseIds, params, studentColumns)).forEach(addRecord);
   settleYouth(records, terms);
   return { records, courses: [...courses.values()], terms };
 };

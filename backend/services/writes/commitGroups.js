@@ -83,7 +83,7 @@ const drain = async (site, queue) => {
     await nextTurn();
     await commitGroup(site, queue);
   }
-  queues.delete(site);
+  queues.delete(site.db);
 };
 
 /**
@@ -93,6 +93,6 @@ const drain = async (site, queue) => {
 export const inTurn = (site, request, run) =>
   new Promise((resolve, reject) => {
     const write = { request, run, resolve, reject };
-    if (queues.has(site)) queues.get(site).push(write);
-    else withRightOfWay(drain(site, queues.set(site, [write]).get(site)));
+    if (queues.has(site.db)) queues.get(site.db).push(write);
+    else withRightOfWay(drain(site, queues.set(site.db, [write]).get(site.db)));
   });

@@ -1,22 +1,27 @@
 import { Refusal } from '../../../common/rules/refusal.js';
+import { requireWithinReach } from '../../../common/scope/reach.js';
+import { everywhere, within } from '../../../common/scope/within.js';
 import { createWriter } from '../../../common/writes/writer.js';
 import { markReleasedFiles, removeReleasedFiles } from '../storage/fileStore.js';
 import { inTurn } from './commitGroups.js';
 import { newId } from './newId.js';
 import { claimId } from './tombstones.js';
 
-const openWrite = ({ db, ledger, stamp }, { user, savedAt }) => {
+const openWrite = ({ db, ledger, stamp }, { user, scope, savedAt }) => {
   const events = [];
   const writer = createWriter(db, { stamp, now: new Date().toISOString(), userId: user?.id ?? null, newId });
   const note = (action, entity, details) => events.push({ action, entity, ...details });
-  return { ...writer, user, savedAt, ledger, events, note };
+  return { ...writer, db: within(db, scope), user, savedAt, ledger, events, note };
 };
+
+const unlimited = (tx) => ({ ...tx, db: everywhere(tx.db) });
 
 /** A refusal undoes the work, but is an answer like any other, to be stored under its key. */
 const attempt = async (tx, status, work, undo) => {
   try {
     const body = await work(tx);
-    await tx.ledger.addChanges(tx);
+    await requireWithinReach(tx);
+    await tx.ledger.addChanges(unlimited(tx));
     return { status, body, changes: tx.changes };
   } catch (error) {
     if (!(error instanceof Refusal) || ![400, 404, 409].includes(error.status)) throw error;
@@ -48,7 +53,8 @@ export const answerWrite = async (site, request, work) => {
     await markReleasedFiles(site, tx.changes);
     return body;
   };
-  const { changes = [], ...answer } = await inTurn(site, request, (turn) => writeOnce(turn, request, workAndMarkFiles));
+  const run = (turn) => writeOnce(turn, { ...request, scope: site.scope }, workAndMarkFiles);
+  const { changes = [], ...answer } = await inTurn(site, request, run);
   await removeReleasedFiles(site, changes);
   return answer;
 };
@@ -60,11 +66,13 @@ export const runWrite = async (site, user, work) => {
   return body;
 };
 
-/** Checks and applies one of `WRITES`, and gives its answer. */
+/** Checks and applies one of `WRITES`, and gives its answer. Only `apply` reads beyond the user's places. */
 export const performWrite = async (tx, write, input) => {
   const known = { isNewId: Boolean(write.creates) };
-  const given = write.creates ? { ...input, id: await claimId(tx, write.creates, input) } : input;
+  const given = write.creates ? { ...input, id: await claimId(unlimited(tx), write.creates, input) } : input;
   const values = await write.check(tx, given, known);
-  await write.apply(tx, values, known);
+  await write.apply(unlimited(tx), values, known);
+  // Before the answer, which would not find a record that was put out of sight.
+  await requireWithinReach(tx);
   return write.answer?.(tx, values, known);
 };

@@ -68,6 +68,10 @@ export default {
     device_revoked: 'Un administrateur a déconnecté cet appareil',
     password_change_required: 'Choisissez un nouveau mot de passe pour continuer',
     forbidden: 'Votre rôle ne le permet pas',
+    outside_places: 'Choisissez un lieu où vous travaillez',
+    reaches_outside:
+      'Cela toucherait aussi des fiches hors des lieux où vous travaillez. Adressez-vous à un administrateur.',
+    figures_only_viewer: 'Seul un superviseur peut être limité aux chiffres',
     too_many_requests: 'Trop de tentatives. Patientez quelques minutes, puis réessayez.',
     other_epoch: 'Le registre a été restauré depuis une sauvegarde. Synchronisez, puis réessayez.',
     disk_full: 'Le disque du serveur est plein. Rien n’a été enregistré.',

@@ -1,0 +1,111 @@
+import { bodyOf } from '../../dev/apiClient.js';
+import { day } from '../../dev/records.js';
+import { outcomeOf } from './support/accounts.js';
+import { backendPerFile } from './support/backend.js';
+import { clientWith, makeTwoStates } from './support/twoStates.js';
+
+const api = backendPerFile();
+let here, away, local, resident, visitor, outsider, ours, theirs;
+
+beforeEach(async () => {
+  const { make } = api;
+  ({ here, away, local } = await makeTwoStates(api));
+  resident = await make.student(here.at);
+  visitor = await make.student(away.at);
+  outsider = await make.student({ ...away.at, nationalId: String(Date.now()) });
+  ours = await make.course({ ...here.at, students: [visitor] });
+  theirs = await make.course({ ...away.at, students: [resident, visitor, outsider] });
+  await make.session(theirs, day(-1), [resident, visitor, outsider], ['present', 'present', 'present']);
+});
+
+const idsAt = async (client, path) => (await bodyOf(client.get(path))).items.map(({ id }) => id).sort();
+
+it.each(['state', 'department', 'municipality', 'village'])(
+  'shows a user of one %s its courses, and those who live or study there',
+  async (level) => {
+    const user = await clientWith(api, { regionIds: [here[level].id] });
+    expect(await idsAt(user, '/students')).toEqual([resident.id, visitor.id].sort());
+    expect(await idsAt(user, '/courses')).toEqual([ours.id]);
+    expect(await bodyOf(user.get('/dashboard'))).toMatchObject({ students: 2, courses: { active: 1 } });
+    await user.get(`/students/${outsider.id}`).expect(404);
+    await user.get(`/courses/${theirs.id}/enrollments`).expect(404);
+    const { fullName, gender, birthDate, nationalId } = outsider;
+    const likely = await bodyOf(user.get('/likely-matches', { fullName, gender, birthDate, nationalId, ...away.at }));
+    expect(likely.items.map(({ id }) => id)).not.toContain(outsider.id);
+  },
+);
+
+it('shows someone registered elsewhere to that clerk alone, and in no figure', async () => {
+  const { id } = await bodyOf(local.post('/students', await api.make.studentFields(away.at)));
+  expect(await idsAt(local, '/students')).toContain(id);
+  expect((await bodyOf(local.get('/dashboard'))).students).toBe(2);
+  await (await clientWith(api, { regionIds: [here.state.id] })).get(`/students/${id}`).expect(404);
+  await local.delete(`/students/${id}`).expect(204);
+});
+
+it('gives of a course elsewhere its title, its dates and the student’s own counts', async () => {
+  await bodyOf(
+    api.admin.put(`/courses/${theirs.id}/scores`, { records: [{ studentId: resident.id, scoreBefore: 7 }] }),
+  );
+  expect((await bodyOf(local.get(`/students/${resident.id}`))).enrollments).toMatchObject([
+    { title: theirs.title, endDate: theirs.endDate, presentCount: 1, scoreBefore: null, elsewhere: true },
+  ]);
+  const { items } = await bodyOf(local.get('/students', { sort: 'courseCount' }));
+  expect(items.map(({ courseCount }) => courseCount)).toEqual([1, 2]);
+});
+
+it('counts a student’s marks in every place when a limited clerk adds one', async () => {
+  const sheet = { sessionDate: day(0), records: [{ studentId: visitor.id, status: 'present' }] };
+  await bodyOf(local.put(`/courses/${ours.id}/attendance`, sheet));
+  expect((await bodyOf(api.admin.get(`/students/${visitor.id}`))).presentCount).toBe(2);
+});
+
+it('cuts a teacher’s history, but keeps one who teaches elsewhere from being deleted', async () => {
+  const { id } = await api.make.teacher();
+  await api.make.course({ ...away.at, leadTeacherId: id });
+  expect(await bodyOf(local.get(`/teachers/${id}`))).toMatchObject({ history: [], courseCount: 0 });
+  expect(await outcomeOf(local.delete(`/teachers/${id}`))).toBe('409 in_use');
+});
+
+it('refuses what reaches outside, and changes nothing', async () => {
+  const { make, admin } = api;
+  const twin = await make.studentFields({ ...here.at, nationalId: outsider.nationalId });
+  expect([
+    await outcomeOf(local.post('/courses', await make.courseFields(away.at))),
+    await outcomeOf(local.put(`/courses/${ours.id}`, { ...ours, ...away.at })),
+    await outcomeOf(local.delete(`/students/${resident.id}`)),
+    await outcomeOf(local.delete(`/students/${visitor.id}`)),
+    await outcomeOf(local.post('/students', twin)),
+    await outcomeOf(local.post('/students', { ...twin, nationalId: null, id: outsider.id })),
+  ]).toEqual([
+    '400 outside_places',
+    '400 outside_places',
+    '409 reaches_outside',
+    '409 reaches_outside',
+    '409 national_id_taken',
+    '409 id_taken',
+  ]);
+  expect(await idsAt(admin, `/courses?regionId=${away.state.id}`)).toEqual([theirs.id]);
+  expect((await bodyOf(admin.get(`/courses/${theirs.id}`))).enrolledCount).toBe(3);
+});
+
+it('stores a user’s limits, keeps them when left out, and lifts them for an administrator', async () => {
+  const limits = { regionIds: [here.state.id, away.village.id], figuresOnly: true };
+  const account = { name: 'Donor', email: 'donor@example.org', password: 'temporary one', role: 'viewer', ...limits };
+  const add = (changes) => api.admin.post('/users', { ...account, ...changes });
+  expect((await add({ role: 'clerk' })).body.fieldCodes).toEqual({ figuresOnly: 'figures_only_viewer' });
+  expect(await outcomeOf(add({ regionIds: [ours.id] }))).toBe('400 missing_regions');
+
+  const change = ({ id, updatedAt }, changes) => bodyOf(api.admin.put(`/users/${id}`, { updatedAt, ...changes }));
+  const renamed = await change(await bodyOf(add()), { name: 'Ministry' });
+  expect(renamed).toMatchObject(limits);
+  expect(await change(renamed, { role: 'admin' })).toMatchObject({ regionIds: [], figuresOnly: false });
+});
+
+it('gives a figures-only viewer the figures of their places, and no student or copy', async () => {
+  const donor = await clientWith(api, { role: 'viewer', figuresOnly: true, regionIds: [away.state.id] });
+  expect((await bodyOf(donor.get('/dashboard'))).students).toBe(3);
+  expect((await bodyOf(donor.get('/reports/period', { from: day(-9), to: day(0) }))).totals.people).toBe(3);
+  expect(await idsAt(donor, '/courses')).toEqual([theirs.id]);
+  for (const path of ['/students', '/changes', `/courses/${theirs.id}/enrollments`]) await donor.get(path).expect(403);
+});
