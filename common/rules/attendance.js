@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { sheetRows } from './courses.js';
+import { studentRows } from './courses.js';
 import { calendarDate, choice, flag, reference, text } from './fields.js';
 
 export const MARKS = ['present', 'absent', 'excused'];
@@ -14,7 +14,7 @@ const rowSchema = object({
     .default(undefined),
 });
 
-export const sheetSchema = object({ sessionDate: calendarDate().required(), records: sheetRows(rowSchema) });
+export const rollCallSchema = object({ sessionDate: calendarDate().required(), records: studentRows(rowSchema) });
 
 /** Present ÷ (present + absent) as a percentage to one decimal, or null with nothing to count. */
 export const attendanceRate = (present, absent) =>

@@ -16,8 +16,8 @@ export const courseSchema = schemaOf(courses).shape({
 
 export const enrollmentSchema = object({ studentIds: references(MAX_CAPACITY).min(1) });
 
-/** The rows of a course's sheet of marks or scores, where no student comes twice. */
-export const sheetRows = (rowSchema) =>
+/** The rows of a roll call or a list of scores, where no student comes twice. */
+export const studentRows = (rowSchema) =>
   array(rowSchema.required())
     .required()
     .min(1)

@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { sheetRows } from './courses.js';
+import { studentRows } from './courses.js';
 import { decimal, reference, wholeNumber } from './fields.js';
 
 export const SCORE_FIELDS = ['scoreBefore', 'scoreAfter'];
@@ -22,7 +22,7 @@ const scoreRowSchema = object({
   seen: object({ scoreBefore: decimal(), scoreAfter: decimal() }),
 });
 
-export const scoreSheetSchema = object({ records: sheetRows(scoreRowSchema) });
+export const scoreListSchema = object({ records: studentRows(scoreRowSchema) });
 
 /** The fields in which saving `row` would change the stored enrollment. */
 export const changedScores = (row, stored) =>

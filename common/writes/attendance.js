@@ -7,7 +7,7 @@ import {
   markReplaces,
   MARKS,
   sessionDateFault,
-  sheetSchema,
+  rollCallSchema,
   strongerMark,
 } from '../rules/attendance.js';
 import { validate } from '../rules/fields.js';
@@ -20,8 +20,8 @@ import { ENROLL_AGAIN } from './enrollments.js';
 const byStudent = (rows) => byKey(rows, 'studentId');
 const studentsIn = (rows) => rows.map((row) => row.studentId);
 
-/** Gives a function from a row of the sheet to the enrolled student that it marks, or undefined. */
-const readRoll = async (db, courseId, records) => {
+/** Gives a function from a row of the roll call to the enrolled student that it marks, or undefined. */
+const enrolledIdFinder = async (db, courseId, records) => {
   const survivorOf = await survivorsOf(db, studentsIn(records));
   const roll = byStudent(
     await db.selectFrom('enrollments').select('studentId').where('courseId', '=', courseId).execute(),
@@ -54,15 +54,15 @@ export const saveAttendance = {
     date: { field: 'sessionDate', usual: usualDate },
     remedies: ENROLL_AGAIN,
   },
-  schema: sheetSchema,
+  schema: rollCallSchema,
 
   async check({ db, now }, { courseId, ...input }) {
     const course = await requireOpenCourse(db, courseId);
-    const { sessionDate, records } = validate(sheetSchema, input);
+    const { sessionDate, records } = validate(rollCallSchema, input);
     const dateFault = sessionDateFault(course, sessionDate, await todayOf(db, now));
     if (dateFault) throw invalidField('sessionDate', dateFault);
 
-    const enrolledId = await readRoll(db, courseId, records);
+    const enrolledId = await enrolledIdFinder(db, courseId, records);
     const stored = byStudent(await readMarks(db, { courseId, sessionDate }));
     const rows = records.flatMap((row) => {
       const current = stored.get(enrolledId(row)) ?? null;
@@ -76,16 +76,16 @@ export const saveAttendance = {
   async apply(tx, { courseId, sessionDate, records }) {
     // A device has no marks for an archived course, so it could not count them again.
     if (!(await findRow(tx.db, 'courses', { id: courseId, archivedAt: null }))) return;
-    const enrolledId = await readRoll(tx.db, courseId, records);
+    const enrolledId = await enrolledIdFinder(tx.db, courseId, records);
     const stored = byStudent(await findRows(tx.db, 'attendance', { courseId, sessionDate }));
 
-    // A sheet filled in before a merge can hold two rows for one person.
-    const sheet = new Map();
+    // A roll call taken before a merge can hold two rows for one person.
+    const strongest = new Map();
     for (const row of records.filter(enrolledId))
-      sheet.set(enrolledId(row), strongerMark(sheet.get(enrolledId(row)) ?? row, row));
+      strongest.set(enrolledId(row), strongerMark(strongest.get(enrolledId(row)) ?? row, row));
 
     const [added, touched] = [[], []];
-    for (const [studentId, row] of sheet) {
+    for (const [studentId, row] of strongest) {
       const mark = { status: row.status, marked: Number(row.marked) };
       if (!stored.has(studentId))
         added.push({ courseId, studentId, sessionDate, id: tx.newId(), ...mark, updatedAt: tx.now });
@@ -118,7 +118,7 @@ export const deleteSession = {
     undoneBy: 'saveAttendance',
     clean: (_tx, { courseId, seen }) => ({ courseId, sessionDate: seen.sessionDate, attached: pick(seen, MARKS) }),
   },
-  schema: sheetSchema.pick(['sessionDate']),
+  schema: rollCallSchema.pick(['sessionDate']),
 
   async check({ db }, { courseId, attached, ...input }) {
     await requireOpenCourse(db, courseId);

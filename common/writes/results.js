@@ -2,7 +2,7 @@ import { byKey, findRows } from '../queries/rows.js';
 import { survivorsOf } from '../queries/students.js';
 import { validate } from '../rules/fields.js';
 import { Refusal } from '../rules/refusal.js';
-import { changedScores, headCountSchema, SCORE_FIELDS, scoresConflict, scoreSheetSchema } from '../rules/results.js';
+import { changedScores, headCountSchema, SCORE_FIELDS, scoresConflict, scoreListSchema } from '../rules/results.js';
 import { requireOpenCourse } from './checks.js';
 import { savedCourse } from './courses.js';
 import { pick, requireUnchanged } from './edits.js';
@@ -11,7 +11,7 @@ import { ENROLL_AGAIN } from './enrollments.js';
 const HEAD_COUNTS = Object.keys(headCountSchema.fields);
 
 /** Gives a function from a row of the sheet to its student's enrollment, or undefined. */
-const readRoll = async (db, courseId, records) => {
+const enrollmentFinder = async (db, courseId, records) => {
   const studentIds = records.map((row) => row.studentId);
   const survivorOf = await survivorsOf(db, studentIds);
   const roll = byKey(await findRows(db, 'enrollments', { courseId }), 'studentId');
@@ -25,12 +25,12 @@ export const saveScores = {
   status: 200,
   access: 'edit',
   queued: { does: 'edit', table: 'enrollments', rows: 'records', fields: SCORE_FIELDS, remedies: ENROLL_AGAIN },
-  schema: scoreSheetSchema,
+  schema: scoreListSchema,
 
   async check({ db }, { courseId, ...input }, known) {
     await requireOpenCourse(db, courseId);
-    const { records } = validate(scoreSheetSchema, input);
-    const enrollmentOf = await readRoll(db, courseId, records);
+    const { records } = validate(scoreListSchema, input);
+    const enrollmentOf = await enrollmentFinder(db, courseId, records);
     const rows = records.flatMap((row) => {
       const [{ studentId }, stored] = [row, enrollmentOf(row)];
       if (!stored) return { studentId, code: 'not_enrolled' };
@@ -43,7 +43,7 @@ export const saveScores = {
   },
 
   async apply(tx, { courseId, records }) {
-    const enrollmentOf = await readRoll(tx.db, courseId, records);
+    const enrollmentOf = await enrollmentFinder(tx.db, courseId, records);
     for (const row of records.filter(enrollmentOf)) {
       const changed = changedScores(row, enrollmentOf(row));
       if (changed.length > 0) await tx.update('enrollments', enrollmentOf(row), pick(row, changed));

@@ -1,4 +1,4 @@
-import { markConflicts, sheetSchema } from '../../common/rules/attendance.js';
+import { markConflicts, rollCallSchema } from '../../common/rules/attendance.js';
 import {
   countMarks,
   latestSessionDate,
@@ -32,7 +32,7 @@ describe('what a roll call sends', () => {
       { studentId: COUMBA, status: 'absent', marked: false },
       { studentId: DEMBA, status: 'absent', marked: false },
     ]);
-    expect(sheetSchema.isValidSync({ sessionDate: '2027-01-05', records })).toBe(true);
+    expect(rollCallSchema.isValidSync({ sessionDate: '2027-01-05', records })).toBe(true);
   });
 
   test('a reopened roll call sends its changed rows, and leaves a student with no record unrecorded', () => {

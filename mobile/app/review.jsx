@@ -3,6 +3,7 @@ import ReviewCard from '../components/review/ReviewCard';
 import UnsentElsewhere from '../components/sync/UnsentElsewhere';
 import { useReviewCases } from '../components/sync/useReviewCases';
 import { EmptyState, Screen, Spinner, Text, useLanguage } from '../components/ui';
+import { useRead } from '../hooks/useRead';
 import { refresh } from '../stores/register';
 import { useSync } from '../stores/syncStore';
 
@@ -13,7 +14,9 @@ const NeedsReview = () => {
   const { t } = useLanguage();
   const cases = useReviewCases();
   const isOpening = useSync(({ storage, copy }) => !storage || (storage === 'local' && !copy));
-  const [shown, showMore] = useShowMore(cases, AT_A_TIME, { step: AT_A_TIME });
+  // Until the lists are read, a card would call its village deleted.
+  const hasLists = !useRead('/reference').isPending;
+  const [shown, showMore] = useShowMore(hasLists ? cases : [], AT_A_TIME, { step: AT_A_TIME });
   const empty = (
     <EmptyState icon="checkmark-done-outline" title={t('review.empty')} message={t('review.emptyMessage')} />
   );
@@ -25,7 +28,7 @@ const NeedsReview = () => {
       {shown.map((reviewCase) => (
         <ReviewCard key={reviewCase.id} reviewCase={reviewCase} />
       ))}
-      {showMore}
+      {hasLists ? showMore : cases.length > 0 && <Spinner />}
     </Screen>
   );
 };

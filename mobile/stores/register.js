@@ -29,9 +29,9 @@ export const refresh = async () => {
 
 /**
  * Saves `[kind, input]` pairs of common/writes in order, and resolves to an `{ id, queued }` for each.
- * An edit carries the `updatedAt` that its form was opened with, and a sheet says if it took its `dateFromClock`.
+ * An edit carries `seen` and `updatedAt`: the record as its form showed it. A roll call may say `dateFromClock`.
  * A refusal with `held` means that what was typed now waits under Needs review.
- * One with `rows` means that the sheet's other rows were saved.
+ * One with `rows` means that the list's other rows were saved.
  */
 export const saveAll = async (writes) => (await activeRegister()).saveAll(writes);
 

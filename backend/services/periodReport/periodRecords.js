@@ -18,7 +18,7 @@ const monthsPresent = ({ from, to }) => sql`case
     where attendance.courseId = enrollments.courseId and attendance.studentId = enrollments.studentId
     and sessionDate between ${from} and ${to} and status = 'present') end`;
 
-const readCourses = async (db, { from, to, regionId, specialtyId, kind }) =>
+const readCoursesInPeriod = async (db, { from, to, regionId, specialtyId, kind }) =>
   whereAll(db.selectFrom('courses'), await courseConditions(db, { regionId, specialtyId, kind }))
     .where('startDate', '<=', to)
     .where('endDate', '>=', from)
@@ -60,7 +60,7 @@ const settleYouth = (records, { youthMinAge, youthMaxAge }) => {
 export const readPeriodRecords = async (db, params, { now, engine }, studentColumns = []) => {
   const { completionPercent, youthMinAge, youthMaxAge } = await getSettings(db);
   const terms = { today: await todayOf(db, now), completionPercent, youthMinAge, youthMaxAge };
-  const courses = byKey(await readCourses(db, params), 'id');
+  const courses = byKey(await readCoursesInPeriod(db, params), 'id');
   const [records, people] = [[], new Map()];
 
   const addRecord = (columns) => {

@@ -12,7 +12,7 @@ import { renderOnLetterhead } from './letterhead.js';
 // Students times sessions, such as 500 by 200. Typesetting cannot be interrupted, and its memory grows with each.
 const MAX_GRID_CELLS = 100_000;
 
-const readCourse = async (db, id, wording) => {
+const readReportRecords = async (db, id, wording) => {
   const now = new Date().toISOString();
   const course = await getCourse(db, { id }, now);
   if (course.enrolledCount * course.sessionCount > MAX_GRID_CELLS) throw new Refusal(409, 'report_too_large');
@@ -27,7 +27,7 @@ const readCourse = async (db, id, wording) => {
 };
 
 export const courseReport = async (site, { id }, wording) => {
-  const records = await readSnapshot(site, (db) => readCourse(db, id, wording));
+  const records = await readSnapshot(site, (db) => readReportRecords(db, id, wording));
   const data = { ...courseSummary(records, wording), ...rollSections(records, wording) };
   return {
     nameParts: [data.kicker, data.title],

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useToday } from '../../hooks/useToday';
 import { decide } from '../../stores/reviewStore';
-import { DateField, useLanguage } from '../ui';
+import { DateField, notify, useLanguage } from '../ui';
 import Decisions from './Decisions';
 import { describeObjection } from './explainCase';
 
@@ -15,7 +15,8 @@ const DateDecision = ({ reviewCase }) => {
   const changeDate = () =>
     decide('changeDate', reviewCase, date).catch((refusal) => {
       if (!refusal.fieldCodes?.[field]) throw refusal;
-      setEntry({ date, error: describeObjection(refusal) });
+      if (refusal.held) notify.error(describeObjection(refusal));
+      else setEntry({ date, error: describeObjection(refusal) });
     });
 
   return (

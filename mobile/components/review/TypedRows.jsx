@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   heads: { backgroundColor: colors.page },
   cell: { flex: 1 },
   words: { flexShrink: 1 },
-  choice: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: 2, borderRadius: radius.control },
+  choice: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs, marginHorizontal: -space.xs, borderRadius: radius.control },
   chosen: { backgroundColor: tones.info.tint },
   hint: { paddingTop: space.sm },
 });

@@ -26,5 +26,5 @@ test('the engine names no kind of write, no table of the register and no field',
   const found = (file) => namesIn(readFileSync(new URL(file, ENGINE), 'utf8')).map((word) => `${file}: ${word}`);
 
   expect(files.flatMap(found)).toEqual([]);
-  expect(EXEMPT.flatMap(found)).toContain('storage/queueUpgrade.js: updateStudent');
+  expect(EXEMPT.flatMap(found)).toContain('storage/queueUpgrade.js: saveAttendance');
 });

@@ -31,6 +31,19 @@ const cutBatch = async (config) => {
   return length > 0 ? deliverFirst(config, Math.ceil(length / 2)).then(() => drop(config)) : deliver(config);
 };
 
+/** The server gets half of the body, and nobody hears what it makes of that. */
+const cutRequest = async (config) => {
+  if (writesIn(config).length > 0)
+    await deliver({ ...config, data: config.data.slice(0, config.data.byteLength >> 1) });
+  return drop(config);
+};
+
+/** An adapter whose request is stuck in the link until after its sender gives up. It adds to `stuck` what frees it. */
+export const stuckIn = (stuck) => (config) => {
+  stuck.push(() => deliver(config));
+  return drop(config);
+};
+
 /** What can happen to any request, each as an axios adapter. */
 export const NETWORKS = {
   up: deliver,
@@ -38,6 +51,7 @@ export const NETWORKS = {
   replyLost: (config) => deliver(config).then(() => drop(config)),
   repeated: (config) => deliver(config).then(() => deliver(config)),
   cutBatch,
+  cutRequest,
   captivePortal: answer(200, () => ({}), '<html>Buy a pass</html>'),
   proxyError: answer(404, () => ({}), 'No such site'),
   serverError: answer(500, ours, { code: 'server_error' }),

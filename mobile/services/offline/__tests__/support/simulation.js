@@ -4,9 +4,9 @@ import { sql } from 'kysely';
 import { startSignIn } from '../../../../../backend/services/accounts/signIns.js';
 import { apiClient } from '../../../../../dev/apiClient.js';
 import { backUp, day } from './field.js';
-import { failingOn, NETWORKS } from './network.js';
+import { failingOn, NETWORKS, stuckIn } from './network.js';
 import { createPhone } from './phone.js';
-import { admitWalkIn, amend, mergeInto, openEvaluation, openRollCall, openStudent } from './work.js';
+import { admitWalkIn, amend, mergeInto, openEvaluation, openRollCall, openStudent, rollOf } from './work.js';
 
 const PHONES = 4;
 const STATUSES = ['present', 'absent', 'excused', null];
@@ -16,6 +16,8 @@ const pick = (items, number) => items[number % items.length];
 // For each table, the SQL that names a row, and that of each value watched. The `promised` facts spell them alike.
 const WATCHED = {
   students: ['new.id', { fullName: '@.fullName', phone: '@.phone' }],
+  courses: ['new.id', { title: '@.title' }],
+  teachers: ['new.id', { name: '@.name', phone: '@.phone' }],
   evaluations: ['new.courseId', { comment: "nullif(@.comment, '')" }],
   enrollments: ["concat(new.courseId, '/', new.studentId)", { enrolled: "'yes'" }],
   attendance: [
@@ -68,11 +70,23 @@ const promising = async ({ promised }, phone, facts, saving) => {
   for (const [record, value] of facts) promised.push({ phone, record, value, wasKilled });
 };
 
+const openRecord = async (world, phone, { route, kind, id, field, tag }) => {
+  const seen = await phone.read(route, { id });
+  const input = { id, updatedAt: seen.updatedAt, seen, [field]: tag };
+  return () => promising(world, phone, [[`${id} ${field}`, tag]], phone.save(kind, input));
+};
+
 // Each opens a form, and gives the function that saves it. A `tag` is a value that no other write has.
 const FORMS = {
-  async edit(world, phone, { student, tag, number }) {
-    const [save, field] = [await openStudent(phone, student), pick(['phone', 'fullName'], number >> 5)];
-    return () => promising(world, phone, [[`${student.id} ${field}`, tag]], save({ [field]: tag }));
+  edit(world, phone, { student: { id }, tag, number }) {
+    const field = pick(['phone', 'fullName'], number >> 5);
+    return openRecord(world, phone, { route: '/students/:id', kind: 'updateStudent', id, field, tag });
+  },
+  editCourse: (world, phone, { course: { id }, tag }) =>
+    openRecord(world, phone, { route: '/courses/:id', kind: 'updateCourse', id, field: 'title', tag }),
+  editTeacher(world, phone, { course, tag, number }) {
+    const [id, field] = [course.leadTeacherId, pick(['phone', 'name'], number >> 5)];
+    return openRecord(world, phone, { route: '/teachers/:id', kind: 'updateTeacher', id, field, tag });
   },
   editOwn: (world, phone, chosen) => FORMS.edit(world, phone, { ...chosen, student: phone.ownStudent }),
   async mark(world, phone, { course, number }) {
@@ -89,6 +103,14 @@ const FORMS = {
     const [save, facts] = [await openEvaluation(phone, course), number & 32 ? [[`${course.id} comment`, tag]] : []];
     const change = { score: 1 + (number % 5), ...(facts.length > 0 && { comment: tag }) };
     return () => promising(world, phone, facts, save(change));
+  },
+  async takeOffRoll(world, phone, { course, number }) {
+    const seen = pick(await rollOf(phone, course), number);
+    return async () => {
+      if (!seen) return;
+      world.erased.push(`${course.id}/${seen.studentId}`);
+      await phone.save('unenrollStudent', { seen });
+    };
   },
   async erase(world, phone, { student }) {
     const save = await openStudent(phone, student, 'deleteStudent');
@@ -164,6 +186,7 @@ const AT_THE_OFFICE = {
     await unwatched(world, () => mergeInto(world, student, other));
     world.samePeople.push([other.id, student.id]);
   },
+  freeStuckRequest: ({ stuck }) => stuck.shift()?.(),
   backUp: (world) =>
     unwatched(world, async () => (world.backup = { restore: await backUp(world), applied: world.applied })),
   async restore(world) {
@@ -182,6 +205,7 @@ const WEIGHTS = {
   walkIn: 5,
   edit: 5,
   editOwn: 4,
+  freeStuckRequest: 4,
   backUp: 1,
   restore: 1,
 };
@@ -197,7 +221,7 @@ export const stories = fc.array(
     phone: fc.nat(PHONES - 1),
     number: fc.nat(4095),
     /** What happens to the step's requests, in turn. */
-    network: fc.array(fc.constantFrom(...Array(6).fill('up'), 'down', 'replyLost', ...Object.keys(NETWORKS)), {
+    network: fc.array(fc.constantFrom(...Array(6).fill('up'), 'down', 'replyLost', 'stuck', ...Object.keys(NETWORKS)), {
       minLength: 1,
       maxLength: 4,
     }),
@@ -228,13 +252,14 @@ export const createWorld = async (backend) => {
   const ownStudents = await make.students(PHONES);
   const stopWatching = await watchValues(site.db);
   const courses = [await make.course(shared), await make.course({ ...shared, endDate: day(-1) })];
+  const promised = courses.map(({ id, title }) => ({ record: `${id} title`, value: title }));
   const phones = [];
   for (const ownStudent of ownStudents) {
     const phone = await createPhone(backend.url).start(await signIn(backend, 'clerk'));
     await phone.sync();
     phones.push(Object.assign(phone, { ownStudent, pageSize: 20, forms: [] }));
   }
-  const lists = { promised: [], applied: [], erased: [], samePeople: [], givenUp: [] };
+  const lists = { promised, applied: [], erased: [], samePeople: [], givenUp: [], stuck: [] };
   const world = { ...backend, ...lists, students, courses, phones, stopWatching, server: makeMortal(site) };
   await AT_THE_OFFICE.backUp(world);
   return world;
@@ -243,7 +268,10 @@ export const createWorld = async (backend) => {
 const playInTheField = async (world, step, chosen) => {
   const phone = world.phones[step.phone];
   Object.assign(phone, {
-    network: () => pick(step.network, phone.requests.length - 1),
+    network() {
+      const fate = pick(step.network, phone.requests.length - 1);
+      return fate === 'stuck' ? stuckIn(world.stuck) : fate;
+    },
     requests: [],
     statementsToLive: step.killPhoneAt,
   });
