@@ -21,3 +21,5 @@ export const spareFiles = {
     if (spareFile(name).exists) spareFile(name).delete();
   },
 };
+
+export const watchOtherTabs = () => {};

@@ -57,3 +57,9 @@ export const spareFiles = {
   },
   release: async ({ name }) => (await caches.open(SPARE_CACHE)).delete(`/${name}`),
 };
+
+/** Calls `listener` when another tab changes async-storage. Gives the function that stops that. */
+export const watchOtherTabs = (listener) => {
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
+};

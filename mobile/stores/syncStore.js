@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { observeApi } from '../services/api/client';
 import { createCountdown } from '../services/offline/link/countdown.js';
 import { createLink } from '../services/offline/link/link.js';
@@ -55,7 +56,10 @@ export const updateSync = (change) =>
     const hasMoved = sending?.left < state.sending?.left || receiving?.left < state.receiving?.left;
     // The last sync's failure is old news once this one is moving.
     const problem = hasMoved && next.isSyncing ? null : next.problem;
-    return replaceEqualDeep(state, { ...next, sending, receiving, problem });
+    // A write is never changed in place, and a deep comparison would copy thousands when the first one leaves.
+    const [unsent, held] = ['unsent', 'held'].map((list) => (shallow(state[list], next[list]) ? state : next)[list]);
+    const before = unsent === state.unsent && held === state.held ? state : { ...state, unsent, held };
+    return replaceEqualDeep(before, { ...next, unsent, held, sending, receiving, problem });
   });
 
 export const link = createLink({ onChange: ({ isUp, offset }) => updateSync({ isOnline: isUp, clockOffset: offset }) });

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
+import { watchOtherTabs } from '../services/deviceStorage';
 import { activeRegister } from './activeRegister';
 import { useSession } from './sessionStore';
 import { useSync } from './syncStore';
@@ -31,16 +32,18 @@ export const countUnsent = async () => {
   return countIn(useSync.getState()) ?? readLeftCount();
 };
 
-/** How many changes wait on this device in a queue that is not open here. It is read again at each sync. */
+/** How many changes wait on this device in a queue that is not open here. */
 export const useUnsentElsewhere = () => {
   const [count, setCount] = useState(0);
   const isSignedIn = useSession(({ user }) => Boolean(user));
   const isElsewhere = useSync(({ storage }) => (storage ? storage !== 'local' : !isSignedIn));
-  const isSyncing = useSync((sync) => isElsewhere && sync.isSyncing);
 
   useEffect(() => {
-    if (isElsewhere) readLeftCount().then(setCount, console.error);
-  }, [isElsewhere, isSyncing]);
+    if (!isElsewhere) return;
+    const recount = () => readLeftCount().then(setCount, console.error);
+    recount();
+    return watchOtherTabs(recount);
+  }, [isElsewhere]);
 
   return isElsewhere ? count : 0;
 };

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isSame } from '../../../common/writes/edits.js';
 import { space } from '../../config/theme';
 import { useCan } from '../../hooks/useCan';
 import { describeWrite } from '../sync/describeWrite';
@@ -59,4 +60,5 @@ const styles = StyleSheet.create({
   followersTitle: { paddingHorizontal: space.lg },
 });
 
-export default ReviewCard;
+// A decision on one case makes them all anew.
+export default memo(ReviewCard, (before, after) => isSame(before.reviewCase.writes, after.reviewCase.writes));

@@ -7,7 +7,7 @@ import { markWord } from '../sync/describeWrite';
 import { Icon, Text, Touchable, useLanguage } from '../ui';
 
 const LOOKS = { mine: { variant: 'label', tone: 'info' }, theirs: { variant: 'note' } };
-const AT_FIRST = 4;
+const [AT_FIRST, LONGEST_WHOLE] = [4, 8];
 
 const Choice = ({ label, isChosen, onPress, children }) => (
   <Touchable
@@ -29,8 +29,7 @@ const TypedRows = ({ reviewCase: { table, rows }, choices, onChoose }) => {
   const { data: teachers } = useRead('/teachers', { pageSize: 500 }, { enabled: table === 'courses' });
   const staff = teachers?.items?.map(({ id, name }) => ({ teacherId: id, name }));
   const sides = rows.some(({ theirs }) => theirs) ? ['mine', 'theirs'] : ['mine'];
-  // A decision on a conflict overrides every row, so none is hidden.
-  const [shown, showMore] = useShowMore(rows, sides.length > 1 ? Infinity : AT_FIRST);
+  const [shown, showMore] = useShowMore(rows, rows.length > LONGEST_WHOLE ? AT_FIRST : LONGEST_WHOLE);
 
   const nameOf = ({ about, field }) => format.parts(about?.name, field !== 'status' && labelOf(field));
 
@@ -72,7 +71,7 @@ const TypedRows = ({ reviewCase: { table, rows }, choices, onChoose }) => {
               {nameOf(row)}
             </Text>
             {sides.map((side) => (
-              <View key={side} role="cell" style={styles.cell}>
+              <View key={side} role="cell" accessible={!onChoose} style={styles.cell}>
                 {cellOf(row, side)}
               </View>
             ))}
@@ -104,7 +103,15 @@ const styles = StyleSheet.create({
   heads: { backgroundColor: colors.page },
   cell: { flex: 1 },
   words: { flexShrink: 1 },
-  choice: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs, marginHorizontal: -space.xs, borderRadius: radius.control },
+  choice: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    marginHorizontal: -space.xs,
+    borderRadius: radius.control,
+  },
   chosen: { backgroundColor: tones.info.tint },
   hint: { paddingTop: space.sm },
 });
