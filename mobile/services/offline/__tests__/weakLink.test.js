@@ -51,6 +51,18 @@ test('a long queue and a long catch-up take turns', async () => {
   await expectSameAsServer(field, phone);
 });
 
+test('a colleague’s change shows after the first batch of a long queue', async () => {
+  const phone = await field.phone('down');
+  await register(phone, 4);
+  const { id } = await field.make.student();
+  phone.link.paces.writes = createPace({ least: 1, first: 1, most: 1 });
+  Object.assign(phone, { requests: [], network: () => (phone.requests.length <= 2 ? 'up' : 'down') });
+  await expect(phone.sync()).rejects.toMatchObject({ code: 'no_connection' });
+
+  expect(phone.unsent).toHaveLength(3);
+  expect(phone.rows('students')).toContainEqual(expect.objectContaining({ id }));
+});
+
 test('a device with no room left says so, still sends all that it holds, and recovers once there is room', async () => {
   const phone = await field.phone('down');
   await phone.room.check();

@@ -16,19 +16,24 @@ export const createSyncLoop = (device, { sendBatch, onUser }) => {
   const { link } = device;
   // These outlive a sync, which a cut can end at any point.
   let batchesThisTurn = 0;
+  let isFirstBatch = true;
   let sendingFailure = null;
+
+  const hasMoreToSend = () => device.readQueue((queue) => queue.list('pending').length > 0);
 
   const sendNext = oneAtATime(async () => {
     sendingFailure = null;
     const hasSent = await sendBatch().catch((error) => Promise.reject((sendingFailure = error)));
     if (hasSent) {
       link.progress++;
-      batchesThisTurn++;
+      // The first turn is short: what colleagues did is quickest to fetch before this device's own rows join it.
+      batchesThisTurn += isFirstBatch && (await hasMoreToSend()) ? BATCHES_PER_TURN : 1;
       await device.reportStatus();
     } else {
       batchesThisTurn = 0;
       link.paces.writes.reset();
     }
+    isFirstBatch = !hasSent;
     return hasSent;
   });
 
