@@ -28,3 +28,7 @@ test('the server imports only packages that are installed with it', () => {
 test('the server needs neither Expo nor React Native', () => {
   expect(declared.filter((name) => /^(expo|@expo\/|react|@react-native)/.test(name))).toEqual([]);
 });
+
+test('the app has the server’s version, or it would always ask to be updated', () => {
+  expect(JSON.parse(read('mobile/package.json')).version).toBe(JSON.parse(read('package.json')).version);
+});
