@@ -37,6 +37,31 @@ test('a device whose storage is full is not ready, and still sends what it holds
   await context.close();
 });
 
+test('a first download says how much is left, and the dashboard draws no bar before its name', async ({
+  page,
+  backend,
+}) => {
+  await backend.make.students(30);
+  let giveSignal;
+  const signalIsBack = new Promise((resolve) => (giveSignal = resolve));
+  await page.context().route(/api\/(changes|reference)/, async (route) => {
+    const url = route
+      .request()
+      .url()
+      .replace(/limit=\d+/, 'limit=2');
+    if (/cursor|reference/.test(url)) return signalIsBack.then(() => route.continue());
+    return route.continue({ url });
+  });
+  await signIn(page, backend, 'clerk');
+  await expect(page.getByText('Students by specialty')).toBeVisible();
+  await expect(page.getByRole('button').filter({ hasText: /^\W*30\W*$/ })).toBeHidden();
+  await page.getByText(/Downloading/).click();
+  await expect(page.getByText(/Records left: \W?3\d/)).toBeVisible();
+
+  giveSignal();
+  await expect(page.getByText(READY)).toBeVisible({ timeout: 45_000 });
+});
+
 test('a tab of Safari is not ready until it is installed, and says to sync first', async ({ page, backend }) => {
   const student = await backend.make.student();
   await getReadyForField(page, backend);

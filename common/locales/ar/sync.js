@@ -77,6 +77,7 @@ export default {
       starting: 'بانتظار أولى البيانات',
       changesLeft: 'التغييرات المتبقية: %{number}',
       recordsLeft: 'العناصر المتبقية: %{number}',
+      timeLeft: 'الوقت المتبقي: %{time}',
       underAMinute: 'أقل من دقيقة',
       minutes: {
         zero: 'أقل من دقيقة',

@@ -56,6 +56,7 @@ export default {
       starting: 'Waiting for the first records',
       changesLeft: 'Changes left: %{number}',
       recordsLeft: 'Records left: %{number}',
+      timeLeft: 'Time left: %{time}',
       underAMinute: 'less than a minute',
       minutes: { one: 'about a minute', other: 'about %{count} minutes' },
     },

@@ -58,6 +58,7 @@ export default {
       starting: 'En attente des premières données',
       changesLeft: 'Modifications restantes : %{number}',
       recordsLeft: 'Éléments restants : %{number}',
+      timeLeft: 'Temps restant : %{time}',
       underAMinute: 'moins d’une minute',
       minutes: { one: 'environ une minute', other: 'environ %{count} minutes' },
     },

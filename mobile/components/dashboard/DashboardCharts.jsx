@@ -1,11 +1,11 @@
 import { GENDERS } from '../../../common/rules/fields.js';
 import { useReference } from '../../hooks/useReference';
-import { ActionRow, BarList, Card, Columns, memoBesides, Rows, SplitBar, Text, useLanguage } from '../ui';
+import { ActionRow, BarList, Card, Columns, Loaded, memoBesides, Rows, SplitBar, Text, useLanguage } from '../ui';
 
 // Students by specialty and by gender. A bar opens the students that it counts.
 const DashboardCharts = ({ figures: { bySpecialty, byGender }, onOpen }) => {
   const { t } = useLanguage();
-  const { nameOf } = useReference();
+  const { nameOf, query: names } = useReference();
   const bars = bySpecialty.map(({ specialtyId, count }) => ({
     key: specialtyId,
     label: nameOf(specialtyId),
@@ -17,7 +17,9 @@ const DashboardCharts = ({ figures: { bySpecialty, byGender }, onOpen }) => {
       start={
         <Card title={t('dashboard.bySpecialty')}>
           {bars.length > 0 ? (
-            <BarList items={bars} onPress={({ key }) => onOpen('/students', { specialtyId: key })} />
+            <Loaded query={names}>
+              {() => <BarList items={bars} onPress={({ key }) => onOpen('/students', { specialtyId: key })} />}
+            </Loaded>
           ) : (
             <Text tone="quiet">{t('students.noMatches')}</Text>
           )}

@@ -1,14 +1,18 @@
+import { View } from 'react-native';
 import { isConnected, useSync } from '../../stores/syncStore';
 import { Card, ProgressBar, Text, useLanguage } from '../ui';
 import { describeTimeLeft, percentOf, progressOf } from './progress';
 
 const Transfer = ({ title, share, left, msLeft, note }) => {
-  const { t, format } = useLanguage();
-  const isMoving = useSync(isConnected);
+  const { t } = useLanguage();
+  const timeLeft = useSync(isConnected) && describeTimeLeft(t, msLeft);
   return (
     <Card title={title}>
       <ProgressBar value={share} label={title} />
-      <Text>{format.parts(left, isMoving && describeTimeLeft(t, msLeft))}</Text>
+      <View>
+        <Text>{left}</Text>
+        {Boolean(timeLeft) && <Text>{t('sync.progress.timeLeft', { time: timeLeft })}</Text>}
+      </View>
       {Boolean(note) && (
         <Text variant="note" tone="quiet">
           {note}
