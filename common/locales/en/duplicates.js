@@ -8,7 +8,8 @@ export default {
     likelyRowsNote: 'They will be added all the same. An administrator can merge two records later.',
     resembles: 'Resembles %{name}',
     none: 'No likely duplicates',
-    method: 'Two records show here when their names are alike and they share a village, a phone or a birth date.',
+    method:
+      'Two records show here when their names are alike and they share a village, a phone or a birth date, or when someone flags them.',
     pairs: {
       one: '%{count} pair',
       other: '%{count} pairs',

@@ -9,7 +9,7 @@ export default {
     resembles: 'Ressemble à %{name}',
     none: 'Aucun doublon repéré',
     method:
-      'Deux fiches figurent ici quand leurs noms se ressemblent et qu’elles partagent un village, un téléphone ou une date de naissance.',
+      'Deux fiches figurent ici quand leurs noms se ressemblent et qu’elles partagent un village, un téléphone ou une date de naissance, ou quand elles ont été signalées.',
     pairs: {
       one: '%{count} paire',
       other: '%{count} paires',
