@@ -85,6 +85,7 @@ export default {
           'في صفحة الدورة، تجد في [paper.title] تعهدات جاهزة للتوقيع.',
           'افتح ملف المتدرب، واضغط [documents.attach] تحت [field.documents]، ثم التقط صورة أو اختر ملفًا لا يتجاوز 10 ميغابايت.',
           'في صفحة الدورة، يعطيك [downloads.documents] ملفًا مضغوطًا واحدًا مع قائمة بالوثائق الناقصة.',
+          'في تطبيق أندرويد، اختر بعد كل تنزيل [fileUse.open] أو [fileUse.save] أو [fileUse.share].',
         ],
       },
       closing: {

@@ -86,6 +86,7 @@ export default {
           'On a course, [paper.title] prints undertakings that are ready to sign.',
           'Open the student. Under [field.documents], press [documents.attach], then take a photo or choose a file of up to 10 MB.',
           'On the course, [downloads.documents] gives one ZIP file, with a list of what is missing.',
+          'In the Android app, each download ends with a choice: [fileUse.open], [fileUse.save] or [fileUse.share].',
         ],
       },
       closing: {

@@ -85,6 +85,7 @@ export default {
           'Dans une formation, [paper.title] donne les engagements prêts à signer.',
           'Ouvrez la fiche de l’apprenant. Sous [field.documents], appuyez sur [documents.attach], puis prenez une photo ou choisissez un fichier de 10 Mo au plus.',
           'Dans la formation, [downloads.documents] donne un seul fichier ZIP, avec la liste de ce qui manque.',
+          'Dans l’application Android, après chaque téléchargement, choisissez [fileUse.open], [fileUse.save] ou [fileUse.share].',
         ],
       },
       closing: {
