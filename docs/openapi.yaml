@@ -3,7 +3,7 @@ info:
   title: Sanara
   version: 0.2.1
   description: 'x-access names the least role that may call a route: anyone, signed in (a temporary password will do),
-    viewer, clerk or admin. A change sends the updatedAt that was read; fields left out stay as they are, and read-only
+    figures (a figures-only viewer), viewer, clerk or admin. A record outside a user’s places is not found. A change sends the updatedAt that was read; fields left out stay as they are, and read-only
     ones are ignored.'
 servers: [{ url: /api }]
 security: [{ token: [] }]
@@ -300,7 +300,7 @@ paths:
   /cooperatives:
     get:
       summary: List cooperatives
-      x-access: viewer
+      x-access: figures
       parameters:
         - { $ref: '#/components/parameters/page' }
         - { $ref: '#/components/parameters/pageSize' }
@@ -343,7 +343,7 @@ paths:
   /cooperatives/{id}:
     get:
       summary: Read a cooperative
-      x-access: viewer
+      x-access: figures
       parameters: [{ $ref: '#/components/parameters/idInPath' }]
       responses:
         '200':
@@ -380,7 +380,7 @@ paths:
   /courses:
     get:
       summary: List courses
-      x-access: viewer
+      x-access: figures
       parameters:
         - { $ref: '#/components/parameters/page' }
         - { $ref: '#/components/parameters/pageSize' }
@@ -436,7 +436,7 @@ paths:
   /courses/{id}:
     get:
       summary: Read a course
-      x-access: viewer
+      x-access: figures
       parameters: [{ $ref: '#/components/parameters/idInPath' }]
       responses:
         '200':
@@ -765,7 +765,7 @@ paths:
   /courses/{id}/report.pdf:
     get:
       summary: Download a course’s report
-      x-access: viewer
+      x-access: figures
       parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/lang' }]
       responses:
         '200': { description: OK, content: { application/pdf: {} } }
@@ -838,7 +838,7 @@ paths:
   /courses/{id}/sessions:
     get:
       summary: List the dates of attendance, with their counts
-      x-access: viewer
+      x-access: figures
       parameters: [{ $ref: '#/components/parameters/idInPath' }]
       responses:
         '200':
@@ -891,7 +891,7 @@ paths:
   /dashboard:
     get:
       summary: Count the programme
-      x-access: viewer
+      x-access: figures
       parameters:
         - { $ref: '#/components/parameters/regionId' }
         - { $ref: '#/components/parameters/cooperativeId' }
@@ -962,7 +962,7 @@ paths:
   /download-links:
     post:
       summary: Get a link to a download, good once and for a minute
-      x-access: viewer
+      x-access: figures
       requestBody:
         content:
           application/json:
@@ -1422,7 +1422,7 @@ paths:
   /reference:
     get:
       summary: Read all four reference lists whole
-      x-access: viewer
+      x-access: figures
       responses:
         '200':
           description: OK
@@ -1443,7 +1443,7 @@ paths:
   /regions:
     get:
       summary: List regions
-      x-access: viewer
+      x-access: figures
       parameters:
         - { $ref: '#/components/parameters/page' }
         - { $ref: '#/components/parameters/pageSize' }
@@ -1489,7 +1489,7 @@ paths:
   /regions/{id}:
     get:
       summary: Read a region
-      x-access: viewer
+      x-access: figures
       parameters: [{ $ref: '#/components/parameters/idInPath' }]
       responses:
         '200':
@@ -1527,7 +1527,7 @@ paths:
   /reports/kept:
     get:
       summary: List kept reports
-      x-access: viewer
+      x-access: figures
       parameters: [{ $ref: '#/components/parameters/page' }, { $ref: '#/components/parameters/pageSize' }]
       responses:
         '200':
@@ -1567,7 +1567,7 @@ paths:
   /reports/kept/{id}:
     get:
       summary: Read a kept report
-      x-access: viewer
+      x-access: figures
       parameters: [{ $ref: '#/components/parameters/idInPath' }]
       responses:
         '200':
@@ -1582,7 +1582,7 @@ paths:
   /reports/kept/{id}/report.pdf:
     get:
       summary: Download a kept report
-      x-access: viewer
+      x-access: figures
       parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/lang' }]
       responses:
         '200': { description: OK, content: { application/pdf: {} } }
@@ -1590,7 +1590,7 @@ paths:
   /reports/kept/{id}/report.xlsx:
     get:
       summary: Download a kept report
-      x-access: viewer
+      x-access: figures
       parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/lang' }]
       responses:
         '200':
@@ -1600,7 +1600,7 @@ paths:
   /reports/period:
     get:
       summary: Count a period
-      x-access: viewer
+      x-access: figures
       parameters:
         - { $ref: '#/components/parameters/from' }
         - { $ref: '#/components/parameters/to' }
@@ -1617,7 +1617,7 @@ paths:
   /reports/period.pdf:
     get:
       summary: Download a period’s report
-      x-access: viewer
+      x-access: figures
       parameters:
         - { $ref: '#/components/parameters/from' }
         - { $ref: '#/components/parameters/to' }
@@ -1633,7 +1633,7 @@ paths:
   /reports/period.xlsx:
     get:
       summary: Download a period’s report
-      x-access: viewer
+      x-access: figures
       parameters:
         - { $ref: '#/components/parameters/from' }
         - { $ref: '#/components/parameters/to' }
@@ -1700,7 +1700,7 @@ paths:
   /settings:
     get:
       summary: Read the settings
-      x-access: viewer
+      x-access: figures
       responses:
         '200':
           description: OK
@@ -1794,7 +1794,7 @@ paths:
   /settings/logo:
     get:
       summary: Read the logo as a data address
-      x-access: viewer
+      x-access: figures
       responses:
         '200':
           description: OK
@@ -1823,7 +1823,7 @@ paths:
   /specialties:
     get:
       summary: List specialties
-      x-access: viewer
+      x-access: figures
       parameters:
         - { $ref: '#/components/parameters/page' }
         - { $ref: '#/components/parameters/pageSize' }
@@ -1864,7 +1864,7 @@ paths:
   /specialties/{id}:
     get:
       summary: Read a specialty
-      x-access: viewer
+      x-access: figures
       parameters: [{ $ref: '#/components/parameters/idInPath' }]
       responses:
         '200':
@@ -1970,6 +1970,37 @@ paths:
         '201':
           description: Created
           content: { application/json: { schema: { $ref: '#/components/schemas/Student' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /students/lookup:
+    post:
+      summary: Find students in any place by a whole national ID or phone
+      description: The caller may then enroll them. Each lookup is noted in the history, and a user has 60 an hour.
+      x-access: clerk
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                nationalId: { type: string, maxLength: 40 }
+                phone: { type: string, description: Read only when there is no nationalId }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id: { type: string, format: uuid }
+                        fullName: { type: string }
+                        villageId: { type: string, format: uuid }
         default: { $ref: '#/components/responses/Refusal' }
   /students/{id}:
     get:
@@ -2129,7 +2160,7 @@ paths:
   /subjects:
     get:
       summary: List subjects
-      x-access: viewer
+      x-access: figures
       parameters:
         - { $ref: '#/components/parameters/page' }
         - { $ref: '#/components/parameters/pageSize' }
@@ -2172,7 +2203,7 @@ paths:
   /subjects/{id}:
     get:
       summary: Read a subject
-      x-access: viewer
+      x-access: figures
       parameters: [{ $ref: '#/components/parameters/idInPath' }]
       responses:
         '200':

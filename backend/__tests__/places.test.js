@@ -109,3 +109,54 @@ it('gives a figures-only viewer the figures of their places, and no student or c
   expect(await idsAt(donor, '/courses')).toEqual([theirs.id]);
   for (const path of ['/students', '/changes', `/courses/${theirs.id}/enrollments`]) await donor.get(path).expect(403);
 });
+
+it('lets a clerk enroll an outsider only after looking them up by a whole number, which is logged and limited', async () => {
+  const { id, fullName, nationalId, updatedAt } = outsider;
+  await bodyOf(api.admin.put(`/students/${id}`, { phone: '+221 77 123 45 67', updatedAt }));
+  const lookUp = async (asked) => (await bodyOf(local.post('/students/lookup', asked))).items;
+  const enroll = () => outcomeOf(local.post(`/courses/${ours.id}/enrollments`, { studentIds: [id] }));
+  expect(await lookUp({ nationalId: nationalId.slice(1) })).toEqual([]);
+  expect(await lookUp({ phone: '71234567' })).toEqual([]);
+  await local.post('/students/lookup', {}).expect(400);
+  expect(await enroll()).toBe('400 missing_students');
+
+  for (const asked of [{ nationalId }, { phone: '77 123 45 67' }, { phone: '00221771234567' }])
+    expect(await lookUp(asked)).toEqual([{ id, fullName, ...away.at }]);
+  await local.get(`/students/${id}`).expect(404);
+  expect(await enroll()).toBe('201');
+  await local.get(`/students/${id}`).expect(200);
+  const { items } = await bodyOf(api.admin.get('/history', { action: 'lookup', userId: local.user.id }));
+  expect(items.map(({ studentId }) => studentId)).toEqual([id, id, id, null, null]);
+
+  for (let count = 6; count < 60; count++) await lookUp({ nationalId });
+  await local.post('/students/lookup', { nationalId }).expect(429);
+});
+
+it('shows a kept report only to those who see all that it counts', async () => {
+  const keep = async (client, filters) => (await bodyOf(client.post('/reports/kept', { from: day(-9), to: day(0), ...filters }))).id;
+  const [national, ofState, own] = [await keep(api.admin), await keep(api.admin, { regionId: here.state.id }), await keep(local)];
+  expect(await idsAt(local, '/reports/kept')).toEqual([ofState, own].sort());
+  await local.get(`/reports/kept/${national}/report.xlsx`).expect(404);
+  expect(await idsAt(await clientWith(api, { regionIds: [here.village.id] }), '/reports/kept')).toEqual([]);
+  expect(await bodyOf(api.admin.get(`/reports/kept/${own}`))).toMatchObject({ regionIds: [here.state.id], totals: { people: 0 } });
+});
+
+it('tells an import only that an ID is held elsewhere, and adds people from elsewhere only into a course', async () => {
+  const placeOf = ({ state }) => `${state.name},Department,Municipality,Village`;
+  const file = [
+    'Name,Gender,Birth date,National ID,State,Department,Municipality,Village,Specialty',
+    `Oumar Sy,M,1990,${outsider.nationalId},${placeOf(here)},Net mending`,
+    `Binta Fall,F,1991,,${placeOf(here)},Net mending`,
+    `Demba Kane,M,1982,,${placeOf(away)},Net mending`,
+  ];
+  const send = (options) =>
+    bodyOf(local.post('/imports/students').field('options', JSON.stringify(options)).attach('file', Buffer.from(file.join('\n')), 'list.csv'));
+  const first = await send({});
+  expect(first).toMatchObject({ created: 1, problems: [{ code: 'national_id_elsewhere' }, { code: 'outside_places' }] });
+  expect(JSON.stringify(first)).not.toContain(outsider.id);
+  const second = await send({ courseId: ours.id });
+  expect(second).toMatchObject({ created: 1, enrolled: 2, failed: 1 });
+
+  await (await clientWith(api, { regionIds: [here.state.id] })).delete(`/imports/${second.id}`).expect(404);
+  expect(await bodyOf(local.delete(`/imports/${second.id}`))).toMatchObject({ removed: 1 });
+});

@@ -1,8 +1,9 @@
 import { readShared } from '../../common/queries/index.js';
 import { found } from '../../common/rules/refusal.js';
 import { reportError } from '../middleware/errors.js';
+import { lookUpStudents } from '../services/students/lookup.js';
 import { answerBatch, inputOf } from '../services/sync/writeBatch.js';
-import { performWrite } from '../services/writes/runWrite.js';
+import { performWrite, runWrite } from '../services/writes/runWrite.js';
 import { findAnswer } from '../services/writes/storedAnswers.js';
 import { callerOf, writing } from './answers.js';
 
@@ -19,3 +20,6 @@ export const writeBatch = async (req, res) =>
 
 export const showAnswer = async ({ site, user, params: { key } }, res) =>
   res.json({ key, ...found(await findAnswer(site.reader, { user, writeKey: key })) });
+
+// Its answer is not stored under a key, where the names could not be erased.
+export const lookUp = async ({ site, user, body }, res) => res.json(await runWrite(site, user, (tx) => lookUpStudents(tx, body)));

@@ -28,7 +28,7 @@ const repeatStoredAnswer = async (req, res, next) => {
   req.writeKey = req.get('Idempotency-Key');
   if (req.writeKey?.length > MAX_KEY_LENGTH) throw invalidField('Idempotency-Key', 'too_long');
   const stored = await findAnswer(req.site.reader, req);
-  if (stored) sendAnswer(res, stored);
+  if (stored) sendAnswer(res, req.user.figuresOnly ? { ...stored, body: {} } : stored);
   else next();
 };
 

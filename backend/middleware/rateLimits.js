@@ -40,3 +40,5 @@ export const limitRequests = (rule) => {
 
 /** One count for a certificate's public page and its API route. */
 export const limitVerifications = limitRequests({ name: 'verify', limit: 60, minutes: 1 });
+
+export const limitLookups = limitRequests({ name: 'lookups', by: [({ user }) => user.id], limit: 60, minutes: 60 });

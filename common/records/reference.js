@@ -42,7 +42,7 @@ const listOf = ({ fields, ...facts }) => ({
 });
 
 /** A village or cooperative that turned out to be another, under the name that it had. */
-export const listMerges = { key: ['id'], fields: { name: {}, intoId: {} }, automatic: ['id'] };
+export const listMerges = { key: ['id'], seen: 'byAll', fields: { name: {}, intoId: {} }, automatic: ['id'] };
 
 /** A list to which a clerk may propose items, which can therefore need merging. */
 const openListOf = ({ fields, ...facts }) =>

@@ -15,3 +15,9 @@ const settleBirthYear = (student) => {
 
 /** Its context is `{ today, storedBirthDate }`: a student who has since turned 101 can still be edited. */
 export const studentSchema = schemaOf(students).transform(settleBirthYear);
+
+export const lookupSchema = studentSchema
+  .pick(['nationalId', 'phone'])
+  .test('either', ({ nationalId, phone }, { createError }) =>
+    Boolean(nationalId || phone) || createError({ path: 'nationalId', message: 'lookup_needs_number' }),
+  );

@@ -1,6 +1,15 @@
 import { sql } from 'kysely';
 import { POINTERS, RECORDS } from '../records/index.js';
 
+/** The regions with these ids, or those that they have been merged into. */
+export const readRegions = (db, ids) =>
+  db
+    .selectFrom('regions')
+    .selectAll()
+    .where(sql`id in (${sql.join(ids)}) or id in (select intoId from listMerges where id in (${sql.join(ids)}))`)
+    .orderBy('id')
+    .execute();
+
 /**
  * A scope says how much of the register someone sees, and is null when they see all of it.
  * - `places`: region ids by the column of their level, such as `{ stateId: [...] }`, or null for everywhere
@@ -11,11 +20,7 @@ import { POINTERS, RECORDS } from '../records/index.js';
 export const readScope = async (db, { id: userId, regionIds = [], figuresOnly = false }, database) => {
   if (regionIds.length === 0) return figuresOnly ? { places: null, figuresOnly, ...database } : null;
   const places = {};
-  for (const { id, level } of await db
-    .selectFrom('regions')
-    .select(['id', 'level'])
-    .where('id', 'in', regionIds)
-    .execute())
+  for (const { id, level } of await readRegions(db, regionIds))
     (places[`${level}Id`] ??= []).push(id);
   return { places, userId, figuresOnly, ...database };
 };

@@ -1,7 +1,7 @@
-import { findRows } from '../queries/rows.js';
+import { countRows, findRows } from '../queries/rows.js';
 import { POINTERS } from '../records/index.js';
 import { invalidField, Refusal } from '../rules/refusal.js';
-import { liesWithin } from './places.js';
+import { liesWithin, PLACED_TABLES, readRegions } from './places.js';
 import { everywhere, scopeOf } from './within.js';
 
 const COURSE_FIELDS = new Map(
@@ -15,6 +15,14 @@ const PLACE_FIELDS = new Map(
   ),
 );
 
+/** Refuses the `values` of a row of `table` that would put it outside the user's places. A device can tell this too. */
+export const requirePlaceWithin = async (db, table, values) => {
+  const field = PLACE_FIELDS.get(table);
+  if (!scopeOf(db) || !values?.[field]) return;
+  const [region] = await readRegions(db, [values[field]]);
+  if (region && !liesWithin(scopeOf(db), region)) throw invalidField(field, 'outside_places');
+};
+
 /** Refuses a write whose `changes` put a course or a village outside its user's places, or touch what lies there. */
 export const requireWithinReach = async ({ db, changes }) => {
   const scope = scopeOf(db);
@@ -24,10 +32,17 @@ export const requireWithinReach = async ({ db, changes }) => {
   for (const { table, before, after } of changes) {
     if (after && PLACE_FIELDS.has(table) && isOutside(after))
       throw invalidField(PLACE_FIELDS.get(table), 'outside_places');
-    if (table === 'students' && !after && isOutside(before) && before.registeredBy !== scope.userId)
+    if (table === 'students' && !after && isOutside(before) && before.createdBy !== scope.userId)
       throw new Refusal(409, 'reaches_outside');
     if (COURSE_FIELDS.has(table)) courseIds.add((before ?? after)[COURSE_FIELDS.get(table)]);
   }
   const courses = await findRows(everywhere(db), 'courses', { id: [...courseIds] });
   if (courses.some(isOutside)) throw new Refusal(409, 'reaches_outside');
+};
+
+/** A queue takes "not found" to mean that its deletion is done, which is untrue of a record that has only moved away. */
+export const requireInSight = async (db, { id, courseId }) => {
+  const match = { id: [id, courseId].filter((given) => typeof given === 'string') };
+  for (const table of PLACED_TABLES)
+    if ((await countRows(everywhere(db), table, match)) > (await countRows(db, table, match))) throw new Refusal(404, 'out_of_sight');
 };

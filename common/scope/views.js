@@ -29,9 +29,10 @@ const isSeen = (table, scope) => {
 };
 
 // The others are left out and not emptied, so that a query which needs one fails instead of counting wrongly.
-const namelessColumns = ({ fields, automatic = [], internal = [] }) => {
+const namelessColumns = ({ fields, automatic = [], internal = [], nameField, searchKeys = {} }) => {
   const shown = Object.keys(fields).filter((name) => !fields[name].personal || fields[name].inFigures);
-  return sql.join([...new Set([...shown, ...automatic, ...internal, 'stamp'])].map((column) => sql.id(column)));
+  const keys = shown.includes(nameField) ? Object.keys(searchKeys) : [];
+  return sql.join([...new Set([...shown, ...keys, ...automatic, ...internal, 'stamp'])].map((column) => sql.id(column)));
 };
 
 /** Common table expressions that stand in for the register's tables, under the same names, with only what is seen. */

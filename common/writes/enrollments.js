@@ -5,6 +5,7 @@ import { enrollmentSchema } from '../rules/courses.js';
 import { validate } from '../rules/fields.js';
 import { found, Refusal } from '../rules/refusal.js';
 import { SCORE_FIELDS } from '../rules/results.js';
+import { everywhere } from '../scope/within.js';
 import { requireExisting, requireNoValidCertificate, requireOpenCourse } from './checks.js';
 import { countMarks, recountMarks } from './counters.js';
 import { requireNoMore } from './edits.js';
@@ -27,10 +28,12 @@ export const enrollStudents = {
   },
   schema: enrollmentSchema,
 
-  async check({ db }, { courseId, ...input }) {
+  async check({ db, lookedUp }, { courseId, ...input }) {
     const course = await requireOpenCourse(db, courseId);
-    const studentIds = await survivingIds(db, validate(enrollmentSchema, input).studentIds);
-    await requireExisting(db, 'students', 'studentIds', studentIds);
+    const studentIds = await survivingIds(everywhere(db), validate(enrollmentSchema, input).studentIds);
+    const fromElsewhere = (await lookedUp?.(studentIds)) ?? [];
+    await requireExisting(everywhere(db), 'students', 'studentIds', [...new Set(fromElsewhere)]);
+    await requireExisting(db, 'students', 'studentIds', studentIds.filter((id) => !fromElsewhere.includes(id)));
     // Before the capacity: to a queue, finding its student enrolled in a full course is a success.
     if (await countRows(db, 'enrollments', { courseId, studentId: studentIds }))
       throw new Refusal(409, 'already_enrolled');

@@ -27,6 +27,7 @@ export const makeOneOfEverything = async ({ admin, make, sessions }) => {
   const records = {
     students: student,
     duplicates: student,
+    uploads: { id: crypto.randomUUID() },
     teachers: teacher,
     courses: course,
     users: sessions.viewer.user,

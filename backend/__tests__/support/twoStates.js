@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { apiClient } from '../../../dev/apiClient.js';
 import { addTestUser } from '../../../dev/standIn.js';
 
-/** Adds a user with this `{ role, regionIds, figuresOnly }`, and gives their client, with its `user`. */
+/** Adds a user with this `{ role, regionIds, figuresOnly }`, and gives their client, with its `user` and `token`. */
 export const clientWith = async ({ site, url }, access) => {
   const account = { email: `${randomUUID()}@sanara.test`, name: 'Limited user', role: 'clerk', ...access };
   const { token, user } = await addTestUser(site, account);
-  return { ...apiClient(url, token), user };
+  return { ...apiClient(url, token), user, token };
 };
 
 /** Two states, `here` and `away`, each as its four regions and `at`, which places a record there. `local` works here. */

@@ -17,9 +17,9 @@ const requireAnAdministrator = async (db) => {
   if ((await countAdministrators(db)) === 0) throw new Refusal(409, 'last_administrator');
 };
 
-const accessColumns = async (db, { role, regionIds = [], figuresOnly = false }) => {
+const accessColumns = async (db, { role, regionIds = [], figuresOnly = false }, held = []) => {
   const limits = role === 'admin' ? [] : regionIds;
-  await requireExisting(db, 'regions', 'regionIds', limits);
+  await requireExisting(db, 'regions', 'regionIds', limits.filter((id) => !held.includes(id)));
   return { role, regionIds: limits.length > 0 ? JSON.stringify(limits) : null, figuresOnly: Number(figuresOnly) };
 };
 
@@ -57,7 +57,7 @@ export const updateUser = async (tx, id, input) => {
   await tx.update('users', stored, {
     name,
     nameKey: userKeyOf(name, stored.email),
-    ...(await accessColumns(tx.db, access)),
+    ...(await accessColumns(tx.db, access, current.regionIds)),
     active: Number(active),
   });
   await requireAnAdministrator(tx.db);

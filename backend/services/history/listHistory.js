@@ -1,9 +1,11 @@
+import { sql } from 'kysely';
 import { object } from 'yup';
 import { givenFilters, matching, whereAll } from '../../../common/queries/conditions.js';
-import { findRow, pageOf } from '../../../common/queries/rows.js';
+import { byKey, findRow, findRows, pageOf } from '../../../common/queries/rows.js';
 import { reference, text, validate, wholeNumber } from '../../../common/rules/fields.js';
 import { filterSchema } from '../../../common/rules/filters.js';
 import { found } from '../../../common/rules/refusal.js';
+import { scopeOf } from '../../../common/scope/within.js';
 import { presentEntries, readDeleted } from './presentEntries.js';
 
 // A date alone, or an instant, in UTC.
@@ -25,9 +27,17 @@ const inBatchOf = async (db, id) => {
   return [(eb) => eb('id', '>=', id), matching({ stamp, action, entity, courseId })];
 };
 
+/** A course's entries about someone who has since left the user's sight keep only who did what and when. */
+const withoutOutsiders = async (db, rows) => {
+  if (!scopeOf(db)) return rows;
+  const seen = byKey(await findRows(db, 'students', { id: rows.flatMap(({ studentId }) => studentId ?? []) }), 'id');
+  const blank = { studentId: null, rowKey: null, oldValues: null, newValues: null };
+  return rows.map((row) => (!row.studentId || seen.has(row.studentId) ? row : { ...row, ...blank }));
+};
+
 /**
  * Entries, newest first. A batch shows as one entry with its `batchSize`; `batch`, that entry's id, lists its rows.
- * `changesOnly` leaves out sign-ins and downloads, which are for administrators.
+ * `changesOnly` leaves out sign-ins, lookups and downloads, which are for administrators.
  */
 export const listHistory = async (db, query, { changesOnly } = {}) => {
   const { page, pageSize, from, before, batch, ...filters } = validate(historyFilterSchema, query);
@@ -36,12 +46,13 @@ export const listHistory = async (db, query, { changesOnly } = {}) => {
     ...givenFilters(filters),
     ...(batch ? await inBatchOf(db, batch) : []),
     !rowByRow && ((eb) => eb('batchSize', '>', 0)),
-    changesOnly && ((eb) => eb('action', 'not in', ['signIn', 'download'])),
+    changesOnly && ((eb) => eb('action', 'not in', ['signIn', 'lookup', 'download'])),
+    scopeOf(db) && sql`(courseId is null or courseId in (select id from courses))`,
     from && ((eb) => eb('at', '>=', from)),
     before && ((eb) => eb('at', '<', before)),
   ]);
   return pageOf(entries, { page, pageSize }, async (onePage) => {
-    const rows = await onePage.selectAll().orderBy('id', 'desc').execute();
+    const rows = await withoutOutsiders(db, await onePage.selectAll().orderBy('id', 'desc').execute());
     return presentEntries(db, rowByRow ? rows.map((row) => ({ ...row, batchSize: 1 })) : rows);
   });
 };

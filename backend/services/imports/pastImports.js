@@ -1,7 +1,9 @@
+import { matching } from '../../../common/queries/conditions.js';
 import { byKey, findRow, pageOf } from '../../../common/queries/rows.js';
 import { RECORDS } from '../../../common/records/index.js';
 import { found } from '../../../common/rules/refusal.js';
 import { cleanLine } from '../../../common/rules/text.js';
+import { scopeOf } from '../../../common/scope/within.js';
 import { rowsAmong } from '../storage/batches.js';
 
 const SHOWN_COLUMNS = [
@@ -10,9 +12,12 @@ const SHOWN_COLUMNS = [
   (eb) => eb.selectFrom('courses').select('title').whereRef('courses.id', '=', 'imports.courseId').as('courseTitle'),
 ];
 
+/** An import is in no one place, so a user who is limited to places sees only their own. */
+export const seenImports = (db) => (scopeOf(db) ? { userId: scopeOf(db).userId } : {});
+
 /** The id of the import that first brought in this very file, unless it was undone. */
 export const findImportOf = async (db, kind, digest) =>
-  (await findRow(db, 'imports', { kind, digest, undoneAt: null }))?.id ?? null;
+  (await findRow(db, 'imports', { kind, digest, undoneAt: null, ...seenImports(db) }))?.id ?? null;
 
 export const recordImport = async (tx, { kind, fileName, digest }, answer, { recordIds, ...saved }) => {
   const { created, existing, failed, updated = 0, enrolled = 0, courseId = null, skipped } = answer;
@@ -25,6 +30,7 @@ export const recordImport = async (tx, { kind, fileName, digest }, answer, { rec
     .values({
       ...{ id, kind, courseId, created, existing, updated, failed, enrolled },
       fileName: cleanLine(fileName.slice(0, 200)),
+      userId: tx.userId,
       userName: tx.user.name,
       importedAt: tx.now,
       stamp: tx.stamp,
@@ -43,7 +49,7 @@ export const listImports = (kind) => (db, params) =>
   pageOf(
     db
       .selectFrom('imports')
-      .where('kind', '=', kind)
+      .where(matching({ kind, ...seenImports(db) }))
       .where((eb) => eb('created', '>', 0).or('enrolled', '>', 0).or('digest', 'is not', null)),
     params,
     (page) => page.select(SHOWN_COLUMNS).orderBy('stamp', 'desc').execute(),
@@ -66,7 +72,7 @@ export const getImport = async (db, { id }) => {
     await db
       .selectFrom('imports')
       .select([...SHOWN_COLUMNS, 'kept'])
-      .where('id', '=', id)
+      .where(matching({ id, ...seenImports(db) }))
       .executeTakeFirst(),
   );
   // 0.2.1 kept only records of the import's own kind, and did not say so.

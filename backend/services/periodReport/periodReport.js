@@ -3,6 +3,7 @@ import { hasCrowd } from '../../../common/rules/courses.js';
 import { validate } from '../../../common/rules/fields.js';
 import { BREAKDOWNS, figureSchema, monthsBetween, periodSchema } from '../../../common/rules/periodReport.js';
 import { levelBelow } from '../../../common/rules/reference.js';
+import { scopeOf } from '../../../common/scope/within.js';
 import { requireExisting } from '../../../common/writes/checks.js';
 import { countsPeople, figuresOf, groupRecords, recordsBehind } from './figures.js';
 import { readPeriodRecords } from './periodRecords.js';
@@ -66,16 +67,18 @@ export const buildPeriodReport = async (db, query, context) => {
     BREAKDOWNS.map((name) => [name, breakdownOf(name, records, placeLevel, params)]),
   );
   const named = [...breakdowns.byPlace, ...breakdowns.bySpecialty].map(({ key }) => key);
+  const regionIds = Object.values(scopeOf(db)?.places ?? {}).flat();
   return {
     from,
     to,
     filters,
+    regionIds,
     terms,
     placeLevel,
     totals: figuresOf(records),
     ...breakdowns,
     headCounts: headCountsOf(courses, params, terms),
-    names: await namesOf(db, [...named, ...Object.values(filters)]),
+    names: await namesOf(db, [...named, ...regionIds, ...Object.values(filters)]),
   };
 };
 

@@ -4,6 +4,7 @@ import { listEnrollments } from '../../../common/queries/enrollments.js';
 import { getReference } from '../../../common/queries/reference.js';
 import { indexReference } from '../../../common/rules/reference.js';
 import { Refusal } from '../../../common/rules/refusal.js';
+import { scopeOf } from '../../../common/scope/within.js';
 import { readSnapshot } from '../../config/database.js';
 import { rollSections } from './courseRoll.js';
 import { courseSummary } from './courseSummary.js';
@@ -13,13 +14,25 @@ import { renderOnLetterhead } from './letterhead.js';
 const MAX_GRID_CELLS = 100_000;
 
 const readReportRecords = async (db, id, wording) => {
+const NO_ROLL_SECTIONS = { grid: null, roll: null, scores: null };
+
+const readNamelessRoll = (db, id) =>
+  db
+    .selectFrom('enrollments')
+    .innerJoin('students', 'students.id', 'enrollments.studentId')
+    .selectAll('enrollments')
+    .select(['gender', 'birthDate'])
+    .where('courseId', '=', id)
+    .execute();
+
+const readCourse = async (db, id, wording) => {
   const now = new Date().toISOString();
   const course = await getCourse(db, { id }, now);
   if (course.enrolledCount * course.sessionCount > MAX_GRID_CELLS) throw new Refusal(409, 'report_too_large');
   const marks = db.selectFrom('attendance').select(['studentId', 'sessionDate', 'status']).where('courseId', '=', id);
   return {
     course,
-    roll: (await listEnrollments(db, { id })).items,
+    roll: scopeOf(db)?.figuresOnly ? await readNamelessRoll(db, id) : (await listEnrollments(db, { id })).items,
     marks: await marks.execute(),
     reference: indexReference(await getReference(db), wording.language),
     terms: await completionTerms(db, now),
@@ -29,6 +42,8 @@ const readReportRecords = async (db, id, wording) => {
 export const courseReport = async (site, { id }, wording) => {
   const records = await readSnapshot(site, (db) => readReportRecords(db, id, wording));
   const data = { ...courseSummary(records, wording), ...rollSections(records, wording) };
+  const records = await readSnapshot(site, (db) => readCourse(db, id, wording));
+  const data = { ...courseSummary(records, wording), ...(site.scope?.figuresOnly ? NO_ROLL_SECTIONS : rollSections(records, wording)) };
   return {
     nameParts: [data.kicker, data.title],
     extension: 'pdf',

@@ -1,19 +1,25 @@
+import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import { array, boolean, mixed, number, object, string } from 'yup';
+import { whereAll } from '../../../common/queries/conditions.js';
 import { countOf } from '../../../common/queries/rows.js';
-import { invalidField, Refusal } from '../../../common/rules/refusal.js';
+import { conflictOnField, invalidField, Refusal } from '../../../common/rules/refusal.js';
 import { COPIED_TABLES } from '../../../common/schema/tables.js';
+import { scopeOf } from '../../../common/scope/within.js';
 import { readSnapshot } from '../../config/database.js';
+import { cutToOutline, hasArrived, hasMovesSince, limitedRows } from './limitedFeed.js';
 import { readServerState } from './serverState.js';
 import { packPage } from './packPage.js';
 
 // A pull is made of passes. A pass sends each table's rows stamped after `since` and up to `upTo`, deletions first.
 // A row written meanwhile is left to the next pass, and the pull ends when a pass ends with nothing newer.
 
-const TABLES = Object.entries({ tombstones: { key: ['entity', 'rowKey'] }, ...COPIED_TABLES });
+const REMOVALS = { key: ['entity', 'rowKey'], sentAs: 'tombstones' };
+const TABLES = Object.entries({ tombstones: REMOVALS, departures: REMOVALS, ...COPIED_TABLES });
 
 const cursorSchema = object({
   epoch: string().required(),
+  sight: string(),
   since: number().integer().min(0).required(),
   upTo: number().integer(),
   missedSince: number().integer().min(0),
@@ -32,12 +38,14 @@ const decodeCursor = (text) => {
   }
 };
 
+const tablesFor = (db) => TABLES.filter(([table]) => table !== 'departures' || scopeOf(db));
+
 const rowsOfPass = (db, table, { since, upTo, hasCopy }) => {
-  const rows = db.selectFrom(table).where('stamp', '<=', upTo);
+  const rows = (scopeOf(db) ? limitedRows(db, table, since) : db.selectFrom(table)).where('stamp', '<=', upTo);
   if (table === 'attendance')
     return rows.where(sql`(select archivedAt from courses where courses.id = courseId) is null`);
   // An empty copy has nothing to delete.
-  if (table === 'tombstones')
+  if (!COPIED_TABLES[table])
     return rows.where('entity', 'in', since > 0 || hasCopy ? Object.keys(COPIED_TABLES) : ['']);
   return rows;
 };
@@ -52,19 +60,23 @@ const isAfter = (engine, [column, ...columns], [value, ...values]) => {
 /** Adds rows of the current pass to `batches` until there is no `room`. Gives the cursor reached. */
 const continuePass = async (db, engine, cursor, batches, room) => {
   const { epoch, since, upTo } = cursor;
-  for (const [table, { key, serverOnly = [] }] of TABLES.slice(TABLES.findIndex(([name]) => name === cursor.table))) {
+  const [tables, scope] = [tablesFor(db), scopeOf(db)];
+  const hasMoves = scope && since > 0 && (await hasMovesSince(db, since));
+  for (const [table, { key, serverOnly = [], sentAs = table }] of tables.slice(tables.findIndex(([name]) => name === cursor.table))) {
     const order = ['stamp', ...key];
     const refs = order.map((column) => sql.ref(column));
     const resumes = table === cursor.table && cursor.after?.length === order.length;
-    const rows = await rowsOfPass(db, table, cursor)
-      .where(resumes ? isAfter(engine, refs, cursor.after) : sql`stamp > ${since}`)
-      .selectAll()
-      .orderBy(sql.join(refs))
-      .limit(room)
-      .execute();
+    const isUnsent = resumes && isAfter(engine, refs, cursor.after);
+    const read = (most, ...conditions) =>
+      whereAll(rowsOfPass(db, table, cursor), conditions).selectAll().orderBy(sql.join(refs)).limit(most).execute();
+    const arrival = hasMoves && hasArrived(scope, table, since);
+    const arrived = arrival ? await read(room, arrival, sql`stamp <= ${since}`, isUnsent) : [];
+    const changed = await read(room - arrived.length, resumes && cursor.after[0] > since ? isUnsent : sql`stamp > ${since}`);
+    const rows = arrived.concat(changed);
     if (rows.length === 0) continue;
+    if (scope) await cutToOutline(db, table, rows);
     const columns = Object.keys(rows[0]).filter((column) => !serverOnly.includes(column));
-    batches.push({ table, upTo, columns, rows: rows.map((row) => columns.map((column) => row[column])) });
+    batches.push({ table: sentAs, upTo, columns, rows: rows.map((row) => columns.map((column) => row[column])) });
     room -= rows.length;
     if (room === 0) return { ...cursor, table, after: order.map((column) => rows.at(-1)[column]) };
   }
@@ -73,23 +85,29 @@ const continuePass = async (db, engine, cursor, batches, room) => {
 
 const countToCome = async (db, pass) => {
   let total = 0;
-  for (const [table] of TABLES) total += await countOf(rowsOfPass(db, table, pass).where('stamp', '>', pass.since));
+  for (const [table] of tablesFor(db)) total += await countOf(rowsOfPass(db, table, pass).where('stamp', '>', pass.since));
   return total;
 };
 
 // An outdated app drops the columns and tables that it doesn't know. Once updated, it is sent those rows again.
 const rewind = ({ epoch, missedSince }) => ({ epoch, since: missedSince, hasCopy: true });
 
+/** Stands for all that decides what a user's copy holds. When it changes, the copy must be downloaded again. */
+const sightOf = ({ scope }, { role }) => createHash('sha256').update(JSON.stringify([role, scope?.places])).digest('base64url').slice(0, 10);
+
 /**
  * One page of what changed after `cursor`. The first of several also tells the `total` of rows to come.
  * `app` says whether the caller `isOutdated`, or `isSameRelease` and can unpack what this server packs.
  */
-export const readChanges = (site, { cursor: text, limit }, app) =>
+export const readChanges = (site, { cursor: text, limit }, app, user) =>
   readSnapshot(site, async (db) => {
     const { serverId, epoch, stamp } = await readServerState(db);
     const given = text ? decodeCursor(text) : { epoch, since: 0 };
     // A cursor from the future means that the database was put back by hand, without a new epoch.
     if (given.epoch !== epoch || Math.max(given.since, given.upTo ?? 0) > stamp) throw new Refusal(409, 'other_epoch');
+    const sight = sightOf(site, user);
+    // Release 0.2.1 gave everyone the whole register, and its cursors don't say so.
+    if (given.sight ? given.sight !== sight : text && site.scope) throw conflictOnField('cursor', 'access_changed');
 
     const start = !app.isOutdated && 'missedSince' in given ? rewind(given) : given;
     const batches = [];
@@ -101,11 +119,12 @@ export const readChanges = (site, { cursor: text, limit }, app) =>
     const more = cursor.since < stamp;
     const missedSince = app.isOutdated ? (given.missedSince ?? given.since) : undefined;
     return {
-      cursor: encodeCursor({ ...cursor, missedSince }),
+      cursor: encodeCursor({ ...cursor, missedSince, sight }),
       more,
       serverId,
       epoch,
       stamp: cursor.since,
+      places: text ? undefined : site.scope?.places,
       total: !text || (more && !start.upTo) ? await countToCome(db, { ...start, upTo: stamp }) : undefined,
       batches: app.isSameRelease ? await packPage(db, batches) : batches,
     };

@@ -3,6 +3,7 @@ import { batchSchema, MAX_BATCH_WRITES } from '../../../common/rules/batches.js'
 import { validate } from '../../../common/rules/fields.js';
 import { can } from '../../../common/rules/permissions.js';
 import { invalidField, Refusal } from '../../../common/rules/refusal.js';
+import { requireInSight } from '../../../common/scope/reach.js';
 import { WRITES } from '../../../common/writes/index.js';
 import { perStatement } from '../../../common/writes/writer.js';
 import { readServerState } from './serverState.js';
@@ -41,8 +42,9 @@ const receiptOf = (write, input, { id }) => ((write.creates || input.id) && id !
 const answerOne = async (site, caller, { key, savedAt, ...call }, signal) => {
   const { write, input } = findRoute(call);
   const request = { ...caller, writeKey: key, savedAt, status: write.status };
-  const work = (tx) => {
+  const work = async (tx) => {
     signal.throwIfAborted();
+    if (site.scope && write.queued?.does === 'delete') await requireInSight(tx.db, input);
     return performWrite(tx, write, input);
   };
   const answer = can(caller.user.role, write.access)

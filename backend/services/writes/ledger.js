@@ -1,6 +1,7 @@
 import { insertRows } from '../../../common/writes/writer.js';
 import { inBatches } from '../storage/batches.js';
 import { eraseFromHistory, recordHistory, studentsErasedBy } from '../history/recordHistory.js';
+import { recordMoves } from '../sync/moves.js';
 import { answerRow, eraseFromAnswers, findAnswerRows, presentAnswer } from './storedAnswers.js';
 import { recordTombstones } from './tombstones.js';
 
@@ -42,6 +43,7 @@ export const openLedger = async (db, requests) => {
         await eraseFromAnswers(db, studentIds);
       });
       await recordTombstones(tx);
+      await recordMoves(tx);
       unsaved.writes.push(tx);
     },
   };

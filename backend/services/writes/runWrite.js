@@ -1,8 +1,9 @@
 import { Refusal } from '../../../common/rules/refusal.js';
-import { requireWithinReach } from '../../../common/scope/reach.js';
+import { requirePlaceWithin, requireWithinReach } from '../../../common/scope/reach.js';
 import { everywhere, within } from '../../../common/scope/within.js';
 import { createWriter } from '../../../common/writes/writer.js';
 import { markReleasedFiles, removeReleasedFiles } from '../storage/fileStore.js';
+import { lookedUpBy } from '../students/lookup.js';
 import { inTurn } from './commitGroups.js';
 import { newId } from './newId.js';
 import { claimId } from './tombstones.js';
@@ -11,7 +12,8 @@ const openWrite = ({ db, ledger, stamp }, { user, scope, savedAt }) => {
   const events = [];
   const writer = createWriter(db, { stamp, now: new Date().toISOString(), userId: user?.id ?? null, newId });
   const note = (action, entity, details) => events.push({ action, entity, ...details });
-  return { ...writer, db: within(db, scope), user, savedAt, ledger, events, note };
+  const lookedUp = scope && ((studentIds) => lookedUpBy(db, user, studentIds));
+  return { ...writer, db: within(db, scope), user, savedAt, ledger, events, note, lookedUp };
 };
 
 const unlimited = (tx) => ({ ...tx, db: everywhere(tx.db) });
@@ -71,8 +73,7 @@ export const performWrite = async (tx, write, input) => {
   const known = { isNewId: Boolean(write.creates) };
   const given = write.creates ? { ...input, id: await claimId(unlimited(tx), write.creates, input) } : input;
   const values = await write.check(tx, given, known);
+  await requirePlaceWithin(tx.db, write.queued?.table ?? write.creates, values);
   await write.apply(unlimited(tx), values, known);
-  // Before the answer, which would not find a record that was put out of sight.
-  await requireWithinReach(tx);
   return write.answer?.(tx, values, known);
 };

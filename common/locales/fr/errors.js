@@ -72,6 +72,10 @@ export default {
     reaches_outside:
       'Cela toucherait aussi des fiches hors des lieux où vous travaillez. Adressez-vous à un administrateur.',
     figures_only_viewer: 'Seul un superviseur peut être limité aux chiffres',
+    access_changed: 'Vos accès ont changé : le registre doit être téléchargé à nouveau.',
+    lookup_needs_number: 'Saisissez un numéro national ou un numéro de téléphone complet',
+    out_of_sight: 'Cette fiche ne relève plus des lieux où vous travaillez',
+    national_id_elsewhere: 'Un apprenant hors de vos lieux a déjà ce numéro national',
     too_many_requests: 'Trop de tentatives. Patientez quelques minutes, puis réessayez.',
     other_epoch: 'Le registre a été restauré depuis une sauvegarde. Synchronisez, puis réessayez.',
     disk_full: 'Le disque du serveur est plein. Rien n’a été enregistré.',

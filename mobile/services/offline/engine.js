@@ -3,6 +3,7 @@ import { RECORDS } from '../../../common/records/index.js';
 import { clearCopy } from './copy/copy.js';
 import { readCopyState } from './copy/copyState.js';
 import { isLeftToDownload, readFromCopy, readFromServer } from './copy/reads.js';
+import { seenIn } from './copy/sight.js';
 import { createDevice } from './device.js';
 import { createSyncLoop } from './link/syncLoop.js';
 import { forgetApplied } from './queue/aroundPull.js';
@@ -103,7 +104,7 @@ export const openEngine = async ({ onUser, requestSync, patience = 1500, ...part
       const fromServer = () => readFromServer(device.request, route, params);
       const fromCopy = async () => {
         if (!device.copy.isComplete) await device.transact(applyQueue);
-        return readFromCopy(db, route, params, link.now());
+        return readFromCopy(seenIn(db, device.copy), route, params, link.now());
       };
       if (!(await isInCopy(db, route, params))) return fromServer();
       if (device.copy.isComplete || (device.copy.hasLists && isLeftToDownload(route, link))) return fromCopy();

@@ -37,6 +37,8 @@ export const saveStudents = async (tx, { seats, ...people }) => {
   if (seats?.needed > seats?.free) throw new Refusal(409, 'course_full');
   const saved = await savePeople(tx, people);
   const studentIds = seats?.needed > 0 && [...saved.recordIds, ...seats.knownIds];
-  if (studentIds) await performWrite(tx, enrollStudents, { courseId: seats.courseId, studentIds });
+  // A limited user sees a newcomer from elsewhere only once they are enrolled.
+  const lookedUp = tx.lookedUp && (() => saved.recordIds);
+  if (studentIds) await performWrite({ ...tx, lookedUp }, enrollStudents, { courseId: seats.courseId, studentIds });
   return saved;
 };

@@ -7,6 +7,7 @@ import { likelyAmongRows } from '../likelyRows.js';
 import { tryRules } from '../plans/findings.js';
 import { findKnownStudents, recordFinder } from './knownStudents.js';
 import { changesOf, withChanges } from './recordChanges.js';
+import { withoutNewOutsiders, withoutUnseenHolders } from './withinPlaces.js';
 
 const SAMPLE_SIZE = 5;
 const POINTING_COLUMNS = STUDENT_COLUMNS.filter(({ list }) => list);
@@ -45,7 +46,7 @@ const restsOnLikeness = ({ reason, action, id }) =>
  * `updates`, the new fields by id; and the new `items` of the reference lists.
  */
 export const settlePeople = async (db, plan, findings, { options, isPreview }) => {
-  const entries = await withLiveReferences(db, plan, findings);
+  const entries = await withoutUnseenHolders(db, await withLiveReferences(db, plan, findings), findings);
   const { verdicts, holders } = await findKnownStudents(db, entries, findings);
   const unknown = entries.filter(({ row }) => !verdicts.get(row)?.record);
   const likely = isPreview || options.choices.some(restsOnLikeness) ? await likelyAmongRows(db, unknown) : [];
@@ -127,6 +128,7 @@ const seatsIn = async (db, { id: courseId, capacity }, rows) => {
 export const settleStudents = async (db, plan, findings, request) => {
   const { likely, ...people } = await settlePeople(db, plan, findings, request);
   const course = await courseFor(db, plan, request.options);
+  if (!course) people.rows = await withoutNewOutsiders(db, people.rows, findings);
   const seats = course && (await seatsIn(db, course, people.rows));
   const newcomers = people.rows.filter(({ outcome }) => outcome === 'new');
   const isFromFile = plan.courseId && request.options.courseId === undefined;

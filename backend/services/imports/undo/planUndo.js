@@ -1,6 +1,7 @@
 import { byKey, findRow, findRows } from '../../../../common/queries/rows.js';
 import { fieldsWhere } from '../../../../common/records/columns.js';
 import { POINTERS, RECORDS } from '../../../../common/records/index.js';
+import { everywhere } from '../../../../common/scope/within.js';
 import { rowsAmong } from '../../storage/batches.js';
 import { findEditedSince, planChanges } from './importedValues.js';
 
@@ -94,7 +95,7 @@ export const planUndo = async (db, past, mayChangeLists) => {
   for (const table of ['students', ...LISTS].filter((name) => added[name])) {
     const stored = await rowsAmong(db, table, 'id', added[table], ['id', 'updatedAt']);
     const edited = await findEditedSince(db, past, table, stored);
-    const used = await findUsed(db, table, added[table], goes);
+    const used = await findUsed(everywhere(db), table, added[table], goes);
     const reasonFor = (id) => {
       if (edited.has(id)) return 'changed';
       if (used.has(id)) return 'used';

@@ -2,16 +2,23 @@ import { hash } from 'node:crypto';
 import { findRow } from '../../../../common/queries/rows.js';
 import { can } from '../../../../common/rules/permissions.js';
 import { found, Refusal } from '../../../../common/rules/refusal.js';
+import { everywhere, scopeOf } from '../../../../common/scope/within.js';
 import { removeEnrollments } from '../../../../common/writes/enrollments.js';
 import { updateStudent } from '../../../../common/writes/students.js';
-import { inBatches } from '../../storage/batches.js';
-import { withNames } from '../pastImports.js';
+import { inBatches, rowsAmong } from '../../storage/batches.js';
+import { seenImports, withNames } from '../pastImports.js';
 import { planUndo } from './planUndo.js';
 
 const MOST_NAMED = 500;
 
+const requireAllSeen = async (db, studentIds) => {
+  const countIn = async (handle) => (await rowsAmong(handle, 'students', 'id', studentIds)).length;
+  if ((await countIn(db)) < (await countIn(everywhere(db)))) throw new Refusal(409, 'reaches_outside');
+};
+
 const planFor = async (db, user, id) => {
-  const past = found(await findRow(db, 'imports', { id }));
+  const past = found(await findRow(db, 'imports', { id, ...seenImports(db) }));
+  if (scopeOf(db)) await requireAllSeen(db, JSON.parse(past.recordIds));
   const mayChangeLists = can(user.role, 'administer');
   if (past.kind === 'regions' && !mayChangeLists) throw new Refusal(403, 'forbidden');
   const steps = await planUndo(db, past, mayChangeLists);

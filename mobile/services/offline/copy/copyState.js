@@ -7,6 +7,8 @@ export const NO_COPY = {
   rowsDone: 0,
   rowsTotal: 0,
   syncedAt: null,
+  places: null,
+  deletedIds: [],
 };
 
 // These outlive the copy.

@@ -15,9 +15,9 @@ const fetchPage = async ({ link, request }, cursor) => {
   return { ...data, batches: data.batches.map(unpackBatch) };
 };
 
-const startCopy = async (tx, { epoch }) => {
+const startCopy = async (tx, { epoch, places = null }) => {
   await clearCopy(tx.db);
-  await changeCopyState(tx, { epoch });
+  await changeCopyState(tx, { epoch, places });
   await afterCopyCleared(tx);
 };
 
@@ -56,7 +56,6 @@ const finishPull = async (tx, { batches, cursor, stamp, user, isAppOutdated }) =
     stamp,
     syncedAt: tx.now,
     clockOffset: tx.clockOffset,
-    role: user.role,
     isAppOutdated,
     isComplete: true,
     rowsDone: 0,

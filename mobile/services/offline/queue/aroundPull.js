@@ -1,6 +1,7 @@
 import { RECORDS } from '../../../../common/records/index.js';
 import { can } from '../../../../common/rules/permissions.js';
 import { applyBatches, refreshStatistics } from '../copy/copy.js';
+import { dropUnseen } from '../copy/sight.js';
 import { reconsiderHeld } from '../review/release.js';
 import { eraseDeleted, forgetOldWrites } from './erasure.js';
 import { applyQueue, revertOutdated, revertQueue, revertUnder } from './overlay.js';
@@ -45,16 +46,19 @@ export const landChanges = async (tx, batches, { stamp, user, before }) => {
   for (const write of queue.list('sent')) if (write.stamp <= stamp) queue.change(write, { state: 'landed' });
 
   const pulled = rowsIn(queue.list(...SHOWN, 'held').length > 0 ? batches : []);
-  if (!before.isComplete) await revertQueue(tx);
+  const hasRemovals = batches.some(({ table }) => table === 'tombstones');
+  const mayLoseSight = before.places && (hasRemovals || !before.isComplete);
+  if (!before.isComplete || mayLoseSight) await revertQueue(tx);
   else if (batches.length > 0) await revertUnder(tx, pulled);
   else await revertOutdated(tx);
   tx.touch(await applyBatches(tx.db, batches));
+  if (mayLoseSight) await dropUnseen(tx, before, batches);
 
-  if (isNewDay || batches.some(({ table }) => table === 'tombstones')) await eraseDeleted(tx);
+  if (isNewDay || hasRemovals) await eraseDeleted(tx);
   if (isNewDay) await forgetOldWrites(tx, before);
   if (isNewDay || batches.length > 0) await refreshStatistics(tx.db);
   await applyQueue(tx);
   if (!can(user.role, 'edit')) return 0;
   const records = [...pulled.changed, ...pulled.deleted].map(({ entity, rowKey }) => `${entity}/${rowKey}`);
-  return reconsiderHeld(tx, { stamp, pulled: isNewDay || before.role !== user.role ? null : new Set(records) });
+  return reconsiderHeld(tx, { stamp, pulled: isNewDay || !before.isComplete ? null : new Set(records) });
 };

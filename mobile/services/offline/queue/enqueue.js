@@ -1,9 +1,11 @@
 import { namesOf } from '../../../../common/queries/lookups.js';
 import { todayOf } from '../../../../common/queries/settings.js';
 import { Refusal } from '../../../../common/rules/refusal.js';
+import { requirePlaceWithin } from '../../../../common/scope/reach.js';
 import { isSame } from '../../../../common/writes/edits.js';
 import { QUEUED_WRITES } from '../../../../common/writes/index.js';
 import { readCopyState } from '../copy/copyState.js';
+import { mayBeElsewhere, seenIn } from '../copy/sight.js';
 import { CONFLICT, gatherHeld, hold, UNDATED } from '../review/hold.js';
 import { dropSuperseded } from '../review/superseded.js';
 import { missingIds } from './erasure.js';
@@ -26,13 +28,19 @@ const namesIn = async (db, write) => {
 /** What the server would say if it were as the copy is, with the ids of the write's records that are `missing`. */
 export const refusalByCopy = async (tx, write) => {
   await applyQueue(tx);
+  const copy = await readCopyState(tx);
+  const db = seenIn(tx.db, copy);
   try {
-    await QUEUED_WRITES[write.kind].check(tx, write.input, { isCopy: true });
+    await QUEUED_WRITES[write.kind].check({ ...tx, db }, write.input, { isCopy: true });
+    await requirePlaceWithin(db, factsOf(write).table, write.input);
     return null;
   } catch (refusal) {
     if (!(refusal.status < 500)) throw refusal;
     const ids = ownersOf(write).map(([, id]) => id);
-    return Object.assign(refusal, { isByCopy: true, missing: [...(await missingIds(tx.db, ids))] });
+    const missing = await missingIds(db, ids);
+    const isOutOfSight = ownersOf(write).some((owner) => missing.has(owner[1]) && mayBeElsewhere(copy, owner));
+    if (isOutOfSight && refusal.code === 'not_found') refusal.code = 'out_of_sight';
+    return Object.assign(refusal, { isByCopy: true, missing: [...missing] }, isOutOfSight && { isOutOfSight });
   }
 };
 

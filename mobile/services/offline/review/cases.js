@@ -48,6 +48,7 @@ const situationOf = (cause) => {
   const edit = rows || Object.keys(part.values).length === 0 ? [] : ['edit'];
   const deleted = deletedOwnerOf(cause, part);
 
+  if (deleted && cause.refusal.isOutOfSight) return ['out_of_sight'];
   if (code === 'id_taken' || (deleted === part.record && does === 'edit' && holdsWholeRecord(cause)))
     return ['edited_after_deletion', 'createAgain'];
   if (deleted) return [`${deleted.split('/')[0]}_deleted`];

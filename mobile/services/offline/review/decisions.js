@@ -91,6 +91,12 @@ const sameRecord = (reviewCase, existing) =>
     ];
   });
 
+/** The same for a record from elsewhere, of which the user knows only the id. The copy can't judge what follows it. */
+const sameAsUnseen = (reviewCase, { id }) => ({
+  ...replacingCause(reviewCase, (cause, followers) => followers.map((write) => repointed(write, cause.input.id, id))),
+  isUnchecked: true,
+});
+
 /** A deleted record's id cannot come back, so it is made again under another, with whatever its followers need. */
 const createAgain = (reviewCase, values) =>
   replacingCause(reviewCase, (cause, followers, newId) => {
@@ -119,6 +125,7 @@ export const DECISIONS = {
   chooseRows,
   edit,
   sameRecord,
+  sameAsUnseen,
   createAgain,
   remedy,
   changeDate,

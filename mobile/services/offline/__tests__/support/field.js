@@ -1,22 +1,30 @@
 import { backendPerTest } from '../../../../../backend/__tests__/support/backend.js';
 import { startSignIn } from '../../../../../backend/services/accounts/signIns.js';
+import { presentUser } from '../../../../../backend/services/accounts/userQueries.js';
+import { findRow } from '../../../../../common/queries/rows.js';
 import { COPIED_TABLES, rowKeyOf } from '../../../../../common/schema/tables.js';
 import { bodyOf } from '../../../../../dev/apiClient.js';
 import { backUp } from '../../../../../dev/backUp.js';
 import { day } from '../../../../../dev/records.js';
 import { createPhone } from './phone.js';
+import { rowsHeldBy } from './sight.js';
 
 export * from './work.js';
 export { backUp, bodyOf, day };
 
 const byKey = (table, rows) => Object.fromEntries(rows.map((row) => [rowKeyOf(table, row), row]));
 
-/** The phone holds exactly the server's rows, with nothing applied on top. */
+/** The phone holds exactly the server's rows that its user sees, with nothing applied on top. */
 export const expectSameAsServer = async ({ site }, phone) => {
   const open = site.db.selectFrom('courses').select('id').where('archivedAt', 'is', null);
-  for (const [table, { serverOnly = [] }] of Object.entries(COPIED_TABLES)) {
+  const stored = {};
+  for (const table in COPIED_TABLES) {
     const all = site.db.selectFrom(table).selectAll();
-    const rows = await (table === 'attendance' ? all.where('courseId', 'in', open) : all).execute();
+    stored[table] = await (table === 'attendance' ? all.where('courseId', 'in', open) : all).execute();
+  }
+  const user = presentUser(await findRow(site.db, 'users', { email: phone.session.user.email }));
+  for (const [table, rows] of Object.entries(rowsHeldBy(user, stored))) {
+    const { serverOnly = [] } = COPIED_TABLES[table];
     const blanks = Object.fromEntries(serverOnly.map((column) => [column, null]));
     expect(byKey(table, phone.rows(table))).toEqual(
       byKey(
