@@ -68,6 +68,7 @@ const addPeople = async ({ page, me }, { places, specialty, teacher, students })
   await me.press('users.add');
   await me.write('field.name', TEST_USERS.clerk.name);
   await me.write('field.email', TEST_USERS.clerk.email);
+  await me.choose('access.everywhere');
   await me.press('actions.save');
   await me.sees('users.added');
 

@@ -19,6 +19,7 @@ test('an administrator adds a user, changes their role and password, deactivates
   await press(page, 'Users');
   await press(page, 'Add user');
   await page.getByLabel('Name', { exact: true }).fill('Oumar Kane');
+  await page.getByRole('radio', { name: 'Everywhere' }).click();
   await page.getByTestId('email').fill(TEST_USERS.clerk.email);
   await press(page, 'Save');
   await expect(page.getByText('Another user has this e-mail address')).toBeVisible();

@@ -39,7 +39,11 @@ beforeAll(async () => {
   resident = await make.student({ villageId: here.village.id });
   await bodyOf(admin.post(`/courses/${records.courses.id}/enrollments`, { studentIds: [resident.id] }));
   // The outsider was once on a course here, so its history has them.
-  ours = await make.course({ villageId: here.village.id, students: [resident, outsider], leadTeacherId: records.teachers.id });
+  ours = await make.course({
+    villageId: here.village.id,
+    students: [resident, outsider],
+    leadTeacherId: records.teachers.id,
+  });
   await make.session(ours, day(-1), [outsider, resident], ['present', 'present']);
   await bodyOf(admin.delete(`/courses/${ours.id}/enrollments/${outsider.id}`));
   traces = [outsider.fullName, outsider.id, ...Object.values(SECRETS), addressOf(':code')];
@@ -48,7 +52,9 @@ beforeAll(async () => {
 
 const textIn = async (bytes) => {
   if (bytes.subarray(0, 2).toString() === 'PK')
-    return (await Promise.all((await zipEntries(bytes)).map(async (file) => file.name + (await textIn(file.bytes))))).join();
+    return (
+      await Promise.all((await zipEntries(bytes)).map(async (file) => file.name + (await textIn(file.bytes))))
+    ).join();
   return bytes.includes('startxref') ? pdfText(bytes) : bytes.toString();
 };
 
@@ -70,7 +76,9 @@ const inputsFor = ({ method, query, queryNames }) => {
 /** What the answers to a route give away, beyond what the caller sent. */
 const tracesIn = async (operation, caller) => {
   const outside = addressOf(operation.path);
-  const inside = outside.replace(records.courses.id, ours.id).replace(`students/${records.students.id}`, `students/${resident.id}`);
+  const inside = outside
+    .replace(records.courses.id, ours.id)
+    .replace(`students/${records.students.id}`, `students/${resident.id}`);
   const found = new Set();
   // Deleting the caller's own records would leave the later routes nothing to answer about.
   for (const address of new Set(operation.method === 'delete' ? [outside] : [outside, inside])) {

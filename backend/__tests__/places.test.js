@@ -133,12 +133,20 @@ it('lets a clerk enroll an outsider only after looking them up by a whole number
 });
 
 it('shows a kept report only to those who see all that it counts', async () => {
-  const keep = async (client, filters) => (await bodyOf(client.post('/reports/kept', { from: day(-9), to: day(0), ...filters }))).id;
-  const [national, ofState, own] = [await keep(api.admin), await keep(api.admin, { regionId: here.state.id }), await keep(local)];
+  const keep = async (client, filters) =>
+    (await bodyOf(client.post('/reports/kept', { from: day(-9), to: day(0), ...filters }))).id;
+  const [national, ofState, own] = [
+    await keep(api.admin),
+    await keep(api.admin, { regionId: here.state.id }),
+    await keep(local),
+  ];
   expect(await idsAt(local, '/reports/kept')).toEqual([ofState, own].sort());
   await local.get(`/reports/kept/${national}/report.xlsx`).expect(404);
   expect(await idsAt(await clientWith(api, { regionIds: [here.village.id] }), '/reports/kept')).toEqual([]);
-  expect(await bodyOf(api.admin.get(`/reports/kept/${own}`))).toMatchObject({ regionIds: [here.state.id], totals: { people: 0 } });
+  expect(await bodyOf(api.admin.get(`/reports/kept/${own}`))).toMatchObject({
+    regionIds: [here.state.id],
+    totals: { people: 0 },
+  });
 });
 
 it('tells an import only that an ID is held elsewhere, and adds people from elsewhere only into a course', async () => {
@@ -150,9 +158,17 @@ it('tells an import only that an ID is held elsewhere, and adds people from else
     `Demba Kane,M,1982,,${placeOf(away)},Net mending`,
   ];
   const send = (options) =>
-    bodyOf(local.post('/imports/students').field('options', JSON.stringify(options)).attach('file', Buffer.from(file.join('\n')), 'list.csv'));
+    bodyOf(
+      local
+        .post('/imports/students')
+        .field('options', JSON.stringify(options))
+        .attach('file', Buffer.from(file.join('\n')), 'list.csv'),
+    );
   const first = await send({});
-  expect(first).toMatchObject({ created: 1, problems: [{ code: 'national_id_elsewhere' }, { code: 'outside_places' }] });
+  expect(first).toMatchObject({
+    created: 1,
+    problems: [{ code: 'national_id_elsewhere' }, { code: 'outside_places' }],
+  });
   expect(JSON.stringify(first)).not.toContain(outsider.id);
   const second = await send({ courseId: ours.id });
   expect(second).toMatchObject({ created: 1, enrolled: 2, failed: 1 });

@@ -22,4 +22,5 @@ export const showAnswer = async ({ site, user, params: { key } }, res) =>
   res.json({ key, ...found(await findAnswer(site.reader, { user, writeKey: key })) });
 
 // Its answer is not stored under a key, where the names could not be erased.
-export const lookUp = async ({ site, user, body }, res) => res.json(await runWrite(site, user, (tx) => lookUpStudents(tx, body)));
+export const lookUp = async ({ site, user, body }, res) =>
+  res.json(await runWrite(site, user, (tx) => lookUpStudents(tx, body)));

@@ -16,5 +16,9 @@ export const changes = async (req, res) => {
   const app = compareApp(req.get('Sanara-App'));
   const page = await readChanges(req.site, validate(pullSchema, { ...req.query }), app, req.user);
   if (!page.more) touchSignIn(req.site, req.signIn, 'lastSyncAt');
-  res.json({ ...page, isAppOutdated: app.isOutdated, user: { name: req.user.name, role: req.user.role, regionIds: req.user.regionIds } });
+  res.json({
+    ...page,
+    isAppOutdated: app.isOutdated,
+    user: { name: req.user.name, role: req.user.role, regionIds: req.user.regionIds },
+  });
 };

@@ -33,7 +33,9 @@ const repeatStoredAnswer = async (req, res, next) => {
 };
 
 const requirePermission = (permission) => (req, _res, next) => {
-  if (!userCan(req.user, permission)) throw new Refusal(403, 'forbidden');
+  // A device that hears `figuresOnly` gives up its copy.
+  if (!userCan(req.user, permission))
+    throw new Refusal(403, 'forbidden', req.user.figuresOnly ? { figuresOnly: true } : {});
   next();
 };
 

@@ -8,6 +8,7 @@ const TOPICS = {
     import: ['/import/students', 'imports.students.title', 'push-outline'],
     updateMany: ['/students', 'tabs.students', 'create-outline'],
     course: ['/courses/new', 'courses.form.newTitle', 'book-outline'],
+    elsewhere: ['/courses', 'tabs.courses', 'globe-outline'],
     attendance: ['/courses', 'tabs.courses', 'checkbox-outline'],
     offline: ['/sync', 'sync.title', 'cloud-offline-outline'],
     review: ['/review', 'review.title', 'git-compare-outline'],
@@ -24,6 +25,7 @@ const TOPICS = {
     lists: ['/settings/regions', 'settings.regions', 'location-outline'],
     proposals: ['/settings/proposals', 'proposals.title', 'git-merge-outline'],
     users: ['/settings/users', 'users.title', 'people-circle-outline'],
+    access: ['/settings/users', 'users.title', 'eye-off-outline'],
     lostPhone: ['/settings/devices', 'devices.title', 'phone-portrait-outline'],
     duplicates: ['/duplicates', 'duplicates.title', 'copy-outline'],
     backups: ['/settings/backups', 'settings.backups', 'server-outline'],
@@ -44,10 +46,12 @@ const wordTopic = ([name, [path, screen, icon]], t) => ({
 });
 
 /** A role's help, as groups of `{ title, topics }`. A step is a list of `{ text, isLabel }`. */
-export const helpFor = (role, t) =>
+export const helpFor = (role, t, { figuresOnly } = {}) =>
   Object.entries(TOPICS)
     .filter(([permission]) => can(role, permission))
     .map(([permission, topics]) => ({
       title: t(`help.group.${permission}`),
-      topics: Object.entries(topics).map((topic) => wordTopic(topic, t)),
+      topics: Object.entries(topics)
+        .filter(([, [path]]) => !(figuresOnly && path.startsWith('/students')))
+        .map((topic) => wordTopic(topic, t)),
     }));

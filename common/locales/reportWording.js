@@ -23,7 +23,9 @@ export const filterNames = (report, wording) => {
   const breakdowns = { gender: 'byGender', kind: 'byKind' };
   // The report of a user who is limited to places must never pass for the whole programme's.
   const places = (report.regionIds ?? []).filter((id) => id !== report.filters.regionId).map((id) => ['regionId', id]);
-  return [...places, ...Object.entries(report.filters)].map(([filter, value]) => groupName(report, breakdowns[filter], value, wording));
+  return [...places, ...Object.entries(report.filters)].map(([filter, value]) =>
+    groupName(report, breakdowns[filter], value, wording),
+  );
 };
 
 export const definitions = ({ terms }, { t }) =>

@@ -18,6 +18,8 @@ export const studentSchema = schemaOf(students).transform(settleBirthYear);
 
 export const lookupSchema = studentSchema
   .pick(['nationalId', 'phone'])
-  .test('either', ({ nationalId, phone }, { createError }) =>
-    Boolean(nationalId || phone) || createError({ path: 'nationalId', message: 'lookup_needs_number' }),
+  .test(
+    'either',
+    ({ nationalId, phone }, { createError }) =>
+      Boolean(nationalId || phone) || createError({ path: 'nationalId', message: 'lookup_needs_number' }),
   );

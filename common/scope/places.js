@@ -20,8 +20,7 @@ export const readRegions = (db, ids) =>
 export const readScope = async (db, { id: userId, regionIds = [], figuresOnly = false }, database) => {
   if (regionIds.length === 0) return figuresOnly ? { places: null, figuresOnly, ...database } : null;
   const places = {};
-  for (const { id, level } of await readRegions(db, regionIds))
-    (places[`${level}Id`] ??= []).push(id);
+  for (const { id, level } of await readRegions(db, regionIds)) (places[`${level}Id`] ??= []).push(id);
   return { places, userId, figuresOnly, ...database };
 };
 

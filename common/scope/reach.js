@@ -44,5 +44,6 @@ export const requireWithinReach = async ({ db, changes }) => {
 export const requireInSight = async (db, { id, courseId }) => {
   const match = { id: [id, courseId].filter((given) => typeof given === 'string') };
   for (const table of PLACED_TABLES)
-    if ((await countRows(everywhere(db), table, match)) > (await countRows(db, table, match))) throw new Refusal(404, 'out_of_sight');
+    if ((await countRows(everywhere(db), table, match)) > (await countRows(db, table, match)))
+      throw new Refusal(404, 'out_of_sight');
 };

@@ -32,7 +32,9 @@ const isSeen = (table, scope) => {
 const namelessColumns = ({ fields, automatic = [], internal = [], nameField, searchKeys = {} }) => {
   const shown = Object.keys(fields).filter((name) => !fields[name].personal || fields[name].inFigures);
   const keys = shown.includes(nameField) ? Object.keys(searchKeys) : [];
-  return sql.join([...new Set([...shown, ...keys, ...automatic, ...internal, 'stamp'])].map((column) => sql.id(column)));
+  return sql.join(
+    [...new Set([...shown, ...keys, ...automatic, ...internal, 'stamp'])].map((column) => sql.id(column)),
+  );
 };
 
 /** Common table expressions that stand in for the register's tables, under the same names, with only what is seen. */

@@ -33,7 +33,12 @@ export const enrollStudents = {
     const studentIds = await survivingIds(everywhere(db), validate(enrollmentSchema, input).studentIds);
     const fromElsewhere = (await lookedUp?.(studentIds)) ?? [];
     await requireExisting(everywhere(db), 'students', 'studentIds', [...new Set(fromElsewhere)]);
-    await requireExisting(db, 'students', 'studentIds', studentIds.filter((id) => !fromElsewhere.includes(id)));
+    await requireExisting(
+      db,
+      'students',
+      'studentIds',
+      studentIds.filter((id) => !fromElsewhere.includes(id)),
+    );
     // Before the capacity: to a queue, finding its student enrolled in a full course is a success.
     if (await countRows(db, 'enrollments', { courseId, studentId: studentIds }))
       throw new Refusal(409, 'already_enrolled');

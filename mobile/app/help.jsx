@@ -11,7 +11,8 @@ const HelpScreen = () => {
   const { t } = useLanguage();
   const role = useSession(({ user }) => user?.role);
   const { filters, setFilters } = useAddressFilters(['search']);
-  const help = useMemo(() => helpFor(role, t), [role, t]);
+  const figuresOnly = useSession(({ user }) => user?.figuresOnly);
+  const help = useMemo(() => helpFor(role, t, { figuresOnly }), [role, t, figuresOnly]);
   const search = useMemo(() => {
     const everyTopic = help.flatMap(({ topics }) => topics);
     return helpSearcher(everyTopic, t);

@@ -1,5 +1,5 @@
-import { can } from '../../common/rules/permissions.js';
+import { userCan } from '../../common/rules/permissions.js';
 import { useSession } from '../stores/sessionStore';
 
-/** Whether the user may `edit` or `administer`. */
-export const useCan = (permission) => useSession(({ user }) => can(user?.role, permission));
+/** Whether the user may `read` about people, `edit` or `administer`. */
+export const useCan = (permission) => useSession(({ user }) => userCan(user, permission));

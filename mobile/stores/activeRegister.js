@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { Refusal } from '../../common/rules/refusal.js';
+import { readsAs } from '../../common/writes/edits.js';
 import { api } from '../services/api/client';
 import {
   claimStorage,
@@ -45,11 +46,19 @@ const takeOverStorage = () => {
 
 const thisDevice = () => (device ??= openDevice(claimStorage(takeOverStorage)));
 
+const storageFor = async ({ sharedComputer, user }) => {
+  if (sharedComputer) return { storage: 'sharedComputer' };
+  if (!user.figuresOnly) return thisDevice();
+  // They may have been given a copy before they were limited.
+  clearRegister().catch(console.error);
+  return { storage: 'figuresOnly' };
+};
+
 const openRegister = async (session, signal) => {
-  const { storage, db, room } = session.sharedComputer ? { storage: 'sharedComputer' } : await thisDevice();
-  const onUser = async ({ name, role }) => {
+  const { storage, db, room } = await storageFor(session);
+  const onUser = async (latest) => {
     const { user } = useSession.getState();
-    if (!signal.aborted && (user.name !== name || user.role !== role)) await setUser({ ...user, name, role });
+    if (!signal.aborted && !readsAs(user, latest, Object.keys(latest))) await setUser({ ...user, ...latest });
   };
   const parts = { client: api, newId, onUser, onChange: readAgainAfter };
   updateSync({ storage });
@@ -104,7 +113,8 @@ export const syncNow = () => (active ? active.sync() : askIfRevoked());
 /** From launch on, keeps a register open for whoever is signed in, and syncs it on focus and on reconnecting. */
 export const followSession = () => {
   useSession.subscribe((session, before) => {
-    if (usableToken(session) === usableToken(before) && session.clearedBy === before.clearedBy) return;
+    const isSameKind = Boolean(session.user?.figuresOnly) === Boolean(before.user?.figuresOnly);
+    if (isSameKind && usableToken(session) === usableToken(before) && session.clearedBy === before.clearedBy) return;
     reopen();
     if (active) queryClient.resetQueries();
     else queryClient.clear();

@@ -76,11 +76,12 @@ export const signOut = async () => {
 };
 
 observeApi({
-  onFailure({ code, unlisted }, { headers }) {
+  onFailure({ code, unlisted, figuresOnly }, { headers }) {
     const { token, user } = useSession.getState();
     // A late answer to an earlier sign-in says nothing about this one.
     if (!token || headers.Authorization !== `Bearer ${token}`) return;
     if (ENDING_CODES.includes(code)) endSession({ code, unlisted });
+    if (figuresOnly && !user.figuresOnly) setUser({ ...user, role: 'viewer', figuresOnly });
     if (code === 'password_change_required') setUser({ ...user, mustChangePassword: true });
   },
 });

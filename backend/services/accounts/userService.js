@@ -19,7 +19,12 @@ const requireAnAdministrator = async (db) => {
 
 const accessColumns = async (db, { role, regionIds = [], figuresOnly = false }, held = []) => {
   const limits = role === 'admin' ? [] : regionIds;
-  await requireExisting(db, 'regions', 'regionIds', limits.filter((id) => !held.includes(id)));
+  await requireExisting(
+    db,
+    'regions',
+    'regionIds',
+    limits.filter((id) => !held.includes(id)),
+  );
   return { role, regionIds: limits.length > 0 ? JSON.stringify(limits) : null, figuresOnly: Number(figuresOnly) };
 };
 

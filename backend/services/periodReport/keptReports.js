@@ -31,7 +31,8 @@ export const listKeptReports = async (db, params) => {
   const newestFirst = async (query) => (await query.selectAll().orderBy('stamp', 'desc').execute()).map(present);
   if (!scopeOf(db)?.places) return pageOf(db.selectFrom('keptReports'), params, newestFirst);
   const seen = [];
-  for (const report of await newestFirst(db.selectFrom('keptReports'))) if (await seesAllOf(db, report)) seen.push(report);
+  for (const report of await newestFirst(db.selectFrom('keptReports')))
+    if (await seesAllOf(db, report)) seen.push(report);
   return pageOfList(seen, params);
 };
 

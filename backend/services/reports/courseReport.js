@@ -13,7 +13,6 @@ import { renderOnLetterhead } from './letterhead.js';
 // Students times sessions, such as 500 by 200. Typesetting cannot be interrupted, and its memory grows with each.
 const MAX_GRID_CELLS = 100_000;
 
-const readReportRecords = async (db, id, wording) => {
 const NO_ROLL_SECTIONS = { grid: null, roll: null, scores: null };
 
 const readNamelessRoll = (db, id) =>
@@ -25,7 +24,7 @@ const readNamelessRoll = (db, id) =>
     .where('courseId', '=', id)
     .execute();
 
-const readCourse = async (db, id, wording) => {
+const readReportRecords = async (db, id, wording) => {
   const now = new Date().toISOString();
   const course = await getCourse(db, { id }, now);
   if (course.enrolledCount * course.sessionCount > MAX_GRID_CELLS) throw new Refusal(409, 'report_too_large');
@@ -41,9 +40,10 @@ const readCourse = async (db, id, wording) => {
 
 export const courseReport = async (site, { id }, wording) => {
   const records = await readSnapshot(site, (db) => readReportRecords(db, id, wording));
-  const data = { ...courseSummary(records, wording), ...rollSections(records, wording) };
-  const records = await readSnapshot(site, (db) => readCourse(db, id, wording));
-  const data = { ...courseSummary(records, wording), ...(site.scope?.figuresOnly ? NO_ROLL_SECTIONS : rollSections(records, wording)) };
+  const data = {
+    ...courseSummary(records, wording),
+    ...(site.scope?.figuresOnly ? NO_ROLL_SECTIONS : rollSections(records, wording)),
+  };
   return {
     nameParts: [data.kicker, data.title],
     extension: 'pdf',

@@ -23,4 +23,6 @@ export const lookUpStudents = async (tx, input) => {
 
 /** Those of the students whom this user has looked up. */
 export const lookedUpBy = async (db, user, studentIds) =>
-  (await findRows(db, 'history', { studentId: studentIds, userId: user.id, action: 'lookup' })).map(({ studentId }) => studentId);
+  (await findRows(db, 'history', { studentId: studentIds, userId: user.id, action: 'lookup' })).map(
+    ({ studentId }) => studentId,
+  );

@@ -7,7 +7,7 @@ import { conflictOnField, invalidField, Refusal } from '../../../common/rules/re
 import { COPIED_TABLES } from '../../../common/schema/tables.js';
 import { scopeOf } from '../../../common/scope/within.js';
 import { readSnapshot } from '../../config/database.js';
-import { cutToOutline, hasArrived, hasMovesSince, limitedRows } from './limitedFeed.js';
+import { cutToOutline, findArrivals, limitedRows } from './limitedFeed.js';
 import { readServerState } from './serverState.js';
 import { packPage } from './packPage.js';
 
@@ -61,17 +61,26 @@ const isAfter = (engine, [column, ...columns], [value, ...values]) => {
 const continuePass = async (db, engine, cursor, batches, room) => {
   const { epoch, since, upTo } = cursor;
   const [tables, scope] = [tablesFor(db), scopeOf(db)];
-  const hasMoves = scope && since > 0 && (await hasMovesSince(db, since));
-  for (const [table, { key, serverOnly = [], sentAs = table }] of tables.slice(tables.findIndex(([name]) => name === cursor.table))) {
+  const arrivalIn = scope && since > 0 && (await findArrivals(db, since));
+  for (const [table, { key, serverOnly = [], sentAs = table }] of tables.slice(
+    tables.findIndex(([name]) => name === cursor.table),
+  )) {
     const order = ['stamp', ...key];
     const refs = order.map((column) => sql.ref(column));
     const resumes = table === cursor.table && cursor.after?.length === order.length;
     const isUnsent = resumes && isAfter(engine, refs, cursor.after);
     const read = (most, ...conditions) =>
-      whereAll(rowsOfPass(db, table, cursor), conditions).selectAll().orderBy(sql.join(refs)).limit(most).execute();
-    const arrival = hasMoves && hasArrived(scope, table, since);
+      whereAll(rowsOfPass(db, table, cursor), conditions)
+        .selectAll()
+        .orderBy(sql.join(refs))
+        .limit(most)
+        .execute();
+    const arrival = arrivalIn && arrivalIn(table);
     const arrived = arrival ? await read(room, arrival, sql`stamp <= ${since}`, isUnsent) : [];
-    const changed = await read(room - arrived.length, resumes && cursor.after[0] > since ? isUnsent : sql`stamp > ${since}`);
+    const changed = await read(
+      room - arrived.length,
+      resumes && cursor.after[0] > since ? isUnsent : sql`stamp > ${since}`,
+    );
     const rows = arrived.concat(changed);
     if (rows.length === 0) continue;
     if (scope) await cutToOutline(db, table, rows);
@@ -85,7 +94,8 @@ const continuePass = async (db, engine, cursor, batches, room) => {
 
 const countToCome = async (db, pass) => {
   let total = 0;
-  for (const [table] of tablesFor(db)) total += await countOf(rowsOfPass(db, table, pass).where('stamp', '>', pass.since));
+  for (const [table] of tablesFor(db))
+    total += await countOf(rowsOfPass(db, table, pass).where('stamp', '>', pass.since));
   return total;
 };
 
@@ -93,7 +103,11 @@ const countToCome = async (db, pass) => {
 const rewind = ({ epoch, missedSince }) => ({ epoch, since: missedSince, hasCopy: true });
 
 /** Stands for all that decides what a user's copy holds. When it changes, the copy must be downloaded again. */
-const sightOf = ({ scope }, { role }) => createHash('sha256').update(JSON.stringify([role, scope?.places])).digest('base64url').slice(0, 10);
+const sightOf = ({ scope }, { role }) =>
+  createHash('sha256')
+    .update(JSON.stringify([role, scope?.places]))
+    .digest('base64url')
+    .slice(0, 10);
 
 /**
  * One page of what changed after `cursor`. The first of several also tells the `total` of rows to come.

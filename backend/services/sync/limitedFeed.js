@@ -16,7 +16,8 @@ const isMoveHere = (scope) => anyOf([inPlaces(scope, 'moves'), sql`moves.registe
 const movedSince = (scope, entity, since) =>
   sql`select rowKey from moves where moves.stamp > ${since} and moves.entity = ${entity} and ${isMoveHere(scope)}`;
 
-const isSeen = (table, column) => sql`exists (select 1 from ${sql.table(table)} as known where known.id = ${sql.ref(column)})`;
+const isSeen = (table, column) =>
+  sql`exists (select 1 from ${sql.table(table)} as known where known.id = ${sql.ref(column)})`;
 
 // A first download starts from all its students. A catch-up starts from the few rows that changed.
 const isOfSeenStudent = (since) =>
@@ -26,7 +27,10 @@ const isOfSeenStudent = (since) =>
 export const limitedRows = (db, table, since) => {
   const scope = scopeOf(db);
   const whole = () => db.selectFrom(inAnyPlace(table).as(table));
-  const wasSeen = (owner, column) => [isSeen(owner, column), sql`${sql.ref(column)} in (${movedSince(scope, owner, since)})`];
+  const wasSeen = (owner, column) => [
+    isSeen(owner, column),
+    sql`${sql.ref(column)} in (${movedSince(scope, owner, since)})`,
+  ];
   const taken = sql`from ${inAnyPlace('enrollments')} as enrollments where ${isOfSeenStudent(since)}`;
   const isHidden = (entity) =>
     sql`(entity = ${entity} and not ${isSeen(entity, 'moves.rowKey')}
@@ -45,10 +49,16 @@ export const limitedRows = (db, table, since) => {
         );
     case 'departures': {
       const moves = db.selectFrom('moves').select(['stamp', 'entity', 'rowKey', sql.lit(1).as('departed')]);
-      return db.selectFrom(moves.where(isMoveHere(scope)).where(anyOf(PLACED_TABLES.map(isHidden))).as(table));
+      return db.selectFrom(
+        moves
+          .where(isMoveHere(scope))
+          .where(anyOf(PLACED_TABLES.map(isHidden)))
+          .as(table),
+      );
     }
     case 'courses': {
-      const isTaken = since > 0 ? sql`exists (select 1 ${taken} and courseId = courses.id)` : sql`id in (select courseId ${taken})`;
+      const isTaken =
+        since > 0 ? sql`exists (select 1 ${taken} and courseId = courses.id)` : sql`id in (select courseId ${taken})`;
       return whole().where(anyOf([inPlaces(scope, table), isTaken]));
     }
     case 'enrollments':
@@ -58,8 +68,7 @@ export const limitedRows = (db, table, since) => {
   }
 };
 
-/** The rows that have not changed `since` the last pull, but may have come into sight. Null if there can be none. */
-export const hasArrived = (scope, table, since) => {
+const hasArrived = (scope, table, since) => {
   const arrivals = {
     courses: movedSince(scope, 'courses', since),
     // Most of those who are enrolled already lived here.
@@ -78,8 +87,19 @@ export const hasArrived = (scope, table, since) => {
   return owners.length > 0 ? anyOf(owners.map(({ field, pointsAt }) => among(field, pointsAt))) : null;
 };
 
-export const hasMovesSince = async (db, since) =>
-  Boolean(await db.selectFrom('moves').select('stamp').where('stamp', '>', since).where(isMoveHere(scopeOf(db))).limit(1).executeTakeFirst());
+/** Gives, for a table, the condition on rows that have not changed `since` but may have come into sight, or null. */
+export const findArrivals = async (db, since) => {
+  const scope = scopeOf(db);
+  const move = await db
+    .selectFrom('moves')
+    .select('stamp')
+    .where('stamp', '>', since)
+    .where(isMoveHere(scope))
+    .limit(1)
+    .executeTakeFirst();
+  // An enrollment elsewhere moves nothing here, but needs its course's outline.
+  return (table) => (move || table === 'courses' ? hasArrived(scope, table, since) : null);
+};
 
 /** Empties, in the rows of a course elsewhere, what this user may not see of it. */
 export const cutToOutline = async (db, table, rows) => {

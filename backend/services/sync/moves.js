@@ -33,7 +33,10 @@ export const recordMoves = async ({ db, stamp, changes }) => {
     .filter(({ table, before, after }) => table === 'enrollments' && !(before && after))
     .map(({ before, after }) => before ?? after);
   const courseIds = [...new Set(enrollments.map(({ courseId }) => courseId))];
-  const courses = byKey([...formerCourses, ...(await rowsAmong(db, 'courses', 'id', courseIds, ['id', ...PLACE]))], 'id');
+  const courses = byKey(
+    [...formerCourses, ...(await rowsAmong(db, 'courses', 'id', courseIds, ['id', ...PLACE]))],
+    'id',
+  );
   for (const { courseId, studentId } of enrollments) note('students', studentId, courses.get(courseId));
 
   await insertRows(db, 'moves', [...moves.values()]);

@@ -49,6 +49,14 @@ export default {
           'افتح الدورة واضغط [courses.enroll.action] ثم حدّد الأسماء.',
         ],
       },
+      elsewhere: {
+        title: 'تسجيل شخص من مكان آخر في دورة',
+        steps: [
+          'إن كان حسابك مقصورًا على أماكن محددة فلن يظهر في قوائمك من هم خارجها.',
+          'في صفحة الدورة اضغط [courses.enroll.action] ثم [access.lookup.title]، ويلزم لذلك اتصال.',
+          'اكتب رقمه الوطني أو رقم هاتفه كاملًا، واضغط [actions.search] ثم [access.lookup.enroll].',
+        ],
+      },
       attendance: {
         title: 'تسجيل الحضور والغياب',
         steps: [
@@ -153,6 +161,14 @@ export default {
           'في صفحة [users.title] اضغط [users.add]، واختر الدور، وبلّغه كلمة المرور المؤقتة.',
           'إن نسي أحد كلمة مروره فافتح حسابه واضغط [users.setTemporary].',
           'إذا غادر أحد العمل فاضغط [users.deactivate]، وتبقى البيانات التي أدخلها.',
+        ],
+      },
+      access: {
+        title: 'تحديد ما يراه المستخدم',
+        steps: [
+          'في صفحة [users.title] افتح الحساب، وتحت [field.regionIds] اضغط [access.somePlaces] وحدّد كل مكان.',
+          'لحساب وزارة أو جهة مانحة اختر دور [role.viewer] وفعّل [field.figuresOnly].',
+          'عند المزامنة التالية يُمحى من جهازه ما لم يعد مسموحًا له برؤيته.',
         ],
       },
       lostPhone: {

@@ -22,6 +22,7 @@ export default {
       create: 'إضافة',
       update: 'تعديل',
       delete: 'حذف',
+      lookup: 'بحث',
       signIn: 'تسجيل دخول',
       download: 'تنزيل',
     },

@@ -50,6 +50,14 @@ export default {
           'Open the course, press [courses.enroll.action] and tick the names.',
         ],
       },
+      elsewhere: {
+        title: 'Enroll someone from another place',
+        steps: [
+          'If you are limited to certain places, your lists leave out people from elsewhere.',
+          'In the course, press [courses.enroll.action], then [access.lookup.title]. This needs a connection.',
+          'Type their whole national ID or phone, press [actions.search], then [access.lookup.enroll].',
+        ],
+      },
       attendance: {
         title: 'Take attendance',
         steps: [
@@ -154,6 +162,14 @@ export default {
           'In [users.title], press [users.add], choose a role and hand over the temporary password.',
           'For a forgotten password, open the user and press [users.setTemporary].',
           'When someone leaves, press [users.deactivate]. What they entered stays.',
+        ],
+      },
+      access: {
+        title: 'Limit what a user sees',
+        steps: [
+          'In [users.title], open the user. Under [field.regionIds], press [access.somePlaces] and add each place.',
+          'For a ministry or a donor, choose the role [role.viewer] and tick [field.figuresOnly].',
+          'At its next sync, their device drops what they may no longer see.',
         ],
       },
       lostPhone: {

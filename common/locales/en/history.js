@@ -22,6 +22,7 @@ export default {
       create: 'Added',
       update: 'Changed',
       delete: 'Deleted',
+      lookup: 'Looked up',
       signIn: 'Signed in',
       download: 'Downloaded',
     },

@@ -90,6 +90,7 @@ export default {
       install: 'Install',
       sharedComputer: 'You signed in on a shared computer, so nothing is kept here.',
       otherTab: 'Another Sanara tab holds the offline copy. Close that tab to use the copy here.',
+      figuresOnly: 'Your account sees figures only, so nothing is kept on this device.',
       plainHttp: 'A browser keeps the register only at an https address. Ask your administrator for one.',
       unavailable:
         'Sanara could not open its storage on this device. Leave private browsing or free some space, then reopen the app.',
@@ -124,6 +125,7 @@ export default {
     sendAgain: 'Send again',
     deleteAnyway: 'Delete anyway',
     sameRecord: 'This is the same person',
+    lookUpHolder: 'See who has this ID',
     chooseRows: 'Confirm my choices',
     rowByRow: 'To decide row by row, press the value to keep.',
     createAgain: 'Register again',
@@ -170,6 +172,11 @@ export default {
         title: 'The server keeps failing on this change',
         message:
           'Your other changes go on without it, and Sanara tries it again from time to time. If it stays here, tell your administrator.',
+      },
+      out_of_sight: {
+        title: 'This record is no longer in the places where you work',
+        message:
+          'It has moved to another place, or was deleted. This is sent by itself if it comes back. Otherwise, pass the change on to an administrator and discard it here.',
       },
       students_deleted: {
         title: 'This student is not in the register',

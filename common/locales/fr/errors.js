@@ -72,7 +72,7 @@ export default {
     reaches_outside:
       'Cela toucherait aussi des fiches hors des lieux où vous travaillez. Adressez-vous à un administrateur.',
     figures_only_viewer: 'Seul un superviseur peut être limité aux chiffres',
-    access_changed: 'Vos accès ont changé : le registre doit être téléchargé à nouveau.',
+    access_changed: 'Vos accès ont changé : le registre doit être téléchargé à nouveau.',
     lookup_needs_number: 'Saisissez un numéro national ou un numéro de téléphone complet',
     out_of_sight: 'Cette fiche ne relève plus des lieux où vous travaillez',
     national_id_elsewhere: 'Un apprenant hors de vos lieux a déjà ce numéro national',

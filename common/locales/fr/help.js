@@ -49,6 +49,14 @@ export default {
           'Ouvrez la formation, appuyez sur [courses.enroll.action] et cochez les noms.',
         ],
       },
+      elsewhere: {
+        title: 'Inscrire une personne d’un autre lieu',
+        steps: [
+          'Si votre compte est limité à certains lieux, vos listes ne montrent pas les personnes d’ailleurs.',
+          'Dans la formation, appuyez sur [courses.enroll.action], puis sur [access.lookup.title]. Il faut une connexion.',
+          'Saisissez son numéro national ou son téléphone en entier, appuyez sur [actions.search], puis sur [access.lookup.enroll].',
+        ],
+      },
       attendance: {
         title: 'Faire l’appel',
         steps: [
@@ -153,6 +161,14 @@ export default {
           'Dans [users.title], appuyez sur [users.add], choisissez un rôle et transmettez le mot de passe temporaire.',
           'Pour un mot de passe oublié, ouvrez le compte et appuyez sur [users.setTemporary].',
           'Quand une personne s’en va, appuyez sur [users.deactivate]. Ses saisies restent.',
+        ],
+      },
+      access: {
+        title: 'Limiter ce que voit un utilisateur',
+        steps: [
+          'Dans [users.title], ouvrez l’utilisateur. Sous [field.regionIds], appuyez sur [access.somePlaces] et indiquez chaque lieu.',
+          'Pour un ministère ou un bailleur, choisissez le rôle [role.viewer] et cochez [field.figuresOnly].',
+          'À la synchronisation suivante, son appareil efface ce qu’il ne doit plus voir.',
         ],
       },
       lostPhone: {

@@ -22,6 +22,7 @@ export default {
       create: 'Ajout',
       update: 'Modification',
       delete: 'Suppression',
+      lookup: 'Recherche',
       signIn: 'Connexion',
       download: 'Téléchargement',
     },

@@ -1,5 +1,6 @@
 import shell from './shell.js';
 import errors from './errors.js';
+import access from './access.js';
 import accounts from './accounts.js';
 import certificates from './certificates.js';
 import courses from './courses.js';
@@ -21,6 +22,7 @@ import teachers from './teachers.js';
 export default [
   shell,
   errors,
+  access,
   accounts,
   certificates,
   courses,

@@ -95,6 +95,7 @@ export default {
       install: 'Installer',
       sharedComputer: 'Vous utilisez un ordinateur partagé : rien n’y est conservé.',
       otherTab: 'Un autre onglet Sanara détient la copie hors ligne. Fermez-le pour utiliser la copie ici.',
+      figuresOnly: 'Votre compte ne voit que les chiffres : rien n’est conservé sur cet appareil.',
       plainHttp:
         'Un navigateur ne conserve le registre qu’à une adresse https. Demandez-en une à votre administrateur.',
       unavailable:
@@ -131,6 +132,7 @@ export default {
     sendAgain: 'Renvoyer',
     deleteAnyway: 'Supprimer quand même',
     sameRecord: 'C’est la même personne',
+    lookUpHolder: 'Voir qui a ce numéro',
     chooseRows: 'Confirmer mes choix',
     rowByRow: 'Pour décider ligne par ligne, appuyez sur la valeur à garder.',
     createAgain: 'Recréer la fiche',
@@ -183,6 +185,11 @@ export default {
         title: 'Le serveur n’arrive pas à enregistrer cette saisie',
         message:
           'Vos autres saisies partent sans elle, et Sanara réessaie de temps en temps. Si elle reste ici, prévenez votre administrateur.',
+      },
+      out_of_sight: {
+        title: 'Cette fiche ne relève plus des lieux où vous travaillez',
+        message:
+          'Elle a changé de lieu ou a été supprimée. Si elle revient, l’envoi se fera tout seul. Sinon, transmettez la modification à un administrateur, puis abandonnez-la ici.',
       },
       students_deleted: {
         title: 'Cette personne n’est pas dans le registre',

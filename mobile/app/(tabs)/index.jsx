@@ -5,6 +5,7 @@ import DashboardFilters, { DASHBOARD_FILTERS } from '../../components/dashboard/
 import DashboardTiles from '../../components/dashboard/DashboardTiles';
 import FirstSteps from '../../components/dashboard/FirstSteps';
 import SyncLink from '../../components/dashboard/SyncLink';
+import WorkplacesLine from '../../components/places/WorkplacesLine';
 import { Loaded, Screen, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { queryOf, useRead } from '../../hooks/useRead';
@@ -28,6 +29,7 @@ const DashboardScreen = () => {
       headerEnd={<SyncLink />}
       onRefresh={refresh}
     >
+      <WorkplacesLine />
       {!isEmpty && (
         <DashboardFilters filters={filters} queryFor={figuresFor} onChange={setFilters} onClear={clearFilters} />
       )}

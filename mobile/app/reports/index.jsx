@@ -4,6 +4,7 @@ import { groupName } from '../../../common/locales/reportWording.js';
 import { COURSE_KINDS } from '../../../common/rules/courses.js';
 import { periodAround, periodSchema, REPORT_FILTERS } from '../../../common/rules/periodReport.js';
 import DashboardFilters from '../../components/dashboard/DashboardFilters';
+import WorkplacesLine from '../../components/places/WorkplacesLine';
 import PeriodChooser from '../../components/reports/PeriodChooser';
 import ReportActions from '../../components/reports/ReportActions';
 import ReportFigures from '../../components/reports/ReportFigures';
@@ -21,6 +22,7 @@ const PeriodReportScreen = () => {
   const { t } = wording;
   const today = useToday();
   const mayKeep = useCan('edit');
+  const mayRead = useCan('read');
   const { filters, setFilters, clearFilters } = useAddressFilters(REPORT_FILTERS, ['from', 'to']);
   const asked = { from: filters.from, to: filters.to };
   const period = periodSchema.isValidSync(asked) ? asked : periodAround('quarter', today);
@@ -68,12 +70,13 @@ const PeriodReportScreen = () => {
           onChange={(kind) => setFilters({ kind })}
         />
       </DashboardFilters>
+      <WorkplacesLine />
       {lacksPeriod ? (
         <EmptyState icon="calendar-outline" title={t('reports.needsPeriod')} />
       ) : (
         <Loaded query={query}>
           {(report) => (
-            <ReportFigures report={report} onOpen={openNames}>
+            <ReportFigures report={report} onOpen={mayRead ? openNames : undefined}>
               <ReportActions url="/reports/period" params={params} mayStart={areFiguresCurrent}>
                 {mayKeep && (
                   <ActionRow icon="bookmark-outline" title={t('reports.keep')} loading={isKeeping} onPress={keep} />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useCan } from '../../hooks/useCan';
 import { EmptyState, Screen, useLanguage } from '../ui';
 
-// Goes around a whole screen. Whoever may not `edit` or `administer` gets a plain refusal in its place.
+// Goes around a whole screen. Whoever lacks the permission gets a plain refusal in its place.
 const RequirePermission = ({ permission, children }) => {
   const { t } = useLanguage();
   if (useCan(permission)) return children;
@@ -18,5 +18,11 @@ const RequirePermission = ({ permission, children }) => {
     </Screen>
   );
 };
+
+const NAMING_PEOPLE = /^(students|teachers|history|reports\/names|courses\/\[id\]\/(?!index))/;
+
+/** Keeps a figures-only viewer from the routes that would only show them the server's refusals. */
+export const guardingNames = (routeName, screen) =>
+  NAMING_PEOPLE.test(routeName) ? <RequirePermission permission="read">{screen}</RequirePermission> : screen;
 
 export default RequirePermission;

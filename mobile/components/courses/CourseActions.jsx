@@ -37,6 +37,14 @@ const CourseActions = ({ course, mayChange }) => {
   const maySeeDocuments = useCan('edit');
   const mayUnarchive = useCan('administer') && course.status === 'archived';
 
+  if (!useCan('read')) {
+    return (
+      <Rows>
+        <CourseDownloadRow course={course} file="report" />
+      </Rows>
+    );
+  }
+
   return (
     <>
       <Rows>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
+import { useCan } from '../../hooks/useCan';
 import { refresh } from '../../stores/register';
 import InterruptedRollCalls from '../attendance/InterruptedRollCalls';
 import { useOpenRecord } from '../records/useOpenRecord';
@@ -13,8 +14,8 @@ import { useMayChange } from './useMayChange';
 
 const TABS = [
   { value: 'students', title: 'tabs.students', Content: RollTab },
-  { value: 'sessions', title: 'courses.sessions', Content: SessionsTab },
-  { value: 'teachers', title: 'tabs.teachers', Content: StaffTab },
+  { value: 'sessions', title: 'courses.sessions', Content: SessionsTab, namesNoStudent: true },
+  { value: 'teachers', title: 'tabs.teachers', Content: StaffTab, namesNoStudent: true },
 ];
 
 // A course's facts, its people and sessions, and what can be done with it.
@@ -22,8 +23,10 @@ const CourseDetail = ({ course }) => {
   const { t, format } = useLanguage();
   const isWide = useIsWide();
   const mayChange = useMayChange(course);
+  const mayRead = useCan('read');
   const { filters, setFilters } = useAddressFilters([], ['tab']);
-  const tab = TABS.find(({ value }) => value === filters.tab) ?? TABS[0];
+  const tabs = TABS.filter(({ namesNoStudent }) => mayRead || namesNoStudent);
+  const tab = tabs.find(({ value }) => value === filters.tab) ?? tabs[0];
   const openRollCall = useOpenRecord('courses', 'attendance');
   const isPlanned = course.status === 'planned';
   const edit = {
@@ -57,7 +60,7 @@ const CourseDetail = ({ course }) => {
               <Notice tone="neutral" icon="lock-closed-outline" message={t('courses.archive.notice')} />
             )}
             <Tabs
-              options={TABS.map(({ value, title }) => ({ value, label: t(title) }))}
+              options={tabs.map(({ value, title }) => ({ value, label: t(title) }))}
               value={tab.value}
               onChange={(value) => setFilters({ tab: value })}
             />

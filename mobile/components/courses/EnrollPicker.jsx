@@ -5,21 +5,25 @@ import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { useDraft } from '../../hooks/useDraft';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { useWorkplaces } from '../../hooks/useWorkplaces';
 import { Badge, Button, notify, OptionRow, Pill, Row, Screen, useAction, useLanguage, useLeaveGuard } from '../ui';
 import { goBack } from '../ui/screen/goBack';
 import CandidateFilters, { CANDIDATE_FILTERS } from './CandidateFilters';
 import CandidateRow from './CandidateRow';
 import CourseFullNotice from './CourseFullNotice';
+import EnrollFromElsewhere from './EnrollFromElsewhere';
 import { enroll, freeSeats } from './enrollments';
 import StudentResults from './StudentResults';
 
-// Picks students from the whole register. Ticks stay through every search, and stop at the last seat.
+// Picks students from all that the user sees. Ticks stay through every search, and stop at the last seat.
 const EnrollPicker = ({ frame, course, roll }) => {
   const { t } = useLanguage();
   const { filters, setFilters } = useAddressFilters(CANDIDATE_FILTERS);
   const found = usePagedRead('/students', filters);
   const enrolledIds = useMemo(() => new Set(roll.items.map(({ studentId }) => studentId)), [roll]);
   const [ticked, setTicked] = useState([]);
+  const isLimited = useWorkplaces().length > 0;
+  const [isLookingUp, setLookingUp] = useState(false);
   const [isReviewing, setReviewing] = useState(false);
   // Someone else may have enrolled a ticked student meanwhile.
   const chosen = ticked.filter(({ id }) => !enrolledIds.has(id));
@@ -92,6 +96,9 @@ const EnrollPicker = ({ frame, course, roll }) => {
               tone={seatsLeft > 0 ? 'info' : 'warning'}
               label={seatsLeft > 0 ? t('courses.enroll.seatsLeft', { count: seatsLeft }) : t('errors.course_full')}
             />
+            {isLimited && (
+              <Pill icon="globe-outline" label={t('access.lookup.title')} onPress={() => setLookingUp(true)} />
+            )}
             {chosen.length > 0 && (
               <Pill
                 icon="checkmark"
@@ -117,6 +124,7 @@ const EnrollPicker = ({ frame, course, roll }) => {
         style={styles.list}
         contentContainerStyle={styles.rows}
       />
+      {isLookingUp && <EnrollFromElsewhere courseId={course.id} onClose={() => setLookingUp(false)} />}
     </Screen>
   );
 };

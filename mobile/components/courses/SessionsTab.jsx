@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { useCan } from '../../hooks/useCan';
 import { useRead } from '../../hooks/useRead';
 import { useUnsent } from '../../hooks/useUnsent';
 import MarkCounts from '../attendance/MarkCounts';
@@ -13,6 +14,7 @@ const SessionsTab = ({ course: { id }, mayChange }) => {
   const { t, format } = useLanguage();
   const isWide = useIsWide();
   const unsent = useUnsent();
+  const mayRead = useCan('read');
   const query = useRead('/courses/:id/sessions', { id });
 
   const renderRow = ({ sessionDate, ...counts }) => {
@@ -21,7 +23,7 @@ const SessionsTab = ({ course: { id }, mayChange }) => {
       <ActionRow
         key={sessionDate}
         title={format.weekdayDate(sessionDate)}
-        onPress={() => router.push(`/courses/${id}/attendance?sessionDate=${sessionDate}`)}
+        onPress={mayRead ? () => router.push(`/courses/${id}/attendance?sessionDate=${sessionDate}`) : undefined}
         end={
           <>
             {unsent.session(id, sessionDate) && <UnsentBadge iconOnly />}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useCan } from '../../hooks/useCan';
 import { useUnsent } from '../../hooks/useUnsent';
 import { useOpenRecord } from '../records/useOpenRecord';
 import UnsentBadge from '../sync/UnsentBadge';
@@ -11,6 +12,7 @@ import RemoveButton from './RemoveButton';
 const StaffTab = ({ course: { id, staff }, mayChange }) => {
   const { t, format } = useLanguage();
   const unsent = useUnsent();
+  const mayRead = useCan('read');
   const openTeacher = useOpenRecord('teachers');
 
   const renderRow = ({ teacherId, name, evaluation, role, gender }) => (
@@ -18,7 +20,7 @@ const StaffTab = ({ course: { id, staff }, mayChange }) => {
       key={teacherId}
       title={name}
       note={format.parts(t(`teachers.role.${role}.${gender}`), evaluation?.comment)}
-      onPress={() => openTeacher({ id: teacherId })}
+      onPress={mayRead ? () => openTeacher({ id: teacherId }) : undefined}
       end={
         evaluation && (
           <>

@@ -1,10 +1,12 @@
 import { GENDERS } from '../../../common/rules/fields.js';
+import { useCan } from '../../hooks/useCan';
 import { useReference } from '../../hooks/useReference';
 import { ActionRow, BarList, Card, Columns, Loaded, memoBesides, Rows, SplitBar, Text, useLanguage } from '../ui';
 
 // Students by specialty and by gender. A bar opens the students that it counts.
 const DashboardCharts = ({ figures: { bySpecialty, byGender }, onOpen }) => {
   const { t } = useLanguage();
+  const openStudents = useCan('read') ? ({ key }) => onOpen('/students', { specialtyId: key }) : undefined;
   const { nameOf, query: names } = useReference();
   const bars = bySpecialty.map(({ specialtyId, count }) => ({
     key: specialtyId,
@@ -17,9 +19,7 @@ const DashboardCharts = ({ figures: { bySpecialty, byGender }, onOpen }) => {
       start={
         <Card title={t('dashboard.bySpecialty')}>
           {bars.length > 0 ? (
-            <Loaded query={names}>
-              {() => <BarList items={bars} onPress={({ key }) => onOpen('/students', { specialtyId: key })} />}
-            </Loaded>
+            <Loaded query={names}>{() => <BarList items={bars} onPress={openStudents} />}</Loaded>
           ) : (
             <Text tone="quiet">{t('students.noMatches')}</Text>
           )}

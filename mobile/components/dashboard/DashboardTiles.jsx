@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import { useCan } from '../../hooks/useCan';
 import { Grid, Tile, useLanguage } from '../ui';
 
 // The four headline figures. Each opens the list behind it, and says so when a filter has no bearing on it.
 const DashboardTiles = ({ figures: { students, courses, teachers, attendanceRate }, filters }) => {
   const { t, format } = useLanguage();
+  const mayRead = useCan('read');
   const { cooperativeId, ...ofTeachers } = filters;
   const { gender, ...ofCourses } = ofTeachers;
   const allCooperatives = cooperativeId && t('dashboard.notBy.cooperative');
@@ -15,7 +17,7 @@ const DashboardTiles = ({ figures: { students, courses, teachers, attendanceRate
         icon="people-outline"
         figure={format.number(students)}
         label={t('dashboard.students', { count: students })}
-        onPress={open('/students', filters)}
+        onPress={mayRead ? open('/students', filters) : undefined}
       />
       <Tile icon="checkmark-done-outline" figure={format.percent(attendanceRate)} label={t('field.attendance')} />
       <Tile
@@ -35,7 +37,7 @@ const DashboardTiles = ({ figures: { students, courses, teachers, attendanceRate
         figure={format.number(teachers)}
         label={t('dashboard.teachers', { count: teachers })}
         note={allCooperatives}
-        onPress={open('/teachers', ofTeachers)}
+        onPress={mayRead ? open('/teachers', ofTeachers) : undefined}
       />
     </Grid>
   );

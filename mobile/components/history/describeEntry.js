@@ -56,7 +56,7 @@ export const describeSubject = (entry, wording, shownId) => {
   return [
     ...(entry.batchSize === 1 ? one : []),
     isOther(entry.courseId) && (entry.courseTitle ?? t('history.deletedCourse')),
-    entity === 'attendance' && format.date(keyFromText(entity, rowKey).sessionDate),
+    entity === 'attendance' && rowKey && format.date(keyFromText(entity, rowKey).sessionDate),
   ]
     .filter(Boolean)
     .join('\n');

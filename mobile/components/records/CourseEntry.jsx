@@ -7,20 +7,21 @@ import { useOpenRecord } from './useOpenRecord';
 const CourseEntry = ({ course, note, figure, children }) => {
   const { format } = useLanguage();
   const open = useOpenRecord('courses');
+  const [Entry, opening] = course.elsewhere ? [View] : [Touchable, { onPress: () => open({ id: course.courseId }) }];
   return (
-    <Touchable onPress={() => open({ id: course.courseId })} style={styles.entry}>
+    <Entry {...opening} style={styles.entry}>
       <View style={styles.head}>
         <Text variant="strong" style={styles.title}>
           {course.title}
         </Text>
         {figure}
-        <Icon name="chevron-forward" size={18} />
+        {opening && <Icon name="chevron-forward" size={18} />}
       </View>
       <Text variant="note" tone="quiet">
         {format.parts(format.dateRange(course.startDate, course.endDate), note)}
       </Text>
       {children}
-    </Touchable>
+    </Entry>
   );
 };
 

@@ -2,6 +2,7 @@ import { router, useFocusEffect, useGlobalSearchParams, useSegments } from 'expo
 import { useCallback } from 'react';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useSession } from '../../stores/sessionStore';
+import { guardingNames } from '../accounts/RequirePermission';
 
 const AUTH_GROUP = '(auth)';
 const WANTED = Symbol('the address that was asked for before signing in');
@@ -49,7 +50,7 @@ const Detour = ({ isAuthRoute, children }) => {
 const SessionGuard = ({ routeName, children }) => {
   const isAuthRoute = routeName.startsWith(AUTH_GROUP);
   const isWelcome = useSession(({ user }) => !isAuthRoute && !detourFor(user, false));
-  return isWelcome ? children : <Detour isAuthRoute={isAuthRoute}>{children}</Detour>;
+  return isWelcome ? guardingNames(routeName, children) : <Detour isAuthRoute={isAuthRoute}>{children}</Detour>;
 };
 
 export default SessionGuard;

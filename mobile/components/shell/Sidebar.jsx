@@ -3,19 +3,20 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { Brand, Icon, Text, Touchable, useLanguage } from '../ui';
-import { sectionOf, SECTIONS, useOpenSection } from './sections';
+import { sectionOf, useOpenSection, useSections } from './sections';
 
 // The sections at desk width.
 const Sidebar = () => {
   const { t } = useLanguage();
   const current = sectionOf(useSegments(), useGlobalSearchParams());
+  const sections = useSections();
   const open = useOpenSection();
 
   return (
     <SafeAreaView role="navigation" aria-label={t('shell.sections')} edges={['top', 'bottom']} style={styles.sidebar}>
       <ScrollView contentContainerStyle={styles.content}>
         <Brand style={styles.brand} />
-        {SECTIONS.map(({ route, path, label, icon }) => {
+        {sections.map(({ route, path, label, icon }) => {
           const isCurrent = route === current;
           const tone = isCurrent ? 'aqua' : 'onNavyQuiet';
           return (

@@ -1,16 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../config/theme';
 import { Icon, Text, Touchable, useIsWide, useLanguage } from '../ui';
-import { SECTIONS } from './sections';
+import { useSections } from './sections';
 
 // The sections on a phone. The library's own bar has a fixed height, which clips Arabic and large text.
 const TabBar = ({ state, navigation, insets }) => {
   const { t, isRtl } = useLanguage();
+  const sections = useSections();
   if (useIsWide()) return null;
 
   return (
     <View role="tablist" aria-label={t('shell.sections')} style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {SECTIONS.map(({ route, label, shortLabel = label, icon }) => {
+      {sections.map(({ route, label, shortLabel = label, icon }) => {
         const isCurrent = state.routes[state.index].name === route;
         const tone = isCurrent ? 'primary' : 'quiet';
         return (

@@ -1,4 +1,5 @@
 import { router, useNavigationContainerRef } from 'expo-router';
+import { useCan } from '../../hooks/useCan';
 
 export const SECTIONS = [
   {
@@ -8,11 +9,16 @@ export const SECTIONS = [
     shortLabel: 'tabs.dashboardShort',
     icon: 'stats-chart-outline',
   },
-  { route: 'students', path: '/students', label: 'tabs.students', icon: 'people-outline' },
+  { route: 'students', path: '/students', label: 'tabs.students', icon: 'people-outline', namesPeople: true },
   { route: 'courses', path: '/courses', label: 'tabs.courses', icon: 'book-outline' },
-  { route: 'teachers', path: '/teachers', label: 'tabs.teachers', icon: 'school-outline' },
+  { route: 'teachers', path: '/teachers', label: 'tabs.teachers', icon: 'school-outline', namesPeople: true },
   { route: 'settings', path: '/settings', label: 'tabs.settings', icon: 'settings-outline' },
 ];
+
+export const useSections = () => {
+  const mayRead = useCan('read');
+  return SECTIONS.filter(({ namesPeople }) => mayRead || !namesPeople);
+};
 
 /** The section that a screen belongs to, from its address: the one that it is opened from. */
 export const sectionOf = ([first, second], { studentId, courseId }) => {

@@ -25,7 +25,7 @@ const StudentCourses = ({ student: { enrollments, gender } }) => {
         <CourseEntry
           key={enrollment.courseId}
           course={enrollment}
-          note={t(`courseStatus.${enrollment.status}`)}
+          note={format.parts(t(`courseStatus.${enrollment.status}`), enrollment.elsewhere && t('access.heldElsewhere'))}
           figure={<Text variant="strong">{format.percent(enrollment.attendanceRate)}</Text>}
         >
           <Row gap={6}>

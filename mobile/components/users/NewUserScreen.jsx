@@ -6,14 +6,14 @@ import EmailField from '../accounts/EmailField';
 import { useEditor } from '../forms/useEditor';
 import FormScreen from '../settings/FormScreen';
 import { FormField, useLanguage } from '../ui';
-import RoleField from './RoleField';
+import AccessFields, { askingWhere } from './AccessFields';
 import TemporaryPasswordField from './TemporaryPasswordField';
 
 // A new account, with a temporary password.
 const NewUserScreen = () => {
   const { t } = useLanguage();
   const [password] = useState(suggestPassword);
-  const editor = useEditor({ draft: 'user:new', start: { role: 'clerk', password }, schema: newUserSchema });
+  const editor = useEditor({ draft: 'user:new', start: { role: 'clerk', password }, ...askingWhere(newUserSchema) });
   const { control } = editor.form;
 
   return (
@@ -26,7 +26,7 @@ const NewUserScreen = () => {
     >
       <FormField control={control} name="name" label={t('field.name')} autoCapitalize="words" autoComplete="off" />
       <EmailField control={control} hint={t('users.emailHint')} autoComplete="off" />
-      <FormField as={RoleField} control={control} name="role" />
+      <AccessFields form={editor.form} />
       <TemporaryPasswordField control={control} />
     </FormScreen>
   );

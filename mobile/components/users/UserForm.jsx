@@ -3,18 +3,18 @@ import { useSession } from '../../stores/sessionStore';
 import { useEditor } from '../forms/useEditor';
 import FormScreen from '../settings/FormScreen';
 import { confirm, FormField, Row, Text, useLanguage } from '../ui';
-import RoleField from './RoleField';
+import AccessFields, { askingWhere } from './AccessFields';
 import { updateUser } from './updateUser';
 import UserActions from './UserActions';
 import UserStatus from './UserStatus';
 
 const schema = userSchema.omit(['active']);
 
-// One user's name and role, above what else can be done to someone else's account.
+// One user's name, role and places, above what else can be done to someone else's account.
 const UserForm = ({ saved: user, back }) => {
   const { t } = useLanguage();
   const isSelf = useSession((session) => session.user?.id) === user.id;
-  const editor = useEditor({ draft: `user:${user.email}`, table: 'users', record: user, schema });
+  const editor = useEditor({ draft: `user:${user.email}`, table: 'users', record: user, ...askingWhere(schema) });
   const { control } = editor.form;
 
   const save = async ({ values, changes }) => {
@@ -40,7 +40,7 @@ const UserForm = ({ saved: user, back }) => {
         <UserStatus user={user} />
       </Row>
       <FormField control={control} name="name" label={t('field.name')} autoCapitalize="words" autoComplete="off" />
-      <FormField as={RoleField} control={control} name="role" />
+      <AccessFields form={editor.form} />
     </FormScreen>
   );
 };

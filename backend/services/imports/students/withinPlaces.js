@@ -27,6 +27,11 @@ export const withoutNewOutsiders = async (db, rows, findings) => {
   if (!scopeOf(db)) return rows;
   const villageIds = rows.map(({ fields }) => fields?.villageId);
   const villages = await rowsAmong(db, 'regions', 'id', villageIds, ['id', 'level', ...ANCESTRY]);
-  const outside = byKey(villages.filter((village) => !liesWithin(scopeOf(db), village)), 'id');
-  return failing(rows, findings, { field: 'village', code: 'outside_places' }, ({ fields }) => outside.has(fields?.villageId));
+  const outside = byKey(
+    villages.filter((village) => !liesWithin(scopeOf(db), village)),
+    'id',
+  );
+  return failing(rows, findings, { field: 'village', code: 'outside_places' }, ({ fields }) =>
+    outside.has(fields?.villageId),
+  );
 };

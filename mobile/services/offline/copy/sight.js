@@ -21,7 +21,8 @@ export const dropUnseen = async (tx, copy, batches) => {
     courses: sql`select id from courses where ${inPlaces(copy, 'courses')}`,
     students: sql`select id from students`,
   };
-  const keepOnly = (table, field, ids) => sql`delete from ${sql.id(table)} where ${sql.id(field)} not in (${ids})`.execute(tx.db);
+  const keepOnly = (table, field, ids) =>
+    sql`delete from ${sql.id(table)} where ${sql.id(field)} not in (${ids})`.execute(tx.db);
   for (const table of LIMITED_TABLES.filter((name) => name !== 'enrollments'))
     for (const { field, pointsAt } of ownersOf(table)) await keepOnly(table, field, seenIds[pointsAt]);
   await keepOnly('enrollments', 'studentId', seenIds.students);

@@ -39,7 +39,7 @@ export const refusalByCopy = async (tx, write) => {
     const ids = ownersOf(write).map(([, id]) => id);
     const missing = await missingIds(db, ids);
     const isOutOfSight = ownersOf(write).some((owner) => missing.has(owner[1]) && mayBeElsewhere(copy, owner));
-    if (isOutOfSight && refusal.code === 'not_found') refusal.code = 'out_of_sight';
+    if (isOutOfSight && !refusal.rows) refusal.code = 'out_of_sight';
     return Object.assign(refusal, { isByCopy: true, missing: [...missing] }, isOutOfSight && { isOutOfSight });
   }
 };

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { startSignIn } from '../../../../../backend/services/accounts/signIns.js';
 import { apiClient } from '../../../../../dev/apiClient.js';
 import { backUp, day } from './field.js';
+import { addAnotherState, MOVES } from './moving.js';
 import { failingOn, NETWORKS, stuckIn } from './network.js';
 import { createPhone } from './phone.js';
 import { admitWalkIn, amend, mergeInto, openEvaluation, openRollCall, openStudent, rollOf } from './work.js';
@@ -176,6 +177,7 @@ const IN_THE_FIELD = {
 const signIn = ({ site, sessions }, role) => startSignIn(site, sessions[role].user);
 
 const AT_THE_OFFICE = {
+  ...MOVES,
   archive: ({ admin, courses }, { number }) =>
     admin.post(`/courses/${courses[1].id}/${pick(['archive', 'unarchive'], number)}`),
   unenroll: ({ admin }, { course, student }) => admin.delete(`/courses/${course.id}/enrollments/${student.id}`),
@@ -193,7 +195,7 @@ const AT_THE_OFFICE = {
     await unwatched(world, world.backup.restore);
     world.applied = world.backup.applied;
     world.admin = apiClient(world.url, (await signIn(world, 'admin')).token);
-    for (const phone of world.phones) await phone.start(await signIn(world, 'clerk'));
+    for (const phone of world.phones) await phone.start(await signIn(world, phone.account));
   },
 };
 
@@ -253,14 +255,16 @@ export const createWorld = async (backend) => {
   const stopWatching = await watchValues(site.db);
   const courses = [await make.course(shared), await make.course({ ...shared, endDate: day(-1) })];
   const promised = courses.map(({ id, title }) => ({ record: `${id} title`, value: title }));
+  const places = await addAnotherState(backend, courses[0]);
   const phones = [];
   for (const ownStudent of ownStudents) {
-    const phone = await createPhone(backend.url).start(await signIn(backend, 'clerk'));
+    const account = phones.length < PHONES / 2 ? 'clerk' : 'local';
+    const phone = await createPhone(backend.url).start(await signIn(backend, account));
     await phone.sync();
-    phones.push(Object.assign(phone, { ownStudent, pageSize: 20, forms: [] }));
+    phones.push(Object.assign(phone, { account, ownStudent, pageSize: 20, forms: [] }));
   }
   const lists = { promised, applied: [], erased: [], samePeople: [], givenUp: [], stuck: [] };
-  const world = { ...backend, ...lists, students, courses, phones, stopWatching, server: makeMortal(site) };
+  const world = { ...backend, ...lists, ...places, students, courses, phones, stopWatching, server: makeMortal(site) };
   await AT_THE_OFFICE.backUp(world);
   return world;
 };
