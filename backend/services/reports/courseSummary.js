@@ -67,6 +67,7 @@ const byGender = (roll, t, cellsOf) => ({
 const participationSection = (records, { t, format }) => {
   const { course, roll, terms } = records;
   if (roll.length === 0) return null;
+  const { sessionCount: part, plannedSessions: whole } = course;
   const ifSettled = (value) => (completionIsSettled(course, terms) ? [value] : []);
   return {
     title: t('courseReport.byGender'),
@@ -90,6 +91,7 @@ const participationSection = (records, { t, format }) => {
     note: [
       t('courseReport.rateNote'),
       ...ifSettled(t('courseReport.completedNote', { percent: completionPercentOf(course, terms) })),
+      ...(part < whole ? ifSettled(t('results.rollsOfPlan', { part, whole })) : []),
     ].join('\n'),
   };
 };

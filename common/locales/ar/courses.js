@@ -18,6 +18,7 @@ export default {
       sessions: { one: 'حصة', two: 'حصتان', few: 'حصص', many: 'حصة', other: 'حصة' },
     },
     seats: '%{enrolled} من %{capacity}',
+    sessionsOfPlan: '%{sessionCount} من %{plannedSessions}',
     seatsTaken: 'المسجّلون: %{enrolled} من %{capacity}',
     noMatches: 'لا توجد دورة مطابقة',
     empty: {

@@ -8,6 +8,7 @@ export default {
     sessions: 'Sessions',
     underFigure: { enrolled: 'Enrolled', sessions: { one: 'Session', other: 'Sessions' } },
     seats: '%{enrolled} / %{capacity}',
+    sessionsOfPlan: '%{sessionCount} / %{plannedSessions}',
     seatsTaken: '%{enrolled} of %{capacity} enrolled',
     noMatches: 'No course matches',
     empty: {

@@ -63,7 +63,7 @@ export default {
     field: {
       ready: 'Ready for the field',
       readyMessage:
-        'The whole register is on this device. With no signal you can search it, register and enroll students, take attendance and evaluate teachers.',
+        'The whole register is on this device. With no signal you can search it, register students, start and run courses, and propose a missing village.',
       notReady: 'Works only with a connection',
       almost: 'Almost ready',
       installing: 'Stay connected while the browser stores the app, so that it reopens with no signal.',

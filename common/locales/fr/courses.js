@@ -8,6 +8,7 @@ export default {
     sessions: 'Séances',
     underFigure: { enrolled: { one: 'Inscrit', other: 'Inscrits' }, sessions: { one: 'Séance', other: 'Séances' } },
     seats: '%{enrolled} / %{capacity}',
+    sessionsOfPlan: '%{sessionCount} / %{plannedSessions}',
     seatsTaken: 'Inscrits : %{enrolled} sur %{capacity}',
     noMatches: 'Aucune formation ne correspond',
     empty: {

@@ -65,7 +65,7 @@ export default {
     field: {
       ready: 'Prêt pour le terrain',
       readyMessage:
-        'Tout le registre est sur cet appareil. Sans réseau, vous pouvez le consulter, enregistrer et inscrire des apprenants, faire l’appel et évaluer les formateurs.',
+        'Tout le registre est sur cet appareil. Sans réseau, vous pouvez le consulter, enregistrer des apprenants, créer et mener des formations, et proposer un village manquant.',
       notReady: 'Ne fonctionne qu’avec une connexion',
       almost: 'Presque prêt',
       installing:

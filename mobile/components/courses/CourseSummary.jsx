@@ -10,10 +10,14 @@ import IconLine from './IconLine';
 const CourseSummary = ({ course }) => {
   const { t, format } = useLanguage();
   const reference = useReference();
-  const { enrolledCount: enrolled, capacity, sessionCount } = course;
+  const { enrolledCount: enrolled, capacity, sessionCount, plannedSessions } = course;
+  const sessions =
+    plannedSessions > sessionCount
+      ? t('courses.sessionsOfPlan', { sessionCount, plannedSessions })
+      : format.number(sessionCount);
   const figures = [
     [t('courses.underFigure.enrolled', { count: enrolled }), t('courses.seats', { enrolled, capacity })],
-    [t('courses.underFigure.sessions', { count: sessionCount }), format.number(sessionCount)],
+    [t('courses.underFigure.sessions', { count: sessionCount }), sessions],
     [t('field.attendance'), format.percent(course.attendanceRate)],
   ];
 

@@ -5,6 +5,7 @@ import { findNamesake, proposalSchemas } from '../../../common/rules/reference.j
 import { useReference } from '../../hooks/useReference';
 import { save } from '../../stores/register';
 import EditorSheet from '../forms/EditorSheet';
+import { pick } from '../forms/inputs';
 import { useEditor } from '../forms/useEditor';
 import { useSave } from '../forms/useSave';
 import { FormField, OptionRow, Text, useLanguage } from '../ui';
@@ -37,19 +38,37 @@ const LikeNames = ({ table, control, onPick }) => {
   );
 };
 
+export const useProposalEditor = (table, options) => {
+  const schema = proposalSchemas[table];
+  return useEditor({ ...options, table, schema, toInputs: (item) => pick(item, Object.keys(schema.fields)) });
+};
+
+// A proposal's name and place, with `children` between them.
+export const ProposalFields = ({ form: { control }, parentField, children }) => {
+  const { t } = useLanguage();
+  return (
+    <>
+      <FormField
+        control={control}
+        name="name"
+        label={t('field.name')}
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+      {children}
+      <FormField control={control} {...parentField} />
+    </>
+  );
+};
+
 // Proposes a village or cooperative that a picker lacks, after showing like names nearby. Either is given to `onPick`.
 // `start` holds the form's first values, and `parentField` is a FormField's props.
 const ProposalSheet = ({ table, start, parentField, onPick, onClose }) => {
   const { t } = useLanguage();
   const reference = useReference();
-  const editor = useEditor({
-    draft: `proposal:${table}`,
-    table,
-    start,
-    schema: proposalSchemas[table],
-    toInputs: (values) => values,
-  });
-  const { control } = editor.form;
+  const editor = useProposalEditor(table, { draft: `proposal:${table}`, start });
 
   const [submit, isSaving] = useSave(editor, async ({ id, values }) => {
     const siblings = reference[table].filter((item) => parentOf(item) === parentOf(values));
@@ -65,17 +84,9 @@ const ProposalSheet = ({ table, start, parentField, onPick, onClose }) => {
       onSubmit={submit}
       onClose={onClose}
     >
-      <FormField
-        control={control}
-        name="name"
-        label={t('field.name')}
-        autoFocus
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoComplete="off"
-      />
-      <LikeNames table={table} control={control} onPick={onPick} />
-      <FormField control={control} {...parentField} />
+      <ProposalFields form={editor.form} parentField={parentField}>
+        <LikeNames table={table} control={editor.form.control} onPick={onPick} />
+      </ProposalFields>
       <Text variant="note" tone="quiet">
         {t(`proposals.hint.${table}`)}
       </Text>

@@ -1,8 +1,17 @@
 import CourseFields from '../courses/CourseFields';
 import { useCourseEditor } from '../courses/useCourseEditor';
+import MunicipalityField from '../places/MunicipalityField';
+import { ProposalFields, useProposalEditor } from '../places/ProposalSheet';
+import VillageField from '../places/VillageField';
 import StudentFields from '../students/StudentFields';
 import { useStudentEditor } from '../students/useStudentEditor';
 import TeacherFields, { useTeacherEditor } from '../teachers/TeacherFields';
+
+const proposalForm = (kind, table, parentField) => ({
+  kinds: [kind],
+  useRecordEditor: (options) => useProposalEditor(table, options),
+  Fields: ({ form }) => <ProposalFields form={form} parentField={parentField} />,
+});
 
 const FORMS = [
   {
@@ -12,6 +21,8 @@ const FORMS = [
   },
   { kinds: ['createCourse', 'updateCourse'], useRecordEditor: useCourseEditor, Fields: CourseFields },
   { kinds: ['createTeacher', 'updateTeacher'], useRecordEditor: useTeacherEditor, Fields: TeacherFields },
+  proposalForm('proposeVillage', 'regions', { name: 'parentId', as: MunicipalityField }),
+  proposalForm('proposeCooperative', 'cooperatives', { name: 'villageId', as: VillageField }),
 ];
 
 /** The form in which a case's cause can be corrected, if it has one. */
