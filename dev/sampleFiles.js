@@ -15,3 +15,7 @@ export const greyPng = (width = 8, height = 8) =>
 /** A request by an `apiClient` that puts `bytes` in one of a student's slots. */
 export const attachDocument = (client, student, kind, bytes = pdfOfSize()) =>
   client.post(`/students/${student.id}/documents/${kind}`).attach('file', bytes, 'scan.pdf');
+
+/** A request that adds an attachment with these `fields` to a course. */
+export const attachToCourse = (client, course, fields = { kind: 'photo' }, bytes = jpegOfSize()) =>
+  client.post(`/courses/${course.id}/attachments`).field(fields).attach('file', bytes, 'page.jpg');

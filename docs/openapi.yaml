@@ -472,7 +472,7 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Course' } } }
         default: { $ref: '#/components/responses/Refusal' }
     delete:
-      summary: Delete a course that is not archived, with its enrollments, marks and evaluations
+      summary: Delete a course that is not archived, with its enrollments, marks, evaluations and attachments
       x-access: clerk
       parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
       responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
@@ -486,6 +486,62 @@ paths:
           description: OK
           content: { application/json: { schema: { $ref: '#/components/schemas/Course' } } }
         default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/attachments:
+    get:
+      summary: List a course’s attachments, oldest first
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Attachment' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: 'Attach a file to a course that is not archived: PDF, JPEG or PNG, up to 10 MB'
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file, kind]
+              properties:
+                file: { type: string, contentMediaType: application/octet-stream }
+                kind: { type: string, enum: [signedSheet, photo, other] }
+                sessionDate: { type: string, format: date, description: One of the course’s days }
+                id: { type: string, format: uuid }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Attachment' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/attachments/{attachmentId}:
+    get:
+      summary: Download an attachment
+      x-access: clerk
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { name: attachmentId, in: path, required: true, schema: { type: string } }
+        - { $ref: '#/components/parameters/lang' }
+      responses:
+        '200': { description: OK, content: { application/pdf: {}, image/jpeg: {}, image/png: {} } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete an attachment of a course that is not archived
+      x-access: clerk
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { name: attachmentId, in: path, required: true, schema: { type: string } }
+        - { $ref: '#/components/parameters/writeKey' }
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
   /courses/{id}/attendance:
     get:
       summary: List a course’s marks
@@ -2975,6 +3031,16 @@ components:
         studentId: { type: string, format: uuid }
         kind: { type: string }
         id: { type: string, format: uuid }
+        mimeType: { type: string }
+        sizeBytes: { type: integer }
+        uploadedAt: { type: string, format: date-time }
+    Attachment:
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        courseId: { type: string, format: uuid }
+        kind: { type: string }
+        sessionDate: { type: [string, 'null'], format: date }
         mimeType: { type: string }
         sizeBytes: { type: integer }
         uploadedAt: { type: string, format: date-time }

@@ -13,11 +13,12 @@ export const reportFaultyFiles = async ({ tables, lostFiles, damagedFiles }, bat
   if (faults.size === 0) return;
   const names = new Map();
   for await (const rows of batchesOf('students')) for (const { id, fullName } of rows) names.set(id, fullName);
+  for await (const rows of batchesOf('courses')) for (const { id, title } of rows) names.set(id, title);
   for (const table of fileTablesIn(Object.keys(tables))) {
     for await (const rows of batchesOf(table)) {
-      for (const { kind, fileKey, studentId } of rows.filter((row) => faults.has(row.fileKey))) {
-        const owner = names.get(studentId);
-        console.log(`The ${kind} of ${owner} is ${faults.get(fileKey)} (documents/${fileKey}); upload it again.`);
+      for (const { kind, fileKey, studentId, courseId } of rows.filter((row) => faults.has(row.fileKey))) {
+        const file = studentId ? `The ${kind} of ${names.get(studentId)}` : `An attachment of ${names.get(courseId)}`;
+        console.log(`${file} is ${faults.get(fileKey)} (documents/${fileKey}); upload it again.`);
       }
     }
   }

@@ -2,6 +2,7 @@ import { typedPersonSchema } from '../rules/duplicates.js';
 import { validate } from '../rules/fields.js';
 import { validateFilters } from '../rules/filters.js';
 import { REFERENCE_TABLES } from '../rules/reference.js';
+import { listAttachments } from './attachments.js';
 import { listMarks, listSessions } from './attendance.js';
 import { getResults, listCourseCertificates, listStudentCertificates } from './certificates.js';
 import { getCourse, listCourses } from './courses.js';
@@ -41,6 +42,7 @@ export const SHARED_READS = {
   '/courses/:id/attendance': listMarks,
   '/courses/:id/evaluations': listEvaluations,
   '/courses/:id/evaluations/:teacherId': getEvaluation,
+  '/courses/:id/attachments': listAttachments,
   '/courses/:id/results': getResults,
   '/courses/:id/certificates': listCourseCertificates,
   '/students/:id/certificates': listStudentCertificates,

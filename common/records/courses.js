@@ -5,6 +5,7 @@ import { ANCESTRY, MARK_COUNTS } from './columns.js';
 import { OF_STUDENT } from './students.js';
 
 export const COURSE_KINDS = ['awareness', 'training', 'rehabilitation'];
+export const ATTACHMENT_KINDS = ['signedSheet', 'photo', 'other'];
 export const MAX_CAPACITY = 500;
 
 /** The field of a row that belongs to a course, and is deleted with it. */
@@ -49,6 +50,21 @@ export const evaluations = {
   // Only someone on a course's staff is evaluated, and that row already counts as a use of the teacher.
   fields: { courseId: OF_COURSE, teacherId: { pointsAt: 'teachers', onDelete: 'cascade' }, score: {}, comment: {} },
   automatic: ['id', 'createdBy', 'updatedAt'],
+};
+
+export const attachments = {
+  key: ['id'],
+  fields: {
+    courseId: OF_COURSE,
+    kind: { rule: choice(ATTACHMENT_KINDS).required() },
+    sessionDate: { rule: calendarDate() },
+    mimeType: {},
+    sizeBytes: {},
+    uploadedAt: {},
+  },
+  automatic: ['id'],
+  internal: ['fileKey'],
+  serverOnly: ['fileKey'],
 };
 
 export const certificates = {

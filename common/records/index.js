@@ -1,4 +1,4 @@
-import { attendance, certificates, courses, courseStaff, enrollments, evaluations } from './courses.js';
+import { attachments, attendance, certificates, courses, courseStaff, enrollments, evaluations } from './courses.js';
 import { listMerges, REFERENCE_LISTS } from './reference.js';
 import { documents, merges, students } from './students.js';
 import { teachers } from './teachers.js';
@@ -29,6 +29,7 @@ export const RECORDS = {
   courses,
   courseStaff,
   evaluations,
+  attachments,
   students,
   merges,
   documents,

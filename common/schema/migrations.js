@@ -1,5 +1,5 @@
 import { getSettings } from '../queries/settings.js';
-import { addColumns, COUNT, defineTable, ID, LINE, required } from './defineTable.js';
+import { addColumns, COUNT, DATE, defineTable, ID, INSTANT, LINE, required, WORD } from './defineTable.js';
 import { keepWordsInKeys } from './wordKeys.js';
 
 /**
@@ -23,4 +23,19 @@ export const COPY_MIGRATIONS = {
     });
   },
   '022-registeredBy': (db, engine) => addColumns(db, engine, 'students', { registeredBy: ID }),
+  '028-attachments': (db, engine) =>
+    defineTable(db, engine, 'attachments', {
+      columns: {
+        id: required(ID),
+        courseId: required(ID),
+        kind: required(WORD),
+        sessionDate: DATE,
+        fileKey: WORD,
+        mimeType: required(WORD),
+        sizeBytes: COUNT,
+        uploadedAt: required(INSTANT),
+        stamp: required('bigint'),
+      },
+      indexes: [['courseId'], ['stamp', 'id']],
+    }),
 };

@@ -133,7 +133,7 @@ export const updateCourse = {
   answer: savedCourse,
 };
 
-/** How much goes with a course. Its marks are left out where there is no `db` to count them in. */
+/** How much goes with a course. Its marks and attachments are left out where there is no `db` to count them in. */
 const attachedTo = async (db, course) => {
   const sessions = db ? (await listSessions(db, course)).items : [];
   const marks = MARKS.map((mark) => [mark, db && sessions.reduce((total, session) => total + session[mark], 0)]);
@@ -142,6 +142,7 @@ const attachedTo = async (db, course) => {
     sessions: course.sessionCount,
     evaluations: course.staff.filter(({ evaluation }) => evaluation).length,
     crowd: course.headCountFemale + course.headCountMale,
+    attachments: db && (await countRows(db, 'attachments', { courseId: course.id })),
     ...Object.fromEntries(marks),
   };
 };

@@ -1,3 +1,4 @@
+import * as attachments from './attachments.js';
 import * as attendance from './attendance.js';
 import * as certificates from './certificates.js';
 import * as courses from './courses.js';
@@ -22,6 +23,7 @@ const FILES = [
   results,
   certificates,
   documents,
+  attachments,
   merges,
   teachers,
   reference,

@@ -1,5 +1,6 @@
 import { bodyOf } from '../../../dev/apiClient.js';
 import { day } from '../../../dev/records.js';
+import { attachToCourse } from '../../../dev/sampleFiles.js';
 
 /** Fills a site with one record of each kind. Gives `records` by their route, and `addressOf(routePath)`, which names them. */
 export const makeOneOfEverything = async ({ admin, make, sessions }) => {
@@ -22,6 +23,7 @@ export const makeOneOfEverything = async ({ admin, make, sessions }) => {
   );
   await bodyOf(admin.put('/settings', { publicUrl: 'https://sanara.example.org' }));
   await upload(`/students/${student.id}/documents/undertaking`, '%PDF-1.4\n%%EOF', 'signed.pdf');
+  const attachment = await bodyOf(attachToCourse(admin, course, { kind: 'signedSheet', sessionDate: day(-1) }));
   const [{ code }] = (await post(`/courses/${course.id}/certificates`)).items;
 
   const records = {
@@ -47,6 +49,7 @@ export const makeOneOfEverything = async ({ admin, make, sessions }) => {
     studentId: student.id,
     otherId: twin.id,
     teacherId: teacher.id,
+    attachmentId: attachment.id,
     kind: 'undertaking',
     code,
     key: 'rated',

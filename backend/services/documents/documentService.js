@@ -1,11 +1,7 @@
 import { findRow } from '../../../common/queries/rows.js';
 import { DOCUMENT_EXTENSIONS } from '../../../common/rules/documents.js';
 import { found, Refusal } from '../../../common/rules/refusal.js';
-import { saveDocument } from '../../../common/writes/documents.js';
 import { openFile } from '../storage/fileStore.js';
-import { performWrite } from '../writes/runWrite.js';
-
-export const recordDocument = (tx, input, file) => performWrite(tx, saveDocument, { ...input, file });
 
 /** Gives a slot's record with a `handle` on its file, or that file's `fault`. An empty slot gives nothing. */
 export const openDocument = async (site, slot, tried) => {

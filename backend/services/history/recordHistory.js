@@ -2,7 +2,7 @@ import { RECORDS } from '../../../common/records/index.js';
 import { rowKeyOf } from '../../../common/schema/tables.js';
 import { insertRows, perStatement } from '../../../common/writes/writer.js';
 
-const IN_THE_ENTRY_ITSELF = ['id', 'stamp', 'studentId', 'courseId', 'sessionDate'];
+const IN_THE_ENTRY_ITSELF = ['id', 'stamp', 'studentId', 'courseId'];
 // Of the tables that have no description, such as users: what is derived or secret.
 const NOT_RECORDED = new Set([...IN_THE_ENTRY_ITSELF, 'createdAt', 'updatedAt', 'nameKey', 'authId', 'passwordHash']);
 
@@ -10,7 +10,10 @@ const NOT_RECORDED = new Set([...IN_THE_ENTRY_ITSELF, 'createdAt', 'updatedAt', 
 const changedColumns = (table, before, after) => {
   const fields = RECORDS[table]?.fields;
   const wholeOf = (column) => fields?.[column].partOf ?? column;
-  const columns = Object.keys(fields ?? after ?? before).filter((column) => !NOT_RECORDED.has(column));
+  const isInKey = (column) => table === 'attendance' && column === 'sessionDate';
+  const columns = Object.keys(fields ?? after ?? before).filter(
+    (column) => !NOT_RECORDED.has(column) && !isInKey(column),
+  );
   const changed = columns.filter((column) => (before?.[column] ?? null) !== (after?.[column] ?? null)).map(wholeOf);
   return columns.filter((column) => changed.includes(wholeOf(column)));
 };

@@ -9,7 +9,7 @@ import { flushFolder, unlessGone } from './disk.js';
 const SWEEP_AFTER_MS = 60 * 60 * 1000;
 
 /** The tables whose rows each have a stored file, by `fileKey` and `sizeBytes`. Sweeps and backups follow this list. */
-export const FILE_TABLES = ['documents'];
+export const FILE_TABLES = ['documents', 'attachments'];
 
 export const documentsDir = (site) => path.join(site.dataDir, 'documents');
 

@@ -39,6 +39,7 @@ export default {
       students: 'متدرب',
       merges: 'دمج ملفين',
       listMerges: 'دمج قرية أو تعاونية',
+      attachments: 'مرفق',
       documents: 'وثيقة',
       certificates: 'شهادة',
       enrollments: 'تسجيل في دورة',

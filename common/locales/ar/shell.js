@@ -74,6 +74,11 @@ export default {
     municipality: 'البلدية',
     village: 'القرية',
   },
+  attachmentKind: {
+    signedSheet: 'كشف حضور موقَّع',
+    photo: 'صورة',
+    other: 'ورقة أخرى',
+  },
   documentKind: {
     undertaking: 'التعهّد والالتزام',
     certificate: 'الشهادة',

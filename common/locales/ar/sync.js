@@ -176,6 +176,7 @@ export default {
       absent: 'الغائبون: %{count}',
       excused: 'الغائبون بعذر: %{count}',
       scores: 'درجات الاختبار: %{count}',
+      attachments: 'المرفقات: %{count}',
       crowd: 'عدد الحضور: %{count}',
     },
     elsewhere: {

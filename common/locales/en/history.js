@@ -39,6 +39,7 @@ export default {
       students: 'Student',
       merges: 'Merge of two records',
       listMerges: 'Merged village or cooperative',
+      attachments: 'Attachment',
       documents: 'Document',
       certificates: 'Certificate',
       enrollments: 'Enrollment',

@@ -74,6 +74,11 @@ export default {
     municipality: 'Municipality',
     village: 'Village',
   },
+  attachmentKind: {
+    signedSheet: 'Signed sheet',
+    photo: 'Photo',
+    other: 'Other paper',
+  },
   documentKind: {
     undertaking: 'Undertaking',
     certificate: 'Certificate',

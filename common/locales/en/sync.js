@@ -144,6 +144,7 @@ export default {
       absent: 'Marked absent: %{count}',
       excused: 'Marked excused: %{count}',
       scores: 'Test scores: %{count}',
+      attachments: 'Attachments: %{count}',
       crowd: 'People in the head count: %{count}',
     },
     elsewhere: {

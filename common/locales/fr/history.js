@@ -39,6 +39,7 @@ export default {
       students: 'Apprenant',
       merges: 'Fusion de deux fiches',
       listMerges: 'Fusion de villages ou de coopératives',
+      attachments: 'Pièce jointe',
       documents: 'Document',
       certificates: 'Certificat',
       enrollments: 'Inscription',

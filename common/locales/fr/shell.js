@@ -74,6 +74,11 @@ export default {
     municipality: 'Commune',
     village: 'Village',
   },
+  attachmentKind: {
+    signedSheet: 'Feuille signée',
+    photo: 'Photo',
+    other: 'Autre pièce',
+  },
   documentKind: {
     undertaking: 'Engagement',
     certificate: 'Certificat',

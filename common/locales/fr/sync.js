@@ -151,6 +151,7 @@ export default {
       absent: 'Absences : %{count}',
       excused: 'Absences excusées : %{count}',
       scores: 'Notes de test : %{count}',
+      attachments: 'Pièces jointes : %{count}',
       crowd: 'Personnes comptées : %{count}',
     },
     elsewhere: {

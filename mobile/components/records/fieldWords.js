@@ -9,6 +9,7 @@ const ENUM_WORDS = {
   'users.role': 'role',
   'courses.kind': 'courseKind',
   'documents.kind': 'documentKind',
+  'attachments.kind': 'attachmentKind',
   'attendance.status': 'mark',
   'regions.level': 'level',
 };
