@@ -62,7 +62,7 @@ test('a clerk settles a column, a default and a village, enrolls everyone and do
   await press(page, 'Give one value for every row');
   await page.getByRole('combobox', { name: 'Specialty', exact: true }).selectOption({ label: 'Fish farming' });
   await press(page, 'Done');
-  await press(page, 'Médina');
+  await press(page, /^Médina/);
   await page.getByRole('radio', { name: 'Bababé' }).click();
   await press(page, 'Enroll everyone in a course');
   await page.getByRole('searchbox').fill('smoking');

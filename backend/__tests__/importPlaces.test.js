@@ -178,3 +178,15 @@ test('only an administrator imports places or undoes that, and a viewer imports 
   await backend.clerk.delete(`/imports/${id}`).expect(403);
   expect(await leaves()).toHaveLength(1);
 });
+
+test('a cell right under the table is listed as a footer or, if it may be a place, comes with a notice', async () => {
+  const footers = ['Trarza Total,,,2', 'Office National de la Statistique,,,', '© OCHA,,,', 'Tiris Zemmour,,,'];
+  const answer = await run([HEADINGS, 'Trarza,Rosso,Jidr,Breun', 'd°,=,Id,Station Total', ...footers]);
+
+  expect(noticesOf(answer)).toEqual({ ditto: [3], rows_ignored: [4, 5, 6], lone_place: [7] });
+  expect(await leaves()).toEqual([
+    'Tiris Zemmour',
+    'Trarza > Rosso > Jidr > Breun',
+    'Trarza > Rosso > Jidr > Station Total',
+  ]);
+});

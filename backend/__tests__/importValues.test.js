@@ -292,3 +292,13 @@ describe('the order of dates', () => {
     });
   });
 });
+
+test('a name that is half given in one script is read whole from the other', async () => {
+  const names = ['BOUZID;Farid;فريد;بوزيد', 'SAID;;علي;سعيد', 'HADDAD;Samia;;'];
+  const { sample } = await preview(
+    names.map((name) => ({ name })),
+    {},
+    HEADINGS.replace('Nom complet', 'Nom;Prénom;الاسم;اللقب'),
+  );
+  expect(sample.map(({ fullName }) => fullName)).toEqual(['Farid BOUZID', 'علي سعيد', 'Samia HADDAD']);
+});

@@ -18,6 +18,10 @@ export const DATE_ORDERS = ['dmy', 'mdy'];
 export const NAME_PARTS = ['givenName', 'fatherName', 'grandfatherName', 'familyName'];
 export const BIRTH_FIELDS = ['birthDate', 'birthYear', 'age'];
 
+/** One part alone would save half of everybody's name. */
+export const givesWholeName = (fields) =>
+  fields.includes('fullName') || NAME_PARTS.filter((part) => fields.includes(part)).length > 1;
+
 /** Each says that a row is a registered person, whose record is left alone, filled in, or brought into line with it. */
 export const SAME_PERSON_ACTIONS = ['same', 'fill', 'update'];
 /** `read` brings back a row that would be left out. `add` also makes it a new record, whomever it resembles. */

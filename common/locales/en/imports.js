@@ -85,7 +85,7 @@ export default {
         chosen: 'Your choice',
         unknown: 'Heading not known',
         second_column: 'Another column gives this',
-        other_name: 'A second name, read where the first is empty',
+        other_name: 'A second name, read where the first is incomplete',
         row_numbers: 'Numbers the rows',
         ours: 'Added by Sanara',
       },
@@ -247,6 +247,7 @@ export default {
       garbled_headings: 'Some headings are garbled. Choose another encoding.',
       lookalike_places:
         '%{where}: a new place is spelled almost like another beside it. If they are one, correct the file.',
+      lone_place: '%{where}: a name stands alone under the table. Leave it out if it is no place.',
       one_sheet: 'Only the sheet “%{sheet}” is read, and not: %{others}',
       unread_columns: 'Columns not imported: %{columns}',
       guessed_columns: 'Read by what their cells hold: %{columns}',

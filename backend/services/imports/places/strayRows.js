@@ -4,6 +4,9 @@ import { countFilled, hasLetters, isTotal, remarkIn } from '../tables/rowShapes.
 const NO_PLACE_NAME = /:|www\.|@|.{60}/;
 // Streets and estates are named after dates, so this counts only above the file's lowest level.
 const SENTENCE = /\b(19|20)\d\d\b|(\S+ ){5}/;
+// As Excel words its subtotals. A village may be named so, after a filling station.
+const ENDS_AS_TOTAL = /[ (]total\)?$/i;
+const SHORT_NAME = /^\p{L}\S*( \S+)?$/u;
 // Humanitarian data sets put a row of tags, such as #adm1+name, under the header.
 const TAG = /^#[a-z]|^[([].*[)\]]$/;
 
@@ -12,6 +15,7 @@ export const strayRowFinder = ({ rows, columns }) => {
   const read = columns.filter(({ field }) => field);
   const depthOf = ({ field }) => LEVELS.findIndex((level) => field.startsWith(level));
   const lowest = Math.max(...read.filter(({ isEmpty }) => !isEmpty).map(depthOf));
+  const upper = read.filter((column) => depthOf(column) < lowest);
   const depthsOf = ({ cells }) => [...new Set(read.filter(({ index }) => cells[index]).map(depthOf))].sort();
 
   // The table proper ends with its last row that names a place of the lowest level under another.
@@ -32,7 +36,7 @@ export const strayRowFinder = ({ rows, columns }) => {
     const names = read
       .map(({ index, field }) => (row.cells[index] || row.isCorrected) && row.texts[field])
       .filter(Boolean);
-    if (names.some(isTotal)) return 'total';
+    if (names.some(isTotal) || upper.some(({ field }) => ENDS_AS_TOTAL.test(row.texts[field]))) return 'total';
     if (!names.some((name) => hasLetters(name) || name.includes('???')))
       return remarkIn(row) ?? (names.length > 0 || row.cells.some(hasLetters) ? 'note' : 'no_details');
     if (names.every((name) => TAG.test(name))) return 'note';
@@ -47,6 +51,12 @@ export const strayRowFinder = ({ rows, columns }) => {
     const next = nextOf.get(row);
     if (next && depthsOf(next)[0] > depths.at(-1)) return null;
     if (!isLowest && countFilled(names) === 1 && (row.isBanner || SENTENCE.test(names[0]))) return 'note';
-    return row.number >= afterGap?.number && !usual.has(depths.join()) ? 'note' : null;
+    const isUnusual = !usual.has(depths.join());
+    if (isUnusual && row.number >= afterGap?.number) return 'note';
+    // One cell right under the table may be a footer, or a place with nothing under it yet.
+    if (isLowest || countFilled(row.cells) > 1 || !(row.number > rows[lastFull]?.number)) return null;
+    if (isUnusual && !SHORT_NAME.test(names[0])) return 'note';
+    row.notices.push('lone_place');
+    return null;
   };
 };

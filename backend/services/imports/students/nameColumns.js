@@ -1,14 +1,10 @@
-import { NAME_PARTS } from '../../../../common/rules/imports.js';
+import { givesWholeName, NAME_PARTS } from '../../../../common/rules/imports.js';
 import { isArabic } from '../tables/headings.js';
 
 const ROWS_COMPARED = 200;
 
 /** `name` is a heading such as "Nom": a whole, given or family name, by the columns that stand beside it. */
 export const NAME_CLAIMS = ['fullName', 'name', ...NAME_PARTS];
-
-/** One part alone would save half of everybody's name. */
-export const givesWholeName = (fields) =>
-  fields.includes('fullName') || NAME_PARTS.filter((part) => fields.includes(part)).length > 1;
 
 /** Whether two columns are filled in the same rows, and in the same script. */
 const goTogether = (first, second, rows) => {

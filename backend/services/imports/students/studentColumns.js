@@ -1,5 +1,11 @@
 import { ageOn } from '../../../../common/rules/dates.js';
-import { BIRTH_FIELDS, IMPORT_FIELDS, NAME_PARTS, STUDENT_COLUMNS } from '../../../../common/rules/imports.js';
+import {
+  BIRTH_FIELDS,
+  givesWholeName,
+  IMPORT_FIELDS,
+  NAME_PARTS,
+  STUDENT_COLUMNS,
+} from '../../../../common/rules/imports.js';
 import { cleanNationalId, cleanPhone } from '../../../../common/rules/text.js';
 import { mostly } from '../tables/columns.js';
 import { grantClaims, hasWordOf, headingReader, isVague, namesPerson, withLabels } from '../tables/headings.js';
@@ -8,7 +14,7 @@ import { readTick } from '../tables/records.js';
 import { readBirth } from '../values/births.js';
 import { readGender } from '../values/genders.js';
 import { readPhone } from '../values/numbers.js';
-import { chooseNameColumns, givesWholeName, NAME_CLAIMS } from './nameColumns.js';
+import { chooseNameColumns, NAME_CLAIMS } from './nameColumns.js';
 
 // The parts of a name go by the known headings only: "Nom du père" beside "Nom" and "Prénom" is another person.
 const LABELLED = IMPORT_FIELDS.students.filter((field) => !NAME_PARTS.includes(field));

@@ -31,7 +31,7 @@ export const STUDENT_HEADINGS = {
     Date and place of birth, Naissance, تاريخ الميلاد, تاريخ الازدياد, تاريخ الولادة, تاريخ ومكان الميلاد,
     تاريخ ومحل الميلاد, مكان وتاريخ الميلاد, تاريخ ومكان الازدياد, تاريخ مكان الميلاد, الميلاد`),
   birthYear: list(
-    'Birth year, Année de naissance, Année naiss, An de naissance, YOB, سنة الميلاد, سنة الازدياد, سنة الولادة',
+    'Birth year, Année de naissance, Année naiss, An de naissance, YOB, سنة الميلاد, سنة الازدياد, سنة الولادة, المواليد',
   ),
   age: list('Age, Date de naissance ou âge, Birth date or age, العمر, السن'),
   nationalId: list(`National ID, NNI, NIN, CNI, CIN, NINA, Numéro national, Numéro national d'identification,
@@ -40,7 +40,7 @@ export const STUDENT_HEADINGS = {
     رقم بطاقة التعريف, رقم البطاقة الوطنية, رقم الهوية, الرقم القومي`),
   phone:
     list(`Phone, Téléphone, Tél, Mobile, Mobile phone, Portable, Téléphone portable, GSM, Phone 1, Téléphone 1, Tél 1,
-    الهاتف, الجوال, النقال, الهاتف النقال, Contact, Contact téléphonique, WhatsApp`),
+    الهاتف, الجوال, النقال, الهاتف النقال, Contact, Contact téléphonique, WhatsApp, Whatsapp, واتساب`),
   ...PLACE_HEADINGS,
   cooperative: list('Cooperative, Coop, GIE, Groupement, التعاونية, Association, الجمعية'),
   specialty:

@@ -1,4 +1,5 @@
 import {
+  givesWholeName,
   LIST_OF_FIELD,
   MAX_IMPORT_ROWS,
   NAME_PARTS,
@@ -15,7 +16,7 @@ const NAME_FIELDS = ['fullName', ...NAME_PARTS];
 const NOTHING =
   /^([-–—_./\s]+|\?|n\/a|n\.a\.?|n\/d|null|none|n[ée]ant|aucune?|r\.?a\.?s|لا يوجد|لا توجد|لا شيء|بدون)$/i;
 const DITTO =
-  /^(["“”„«»〃″]{1,2}|['’,]{2}|-?(\/\/|\|\||")-?|-do-|idem\.?|id\.|ditto|same|m[êe]me|نفسه|نفسها|نفس الشيء|كذلك)$/i;
+  /^(["“”„«»〃″]{1,2}|['’,]{2}|-?(\/\/|\|\||")-?|[=^↑]|-(do|id)-|do\.|d°|id(em)?\.?|ditt?o|same|m[êe]me|نفسه|نفسها|نفس الشيء|كذلك)$/i;
 const TICK = /^([x×✓✔☑√*+1]|oui|yes|true|vrai|نعم)$/i;
 const NO_TICK = /^([0☐]|non?|false|faux|لا)$/i;
 
@@ -57,13 +58,27 @@ const textReader = (columns, fieldOf) => {
   };
 };
 
+const namePartsIn = (texts) => NAME_FIELDS.filter((field) => texts[field]);
+
+/** Gives the function that swaps a missing or half name for the one in the row's other script. */
+const standInReader = (columns) => {
+  const readTexts = textReader(columns, ({ standsInFor }) => standsInFor);
+  return (row, above) => {
+    const own = namePartsIn(row.texts);
+    if (givesWholeName(own)) return;
+    const texts = Object.fromEntries(own.map((field) => [field, '']));
+    readTexts({ ...row, texts }, above);
+    if (own.length === 0 || givesWholeName(namePartsIn(texts))) Object.assign(row.texts, texts);
+  };
+};
+
 /**
  * Gives each row its `texts` by field, with the user's corrections, and gives the rows that are records.
  * Every other filled row goes to `findings` as left out, with the reason that `whyLeftOut(row)` gives.
  */
 export const readRecords = ({ above, rows, columns }, findings, { corrections }, whyLeftOut) => {
   const readTexts = textReader(columns, ({ field }) => field);
-  const readStandIns = textReader(columns, ({ standsInFor }) => standsInFor);
+  const readStandIns = standInReader(columns);
   const corrected = new Map();
   for (const { row, field, text } of corrections) corrected.set(row, { ...corrected.get(row), [field]: text ?? '' });
   // Lists made for printing repeat their header on each page.
@@ -76,7 +91,7 @@ export const readRecords = ({ above, rows, columns }, findings, { corrections },
     const previous = records.at(-1)?.texts;
     row.texts = {};
     readTexts(row, previous);
-    if (!NAME_FIELDS.some((field) => row.texts[field])) readStandIns(row, previous);
+    readStandIns(row, previous);
     row.isCorrected = corrected.has(row.number);
     Object.assign(row.texts, corrected.get(row.number));
 
