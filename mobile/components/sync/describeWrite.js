@@ -1,21 +1,16 @@
+import { factsOf } from '../../services/offline/queue/parts.js';
+
+const USUAL_ICONS = { create: 'add', edit: 'create-outline', delete: 'trash-outline' };
 const ICONS = {
   createStudent: 'person-add-outline',
-  updateStudent: 'create-outline',
-  deleteStudent: 'trash-outline',
   enrollStudents: 'book-outline',
   saveAttendance: 'checkmark-done-outline',
   saveEvaluation: 'star-outline',
-  deleteEvaluation: 'trash-outline',
   unenrollStudent: 'person-remove-outline',
-  deleteSession: 'trash-outline',
   saveScores: 'trending-up-outline',
   saveHeadCount: 'people-outline',
   createCourse: 'book-outline',
-  updateCourse: 'create-outline',
-  deleteCourse: 'trash-outline',
   createTeacher: 'school-outline',
-  updateTeacher: 'create-outline',
-  deleteTeacher: 'trash-outline',
   proposeVillage: 'location-outline',
   proposeCooperative: 'people-circle-outline',
 };
@@ -43,7 +38,7 @@ export const describeWrite = (write, { t, format }) => {
   const [title, course] = [personIn(write), write.names[courseId]?.name].filter(Boolean);
   const kind = t(`sync.kind.${write.kind}`);
   return {
-    icon: ICONS[write.kind],
+    icon: ICONS[write.kind] ?? USUAL_ICONS[factsOf(write).does],
     title: title ?? kind,
     note: format.parts(title && kind, course, sessionDate && format.date(sessionDate), marks),
   };

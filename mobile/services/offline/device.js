@@ -72,7 +72,8 @@ export const createDevice = ({ db, client, link, room, newId, owner, userId, sig
     reportStatus: () =>
       withQueue(async (queue) => {
         device.copy = await readCopyState(device);
-        const inState = (state) => queue.list(state).filter(({ ticket }) => !awaited.has(ticket));
+        const inState = (state) =>
+          awaited.size > 0 ? queue.list(state).filter(({ ticket }) => !awaited.has(ticket)) : queue.list(state);
         if (!signal.aborted) onStatus({ copy: device.copy, unsent: inState('pending'), held: inState('held') });
       }),
 

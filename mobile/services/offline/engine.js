@@ -63,9 +63,9 @@ export const openEngine = async ({ onUser, requestSync, patience = 1500, ...part
     const stopWaiting = () => tickets.forEach((ticket) => device.awaited.delete(ticket));
 
     const queueAll = async (tx) => {
-      const isFirst = tx.queue.list('pending').length === 0;
+      const isFirst = tx.queue.count('pending') === 0;
       tickets = new Set(await work(tx));
-      if (!link.isQuick || !isFirst || tx.queue.list('pending').length === 0) return settle(tx, tickets, options);
+      if (!link.isQuick || !isFirst || tx.queue.count('pending') === 0) return settle(tx, tickets, options);
       tickets.forEach((ticket) => device.awaited.add(ticket));
     };
     const queueAfterPull = async (refusal) => {

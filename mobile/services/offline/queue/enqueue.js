@@ -99,8 +99,8 @@ export const enqueue = async (tx, { isTyped, ...given }) => {
  */
 export const settle = async (tx, tickets, { canGoBack }) => {
   const { queue } = tx;
-  const isOwn = (write) => tickets.has(write.ticket);
-  const [held, others] = [queue.list('held').filter(isOwn), queue.list(...ACCEPTED, 'pending').filter(isOwn)];
+  const own = queue.from(Math.min(...tickets)).filter(({ ticket }) => tickets.has(ticket));
+  const [held, others] = [own.filter(({ state }) => state === 'held'), own.filter(({ state }) => state !== 'held')];
   const [refused] = held.filter((write) => !write.refusal.rows || partsOf(write).some(({ isBlank }) => !isBlank));
   const { status, code, ...details } = refused?.refusal ?? {};
   const isWhole = held.length === tickets.size && others.length === 0 && !details.rows;

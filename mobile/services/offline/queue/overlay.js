@@ -131,5 +131,5 @@ export const revertUnder = async (tx, { changed, deleted }) => {
 /** Makes the copy show the queue as it now stands. */
 export const applyQueue = async (tx) => {
   await revertOutdated(tx);
-  for (const write of tx.queue.list(...SHOWN)) if (!write.covers) await applyWrite(tx, write);
+  for (const write of tx.queue.unapplied()) await applyWrite(tx, write);
 };

@@ -28,7 +28,7 @@ const storeChanges = async ({ db, owner }, writes, removedIds) => {
 export const loadQueue = async ({ db, owner }) => {
   const byState = { pending: new Map(), held: new Map(), sent: new Map(), landed: new Map() };
   const byId = new Map();
-  const changedIds = new Set();
+  const [changedIds, unappliedIds] = [new Set(), new Set()];
   let lastId = 0;
 
   const place = (id, write) => {
@@ -36,6 +36,7 @@ export const loadQueue = async ({ db, owner }) => {
     if (before && before.state !== write?.state) byState[before.state].delete(id);
     if (write) [byId, byState[write.state]].forEach((writes) => writes.set(id, write));
     else byId.delete(id);
+    unappliedIds[SHOWN.includes(write?.state) && !write.covers ? 'add' : 'delete'](id);
     lastId = Math.max(lastId, id);
     return write;
   };
@@ -52,7 +53,14 @@ export const loadQueue = async ({ db, owner }) => {
     /** Writes as the copy still shows them, which have since changed or left. */
     outdated: [],
     get: (id) => byId.get(id),
-    list: (...states) => [].concat(...states.map((state) => [...byState[state].values()])),
+    list: (...states) => states.map((state) => [...byState[state].values()]).reduce((all, more) => all.concat(more)),
+    // A save uses these three, so that it takes no longer when the queue is long.
+    count: (state) => byState[state].size,
+    from: (id) => Array.from({ length: Math.max(lastId - id + 1, 0) }, (_, index) => byId.get(id + index) ?? []).flat(),
+    unapplied: () =>
+      [...unappliedIds]
+        .map(queue.get)
+        .sort((first, second) => SHOWN.indexOf(first.state) - SHOWN.indexOf(second.state) || first.id - second.id),
     add: (write) =>
       replace(lastId + 1, { serial: lastId + 1, ticket: lastId + 1, ...write, id: lastId + 1, covers: null }),
     change: ({ id }, fields) => replace(id, { ...byId.get(id), ...fields }),
