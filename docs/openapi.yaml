@@ -3,8 +3,8 @@ info:
   title: Sanara
   version: 0.2.1
   description: 'x-access names the least role that may call a route: anyone, signed in (a temporary password will do),
-    figures (a figures-only viewer), viewer, clerk or admin. A record outside a user’s places is not found. A change sends the updatedAt that was read; fields left out stay as they are, and read-only
-    ones are ignored.'
+    figures (a figures-only viewer), viewer, clerk or admin. A record outside a user’s places is not found. A change
+    sends the updatedAt that was read; fields left out stay as they are, and read-only ones are ignored.'
 servers: [{ url: /api }]
 security: [{ token: [] }]
 paths:
@@ -389,6 +389,8 @@ paths:
         - { $ref: '#/components/parameters/specialtyId' }
         - { $ref: '#/components/parameters/kind' }
         - { $ref: '#/components/parameters/archived' }
+        - { $ref: '#/components/parameters/projectId' }
+        - { name: unassigned, in: query, schema: { type: boolean }, description: Only those in no project }
         - name: sort
           in: query
           schema: { type: string, enum: [title, kind, startDate, village, specialty, enrolledCount] }
@@ -428,6 +430,7 @@ paths:
                 assistantIds: { type: array, maxItems: 50, items: { type: string, format: uuid } }
                 id: { type: string, format: uuid }
                 plannedSessions: { type: [integer, 'null'], minimum: 1, maximum: 1000 }
+                projectId: { type: [string, 'null'], format: uuid }
       responses:
         '201':
           description: Created
@@ -466,6 +469,7 @@ paths:
                 assistantIds: { type: array, maxItems: 50, items: { type: string, format: uuid } }
                 updatedAt: { type: string, description: As last read }
                 plannedSessions: { type: [integer, 'null'], minimum: 1, maximum: 1000 }
+                projectId: { type: [string, 'null'], format: uuid }
       responses:
         '200':
           description: OK
@@ -1423,6 +1427,135 @@ paths:
           description: OK
           content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {} }
         default: { $ref: '#/components/responses/Refusal' }
+  /indicators:
+    get:
+      summary: List indicators
+      x-access: figures
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/projectId' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Indicator' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Add an indicator
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [projectId, name, figure]
+              properties:
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+                id: { type: string, format: uuid }
+                projectId: { type: string, format: uuid }
+                figure:
+                  type: string
+                  enum:
+                    - people
+                    - women
+                    - youth
+                    - firstTime
+                    - participations
+                    - completions
+                    - trained
+                    - personDays
+                    - coursesHeld
+                    - tested
+                    - improved
+                filters:
+                  type: object
+                  properties:
+                    regionId: { type: [string, 'null'], format: uuid }
+                    cooperativeId: { type: [string, 'null'], format: uuid }
+                    specialtyId: { type: [string, 'null'], format: uuid }
+                    gender: { type: [string, 'null'], enum: [female, male, null] }
+                    kind: { type: [string, 'null'] }
+                    placeBy: { type: [string, 'null'], enum: [course, home, null] }
+                yearTargets: {}
+                finalTarget: { type: [integer, 'null'], minimum: 0, maximum: 1000000000 }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Indicator' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /indicators/{id}:
+    get:
+      summary: Read an indicator
+      x-access: figures
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Indicator' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change an indicator
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [updatedAt]
+              properties:
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+                updatedAt: { type: string, description: As last read }
+                projectId: { type: string, format: uuid }
+                figure:
+                  type: string
+                  enum:
+                    - people
+                    - women
+                    - youth
+                    - firstTime
+                    - participations
+                    - completions
+                    - trained
+                    - personDays
+                    - coursesHeld
+                    - tested
+                    - improved
+                filters:
+                  type: object
+                  properties:
+                    regionId: { type: [string, 'null'], format: uuid }
+                    cooperativeId: { type: [string, 'null'], format: uuid }
+                    specialtyId: { type: [string, 'null'], format: uuid }
+                    gender: { type: [string, 'null'], enum: [female, male, null] }
+                    kind: { type: [string, 'null'] }
+                    placeBy: { type: [string, 'null'], enum: [course, home, null] }
+                yearTargets: {}
+                finalTarget: { type: [integer, 'null'], minimum: 0, maximum: 1000000000 }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Indicator' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete an indicator
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
   /likely-matches:
     get:
       summary: List the students whom a person is likely to be
@@ -1462,6 +1595,122 @@ paths:
                         nationalId: { type: [string, 'null'] }
                   total: { type: integer }
         default: { $ref: '#/components/responses/Refusal' }
+  /projects:
+    get:
+      summary: List projects
+      x-access: figures
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/search' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Project' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Add a project
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name, startDate]
+              properties:
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+                id: { type: string, format: uuid }
+                funder: { type: [string, 'null'], maxLength: 150 }
+                startDate: { type: string, format: date }
+                yearStartMonth: { type: integer, minimum: 1, maximum: 12 }
+                youthMinAge: { type: [integer, 'null'], minimum: 10, maximum: 100 }
+                youthMaxAge: { type: [integer, 'null'], minimum: 10, maximum: 100 }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Project' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /projects/{id}:
+    get:
+      summary: Read a project
+      x-access: figures
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Project' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change a project
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [updatedAt]
+              properties:
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+                updatedAt: { type: string, description: As last read }
+                funder: { type: [string, 'null'], maxLength: 150 }
+                startDate: { type: string, format: date }
+                yearStartMonth: { type: integer, minimum: 1, maximum: 12 }
+                youthMinAge: { type: [integer, 'null'], minimum: 10, maximum: 100 }
+                youthMaxAge: { type: [integer, 'null'], minimum: 10, maximum: 100 }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Project' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a project that has no course, with its indicators
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /projects/{id}/usual-indicators:
+    post:
+      summary: Add the usual indicators that a project lacks
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Indicator' } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /project-assignments:
+    post:
+      summary: Put courses in a project, or with no projectId in none. They may be archived.
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                projectId: { type: [string, 'null'], format: uuid }
+                courseIds: { type: array, items: { type: string, format: uuid }, minItems: 1, maxItems: 500 }
   /qualifications:
     get:
       summary: List the qualifications that teachers hold
@@ -1477,7 +1726,7 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
   /reference:
     get:
-      summary: Read all four reference lists whole
+      summary: Read all the reference lists whole
       x-access: figures
       responses:
         '200':
@@ -1495,6 +1744,7 @@ paths:
                   cooperatives: { type: array, items: { $ref: '#/components/schemas/Cooperative' } }
                   specialties: { type: array, items: { $ref: '#/components/schemas/Specialty' } }
                   subjects: { type: array, items: { $ref: '#/components/schemas/Subject' } }
+                  projects: { type: array, items: { $ref: '#/components/schemas/Project' } }
         default: { $ref: '#/components/responses/Refusal' }
   /regions:
     get:
@@ -1664,7 +1914,9 @@ paths:
         - { $ref: '#/components/parameters/cooperativeId' }
         - { $ref: '#/components/parameters/specialtyId' }
         - { $ref: '#/components/parameters/gender' }
-        - { $ref: '#/components/parameters/kind' }
+        - { $ref: '#/components/parameters/kinds' }
+        - { $ref: '#/components/parameters/projectId' }
+        - { $ref: '#/components/parameters/placeBy' }
       responses:
         '200':
           description: OK
@@ -1681,7 +1933,9 @@ paths:
         - { $ref: '#/components/parameters/cooperativeId' }
         - { $ref: '#/components/parameters/specialtyId' }
         - { $ref: '#/components/parameters/gender' }
-        - { $ref: '#/components/parameters/kind' }
+        - { $ref: '#/components/parameters/kinds' }
+        - { $ref: '#/components/parameters/projectId' }
+        - { $ref: '#/components/parameters/placeBy' }
         - { $ref: '#/components/parameters/lang' }
       responses:
         '200': { description: OK, content: { application/pdf: {} } }
@@ -1697,7 +1951,9 @@ paths:
         - { $ref: '#/components/parameters/cooperativeId' }
         - { $ref: '#/components/parameters/specialtyId' }
         - { $ref: '#/components/parameters/gender' }
-        - { $ref: '#/components/parameters/kind' }
+        - { $ref: '#/components/parameters/kinds' }
+        - { $ref: '#/components/parameters/projectId' }
+        - { $ref: '#/components/parameters/placeBy' }
         - { $ref: '#/components/parameters/lang' }
       responses:
         '200':
@@ -1715,14 +1971,29 @@ paths:
         - { $ref: '#/components/parameters/cooperativeId' }
         - { $ref: '#/components/parameters/specialtyId' }
         - { $ref: '#/components/parameters/gender' }
-        - { $ref: '#/components/parameters/kind' }
+        - { $ref: '#/components/parameters/kinds' }
+        - { $ref: '#/components/parameters/projectId' }
+        - { $ref: '#/components/parameters/placeBy' }
         - { $ref: '#/components/parameters/page' }
         - { $ref: '#/components/parameters/pageSize' }
         - name: figure
           in: query
           schema:
             type: string
-            enum: [people, women, youth, firstTime, participations, completions]
+            enum:
+              [
+                people,
+                women,
+                youth,
+                firstTime,
+                participations,
+                completions,
+                trained,
+                personDays,
+                coursesHeld,
+                tested,
+                improved,
+              ]
           required: true
           example: people
         - name: breakdown
@@ -2622,7 +2893,9 @@ paths:
   /regions/{id}/merge:
     post:
       summary: Merge a village into another
-      description: Its students, courses and cooperatives move, and keep their `updatedAt`. Cooperatives of one name become one. Its id stays an alias of the village kept.
+      description:
+        Its students, courses and cooperatives move, and keep their `updatedAt`. Cooperatives of one name become
+        one. Its id stays an alias of the village kept.
       x-access: admin
       parameters:
         - { name: id, in: path, required: true, schema: { type: string } }
@@ -2715,6 +2988,17 @@ components:
       name: role
       in: query
       schema: { type: string, enum: [teacher, assistant, admin, clerk, viewer] }
+    projectId: { name: projectId, in: query, schema: { type: string, format: uuid } }
+    placeBy:
+      name: placeBy
+      in: query
+      schema: { type: string, enum: [course, home] }
+      description: Whether regionId and byPlace go by where a course was held, as they do by default, or where people live
+    kinds:
+      name: kind
+      in: query
+      schema: { type: string }
+      description: One or more of awareness, training and rehabilitation, with commas between them
     kind:
       name: kind
       in: query
@@ -2839,6 +3123,37 @@ components:
         villageId: { type: string, format: uuid }
         updatedAt: { type: string, format: date-time }
         proposed: { type: boolean }
+    Project:
+      x-record: projects
+      type: object
+      description: A youth age that is null is the organisation’s.
+      properties:
+        id: { type: string, format: uuid }
+        updatedAt: { type: string, format: date-time }
+        name: { type: string }
+        nameAr: { type: [string, 'null'] }
+        nameFr: { type: [string, 'null'] }
+        nameEn: { type: [string, 'null'] }
+        funder: { type: [string, 'null'] }
+        startDate: { type: string, format: date }
+        yearStartMonth: { type: integer }
+        youthMinAge: { type: [integer, 'null'] }
+        youthMaxAge: { type: [integer, 'null'] }
+    Indicator:
+      x-record: indicators
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        filters: { type: object, description: 'Those of the period report, but for projectId' }
+        yearTargets: { type: object, description: 'By the year in which a project’s year starts, as in {"2026": 500}' }
+        updatedAt: { type: string, format: date-time }
+        projectId: { type: string, format: uuid }
+        name: { type: string }
+        nameAr: { type: [string, 'null'] }
+        nameFr: { type: [string, 'null'] }
+        nameEn: { type: [string, 'null'] }
+        figure: { type: string }
+        finalTarget: { type: [integer, 'null'] }
     Specialty:
       x-record: specialties
       type: object
@@ -2983,6 +3298,7 @@ components:
               gender: { type: string }
               evaluation: { oneOf: [{ $ref: '#/components/schemas/Evaluation' }, { type: 'null' }] }
         plannedSessions: { type: [integer, 'null'] }
+        projectId: { type: [string, 'null'], format: uuid }
     Enrollment:
       type: object
       properties:
@@ -3240,6 +3556,11 @@ components:
         firstTime: { type: integer }
         participations: { type: integer }
         completions: { type: integer }
+        trained: { type: integer }
+        personDays: { type: integer }
+        coursesHeld: { type: integer }
+        tested: { type: integer }
+        improved: { type: integer }
     SignIn:
       type: object
       properties:

@@ -1,7 +1,8 @@
 import { readAtLength } from '../config/database.js';
 import { deleteKeptReport, getKeptReport, keepReport, listKeptReports } from '../services/periodReport/keptReports.js';
-import { buildPeriodReport, listFigureNames } from '../services/periodReport/periodReport.js';
+import { buildPeriodReport } from '../services/periodReport/periodReport.js';
 import { reportPdf, reportSpreadsheet } from '../services/periodReport/reportFiles.js';
+import { listFigureNames } from '../services/proof/figureNames.js';
 import { reading, writing } from './answers.js';
 import { downloading } from './downloading.js';
 

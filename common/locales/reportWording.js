@@ -1,13 +1,20 @@
-import { FIGURES, spanOf } from '../rules/periodReport.js';
+import { figuresShown, monthsBetween, periodAround, spanOf } from '../rules/periodReport.js';
 import { localName } from '../rules/reference.js';
 
 // How a period report reads on screen, in its PDF and in its spreadsheet. `wording` is `{ language, t, format }`.
 
-export const periodName = (period, { t, format }) => {
-  const [span, year] = [spanOf(period), period.from.slice(0, 4)];
-  if (span === 'dates') return format.dateRange(period.from, period.to);
-  return t(span === 'year' ? 'reports.yearName' : `reports.quarterName.q${Math.ceil(period.from.slice(5, 7) / 3)}`, {
-    year,
+/** 2026, or 2026/2027 for a year that doesn't start in January. */
+export const yearName = (year, firstMonth = 1) => (firstMonth === 1 ? `${year}` : `${year}/${Number(year) + 1}`);
+
+/** A project's quarters and years are its own, and start at `terms.yearStartMonth`. */
+export const periodName = ({ from, to, terms }, { t, format }) => {
+  const firstMonth = terms?.yearStartMonth;
+  const span = spanOf({ from, to }, firstMonth);
+  if (span === 'dates') return format.dateRange(from, to);
+  const yearStart = periodAround('year', from, 0, firstMonth).from;
+  const quarter = Math.ceil(monthsBetween(yearStart, from).length / 3);
+  return t(span === 'year' ? 'reports.yearName' : `reports.quarterName.q${quarter}`, {
+    year: yearName(yearStart.slice(0, 4), firstMonth),
   });
 };
 
@@ -19,20 +26,31 @@ export const groupName = ({ names, terms }, breakdown, key, { language, t, forma
   return breakdown === 'byKind' ? t(`courseKind.${key}`) : localName(names[key], language);
 };
 
+export const breakdownName = ({ filters }, breakdown, { t }) =>
+  t(`reports.breakdown.${breakdown === 'byPlace' && filters.placeBy === 'home' ? 'byHome' : breakdown}`);
+
 export const filterNames = (report, wording) => {
-  const breakdowns = { gender: 'byGender', kind: 'byKind' };
-  // The report of a user who is limited to places must never pass for the whole programme's.
-  const places = (report.regionIds ?? []).filter((id) => id !== report.filters.regionId).map((id) => ['regionId', id]);
-  return [...places, ...Object.entries(report.filters)].map(([filter, value]) =>
-    groupName(report, breakdowns[filter], value, wording),
-  );
+  const { regionId, placeBy, gender, kind, ...items } = report.filters;
+  const named = (breakdown) => (key) => groupName(report, breakdown, key, wording);
+  const place = regionId && named()(regionId);
+  return [
+    // The report of a user who is limited to places must never pass for the whole programme's.
+    ...(report.regionIds ?? []).filter((id) => id !== regionId || placeBy === 'home').map(named()),
+    ...Object.values(items).map(named()),
+    place && placeBy === 'home' ? wording.t('reports.livingIn', { place }) : place,
+    gender && named('byGender')(gender),
+    ...(kind?.split(',') ?? []).map(named('byKind')),
+  ].filter(Boolean);
 };
 
-export const definitions = ({ terms }, { t }) =>
-  [...FIGURES, 'headCounts', 'groups'].map((name) => ({
+export const definitionsOf = (names, { terms, importedCourses }, { t }) =>
+  [...names, ...(importedCourses > 0 ? ['imported'] : [])].map((name) => ({
     label: t(`reports.figure.${name}`),
-    value: t(`reports.definition.${name}`, terms),
+    value: t(`reports.definition.${name}`, { ...terms, importedCourses }),
   }));
+
+export const definitions = (report, wording) =>
+  definitionsOf([...figuresShown(report), 'headCounts', 'groups'], report, wording);
 
 /** `label` heads the figure's column, and `unit` goes under the figure itself, agreeing with it. */
 const wordedFigure = (t, name, labelKey, value) => ({
@@ -42,8 +60,8 @@ const wordedFigure = (t, name, labelKey, value) => ({
   unit: t(`reports.underFigure.${name}`, { count: value }),
 });
 
-export const totalFigures = ({ totals }, { t }) =>
-  FIGURES.map((name) => wordedFigure(t, name, `reports.figure.${name}`, totals[name]));
+export const totalFigures = (report, { t }) =>
+  figuresShown(report).map((name) => wordedFigure(t, name, `reports.figure.${name}`, report.totals[name]));
 
 export const headCountFigures = ({ headCounts }, { t }) => [
   wordedFigure(t, 'awarenessCourses', 'reports.awarenessCourses', headCounts.courses),

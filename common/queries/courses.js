@@ -62,8 +62,12 @@ const presentCourses = async (db, rows, now) => {
   });
 };
 
-export const courseConditions = async (db, { search, regionId, specialtyId, kind, archived }) => [
-  ...givenFilters({ 'courses.specialtyId': specialtyId, 'courses.kind': kind }),
+export const courseConditions = async (
+  db,
+  { search, regionId, specialtyId, kind, archived, projectId, unassigned },
+) => [
+  ...givenFilters({ 'courses.specialtyId': specialtyId, 'courses.kind': kind, 'courses.projectId': projectId }),
+  unassigned && sql`courses.projectId is null`,
   regionId && (await inRegion(db, 'courses', regionId)),
   archived != null && (archived ? sql`archivedAt is not null` : sql`archivedAt is null`),
   search && hasWords('courses.nameKey', search),

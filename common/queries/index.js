@@ -10,6 +10,7 @@ import { getDashboard } from './dashboard.js';
 import { listLikelyMatches } from './duplicates.js';
 import { listEnrollments } from './enrollments.js';
 import { getEvaluation, listEvaluations } from './evaluations.js';
+import { getIndicator, listIndicators } from './indicators.js';
 import { getItemOf, getReference, listItemsOf } from './reference.js';
 import { getSettings } from './settings.js';
 import { getStudent, listStudents } from './students.js';
@@ -28,6 +29,8 @@ export const SHARED_READS = {
       [`/${table}/:id`, getItemOf(table)],
     ]),
   ),
+  '/indicators': listIndicators,
+  '/indicators/:id': getIndicator,
   '/dashboard': getDashboard,
   '/students': listStudents,
   '/students/:id': getStudent,
@@ -50,7 +53,7 @@ export const SHARED_READS = {
 
 const NAMING_NO_STUDENT = [
   ...['/settings', '/reference', '/dashboard', '/courses', '/courses/:id', '/courses/:id/sessions'],
-  ...REFERENCE_TABLES.flatMap((table) => [`/${table}`, `/${table}/:id`]),
+  ...[...REFERENCE_TABLES, 'indicators'].flatMap((table) => [`/${table}`, `/${table}/:id`]),
 ];
 
 export const permissionToRead = (route) => (NAMING_NO_STUDENT.includes(route) ? 'figures' : 'read');

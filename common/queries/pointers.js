@@ -1,3 +1,4 @@
+import { fieldsWhere } from '../records/columns.js';
 import { POINTERS, RECORDS } from '../records/index.js';
 import { contains, matching } from './conditions.js';
 import { countOf, findRows } from './rows.js';
@@ -20,10 +21,14 @@ export const dependentsOf = async (db, table, ids) => {
   return dependents;
 };
 
+const MENTIONS = Object.entries(RECORDS).flatMap(([table, record]) =>
+  fieldsWhere(record, ({ mentionsIds }) => mentionsIds).map((field) => ({ table, field, isList: true })),
+);
+
 /** The number of records that keep this one from being deleted. */
 export const countUses = async (db, table, id) => {
   let uses = 0;
-  for (const { table: user, field, isList } of pointersAt(table, undefined))
+  for (const { table: user, field, isList } of [...pointersAt(table, undefined), ...MENTIONS])
     uses += await countOf(db.selectFrom(user).where(isList ? contains(field, id) : matching({ [field]: id })));
   return uses;
 };

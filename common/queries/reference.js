@@ -19,6 +19,7 @@ const FILTERS = {
   ],
   cooperatives: async (db, { regionId }) => [regionId && (await inRegion(db, 'cooperatives', regionId))],
   specialties: () => [],
+  projects: () => [],
   subjects: (_db, { specialtyId }) => givenFilters({ specialtyId }),
 };
 
@@ -32,7 +33,7 @@ export const getItemOf =
   async (db, { id }) =>
     found((await byName(db.selectFrom(table).where('id', '=', keptItemId(id)), table))[0]);
 
-/** All four lists whole. Records carry only ids; `indexReference` turns these into names and paths. */
+/** All the lists, whole. Records carry only ids; `indexReference` turns these into names and paths. */
 export const getReference = async (db) => {
   const lists = { merged: await db.selectFrom('listMerges').select(['id', 'intoId']).orderBy('id').execute() };
   for (const table of REFERENCE_TABLES) lists[table] = await byName(db.selectFrom(table), table);

@@ -31,6 +31,9 @@ export const courses = {
     endDate: { rule: dateNotBefore('startDate').required() },
     capacity: { rule: wholeNumber(1, MAX_CAPACITY, 'capacity_range').required() },
     plannedSessions: { rule: wholeNumber(1, 1000, 'sessions_range').test('fits', 'sessions_range', fitsTheDays) },
+    projectId: { rule: reference(), pointsAt: 'projects' },
+    // A past course that came in as a summary has this, and `importedDays` in its enrollments, instead of marks.
+    importedSessions: {},
     headCountFemale: {},
     headCountMale: {},
     archivedAt: {},
@@ -83,7 +86,7 @@ export const certificates = {
 export const enrollments = {
   key: ['courseId', 'studentId'],
   seenWith: 'courseId',
-  fields: { courseId: OF_COURSE, studentId: OF_STUDENT, scoreBefore: {}, scoreAfter: {} },
+  fields: { courseId: OF_COURSE, studentId: OF_STUDENT, scoreBefore: {}, scoreAfter: {}, importedDays: {} },
   automatic: ['id', 'enrolledAt', ...MARK_COUNTS, 'firstPresentOn', 'lastPresentOn'],
   serverOnly: ['id'],
 };

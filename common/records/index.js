@@ -1,4 +1,5 @@
 import { attachments, attendance, certificates, courses, courseStaff, enrollments, evaluations } from './courses.js';
+import { indicators } from './indicators.js';
 import { listMerges, REFERENCE_LISTS } from './reference.js';
 import { documents, merges, students } from './students.js';
 import { teachers } from './teachers.js';
@@ -17,6 +18,7 @@ import { teachers } from './teachers.js';
  * A field may hold:
  * - `rule`: its yup rule, if the record's form has it. Otherwise `type` says when it is a boolean, array or object.
  * - `personal`: it tells who someone is. A figures-only viewer's queries lack it, unless it is needed `inFigures`.
+ * - `mentionsIds`: its JSON may hold the ids of any records, which are then "in use"
  * - `partOf`: another field, without which it means nothing
  * - `pointsAt`: the table whose id, or list of ids, it holds. That record is then "in use", unless `onDelete` is
  *   `cascade` (this row goes with it) or `keep`. With no index on the field, rows are `foundThrough` another table.
@@ -25,6 +27,7 @@ export const RECORDS = {
   settings: { key: ['id'], seen: 'byAll', fields: { value: {} }, automatic: ['id'] },
   ...REFERENCE_LISTS,
   listMerges,
+  indicators,
   teachers,
   courses,
   courseStaff,

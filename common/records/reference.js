@@ -1,4 +1,4 @@
-import { choice, reference, text } from '../rules/fields.js';
+import { calendarDate, choice, reference, text, wholeNumber, youthAges } from '../rules/fields.js';
 import { nameKeyOf, nameKeyOfAll, uniqueKey } from '../rules/text.js';
 import { ANCESTRY, toColumns } from './columns.js';
 
@@ -24,18 +24,19 @@ const sortKeyOf = (translation) => (translation ? nameKeyOf(translation) : null)
 
 const name = text().max(150);
 
+export const NAMED = {
+  name: { rule: name.required() },
+  nameAr: { rule: name },
+  nameFr: { rule: name },
+  nameEn: { rule: name },
+};
+
 /** An administrator's list. Names are unique among the items that share their `parentField`. */
 const listOf = ({ fields, ...facts }) => ({
   key: ['id'],
   nameField: 'name',
   seen: 'byAll',
-  fields: {
-    name: { rule: name.required() },
-    nameAr: { rule: name },
-    nameFr: { rule: name },
-    nameEn: { rule: name },
-    ...fields,
-  },
+  fields: { ...NAMED, ...fields },
   automatic: ['id', 'updatedAt'],
   searchKeys: NAME_KEYS,
   ...facts,
@@ -66,5 +67,14 @@ export const REFERENCE_LISTS = {
   subjects: listOf({
     parentField: 'specialtyId',
     fields: { specialtyId: { rule: reference().required(), pointsAt: 'specialties' } },
+  }),
+  projects: listOf({
+    fields: {
+      funder: { rule: name },
+      startDate: { rule: calendarDate().required() },
+      yearStartMonth: { rule: wholeNumber(1, 12).required().default(1) },
+      youthMinAge: { rule: youthAges.youthMinAge },
+      youthMaxAge: { rule: youthAges.youthMaxAge },
+    },
   }),
 };

@@ -68,6 +68,17 @@ export const wholeNumber = (least, most, code = 'invalid') =>
     .min(least, code)
     .max(most, code);
 
+const youthAge = wholeNumber(10, 100, 'youth_range');
+
+export const youthAges = {
+  youthMinAge: youthAge,
+  youthMaxAge: youthAge.test(
+    'order',
+    'youth_range',
+    (age, { parent }) => age === null || typeof parent.youthMinAge !== 'number' || age >= parent.youthMinAge,
+  ),
+};
+
 export const calendarDate = () =>
   text(latinDigits).test({ name: 'date', message: 'date_invalid', skipAbsent: true, test: isCalendarDate });
 

@@ -20,6 +20,8 @@ export const filterSchema = object({
   cooperativeId: reference(),
   specialtyId: reference(),
   extraSpecialtyId: reference(),
+  projectId: reference(),
+  unassigned: boolean(),
   courseId: reference(),
   studentId: reference(),
   parentId: reference(),

@@ -1,41 +1,83 @@
+import { COURSE_KINDS } from './courses.js';
 import { daysAfter } from './dates.js';
 import { calendarDate, choice, dateNotBefore, text } from './fields.js';
 import { filterSchema } from './filters.js';
 
-export const FIGURES = ['people', 'women', 'youth', 'firstTime', 'participations', 'completions'];
-export const BREAKDOWNS = ['byMonth', 'byGender', 'byAge', 'byPlace', 'bySpecialty', 'byKind'];
-export const REPORT_FILTERS = ['regionId', 'cooperativeId', 'specialtyId', 'gender', 'kind'];
+/** The figures, in the sets that are shown together. A set must fit across a page. */
+export const FIGURE_SETS = {
+  reach: ['people', 'women', 'youth', 'firstTime', 'participations', 'completions'],
+  training: ['trained', 'personDays', 'coursesHeld', 'tested', 'improved'],
+};
+export const FIGURES = Object.values(FIGURE_SETS).flat();
+
+/** A figure that means nothing without the one that it is a share of. Neither is shown while that one is zero. */
+export const OUT_OF = { improved: 'tested' };
+
+export const BREAKDOWNS = ['byMonth', 'byGender', 'byAge', 'byPlace', 'bySpecialty', 'byKind', 'byProject'];
+
+/** The filters that hold an id, each with its list. */
+export const FILTER_TABLES = {
+  projectId: 'projects',
+  regionId: 'regions',
+  cooperativeId: 'cooperatives',
+  specialtyId: 'specialties',
+};
 
 const MONTHS_IN = { quarter: 3, year: 12 };
 
-export const periodSchema = filterSchema.pick(REPORT_FILTERS).shape({
+const kinds = text((typed) => [...new Set(typed.match(/[^,\s]+/g))].join())
+  .transform((value) => (Array.isArray(value) ? [...new Set(value)].join() || null : value))
+  .test('kinds', 'invalid', (list) => !list || list.split(',').every((kind) => COURSE_KINDS.includes(kind)));
+
+export const reportFilterSchema = filterSchema
+  .pick([...Object.keys(FILTER_TABLES), 'gender'])
+  .shape({ kind: kinds, placeBy: choice(['course', 'home']) });
+
+export const REPORT_FILTERS = Object.keys(reportFilterSchema.fields);
+
+/** Those of a report's filters that have a value. */
+export const filtersIn = (values) =>
+  Object.fromEntries(REPORT_FILTERS.filter((name) => values[name]).map((name) => [name, values[name]]));
+
+export const periodSchema = reportFilterSchema.shape({
   from: calendarDate().required(),
   to: dateNotBefore('from').required(),
 });
 
 /** Names one figure: a total, or that of the group `key` in a breakdown. */
-export const figureSchema = periodSchema.concat(filterSchema.pick(['page', 'pageSize'])).shape({
+export const figureSchema = periodSchema.concat(filterSchema.pick(['page', 'pageSize', 'search'])).shape({
   figure: choice(FIGURES).required(),
   breakdown: choice(BREAKDOWNS),
   key: text().when('breakdown', ([breakdown], key) => (breakdown ? key.required() : key)),
 });
 
+/** The figures that a report shows. One that an earlier release kept has fewer. */
+export const figuresShown = ({ totals }, figures = FIGURES) => {
+  const unused = Object.entries(OUT_OF).filter(([, whole]) => !totals[whole]);
+  return figures.filter((figure) => figure in totals && !unused.flat().includes(figure));
+};
+
+export const breakdownsShown = (report) => BREAKDOWNS.filter((breakdown) => report[breakdown]?.length > 0);
+
 const monthNumber = (date) => date.slice(0, 4) * 12 + (date.slice(5, 7) - 1);
 
-const monthAt = (number) => `${Math.floor(number / 12)}-${String((number % 12) + 1).padStart(2, '0')}`;
+const monthAt = (number) =>
+  `${String(Math.floor(number / 12)).padStart(4, '0')}-${String((number % 12) + 1).padStart(2, '0')}`;
 
 /** Each YYYY-MM from the month of one date to that of another. */
 export const monthsBetween = (from, to) =>
   Array.from({ length: monthNumber(to) - monthNumber(from) + 1 }, (_, later) => monthAt(monthNumber(from) + later));
 
-/** The calendar `quarter` or `year` that holds `date`, or the one `steps` later. */
-export const periodAround = (span, date, steps = 0) => {
-  const length = MONTHS_IN[span];
-  const first = (Math.floor(monthNumber(date) / length) + steps) * length;
+/** The `quarter` or `year` that holds `date`, or the one `steps` later, where years start in the month `firstMonth`. */
+export const periodAround = (span, date, steps = 0, firstMonth = 1) => {
+  const [length, shift] = [MONTHS_IN[span], firstMonth - 1];
+  const first = (Math.floor((monthNumber(date) - shift) / length) + steps) * length + shift;
   return { from: `${monthAt(first)}-01`, to: daysAfter(`${monthAt(first + length)}-01`, -1) };
 };
 
 /** `quarter` or `year` when the period is exactly one, and otherwise `dates`. */
-export const spanOf = ({ from, to }) =>
-  Object.keys(MONTHS_IN).find((span) => periodAround(span, from).from === from && periodAround(span, from).to === to) ??
-  'dates';
+export const spanOf = ({ from, to }, firstMonth) =>
+  Object.keys(MONTHS_IN).find((span) => {
+    const whole = periodAround(span, from, 0, firstMonth);
+    return whole.from === from && whole.to === to;
+  }) ?? 'dates';

@@ -39,7 +39,7 @@ export const ancestryUnder = (region) => {
   };
 };
 
-/** Turns the four lists into look-ups by id, with names in one language. A merged item's id finds the one kept. */
+/** Turns the lists into look-ups by id, with names in one language. A merged item's id finds the one kept. */
 export const indexReference = (lists, language) => {
   const items = new Map(REFERENCE_TABLES.flatMap((table) => lists[table].map((item) => [item.id, item])));
   for (const { id, intoId } of lists.merged ?? []) if (items.has(intoId)) items.set(id, items.get(intoId));

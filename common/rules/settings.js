@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { isTimeZone } from './dates.js';
-import { paragraph, text, wholeNumber } from './fields.js';
+import { paragraph, text, wholeNumber, youthAges } from './fields.js';
 import { cleanLine } from './text.js';
 import { hasKnownPlaceholders, MAX_UNDERTAKING_LINES } from './undertakings.js';
 
@@ -27,15 +27,8 @@ export const settingsSchema = object({
     .matches(/^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i, 'address_invalid')
     .test('server', 'address_of_page', isServerAddress),
   completionPercent: wholeNumber(1, 100, 'percent_range').required().default(75),
-  youthMinAge: wholeNumber(10, 100, 'youth_range').required().default(15),
-  youthMaxAge: wholeNumber(10, 100, 'youth_range')
-    .required()
-    .default(35)
-    .test(
-      'order',
-      'youth_range',
-      (age, { parent }) => typeof parent.youthMinAge !== 'number' || age >= parent.youthMinAge,
-    ),
+  youthMinAge: youthAges.youthMinAge.required().default(15),
+  youthMaxAge: youthAges.youthMaxAge.required().default(35),
   signatoryName: text().max(100),
   signatoryTitle: text().max(150),
   undertakingAr: undertaking(),

@@ -1,5 +1,6 @@
 import { getSettings } from '../queries/settings.js';
 import { addColumns, COUNT, DATE, defineTable, ID, INSTANT, LINE, required, WORD } from './defineTable.js';
+import { addProjects } from './projects.js';
 import { keepWordsInKeys } from './wordKeys.js';
 
 /**
@@ -23,6 +24,7 @@ export const COPY_MIGRATIONS = {
     });
   },
   '022-registeredBy': (db, engine) => addColumns(db, engine, 'students', { registeredBy: ID }),
+  '024-projects': addProjects,
   '028-attachments': (db, engine) =>
     defineTable(db, engine, 'attachments', {
       columns: {

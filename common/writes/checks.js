@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { countUses } from '../queries/pointers.js';
 import { countRows, findRow } from '../queries/rows.js';
 import { POINTERS } from '../records/index.js';
+import { FILTER_TABLES } from '../rules/periodReport.js';
 import { found, invalidField, Refusal } from '../rules/refusal.js';
 import { everywhere } from '../scope/within.js';
 
@@ -23,6 +24,10 @@ export const pointerRules = (table, values) =>
   POINTERS.filter((pointer) => pointer.table === table).map((pointer) =>
     pointsAt(pointer.pointsAt, pointer.field, values[pointer.field]),
   );
+
+/** One rule for each of a report's filters that names an item of a list. */
+export const filterRules = (filters, fieldPrefix = '') =>
+  Object.entries(FILTER_TABLES).map(([filter, table]) => pointsAt(table, fieldPrefix + filter, filters[filter]));
 
 const firstBroken = (rules) => {
   const cases = rules.map(({ holds }, index) => sql`when not (${holds}) then ${sql.lit(index)}`);

@@ -9,10 +9,21 @@ const ofMarks = (figure, status) =>
 const counters = (expressionFor) =>
   Object.fromEntries(MARKS.map((status) => [`${status}Count`, expressionFor(status)]));
 
+const ofCourse = (column) => sql.raw(`(select ${column} from courses where courses.id = enrollments.courseId)`);
+
+// An imported summary has no marks, and its days all count on its course's last.
+const unlessImported = (summary, marks) => sql`case when importedDays is null then ${marks} else ${summary} end`;
+const SUMMARY = {
+  present: sql`importedDays`,
+  absent: sql`${ofCourse('importedSessions')} - importedDays`,
+  excused: sql`0`,
+};
+const SUMMARY_DATE = sql`case when importedDays > 0 then ${ofCourse('endDate')} end`;
+
 const ENROLLMENT_COUNTERS = {
-  ...counters((status) => ofMarks('count(*)', status)),
-  firstPresentOn: ofMarks('min(sessionDate)', 'present'),
-  lastPresentOn: ofMarks('max(sessionDate)', 'present'),
+  ...counters((status) => unlessImported(SUMMARY[status], ofMarks('count(*)', status))),
+  firstPresentOn: unlessImported(SUMMARY_DATE, ofMarks('min(sessionDate)', 'present')),
+  lastPresentOn: unlessImported(SUMMARY_DATE, ofMarks('max(sessionDate)', 'present')),
 };
 
 const ofEnrollments = (figure) => sql.raw(`(select ${figure} from enrollments where studentId = students.id)`);
@@ -23,7 +34,8 @@ const STUDENT_COUNTERS = {
 };
 
 const COURSE_COUNTERS = {
-  sessionCount: sql`(select count(distinct sessionDate) from attendance where courseId = courses.id)`,
+  sessionCount: sql`coalesce(importedSessions,
+    (select count(distinct sessionDate) from attendance where courseId = courses.id))`,
 };
 
 /** Each table's counters, after those that they add up. */

@@ -7,6 +7,7 @@ import * as enrollments from './enrollments.js';
 import * as evaluations from './evaluations.js';
 import { followingListMerges } from './lateWrites.js';
 import * as merges from './merges.js';
+import * as projects from './projects.js';
 import * as proposals from './proposals.js';
 import * as reference from './reference.js';
 import * as results from './results.js';
@@ -28,6 +29,7 @@ const FILES = [
   teachers,
   reference,
   proposals,
+  projects,
   settings,
 ];
 

@@ -1,5 +1,6 @@
 import { getItemOf } from '../queries/reference.js';
 import { findRow, findRows } from '../queries/rows.js';
+import { getSettings } from '../queries/settings.js';
 import { toColumns } from '../records/columns.js';
 import { allNames, REFERENCE_LISTS } from '../records/reference.js';
 import { validate } from '../rules/fields.js';
@@ -7,6 +8,7 @@ import { ancestryUnder, levelBelow, NAME_FIELDS, referenceSchemas } from '../rul
 import { invalidField, Refusal, requireVersion } from '../rules/refusal.js';
 import { uniqueKey } from '../rules/text.js';
 import { pointerRules, requireAll, requireUnused, requireVillage } from './checks.js';
+import { removeWithDependents } from './writer.js';
 
 const TRAINING_FIELDS = [
   ['Inland fishing techniques', 'Techniques de pêche continentale', 'تقنيات الصيد القاري'],
@@ -50,10 +52,18 @@ const requireFreeNames = (item, siblings, id) => {
 export const checkParent = (db, table, item, current) =>
   (PARENT_CHECKS[table] ?? requireParent)(db, table, item, current);
 
+// An age that a project leaves blank is the organisation's, and the two must still make a range.
+const requireYouthRange = async (db, project) => {
+  const settings = await getSettings(db);
+  if ((project.youthMinAge ?? settings.youthMinAge) > (project.youthMaxAge ?? settings.youthMaxAge))
+    throw invalidField('youthMaxAge', 'youth_range');
+};
+
 const checkItem = async (db, table, input, current) => {
   const { parentField } = REFERENCE_LISTS[table];
   const item = validate(referenceSchemas[table], input);
   await checkParent(db, table, item, current);
+  if (table === 'projects') await requireYouthRange(db, item);
   const siblings = await findRows(db, table, parentField ? { [parentField]: item[parentField] } : {});
   requireFreeNames(item, siblings, input.id);
   return { ...item, id: input.id };
@@ -106,7 +116,7 @@ const writesOf = (table) => {
       status: 204,
       access: 'administer',
       check: ({ db }, { id }) => requireUnused(db, table, id),
-      apply: (tx, { id }) => tx.remove(table, { id }),
+      apply: (tx, { id }) => removeWithDependents(tx, table, id),
     },
   };
 };
@@ -119,6 +129,7 @@ export const {
 } = writesOf('cooperatives');
 export const { create: createSpecialty, update: updateSpecialty, remove: deleteSpecialty } = writesOf('specialties');
 export const { create: createSubject, update: updateSubject, remove: deleteSubject } = writesOf('subjects');
+export const { create: createProject, update: updateProject, remove: deleteProject } = writesOf('projects');
 
 /** Adds those of the programme's five fields that the list lacks under any of their names. */
 export const addTrainingFields = {

@@ -11,7 +11,9 @@ export const makeOneOfEverything = async ({ admin, make, sessions }) => {
   const { villageId, specialtyId } = await make.basics();
   const [student, twin] = await make.students(2, { fullName: 'Awa Ba' });
   const teacher = await make.teacher({ specialtyIds: [specialtyId], qualifications: ['BTS'] });
+  const project = await post('/projects', { name: 'River fund', startDate: day(-99) });
   const course = await make.course({
+    projectId: project.id,
     students: [student],
     leadTeacherId: teacher.id,
     kind: 'awareness',
@@ -32,6 +34,8 @@ export const makeOneOfEverything = async ({ admin, make, sessions }) => {
     uploads: { id: crypto.randomUUID() },
     teachers: teacher,
     courses: course,
+    projects: project,
+    indicators: await post('/indicators', { projectId: project.id, name: 'Reached', figure: 'people' }),
     users: sessions.viewer.user,
     regions: await firstOf('/regions'),
     specialties: await firstOf('/specialties'),

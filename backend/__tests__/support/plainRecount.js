@@ -1,78 +1,99 @@
 import { differenceInYears, parseISO } from 'date-fns';
 
 // A period report counted the slow way, straight from its definitions and with none of the product's code.
-// `marks` is a list of `{ student, course, date, status }`.
+// An enrollment is `{ student, course, marks: [{ date, status }], scores: [before, after], importedDays }`.
 
 const once = (values) => [...new Set(values)];
-const pairs = (marks) => once(marks.map(({ student, course }) => `${student.id} ${course.id}`));
+const earliest = (dates) => dates.toSorted()[0];
+
+const daysOf = ({ course, marks, importedDays }) =>
+  course.importedSessions
+    ? Array(importedDays).fill(course.endDate)
+    : marks.filter(({ status }) => status === 'present').map(({ date }) => date);
 
 export const plainRecount = (
-  marks,
-  { from, to, ...filters },
+  { courses, enrollments },
+  { from, to, placeBy, ...filters },
   { today, completionPercent, youthMinAge, youthMaxAge },
 ) => {
-  const within = (date) => date >= from && date <= to;
-  const allPresent = marks.filter(({ status }) => status === 'present');
-  const matches = ({ student, course }) =>
+  const within = (date) => date >= from && date <= to && date <= today;
+  const placeOf = ({ student, course }) => (placeBy === 'home' ? student : course);
+  const matches = (row) =>
     Object.entries({
-      gender: student.gender,
-      kind: course.kind,
-      specialtyId: course.specialtyId,
-      regionId: course.stateId,
-    }).every(([filter, value]) => !filters[filter] || filters[filter] === value);
-  const present = allPresent.filter((mark) => matches(mark) && within(mark.date));
+      gender: row.student.gender,
+      kind: row.course.kind,
+      specialtyId: row.course.specialtyId,
+      projectId: row.course.projectId,
+      regionId: placeOf(row).stateId,
+    }).every(([filter, value]) => !filters[filter] || filters[filter].split(',').includes(value));
 
-  const earliestMark = (student) =>
-    allPresent
-      .filter((mark) => mark.student === student)
-      .map(({ date }) => date)
-      .sort()[0];
-  const completes = ({ student, course }) => {
-    const sessions = once(marks.filter((mark) => mark.course === course).map(({ date }) => date)).length;
-    const attended = allPresent.filter((mark) => mark.course === course && mark.student === student).length;
-    return within(course.endDate) && course.endDate < today && attended / sessions >= completionPercent / 100;
-  };
-  const completed = allPresent.filter((mark) => matches(mark) && completes(mark));
+  const crowds = courses
+    .filter(({ kind }) => kind === 'awareness')
+    .flatMap((course) => [
+      { course, student: { ...course, gender: 'female' }, size: course.headCountFemale },
+      { course, student: { ...course, gender: 'male' }, size: course.headCountMale },
+    ])
+    .filter((crowd) => crowd.size > 0 && matches(crowd));
+  const matching = enrollments.filter(matches);
+
+  const firstDayEver = (student) => earliest(enrollments.filter((row) => row.student === student).flatMap(daysOf));
+  const sessionsOf = (course) =>
+    course.importedSessions ??
+    once(enrollments.filter((row) => row.course === course).flatMap(({ marks }) => marks.map(({ date }) => date)))
+      .length;
+  const completes = (row) =>
+    row.course.endDate < today && daysOf(row).length / sessionsOf(row.course) >= completionPercent / 100;
+  const isTested = ({ scores }) => !scores.includes(null);
   const isYouth = (student) => {
-    const firstStart = (list) =>
-      list
-        .filter((mark) => mark.student === student)
-        .map(({ course }) => course.startDate)
-        .sort()[0];
-    const age = differenceInYears(parseISO(firstStart(present) ?? firstStart(completed)), parseISO(student.birthDate));
+    const firstStart = (test) =>
+      earliest(matching.filter((row) => row.student === student && test(row)).map(({ course }) => course.startDate));
+    const start =
+      firstStart((row) => daysOf(row).some(within)) ??
+      firstStart((row) => within(row.course.endDate) && (daysOf(row).length > 0 || isTested(row)));
+    const age = start && differenceInYears(parseISO(start), parseISO(student.birthDate));
     return age >= youthMinAge && age <= youthMaxAge;
   };
 
   const figures = (inGroup = () => true, month = '') => {
-    const own = present.filter((mark) => inGroup(mark) && mark.date.startsWith(month));
-    const people = once(own.map(({ student }) => student));
+    const counts = (date) => within(date) && date.startsWith(month);
+    const peopleIn = (rows) => once(rows.map(({ student }) => student));
+    const own = matching.filter(inGroup);
+    const attended = own.filter((row) => daysOf(row).some(counts));
+    const ended = own.filter(({ course }) => counts(course.endDate));
+    const held = [...ended.filter((row) => daysOf(row).length > 0), ...crowds.filter(inGroup)];
     return {
-      people: people.length,
-      women: people.filter(({ gender }) => gender === 'female').length,
-      youth: people.filter(isYouth).length,
-      firstTime: people.filter((student) => within(earliestMark(student)) && earliestMark(student).startsWith(month))
-        .length,
-      participations: pairs(own).length,
-      completions: pairs(completed.filter((mark) => inGroup(mark) && mark.course.endDate.startsWith(month))).length,
+      people: peopleIn(attended).length,
+      women: peopleIn(attended).filter(({ gender }) => gender === 'female').length,
+      youth: peopleIn(attended).filter(isYouth).length,
+      firstTime: peopleIn(attended).filter((student) => counts(firstDayEver(student))).length,
+      participations: attended.length,
+      completions: ended.filter(completes).length,
+      trained: peopleIn(ended.filter((row) => completes(row) && row.course.kind !== 'awareness')).length,
+      personDays: own.flatMap(daysOf).filter(counts).length,
+      coursesHeld: once(held.map(({ course }) => course)).filter(({ endDate }) => counts(endDate)).length,
+      tested: ended.filter(isTested).length,
+      improved: ended.filter((row) => isTested(row) && row.scores[1] > row.scores[0]).length,
     };
   };
-  const by = (keyOf) =>
+  const groups = (keys, figuresOf) =>
     Object.fromEntries(
-      once([...present, ...completed].map(keyOf)).map((key) => [key, figures((mark) => keyOf(mark) === key)]),
+      once(keys)
+        .map((key) => [key, figuresOf(key)])
+        .filter(([key, counted]) => key && Object.values(counted).some(Boolean)),
     );
-  const months = once(
-    [...present.map(({ date }) => date), ...completed.map(({ course }) => course.endDate)].map((date) =>
-      date.slice(0, 7),
-    ),
+  const by = (keyOf) => groups([...matching, ...crowds].map(keyOf), (key) => figures((row) => keyOf(row) === key));
+  const months = [...enrollments.flatMap(daysOf), ...courses.map(({ endDate }) => endDate)].map((date) =>
+    date.slice(0, 7),
   );
 
   return {
     totals: figures(),
-    byMonth: Object.fromEntries(months.map((month) => [month, figures(undefined, month)])),
+    byMonth: groups(months, (month) => figures(undefined, month)),
     byGender: by(({ student }) => student.gender),
-    byAge: by(({ student }) => (isYouth(student) ? 'youth' : 'other')),
-    byPlace: by(({ course }) => (filters.regionId ? course.villageId : course.stateId)),
+    byAge: by(({ student, size }) => !size && (isYouth(student) ? 'youth' : 'other')),
+    byPlace: by((row) => placeOf(row)[filters.regionId ? 'villageId' : 'stateId']),
     bySpecialty: by(({ course }) => course.specialtyId),
     byKind: by(({ course }) => course.kind),
+    byProject: by(({ course }) => course.projectId),
   };
 };

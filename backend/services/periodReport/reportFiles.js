@@ -1,4 +1,5 @@
 import {
+  breakdownName,
   definitions,
   filterNames,
   groupName,
@@ -6,7 +7,7 @@ import {
   periodName,
   totalFigures,
 } from '../../../common/locales/reportWording.js';
-import { BREAKDOWNS, FIGURES } from '../../../common/rules/periodReport.js';
+import { breakdownsShown, FIGURE_SETS } from '../../../common/rules/periodReport.js';
 import { renderOnLetterhead } from '../reports/letterhead.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
 
@@ -25,12 +26,9 @@ const contentsOf = (report, wording) => {
       { label: t(report.keptAt ? 'reports.keptOn' : 'reports.countedOn'), value: format.date(report.terms.today) },
     ],
     totals: totalFigures(report, wording),
-    tables: BREAKDOWNS.map((breakdown) => ({
-      title: t(`reports.breakdown.${breakdown}`),
-      rows: report[breakdown].map((row) => [
-        groupName(report, breakdown, row.key, wording),
-        ...FIGURES.map((figure) => row[figure]),
-      ]),
+    tables: breakdownsShown(report).map((breakdown) => ({
+      title: breakdownName(report, breakdown, wording),
+      rows: report[breakdown].map((row) => ({ ...row, name: groupName(report, breakdown, row.key, wording) })),
     })),
     headCounts: {
       title: t('reports.figure.headCounts'),
@@ -44,13 +42,23 @@ export const reportPdf = async (db, report, wording) => {
   const { number } = wording.format;
   const { totals, tables, headCounts, ...contents } = contentsOf(report, wording);
   const worded = (items) => items.map(({ label, unit, value }) => ({ label, unit, value: number(value) }));
+  const sets = Object.values(FIGURE_SETS)
+    .map((set) => totals.filter(({ name }) => set.includes(name)))
+    .filter((set) => set.length > 0);
   const data = {
     ...contents,
     totals: worded(totals),
     headCounts: { ...headCounts, items: worded(headCounts.items) },
     tables: tables.map(({ title, rows }) => ({
       title,
-      rows: rows.map(([name, ...figures]) => ({ name, people: figures[0], figures: figures.map(number) })),
+      sets: sets.map((set) => ({
+        labels: set.map(({ label }) => label),
+        rows: rows.map((row) => ({
+          name: row.name,
+          bar: row[set[0].name],
+          figures: set.map(({ name }) => number(row[name])),
+        })),
+      })),
     })),
   };
   return {
@@ -66,11 +74,11 @@ export const reportSpreadsheet = async (_db, report, wording) => {
   const numberColumns = (items) => items.map(({ label }) => ({ title: label, type: 'number', width: 20 }));
   const figureSheet = ({ title: name, rows }) => ({
     name,
-    rows,
+    rows: rows.map((row) => [row.name, ...totals.map((figure) => row[figure.name])]),
     columns: [{ title: name, type: 'text', width: 40 }, ...numberColumns(totals)],
   });
   const sheets = [
-    figureSheet({ title: t('reports.totals'), rows: [[title, ...totals.map(({ value }) => value)]] }),
+    figureSheet({ title: t('reports.totals'), rows: [{ name: title, ...report.totals }] }),
     ...tables.map(figureSheet),
     headCounts.items.length > 0 && {
       name: headCounts.title,

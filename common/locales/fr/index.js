@@ -13,6 +13,7 @@ import helpSearch from './helpSearch.js';
 import history from './history.js';
 import imports from './imports.js';
 import operations from './operations.js';
+import projects from './projects.js';
 import reference from './reference.js';
 import reports from './reports.js';
 import students from './students.js';
@@ -35,6 +36,7 @@ export default [
   history,
   imports,
   operations,
+  projects,
   reference,
   reports,
   students,

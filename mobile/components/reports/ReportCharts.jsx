@@ -1,15 +1,18 @@
-import { groupName } from '../../../common/locales/reportWording.js';
-import { FIGURES } from '../../../common/rules/periodReport.js';
+import { breakdownName, groupName } from '../../../common/locales/reportWording.js';
+import { breakdownsShown, figuresShown } from '../../../common/rules/periodReport.js';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { BarList, Card, Columns, Pill, PillRow, useLanguage } from '../ui';
 import MonthlyTrend from './MonthlyTrend';
+
+const LONG_LISTS = ['byPlace', 'bySpecialty'];
 
 // One figure at a time, in each of a report's breakdowns.
 const ReportCharts = ({ report, onOpen }) => {
   const wording = useLanguage();
   const { t } = wording;
   const { filters, setFilters } = useAddressFilters([], ['chart']);
-  const figure = FIGURES.includes(filters.chart) ? filters.chart : 'people';
+  const [figures, breakdowns] = [figuresShown(report), breakdownsShown(report)];
+  const figure = figures.includes(filters.chart) ? filters.chart : 'people';
 
   const chart = (breakdown) => {
     const Chart = breakdown === 'byMonth' ? MonthlyTrend : BarList;
@@ -19,7 +22,7 @@ const ReportCharts = ({ report, onOpen }) => {
       label: groupName(report, breakdown, key, wording),
     }));
     return (
-      <Card key={breakdown} title={t(`reports.breakdown.${breakdown}`)}>
+      <Card key={breakdown} title={breakdownName(report, breakdown, wording)}>
         <Chart items={items} onPress={onOpen && (({ key }) => onOpen({ figure, breakdown, key }))} />
       </Card>
     );
@@ -28,7 +31,7 @@ const ReportCharts = ({ report, onOpen }) => {
   return (
     <>
       <PillRow>
-        {FIGURES.map((name) => (
+        {figures.map((name) => (
           <Pill
             key={name}
             label={t(`reports.figure.${name}`)}
@@ -38,7 +41,10 @@ const ReportCharts = ({ report, onOpen }) => {
         ))}
       </PillRow>
       {chart('byMonth')}
-      <Columns start={['byPlace', 'bySpecialty'].map(chart)} end={['byGender', 'byAge', 'byKind'].map(chart)} />
+      <Columns
+        start={breakdowns.filter((name) => LONG_LISTS.includes(name)).map(chart)}
+        end={breakdowns.filter((name) => !['byMonth', ...LONG_LISTS].includes(name)).map(chart)}
+      />
     </>
   );
 };

@@ -10,13 +10,18 @@ const ICONS = {
   firstTime: 'person-add-outline',
   participations: 'checkmark-done-outline',
   completions: 'ribbon-outline',
+  trained: 'school-outline',
+  personDays: 'calendar-outline',
+  coursesHeld: 'book-outline',
+  tested: 'create-outline',
+  improved: 'trending-up-outline',
 };
 
 // A whole report, current or kept, with its actions as children. `onOpen` is told which figure was pressed.
 const ReportFigures = ({ report, onOpen, children }) => {
   const wording = useLanguage();
   const { t, format } = wording;
-  const hasNamed = report.totals.people + report.totals.completions > 0;
+  const hasNamed = report.byAge.length > 0;
   const hasCrowds = report.headCounts.courses > 0;
 
   return (

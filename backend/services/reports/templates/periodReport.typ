@@ -2,19 +2,23 @@
 
 #show: report.with(title: data.title, kicker: data.kicker)
 
-#let breakdown((title, rows)) = if rows.len() > 0 {
-  let most = calc.max(1, ..rows.map(row => row.people))
-  let bar(row) = block(width: 100% * row.people / most, height: 2mm, radius: 1mm, fill: colors.ocean)
-  block(breakable: rows.len() > 12, above: 6mm, {
-    heading(title)
-    set text(size: 10pt)
-    listing(
-      ("", "", ..data.totals.map(total => total.label)),
-      rows.map(row => (isolate(row.name), bar(row), ..row.figures.map(isolate))),
-      columns: (1fr, 20mm) + (auto,) * data.totals.len(),
-      align: (x, _) => horizon + if x < 2 { start } else { center },
-      inset: (x: 2mm, y: 1.1mm),
-    )
+#let figure-set((labels, rows)) = {
+  let most = calc.max(1, ..rows.map(row => row.bar))
+  let bar(row) = block(width: 100% * row.bar / most, height: 2mm, radius: 1mm, fill: colors.ocean)
+  set text(size: 10pt)
+  listing(
+    ("", "", ..labels),
+    rows.map(row => (isolate(row.name), bar(row), ..row.figures.map(isolate))),
+    columns: (1fr, 20mm) + (auto,) * labels.len(),
+    align: (x, _) => horizon + if x < 2 { start } else { center },
+    inset: (x: 2mm, y: 1.1mm),
+  )
+}
+
+#let breakdown((title, sets)) = for (index, part) in sets.enumerate() {
+  block(breakable: part.rows.len() > 12, above: if index == 0 { 6mm } else { 3mm }, {
+    if index == 0 { heading(title) }
+    figure-set(part)
   })
 }
 

@@ -1,0 +1,39 @@
+export const monthOf = (date) => date.slice(0, 7);
+
+/** The key of the group that a fact of a selection falls in. With none, it is in no group. */
+const GROUP_KEYS = {
+  byMonth: ({ on }) => monthOf(on),
+  byGender: ({ person }) => person.gender,
+  byAge: ({ person }, { isYouth }) => person.id && (isYouth(person) ? 'youth' : 'other'),
+  byPlace: ({ person, course }, { placeBy, placeColumn }) => (placeBy === 'home' ? person.row : course)[placeColumn],
+  bySpecialty: ({ course }) => course.specialtyId,
+  byKind: ({ course }) => course.kind,
+  byProject: ({ course }) => course.projectId,
+};
+
+export const groupBy = (items, keyOf) => {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (key) groups.get(key)?.push(item) ?? groups.set(key, [item]);
+  }
+  return groups;
+};
+
+// A month is a period of its own: someone is a first-timer only in the month of their first presence.
+const asGroup = (selection, breakdown, key, facts) => {
+  const isLaterMonth = breakdown === 'byMonth' && key > monthOf(selection.from);
+  return { ...selection, facts, from: isLaterMonth ? `${key}-01` : selection.from };
+};
+
+/** One group of a breakdown, as a selection. */
+export const groupOf = (selection, { breakdown, key }) => {
+  const facts = selection.facts.filter((fact) => GROUP_KEYS[breakdown](fact, selection) === key);
+  return asGroup(selection, breakdown, key, facts);
+};
+
+/** Every group of a breakdown, as selections by key. */
+export const groupsOf = (selection, breakdown) => {
+  const groups = groupBy(selection.facts, (fact) => GROUP_KEYS[breakdown](fact, selection));
+  return new Map([...groups].map(([key, facts]) => [key, asGroup(selection, breakdown, key, facts)]));
+};

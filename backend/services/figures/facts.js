@@ -1,0 +1,71 @@
+import { sql } from 'kysely';
+import { matching } from '../../../common/queries/conditions.js';
+import { everywhere } from '../../../common/scope/within.js';
+import { perStatement } from '../../../common/writes/writer.js';
+import { crowdFacts, enrollmentFacts } from './courseFacts.js';
+
+const PEOPLE_PER_READ = 1000;
+
+/**
+ * Every figure counts facts. A fact is `{ person, course, on }` and what happened to that person in that course on that
+ * date. A source takes `(db, reading)`, and gives those dated from `reading.from` to `reading.to`.
+ */
+const SOURCES = [enrollmentFacts, crowdFacts];
+
+/** YYYYMMDD, so that an age is a subtraction. */
+const dayNumber = (date) => date.slice(0, 4) * 10_000 + date.slice(5, 7) * 100 + Number(date.slice(8));
+
+const describePeople = async (db, engine, people, columns) => {
+  // SQLite would rather take the primary key, and then visit the table.
+  const students = engine === 'sqlite' ? sql`students indexed by students_reported` : 'students';
+  for (const ids of perStatement([...people.keys()], PEOPLE_PER_READ)) {
+    const rows = await db
+      .selectFrom(students)
+      .select(['id', 'gender', 'birthDate', 'firstPresentEver', ...new Set(columns)])
+      .where('id', 'in', ids)
+      .execute();
+    for (const row of rows) {
+      const person = people.get(row.id);
+      person.gender = row.gender;
+      person.bornOn = dayNumber(row.birthDate);
+      person.row = row;
+    }
+  }
+};
+
+/**
+ * The facts of a period, in the courses that `db` sees and that pass `wantsCourse`. None is dated after today.
+ * - `studentColumns`: what each person's `row` must hold besides the usual
+ * - `sliceOf(date)`: a person's days in a course make one fact for as long as this gives the same value
+ */
+export const readFacts = async (db, { to, wantsCourse, studentColumns = [], ...asked }, { engine }) => {
+  const [people, courses] = [new Map(), new Map()];
+  const keep = (known, value) => known.set(value.id, value).get(value.id);
+  const reading = {
+    ...asked,
+    to: to < asked.terms.today ? to : asked.terms.today,
+
+    personOf(id) {
+      let person = people.get(id);
+      // Numbers are told apart far more quickly than ids.
+      if (!person) people.set(id, (person = { id, number: people.size, gender: '', bornOn: 0, row: null, pass: 0 }));
+      return person;
+    },
+
+    /** The wanted courses that meet an SQL condition, by id. */
+    async coursesWhere(condition) {
+      const query = db.selectFrom('courses').selectAll().where(condition).orderBy('id');
+      const rows = await query.where(matching(asked.courseIds ? { id: asked.courseIds } : {})).execute();
+      const courseOf = (row) =>
+        courses.get(row.id) ?? keep(courses, { ...row, startedOn: dayNumber(row.startDate), pass: 0 });
+      return new Map(rows.filter(wantsCourse).map((row) => [row.id, courseOf(row)]));
+    },
+  };
+
+  // Whoever sees a course sees all of its roll.
+  const whole = everywhere(db);
+  let facts = [];
+  for (const source of SOURCES) facts = facts.concat(await source(whole, reading));
+  await describePeople(whole, engine, people, studentColumns);
+  return { facts, peopleCount: people.size, terms: asked.terms };
+};

@@ -1,0 +1,59 @@
+import { findRow } from '../../../common/queries/rows.js';
+import { FILTER_TABLES } from '../../../common/rules/periodReport.js';
+
+/**
+ * What each filter asks, given `(value, filters, db)`: a test of a fact's `course` or of its `person`, the student
+ * `columns` that the test reads, and the fields that it `restsOn`.
+ */
+const FILTER_RULES = {
+  projectId: (id) => ({ course: ({ projectId }) => projectId === id, restsOn: 'courses.projectId' }),
+  specialtyId: (id) => ({ course: ({ specialtyId }) => specialtyId === id, restsOn: 'courses.specialtyId' }),
+  gender: (wanted) => ({ person: ({ gender }) => gender === wanted, restsOn: 'students.gender' }),
+  placeBy: () => ({}),
+
+  kind(list) {
+    const kinds = list.split(',');
+    return { course: ({ kind }) => kinds.includes(kind), restsOn: 'courses.kind' };
+  },
+
+  cooperativeId: (id) => ({
+    person: ({ row }) => row.cooperativeId === id,
+    columns: ['cooperativeId'],
+    restsOn: 'students.cooperativeId',
+  }),
+
+  async regionId(id, { placeBy }, db) {
+    const column = `${(await findRow(db, 'regions', { id }))?.level ?? 'village'}Id`;
+    return placeBy === 'home'
+      ? { person: ({ row }) => row[column] === id, columns: [column], restsOn: 'students.villageId' }
+      : { course: (course) => course[column] === id, restsOn: 'courses.villageId' };
+  },
+};
+
+/** The filters, with each village or cooperative that has been merged replaced by the one kept. */
+export const followMerges = async (db, filters) => {
+  const followed = { ...filters };
+  for (const [name, id] of Object.entries(filters))
+    if (FILTER_TABLES[name]) followed[name] = (await findRow(db, 'listMerges', { id }))?.intoId ?? id;
+  return followed;
+};
+
+/** Turns checked filters into `{ wantsCourse, narrow, studentColumns, restsOn }`. `narrow` filters a list of facts. */
+export const prepareFilters = async (db, filters) => {
+  const rules = [];
+  for (const [name, value] of Object.entries(await followMerges(db, filters)))
+    rules.push(await FILTER_RULES[name](value, filters, db));
+  const all = (part) => rules.flatMap((rule) => rule[part] ?? []);
+  const [courseTests, personTests] = [all('course'), all('person')];
+  const wantsCourse = (course) => courseTests.every((test) => test(course));
+
+  const narrow = (facts) => {
+    // A course's facts lie together, so it is tested once.
+    let [last, isWanted] = [null, false];
+    return facts.filter(({ course, person }) => {
+      if (course !== last) [last, isWanted] = [course, wantsCourse(course)];
+      return isWanted && personTests.every((test) => test(person));
+    });
+  };
+  return { wantsCourse, narrow, studentColumns: all('columns'), restsOn: all('restsOn') };
+};

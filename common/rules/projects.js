@@ -1,0 +1,33 @@
+import { object } from 'yup';
+import { schemaOf } from '../records/columns.js';
+import { indicators } from '../records/indicators.js';
+import { reference, references } from './fields.js';
+import { periodAround } from './periodReport.js';
+
+export const MOST_INDICATORS = 50;
+export const MOST_ASSIGNED = 500;
+export const SPANS = ['period', 'yearToDate', 'sinceStart'];
+
+/** The groups of a report that the progress table gives under each figure. */
+export const SUBGROUPS = {
+  women: { breakdown: 'byGender', key: 'female' },
+  youth: { breakdown: 'byAge', key: 'youth' },
+};
+
+export const indicatorSchema = schemaOf(indicators);
+
+export const assignmentSchema = object({ projectId: reference(), courseIds: references(MOST_ASSIGNED).min(1) });
+
+/** A project's year is named by the calendar year in which it starts. */
+export const projectYearOf = ({ yearStartMonth }, date) =>
+  periodAround('year', date, 0, yearStartMonth).from.slice(0, 4);
+
+/** The dates of each of `SPANS`. The year is the one in which the period ends. */
+export const spansOf = ({ startDate, yearStartMonth }, { from, to }) => ({
+  period: { from, to },
+  yearToDate: { from: periodAround('year', to, 0, yearStartMonth).from, to },
+  sinceStart: { from: startDate, to },
+});
+
+/** Rounded down, so that 100 always means that the target is met. Null without a target. */
+export const percentOf = (value, target) => (target ? Math.floor((value * 1000) / target) / 10 : null);
