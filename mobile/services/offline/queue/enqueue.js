@@ -49,11 +49,15 @@ const afterOwnEdits = ({ queue }, write, refusal) => {
   const records = new Set(partsOf(write).map(({ record }) => record));
   const ownParts = asTyped(queue.list(...ACCEPTED, 'pending'))
     .filter((other) => factsOf(other).table === factsOf(write).table && factsOf(other).does === 'edit')
-    .flatMap((other) => partsOf(other).filter(({ record }) => records.has(record)));
+    .flatMap((other) =>
+      partsOf(other).flatMap((part) => (records.has(part.record) ? { ...part, savedAt: other.savedAt } : [])),
+    );
 
   return mapParts(write, (part) => {
     const { row } = part;
-    const isSince = (own) => own.record === part.record && (own.row.updatedAt ?? '') >= (row.updatedAt ?? '');
+    const isSince = (own) =>
+      own.record === part.record &&
+      [own.row.updatedAt ?? '', own.savedAt].some((time) => time >= (row.updatedAt ?? ''));
     const seen = { ...row.seen };
     for (const own of ownParts.filter(isSince))
       for (const field in own.values) if (isSame(own.row.seen?.[field], seen[field])) seen[field] = own.values[field];

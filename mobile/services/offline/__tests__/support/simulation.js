@@ -68,13 +68,17 @@ const promising = async ({ promised }, phone, facts, saving) => {
   );
   const wasKilled = phone.signal.aborted;
   if (refusal && !refusal.held && !wasKilled) throw refusal;
-  for (const [record, value] of facts) promised.push({ phone, record, value, wasKilled });
+  for (const [record, value] of facts) promised.push({ phone, saving, record, value, wasKilled });
 };
+
+// A name needs a letter.
+const nameFrom = (tag) => `N${tag}`;
 
 const openRecord = async (world, phone, { route, kind, id, field, tag }) => {
   const seen = await phone.read(route, { id });
-  const input = { id, updatedAt: seen.updatedAt, seen, [field]: tag };
-  return () => promising(world, phone, [[`${id} ${field}`, tag]], phone.save(kind, input));
+  const value = field === 'phone' ? tag : nameFrom(tag);
+  const input = { id, updatedAt: seen.updatedAt, seen, [field]: value };
+  return () => promising(world, phone, [[`${id} ${field}`, value]], phone.save(kind, input));
 };
 
 // Each opens a form, and gives the function that saves it. A `tag` is a value that no other write has.
@@ -140,9 +144,9 @@ const IN_THE_FIELD = {
   },
   async walkIn(world, phone, { tag, number }) {
     const [id, [course], nationalId] = [randomUUID(), world.courses, number % 3 === 0 ? '1' : null];
-    const fields = await world.make.studentFields({ id, fullName: tag, phone: tag, nationalId });
+    const fields = await world.make.studentFields({ id, fullName: nameFrom(tag), phone: tag, nationalId });
     const facts = [
-      [`${id} fullName`, tag],
+      [`${id} fullName`, nameFrom(tag)],
       [`${id} phone`, tag],
       [`${course.id}/${id} enrolled`, 'yes'],
       [`${course.id}/${id}/${day()} status`, 'present'],
