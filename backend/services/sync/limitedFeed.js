@@ -10,6 +10,7 @@ import { inAnyPlace, scopeOf } from '../../../common/scope/within.js';
 const OUTLINE = ['id', 'title', 'nameKey', 'kind', 'startDate', 'endDate', 'archivedAt', 'sessionCount', 'stamp'];
 // A column may be required, so it is emptied and not left out.
 const EMPTY = { string: '', number: 0 };
+const emptied = (field, value) => (field?.rule?.type === 'array' ? '[]' : (EMPTY[typeof value] ?? null));
 
 const isMoveHere = (scope) => anyOf([inPlaces(scope, 'moves'), sql`moves.registeredBy = ${scope.userId}`]);
 
@@ -108,6 +109,8 @@ export const cutToOutline = async (db, table, rows) => {
   const seen = new Set((await db.selectFrom('courses').select('id').execute()).map(({ id }) => id));
   for (const row of rows.filter((other) => !seen.has(other[courseColumn]))) {
     if (table === 'enrollments') for (const field of SCORE_FIELDS) row[field] = null;
-    else for (const column in row) if (!OUTLINE.includes(column)) row[column] = EMPTY[typeof row[column]] ?? null;
+    else
+      for (const column in row)
+        if (!OUTLINE.includes(column)) row[column] = emptied(RECORDS[table].fields[column], row[column]);
   }
 };

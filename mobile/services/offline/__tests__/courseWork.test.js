@@ -112,7 +112,9 @@ test('a course edited at the office keeps its copy, takes the head count, and "A
   await changeRecord(phone, 'saveHeadCount', course, { headCountMale: 7 });
   await amend(field, `/courses/${course.id}`, { title: 'Renamed' });
   await phone.reconnect();
-  expect(phone.cases()).toMatchObject([{ rows: [{ field: 'capacity', mine: { capacity: 35 }, theirs: { capacity: 5 } }] }]);
+  expect(phone.cases()).toMatchObject([
+    { rows: [{ field: 'capacity', mine: { capacity: 35 }, theirs: { capacity: 5 } }] },
+  ]);
 
   await phone.choose('applyMine');
   await expectSettled(phone);
@@ -125,7 +127,9 @@ test('of two sheets of scores, only the score that differs waits, beside the oth
   await enterScores(second, course, { [awa.id]: { scoreBefore: 20 }, [binta.id]: { scoreAfter: 80 } });
   await enterScores(first, course, { [awa.id]: { scoreBefore: 25 }, [binta.id]: { scoreBefore: 40 } });
   await second.reconnect();
-  expect(second.cases()).toMatchObject([{ rows: [{ about: { name: 'Awa Sy' }, mine: { scoreBefore: 20 }, theirs: { scoreBefore: 25 } }] }]);
+  expect(second.cases()).toMatchObject([
+    { rows: [{ about: { name: 'Awa Sy' }, mine: { scoreBefore: 20 }, theirs: { scoreBefore: 25 } }] },
+  ]);
   expect(await officeRoll()).toMatchObject([{ scoreBefore: 25 }, { scoreBefore: 40, scoreAfter: 80 }]);
 
   await second.choose('applyMine');

@@ -87,7 +87,9 @@ test('of two marks for one student the server’s wins, the rest of the roll cal
   await second.reconnect();
 
   expect(await field.marks()).toEqual({ [awa.id]: 'absent', [binta.id]: 'present' });
-  expect(second.cases()).toMatchObject([{ rows: [{ about: { name: 'Awa Sy' }, mine: { status: 'excused' }, theirs: { status: 'absent' } }] }]);
+  expect(second.cases()).toMatchObject([
+    { rows: [{ about: { name: 'Awa Sy' }, mine: { status: 'excused' }, theirs: { status: 'absent' } }] },
+  ]);
   await expectSameAsServer(field, second);
 
   await second.choose('applyMine');

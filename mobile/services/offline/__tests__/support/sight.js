@@ -10,7 +10,7 @@ const COURSE_OUTLINE = [
   'stamp',
 ];
 
-const emptied = (value) => ({ string: '', number: 0 })[typeof value] ?? null;
+const emptied = (value) => (/^\[/.test(value) ? '[]' : ({ string: '', number: 0 }[typeof value] ?? null));
 
 /** Of the server's rows by table, those that this user's device should hold. It is worked out apart from the views. */
 export const rowsHeldBy = ({ id: userId, regionIds }, all) => {
