@@ -53,7 +53,7 @@ test('a limited clerk enrolls someone from elsewhere, and settles a clash with a
   await page.goto(`/courses/${course.id}/enroll`);
   await me.press('access.lookup.title');
   await me.write('field.nationalId', '1111111111');
-  await me.confirm('actions.search');
+  await me.press('actions.search');
   await expect(shown(page, 'Oumar Kane')).toHaveCount(1);
   await me.confirm('access.lookup.enroll');
   await expectStored(backend, `/courses/${course.id}`).toMatchObject({ enrolledCount: 1 });
