@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { asObjects } from '../../../../common/schema/packing.js';
 import { inPlaces, LIMITED_TABLES, ownersOf, PLACED_TABLES } from '../../../../common/scope/places.js';
 import { within } from '../../../../common/scope/within.js';
-import { changeCopyState } from './copyState.js';
+import { changeCopyState, readCopyState } from './copyState.js';
 
 // The copy of a user who is limited to the `places` that its state names.
 
@@ -10,6 +10,14 @@ const DELETIONS_REMEMBERED = 200;
 
 /** Leaves out the outlines of courses elsewhere, as the server does. */
 export const seenIn = (db, { places }) => within(db, places && { places, engine: 'sqlite', isCopy: true });
+
+/** The courses elsewhere, as `courses/id`. The copy has too little of them for a write to be applied. */
+export const findOutlines = async (tx) => {
+  const copy = await readCopyState(tx);
+  if (!copy.places) return new Set();
+  const { rows } = await sql`select id from courses where not ${inPlaces(copy, 'courses')}`.execute(tx.db);
+  return new Set(rows.map(({ id }) => `courses/${id}`));
+};
 
 /** Whether a record that the copy lacks may still be in the register. */
 export const mayBeElsewhere = ({ places, deletedIds }, [table, id]) =>

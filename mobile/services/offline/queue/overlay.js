@@ -6,6 +6,7 @@ import { COUNTERS } from '../../../../common/writes/counters.js';
 import { QUEUED_WRITES } from '../../../../common/writes/index.js';
 import { createWriter } from '../../../../common/writes/writer.js';
 import { deleteRows, putRows } from '../copy/copy.js';
+import { findOutlines } from '../copy/sight.js';
 import { partsOf } from './parts.js';
 import { SHOWN } from './queue.js';
 
@@ -131,5 +132,12 @@ export const revertUnder = async (tx, { changed, deleted }) => {
 /** Makes the copy show the queue as it now stands. */
 export const applyQueue = async (tx) => {
   await revertOutdated(tx);
-  for (const write of tx.queue.unapplied()) await applyWrite(tx, write);
+  const unapplied = tx.queue.unapplied();
+  const outlines = unapplied.length > 0 && (await findOutlines(tx));
+  const isOnOutline = ({ record, owners }) => [record, ...owners].some((owner) => outlines.has(owner));
+  for (const write of unapplied) {
+    if (outlines.size > 0 && partsOf(write).some(isOnOutline))
+      tx.queue.change(write, { covers: { edited: [], counted: [] } });
+    else await applyWrite(tx, write);
+  }
 };
