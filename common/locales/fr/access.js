@@ -9,7 +9,7 @@ export default {
     figuresOf: 'Chiffres de vos lieux seulement : %{places}',
     heldElsewhere: 'Tenue ailleurs',
     lookup: {
-      title: 'Personne d’un autre lieu',
+      title: 'Personne d’ailleurs',
       intro:
         'Hors de vos lieux, une personne ne se trouve que par un numéro complet. Chaque recherche est notée dans l’historique.',
       by: 'Rechercher par',

@@ -22,11 +22,12 @@ const SamePersonDecision = ({ reviewCase }) => {
   const lookUpHolder = async () => {
     const [student] = (await send('post', '/students/lookup', { nationalId })).items;
     if (!student) return decide('sendAgain', reviewCase);
+    const places = pathNames(student.villageId);
     const isSame = await confirm({
       title: t('access.holder.title'),
       message: t('access.holder.message', {
         name: student.fullName,
-        place: format.parts(...pathNames(student.villageId)),
+        place: format.parts(places.at(-1), places[0]),
       }),
       confirmLabel: t('review.sameRecord'),
     });

@@ -15,6 +15,7 @@ const StudentDetail = ({ student }) => {
   const { t } = useLanguage();
   const mayEdit = useCan('edit');
   const { id } = student;
+  const hasCourseElsewhere = student.enrollments?.some(({ elsewhere }) => elsewhere);
   const edit = { label: t('actions.edit'), icon: 'create-outline', onPress: () => router.push(`/students/${id}/edit`) };
   const deletion = useDeletion({
     name: student.fullName,
@@ -29,7 +30,7 @@ const StudentDetail = ({ student }) => {
       title={t(`students.title.${student.gender}`)}
       back="/students"
       width="detail"
-      actions={mayEdit ? [edit, deletion] : []}
+      actions={mayEdit ? [edit, !hasCourseElsewhere && deletion] : []}
       onRefresh={refresh}
     >
       <Columns

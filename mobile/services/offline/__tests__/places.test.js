@@ -49,8 +49,8 @@ it('settles a clash with an unseen national ID by a lookup, keeping the enrollme
     await api.make.studentFields({ ...here.at, id: randomUUID(), nationalId: '1234567890' }),
   );
   await phone.reconnect();
-  await phone.sync();
   expect(situations()).toEqual(['national_id_taken']);
+  expect(phone.cases()[0].cause.releasedFrom).toBeFalsy();
 
   const { items } = await bodyOf(local.post('/students/lookup', { nationalId: '1234567890' }));
   await phone.decide(DECISIONS.sameAsUnseen(phone.cases()[0], items[0]));

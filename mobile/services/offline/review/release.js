@@ -1,4 +1,5 @@
 import { isSame } from '../../../../common/writes/edits.js';
+import { readCopyState } from '../copy/copyState.js';
 import { append, enqueue, refusalByCopy } from '../queue/enqueue.js';
 import { factsOf, faultOf, partsOf, withParts } from '../queue/parts.js';
 import { ACCEPTED, asTyped } from '../queue/queue.js';
@@ -28,6 +29,8 @@ const reconsider = async (tx, write) => {
     const { code, isByCopy } = write.refusal;
     // The server has twice refused what the copy would take, so only the server can see why.
     if (!refusal && !isByCopy && code === write.releasedFrom && code !== SERVER_FAULT) return null;
+    // A copy of some places may lack the twin. Sending again would take the case from under a user who is settling it.
+    if (!isByCopy && code === factsOf(write).twinCode && (await readCopyState(tx)).places) return null;
     tx.queue.remove(write);
     return write;
   }
