@@ -822,6 +822,23 @@ paths:
                   items: { type: array, items: { $ref: '#/components/schemas/HistoryEntry' } }
                   total: { type: integer }
         default: { $ref: '#/components/responses/Refusal' }
+  /courses/{id}/kits:
+    get:
+      summary: List a course’s roll with all that each student has been handed
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/KitRecipient' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
   /courses/{id}/report.pdf:
     get:
       summary: Download a course’s report
@@ -1019,6 +1036,23 @@ paths:
       x-access: admin
       parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
       responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /double-handovers:
+    get:
+      summary: List who got an item twice under the same nthTime
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/page' }, { $ref: '#/components/parameters/pageSize' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/DoubleHandover' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
   /download-links:
     post:
       summary: Get a link to a download, good once and for a minute
@@ -1041,6 +1075,43 @@ paths:
                   url: { type: string }
                   ticket: { type: string }
                   expiresAt: { type: string, format: date-time }
+        default: { $ref: '#/components/responses/Refusal' }
+  /due-visits:
+    get:
+      summary: List the visits that are due, by where people live
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/regionId' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/DueVisit' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /due-visits/villages:
+    get:
+      summary: Count the people due a visit in each village
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/regionId' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/DueVillage' } }
+                  total: { type: integer }
         default: { $ref: '#/components/responses/Refusal' }
   /duplicates:
     get:
@@ -1169,6 +1240,169 @@ paths:
           description: OK
           content: { application/json: { schema: { $ref: '#/components/schemas/Student' } } }
         default: { $ref: '#/components/responses/Refusal' }
+  /follow-ups:
+    get:
+      summary: List follow-up visits, the latest first
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/studentId' }
+        - { $ref: '#/components/parameters/courseId' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/FollowUp' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Record a visit to a student of a course, which may be archived
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id: { type: string, format: uuid }
+                studentId: { type: string, format: uuid }
+                courseId: { type: string, format: uuid }
+                visitDate: { type: string, format: date }
+                outcome: { type: string, enum: [interviewed, notFound, moved, died, refused] }
+                applying: { type: [boolean, 'null'] }
+                subjectIds: { type: array, items: { type: string, format: uuid }, maxItems: 100 }
+                note: { type: [string, 'null'], maxLength: 1000 }
+              required: [studentId, courseId, visitDate, outcome]
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/FollowUp' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /follow-ups/{id}:
+    get:
+      summary: Read a visit
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/FollowUp' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change a visit
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [updatedAt]
+              properties:
+                updatedAt: { type: string, description: As last read }
+                visitDate: { type: string, format: date }
+                outcome: { type: string, enum: [interviewed, notFound, moved, died, refused] }
+                applying: { type: [boolean, 'null'] }
+                subjectIds: { type: array, items: { type: string, format: uuid }, maxItems: 100 }
+                note: { type: [string, 'null'], maxLength: 1000 }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/FollowUp' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a visit
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /handovers:
+    get:
+      summary: List handovers, the latest first
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/studentId' }
+        - { $ref: '#/components/parameters/courseId' }
+        - { $ref: '#/components/parameters/itemId' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Handover' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Hand an item to a student of a course, which may be archived
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id: { type: string, format: uuid }
+                studentId: { type: string, format: uuid }
+                courseId: { type: string, format: uuid }
+                itemId: { type: string, format: uuid }
+                quantity: { type: integer, minimum: 1, maximum: 1000000 }
+                handedOn: { type: string, format: date }
+                nthTime: { type: integer, minimum: 1, maximum: 10000 }
+              required: [studentId, courseId, itemId, handedOn]
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Handover' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /handovers/{id}:
+    get:
+      summary: Read a handover
+      x-access: viewer
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Handover' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change a handover
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [updatedAt]
+              properties:
+                updatedAt: { type: string, description: As last read }
+                itemId: { type: string, format: uuid }
+                quantity: { type: integer, minimum: 1, maximum: 1000000 }
+                handedOn: { type: string, format: date }
+                nthTime: { type: integer, minimum: 1, maximum: 10000 }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Handover' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a handover
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
   /health:
     get:
       summary: Tell that the server and its database answer
@@ -1553,6 +1787,83 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
     delete:
       summary: Delete an indicator
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /items:
+    get:
+      summary: List the items of kits
+      x-access: figures
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/search' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Item' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Add an item
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id: { type: string, format: uuid }
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+              required: [name]
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Item' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /items/{id}:
+    get:
+      summary: Read an item
+      x-access: figures
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Item' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change an item
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [updatedAt]
+              properties:
+                updatedAt: { type: string, description: As last read }
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Item' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete an item that has never been handed over
       x-access: admin
       parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
       responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
@@ -2057,6 +2368,8 @@ paths:
                 undertakingAr: { type: [string, 'null'], maxLength: 5000 }
                 undertakingFr: { type: [string, 'null'], maxLength: 5000 }
                 undertakingEn: { type: [string, 'null'], maxLength: 5000 }
+                followUpEnabled: { type: boolean }
+                followUpDays: { type: integer, minimum: 1, maximum: 1825 }
       responses:
         '200':
           description: OK
@@ -2982,6 +3295,7 @@ components:
     extraSpecialtyId: { name: extraSpecialtyId, in: query, schema: { type: string, format: uuid } }
     courseId: { name: courseId, in: query, schema: { type: string, format: uuid } }
     studentId: { name: studentId, in: query, schema: { type: string, format: uuid } }
+    itemId: { name: itemId, in: query, schema: { type: string, format: uuid } }
     parentId: { name: parentId, in: query, schema: { type: string, format: uuid } }
     gender: { name: gender, in: query, schema: { type: string, enum: [female, male] } }
     role:
@@ -3123,6 +3437,78 @@ components:
         villageId: { type: string, format: uuid }
         updatedAt: { type: string, format: date-time }
         proposed: { type: boolean }
+    Item:
+      x-record: items
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        updatedAt: { type: string, format: date-time }
+        name: { type: string }
+        nameAr: { type: [string, 'null'] }
+        nameFr: { type: [string, 'null'] }
+        nameEn: { type: [string, 'null'] }
+    FollowUp:
+      x-record: followUps
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        updatedAt: { type: string, format: date-time }
+        applying: { type: [boolean, 'null'], description: Null unless it was asked at an interview }
+        studentId: { type: string, format: uuid }
+        courseId: { type: string, format: uuid }
+        visitDate: { type: string, format: date }
+        outcome: { type: string }
+        subjectIds: { type: array, items: { type: string, format: uuid } }
+        note: { type: [string, 'null'] }
+    Handover:
+      x-record: handovers
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        updatedAt: { type: string, format: date-time }
+        nthTime: { type: integer, description: 'Send 2, then 3, to give someone the same item again on purpose' }
+        studentId: { type: string, format: uuid }
+        courseId: { type: string, format: uuid }
+        itemId: { type: string, format: uuid }
+        quantity: { type: integer }
+        handedOn: { type: string, format: date }
+    DueVisit:
+      type: object
+      properties:
+        studentId: { type: string, format: uuid }
+        fullName: { type: string }
+        gender: { type: string }
+        birthDate: { type: string, format: date }
+        birthYearOnly: { type: boolean }
+        phone: { type: [string, 'null'] }
+        villageId: { type: string, format: uuid }
+        courseId: { type: string, format: uuid }
+        title: { type: string }
+        subjectIds: { type: array, items: { type: string, format: uuid } }
+        dueOn: { type: string, format: date }
+        triedOn: { type: [string, 'null'], description: When they were last not found }
+    DueVillage:
+      type: object
+      properties:
+        villageId: { type: string, format: uuid }
+        people: { type: integer }
+        dueOn: { type: string, format: date, description: The earliest }
+    KitRecipient:
+      type: object
+      properties:
+        studentId: { type: string, format: uuid }
+        fullName: { type: string }
+        gender: { type: string }
+        namesake: { type: [object, 'null'] }
+        completed: { type: boolean }
+        handovers: { type: array, items: { $ref: '#/components/schemas/Handover' } }
+    DoubleHandover:
+      type: object
+      properties:
+        studentId: { type: string, format: uuid }
+        fullName: { type: string }
+        itemId: { type: string, format: uuid }
+        handovers: { type: array, items: { $ref: '#/components/schemas/Handover' } }
     Project:
       x-record: projects
       type: object
@@ -3413,6 +3799,8 @@ components:
         publicUrl: { type: [string, 'null'] }
         timeZone: { type: string }
         organisationName: { type: [string, 'null'] }
+        followUpEnabled: { type: boolean }
+        followUpDays: { type: integer }
     PeriodReport:
       type: object
       properties:

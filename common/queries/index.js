@@ -7,10 +7,13 @@ import { listMarks, listSessions } from './attendance.js';
 import { getResults, listCourseCertificates, listStudentCertificates } from './certificates.js';
 import { getCourse, listCourses } from './courses.js';
 import { getDashboard } from './dashboard.js';
+import { listDueVillages, listDueVisits } from './dueVisits.js';
 import { listLikelyMatches } from './duplicates.js';
 import { listEnrollments } from './enrollments.js';
 import { getEvaluation, listEvaluations } from './evaluations.js';
 import { getIndicator, listIndicators } from './indicators.js';
+import { listCourseKits, listDoubleHandovers } from './kits.js';
+import { getOutcomeOf, listOutcomesOf } from './outcomes.js';
 import { getItemOf, getReference, listItemsOf } from './reference.js';
 import { getSettings } from './settings.js';
 import { getStudent, listStudents } from './students.js';
@@ -49,6 +52,14 @@ export const SHARED_READS = {
   '/courses/:id/results': getResults,
   '/courses/:id/certificates': listCourseCertificates,
   '/students/:id/certificates': listStudentCertificates,
+  '/follow-ups': listOutcomesOf('followUps'),
+  '/follow-ups/:id': getOutcomeOf('followUps'),
+  '/due-visits': listDueVisits,
+  '/due-visits/villages': listDueVillages,
+  '/handovers': listOutcomesOf('handovers'),
+  '/handovers/:id': getOutcomeOf('handovers'),
+  '/double-handovers': listDoubleHandovers,
+  '/courses/:id/kits': listCourseKits,
 };
 
 const NAMING_NO_STUDENT = [

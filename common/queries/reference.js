@@ -20,6 +20,7 @@ const FILTERS = {
   cooperatives: async (db, { regionId }) => [regionId && (await inRegion(db, 'cooperatives', regionId))],
   specialties: () => [],
   projects: () => [],
+  items: () => [],
   subjects: (_db, { specialtyId }) => givenFilters({ specialtyId }),
 };
 

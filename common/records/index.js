@@ -1,5 +1,6 @@
 import { attachments, attendance, certificates, courses, courseStaff, enrollments, evaluations } from './courses.js';
 import { indicators } from './indicators.js';
+import { followUps, handovers } from './outcomes.js';
 import { listMerges, REFERENCE_LISTS } from './reference.js';
 import { documents, merges, students } from './students.js';
 import { teachers } from './teachers.js';
@@ -38,6 +39,8 @@ export const RECORDS = {
   documents,
   certificates,
   enrollments,
+  followUps,
+  handovers,
   attendance,
 };
 

@@ -68,6 +68,7 @@ export const REFERENCE_LISTS = {
     parentField: 'specialtyId',
     fields: { specialtyId: { rule: reference().required(), pointsAt: 'specialties' } },
   }),
+  items: listOf({}),
   projects: listOf({
     fields: {
       funder: { rule: name },

@@ -24,6 +24,7 @@ export const filterSchema = object({
   unassigned: boolean(),
   courseId: reference(),
   studentId: reference(),
+  itemId: reference(),
   parentId: reference(),
   gender: choice(GENDERS),
   role: choice([...TEACHER_ROLES, ...ROLES]),

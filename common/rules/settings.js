@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { isTimeZone } from './dates.js';
-import { paragraph, text, wholeNumber, youthAges } from './fields.js';
+import { flag, paragraph, text, wholeNumber, youthAges } from './fields.js';
 import { cleanLine } from './text.js';
 import { hasKnownPlaceholders, MAX_UNDERTAKING_LINES } from './undertakings.js';
 
@@ -29,6 +29,8 @@ export const settingsSchema = object({
   completionPercent: wholeNumber(1, 100, 'percent_range').required().default(75),
   youthMinAge: youthAges.youthMinAge.required().default(15),
   youthMaxAge: youthAges.youthMaxAge.required().default(35),
+  followUpEnabled: flag(false),
+  followUpDays: wholeNumber(1, 1825, 'days_range').required().default(180),
   signatoryName: text().max(100),
   signatoryTitle: text().max(150),
   undertakingAr: undertaking(),

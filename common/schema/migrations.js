@@ -1,5 +1,6 @@
 import { getSettings } from '../queries/settings.js';
 import { addColumns, COUNT, DATE, defineTable, ID, INSTANT, LINE, required, WORD } from './defineTable.js';
+import { addOutcomes } from './outcomes.js';
 import { addProjects } from './projects.js';
 import { keepWordsInKeys } from './wordKeys.js';
 
@@ -40,4 +41,5 @@ export const COPY_MIGRATIONS = {
       },
       indexes: [['courseId'], ['stamp', 'id']],
     }),
+  '040-outcomes': addOutcomes,
 };

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { OUTCOME_DATES } from '../queries/outcomes.js';
 import { countUses } from '../queries/pointers.js';
 import { countRows, findRow } from '../queries/rows.js';
 import { POINTERS } from '../records/index.js';
@@ -70,6 +71,12 @@ export const requireOpenCourse = async (db, id) => {
 export const requireNoValidCertificate = async (db, match) => {
   if (await countRows(db, 'certificates', { ...match, revokedAt: null }))
     throw new Refusal(409, 'certificate_not_revoked');
+};
+
+/** Visits and handovers are the student's records, so they never go along with an enrollment or a course. */
+export const requireNoOutcomes = async (db, match) => {
+  for (const table of Object.keys(OUTCOME_DATES))
+    if (await countRows(db, table, match)) throw new Refusal(409, 'has_outcomes');
 };
 
 /** The check of a deletion that takes nothing else with it. */

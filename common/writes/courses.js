@@ -9,7 +9,13 @@ import { courseSchema, courseStatus } from '../rules/courses.js';
 import { validate } from '../rules/fields.js';
 import { ancestryUnder } from '../rules/reference.js';
 import { conflictOnField, found, invalidField, Refusal } from '../rules/refusal.js';
-import { pointerRules, requireNoValidCertificate, requireOpenCourse, requireVillage } from './checks.js';
+import {
+  pointerRules,
+  requireNoOutcomes,
+  requireNoValidCertificate,
+  requireOpenCourse,
+  requireVillage,
+} from './checks.js';
 import { recountMarks } from './counters.js';
 import { pick, requireNoMore, requireUnchanged } from './edits.js';
 import { removeWithDependents } from './writer.js';
@@ -167,6 +173,7 @@ export const deleteCourse = {
   async check(tx, { id, attached, ...edit }) {
     await requireOpenCourse(tx.db, id);
     await requireNoValidCertificate(tx.db, { courseId: id });
+    await requireNoOutcomes(tx.db, { courseId: id });
     const current = await savedCourse(tx, { id });
     requireNoMore(current, await attachedTo(tx.db, current), attached);
     if (edit.updatedAt) requireUnchanged(current, edit, FIELDS);

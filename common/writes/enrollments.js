@@ -6,7 +6,7 @@ import { validate } from '../rules/fields.js';
 import { found, Refusal } from '../rules/refusal.js';
 import { SCORE_FIELDS } from '../rules/results.js';
 import { everywhere } from '../scope/within.js';
-import { requireExisting, requireNoValidCertificate, requireOpenCourse } from './checks.js';
+import { requireExisting, requireNoOutcomes, requireNoValidCertificate, requireOpenCourse } from './checks.js';
 import { countMarks, recountMarks } from './counters.js';
 import { requireNoMore } from './edits.js';
 
@@ -101,6 +101,7 @@ export const unenrollStudent = {
     // The user may have meant to remove only the duplicate that has since been merged.
     if (current.studentId !== studentId) throw new Refusal(409, 'updated_elsewhere', { current });
     await requireNoValidCertificate(db, { courseId, studentId });
+    await requireNoOutcomes(db, { courseId, studentId });
     requireNoMore(current, attachedTo(current), attached);
     return { courseId, studentId };
   },

@@ -7,6 +7,7 @@ import * as enrollments from './enrollments.js';
 import * as evaluations from './evaluations.js';
 import { followingListMerges } from './lateWrites.js';
 import * as merges from './merges.js';
+import * as outcomes from './outcomes.js';
 import * as projects from './projects.js';
 import * as proposals from './proposals.js';
 import * as reference from './reference.js';
@@ -25,6 +26,7 @@ const FILES = [
   certificates,
   documents,
   attachments,
+  outcomes,
   merges,
   teachers,
   reference,

@@ -130,6 +130,7 @@ export const {
 export const { create: createSpecialty, update: updateSpecialty, remove: deleteSpecialty } = writesOf('specialties');
 export const { create: createSubject, update: updateSubject, remove: deleteSubject } = writesOf('subjects');
 export const { create: createProject, update: updateProject, remove: deleteProject } = writesOf('projects');
+export const { create: createItem, update: updateItem, remove: deleteItem } = writesOf('items');
 
 /** Adds those of the programme's five fields that the list lacks under any of their names. */
 export const addTrainingFields = {

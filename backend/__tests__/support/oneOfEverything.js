@@ -27,8 +27,15 @@ export const makeOneOfEverything = async ({ admin, make, sessions }) => {
   await upload(`/students/${student.id}/documents/undertaking`, '%PDF-1.4\n%%EOF', 'signed.pdf');
   const attachment = await bodyOf(attachToCourse(admin, course, { kind: 'signedSheet', sessionDate: day(-1) }));
   const [{ code }] = (await post(`/courses/${course.id}/certificates`)).items;
+  const item = await post('/items', { name: 'Net' });
+  const taken = { studentId: student.id, courseId: course.id };
+  const handOver = () => post('/handovers', { ...taken, itemId: item.id, quantity: 1, handedOn: day(-1) });
+  await handOver();
 
   const records = {
+    items: item,
+    handovers: await handOver(),
+    'follow-ups': await post('/follow-ups', { ...taken, visitDate: day(0), outcome: 'interviewed', applying: true }),
     students: student,
     duplicates: student,
     uploads: { id: crypto.randomUUID() },

@@ -13,6 +13,7 @@ import helpSearch from './helpSearch.js';
 import history from './history.js';
 import imports from './imports.js';
 import operations from './operations.js';
+import outcomes from './outcomes.js';
 import projects from './projects.js';
 import reference from './reference.js';
 import reports from './reports.js';
@@ -36,6 +37,7 @@ export default [
   history,
   imports,
   operations,
+  outcomes,
   projects,
   reference,
   reports,

@@ -1,0 +1,88 @@
+import { sql } from 'kysely';
+import { dateIn, daysAfter } from '../rules/dates.js';
+import { inAnyPlace } from '../scope/within.js';
+import { inRegion, whereAll } from './conditions.js';
+import { pageOf } from './rows.js';
+import { getSettings } from './settings.js';
+
+/** Completed trainings whose visit falls due by the date `by`, as enrollments joined to their courses. */
+export const fallenDue = (db, { followUpEnabled, followUpDays, completionPercent }, by) => {
+  // `hasCompleted`, in SQL.
+  const reaches = (sessions) =>
+    sql`enrollments.presentCount * 100 >= ${sessions} * coalesce(courses.completionPercent, ${completionPercent})`;
+  return whereAll(db.selectFrom('courses').innerJoin('enrollments', 'enrollments.courseId', 'courses.id'), [
+    !followUpEnabled && sql`1 = 0`,
+    sql`courses.kind <> 'awareness' and courses.sessionCount > 0 and courses.endDate <= ${daysAfter(by, -followUpDays)}`,
+    reaches(sql`courses.sessionCount`),
+    reaches(sql`coalesce(courses.plannedSessions, 0)`),
+  ]);
+};
+
+const visitsWhere = (condition) =>
+  sql`from ${inAnyPlace('followUps')} as visit where visit.studentId = enrollments.studentId and (${condition})`;
+
+export const diedOn = sql`(select min(visitDate) ${visitsWhere(sql`outcome = 'died'`)})`;
+
+/** When an enrollment stopped being due, or null. Someone who was not found can be tried again. */
+export const settledOn = sql`(select min(visitDate)
+  ${visitsWhere(sql`outcome = 'died' or (visit.courseId = enrollments.courseId and outcome <> 'notFound')`)})`;
+
+const triedOn = sql`(select max(visitDate) ${visitsWhere(sql`visit.courseId = enrollments.courseId`)})`;
+
+const readDue = async (db, now) => {
+  const settings = await getSettings(db);
+  const today = dateIn(settings.timeZone, now);
+  return {
+    days: settings.followUpDays,
+    due: fallenDue(db, settings, today).where(sql`${settledOn} is null`),
+    isOverdue: sql`courses.endDate < ${daysAfter(today, -settings.followUpDays)} and ${triedOn} is null`,
+  };
+};
+
+const livingIn = async (db, due, regionId) =>
+  whereAll(due.innerJoin('students', 'students.id', 'enrollments.studentId'), [
+    regionId && (await inRegion(db, 'students', regionId)),
+  ]);
+
+const people = sql`count(distinct enrollments.studentId)`.as('people');
+
+/** The visits to make, by name. Someone who completed two courses is listed for each. */
+export const listDueVisits = async (db, params, now) => {
+  const { due, days } = await readDue(db, now);
+  return pageOf(await livingIn(db, due, params.regionId), params, async (page) => {
+    const rows = await page
+      .select(['studentId', 'fullName', 'gender', 'birthDate', 'birthYearOnly', 'phone', 'students.villageId'])
+      .select(['courseId', 'title', 'subjectIds', 'endDate', triedOn.as('triedOn')])
+      .orderBy('students.nameKey')
+      .orderBy('studentId')
+      .orderBy('courseId')
+      .execute();
+    return rows.map(({ endDate, ...row }) => ({
+      ...row,
+      birthYearOnly: Boolean(row.birthYearOnly),
+      subjectIds: JSON.parse(row.subjectIds),
+      dueOn: daysAfter(endDate, days),
+    }));
+  });
+};
+
+/** The villages in which people who are due live, those who have waited longest first. */
+export const listDueVillages = async (db, { regionId }, now) => {
+  const { due, days } = await readDue(db, now);
+  const rows = await (
+    await livingIn(db, due, regionId)
+  )
+    .select(['students.villageId', people, sql`min(courses.endDate)`.as('firstEnd')])
+    .groupBy('students.villageId')
+    .orderBy('firstEnd')
+    .orderBy('students.villageId')
+    .execute();
+  const items = rows.map(({ firstEnd, ...row }) => ({ ...row, dueOn: daysAfter(firstEnd, days) }));
+  return { items, total: items.length };
+};
+
+/** How many people nobody has tried to visit, though their date has passed. */
+export const countOverdueVisits = async (db, now) => {
+  const { due, isOverdue } = await readDue(db, now);
+  return (await due.where(isOverdue).select(people).executeTakeFirst()).people;
+};
