@@ -39,7 +39,7 @@ const writesOf = (table, path, fixed = {}) => {
       path,
       status: 201,
       access: 'edit',
-      queued: { does: 'create', table, fields: Object.keys(proposalSchemas[table].fields) },
+      queued: { does: 'create', table, fields: Object.keys(proposalSchemas[table].fields), joinsNamesake: true },
       creates: table,
       schema: proposalSchemas[table],
       async check({ db }, input) {

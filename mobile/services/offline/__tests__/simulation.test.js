@@ -14,18 +14,20 @@ import { LOST, SERVER_FAULT } from '../review/hold.js';
 import { prepareDatabase } from '../storage/database.js';
 import { expectSameAsServer } from './support/field.js';
 import { asExpoDatabase } from './support/nodeSqlite.js';
-import { createWorld, play, stories, unwatched } from './support/simulation.js';
+import { createWorld, play, stories } from './support/simulation.js';
+import { unwatched } from './support/watchedValues.js';
 
 const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 6);
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const SILENT_LOG = winston.createLogger({ silent: true });
 
 const factsOf = ({ input: { id, courseId, studentIds, sessionDate, records, ...values } }) =>
-  records
-    ?.filter((row) => row.marked)
-    .map((row) => ({ record: `${courseId}/${row.studentId}/${sessionDate} status`, value: row.status })) ??
+  records?.flatMap(({ studentId, marked, status, scoreAfter }) => {
+    if (!sessionDate) return { record: `${courseId}/${studentId} scoreAfter`, value: String(scoreAfter) };
+    return marked ? { record: `${courseId}/${studentId}/${sessionDate} status`, value: status } : [];
+  }) ??
   studentIds?.map((studentId) => ({ record: `${courseId}/${studentId} enrolled`, value: 'yes' })) ??
-  Object.entries(values).map(([field, value]) => ({ record: `${id ?? courseId} ${field}`, value }));
+  Object.entries(values).map(([field, value]) => ({ record: `${id ?? courseId} ${field}`, value: String(value) }));
 
 /** A pull reverts only some writes. The copy must still be what applying them all afresh would make it. */
 const expectQueueShown = async (phone) => {

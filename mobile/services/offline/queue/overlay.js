@@ -7,7 +7,7 @@ import { QUEUED_WRITES } from '../../../../common/writes/index.js';
 import { createWriter } from '../../../../common/writes/writer.js';
 import { deleteRows, putRows } from '../copy/copy.js';
 import { findOutlines } from '../copy/sight.js';
-import { partsOf } from './parts.js';
+import { factsOf, partsOf } from './parts.js';
 import { SHOWN } from './queue.js';
 
 // Queued writes are applied to the copy itself, so that every query sees them. The server's rows wait in `coveredRows`,
@@ -114,6 +114,19 @@ export const revertOutdated = (tx) => revert(tx);
 
 export const revertQueue = (tx) => revert(tx, appliedWrites(tx));
 
+/** The records that pulled `rows` show to be others, or may: merged ones, and new ones that could now have a namesake. */
+const replacedBy = (tx, rows) => {
+  const tables = new Set(rows.map(({ entity }) => entity));
+  const mayJoin = (write) => factsOf(write).joinsNamesake && tables.has(factsOf(write).table);
+  const merged = Object.entries(RECORDS).flatMap(([table, { aliases }]) =>
+    tables.has(aliases?.table)
+      ? rows.filter(({ entity }) => entity === aliases.table).map(({ rowKey }) => `${table}/${rowKey}`)
+      : [],
+  );
+  const joining = appliedWrites(tx).filter(mayJoin).flatMap(partsOf);
+  return [...merged, ...joining.map(({ record }) => record)];
+};
+
 /** Reverts the writes that a pull bears on. It has `changed` and `deleted` rows, each as `{ entity, rowKey }`. */
 export const revertUnder = async (tx, { changed, deleted }) => {
   const keys = JSON.stringify([...changed, ...deleted]);
@@ -121,6 +134,7 @@ export const revertUnder = async (tx, { changed, deleted }) => {
     where (entity, rowKey) in (select value ->> 'entity', value ->> 'rowKey' from json_each(${keys}))`.execute(tx.db);
   const ids = new Set(rows.map(({ id }) => id));
   const gone = new Set(deleted.map(({ entity, rowKey }) => `${entity}/${rowKey}`));
+  for (const record of replacedBy(tx, [...changed, ...deleted])) gone.add(record);
   const lacksRecord = ({ record, needs }) => gone.has(record) || needs.some((other) => gone.has(other));
   // One that changed nothing may only have lacked a row that is now coming.
   const wasIdle = ({ covers }) => covers.edited.length === 0;

@@ -74,7 +74,8 @@ const rowsOf = (write) => {
       field,
       about,
       mine: values,
-      ...(code === CONFLICT && { theirs: current ?? {} }),
+      // A refusal may leave the server's values for the next pull to bring.
+      ...(code === CONFLICT && current !== undefined && { theirs: current ?? {} }),
     }));
   });
 };

@@ -1,64 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { sql } from 'kysely';
 import { startSignIn } from '../../../../../backend/services/accounts/signIns.js';
 import { apiClient } from '../../../../../dev/apiClient.js';
 import { backUp, day } from './field.js';
 import { addAnotherState, MOVES } from './moving.js';
 import { failingOn, NETWORKS, stuckIn } from './network.js';
 import { createPhone } from './phone.js';
-import { admitWalkIn, amend, mergeInto, openEvaluation, openRollCall, openStudent, rollOf } from './work.js';
+import { unwatched, watchValues } from './watchedValues.js';
+import {
+  admitWalkIn,
+  amend,
+  changeRecord,
+  deleteSession,
+  enterScores,
+  mergeInto,
+  openEvaluation,
+  openRollCall,
+  openStudent,
+  rollOf,
+} from './work.js';
 
 const PHONES = 4;
 const STATUSES = ['present', 'absent', 'excused', null];
 
 const pick = (items, number) => items[number % items.length];
-
-// For each table, the SQL that names a row, and that of each value watched. The `promised` facts spell them alike.
-const WATCHED = {
-  students: ['new.id', { fullName: '@.fullName', phone: '@.phone' }],
-  courses: ['new.id', { title: '@.title' }],
-  teachers: ['new.id', { name: '@.name', phone: '@.phone' }],
-  evaluations: ['new.courseId', { comment: "nullif(@.comment, '')" }],
-  enrollments: ["concat(new.courseId, '/', new.studentId)", { enrolled: "'yes'" }],
-  attendance: [
-    "concat(new.courseId, '/', new.studentId, '/', new.sessionDate)",
-    { status: 'case when @.marked then @.status end' },
-  ],
-};
-
-/** The database itself logs each value that changes, whatever the code under test believes. `stop` gives the log. */
-const watchValues = async (db) => {
-  const run = (text) => sql.raw(text).execute(db);
-  await run('create table applied (record text, value text)');
-  for (const [table, [row, values]] of Object.entries(WATCHED)) {
-    for (const event of ['insert', 'update']) {
-      const inserts = Object.entries(values).map(([field, value]) => {
-        const [now, before] = [
-          value.replaceAll('@', 'new'),
-          event === 'update' ? value.replaceAll('@', 'old') : 'null',
-        ];
-        return `insert into applied select concat(${row}, ' ${field}'), ${now} from serverState
-          where coalesce(${now}, '') <> coalesce(${before}, '');`;
-      });
-      await run(
-        `create trigger ${table}_${event} after ${event} on ${table} for each row begin ${inserts.join('')} end`,
-      );
-    }
-  }
-  return async function stop() {
-    const { rows } = await run('select * from applied');
-    for (const table in WATCHED) for (const event of ['insert', 'update']) await run(`drop trigger ${table}_${event}`);
-    await run('drop table applied');
-    return rows;
-  };
-};
-
-/** Brings `world.applied` up to date, and leaves out of it what `work` does. */
-export const unwatched = async (world, work = async () => {}) => {
-  world.applied = [...world.applied, ...(await world.stopWatching())];
-  await work().finally(async () => (world.stopWatching = await watchValues(world.site.db)));
-};
 
 /** Counts a save as `promised` once the screen would say that it is saved or under review. */
 const promising = async ({ promised }, phone, facts, saving) => {
@@ -94,8 +59,8 @@ const FORMS = {
     return openRecord(world, phone, { route: '/teachers/:id', kind: 'updateTeacher', id, field, tag });
   },
   editOwn: (world, phone, chosen) => FORMS.edit(world, phone, { ...chosen, student: phone.ownStudent }),
-  async mark(world, phone, { course, number }) {
-    const sessionDate = course.endDate < day() ? course.endDate : day();
+  async mark(world, phone, { course, number, date }) {
+    const sessionDate = date ?? (course.endDate < day() ? course.endDate : day());
     const roll = (await phone.read('/courses/:id/enrollments', { id: course.id })).items;
     const statuses = roll.map(({ studentId }, index) => [studentId, pick(STATUSES, number >> index)]);
     const facts = statuses
@@ -134,8 +99,57 @@ const syncPastFault = async (phone, number) => {
   await phone.sync();
 };
 
+// Sessions are deleted on a day of their own, so that no other day's marks are excused.
+const MISTAKEN_DAY = day(-3);
+
 // Each takes the world, a phone, and what the step's numbers chose.
+const RUNNING_A_COURSE = {
+  async startCourse(world, phone, { tag, number }) {
+    const [villageId, leadTeacherId, id] = [randomUUID(), randomUUID(), randomUUID()];
+    const course = await world.make.courseFields({ id, title: tag, kind: 'awareness', villageId, leadTeacherId });
+    const saving = phone.saveAll([
+      ['proposeVillage', { id: villageId, name: `Camp ${number % 2}`, parentId: world.courses[0].municipalityId }],
+      ['createTeacher', { id: leadTeacherId, name: `T${tag}`, gender: 'male', role: 'assistant', phone: tag }],
+      ['createCourse', course],
+    ]);
+    await promising(
+      world,
+      phone,
+      [
+        [`${id} title`, tag],
+        [`${leadTeacherId} phone`, tag],
+        [`${leadTeacherId} name`, `T${tag}`],
+      ],
+      saving,
+    );
+    world.courses[2] = course;
+  },
+  countCrowd(world, phone, { course, tag }) {
+    const headCountMale = String(tag % 1000);
+    const saving = changeRecord(phone, 'saveHeadCount', course, { headCountMale });
+    return promising(world, phone, [[`${course.id} headCountMale`, headCountMale]], saving);
+  },
+  async score(world, phone, { course, tag }) {
+    const [ids, scoreAfter] = [(await rollOf(phone, course)).map(({ studentId }) => studentId), String(tag % 100)];
+    const facts = ids.map((id) => [`${course.id}/${id} scoreAfter`, scoreAfter]);
+    await promising(
+      world,
+      phone,
+      facts,
+      enterScores(phone, course, Object.fromEntries(ids.map((id) => [id, { scoreAfter }]))),
+    );
+  },
+  markByMistake: (world, phone, chosen) => atOnce(FORMS.mark)(world, phone, { ...chosen, date: MISTAKEN_DAY }),
+  async dropSession(world, phone, { course }) {
+    const { total } = await phone.read('/courses/:id/attendance', { id: course.id, sessionDate: MISTAKEN_DAY });
+    if (total === 0) return;
+    world.erased.push(MISTAKEN_DAY);
+    await deleteSession(phone, course, MISTAKEN_DAY);
+  },
+};
+
 const IN_THE_FIELD = {
+  ...RUNNING_A_COURSE,
   ...Object.fromEntries(Object.entries(FORMS).map(([name, open]) => [name, atOnce(open)])),
   async leaveFormOpen(world, phone, chosen) {
     const saveEarlier = phone.forms.shift();
@@ -193,6 +207,8 @@ const AT_THE_OFFICE = {
     world.samePeople.push([other.id, student.id]);
   },
   freeStuckRequest: ({ stuck }) => stuck.shift()?.(),
+  mergeVillage: ({ admin, courses }) =>
+    admin.post(`/regions/${courses.at(-1).villageId}/merge`, { intoId: courses[0].villageId }),
   backUp: (world) =>
     unwatched(world, async () => (world.backup = { restore: await backUp(world), applied: world.applied })),
   async restore(world) {
@@ -254,7 +270,12 @@ const makeMortal = (site) => {
 export const createWorld = async (backend) => {
   const { make, site } = backend;
   const students = await make.students(5);
-  const shared = { students: students.slice(0, 3), capacity: 5, leadTeacherId: (await make.teacher()).id };
+  const shared = {
+    students: students.slice(0, 3),
+    kind: 'awareness',
+    capacity: 5,
+    leadTeacherId: (await make.teacher()).id,
+  };
   const ownStudents = await make.students(PHONES);
   const stopWatching = await watchValues(site.db);
   const courses = [await make.course(shared), await make.course({ ...shared, endDate: day(-1) })];
