@@ -3,7 +3,16 @@ import fc from 'fast-check';
 import { backendPerTest } from '../../../../backend/__tests__/support/backend.js';
 import { makeTwoStates } from '../../../../backend/__tests__/support/twoStates.js';
 import { DECISIONS } from '../review/decisions.js';
-import { admitWalkIn, amend, bodyOf, day, expectSameAsServer, mergeInto, openStudent } from './support/field.js';
+import {
+  admitWalkIn,
+  amend,
+  bodyOf,
+  changeRecord,
+  day,
+  expectSameAsServer,
+  mergeInto,
+  openStudent,
+} from './support/field.js';
 import { createPhone } from './support/phone.js';
 
 const api = backendPerTest();
@@ -133,3 +142,16 @@ it.each([Number(process.env.SIMULATION_FIRST_SEED ?? 1)])(
     }
   },
 );
+
+it('goes on syncing when a course moves away while an edit of it is still queued', async () => {
+  const course = await api.make.course({ ...here.at, students: await api.make.students(1, here.at) });
+  await phone.sync();
+  phone.network = ({ url }) => (url === '/writes' ? 'diskFull' : 'up');
+  await changeRecord(phone, 'updateCourse', course, { capacity: 60 });
+  await amend(api, `/courses/${course.id}`, away.at);
+  await Promise.allSettled([phone.sync()]);
+  expect(phone.rows('courses')).toMatchObject([{ villageId: '' }]);
+
+  await phone.reconnect();
+  expect(situations()).toEqual(['out_of_sight']);
+});
