@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { REFERENCE_TABLES } from '../../common/rules/reference.js';
 import ReviewCard from '../components/review/ReviewCard';
 import { casesOf } from '../services/offline/review/cases.js';
 
@@ -7,13 +8,11 @@ jest.mock('../hooks/useRead', () => ({ useRead: () => ({ data: mockLists }) }));
 jest.mock('../stores/activeRegister', () => ({}));
 
 const mockLists = {
+  ...Object.fromEntries(REFERENCE_TABLES.map((table) => [table, []])),
   regions: ['Rosso', 'Tekane'].flatMap((name) => [
     { id: name, name },
     { id: `breun-${name}`, name: 'Breun', parentId: name },
   ]),
-  cooperatives: [],
-  specialties: [],
-  subjects: [],
 };
 
 const MARK = {
