@@ -1279,6 +1279,7 @@ paths:
                 applying: { type: [boolean, 'null'] }
                 subjectIds: { type: array, items: { type: string, format: uuid }, maxItems: 100 }
                 note: { type: [string, 'null'], maxLength: 1000 }
+                answers: { $ref: '#/components/schemas/Answers' }
               required: [studentId, courseId, visitDate, outcome]
       responses:
         '201':
@@ -1312,6 +1313,7 @@ paths:
                 applying: { type: [boolean, 'null'] }
                 subjectIds: { type: array, items: { type: string, format: uuid }, maxItems: 100 }
                 note: { type: [string, 'null'], maxLength: 1000 }
+                answers: { $ref: '#/components/schemas/Answers' }
       responses:
         '200':
           description: OK
@@ -1906,6 +1908,122 @@ paths:
                         nationalId: { type: [string, 'null'] }
                   total: { type: integer }
         default: { $ref: '#/components/responses/Refusal' }
+  /questions:
+    get:
+      summary: List the programme’s own questions, in the order that they are asked
+      x-access: figures
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { $ref: '#/components/parameters/search' }
+        - { name: about, in: query, schema: { type: string, enum: [student, followUp] } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Question' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Add a question. A choice with no id is given one.
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/writeKey' }]
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/Question' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name, about, type]
+              properties:
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+                about: { type: string, enum: [student, followUp] }
+                type: { type: string, enum: [choice, yesNo, number, text] }
+                choices:
+                  type: array
+                  items:
+                    type: object
+                    required: [name]
+                    properties:
+                      id: { type: [string, 'null'] }
+                      name: { type: string, maxLength: 150 }
+                      nameAr: { type: [string, 'null'], maxLength: 150 }
+                      nameFr: { type: [string, 'null'], maxLength: 150 }
+                      nameEn: { type: [string, 'null'], maxLength: 150 }
+                      retired: { type: boolean }
+                  maxItems: 50
+                sensitive: { type: boolean }
+                retired: { type: boolean }
+                position: { type: [integer, 'null'], minimum: 1, maximum: 1000000 }
+  /questions/{id}:
+    get:
+      summary: Read a question
+      x-access: figures
+      parameters: [{ $ref: '#/components/parameters/idInPath' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Question' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change a question
+      description: >-
+        Once it is in use, its `type` and `about` are fixed, and a choice in use that is left out is kept as retired.
+        Giving it another question’s `position` swaps the two.
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [updatedAt]
+              properties:
+                updatedAt: { type: string, description: As last read }
+                name: { type: string, maxLength: 150 }
+                nameAr: { type: [string, 'null'], maxLength: 150 }
+                nameFr: { type: [string, 'null'], maxLength: 150 }
+                nameEn: { type: [string, 'null'], maxLength: 150 }
+                about: { type: string, enum: [student, followUp] }
+                type: { type: string, enum: [choice, yesNo, number, text] }
+                choices:
+                  type: array
+                  items:
+                    type: object
+                    required: [name]
+                    properties:
+                      id: { type: [string, 'null'] }
+                      name: { type: string, maxLength: 150 }
+                      nameAr: { type: [string, 'null'], maxLength: 150 }
+                      nameFr: { type: [string, 'null'], maxLength: 150 }
+                      nameEn: { type: [string, 'null'], maxLength: 150 }
+                      retired: { type: boolean }
+                  maxItems: 50
+                sensitive: { type: boolean }
+                retired: { type: boolean }
+                position: { type: [integer, 'null'], minimum: 1, maximum: 1000000 }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Question' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Delete a question, or retire it if it has answers or an indicator counts by it
+      x-access: admin
+      parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
+      responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
   /projects:
     get:
       summary: List projects
@@ -2606,6 +2724,7 @@ paths:
                 specialtyId: { type: string, format: uuid }
                 extraSpecialtyId: { type: [string, 'null'], format: uuid }
                 id: { type: string, format: uuid }
+                answers: { $ref: '#/components/schemas/Answers' }
       responses:
         '201':
           description: Created
@@ -2674,6 +2793,7 @@ paths:
                 specialtyId: { type: string, format: uuid }
                 extraSpecialtyId: { type: [string, 'null'], format: uuid }
                 updatedAt: { type: string, description: As last read }
+                answers: { $ref: '#/components/schemas/Answers' }
       responses:
         '200':
           description: OK
@@ -3460,6 +3580,7 @@ components:
         outcome: { type: string }
         subjectIds: { type: array, items: { type: string, format: uuid } }
         note: { type: [string, 'null'] }
+        answers: { $ref: '#/components/schemas/Answers' }
     Handover:
       x-record: handovers
       type: object
@@ -3509,6 +3630,39 @@ components:
         fullName: { type: string }
         itemId: { type: string, format: uuid }
         handovers: { type: array, items: { $ref: '#/components/schemas/Handover' } }
+    Answers:
+      type: object
+      description: >-
+        By question id: a choice’s id, true or false, a number or a text. A question that was not asked is absent. An
+        edit keeps the answers that it leaves out, and null takes one back. Viewers get no sensitive answer.
+      additionalProperties: { type: [string, number, boolean, 'null'] }
+    Question:
+      x-record: questions
+      type: object
+      properties:
+        id: { type: string, format: uuid }
+        updatedAt: { type: string, format: date-time }
+        name: { type: string }
+        nameAr: { type: [string, 'null'] }
+        nameFr: { type: [string, 'null'] }
+        nameEn: { type: [string, 'null'] }
+        about: { type: string }
+        type: { type: string }
+        choices:
+          type: array
+          items:
+            type: object
+            required: [name]
+            properties:
+              id: { type: [string, 'null'] }
+              name: { type: string, maxLength: 150 }
+              nameAr: { type: [string, 'null'], maxLength: 150 }
+              nameFr: { type: [string, 'null'], maxLength: 150 }
+              nameEn: { type: [string, 'null'], maxLength: 150 }
+              retired: { type: boolean }
+        sensitive: { type: boolean }
+        retired: { type: boolean }
+        position: { type: [integer, 'null'] }
     Project:
       x-record: projects
       type: object
@@ -3612,6 +3766,7 @@ components:
               attendanceRate: { type: [number, 'null'] }
               status: { type: string }
         documents: { type: array, items: { $ref: '#/components/schemas/StudentDocument' } }
+        answers: { $ref: '#/components/schemas/Answers' }
       description: Lists add courseCount and documentKinds. Reading one adds enrollments and documents.
     Teacher:
       x-record: teachers

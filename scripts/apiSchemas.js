@@ -32,6 +32,7 @@ const propertiesOf = ({ fields }, written = {}) => ({
 
 /** A described yup rule as JSON Schema. What is `written` stays, wherever the rule doesn't say otherwise. */
 const toJsonSchema = (rule, written) => {
+  if (rule.meta?.apiSchema) return { $ref: `#/components/schemas/${rule.meta.apiSchema}` };
   const required = Object.keys(rule.fields ?? {}).filter((name) => isRequired(rule.fields[name]));
   const derived = {
     type: typeOf(rule),
@@ -104,8 +105,8 @@ export const refreshDescription = (document) => {
     if (!table) continue;
     const { fields } = (table === 'settings' ? settingsSchema : schemaOf(RECORDS[table])).describe();
     for (const field of Object.keys(fields).filter((described) => !properties[described])) {
-      const { type, format, items } = toJsonSchema(fields[field]);
-      put(document, ['components', 'schemas', name, 'properties', field], { type, format, items }, changed);
+      const { type, format, items, $ref } = toJsonSchema(fields[field]);
+      put(document, ['components', 'schemas', name, 'properties', field], { type, format, items, $ref }, changed);
     }
   }
   return changed;

@@ -26,7 +26,8 @@ it('lets nothing that names a student outlast them', () => {
 });
 
 describe('each field of a student’s description', () => {
-  const FIELDS = formFields(students);
+  // Answers depend on a programme's questions, and have tests of their own.
+  const FIELDS = formFields(students).filter((field) => field !== 'answers');
   let people;
 
   // A field that isn't named below gets the first two of these that its rule takes.
@@ -92,7 +93,7 @@ describe('each field of a student’s description', () => {
 
     await api.clerk.delete(`/students/${id}`).expect(204);
     const filed = await tableText(api, ['history', 'storedAnswers']);
-    for (const field of fieldsWhere(students, ({ personal }) => personal))
+    for (const field of fieldsWhere(students, ({ personal, about }) => personal && !about))
       expect(filed).not.toContain(people[1][field]);
   });
 

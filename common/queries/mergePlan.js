@@ -1,3 +1,4 @@
+import { flatten, holderOf, unflatten } from '../records/answers.js';
 import { presenterOf, toColumns } from '../records/columns.js';
 import { RECORDS } from '../records/index.js';
 import { strongerMark } from '../rules/attendance.js';
@@ -20,10 +21,12 @@ export const requireTwoStudents = async (db, { id, otherId }) => {
 /** Settles each described field of two rows, but for their key and what is `settled` already. Gives the columns. */
 const settleFields = (table, rows, settle, settled = {}) => {
   const record = RECORDS[table];
-  const [kept, other] = rows.map(presenterOf(record));
-  const open = Object.keys(record.fields).filter((field) => !record.key.includes(field) && !(field in settled));
+  const [kept, other] = rows.map(presenterOf(record)).map(flatten);
+  const open = Object.keys({ ...kept, ...other }).filter(
+    (field) => holderOf(field) in record.fields && !record.key.includes(field) && !(field in settled),
+  );
   const values = Object.fromEntries(open.map((field) => [field, settle(field, kept[field], other[field])]));
-  return toColumns(record, { ...values, ...settled });
+  return toColumns(record, unflatten({ ...values, ...settled }));
 };
 
 // A full date says more than its year alone, and doesn't contradict it.

@@ -1,4 +1,5 @@
 import { object } from 'yup';
+import { ANSWERS_AS_STORED } from './answers.js';
 
 // What follows from one record's description. `index.js` says what a description holds.
 
@@ -18,6 +19,7 @@ const AS_JSON = { store: JSON.stringify, read: JSON.parse };
 const CONVERSIONS = { boolean: { store: Number, read: Boolean }, array: AS_JSON, object: AS_JSON };
 
 const convert = (direction, field, value) => {
+  if (field?.about) return ANSWERS_AS_STORED[direction](value);
   const conversion = CONVERSIONS[field?.type ?? field?.rule?.type];
   return conversion && value != null ? conversion[direction](value) : value;
 };

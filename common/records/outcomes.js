@@ -1,5 +1,6 @@
 import { boolean } from 'yup';
 import { calendarDate, choice, paragraph, reference, references, wholeNumber } from '../rules/fields.js';
+import { answersAbout } from './answers.js';
 import { OF_STUDENT } from './students.js';
 
 export const VISIT_OUTCOMES = ['interviewed', 'notFound', 'moved', 'died', 'refused'];
@@ -21,6 +22,7 @@ export const followUps = afterCourse({
   outcome: { rule: choice(VISIT_OUTCOMES).required() },
   applying: { rule: boolean().nullable().default(null) },
   subjectIds: { rule: references(100), pointsAt: 'subjects' },
+  answers: answersAbout('followUp'),
   note: { rule: paragraph().max(1000), personal: true, sensitive: true },
 });
 

@@ -1,8 +1,15 @@
-import { calendarDate, choice, reference, text, wholeNumber, youthAges } from '../rules/fields.js';
+import { array, object } from 'yup';
+import { calendarDate, choice, flag, reference, text, wholeNumber, youthAges } from '../rules/fields.js';
 import { nameKeyOf, nameKeyOfAll, uniqueKey } from '../rules/text.js';
-import { ANCESTRY, toColumns } from './columns.js';
+import { ANCESTRY, schemaOf, toColumns } from './columns.js';
 
 export const LEVELS = ['state', 'department', 'municipality', 'village'];
+
+export const QUESTION_SUBJECTS = ['student', 'followUp'];
+export const QUESTION_TYPES = ['choice', 'yesNo', 'number', 'text'];
+/** In filters and reports, the group of those with no answer. */
+export const NOT_ASKED = 'notAsked';
+export const MOST_CHOICES = 50;
 
 export const allNames = (item) => [...new Set([item.name, item.nameAr, item.nameFr, item.nameEn].filter(Boolean))];
 
@@ -30,6 +37,14 @@ export const NAMED = {
   nameFr: { rule: name },
   nameEn: { rule: name },
 };
+
+const questionChoice = object({
+  id: text()
+    .matches(/^[\w-]{1,40}$/)
+    .notOneOf([NOT_ASKED], 'invalid'),
+  ...schemaOf({ fields: NAMED }).fields,
+  retired: flag(false),
+});
 
 /** An administrator's list. Names are unique among the items that share their `parentField`. */
 const listOf = ({ fields, ...facts }) => ({
@@ -69,6 +84,22 @@ export const REFERENCE_LISTS = {
     fields: { specialtyId: { rule: reference().required(), pointsAt: 'specialties' } },
   }),
   items: listOf({}),
+  questions: listOf({
+    order: 'position',
+    fields: {
+      about: { rule: choice(QUESTION_SUBJECTS).required() },
+      type: { rule: choice(QUESTION_TYPES).required() },
+      choices: {
+        rule: array(questionChoice.required())
+          .transform((given) => given ?? [])
+          .max(MOST_CHOICES)
+          .default([]),
+      },
+      sensitive: { rule: flag(false) },
+      retired: { rule: flag(false) },
+      position: { rule: wholeNumber(1, 1_000_000) },
+    },
+  }),
   projects: listOf({
     fields: {
       funder: { rule: name },

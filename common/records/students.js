@@ -1,6 +1,7 @@
 import { ageOn, isCalendarDate } from '../rules/dates.js';
 import { calendarDate, choice, flag, GENDERS, personName, phone, reference, text } from '../rules/fields.js';
 import { cleanNationalId, nameKeyOf } from '../rules/text.js';
+import { answersAbout } from './answers.js';
 import { ANCESTRY, fieldsWhere, MARK_COUNTS } from './columns.js';
 
 const [YOUNGEST, OLDEST] = [10, 100];
@@ -39,6 +40,7 @@ export const students = {
       rule: reference().test('differs', 'same_specialty', isAnotherSpecialty),
       pointsAt: 'specialties',
     },
+    answers: answersAbout('student'),
   },
   automatic: ['id', ...ANCESTRY, ...MARK_COUNTS, 'createdBy', 'updatedAt'],
   searchKeys: { nameKey: ({ fullName }) => nameKeyOf(fullName) },
@@ -49,7 +51,7 @@ export const students = {
 /** The fields that a spreadsheet or a student's page gives just as they are typed. A new field is one of them. */
 export const plainStudentFields = fieldsWhere(
   students,
-  ({ rule, pointsAt, partOf }) => rule && !pointsAt && !partOf,
+  ({ rule, pointsAt, partOf, about }) => rule && !pointsAt && !partOf && !about,
 ).filter((name) => !['fullName', 'gender', 'birthDate'].includes(name));
 
 export const merges = { key: ['id'], fields: { studentId: OF_STUDENT }, automatic: ['id'] };

@@ -1,4 +1,5 @@
 import { boolean, object } from 'yup';
+import { QUESTION_SUBJECTS } from '../records/reference.js';
 import { COURSE_KINDS } from './courses.js';
 import { calendarDate, choice, GENDERS, reference, text, validate, wholeNumber } from './fields.js';
 import { ROLES } from './permissions.js';
@@ -30,6 +31,7 @@ export const filterSchema = object({
   role: choice([...TEACHER_ROLES, ...ROLES]),
   kind: choice(COURSE_KINDS),
   level: choice(LEVELS),
+  about: choice(QUESTION_SUBJECTS),
   qualification: text().max(200),
   archived: boolean(),
   dismissed: boolean(),

@@ -28,10 +28,12 @@ export const SAME_PERSON_ACTIONS = ['same', 'fill', 'update'];
 const ROW_ACTIONS = ['read', 'add', 'skip', ...SAME_PERSON_ACTIONS];
 
 /** A student's `column`s, each with the `field` that stands for it in a spreadsheet, and any `list` that it points at. */
-export const STUDENT_COLUMNS = fieldsWhere(students, ({ rule, partOf }) => rule && !partOf).map((column) => {
-  const { rule, pointsAt: list } = students.fields[column];
-  return { column, field: list ? column.replace(/Id$/, '') : column, list, rule };
-});
+export const STUDENT_COLUMNS = fieldsWhere(students, ({ rule, partOf, about }) => rule && !partOf && !about).map(
+  (column) => {
+    const { rule, pointsAt: list } = students.fields[column];
+    return { column, field: list ? column.replace(/Id$/, '') : column, list, rule };
+  },
+);
 
 /** The fields, other than the village, whose cells name an item of a reference list. */
 export const LIST_OF_FIELD = Object.fromEntries(

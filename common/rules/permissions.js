@@ -4,6 +4,7 @@ const ROLES_WITH = {
   figures: ROLES,
   read: ROLES,
   edit: ['admin', 'clerk'],
+  sensitive: ['admin', 'clerk'],
   administer: ['admin'],
 };
 

@@ -2,6 +2,7 @@ import { getSettings } from '../queries/settings.js';
 import { addColumns, COUNT, DATE, defineTable, ID, INSTANT, LINE, required, WORD } from './defineTable.js';
 import { addOutcomes } from './outcomes.js';
 import { addProjects } from './projects.js';
+import { addQuestions } from './questions.js';
 import { keepWordsInKeys } from './wordKeys.js';
 
 /**
@@ -42,4 +43,5 @@ export const COPY_MIGRATIONS = {
       indexes: [['courseId'], ['stamp', 'id']],
     }),
   '040-outcomes': addOutcomes,
+  '042-questions': addQuestions,
 };

@@ -10,6 +10,7 @@ import * as merges from './merges.js';
 import * as outcomes from './outcomes.js';
 import * as projects from './projects.js';
 import * as proposals from './proposals.js';
+import * as questions from './questions.js';
 import * as reference from './reference.js';
 import * as results from './results.js';
 import * as settings from './settings.js';
@@ -32,6 +33,7 @@ const FILES = [
   reference,
   proposals,
   projects,
+  questions,
   settings,
 ];
 

@@ -2,11 +2,13 @@ import { getOutcomeOf, OUTCOME_DATES } from '../queries/outcomes.js';
 import { findRow } from '../queries/rows.js';
 import { todayOf } from '../queries/settings.js';
 import { survivorsOf } from '../queries/students.js';
+import { combine } from '../records/answers.js';
 import { formFields, presenterOf, toColumns } from '../records/columns.js';
 import { RECORDS } from '../records/index.js';
 import { validate } from '../rules/fields.js';
 import { followUpSchema, handoverSchema, tidyVisit } from '../rules/outcomes.js';
 import { invalidField, Refusal } from '../rules/refusal.js';
+import { checkAnswers } from './answers.js';
 import { pointerRules, requireAll } from './checks.js';
 import { pick, requireUnchanged } from './edits.js';
 import { ENROLL_AGAIN } from './enrollments.js';
@@ -27,13 +29,14 @@ const writesOf = (table, { path, schema, tidy = (values) => values, checkOwn }) 
   const fields = formFields(record).filter((field) => !WHOSE.includes(field));
   const saved = ({ db }, { id }) => getOutcomeOf(table)(db, { id });
 
-  const checkFields = async ({ db, now }, input, current) => {
+  const checkFields = async (tx, input, current) => {
+    const { db, now } = tx;
     const values = await ofSurvivor(db, tidy(validate(schema, input)));
     await requireAll(db, ...pointerRules(table, values));
     if (!(await findRow(db, 'enrollments', pick(values, WHOSE)))) throw new Refusal(409, 'not_enrolled');
     if (values[dateField] > (await todayOf(db, now))) throw invalidField(dateField, 'date_in_future');
     await checkOwn?.(db, values, { course: await findRow(db, 'courses', { id: values.courseId }), current });
-    return { ...values, id: input.id };
+    return { ...values, ...(values.answers && { answers: await checkAnswers(tx, record, values) }), id: input.id };
   };
 
   // It is seen with its student, but belongs to those who work where its course was held.
@@ -80,14 +83,14 @@ const writesOf = (table, { path, schema, tidy = (values) => values, checkOwn }) 
         const current = await requireOwn(tx, input);
         requireUnchanged(current, input, fields);
         return {
-          ...(await checkFields(tx, { ...current, ...pick(input, fields) }, current)),
+          ...(await checkFields(tx, combine(current, pick(input, fields)), current)),
           updatedAt: input.updatedAt,
         };
       },
       async apply(tx, { id, ...changes }) {
         const stored = await findRow(tx.db, table, { id });
         if (stored)
-          await tx.update(table, stored, toColumns(record, tidy({ ...presenterOf(record)(stored), ...changes })));
+          await tx.update(table, stored, toColumns(record, tidy(combine(presenterOf(record)(stored), changes))));
       },
       answer: saved,
     },

@@ -37,7 +37,7 @@ const PARENT_CHECKS = {
 };
 
 /** No name of an item, in any language, may be a sibling's. One that it already has among them is left alone. */
-const requireFreeNames = (item, siblings, id) => {
+export const requireFreeNames = (item, siblings, id) => {
   const others = siblings.filter((sibling) => sibling.id !== id);
   const taken = new Set(others.flatMap(allNames).map(uniqueKey));
   const stored = siblings.find((sibling) => sibling.id === id);

@@ -3,6 +3,7 @@ import { dependentsOf } from '../queries/pointers.js';
 import { findRow, findRows } from '../queries/rows.js';
 import { todayOf } from '../queries/settings.js';
 import { findSurvivor, presentStudent } from '../queries/students.js';
+import { combine } from '../records/answers.js';
 import { formFields, toColumns } from '../records/columns.js';
 import { students } from '../records/students.js';
 import { validate } from '../rules/fields.js';
@@ -11,6 +12,7 @@ import { conflictOnField, found, Refusal } from '../rules/refusal.js';
 import { studentSchema } from '../rules/students.js';
 import { rowKeyOf } from '../schema/tables.js';
 import { inAnyPlace } from '../scope/within.js';
+import { checkAnswers } from './answers.js';
 import { pointerRules, requireVillage } from './checks.js';
 import { countMarks, recountSessions } from './counters.js';
 import { pick, requireUnchanged } from './edits.js';
@@ -18,7 +20,8 @@ import { removeWithDependents } from './writer.js';
 
 const FIELDS = formFields(students);
 
-const checkFields = async ({ db, now }, input, known) => {
+const checkFields = async (tx, input, known) => {
+  const { db, now } = tx;
   const stored = known.student;
   const values = validate(studentSchema, input, { today: await todayOf(db, now), storedBirthDate: stored?.birthDate });
   known.village = await requireVillage(
@@ -30,7 +33,7 @@ const checkFields = async ({ db, now }, input, known) => {
       refusal: () => conflictOnField('nationalId', 'national_id_taken'),
     },
   );
-  return values;
+  return { ...values, answers: await checkAnswers(tx, students, values) };
 };
 
 /** The columns that follow from a student's checked fields and the row of their village. */
@@ -84,12 +87,12 @@ export const updateStudent = {
     // A full date given for someone known only by their year replaces that year.
     const dayGiven =
       typeof input.birthDate === 'string' && current.birthYearOnly && /-(?!07-01)\d\d-\d\d$/.test(input.birthDate);
-    const edited = { ...current, ...input, ...(dayGiven && { birthYearOnly: false }) };
+    const edited = combine(current, input, dayGiven && { birthYearOnly: false });
     return { ...(await checkFields(tx, edited, known)), id: current.id, updatedAt: input.updatedAt };
   },
   async apply(tx, values, known) {
     const stored = known?.student ?? (await findSurvivor(tx.db, values.id));
-    const fields = pick({ ...(stored && presentStudent(stored)), ...values }, FIELDS);
+    const fields = pick(combine(stored && presentStudent(stored), values), FIELDS);
     if (stored) await tx.update('students', stored, await columnsFor(tx.db, fields, known));
   },
   answer: savedStudent,

@@ -9,7 +9,8 @@ export const makeOneOfEverything = async ({ admin, make, sessions }) => {
   const firstOf = async (path) => (await bodyOf(admin.get(path))).items[0];
 
   const { villageId, specialtyId } = await make.basics();
-  const [student, twin] = await make.students(2, { fullName: 'Awa Ba' });
+  const question = await post('/questions', { about: 'student', type: 'yesNo', name: 'Owns a canoe' });
+  const [student, twin] = await make.students(2, { fullName: 'Awa Ba', answers: { [question.id]: true } });
   const teacher = await make.teacher({ specialtyIds: [specialtyId], qualifications: ['BTS'] });
   const project = await post('/projects', { name: 'River fund', startDate: day(-99) });
   const course = await make.course({
@@ -42,6 +43,7 @@ export const makeOneOfEverything = async ({ admin, make, sessions }) => {
     teachers: teacher,
     courses: course,
     projects: project,
+    questions: question,
     indicators: await post('/indicators', { projectId: project.id, name: 'Reached', figure: 'people' }),
     users: sessions.viewer.user,
     regions: await firstOf('/regions'),

@@ -6,14 +6,15 @@ import { markReleasedFiles, removeReleasedFiles } from '../storage/fileStore.js'
 import { lookedUpBy } from '../students/lookup.js';
 import { inTurn } from './commitGroups.js';
 import { newId } from './newId.js';
-import { claimId } from './tombstones.js';
+import { claimId, findDeleted } from './tombstones.js';
 
 const openWrite = ({ db, ledger, stamp }, { user, scope, savedAt }) => {
   const events = [];
   const writer = createWriter(db, { stamp, now: new Date().toISOString(), userId: user?.id ?? null, newId });
   const note = (action, entity, details) => events.push({ action, entity, ...details });
   const lookedUp = scope && ((studentIds) => lookedUpBy(db, user, studentIds));
-  return { ...writer, db: within(db, scope), user, savedAt, ledger, events, note, lookedUp };
+  const deletedAmong = (table, ids) => findDeleted(db, table, ids);
+  return { ...writer, db: within(db, scope), user, savedAt, ledger, events, note, lookedUp, deletedAmong };
 };
 
 const unlimited = (tx) => ({ ...tx, db: everywhere(tx.db) });

@@ -15,6 +15,7 @@ import imports from './imports.js';
 import operations from './operations.js';
 import outcomes from './outcomes.js';
 import projects from './projects.js';
+import questions from './questions.js';
 import reference from './reference.js';
 import reports from './reports.js';
 import students from './students.js';
@@ -39,6 +40,7 @@ export default [
   operations,
   outcomes,
   projects,
+  questions,
   reference,
   reports,
   students,

@@ -2,7 +2,7 @@ import { fieldsWhere } from '../../../common/records/columns.js';
 import { RECORDS } from '../../../common/records/index.js';
 import { labelOf } from '../records/fieldWords';
 
-const FIELDS = fieldsWhere(RECORDS.students, ({ partOf }) => !partOf);
+const FIELDS = fieldsWhere(RECORDS.students, ({ partOf, about }) => !partOf && !about);
 
 const wordField = (field, student, { t, format, find, nameOf }) => {
   const value = student?.[field];

@@ -1,3 +1,5 @@
+import { flatten, holderOf, questionIdOf } from '../../../common/records/answers.js';
+import { answerInWords } from '../../../common/rules/questions.js';
 import { useReference } from '../../hooks/useReference';
 import { useLanguage } from '../../stores/languageStore';
 
@@ -13,7 +15,7 @@ const ENUM_WORDS = {
   'attendance.status': 'mark',
   'regions.level': 'level',
 };
-const FLAGS = ['active', 'birthYearOnly', 'mustChangePassword', 'proposed'];
+const FLAGS = ['active', 'birthYearOnly', 'mustChangePassword', 'proposed', 'sensitive', 'retired'];
 const RENAMED = { specialtyIds: 'specialties', subjectIds: 'subjects', assistantIds: 'assistants', parentId: 'place' };
 const LABEL_GROUPS = ['history.field', 'field', 'reference', 'mailSettings'];
 
@@ -41,7 +43,7 @@ export const wordValue = (table, field, value, { t, format, nameOf }) => {
 
 /** Gives `labelOf(field)` and `wordsFor(field, record)`, to set two copies of a record of `table` side by side. */
 export const useFieldWords = (table) => {
-  const { t, format } = useLanguage();
+  const { t, format, language } = useLanguage();
   const reference = useReference();
 
   const wordsFor = (field, record) => {
@@ -52,8 +54,10 @@ export const useFieldWords = (table) => {
       return format.parts(reference.nameOf(id), reference.nameOf(item.parentId ?? item.villageId));
     };
     if (field === 'birthDate') return format.birth(record);
+    if (questionIdOf(field))
+      return answerInWords(reference.find(questionIdOf(field)), flatten(record)[field], { t, language }) || '–';
     return wordValue(table, field, record[field], { t, format, nameOf }) || '–';
   };
 
-  return { labelOf: (field) => labelOf(field, t), wordsFor };
+  return { labelOf: (field) => reference.nameOf(questionIdOf(field)) || labelOf(holderOf(field), t), wordsFor };
 };

@@ -4,6 +4,7 @@ import { useReference } from '../../hooks/useReference';
 import { useToday } from '../../hooks/useToday';
 import { useUnsent } from '../../hooks/useUnsent';
 import { placesAbove } from '../places/villageSearch';
+import AnswerFacts from '../questions/AnswerFacts';
 import PersonCard from '../records/PersonCard';
 import UnsentBadge from '../sync/UnsentBadge';
 import { Fact, Text, useLanguage } from '../ui';
@@ -34,6 +35,7 @@ const StudentFacts = ({ student }) => {
       <Fact label={t('field.cooperative')} value={reference.nameOf(student.cooperativeId)} />
       <Fact label={t('field.mainSpecialty')} value={reference.nameOf(student.specialtyId)} />
       <Fact label={t('field.extraSpecialty')} value={reference.nameOf(student.extraSpecialtyId)} />
+      <AnswerFacts about="student" answers={student.answers} />
     </PersonCard>
   );
 };

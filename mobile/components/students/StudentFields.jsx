@@ -3,6 +3,7 @@ import { useReference } from '../../hooks/useReference';
 import LikelyMatches from '../duplicates/LikelyMatches';
 import { referenceOptions } from '../places/referenceOptions';
 import VillageField from '../places/VillageField';
+import AnswerFields from '../questions/AnswerFields';
 import { ChoiceField, Columns, FormField, SelectField, useLanguage } from '../ui';
 import BirthField from './BirthField';
 import CooperativeField from './CooperativeField';
@@ -59,6 +60,7 @@ const StudentFields = ({ form: { control, getFieldState, setFocus, trigger }, au
         })}
         end={field('phone', 'field.phone', { optional: true, keypad: 'tel', autoComplete: 'off' })}
       />
+      <AnswerFields control={control} about="student" />
     </>
   );
 };

@@ -19,6 +19,7 @@ const toInputs = (student) => ({
   cooperativeId: student.cooperativeId ?? null,
   specialtyId: student.specialtyId ?? null,
   extraSpecialtyId: student.extraSpecialtyId ?? null,
+  answers: student.answers ?? {},
 });
 
 /** What is typed so far, in the shape that `studentSchema` takes. */

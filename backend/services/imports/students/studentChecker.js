@@ -5,7 +5,10 @@ import { tryRules } from '../plans/findings.js';
 /** The columns whose cells name one of a set of values, which the user can match. */
 export const CHOSEN_COLUMNS = ['gender', ...STUDENT_COLUMNS.filter(({ list }) => list).map(({ column }) => column)];
 
-const [typedSchema, chosenSchema] = [studentSchema.omit(CHOSEN_COLUMNS), studentSchema.pick(CHOSEN_COLUMNS)];
+const [typedSchema, chosenSchema] = [
+  studentSchema.omit([...CHOSEN_COLUMNS, 'answers']),
+  studentSchema.pick(CHOSEN_COLUMNS),
+];
 const FIELD_OF = Object.fromEntries(STUDENT_COLUMNS.map(({ column, field }) => [column, field]));
 
 const valuesOf = (readings) => {

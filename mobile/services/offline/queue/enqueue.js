@@ -1,5 +1,6 @@
 import { namesOf } from '../../../../common/queries/lookups.js';
 import { todayOf } from '../../../../common/queries/settings.js';
+import { flatten, unflatten } from '../../../../common/records/answers.js';
 import { Refusal } from '../../../../common/rules/refusal.js';
 import { requirePlaceWithin } from '../../../../common/scope/reach.js';
 import { isSame } from '../../../../common/writes/edits.js';
@@ -58,11 +59,12 @@ const afterOwnEdits = ({ queue }, write, refusal) => {
     const isSince = (own) =>
       own.record === part.record &&
       [own.row.updatedAt ?? '', own.savedAt].some((time) => time >= (row.updatedAt ?? ''));
-    const seen = { ...row.seen };
+    const seen = flatten(row.seen);
     for (const own of ownParts.filter(isSince))
-      for (const field in own.values) if (isSame(own.row.seen?.[field], seen[field])) seen[field] = own.values[field];
+      for (const field in own.values)
+        if (isSame(flatten(own.row.seen)[field], seen[field])) seen[field] = own.values[field];
     const isAtFault = !refusal || faultOf({ ...write, refusal }, part)?.code === CONFLICT;
-    return isAtFault && !isSame(seen, { ...row.seen }) ? { ...row, seen } : row;
+    return isAtFault && !isSame(seen, flatten(row.seen)) ? { ...row, seen: unflatten(seen) } : row;
   });
 };
 

@@ -1,3 +1,4 @@
+import { flatten } from '../../../../common/records/answers.js';
 import { formFields } from '../../../../common/records/columns.js';
 import { POINTERS, RECORDS } from '../../../../common/records/index.js';
 import { validate } from '../../../../common/rules/fields.js';
@@ -32,7 +33,7 @@ const oncePer = (property, compute) => {
 
 /**
  * A write has one part for each record that it writes:
- * - `row`: its share of the input, `whole`: that with what all parts share, and `values`: the fields that it sets
+ * - `row`: its share of the input, `whole`: that with what all parts share, and `values`: the fields that it sets, flattened
  * - `record`, the records that it `needs`, and its `owners`: those whose deletion leaves nothing to write
  * - `isBlank`: a form filled it in, and nobody typed it
  */
@@ -50,7 +51,7 @@ export const partsOf = oncePer('input', (write) => {
       row,
       whole,
       record,
-      values: isBlank?.(row) ? {} : pick(row, fields),
+      values: isBlank?.(row) ? {} : flatten(pick(row, fields)),
       isBlank: Boolean(isBlank?.(row)),
       needs: [...pointers.flatMap(targets), ...needs(whole).map((other) => recordOf(...other))],
       owners: [...(whole.id && does !== 'create' ? [record] : []), ...cascading.flatMap(targets)],

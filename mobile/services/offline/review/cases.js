@@ -1,3 +1,4 @@
+import { combine, flatten } from '../../../../common/records/answers.js';
 import { RECORDS } from '../../../../common/records/index.js';
 import { SHARED_CAUSES } from '../../../../common/writes/checks.js';
 import { isSame, pick } from '../../../../common/writes/edits.js';
@@ -66,7 +67,7 @@ const rowsOf = (write) => {
   return partsOf(write).flatMap((part) => {
     const { record, values, row } = part;
     const { code, current } = faultOf(write, part);
-    const differs = (field) => !isSame(values[field], (code === CONFLICT ? current : row.seen)?.[field]);
+    const differs = (field) => !isSame(values[field], flatten(code === CONFLICT ? current : row.seen)[field]);
     const about = rows ? (write.names[JSON.stringify(row).match(IDS)] ?? {}) : null;
     return [...new Set(Object.keys(values).filter(differs).map(wholeOf))].map((field) => ({
       id: `${write.id} ${record} ${field}`,
@@ -102,7 +103,7 @@ const caseOf = (id, group) => {
     ),
     followers: group.filter((write) => !alike.includes(write)),
     rows: BY_REASON_ALONE.includes(situation) ? [] : alike.flatMap(rowsOf),
-    values: { ...input.seen, ...pick(refusal.current, fieldsOf(cause)), ...input, seen: undefined },
+    values: combine(input.seen, pick(refusal.current, fieldsOf(cause)), input, { seen: undefined }),
     date: date && { field: date.field, saved: input[date.field], likelier: refusal.values?.date },
     decisions: ['discard', ...decisions],
   };

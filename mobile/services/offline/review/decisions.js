@@ -1,3 +1,4 @@
+import { combine, flatten, unflatten } from '../../../../common/records/answers.js';
 import { Refusal } from '../../../../common/rules/refusal.js';
 import { pick } from '../../../../common/writes/edits.js';
 import { factsOf, faultOf, fieldsOf, kindThat, mapParts, partsOf, withParts, withRows } from '../queue/parts.js';
@@ -53,7 +54,7 @@ const overTheirs = (write) =>
     const { current } = faultOf(write, part);
     const seen = part.does === 'delete' ? current : pick(current, fieldsOf(write));
     // With no record left, the fields that were not changed must come back too.
-    return { ...(!current && part.row.seen), ...part.row, seen, updatedAt: current?.updatedAt ?? null };
+    return combine(!current && part.row.seen, part.row, { seen, updatedAt: current?.updatedAt ?? null });
   });
 
 const applyMine = (reviewCase) =>
@@ -76,15 +77,17 @@ const edit = (reviewCase, values) =>
     const { input } = cause.refusal.code === CONFLICT ? overTheirs(cause) : cause;
     // It is now the latest thing typed, but a new record must stay ahead of the writes that need it.
     const serial = factsOf(cause).does === 'create' ? cause.serial : undefined;
-    return [{ ...cause, input: { ...input, ...pick(values, fieldsOf(cause)) }, serial, isTyped: true }, ...followers];
+    return [{ ...cause, input: combine(input, pick(values, fieldsOf(cause))), serial, isTyped: true }, ...followers];
   });
 
 /** The new record is the `existing` one. What waited follows it, and what it lacks is filled in from the new one. */
 const sameRecord = (reviewCase, existing) =>
   replacingCause(reviewCase, (cause, followers) => {
     const seen = pick(existing, fieldsOf(cause));
-    const isNew = (field) => existing[field] === null && !Object.values(seen).includes(cause.input[field]);
-    const input = { ...pick(cause.input, fieldsOf(cause).filter(isNew)), ...pick(existing, ['id', 'updatedAt']), seen };
+    const [typed, stored] = [partsOf(cause)[0].values, flatten(seen)];
+    const isHeldElsewhere = (value) => typeof value === 'string' && Object.values(seen).includes(value);
+    const lacking = Object.keys(typed).filter((field) => stored[field] == null && !isHeldElsewhere(typed[field]));
+    const input = { ...unflatten(pick(typed, lacking)), ...pick(existing, ['id', 'updatedAt']), seen };
     return [
       { ...cause, kind: kindThat('edit', cause), input, isTyped: true },
       ...followers.map((write) => repointed(write, cause.input.id, existing.id)),
@@ -101,7 +104,7 @@ const sameAsUnseen = (reviewCase, { id }) => ({
 const createAgain = (reviewCase, values) =>
   replacingCause(reviewCase, (cause, followers, newId) => {
     const id = newId();
-    const input = { ...pick({ ...reviewCase.values, ...values }, fieldsOf(cause)), id };
+    const input = { ...pick(combine(reviewCase.values, values), fieldsOf(cause)), id };
     const serial = Math.min(cause.serial, ...followers.map((write) => write.serial));
     const following = [...remediesFor(followers), ...followers].map((write) => repointed(write, cause.input.id, id));
     return [{ kind: kindThat('create', cause), input, serial, isTyped: true }, ...following];

@@ -1,3 +1,4 @@
+import { combine, unflatten } from '../../../../common/records/answers.js';
 import { faultOf, fieldsOf, mapParts, partsOf, withParts } from '../queue/parts.js';
 import { asTyped } from '../queue/queue.js';
 import { followingMerges, isUndated, UNDATED } from './superseded.js';
@@ -36,7 +37,7 @@ export const gatherHeld = async (tx, justHeld) => {
 
   const join = ({ id, part: earlier }, { values }) => {
     const holder = queue.get(id);
-    const joined = mapParts(holder, ({ record, row }) => (record === earlier.record ? { ...row, ...values } : row));
+    const joined = mapParts(holder, ({ record, row }) => (record === earlier.record ? combine(row, values) : row));
     queue.narrow(holder, joined);
   };
 
@@ -51,7 +52,8 @@ export const gatherHeld = async (tx, justHeld) => {
 
     const left = mapParts(write, (part) => {
       const holder = part.does === 'edit' && holderOf(part.record);
-      if (holder && Object.keys(part.values).every((field) => holder.fields.includes(field))) return join(holder, part);
+      if (holder && Object.keys(unflatten(part.values)).every((field) => holder.fields.includes(field)))
+        return join(holder, part);
       return isHeld && part.isBlank && write.refusal.rows && !waits(part) ? null : part.row;
     });
     const narrowed = queue.narrow(write, left);

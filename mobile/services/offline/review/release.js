@@ -1,3 +1,4 @@
+import { flatten } from '../../../../common/records/answers.js';
 import { isSame } from '../../../../common/writes/edits.js';
 import { readCopyState } from '../copy/copyState.js';
 import { append, enqueue, refusalByCopy } from '../queue/enqueue.js';
@@ -43,7 +44,7 @@ const reconsider = async (tx, write) => {
   const isAgreed = ({ does, values }, { code, current }) =>
     does === 'edit' &&
     code === CONFLICT &&
-    Object.keys(values).every((field) => isSame(values[field], current?.[field]));
+    Object.keys(values).every((field) => isSame(values[field], flatten(current)[field]));
   tx.queue.narrow(
     write,
     partsWhere((part, fault) => fault && !isAgreed(part, fault)),

@@ -1,4 +1,5 @@
 import { readAliases } from '../../../../common/queries/lookups.js';
+import { flatten, unflatten } from '../../../../common/records/answers.js';
 import { factsOf, IDS, mapParts, partsOf } from '../queue/parts.js';
 
 // What a user typed last stands: a write that is sent late never brings back what they have since replaced or deleted.
@@ -34,7 +35,7 @@ export const remainderAfter = async (tx, others) => {
       const isRetyped = (field) => setAt.get(`${follow(record)} ${field}`) > write.serial;
       if (does !== 'edit' || !Object.keys(values).some(isRetyped)) return row;
       if (Object.keys(values).every(isRetyped)) return null;
-      return Object.fromEntries(Object.entries(row).filter(([field]) => !isRetyped(field)));
+      return unflatten(Object.fromEntries(Object.entries(flatten(row)).filter(([field]) => !isRetyped(field))));
     });
 };
 
