@@ -2843,6 +2843,7 @@ paths:
               required: [file]
               properties:
                 file: { type: string, contentMediaType: application/octet-stream }
+                id: { type: string, format: uuid, description: 'Each file has a new one, which you may choose' }
                 replaces:
                   type: string
                   description:
@@ -3861,6 +3862,7 @@ components:
         nationalId: { type: [string, 'null'] }
         phone: { type: [string, 'null'] }
         villageId: { type: string, format: uuid }
+        hasUndertaking: { type: boolean }
         attendanceRate: { type: [number, 'null'] }
     AttendanceRecord:
       type: object

@@ -94,13 +94,13 @@ test('a photo replaces a document after a warning, is shrunk, outlasts a lost co
   await button(page, 'Replace the certificate').click();
   await expect(page.getByText('The current file is deleted')).toBeVisible();
   await page.context().setOffline(true);
-  await pick(page, 'Take a photo', { name: 'photo.png', mimeType: 'image/png', buffer: greyPng(4000, 200) });
+  await pick(page, 'Choose a photo', { name: 'photo.png', mimeType: 'image/png', buffer: greyPng(4000, 200) });
   await expect(page.getByRole('alert').getByText('No connection')).toBeVisible();
   await page.context().setOffline(false);
   await page.getByRole('dialog').getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('Document saved')).toBeVisible();
   const { width, height } = PNG.sync.read(await bytesOf(stored()));
-  expect([width, height]).toEqual([2000, 100]);
+  expect([width, height]).toEqual([1600, 80]);
 
   await button(page, /Certificate.*KB/).click();
   await expect(page.getByRole('img', { name: 'Certificate' })).toBeVisible();

@@ -15,7 +15,7 @@ export const saving = (write) => async (req, res) => {
   const { site, params, body, file } = req;
   const mimeType = documentTypeOf(file.buffer);
   const stored = { fileKey: await storeFile(site, file.buffer), mimeType, sizeBytes: file.size };
-  const input = { ...body, ...params, file: stored };
+  const input = { ...body, ...params, ...stored };
   let record;
   let answer;
   try {

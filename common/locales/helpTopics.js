@@ -13,6 +13,8 @@ const TOPICS = {
     offline: ['/sync', 'sync.title', 'cloud-offline-outline'],
     review: ['/review', 'review.title', 'git-compare-outline'],
     documents: ['/students', 'tabs.students', 'document-attach-outline'],
+    photograph: ['/courses', 'tabs.courses', 'camera-outline'],
+    attachments: ['/courses', 'tabs.courses', 'attach-outline'],
     closing: ['/courses', 'tabs.courses', 'ribbon-outline'],
   },
   read: {

@@ -15,12 +15,19 @@ const NAMESAKE_COUNTS = [
   sql`count(*) over (${SAME_NAME}, birthDate)`.as('ofThatBirth'),
   sql`row_number() over (${SAME_NAME}, birthDate order by studentId)`.as('number'),
 ];
+const UNDERTAKINGS = sql`(select count(*) from documents
+  where documents.studentId = enrollments.studentId and documents.kind = 'undertaking')`.as('undertakings');
 
 // Namesakes are told apart by their birth. If that is the same too, they are numbered.
-const presentOnRoll = ({ ofThatName, ofThatBirth, number, ...row }) => {
+const presentOnRoll = ({ ofThatName, ofThatBirth, number, undertakings, ...row }) => {
   const birth = { birthDate: row.birthDate, birthYearOnly: Boolean(row.birthYearOnly) };
   const more = ofThatBirth > 1 && { lastDigits: (row.nationalId ?? row.phone)?.slice(-3) ?? null, number };
-  return { ...presentEnrollment(row), ...birth, namesake: ofThatName > 1 ? { ...birth, ...more } : null };
+  return {
+    ...presentEnrollment(row),
+    ...birth,
+    hasUndertaking: undertakings > 0,
+    namesake: ofThatName > 1 ? { ...birth, ...more } : null,
+  };
 };
 
 /** A course's roll by name: all of it, unless a page is asked for. */
@@ -33,7 +40,7 @@ export const listEnrollments = async (db, { id, page, pageSize }) => {
     const rows = await query
       .selectAll('enrollments')
       .select(['fullName', 'gender', 'birthDate', 'birthYearOnly', 'nationalId', 'phone', 'villageId'])
-      .select(NAMESAKE_COUNTS)
+      .select([...NAMESAKE_COUNTS, UNDERTAKINGS])
       .orderBy('nameKey')
       .orderBy('studentId')
       .execute();

@@ -42,7 +42,7 @@ const FILES = [
  * The backend makes a route of each, and a device can hold back those that are `queued`.
  * - `method`, `path`, `status` and `access` describe the route. The path's parameters are fields of the input.
  * - `creates` names the table in which the input's `id` is a new record, and `schema` says what the caller sends.
- * - `takesFile` marks an upload, whose own route stores the file first.
+ * - `takesFile` marks an upload, whose own route stores the file, and adds its `fileKey`, `mimeType` and `sizeBytes`.
  * - `check(tx, input, known)` gives the cleaned values or throws a refusal. It changes nothing, and may leave in
  *   `known` the rows that it read. On a device, `known.isCopy` is true.
  * - `apply(tx, values, known)` changes the tables and never refuses. A device runs it again after each pull, without

@@ -20,7 +20,9 @@ export const signedInScreens = ({ student, twin, teacher, course, endedCourse, u
   '/courses',
   '/courses/new',
   ...['', '/edit', '/enroll', '/attendance'].map((page) => `/courses/${course}${page}`),
-  ...['/evaluate', '/results', '/scores'].map((page) => `/courses/${endedCourse}${page}`),
+  ...['/attachments', '/undertakings', '/evaluate', '/results', '/scores'].map(
+    (page) => `/courses/${endedCourse}${page}`,
+  ),
   `/reports?from=${day(-360)}&to=${day(0)}`,
   `/reports/names?figure=women&from=${day(-360)}&to=${day(0)}`,
   '/reports/kept',

@@ -22,7 +22,8 @@ jest.mock('expo-image-manipulator', () => {
 });
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
 jest.mock('../hooks/useCan', () => ({ useCan: () => true }));
-jest.mock('../services/ids', () => ({}));
+jest.mock('../services/files/deviceFiles', () => ({ readBytes: async ({ uri }) => uri, dropPhotoCopies() {} }));
+jest.mock('../services/ids', () => ({ newId: () => 'id' }));
 jest.mock('../stores/register', () => ({ refresh() {} }));
 jest.mock('../stores/transfers', () => ({ uploadFile: jest.fn(async () => ({})) }));
 jest.useFakeTimers();
@@ -58,7 +59,7 @@ if (Platform.OS === 'android') {
     render(DOCUMENTS);
     await press('Use the photo you just took');
     expect(uploadFile.mock.calls).toMatchObject([
-      ['/students/s1/documents/certificate', { uri: 'file:///small.jpeg' }, {}],
+      ['/students/s1/documents/certificate', { bytes: 'file:///small.jpeg' }, {}],
     ]);
 
     await startAgainAs('awa');

@@ -1,12 +1,19 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import StudentDocuments from '../components/documents/StudentDocuments';
 import { useCan } from '../hooks/useCan';
 import { api } from '../services/api/client';
+import { queryClient } from '../stores/queryClient';
 import { send } from '../stores/register';
+import { useSync } from '../stores/syncStore';
 
 const mockResize = jest.fn();
+const mockDisk = new Map();
+const mockRegister = { keepFile: jest.fn(), loadFile: jest.fn(), makeRoom: async () => 0 };
+let mockSideThatFits;
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
@@ -16,21 +23,44 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => {
-  const image = { saveAsync: async ({ format }) => ({ uri: `file:///small.${format}` }), release() {} };
+  const saveAsync = async ({ format, compress }) => {
+    const [{ height }] = mockResize.mock.lastCall;
+    const uri = `file:///cache/ImageManipulator/${height}-${compress}.${format}`;
+    mockDisk.set(uri, height > mockSideThatFits ? 'x'.repeat(150_001) : `small.${format}`);
+    return { uri };
+  };
+  const image = { saveAsync, release() {} };
   return {
     SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
     ImageManipulator: { manipulate: () => ({ resize: mockResize, renderAsync: async () => image, release() {} }) },
   };
 });
+jest.mock('expo-file-system', () => {
+  class Entry {
+    exists = true;
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+    bytes = async () => new TextEncoder().encode(mockDisk.get(this.uri));
+    delete = () => [...mockDisk.keys()].forEach((uri) => uri.startsWith(this.uri) && mockDisk.delete(uri));
+  }
+  return { File: Entry, Directory: Entry, Paths: { cache: 'file:///cache' } };
+});
 jest.mock('../hooks/useCan', () => ({ useCan: jest.fn() }));
 jest.mock('../services/ids', () => ({ newId: require('node:crypto').randomUUID }));
-// Each file holds its own address.
-jest.mock('../services/files/deviceFiles', () => ({ readBytes: async ({ uri }) => new TextEncoder().encode(uri) }));
+jest.mock('../stores/activeRegister', () => ({ activeRegister: async () => mockRegister, checkRoom() {} }));
 jest.mock('../stores/register', () => ({ refresh: jest.fn(), send: jest.fn() }));
 
 jest.useFakeTimers();
 
-const SCAN = { uri: 'file:///scan.pdf', name: 'scan.pdf', mimeType: 'application/pdf', size: 2000 };
+const SCAN = {
+  uri: 'file:///cache/DocumentPicker/scan.pdf',
+  name: 'scan.pdf',
+  mimeType: 'application/pdf',
+  size: 2000,
+};
+const PHOTO = { uri: 'file:///cache/ImagePicker/large.heic', mimeType: 'image/heic', width: 3000, height: 4000 };
+const NO_CONNECTION = { status: 0, code: 'no_connection' };
 const sendPiece = jest.spyOn(api, 'request');
 let uploaded;
 
@@ -40,23 +70,32 @@ const receivePiece = async ({ url, data }) => {
 };
 
 const press = (name) => userEvent.press(screen.getByRole('button', { name }));
-const show = (documents = []) => render(<StudentDocuments student={{ id: 's1', documents }} />);
+const show = (documents = []) =>
+  render(
+    <QueryClientProvider client={queryClient}>
+      <StudentDocuments student={{ id: 's1', documents }} />
+    </QueryClientProvider>,
+  );
 const startUpload = () => show() && press('Upload the undertaking');
 
 beforeEach(() => {
   jest.clearAllMocks();
   uploaded = {};
+  mockSideThatFits = 1600;
+  mockDisk.set(SCAN.uri, 'scan').set(PHOTO.uri, 'photo');
+  Paths.availableDiskSpace = 1e9;
+  useSync.setState({ storage: 'local', unsent: [] });
   sendPiece.mockImplementation(receivePiece);
   useCan.mockReturnValue(true);
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchCameraAsync.mockResolvedValue({
-    assets: [{ uri: 'file:///large.heic', mimeType: 'image/heic', width: 3000, height: 4000 }],
+    assets: [PHOTO],
   });
   getDocumentAsync.mockResolvedValue({ assets: [SCAN] });
 });
 
 test('a camera photo is shrunk to a JPEG, and after a failure is sent again without being retaken', async () => {
-  sendPiece.mockRejectedValue({ status: 0, code: 'no_connection' });
+  sendPiece.mockRejectedValue(NO_CONNECTION);
   await startUpload();
   await press('Take a photo');
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
@@ -65,10 +104,54 @@ test('a camera photo is shrunk to a JPEG, and after a failure is sent again with
   await press('Try again');
   await press('Try again');
 
-  expect(mockResize.mock.calls).toEqual([[{ height: 2000 }]]);
+  expect(mockResize.mock.calls).toEqual([[{ height: 1600 }]]);
   expect(send.mock.calls.map(([, url]) => url)).toEqual(Array(2).fill('/students/s1/documents/undertaking'));
-  expect(Object.values(uploaded)).toEqual(['file:///small.jpeg']);
+  expect(Object.values(uploaded)).toEqual(['small.jpeg']);
   expect(screen.queryByText('Take a photo')).toBeNull();
+});
+
+test('a page is shrunk until it fits 150 KB, can be kept and viewed, and leaves no copy in the cache', async () => {
+  mockSideThatFits = 1300;
+  sendPiece.mockRejectedValue(NO_CONNECTION);
+  await startUpload();
+  await press('Take a photo');
+  await screen.findByText('No connection');
+  await press('Keep to send later');
+  const [[write, bytes]] = mockRegister.keepFile.mock.calls;
+  expect(write.input).toMatchObject({ studentId: 's1', kind: 'undertaking', mimeType: 'image/jpeg' });
+  expect(mockResize.mock.calls).toEqual([[{ height: 1600 }], [{ height: 1300 }]]);
+
+  screen.unmount();
+  mockRegister.loadFile.mockResolvedValue(bytes);
+  useSync.setState({ unsent: [write] });
+  show([write.input]);
+  await press(/Waiting to be sent/);
+  const source = { uri: `data:image/jpeg;base64,${btoa('small.jpeg')}` };
+  await waitFor(() => expect(screen.getAllByLabelText('Undertaking').at(-1)).toHaveProp('source', source));
+  expect([...mockDisk.keys()]).toEqual([SCAN.uri]);
+});
+
+test('an upload that fails after its screen was left is kept', async () => {
+  let cut;
+  send.mockReturnValueOnce(new Promise((_resolve, reject) => (cut = reject)));
+  await startUpload();
+  await press('Take a photo');
+  screen.unmount();
+  await act(async () => cut({ status: 500, code: 'server_error' }));
+  expect(mockRegister.keepFile).toHaveBeenCalledTimes(1);
+});
+
+test('short space is told before the camera opens, and nothing is offered for keeping where nothing is stored', async () => {
+  Paths.availableDiskSpace = 13e6;
+  await startUpload();
+  expect(await screen.findByText(/can still keep: about \W?20/)).toBeOnTheScreen();
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+
+  act(() => useSync.setState({ storage: 'sharedComputer' }));
+  sendPiece.mockRejectedValue(NO_CONNECTION);
+  await press('Take a photo');
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(screen.queryByText('Keep to send later')).toBeNull();
 });
 
 test.each([
@@ -82,7 +165,8 @@ test.each([
   expect(launch).not.toHaveBeenCalled();
 
   await press('Choose a file');
-  expect(Object.values(uploaded)).toEqual([SCAN.uri]);
+  expect(Object.values(uploaded)).toEqual(['scan']);
+  expect(mockDisk.has(SCAN.uri)).toBe(false);
 });
 
 test('nothing is sent when the user backs out or the file is too large', async () => {
@@ -95,9 +179,7 @@ test('nothing is sent when the user backs out or the file is too large', async (
 });
 
 test('an upload shows its progress, outlasts its sheet, and stops on Cancel', async () => {
-  sendPiece
-    .mockResolvedValueOnce({ data: { received: SCAN.uri.length / 4 } })
-    .mockReturnValueOnce(new Promise(() => {}));
+  sendPiece.mockResolvedValueOnce({ data: { received: 'scan'.length / 4 } }).mockReturnValueOnce(new Promise(() => {}));
   await startUpload();
   await press('Choose a file');
   expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });

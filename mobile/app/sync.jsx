@@ -36,7 +36,8 @@ const Sync = () => {
     await refresh();
     const after = useSync.getState();
     if (after.problem) throw after.problem;
-    if (after.copy?.isComplete !== false) notify.success(t('sync.done'));
+    if (after.copy?.isComplete !== false)
+      notify.success(t(after.unsent.length > 0 ? 'files.stillSending' : 'sync.done'));
   });
 
   return (

@@ -21,6 +21,7 @@ export const useUnsent = () => {
       student: (id) => has('record', id),
       course: (id) => has('record', id),
       teacher: (id) => has('record', id),
+      file: (id) => has('record', id),
       session: (courseId, sessionDate) => has('session', courseId, sessionDate),
       evaluation: (courseId, teacherId) => has('evaluation', courseId, teacherId),
       enrollment: (courseId, studentId) => has('enrollment', courseId, studentId),

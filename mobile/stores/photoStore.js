@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
+import { dropPhotoCopies } from '../services/files/deviceFiles';
 import { pendingPhoto, pickPhoto } from '../services/files/pickPhoto';
 import { useSession } from './sessionStore';
 
@@ -15,7 +16,10 @@ export const forgetRecoveredPhoto = () => useRecoveredPhoto.setState({ slot: nul
 export const photoFor = async (source, { slot, path }) => {
   if (source === 'recovered') return useRecoveredPhoto.getState().file;
   if (Platform.OS !== 'android') return pickPhoto(source);
-  await AsyncStorage.setItem(ERRAND_KEY, JSON.stringify({ slot, path, userId: useSession.getState().user?.id }));
+  await AsyncStorage.setItem(
+    ERRAND_KEY,
+    JSON.stringify({ source, slot, path, userId: useSession.getState().user?.id }),
+  );
   return pickPhoto(source).finally(() => AsyncStorage.removeItem(ERRAND_KEY));
 };
 
@@ -24,7 +28,8 @@ export const recoverPhoto = async () => {
   const errand = JSON.parse(await AsyncStorage.getItem(ERRAND_KEY));
   if (!errand) return null;
   await AsyncStorage.removeItem(ERRAND_KEY);
-  const file = errand.userId === useSession.getState().user?.id && (await pendingPhoto());
+  const file = errand.userId === useSession.getState().user?.id && (await pendingPhoto(errand.source));
+  dropPhotoCopies([]);
   if (!file) return null;
   useRecoveredPhoto.setState({ slot: errand.slot, file });
   return errand.path;

@@ -34,7 +34,7 @@ export const refreshShown = (matches = () => true) => {
 };
 
 const readAgain = async (matches) => {
-  const predicate = (query) => matches(query.queryKey[0], query);
+  const predicate = (query) => !query.isStatic() && matches(query.queryKey[0], query);
   dropUnused(predicate);
   // A first read that is under way would not be run again.
   await queryClient.cancelQueries({ predicate });

@@ -4,6 +4,7 @@ import { shallow } from 'zustand/shallow';
 import { observeApi } from '../services/api/client';
 import { createCountdown } from '../services/offline/link/countdown.js';
 import { createLink } from '../services/offline/link/link.js';
+import { carriesFile } from '../services/offline/queue/parts.js';
 
 export const NO_REGISTER = {
   storage: null,
@@ -43,7 +44,14 @@ export const isOutOfRoom = ({ copy, isFull, problem }) =>
 /** Only once the queue has gone, since someone may update by uninstalling. */
 export const needsUpdate = ({ copy, unsent }) => Boolean(copy?.isAppOutdated) && unsent.length === 0;
 
-const [countWritesDown, countRowsDown] = [createCountdown(), createCountdown()];
+const [countWritesDown, countFilesDown, countRowsDown] = [createCountdown(), createCountdown(), createCountdown()];
+
+// How quickly the other writes leave says nothing of the files that follow them.
+const countSendingDown = (unsent) => {
+  const fileCount = unsent.filter(carriesFile).length;
+  const [writes, files] = [countWritesDown(unsent.length - fileCount), countFilesDown(fileCount)];
+  return writes && files ? { ...writes, left: unsent.length, msLeft: null } : (writes ?? files);
+};
 
 // Rows written during a download can exceed its announced total.
 const rowsLeftOf = (copy) => (copy?.rowsTotal ? Math.max(copy.rowsTotal - copy.rowsDone, 1) : 0);
@@ -52,7 +60,7 @@ const rowsLeftOf = (copy) => (copy?.rowsTotal ? Math.max(copy.rowsTotal - copy.r
 export const updateSync = (change) =>
   useSync.setState((state) => {
     const next = { ...state, ...change };
-    const [sending, receiving] = [countWritesDown(next.unsent.length), countRowsDown(rowsLeftOf(next.copy))];
+    const [sending, receiving] = [countSendingDown(next.unsent), countRowsDown(rowsLeftOf(next.copy))];
     const hasMoved = sending?.left < state.sending?.left || receiving?.left < state.receiving?.left;
     // The last sync's failure is old news once this one is moving.
     const problem = hasMoved && next.isSyncing ? null : next.problem;

@@ -12,6 +12,8 @@ export default {
       attendance: 'mark absent absence present roll call',
       offline: 'offline internet network connection sync without',
       review: 'conflict refused rejected error',
+      photograph: 'camera picture series waiting later',
+      attachments: 'attachment evidence sign-in sheet paper',
       documents: 'upload scan photo document commitment',
       closing: 'print issue certificate diploma finish evaluate',
       find: 'search look download excel',

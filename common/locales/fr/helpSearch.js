@@ -11,6 +11,8 @@ export default {
       attendance: 'noter marquer présence absence absent pointer',
       offline: 'hors ligne internet connexion synchroniser',
       review: 'conflit refusé rejeté erreur',
+      photograph: 'appareil caméra série attente',
+      attachments: 'pièce justificatif émargement preuve',
       documents: 'téléverser scanner photo document',
       closing: 'imprimer délivrer certificat attestation diplôme terminer archiver évaluer',
       find: 'trouver rechercher télécharger excel',

@@ -7,6 +7,7 @@ import courses from './courses.js';
 import dashboard from './dashboard.js';
 import documents from './documents.js';
 import duplicates from './duplicates.js';
+import files from './files.js';
 import forms from './forms.js';
 import help from './help.js';
 import helpSearch from './helpSearch.js';
@@ -32,6 +33,7 @@ export default [
   dashboard,
   documents,
   duplicates,
+  files,
   forms,
   help,
   helpSearch,

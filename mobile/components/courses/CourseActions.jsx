@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { useCan } from '../../hooks/useCan';
 import { send } from '../../stores/register';
+import CourseFileRows from '../attachments/CourseFileRows';
 import DownloadRow from '../documents/DownloadRow';
 import CoursePaperRow from '../paper/CoursePaperRow';
 import CourseResultsRow from '../results/CourseResultsRow';
@@ -47,6 +48,7 @@ const CourseActions = ({ course, mayChange }) => {
 
   return (
     <>
+      <CourseFileRows course={course} mayChange={mayChange} />
       <Rows>
         <CourseDownloadRow course={course} file="report" />
         <CourseDownloadRow course={course} file="students" />

@@ -1,4 +1,5 @@
 import { hasCrowd } from '../../../common/rules/courses.js';
+import { useRead } from '../../hooks/useRead';
 import { save } from '../../stores/register';
 import { describeCrowd } from '../results/describeCrowd';
 import { ActionRow, useLanguage } from '../ui';
@@ -8,10 +9,12 @@ import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 // Deletes a course, after listing what goes with it.
 const DeleteCourseRow = ({ course }) => {
   const { t, format } = useLanguage();
+  const attachments = useRead('/courses/:id/attachments', { id: course.id }).data?.total;
   const losses = Object.entries({
     enrollments: course.enrolledCount,
     sessions: course.sessionCount,
     evaluations: course.staff.filter((member) => member.evaluation).length,
+    attachments,
   })
     .filter(([, count]) => count > 0)
     .map(([what, count]) => `• ${t(`courses.remove.${what}`, { count })}`);

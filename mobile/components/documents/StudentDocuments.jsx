@@ -11,8 +11,7 @@ const StudentDocuments = ({ student }) => {
         <DocumentSlot
           key={kind}
           kind={kind}
-          url={`/students/${student.id}/documents/${kind}`}
-          path={`/students/${student.id}`}
+          studentId={student.id}
           stored={student.documents.find((stored) => stored.kind === kind)}
         />
       ))}

@@ -1,59 +1,61 @@
-import { useEffect } from 'react';
-import { refresh } from '../../stores/register';
 import { useSync } from '../../stores/syncStore';
-import { Button, describeError, Notice, ProgressBar, Sheet, Text, useLanguage } from '../ui';
-import OutdatedUploadSheet from './OutdatedUploadSheet';
+import { Button, confirm, Notice, ProgressBar, Sheet, Text, useLanguage } from '../ui';
+import RoomNotice, { usePhotosThatFit } from './RoomNotice';
+import UploadFault from './UploadFault';
 
 const SOURCE_ICONS = { camera: 'camera-outline', library: 'images-outline', file: 'document-attach-outline' };
 
-// Asks where a document is to come from, then shows it being sent. Closing it does not stop that.
-const UploadSheet = ({ kind, url, stored, upload, hasRecovered, onClose }) => {
-  const { choose, cancel, picking, progress, fault } = upload;
+// Asks where a file is to come from, under any `children`, then shows it being sent. Closing it does not stop that.
+const UploadSheet = ({ title, upload, hasRecovered, onClose, children }) => {
+  const { choose, cancel, keep, picking, progress, fault } = upload;
   const { t } = useLanguage();
   const isOnline = useSync((state) => state.isOnline);
-  const title = t(`documents.${stored ? 'replace' : 'upload'}.${kind}`);
-
-  // A colleague may just have filled this slot, which is better learnt before a file is sent than after.
-  useEffect(() => {
-    refresh();
-  }, []);
+  const photosThatFit = usePhotosThatFit(upload.isSaving);
 
   if (progress !== null) {
     return (
       <Sheet title={title} onClose={onClose}>
         <Text>{t('documents.sending')}</Text>
         <ProgressBar value={progress} label={t('documents.sending')} />
+        {keep && (
+          <Button
+            variant="outline"
+            icon="time-outline"
+            label={t('files.keep')}
+            loading={upload.isKeeping}
+            onPress={keep}
+          />
+        )}
         <Button variant="outline" label={t('actions.cancel')} disabled={progress === 1} onPress={cancel} />
       </Sheet>
     );
   }
 
-  if (upload.isOutdated) {
-    return (
-      <OutdatedUploadSheet kind={kind} url={url} stored={stored} onGoOn={upload.replaceAnyway} onClose={onClose} />
-    );
-  }
+  const close = async () => {
+    const question = { title: t('files.discard.title'), message: t('files.discard.message') };
+    if (!fault?.retry || (await confirm({ ...question, confirmLabel: t('actions.discard'), danger: true }))) onClose();
+  };
 
-  const isDenied = fault?.error.denied;
   return (
-    <Sheet title={title} onClose={onClose}>
-      {stored && <Notice tone="warning" message={t('documents.replaceWarning')} />}
-      {!isOnline && !fault && <Notice tone="warning" icon="cloud-offline-outline" title={t('errors.no_connection')} />}
-      {fault && (
+    <Sheet title={title} onClose={close}>
+      {children}
+      {!isOnline && !fault && (
         <Notice
-          tone="danger"
-          title={describeError(fault.error)}
-          message={isDenied && t('documents.fileInstead')}
-          action={fault.retry && { label: t('actions.retry'), onPress: fault.retry }}
+          tone="warning"
+          icon="cloud-offline-outline"
+          title={t('errors.no_connection')}
+          message={keep && t('files.canKeep')}
         />
       )}
-      {hasRecovered && (
+      <RoomNotice count={photosThatFit} />
+      <UploadFault upload={upload} />
+      {hasRecovered && !fault && (
         <Button icon="checkmark" label={t('documents.source.recovered')} onPress={() => choose('recovered')} />
       )}
       {Object.entries(SOURCE_ICONS).map(([source, icon]) => (
         <Button
           key={source}
-          variant={isDenied && source === 'file' ? 'primary' : 'outline'}
+          variant={fault?.error.denied && source === 'file' ? 'primary' : 'outline'}
           icon={icon}
           label={t(`documents.source.${source}`)}
           loading={picking === source}

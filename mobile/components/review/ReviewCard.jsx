@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { isSame } from '../../../common/writes/edits.js';
 import { space } from '../../config/theme';
 import { useCan } from '../../hooks/useCan';
-import { describeWrite } from '../sync/describeWrite';
+import WriteRow from '../sync/WriteRow';
 import WriteRows from '../sync/WriteRows';
-import { ActionRow, Card, Notice, Text, useLanguage } from '../ui';
+import { Card, Notice, Text, useLanguage } from '../ui';
+import BothDocuments from './BothDocuments';
 import DateDecision from './DateDecision';
 import Decisions from './Decisions';
 import { explainCase } from './explainCase';
@@ -33,10 +34,16 @@ const ReviewCard = ({ reviewCase }) => {
 
   return (
     <Card flush>
-      <ActionRow {...describeWrite(subject, wording)} />
+      <WriteRow write={subject} />
       <View style={styles.section}>
         <Notice tone="warning" {...explainCase(reviewCase, wording)} />
-        {isConflict && rows.length === 0 && <Text tone="quiet">{t('review.same')}</Text>}
+        {isConflict &&
+          rows.length === 0 &&
+          (reviewCase.table === 'documents' ? (
+            <BothDocuments write={subject} />
+          ) : (
+            <Text tone="quiet">{t('review.same')}</Text>
+          ))}
         {rows.length > 0 && (
           <TypedRows reviewCase={reviewCase} choices={choices} onChoose={isByRow ? setChoices : undefined} />
         )}

@@ -11,9 +11,18 @@ const ICONS = {
   saveHeadCount: 'people-outline',
   createCourse: 'book-outline',
   createTeacher: 'school-outline',
+  saveDocument: 'document-attach-outline',
+  deleteDocument: 'trash-outline',
+  addAttachment: 'attach-outline',
+  deleteAttachment: 'trash-outline',
   proposeVillage: 'location-outline',
   proposeCooperative: 'people-circle-outline',
 };
+
+const FILE_WORDS = { saveDocument: 'documentKind', addAttachment: 'attachmentKind' };
+
+export const describeKind = ({ kind, input }, t) =>
+  t(FILE_WORDS[kind] ? `${FILE_WORDS[kind]}.${input.kind}` : `sync.kind.${kind}`);
 
 const studentIn = ({ input }) => input.records?.[0].studentId ?? input.studentIds?.[0] ?? input.studentId ?? input.id;
 
@@ -36,7 +45,7 @@ export const describeWrite = (write, { t, format }) => {
       ? t('sync.marks', { count: records.length })
       : markWord(t, write.names[studentIn(write)], records[0]));
   const [title, course] = [personIn(write), write.names[courseId]?.name].filter(Boolean);
-  const kind = t(`sync.kind.${write.kind}`);
+  const kind = describeKind(write, t);
   return {
     icon: ICONS[write.kind] ?? USUAL_ICONS[factsOf(write).does],
     title: title ?? kind,

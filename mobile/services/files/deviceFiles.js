@@ -2,14 +2,15 @@ import { AxiosError, AxiosHeaders } from 'axios';
 import { Directory, File, Paths } from 'expo-file-system';
 // Only this API reports progress and gives the reply's status and headers.
 import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
+import { strFromU8 } from 'fflate';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { api } from '../api/client';
 import { newId } from '../ids';
 import { describeDownload } from './describeDownload';
 
 const DOWNLOADS = 'downloads';
-// With the folders where the pickers and the photo shrinker leave their copies.
-const FOLDERS = [DOWNLOADS, 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+// Where the photo picker and the shrinker leave their copies.
+const PHOTO_FOLDERS = ['ImagePicker', 'ImageManipulator'];
 const LEAST_FREE_BYTES = 1024 * 1024;
 
 /** An axios adapter that writes the reply to `file` as it arrives, since an archive may not fit in memory. */
@@ -41,10 +42,15 @@ const requestInto = async (file, config) => {
   return reply;
 };
 
-/** Brings a file onto the device, and gives `{ uri, name, mimeType, release }`. `options` are axios's. */
-export const fetchFile = async (url, options) => {
+const newFolder = () => {
   const folder = new Directory(Paths.cache, DOWNLOADS, newId());
   folder.create({ intermediates: true });
+  return folder;
+};
+
+/** Brings a file onto the device, and gives `{ uri, name, mimeType, release }`. `options` are axios's. */
+export const fetchFile = async (url, options) => {
+  const folder = newFolder();
   const file = new File(folder, 'arriving');
   try {
     const description = describeDownload(await requestInto(file, { url, ...options }));
@@ -62,10 +68,33 @@ export const leaveToBrowser = async () => false;
 
 export const readBytes = ({ uri }) => new File(uri).bytes();
 
-/** Removes every file that was downloaded or picked: they hold people's details. */
-export const clearDeviceFiles = () => {
-  for (const name of FOLDERS) {
+/** Adds to a file in memory the `uri` at which the app can draw it, until `release()`. Nothing is written to disk. */
+export const forShowing = (file) => {
+  const uri = file.mimeType.startsWith('image/') && `data:${file.mimeType};base64,${btoa(strFromU8(file.bytes, true))}`;
+  return { ...file, uri, release: () => {} };
+};
+
+/** Gives a shown file as `fetchFile` would, since another app can read it only from the disk. */
+export const forOtherApps = ({ name, mimeType, bytes }) => {
+  const file = new File(newFolder(), name);
+  file.write(bytes);
+  return { name, mimeType, uri: file.uri };
+};
+
+export const countFreeBytes = async () => Paths.availableDiskSpace;
+
+const removeFolders = (names) => {
+  for (const name of names) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();
   }
 };
+
+/** For a file of `pickFile`, which is the picker's copy in the cache and never the user's own. */
+export const dropPickedCopy = ({ uri }) => new File(uri).delete();
+
+/** It removes whole folders, since Android's picker leaves a copy that it doesn't name. */
+export const dropPhotoCopies = () => removeFolders(PHOTO_FOLDERS);
+
+/** Removes every file that was downloaded or picked: they hold people's details. */
+export const clearDeviceFiles = () => removeFolders([DOWNLOADS, 'DocumentPicker', ...PHOTO_FOLDERS]);

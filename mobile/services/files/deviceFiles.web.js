@@ -6,11 +6,14 @@ import { followLink } from './followLink.web';
 // A browser starts to read a file some time after the click.
 const RELEASE_AFTER_MS = 30_000;
 
+const addressOf = (blob) => {
+  const uri = URL.createObjectURL(blob);
+  return { uri, release: () => setTimeout(() => URL.revokeObjectURL(uri), RELEASE_AFTER_MS) };
+};
+
 export const fetchFile = async (url, options) => {
   const reply = await api.request({ url, ...options, responseType: 'blob' });
-  const uri = URL.createObjectURL(reply.data);
-  const release = () => setTimeout(() => URL.revokeObjectURL(uri), RELEASE_AFTER_MS);
-  return { ...describeDownload(reply), uri, release };
+  return { ...describeDownload(reply), ...addressOf(reply.data) };
 };
 
 /** Resolves to true once the browser has taken over, saving the file as it arrives and showing its own progress. */
@@ -28,6 +31,19 @@ export const readBytes = async ({ uri }) => {
     throw new Refusal(400, 'file_changed');
   }
 };
+
+export const forShowing = (file) => ({ ...file, ...addressOf(new Blob([file.bytes], { type: file.mimeType })) });
+
+export const forOtherApps = (shown) => shown;
+
+export const countFreeBytes = async () => {
+  const { quota, usage } = await navigator.storage.estimate();
+  return quota - usage;
+};
+
+export const dropPickedCopy = ({ uri }) => URL.revokeObjectURL(uri);
+
+export const dropPhotoCopies = (copies) => copies.forEach(dropPickedCopy);
 
 // A page keeps no files.
 export const clearDeviceFiles = () => {};

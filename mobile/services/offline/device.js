@@ -1,7 +1,9 @@
 import { Refusal } from '../../../common/rules/refusal.js';
 import { readCopyState } from './copy/copyState.js';
 import { applyQueue, revertOutdated } from './queue/overlay.js';
+import { carriesFile } from './queue/parts.js';
 import { loadQueue } from './queue/queue.js';
+import { dropUnusedBytes } from './storage/fileBytes.js';
 import { ignore } from './tasks.js';
 
 /** One user's hold on the local database and the server, which the steps of a sync work through. */
@@ -42,6 +44,7 @@ export const createDevice = ({ db, client, link, room, newId, owner, userId, sig
         // A copy that is still downloading shows the queue only when it is read.
         if (queue.hasChanges()) await ((await readCopyState(tx)).isComplete ? applyQueue : revertOutdated)(tx);
         await queue.store(tx);
+        if (queue.dropped.splice(0).some(carriesFile)) await dropUnusedBytes(trx);
         return outcome;
       });
       queue.onCommitted();

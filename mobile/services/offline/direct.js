@@ -44,6 +44,8 @@ export const createDirectRegister = ({ client, newId, onChange, onUser }) => {
     },
 
     sync: async () => onUser((await client.get('/auth/me')).data),
+    withdrawFile: nothing,
+    loadFile: nothing,
     loadDraft: nothing,
     keepDraft: nothing,
     dropDraft: nothing,

@@ -5,15 +5,18 @@ import { readCopyState } from './copy/copyState.js';
 import { isLeftToDownload, readFromCopy, readFromServer } from './copy/reads.js';
 import { seenIn } from './copy/sight.js';
 import { createDevice } from './device.js';
+import { createFileSender } from './files/fileSender.js';
+import { forgetSentFiles, keepFile, withdrawFile } from './files/waitingFiles.js';
 import { createSyncLoop } from './link/syncLoop.js';
 import { forgetApplied } from './queue/aroundPull.js';
 import { createAttempts, isVerdict, sendOnce } from './queue/delivery.js';
 import { enqueue, settle } from './queue/enqueue.js';
 import { applyQueue } from './queue/overlay.js';
 import { withNewIds } from './queue/parts.js';
-import { sendBatch } from './queue/send.js';
+import { batchedWrites, sendBatch } from './queue/send.js';
 import { decide } from './review/release.js';
 import { dropDraft, dropSavedDrafts, keepDraft, loadDraft } from './storage/drafts.js';
+import { countReusableBytes, loadBytes } from './storage/fileBytes.js';
 import { ignore, waitAtMost } from './tasks.js';
 
 const SERVER_ROWS = 'rows that only the server has';
@@ -63,9 +66,9 @@ export const openEngine = async ({ onUser, requestSync, patience = 1500, ...part
     const stopWaiting = () => tickets.forEach((ticket) => device.awaited.delete(ticket));
 
     const queueAll = async (tx) => {
-      const isFirst = tx.queue.count('pending') === 0;
+      const isFirst = batchedWrites(tx.queue).length === 0;
       tickets = new Set(await work(tx));
-      if (!link.isQuick || !isFirst || tx.queue.count('pending') === 0) return settle(tx, tickets, options);
+      if (!link.isQuick || !isFirst || batchedWrites(tx.queue).length === 0) return settle(tx, tickets, options);
       tickets.forEach((ticket) => device.awaited.add(ticket));
     };
     const queueAfterPull = async (refusal) => {
@@ -98,7 +101,7 @@ export const openEngine = async ({ onUser, requestSync, patience = 1500, ...part
   };
 
   return {
-    sync,
+    ...createFileSender(device, { syncRecords: sync, requestSync }),
 
     async read(route, params) {
       const fromServer = () => readFromServer(device.request, route, params);
@@ -145,6 +148,17 @@ export const openEngine = async ({ onUser, requestSync, patience = 1500, ...part
     },
 
     decide: (decision) => submit((tx) => decide(tx, decision), { canGoBack: false }),
+
+    async keepFile(write, bytes) {
+      const { refusal } = await device.transact((tx) => keepFile(tx, write, bytes));
+      await device.report().catch(ignore);
+      requestSync();
+      if (refusal) throw refusal;
+    },
+    withdrawFile: (id) => device.transactWithRoom((tx) => Boolean(withdrawFile(tx, id))).finally(device.report),
+    loadFile: (id) => loadBytes(device, id),
+    /** Resolves to the bytes that are then free inside the database. */
+    makeRoom: () => device.transactWithRoom(forgetSentFiles).then(() => countReusableBytes(db)),
 
     loadDraft: (name) => loadDraft(device, name),
     keepDraft: (name, value) => keepDraft(device, name, value),

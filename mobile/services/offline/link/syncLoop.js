@@ -1,4 +1,5 @@
 import { pullChanges } from '../copy/pull.js';
+import { batchedWrites } from '../queue/send.js';
 import { ignore, oneAtATime } from '../tasks.js';
 
 const BATCHES_PER_TURN = 5;
@@ -19,7 +20,7 @@ export const createSyncLoop = (device, { sendBatch, onUser }) => {
   let isFirstBatch = true;
   let sendingFailure = null;
 
-  const hasMoreToSend = () => device.readQueue((queue) => queue.list('pending').length > 0);
+  const hasMoreToSend = () => device.readQueue((queue) => batchedWrites(queue).length > 0);
 
   const sendNext = oneAtATime(async () => {
     sendingFailure = null;

@@ -3,6 +3,7 @@ import { RECORDS } from '../../../../common/records/index.js';
 import { clearCopy } from '../copy/copy.js';
 import { changeCopyState } from '../copy/copyState.js';
 import { dropDraft, keepDraft, listDrafts } from '../storage/drafts.js';
+import { dropUnusedBytes } from '../storage/fileBytes.js';
 import { factsOf, IDS, mapParts, partsOf } from './parts.js';
 
 const KEPT_FOR_DAYS = 30;
@@ -67,6 +68,7 @@ export const clearDevice = async (db, { isLost }) => {
   await db.transaction().execute(async (trx) => {
     await clearCopy(trx);
     if (isLost) await trx.deleteFrom('queue').where('sentAt', 'is not', null).execute();
+    await dropUnusedBytes(trx);
   });
   // Deleted rows stay readable in the file's free pages until it is rewritten.
   await sql`vacuum`.execute(db);

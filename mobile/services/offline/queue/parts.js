@@ -12,6 +12,8 @@ export const IDS = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 export const factsOf = ({ kind }) => QUEUED_WRITES[kind].queued;
 
+export const carriesFile = ({ kind }) => Boolean(QUEUED_WRITES[kind].takesFile);
+
 export const fieldsOf = (write) => factsOf(write).fields ?? formFields(RECORDS[factsOf(write).table]);
 
 /** The kind of write that does something else with the same fields. */

@@ -45,6 +45,7 @@ export const loadQueue = async ({ db, owner }) => {
     const before = byId.get(id);
     const isOutdated = before?.covers && (write?.input !== before.input || !SHOWN.includes(write.state));
     if (isOutdated) queue.outdated.push(before);
+    if (before && write?.input !== before.input) queue.dropped.push(before);
     changedIds.add(id);
     return place(id, write && isOutdated ? { ...write, covers: null } : write);
   };
@@ -52,6 +53,8 @@ export const loadQueue = async ({ db, owner }) => {
   const queue = {
     /** Writes as the copy still shows them, which have since changed or left. */
     outdated: [],
+    /** Writes as they were before this transaction removed them or changed their input. */
+    dropped: [],
     get: (id) => byId.get(id),
     list: (...states) => states.map((state) => [...byState[state].values()]).reduce((all, more) => all.concat(more)),
     // A save uses these three, so that it takes no longer when the queue is long.

@@ -3,7 +3,7 @@ import { gatherHeld, hold, LOST, SERVER_FAULT, UNDATED } from '../review/hold.js
 import { dropSuperseded } from '../review/superseded.js';
 import { deliver, findAnswer, isVerdict } from './delivery.js';
 import { eraseDeleted } from './erasure.js';
-import { factsOf } from './parts.js';
+import { carriesFile, factsOf } from './parts.js';
 import { ACCEPTED } from './queue.js';
 
 const HOUR = 3_600_000;
@@ -102,20 +102,27 @@ const recordVerdicts = async (tx, writes, verdicts) => {
   await gatherHeld(tx, held);
 };
 
-/** Takes the next step of sending, and resolves to false if there is none. Rejects when a write gets no verdict. */
-export const sendBatch = async (device) => {
-  const [pending, accepted] = await device.readQueue((queue) => [queue.list('pending'), queue.list(...ACCEPTED)]);
-  const doubted = accepted.filter(({ isDoubted }) => isDoubted);
-  if (doubted.length > 0) return findLostWrites(device, doubted).then(() => true);
-  if (pending.some(({ clock }) => clock)) return checkDates(device).then(() => true);
-  if (pending.length === 0) return false;
-
-  const answers = await askServer(device, pending);
+/** Records the server's answers to the first of `pending`, and rejects if the last is no verdict. */
+export const takeAnswers = async (device, pending, answers) => {
   const { refusal } = answers.at(-1);
   const isOpen = refusal && !refusal.stamp && !isVerdict(refusal);
   const mustWait = isOpen && !(await keepsFailing(device, pending[answers.length - 1], refusal));
   const verdicts = mustWait ? answers.slice(0, -1) : answers;
   if (verdicts.length > 0) await device.transactWithRoom((tx) => recordVerdicts(tx, pending, verdicts));
   if (mustWait) throw refusal;
+};
+
+/** The pending writes that leave in batches. Files follow them, one by one. */
+export const batchedWrites = (queue) => queue.list('pending').filter((write) => !carriesFile(write));
+
+/** Takes the next step of sending, and resolves to false if there is none. Rejects when a write gets no verdict. */
+export const sendBatch = async (device) => {
+  const [pending, accepted] = await device.readQueue((queue) => [batchedWrites(queue), queue.list(...ACCEPTED)]);
+  const doubted = accepted.filter(({ isDoubted }) => isDoubted);
+  if (doubted.length > 0) return findLostWrites(device, doubted).then(() => true);
+  if (pending.some(({ clock }) => clock)) return checkDates(device).then(() => true);
+  if (pending.length === 0) return false;
+
+  await takeAnswers(device, pending, await askServer(device, pending));
   return true;
 };

@@ -2,7 +2,17 @@ import { combine, flatten } from '../../../../common/records/answers.js';
 import { RECORDS } from '../../../../common/records/index.js';
 import { SHARED_CAUSES } from '../../../../common/writes/checks.js';
 import { isSame, pick } from '../../../../common/writes/edits.js';
-import { factsOf, faultOf, fieldsOf, IDS, kindThat, partsOf, withParts, withRows } from '../queue/parts.js';
+import {
+  carriesFile,
+  factsOf,
+  faultOf,
+  fieldsOf,
+  IDS,
+  kindThat,
+  partsOf,
+  withParts,
+  withRows,
+} from '../queue/parts.js';
 import { asTyped } from '../queue/queue.js';
 import { CONFLICT, LOST, SERVER_FAULT, UNDATED } from './hold.js';
 
@@ -102,7 +112,7 @@ const caseOf = (id, group) => {
       alike.flatMap(partsOf).map(({ row }) => row),
     ),
     followers: group.filter((write) => !alike.includes(write)),
-    rows: BY_REASON_ALONE.includes(situation) ? [] : alike.flatMap(rowsOf),
+    rows: BY_REASON_ALONE.includes(situation) || carriesFile(cause) ? [] : alike.flatMap(rowsOf),
     values: combine(input.seen, pick(refusal.current, fieldsOf(cause)), input, { seen: undefined }),
     date: date && { field: date.field, saved: input[date.field], likelier: refusal.values?.date },
     decisions: ['discard', ...decisions],

@@ -60,8 +60,11 @@ const createLinkTables = async (db) => {
     where state ->> 'isComplete'`.execute(db);
 };
 
+const createFileTable = (db) =>
+  defineTable(db, 'sqlite', 'fileBytes', { columns: { id: required(ID), owner, bytes: required('blob') } });
+
 /**
  * Only ever add to this list, since devices hold unsent work in every released layout.
  * A change to a copied table goes in common/schema/migrations.js.
  */
-export const MIGRATIONS = [createFirstTables, createLinkTables, upgradeQueue];
+export const MIGRATIONS = [createFirstTables, createLinkTables, upgradeQueue, createFileTable];
