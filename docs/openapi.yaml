@@ -290,6 +290,7 @@ paths:
       parameters:
         - { name: cursor, in: query, schema: { type: string } }
         - { name: limit, in: query, schema: { type: integer, maximum: 20000, default: 5000 } }
+        - { name: unsent, in: query, description: How many changes wait on the device, schema: { type: integer } }
       responses:
         '200':
           description: OK
@@ -993,6 +994,104 @@ paths:
                   byGender: { type: object, properties: { male: { type: integer }, female: { type: integer } } }
                   attendanceRate: { type: [number, 'null'] }
         default: { $ref: '#/components/responses/Refusal' }
+  /data:
+    get:
+      summary: List the CSV tables that the programme uses
+      x-access: viewer
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, total]
+                properties:
+                  items:
+                    {
+                      type: array,
+                      items: { type: object, properties: { name: { type: string }, path: { type: string } } },
+                    }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /data-keys:
+    get:
+      summary: List the data keys that are not revoked
+      x-access: admin
+      parameters:
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, total]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/DataKey' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Make a data key. Only this answer holds the key, and only the first time.
+      x-access: admin
+      parameters:
+        - { $ref: '#/components/parameters/writeKey' }
+      requestBody:
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DataKey' }
+      responses:
+        '201':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DataKey' }
+        default: { $ref: '#/components/responses/Refusal' }
+  /data-keys/{id}:
+    get:
+      summary: Read a data key
+      x-access: admin
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DataKey' }
+        default: { $ref: '#/components/responses/Refusal' }
+    put:
+      summary: Change what a data key gives
+      x-access: admin
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/writeKey' }
+      requestBody:
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DataKey' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DataKey' }
+        default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Revoke a data key
+      x-access: admin
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/writeKey' }
+      responses:
+        '204': { description: Done }
+        default: { $ref: '#/components/responses/Refusal' }
+  /data/courses.csv: { $ref: '#/components/pathItems/DataTable' }
+  /data/marks.csv: { $ref: '#/components/pathItems/DataTable' }
+  /data/participations.csv: { $ref: '#/components/pathItems/DataTable' }
+  /data/people.csv: { $ref: '#/components/pathItems/DataTable' }
   /devices:
     get:
       summary: List signed-in devices
@@ -1003,6 +1102,7 @@ paths:
         - name: sort
           in: query
           schema: { type: string, enum: [userName, device, createdAt, lastSyncAt, status] }
+        - { name: silent, in: query, description: Only those that To do counts, schema: { type: boolean } }
         - { $ref: '#/components/parameters/order' }
       responses:
         '200':
@@ -1023,6 +1123,7 @@ paths:
                         userName: { type: [string, 'null'] }
                         status: { type: string }
                         current: { type: boolean }
+                        unsentCount: { type: [integer, 'null'] }
                         sharedComputer: { type: boolean }
                         createdAt: { type: string, format: date-time }
                         lastUsedAt: { type: string, format: date-time }
@@ -1239,6 +1340,26 @@ paths:
         '200':
           description: OK
           content: { application/json: { schema: { $ref: '#/components/schemas/Student' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /exports/register.xlsx:
+    get:
+      summary: Download every table as one workbook
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/since' }
+        - { $ref: '#/components/parameters/until' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/cooperativeId' }
+        - { $ref: '#/components/parameters/specialtyId' }
+        - { $ref: '#/components/parameters/gender' }
+        - { $ref: '#/components/parameters/kinds' }
+        - { $ref: '#/components/parameters/projectId' }
+        - { $ref: '#/components/parameters/placeBy' }
+        - { $ref: '#/components/parameters/lang' }
+      responses:
+        '200':
+          description: OK
+          content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {} }
         default: { $ref: '#/components/responses/Refusal' }
   /follow-ups:
     get:
@@ -2578,6 +2699,23 @@ paths:
       x-access: admin
       parameters: [{ $ref: '#/components/parameters/writeKey' }]
       responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /site/to-do:
+    get:
+      summary: Count what needs an administrator
+      x-access: admin
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, total]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/ToDoLine' } }
+                  total: { type: integer }
+                  isSearching: { type: boolean, description: Duplicates are being looked for. Ask again soon. }
+        default: { $ref: '#/components/responses/Refusal' }
   /specialties:
     get:
       summary: List specialties
@@ -3092,6 +3230,60 @@ paths:
       x-access: clerk
       parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
       responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /to-do:
+    get:
+      summary: Count what needs action. With a period, only what bears on its report.
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/since' }
+        - { $ref: '#/components/parameters/until' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/placeBy' }
+        - { $ref: '#/components/parameters/specialtyId' }
+        - { $ref: '#/components/parameters/kinds' }
+        - { $ref: '#/components/parameters/projectId' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, total]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/ToDoLine' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+  /to-do/{line}:
+    get:
+      summary: List the courses or students of one line
+      x-access: viewer
+      parameters:
+        - name: line
+          in: path
+          required: true
+          schema: { type: string, enum: [dropouts, rolls, certificates, undertakings, signedSheets] }
+        - { $ref: '#/components/parameters/since' }
+        - { $ref: '#/components/parameters/until' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/placeBy' }
+        - { $ref: '#/components/parameters/specialtyId' }
+        - { $ref: '#/components/parameters/kinds' }
+        - { $ref: '#/components/parameters/projectId' }
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, total]
+                properties:
+                  items: { type: array, items: { type: object } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
   /time-zones:
     get:
       summary: List time zones
@@ -3393,7 +3585,31 @@ paths:
                   parentId: { type: string, format: uuid },
                 }
 components:
-  securitySchemes: { token: { type: http, scheme: bearer } }
+  securitySchemes:
+    token: { type: http, scheme: bearer }
+    dataKey: { type: http, scheme: basic, description: A data key as the password. It also serves as a bearer token. }
+  pathItems:
+    DataTable:
+      get:
+        summary: Stream one table as CSV, to a user or to a data key. See data.md.
+        x-access: viewer
+        security: [{ token: [] }, { dataKey: [] }]
+        parameters:
+          - { $ref: '#/components/parameters/since' }
+          - { $ref: '#/components/parameters/until' }
+          - { $ref: '#/components/parameters/regionId' }
+          - { $ref: '#/components/parameters/cooperativeId' }
+          - { $ref: '#/components/parameters/specialtyId' }
+          - { $ref: '#/components/parameters/gender' }
+          - { $ref: '#/components/parameters/kinds' }
+          - { $ref: '#/components/parameters/projectId' }
+          - { $ref: '#/components/parameters/placeBy' }
+          - { $ref: '#/components/parameters/lang' }
+        responses:
+          '200':
+            description: OK
+            content: { text/csv: {} }
+          default: { $ref: '#/components/responses/Refusal' }
   parameters:
     page: { name: page, in: query, schema: { type: integer, minimum: 1, maximum: 1000000 } }
     pageSize:
@@ -3467,6 +3683,8 @@ components:
       required: true
       example: '2099-12-31'
       schema: { type: string, format: date }
+    since: { name: from, in: query, schema: { type: string, format: date } }
+    until: { name: to, in: query, schema: { type: string, format: date } }
     idInPath: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
     otherIdInPath: { name: otherId, in: path, required: true, schema: { type: string, format: uuid } }
     studentIdInPath: { name: studentId, in: path, required: true, schema: { type: string, format: uuid } }
@@ -3484,6 +3702,26 @@ components:
         large, 415 wrong type of file, 429 too many tries, 507 disk full
       content: { application/json: { schema: { $ref: '#/components/schemas/Error' } } }
   schemas:
+    DataKey:
+      type: object
+      required: [name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, maxLength: 100 }
+        withNames: { type: boolean, default: false }
+        projectId: { type: [string, 'null'], format: uuid }
+        regionIds: { type: array, items: { type: string, format: uuid }, maxItems: 100 }
+        key: { type: string, readOnly: true }
+        createdAt: { type: string, format: date-time, readOnly: true }
+        lastUsedAt: { type: [string, 'null'], format: date-time, readOnly: true }
+        updatedAt: { type: string, format: date-time }
+    ToDoLine:
+      type: object
+      required: [line, count]
+      properties:
+        line: { type: string }
+        count: { type: integer }
+        unsentCount: { type: integer, description: What the silent devices last reported }
     Error:
       type: object
       required: [code, message]

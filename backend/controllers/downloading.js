@@ -6,13 +6,18 @@ import { translator } from '../../common/locales/index.js';
 import { languageSchema } from '../../common/rules/accounts.js';
 import { validate } from '../../common/rules/fields.js';
 import { describeForLog } from '../config/logger.js';
+import { noteUse } from '../services/dataOut/dataKeys.js';
 import { LINK_LIFETIME_MS } from '../services/downloads/downloadLinks.js';
 import { fileName } from '../services/downloads/fileNames.js';
 import { runWrite } from '../services/writes/runWrite.js';
 
 // Only a shutdown waits for this: a download must not queue behind an import.
-const noteInHistory = ({ site, user }, entity, about) => {
-  const noting = runWrite(site, user, (tx) => tx.note('download', entity, about))
+const noteInHistory = ({ site, user, dataKey }, entity, about) => {
+  const note = async (tx) => {
+    tx.note('download', entity, about);
+    if (dataKey) await noteUse(tx, dataKey.id);
+  };
+  const noting = runWrite(site, user ?? dataKey, note)
     .catch((error) => site.log.error('download not noted', describeForLog(error)))
     .finally(() => site.unfinished.delete(noting));
   site.unfinished.add(noting);

@@ -1,11 +1,17 @@
 import { object } from 'yup';
 import { text, validate, wholeNumber } from '../../common/rules/fields.js';
 import { compareApp } from '../config/version.js';
+import { noteUnsent } from '../services/accounts/devices.js';
 import { touchSignIn } from '../services/accounts/signIns.js';
+import { getSiteToDo } from '../services/toDo/siteToDo.js';
 import { readChanges } from '../services/sync/changeFeed.js';
 import { readServerState } from '../services/sync/serverState.js';
 
-const pullSchema = object({ cursor: text().max(1000), limit: wholeNumber(1, 20_000).required().default(5000) });
+const pullSchema = object({
+  cursor: text().max(1000),
+  limit: wholeNumber(1, 20_000).required().default(5000),
+  unsent: wholeNumber(0, 10_000_000),
+});
 
 export const health = async (req, res) => {
   const { serverId } = await readServerState(req.site.reader);
@@ -14,7 +20,9 @@ export const health = async (req, res) => {
 
 export const changes = async (req, res) => {
   const app = compareApp(req.get('Sanara-App'));
-  const page = await readChanges(req.site, validate(pullSchema, { ...req.query }), app, req.user);
+  const { unsent, ...asked } = validate(pullSchema, { ...req.query });
+  if (unsent !== null) await noteUnsent(req.site, req.signIn.id, unsent);
+  const page = await readChanges(req.site, asked, app, req.user);
   if (!page.more) touchSignIn(req.site, req.signIn, 'lastSyncAt');
   res.json({
     ...page,
@@ -22,3 +30,5 @@ export const changes = async (req, res) => {
     user: { name: req.user.name, role: req.user.role, regionIds: req.user.regionIds },
   });
 };
+
+export const toDo = async (req, res) => res.json(await getSiteToDo(req.site));

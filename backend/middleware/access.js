@@ -4,6 +4,7 @@ import { invalidField, Refusal } from '../../common/rules/refusal.js';
 import { siteSeenBy } from '../config/database.js';
 import { sendAnswer } from '../controllers/answers.js';
 import { readSignIn, readSignInById, touchSignIn } from '../services/accounts/signIns.js';
+import { findDataKey, isDataKey } from '../services/dataOut/dataKeys.js';
 import { redeemLink } from '../services/downloads/downloadLinks.js';
 import { findAnswer } from '../services/writes/storedAnswers.js';
 
@@ -39,12 +40,33 @@ const requirePermission = (permission) => (req, _res, next) => {
   next();
 };
 
+const secretIn = (authorization = '') => {
+  const [scheme, value = ''] = authorization.split(' ');
+  const isBasic = scheme.toLowerCase() === 'basic';
+  return { isBasic, secret: isBasic ? Buffer.from(value, 'base64').toString().split(':').at(-1).trim() : value };
+};
+
+const identifyDataKey = async (req, res, next) => {
+  const { isBasic, secret } = secretIn(req.get('Authorization'));
+  if (req.query.ticket || (secret && !isBasic && !isDataKey(secret))) return next();
+  // Excel sends its password only once it is asked for one.
+  res.set('WWW-Authenticate', 'Basic realm="Sanara", charset="UTF-8"');
+  req.dataKey = await findDataKey(req.site.reader, secret);
+  res.removeHeader('WWW-Authenticate');
+  const { regionIds, withNames } = req.dataKey;
+  req.site = await siteSeenBy(req.site, { role: 'viewer', regionIds, figuresOnly: !withNames });
+  next();
+};
+
+const unlessDataKey = (guard) => (req, res, next) => (req.dataKey ? next() : guard(req, res, next));
+
 /**
  * `access` is `public`, `signedIn` (a temporary password will do), or a permission: `figures` (it names no student),
- * `read`, `edit` or `administer`.
+ * `read`, `edit` or `administer`. `data` is `read`, or else a data key.
  */
 export const guardsFor = ({ method, access }) => {
   if (access === 'public') return [];
+  if (access === 'data') return [identifyDataKey, ...guardsFor({ method, access: 'read' }).map(unlessDataKey)];
   if (access === 'signedIn') return [identifyUser];
   return [
     identifyUser,

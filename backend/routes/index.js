@@ -3,6 +3,7 @@ import { guardsFor } from '../middleware/access.js';
 import accountRoutes from './accountRoutes.js';
 import backupRoutes from './backupRoutes.js';
 import certificateRoutes from './certificateRoutes.js';
+import dataRoutes from './dataRoutes.js';
 import documentRoutes from './documentRoutes.js';
 import duplicateRoutes from './duplicateRoutes.js';
 import exportRoutes from './exportRoutes.js';
@@ -25,6 +26,7 @@ export const ROUTES = [
   ...documentRoutes,
   ...certificateRoutes,
   ...reportRoutes,
+  ...dataRoutes,
   ...historyRoutes,
   ...backupRoutes,
 ];

@@ -59,6 +59,14 @@ export const inRegion = async (db, table, regionId) => {
   return isIndexed ? liesIn(table) : sql`students.villageId in (select id from regions where ${liesIn('regions')})`;
 };
 
+/** `hasCompleted`, for a row of `enrollments` and its ended course in `courses`. */
+export const reachesCompletion = (completionPercent) => {
+  const reaches = (sessions) =>
+    sql`enrollments.presentCount * 100 >= ${sessions} * coalesce(courses.completionPercent, ${completionPercent})`;
+  return sql`(courses.sessionCount > 0 and ${reaches(sql`courses.sessionCount`)}
+    and ${reaches(sql`coalesce(courses.plannedSessions, 0)`)})`;
+};
+
 /** Adds the conditions that are present, so that a list of them can be written with `&&`. */
 export const whereAll = (query, conditions) =>
   conditions.filter(Boolean).reduce((narrowed, condition) => narrowed.where(condition), query);

@@ -1,22 +1,17 @@
 import { sql } from 'kysely';
 import { dateIn, daysAfter } from '../rules/dates.js';
 import { inAnyPlace } from '../scope/within.js';
-import { inRegion, whereAll } from './conditions.js';
+import { inRegion, reachesCompletion, whereAll } from './conditions.js';
 import { pageOf } from './rows.js';
 import { getSettings } from './settings.js';
 
 /** Completed trainings whose visit falls due by the date `by`, as enrollments joined to their courses. */
-export const fallenDue = (db, { followUpEnabled, followUpDays, completionPercent }, by) => {
-  // `hasCompleted`, in SQL.
-  const reaches = (sessions) =>
-    sql`enrollments.presentCount * 100 >= ${sessions} * coalesce(courses.completionPercent, ${completionPercent})`;
-  return whereAll(db.selectFrom('courses').innerJoin('enrollments', 'enrollments.courseId', 'courses.id'), [
+export const fallenDue = (db, { followUpEnabled, followUpDays, completionPercent }, by) =>
+  whereAll(db.selectFrom('courses').innerJoin('enrollments', 'enrollments.courseId', 'courses.id'), [
     !followUpEnabled && sql`1 = 0`,
-    sql`courses.kind <> 'awareness' and courses.sessionCount > 0 and courses.endDate <= ${daysAfter(by, -followUpDays)}`,
-    reaches(sql`courses.sessionCount`),
-    reaches(sql`coalesce(courses.plannedSessions, 0)`),
+    sql`courses.kind <> 'awareness' and courses.endDate <= ${daysAfter(by, -followUpDays)}`,
+    reachesCompletion(completionPercent),
   ]);
-};
 
 const visitsWhere = (condition) =>
   sql`from ${inAnyPlace('followUps')} as visit where visit.studentId = enrollments.studentId and (${condition})`;

@@ -18,6 +18,7 @@ import { getItemOf, getReference, listItemsOf } from './reference.js';
 import { getSettings } from './settings.js';
 import { getStudent, listStudents } from './students.js';
 import { getTeacher, listQualifications, listTeachers } from './teachers.js';
+import { getToDo, listToDo, toDoSchema } from './toDo/index.js';
 
 /**
  * The reads that a device can answer from its copy, by the route at which the server answers them.
@@ -35,6 +36,8 @@ export const SHARED_READS = {
   '/indicators': listIndicators,
   '/indicators/:id': getIndicator,
   '/dashboard': getDashboard,
+  '/to-do': getToDo,
+  '/to-do/:line': listToDo,
   '/students': listStudents,
   '/students/:id': getStudent,
   '/likely-matches': listLikelyMatches,
@@ -70,7 +73,7 @@ const NAMING_NO_STUDENT = [
 export const permissionToRead = (route) => (NAMING_NO_STUDENT.includes(route) ? 'figures' : 'read');
 
 // Every other read takes a list's filters.
-const QUERY_SCHEMAS = { '/likely-matches': typedPersonSchema };
+const QUERY_SCHEMAS = { '/likely-matches': typedPersonSchema, '/to-do': toDoSchema, '/to-do/:line': toDoSchema };
 
 /** Answers one of `SHARED_READS`, on the server or a device. `params` are the route's, and `query` is not yet checked. */
 export const readShared = async (db, route, { params, query }, now) => {

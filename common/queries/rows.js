@@ -15,6 +15,16 @@ export const countOf = async (query) => (await counting(query).executeTakeFirst(
 
 export const countRows = (db, table, match) => countOf(db.selectFrom(table).where(matching(match)));
 
+export const hasRows = async (db, table, match) =>
+  Boolean(
+    await db
+      .selectFrom(table)
+      .select(sql`1`.as('one'))
+      .where(matching(match))
+      .limit(sql.lit(1))
+      .executeTakeFirst(),
+  );
+
 /**
  * Orders by the entry of `sorts` that was asked for, if there is one. An entry may be a function of the `params`.
  * Callers add their usual order after it.

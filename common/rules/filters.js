@@ -35,6 +35,7 @@ export const filterSchema = object({
   qualification: text().max(200),
   archived: boolean(),
   dismissed: boolean(),
+  silent: boolean(),
   active: boolean(),
   sessionDate: calendarDate(),
 });

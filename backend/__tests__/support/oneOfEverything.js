@@ -44,6 +44,7 @@ export const makeOneOfEverything = async ({ admin, make, sessions }) => {
     courses: course,
     projects: project,
     questions: question,
+    'data-keys': await post('/data-keys', { name: 'Ministry' }),
     indicators: await post('/indicators', { projectId: project.id, name: 'Reached', figure: 'people' }),
     users: sessions.viewer.user,
     regions: await firstOf('/regions'),
@@ -66,6 +67,7 @@ export const makeOneOfEverything = async ({ admin, make, sessions }) => {
     kind: 'undertaking',
     code,
     key: 'rated',
+    line: 'rolls',
   };
   const addressOf = (path) => path.replace(/:(\w+)/g, (_, name) => others[name] ?? records[path.split('/')[1]].id);
   return { records, addressOf };

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
-import { findRow, pageOf, sorted } from '../../../common/queries/rows.js';
+import { findRow, hasRows, pageOf, sorted } from '../../../common/queries/rows.js';
 import { found } from '../../../common/rules/refusal.js';
-import { isLive, isLiveRow, isWorthListing } from './lifetimes.js';
+import { describeForLog } from '../../config/logger.js';
+import { isLive, isLiveRow, isSilent, isWorthListing } from './lifetimes.js';
 
 const statusOf = (row) => {
   if (row.revokedAt) return row.toldAt ? 'cleared' : 'revoked';
@@ -28,11 +29,12 @@ const presentDevice = (row, currentSignInId) => ({
   createdAt: row.createdAt,
   lastUsedAt: row.lastUsedAt,
   lastSyncAt: row.lastSyncAt,
+  unsentCount: row.unsentCount,
   revokedAt: row.revokedAt,
 });
 
 export const listDevices = (db, paging, currentSignInId) =>
-  pageOf(db.selectFrom('signIns').where(isWorthListing()), paging, async (page) => {
+  pageOf(db.selectFrom('signIns').where(paging.silent ? isSilent() : isWorthListing()), paging, async (page) => {
     const rows = await sorted(page, sortsFor(currentSignInId), paging)
       .leftJoin('users', 'users.id', 'signIns.userId')
       .selectAll('signIns')
@@ -42,6 +44,23 @@ export const listDevices = (db, paging, currentSignInId) =>
       .execute();
     return rows.map((row) => presentDevice(row, currentSignInId));
   });
+
+export const countSilentDevices = (db) =>
+  db
+    .selectFrom('signIns')
+    .select([sql`count(*)`.as('count'), sql`coalesce(sum(unsentCount), 0)`.as('unsentCount')])
+    .where(isSilent())
+    .executeTakeFirst();
+
+/** Keeps how many changes a device says it has not sent. Nothing waits for the write, which may queue behind an import. */
+export const noteUnsent = async ({ db, reader, log }, id, unsentCount) => {
+  if (await hasRows(reader, 'signIns', { id, unsentCount })) return;
+  db.updateTable('signIns')
+    .set({ unsentCount })
+    .where('id', '=', id)
+    .execute()
+    .catch((error) => log.error('sign-in not updated', describeForLog(error)));
+};
 
 /** Has the devices of the sign-ins that `match` clear themselves at their next contact. */
 export const revokeSignIns = ({ db, now }, match) =>

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 const SIGN_IN_DAYS = 30;
 const SILENT_DEVICE_DAYS = 365;
 const CLEARED_DEVICE_DAYS = 30;
+const WORRYING_SILENCE_DAYS = 7;
 
 // Backends that share a database have clocks of their own.
 const CLOCK_DRIFT_MS = 60_000;
@@ -28,6 +29,11 @@ const isForgotten = (now) => {
 /** A device leaves the list after a long silence, or some time after it has been told to clear itself. */
 export const isWorthListing = () =>
   sql`(not ${isForgotten()} and (toldAt is null or toldAt > ${daysAgo(CLEARED_DEVICE_DAYS)}))`;
+
+/** A device with a copy has not synced for a week, and either reported unsent work or may have gathered some since. */
+export const isSilent = () =>
+  sql`(${isWorthListing()} and revokedAt is null and lastSyncAt < ${daysAgo(WORRYING_SILENCE_DAYS)}
+    and (unsentCount > 0 or userId in (select id from users where role <> 'viewer')))`;
 
 export const pruneDeadRows = async ({ db, now }) => {
   // Silence is counted up to a sign-in of a month ago, not up to now, so that a clock that has jumped deletes nothing.

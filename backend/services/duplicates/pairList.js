@@ -3,10 +3,15 @@ import { matching } from '../../../common/queries/conditions.js';
 import { previewMerge, requireTwoStudents } from '../../../common/queries/mergePlan.js';
 import { byKey, countRows, findRow, findRows, pageOfList } from '../../../common/queries/rows.js';
 import { readAtLength } from '../../config/database.js';
+import { describeForLog } from '../../config/logger.js';
 import { rowsAmong } from '../storage/batches.js';
 import { findLikelyPairs, pairId } from './likelyPairs.js';
 
+const QUICK_SEARCH_STUDENTS = 2000;
+const COUNT_LIFETIME_MS = 60 * 60_000;
+
 const latestSearches = new WeakMap();
+const finishedSearches = new WeakMap();
 
 /** The search takes seconds, so its result serves each page, and each reader, until a student changes. */
 const likelyPairsOf = async (site) => {
@@ -18,7 +23,20 @@ const likelyPairsOf = async (site) => {
     ids.catch(() => latestSearches.delete(site));
     latestSearches.set(site, { version, ids });
   }
-  return latestSearches.get(site).ids;
+  const ids = await latestSearches.get(site).ids;
+  finishedSearches.set(site, { ids, at: performance.now() });
+  return ids;
+};
+
+/** The pairs as last found, with no wait for a long search. A large register is searched again once an hour at most. */
+const recentPairsOf = async (site) => {
+  if ((await countRows(site.reader, 'students', {})) <= QUICK_SEARCH_STUDENTS)
+    return { ids: await likelyPairsOf(site) };
+  const { ids = [], at = -Infinity } = finishedSearches.get(site) ?? {};
+  const isSearching = performance.now() - at > COUNT_LIFETIME_MS;
+  if (isSearching)
+    likelyPairsOf(site).catch((error) => site.log.error('duplicates not searched', describeForLog(error)));
+  return { ids, isSearching };
 };
 
 /** The pairs of `table` that are still two students, each with its `storedId`. A merge since has changed its `id`. */
@@ -41,12 +59,24 @@ const standingPairs = async (db, table) => {
 
 const idsIn = async (db, table) => new Set((await standingPairs(db, table)).map(({ id }) => id));
 
+const readDecisions = async (db, likely) => {
+  const [flagged, dismissed] = [await idsIn(db, 'flaggedPairs'), await idsIn(db, 'dismissedPairs')];
+  return { flagged, dismissed, open: [...flagged, ...likely.filter((id) => !dismissed.has(id) && !flagged.has(id))] };
+};
+
+/** How many pairs wait for a decision. Those merged or dismissed since the search are left out. */
+export const countPairs = async (site) => {
+  const { ids, isSearching } = await recentPairsOf(site);
+  const pairs = (await readDecisions(site.reader, ids)).open.map((id) => id.split('/'));
+  const students = byKey(await rowsAmong(site.reader, 'students', 'id', pairs.flat()), 'id');
+  return { count: pairs.filter((pair) => pair.every((id) => students.has(id))).length, isSearching };
+};
+
 /** The pairs for an administrator to decide, flagged ones first, or else those `dismissed` as different people. */
 export const listPairs = async (site, params) => {
   const db = site.reader;
   const likely = params.dismissed ? [] : await likelyPairsOf(site);
-  const [flagged, dismissed] = [await idsIn(db, 'flaggedPairs'), await idsIn(db, 'dismissedPairs')];
-  const open = [...flagged, ...likely.filter((id) => !dismissed.has(id) && !flagged.has(id))];
+  const { flagged, dismissed, open } = await readDecisions(db, likely);
   const { items: ids, total } = pageOfList(params.dismissed ? [...dismissed] : open, params);
 
   const named = matching({ id: ids.flatMap((id) => id.split('/')) });

@@ -38,7 +38,7 @@ export const followMerges = async (db, filters) => {
   return followed;
 };
 
-/** Turns checked filters into `{ wantsCourse, narrow, studentColumns, restsOn }`. `narrow` filters a list of facts. */
+/** Turns checked filters into tests of a course and of a person. `narrow` applies both to a list of facts. */
 export const prepareFilters = async (db, filters) => {
   const rules = [];
   for (const [name, value] of Object.entries(await followMerges(db, filters)))
@@ -46,14 +46,22 @@ export const prepareFilters = async (db, filters) => {
   const all = (part) => rules.flatMap((rule) => rule[part] ?? []);
   const [courseTests, personTests] = [all('course'), all('person')];
   const wantsCourse = (course) => courseTests.every((test) => test(course));
+  const wantsPerson = (person) => personTests.every((test) => test(person));
 
   const narrow = (facts) => {
     // A course's facts lie together, so it is tested once.
     let [last, isWanted] = [null, false];
     return facts.filter(({ course, person }) => {
       if (course !== last) [last, isWanted] = [course, wantsCourse(course)];
-      return isWanted && personTests.every((test) => test(person));
+      return isWanted && wantsPerson(person);
     });
   };
-  return { wantsCourse, narrow, studentColumns: all('columns'), restsOn: all('restsOn') };
+  return {
+    wantsCourse,
+    wantsPerson,
+    narrowsCourses: courseTests.length > 0,
+    narrow,
+    studentColumns: all('columns'),
+    restsOn: all('restsOn'),
+  };
 };

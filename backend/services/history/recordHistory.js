@@ -4,7 +4,15 @@ import { insertRows, perStatement } from '../../../common/writes/writer.js';
 
 const IN_THE_ENTRY_ITSELF = ['id', 'stamp', 'studentId', 'courseId'];
 // Of the tables that have no description, such as users: what is derived or secret.
-const NOT_RECORDED = new Set([...IN_THE_ENTRY_ITSELF, 'createdAt', 'updatedAt', 'nameKey', 'authId', 'passwordHash']);
+const NOT_RECORDED = new Set([
+  ...IN_THE_ENTRY_ITSELF,
+  'createdAt',
+  'updatedAt',
+  'nameKey',
+  'authId',
+  'passwordHash',
+  'keyHash',
+]);
 
 /** The fields that differ, each with its parts: a birth date can't be read without knowing if only its year counts. */
 const changedColumns = (table, before, after) => {

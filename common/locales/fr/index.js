@@ -5,6 +5,7 @@ import accounts from './accounts.js';
 import certificates from './certificates.js';
 import courses from './courses.js';
 import dashboard from './dashboard.js';
+import dataOut from './dataOut.js';
 import documents from './documents.js';
 import duplicates from './duplicates.js';
 import files from './files.js';
@@ -22,6 +23,7 @@ import reports from './reports.js';
 import students from './students.js';
 import sync from './sync.js';
 import teachers from './teachers.js';
+import toDo from './toDo.js';
 
 export default [
   shell,
@@ -31,6 +33,7 @@ export default [
   certificates,
   courses,
   dashboard,
+  dataOut,
   documents,
   duplicates,
   files,
@@ -48,4 +51,5 @@ export default [
   students,
   sync,
   teachers,
+  toDo,
 ];

@@ -113,7 +113,11 @@ const expectSameAnswers = async ({ admin, courses }, phone) => {
   for (const path in SHARED_READS) {
     const table = path.match(/^\/(\w+)\/:id/)?.[1];
     for (const { id } of table ? phone.rows(table).slice(-3) : [{}]) {
-      const params = { id, ...(path.includes(':teacherId') && { teacherId: courses[0].leadTeacherId }) };
+      const params = {
+        id,
+        ...(path.includes(':teacherId') && { teacherId: courses[0].leadTeacherId }),
+        ...(path.includes(':line') && { line: 'dropouts' }),
+      };
       const { ok, body } = await admin.get(requestFor({ method: 'get', path }, params).url);
       const answer = await phone.read(path, params).catch((refusal) => refusal.code);
       expect([path, JSON.parse(comparable(answer))]).toEqual([path, JSON.parse(comparable(ok ? body : body.code))]);

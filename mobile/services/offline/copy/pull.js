@@ -10,8 +10,12 @@ const TABLES = Object.keys(RECORDS);
 const comesAfterLists = ({ table }) =>
   Object.keys(REFERENCE_LISTS).every((list) => TABLES.indexOf(list) < TABLES.indexOf(table));
 
-const fetchPage = async ({ link, request }, cursor) => {
-  const { data } = await link.paces.rows.run((limit) => request({ url: '/changes', params: { cursor, limit } }));
+const fetchPage = async ({ link, request, readQueue }, cursor) => {
+  // So that an administrator knows what is at stake if this device falls silent.
+  const unsent = await readQueue((queue) => queue.count('pending') + queue.count('held'));
+  const { data } = await link.paces.rows.run((limit) =>
+    request({ url: '/changes', params: { cursor, limit, unsent } }),
+  );
   return { ...data, batches: data.batches.map(unpackBatch) };
 };
 

@@ -1,0 +1,59 @@
+import { pipeline } from 'node:stream/promises';
+import Papa from 'papaparse';
+import { writeSpreadsheet } from '../reports/spreadsheet.js';
+import { selectData } from './selection.js';
+import { columnsOf, DATA_TABLES, tablesInUse } from './tables.js';
+
+// Without it Excel reads Arabic as Western letters.
+const BYTE_ORDER_MARK = '\ufeff';
+// Excel in French parts cells at semicolons, and then takes no notice of our quotation marks.
+const FORMULA_START = /(^|[;\n])(?=[\s"]*[=+\-@])/g;
+
+const cellsOf = (columns, entry) => columns.map(({ of }) => of(entry));
+
+const keepAsText = (cell) => (typeof cell === 'string' ? cell.replace(FORMULA_START, "$1'") : cell);
+
+const csvLines = (rows) => `${Papa.unparse(rows.map((cells) => cells.map(keepAsText)))}\r\n`;
+
+/** Writes one `table` to `stream`, as fast as that takes it. The other arguments are those of `selectData`. */
+export const writeCsv = async (db, { table, ...asked }, stream) => {
+  const selection = await selectData(db, { ...asked, inWords: false });
+  const columns = await columnsOf(table, selection);
+  await pipeline(async function* () {
+    yield BYTE_ORDER_MARK + csvLines([columns.map(({ name }) => name)]);
+    for await (const page of DATA_TABLES[table].pages(selection))
+      if (page.length > 0) yield csvLines(page.map((entry) => cellsOf(columns, entry)));
+  }, stream);
+};
+
+async function* rowsOf(table, columns, selection) {
+  for await (const page of DATA_TABLES[table].pages(selection)) for (const entry of page) yield cellsOf(columns, entry);
+}
+
+const guideTo = (sheets, { t }) => ({
+  name: t('dataOut.guide.name'),
+  columns: Object.entries({ sheet: 18, column: 30, field: 22, meaning: 120 }).map(([name, width]) => ({
+    title: t(`dataOut.guide.${name}`),
+    width,
+  })),
+  rows: sheets.flatMap(({ table, name: sheet, columns }) => [
+    [sheet, null, `${table}.csv`, t(`dataOut.rowOf.${table}`)],
+    ...columns.map(({ title, name, meaning }) => [sheet, title, name, meaning]),
+  ]),
+});
+
+/** Writes every table to `stream` as one workbook, with a last sheet that explains their columns. */
+export const writeWorkbook = async (db, asked, stream) => {
+  const selection = await selectData(db, { ...asked, inWords: true });
+  const sheets = [];
+  for (const table of await tablesInUse(db)) {
+    const columns = await columnsOf(table, selection);
+    sheets.push({
+      table,
+      name: selection.t(`dataOut.table.${table}`),
+      columns,
+      rows: rowsOf(table, columns, selection),
+    });
+  }
+  await pipeline(writeSpreadsheet([...sheets, guideTo(sheets, selection)], asked.language), stream);
+};

@@ -1,0 +1,59 @@
+import { plainStudentFields, students } from '../../../common/records/students.js';
+import { GENDERS } from '../../../common/rules/fields.js';
+import { perStatement } from '../../../common/writes/writer.js';
+import { asOwnId, choiceColumn, placeColumns, STUDENT_ID } from './columns.js';
+
+const IDS_PER_READ = 1000;
+const CELL_TYPES = { number: 'number', boolean: 'number' };
+
+export const FULL_NAME = { name: 'fullName', personal: true, width: 32, of: ({ person }) => person.fullName };
+
+export const genderColumn = (selection) =>
+  choiceColumn(selection, { name: 'gender', values: GENDERS, group: 'gender', of: ({ person }) => person.gender });
+
+export const homeColumns = (selection) => placeColumns(selection, 'home', ({ person }) => person.villageId);
+
+/** Everyone, or once courses are filtered, those enrolled in them. */
+const selectedIds = async ({ db, courses, narrowsCourses }) => {
+  if (!narrowsCourses)
+    return (await db.selectFrom('students').select('id').orderBy('id').execute()).map(({ id }) => id);
+  const ids = new Set();
+  for (const courseIds of perStatement([...courses.keys()], IDS_PER_READ)) {
+    const enrolled = db.selectFrom('enrollments').select('studentId').where('courseId', 'in', courseIds);
+    for (const { studentId } of await enrolled.execute()) ids.add(studentId);
+  }
+  return [...ids].sort();
+};
+
+export const people = {
+  columns(selection) {
+    const listed = (name) => ({ name, width: 28, of: ({ person }) => selection.reference.nameOf(person[`${name}Id`]) });
+    return [
+      asOwnId(STUDENT_ID, selection),
+      FULL_NAME,
+      genderColumn(selection),
+      { name: 'birthYear', type: 'number', of: ({ person }) => Number(person.birthDate.slice(0, 4)) },
+      {
+        name: 'birthDate',
+        type: 'date',
+        personal: true,
+        of: ({ person }) => (person.birthYearOnly ? null : person.birthDate),
+      },
+      ...plainStudentFields.map((name) => ({
+        name,
+        type: CELL_TYPES[students.fields[name].rule.type],
+        personal: students.fields[name].personal,
+        meaning: selection.t('dataOut.meaning.asRegistered'),
+        width: 18,
+        of: ({ person }) => person[name],
+      })),
+      ...homeColumns(selection),
+      ...['cooperative', 'specialty', 'extraSpecialty'].map(listed),
+    ];
+  },
+
+  async *pages(selection) {
+    for (const ids of perStatement(await selectedIds(selection), IDS_PER_READ))
+      yield (await selection.readPeople(ids)).map((person) => ({ person }));
+  },
+};

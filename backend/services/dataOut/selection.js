@@ -1,0 +1,74 @@
+import { translator } from '../../../common/locales/index.js';
+import { whereAll } from '../../../common/queries/conditions.js';
+import { getReference } from '../../../common/queries/reference.js';
+import { byKey } from '../../../common/queries/rows.js';
+import { completionTerms } from '../../../common/queries/settings.js';
+import { filtersIn } from '../../../common/rules/periodReport.js';
+import { indexReference } from '../../../common/rules/reference.js';
+import { scopeOf, within } from '../../../common/scope/within.js';
+import { filterRules, requireAll } from '../../../common/writes/checks.js';
+import { followMerges, prepareFilters } from '../figures/filters.js';
+
+const PAGE_ROWS = 2000;
+
+/**
+ * What an export covers, and how it words things. Every table is read through this.
+ * - `filters`: the period report's, all optional
+ * - `withNames`: whether the columns that tell who someone is are given
+ * - `inWords`: whether a choice such as a gender is given in `language`, or as the API's code
+ */
+export const selectData = async (db, { filters: { from, to, ...given }, withNames, inWords, language, now }) => {
+  const filters = await followMerges(db, filtersIn(given));
+  await requireAll(db, ...filterRules(filters));
+  const { wantsCourse, wantsPerson, narrowsCourses } = await prepareFilters(db, filters);
+  const courses = await whereAll(db.selectFrom('courses').selectAll().orderBy('id'), [
+    from && ((eb) => eb('endDate', '>=', from)),
+    to && ((eb) => eb('startDate', '<=', to)),
+  ]).execute();
+  const reference = indexReference(await getReference(db), language);
+  const t = translator(language);
+  // For rows that are reached from a course or a student already seen, whose places need no second test.
+  const onRolls = within(db, scopeOf(db) && { ...scopeOf(db), places: null });
+  const students = onRolls.selectFrom('students');
+
+  return {
+    ...{ db, onRolls, from, to, withNames, inWords, language, t, reference },
+    terms: await completionTerms(db, now),
+    courses: byKey(courses.filter(wantsCourse), 'id'),
+    narrowsCourses: Boolean(narrowsCourses || from || to),
+    paths: new Map(reference.regions.map(({ id }) => [id, reference.pathNames(id)])),
+
+    /** Those of these students who pass the filters. */
+    async readPeople(ids) {
+      const rows = ids.length > 0 ? await students.selectAll().where('id', 'in', ids).orderBy('id').execute() : [];
+      return rows.filter((row) => wantsPerson({ id: row.id, gender: row.gender, row }));
+    },
+  };
+};
+
+/** The ids of the selected courses, in lots of about a page of rows. */
+function* lotsOf({ courses }, rowsOf) {
+  let [lot, rows] = [[], 0];
+  for (const course of courses.values()) {
+    lot.push(course.id);
+    rows += Math.max(rowsOf(course), 1);
+    if (rows < PAGE_ROWS) continue;
+    yield lot;
+    [lot, rows] = [[], 0];
+  }
+  if (lot.length > 0) yield lot;
+}
+
+/**
+ * Pages of `{ row, course, person }` from a `query` whose rows have a `courseId` and a `studentId`, for the selected
+ * courses and people. `rowsOf(course)` guesses how many rows a course has.
+ */
+export async function* pagesByCourse(selection, query, rowsOf = ({ capacity }) => capacity) {
+  for (const courseIds of lotsOf(selection, rowsOf)) {
+    const rows = await query.where('courseId', 'in', courseIds).execute();
+    const people = byKey(await selection.readPeople([...new Set(rows.map(({ studentId }) => studentId))]), 'id');
+    yield rows
+      .map((row) => ({ row, course: selection.courses.get(row.courseId), person: people.get(row.studentId) }))
+      .filter(({ person }) => person);
+  }
+}
