@@ -520,7 +520,7 @@ paths:
               required: [file, kind]
               properties:
                 file: { type: string, contentMediaType: application/octet-stream }
-                kind: { type: string, enum: [signedSheet, photo, other] }
+                kind: { type: string, enum: [signedSheet, handoverList, photo, other] }
                 sessionDate: { type: string, format: date, description: One of the course’s days }
                 id: { type: string, format: uuid }
       responses:
@@ -780,6 +780,18 @@ paths:
         - { $ref: '#/components/parameters/teacherIdInPath' }
         - { $ref: '#/components/parameters/writeKey' }
       responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /courses/{id}/handover-list.pdf:
+    get:
+      summary: Print a course’s handovers, for their recipients to sign
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/itemId' }
+        - { name: handedOn, in: query, schema: { type: string, format: date } }
+        - { $ref: '#/components/parameters/lang' }
+      responses:
+        '200': { description: OK, content: { application/pdf: {} } }
+        default: { $ref: '#/components/responses/Refusal' }
   /courses/{id}/head-count:
     put:
       summary: Record an awareness course’s crowd

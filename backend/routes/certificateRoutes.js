@@ -11,6 +11,7 @@ export default [
 
   get('/courses/:id/sign-in-sheet.pdf', 'read', papers.signInSheet),
   get('/courses/:id/undertakings.pdf', 'read', papers.undertakings),
+  get('/courses/:id/handover-list.pdf', 'read', papers.handoverList),
 
   get('/settings/logo', 'figures', logo.show),
   post('/settings/logo', 'administer', ...logo.save),

@@ -5,7 +5,7 @@ import { hasCompleted } from '../rules/completion.js';
 import { found } from '../rules/refusal.js';
 import { listEnrollments } from './enrollments.js';
 import { matching } from './conditions.js';
-import { findRow, pageOf } from './rows.js';
+import { byKey, findRow, findRows, pageOf } from './rows.js';
 import { completionTerms } from './settings.js';
 
 const readHandovers = async (db, rows) => {
@@ -47,9 +47,13 @@ export const listDoubleHandovers = (db, params) => {
     const inOrder = page.orderBy('nameKey').orderBy('studentId').orderBy('itemId');
     const rows = await inOrder.select(['studentId', 'fullName', 'itemId']).execute();
     const handed = await readHandovers(db, rows);
+    const seen = byKey(await findRows(db, 'courses', { id: handed.map(({ courseId }) => courseId) }), 'id');
+    const placed = handed.map((handover) => ({ ...handover, elsewhere: !seen.has(handover.courseId) }));
+    // Those that this user can't change come first, where `renumbered` leaves them alone.
+    placed.sort((first, second) => second.elsewhere - first.elsewhere);
     return rows.map((row) => ({
       ...row,
-      handovers: handed.filter(({ studentId, itemId }) => studentId === row.studentId && itemId === row.itemId),
+      handovers: placed.filter(({ studentId, itemId }) => studentId === row.studentId && itemId === row.itemId),
     }));
   });
 };

@@ -5,7 +5,7 @@ import { ANCESTRY, MARK_COUNTS } from './columns.js';
 import { OF_STUDENT } from './students.js';
 
 export const COURSE_KINDS = ['awareness', 'training', 'rehabilitation'];
-export const ATTACHMENT_KINDS = ['signedSheet', 'photo', 'other'];
+export const ATTACHMENT_KINDS = ['signedSheet', 'handoverList', 'photo', 'other'];
 export const MAX_CAPACITY = 500;
 
 /** The field of a row that belongs to a course, and is deleted with it. */

@@ -38,6 +38,7 @@ export const filterSchema = object({
   silent: boolean(),
   active: boolean(),
   sessionDate: calendarDate(),
+  handedOn: calendarDate(),
 });
 
 /** Cleans only the filters that are given: going through all of them takes as long as reading a list. */

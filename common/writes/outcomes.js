@@ -10,7 +10,7 @@ import { followUpSchema, handoverSchema, tidyVisit } from '../rules/outcomes.js'
 import { invalidField, Refusal } from '../rules/refusal.js';
 import { checkAnswers } from './answers.js';
 import { pointerRules, requireAll } from './checks.js';
-import { pick, requireUnchanged } from './edits.js';
+import { cleanEdit, pick, requireUnchanged } from './edits.js';
 import { ENROLL_AGAIN } from './enrollments.js';
 
 const WHOSE = ['studentId', 'courseId'];
@@ -77,7 +77,16 @@ const writesOf = (table, { path, schema, tidy = (values) => values, checkOwn }) 
       path: `${path}/:id`,
       status: 200,
       access: 'edit',
-      queued: { does: 'edit', table, fields },
+      queued: {
+        does: 'edit',
+        table,
+        fields,
+        // It says whose it is, so that the queue can name it.
+        clean(_tx, input) {
+          const edit = cleanEdit({ schema: schema.omit(WHOSE), record, fields }, input);
+          return fields.some((field) => field in edit) ? { ...pick(input.seen, WHOSE), ...edit, id: input.id } : [];
+        },
+      },
       schema: schema.omit(WHOSE),
       async check(tx, input) {
         const current = await requireOwn(tx, input);
@@ -104,7 +113,12 @@ const writesOf = (table, { path, schema, tidy = (values) => values, checkOwn }) 
         does: 'delete',
         table,
         doneCode: 'not_found',
-        clean: (_tx, { id, updatedAt, seen }) => ({ id, updatedAt, seen: seen && pick(seen, fields) }),
+        clean: (_tx, { id, updatedAt, seen }) => ({
+          ...pick(seen, WHOSE),
+          id,
+          updatedAt,
+          seen: seen && pick(seen, fields),
+        }),
       },
       async check(tx, { id, ...edit }) {
         const current = await requireOwn(tx, { id });

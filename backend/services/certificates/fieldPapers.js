@@ -11,7 +11,9 @@ import { longDateIn } from './longDate.js';
 
 const TO_FILL_BY_HAND = '.'.repeat(28);
 
-/** What both papers are made from: the course, its roll, and `villageOf(record)`, which names a village. */
+const nameOnPaper = (student, format) => [student.fullName, namesakeNote(student, format)].filter(Boolean).join('\n');
+
+/** What these papers are made from: the course, its roll, and `villageOf(record)`, which names a village. */
 export const readCourseRoll = async (db, id, language) => {
   const course = await getCourse(db, { id }, new Date().toISOString());
   const { items: roll } = await listEnrollments(db, { id });
@@ -36,19 +38,59 @@ export const renderSignInSheet = (db, { course, roll, villageOf }, wording) => {
     headings: ['paper.number', 'field.fullName', 'field.village', 'field.gender', 'paper.signature'].map((key) =>
       t(key),
     ),
-    students: roll.map((student) => [
-      [student.fullName, namesakeNote(student, format)].filter(Boolean).join('\n'),
-      villageOf(student),
-      t(`gender.${student.gender}`),
-    ]),
+    students: roll.map((student) => [nameOnPaper(student, format), villageOf(student), t(`gender.${student.gender}`)]),
     walkIns: t('paper.walkIns'),
     birthYear: t('field.birthYear'),
     teacherSignature: t('paper.teacherSignature'),
   });
 };
 
+/** A line to sign for each of the course's handovers that `match`, in the order of the roll. */
+export const renderHandoverList = async (db, { course, roll, villageOf }, wording, match) => {
+  const { language, t, format } = wording;
+  const handovers = await findRows(db, 'handovers', { ...match, courseId: course.id });
+  if (handovers.length === 0) throw new Refusal(409, 'no_handovers');
+  const items = byKey(await findRows(db, 'items', { id: [...new Set(handovers.map(({ itemId }) => itemId))] }), 'id');
+  const nameOf = (itemId) => localName(items.get(itemId), language);
+  const totalOf = (id) => handovers.reduce((total, { itemId, quantity }) => total + (itemId === id ? quantity : 0), 0);
+
+  return renderOnLetterhead(db, 'handoverList', wording, {
+    kicker: t('paper.handoverList'),
+    title: course.title,
+    facts: [
+      { label: t('field.dates'), value: format.dateRange(course.startDate, course.endDate) },
+      { label: t('field.place'), value: villageOf(course) },
+      {
+        label: t('paper.inAll'),
+        value: [...items.keys()].map((id) => format.parts(nameOf(id), format.number(totalOf(id)))).join('\n'),
+      },
+    ],
+    headings: [
+      'paper.number',
+      'field.fullName',
+      'field.village',
+      'field.item',
+      'field.quantity',
+      'paper.date',
+      'paper.signature',
+    ].map((key) => t(key)),
+    rows: roll.flatMap((student) =>
+      handovers
+        .filter(({ studentId }) => studentId === student.studentId)
+        .map(({ itemId, quantity, handedOn }) => [
+          nameOnPaper(student, format),
+          villageOf(student),
+          nameOf(itemId),
+          format.number(quantity),
+          format.date(handedOn),
+        ]),
+    ),
+    giverSignature: t('paper.giverSignature'),
+  });
+};
+
 /** The undertakings of the whole roll, or of the one student named. */
-export const renderUndertakings = async (db, { course, roll, villageOf }, wording, studentId) => {
+export const renderUndertakings = async (db, { course, roll, villageOf }, wording, { studentId }) => {
   const students = roll.filter((student) => !studentId || student.studentId === studentId);
   if (students.length === 0) throw new Refusal(409, studentId ? 'not_enrolled' : 'nobody_enrolled');
 

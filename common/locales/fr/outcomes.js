@@ -15,24 +15,26 @@ export default {
     quantity: 'Quantité',
     handedOn: 'Date de la remise',
     nthTime: 'Numéro de la remise',
-    followUpEnabled: 'Suivre les personnes qui achèvent un cours',
-    followUpDays: 'Jours entre la fin du cours et la visite',
+    followUpEnabled: 'Suivre les personnes qui terminent une formation',
+    followUpDays: 'Jours entre la fin de la formation et la visite',
   },
   errors: {
     missing_items: 'Cet article n’est plus dans le registre',
     quantity_range: 'Saisissez un nombre entier de 1 à 1 000 000',
     days_range: 'Saisissez un nombre de jours de 1 à 1 825',
     date_in_future: 'Cette date n’est pas encore arrivée',
-    visit_before_course: 'Une visite ne peut pas précéder son cours',
-    subject_not_taught: 'Choisissez parmi les matières de ce cours',
+    visit_before_course: 'Une visite ne peut pas précéder la formation',
+    subject_not_taught: 'Choisissez parmi les matières de cette formation',
+    no_handovers: 'Rien n’a été remis dans cette formation',
     has_outcomes:
-      'Des visites ou des kits sont enregistrés pour ce cours. Supprimez-les d’abord, sur la fiche de chaque personne concernée.',
+      'Des visites ou des kits sont enregistrés pour cette formation. Supprimez-les d’abord, sur la fiche de chaque apprenant concerné.',
   },
   history: {
     entity: {
       items: 'Article de kit',
       followUps: 'Visite de suivi',
       handovers: 'Remise de kit',
+      handoverList: 'Liste de remise',
     },
   },
   sync: {
@@ -43,6 +45,133 @@ export default {
       createHandover: 'Remise de kit',
       updateHandover: 'Remise modifiée',
       deleteHandover: 'Remise supprimée',
+    },
+  },
+  followUps: {
+    title: 'Visites de suivi',
+    hint: 'Les personnes à visiter, village par village',
+    switchHint:
+      'Une visite est à faire après chaque formation ou réhabilitation terminée. Désactiver le suivi conserve les visites déjà faites.',
+    rule: 'Jours entre une formation terminée et sa visite : %{days}',
+    off: 'Un administrateur peut activer le suivi dans les paramètres.',
+    nobody: 'Personne à visiter ici',
+    people: {
+      one: '%{count} personne',
+      other: '%{count} personnes',
+    },
+    toVisit: 'À visiter',
+    since: 'À faire depuis le',
+    dueSince: 'À faire depuis le %{date}',
+    call: 'Appeler le %{phone}',
+    tried: 'Introuvable le %{date}',
+    gone: 'N’est plus à visiter',
+    uses: {
+      female: 'Applique-t-elle ce qu’elle a appris ?',
+      male: 'Applique-t-il ce qu’il a appris ?',
+    },
+    notApplying: 'N’applique pas ses acquis',
+    whichSubjects: 'Quelles matières ?',
+    save: 'Enregistrer les visites (%{number})',
+    incomplete: 'Vérifiez la visite de %{name}, puis enregistrez à nouveau',
+    add: 'Ajouter une visite',
+    deleteQuestion: 'Supprimer cette visite ?',
+  },
+  kits: {
+    title: 'Kits',
+    handOver: 'Remettre un article',
+    none: 'Aucune remise pour le moment',
+    noneHint: 'Notez qui reçoit un article, puis imprimez la liste à faire signer.',
+    each: 'Quantité par personne',
+    quantity: 'Quantité : %{number}',
+    toWhom: 'Qui le reçoit',
+    group: {
+      completed: 'Ceux qui ont terminé',
+      everyone: 'Tous',
+      nobody: 'Aucun',
+    },
+    completed: {
+      female: 'A terminé la formation',
+      male: 'A terminé la formation',
+    },
+    hadOn: 'Déjà reçu le %{date}',
+    handTo: 'Remettre (%{number})',
+    again: {
+      title: 'Remettre cet article à nouveau ?',
+      message: '%{item} : article déjà remis à %{number} des personnes choisies.',
+      confirm: 'Remettre à nouveau',
+    },
+    print: 'Liste à signer (PDF)',
+    attach: 'Joindre la liste signée',
+    deleteQuestion: 'Supprimer cette remise ?',
+    doubles: {
+      title: 'Articles remis deux fois',
+      none: 'Personne n’a reçu un article deux fois par erreur',
+      hint: 'Chaque remise a été saisie sans connaître l’autre. S’il n’y en a eu qu’une, supprimez celle qui est en trop.',
+      keep: 'Chacune a bien eu lieu : les garder',
+    },
+  },
+  students: {
+    story: 'Parcours',
+    remove: {
+      followUps: 'Visites de suivi : %{count}',
+      handovers: 'Remises de kits : %{count}',
+    },
+  },
+  reference: {
+    title: {
+      items: 'Articles des kits',
+    },
+    add: {
+      items: 'Ajouter un article',
+    },
+    empty: {
+      items: 'Aucun article pour le moment',
+    },
+    purpose: {
+      items: 'Listez ce que vos formations remettent : un filet, un four de fumage, des alevins…',
+    },
+  },
+  paper: {
+    handoverList: 'Liste de remise',
+    giverSignature: 'Remis par (nom et signature)',
+    date: 'Date',
+    inAll: 'Au total',
+  },
+  attachmentKind: {
+    handoverList: 'Liste de remise signée',
+  },
+  help: {
+    topic: {
+      followUp: {
+        title: 'Visiter les personnes après leur formation',
+        steps: [
+          'Dans [tabs.dashboard], ouvrez [followUps.title], puis un village. Cela fonctionne hors ligne.',
+          'Pour chaque personne, appuyez sur [visitOutcome.interviewed] et répondez à la question, ou dites pourquoi il n’y a pas eu d’entretien. Puis enregistrez.',
+          'Une personne sans réponse ou notée [visitOutcome.notFound] reste sur la liste.',
+          'Pour corriger une visite ou en saisir une autre, ouvrez la fiche de la personne.',
+        ],
+      },
+      kits: {
+        title: 'Remettre des kits',
+        steps: [
+          'Ouvrez une formation, puis [kits.title] et [kits.handOver]. Un administrateur liste d’abord les articles.',
+          'Choisissez l’article. Ceux qui ont terminé sont cochés, et vous pouvez changer ce choix.',
+          'Faites signer [kits.print], puis appuyez sur [kits.attach].',
+        ],
+      },
+      outcomes: {
+        title: 'Mettre en place le suivi et les kits',
+        steps: [
+          'Dans [tabs.settings], ouvrez [followUps.title], activez le suivi et indiquez après combien de jours visiter.',
+          'Sous [reference.title.items], listez ce qui est remis. Chaque formation propose alors [kits.title].',
+        ],
+      },
+    },
+  },
+  helpSearch: {
+    also: {
+      followUp: 'enquête entretien suivi',
+      kits: 'matériel équipement distribution filet',
     },
   },
 };

@@ -6,8 +6,9 @@ import DashboardTiles from '../../components/dashboard/DashboardTiles';
 import FirstSteps from '../../components/dashboard/FirstSteps';
 import SyncLink from '../../components/dashboard/SyncLink';
 import WorkplacesLine from '../../components/places/WorkplacesLine';
-import { Loaded, Screen, useLanguage } from '../../components/ui';
+import { ActionRow, Loaded, Rows, Screen, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
+import { useCan } from '../../hooks/useCan';
 import { queryOf, useRead } from '../../hooks/useRead';
 import { refresh } from '../../stores/register';
 
@@ -19,6 +20,7 @@ const DashboardScreen = () => {
   const { filters, setFilters, clearFilters, isFiltered } = useAddressFilters(DASHBOARD_FILTERS);
   const query = useRead('/dashboard', filters, { placeholderData: keepPreviousData });
   const { data: settings } = useRead('/settings');
+  const mayRead = useCan('read');
   const isEmpty = query.data?.students === 0 && !isFiltered && !query.isPlaceholderData;
   const openFiltered = (pathname, params) => router.navigate({ pathname, params: { ...filters, ...params } });
 
@@ -37,6 +39,16 @@ const DashboardScreen = () => {
         {(figures) => (
           <>
             <DashboardTiles figures={figures} filters={filters} />
+            {settings?.followUpEnabled && mayRead && (
+              <Rows>
+                <ActionRow
+                  icon="walk-outline"
+                  title={t('followUps.title')}
+                  note={t('followUps.hint')}
+                  onPress={() => router.push('/follow-ups')}
+                />
+              </Rows>
+            )}
             {isEmpty ? <FirstSteps /> : <DashboardCharts figures={figures} onOpen={openFiltered} />}
           </>
         )}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useCan } from '../../hooks/useCan';
+import { useReference } from '../../hooks/useReference';
 import { send } from '../../stores/register';
 import CourseFileRows from '../attachments/CourseFileRows';
 import DownloadRow from '../documents/DownloadRow';
@@ -36,6 +37,7 @@ const UnarchiveRow = ({ course }) => {
 const CourseActions = ({ course, mayChange }) => {
   const { t } = useLanguage();
   const maySeeDocuments = useCan('edit');
+  const hasItems = useReference().items.length > 0;
   const mayUnarchive = useCan('administer') && course.status === 'archived';
 
   if (!useCan('read')) {
@@ -57,6 +59,13 @@ const CourseActions = ({ course, mayChange }) => {
       </Rows>
       <Rows>
         <CourseResultsRow course={course} />
+        {hasItems && (
+          <ActionRow
+            icon="cube-outline"
+            title={t('kits.title')}
+            onPress={() => router.push(`/courses/${course.id}/kits`)}
+          />
+        )}
         {mayChange && course.staff.length > 0 && (
           <ActionRow
             icon="star-outline"

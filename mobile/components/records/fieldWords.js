@@ -13,9 +13,19 @@ const ENUM_WORDS = {
   'documents.kind': 'documentKind',
   'attachments.kind': 'attachmentKind',
   'attendance.status': 'mark',
+  'followUps.outcome': 'visitOutcome',
   'regions.level': 'level',
 };
-const FLAGS = ['active', 'birthYearOnly', 'mustChangePassword', 'proposed', 'sensitive', 'retired'];
+const FLAGS = [
+  'active',
+  'birthYearOnly',
+  'mustChangePassword',
+  'proposed',
+  'sensitive',
+  'retired',
+  'applying',
+  'followUpEnabled',
+];
 const RENAMED = { specialtyIds: 'specialties', subjectIds: 'subjects', assistantIds: 'assistants', parentId: 'place' };
 const LABEL_GROUPS = ['history.field', 'field', 'reference', 'mailSettings'];
 
@@ -37,7 +47,7 @@ export const wordValue = (table, field, value, { t, format, nameOf }) => {
   if (field === 'sizeBytes') return format.fileSize(value);
   if (field.endsWith('Ids')) return format.parts(...listIn(value).map(nameOf));
   if (field.endsWith('Id') && field !== 'nationalId') return nameOf(value);
-  if (field.endsWith('Date')) return format.date(value);
+  if (/(Date|On)$/.test(field)) return format.date(value);
   return field.endsWith('At') ? format.dateTime(value) : String(value);
 };
 

@@ -1,5 +1,7 @@
 import CourseFields from '../courses/CourseFields';
 import { useCourseEditor } from '../courses/useCourseEditor';
+import VisitForm, { useVisitEditor } from '../followUps/VisitForm';
+import HandoverFields, { useHandoverEditor } from '../kits/HandoverFields';
 import MunicipalityField from '../places/MunicipalityField';
 import { ProposalFields, useProposalEditor } from '../places/ProposalSheet';
 import VillageField from '../places/VillageField';
@@ -21,6 +23,8 @@ const FORMS = [
   },
   { kinds: ['createCourse', 'updateCourse'], useRecordEditor: useCourseEditor, Fields: CourseFields },
   { kinds: ['createTeacher', 'updateTeacher'], useRecordEditor: useTeacherEditor, Fields: TeacherFields },
+  { kinds: ['createFollowUp', 'updateFollowUp'], useRecordEditor: useVisitEditor, Fields: VisitForm },
+  { kinds: ['createHandover', 'updateHandover'], useRecordEditor: useHandoverEditor, Fields: HandoverFields },
   proposalForm('proposeVillage', 'regions', { name: 'parentId', as: MunicipalityField }),
   proposalForm('proposeCooperative', 'cooperatives', { name: 'villageId', as: VillageField }),
 ];

@@ -5,6 +5,7 @@ export const REFERENCE_LISTS = {
     { path: '/settings/cooperatives', label: 'settings.cooperatives', icon: 'boat-outline' },
     { path: '/settings/specialties', label: 'field.specialties', icon: 'fish-outline' },
     { path: '/settings/subjects', label: 'field.subjects', icon: 'library-outline' },
+    { path: '/settings/items', label: 'reference.title.items', icon: 'cube-outline' },
     { path: '/import/places', label: 'settings.importPlaces', icon: 'push-outline' },
   ],
 };
@@ -24,6 +25,7 @@ export const REGISTER = {
   title: 'settings.records',
   links: [
     { path: '/settings/certificates', label: 'settings.certificates', icon: 'ribbon-outline' },
+    { path: '/settings/follow-up', label: 'followUps.title', icon: 'walk-outline' },
     { path: '/duplicates', label: 'settings.duplicates', icon: 'copy-outline' },
     { path: '/history', label: 'settings.history', icon: 'time-outline' },
   ],

@@ -24,6 +24,7 @@ export const useSections = () => {
 export const sectionOf = ([first, second], { studentId, courseId }) => {
   if (first === '(tabs)') return second ?? 'index';
   if (first === 'reports') return 'index';
+  if (['follow-ups', 'kits'].includes(first)) return 'index';
   if (first === 'import' && second === 'students') return 'students';
   if (first === 'history' && studentId) return 'students';
   if (first === 'history' && courseId) return 'courses';

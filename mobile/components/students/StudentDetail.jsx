@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
 import { useCan } from '../../hooks/useCan';
 import { read, refresh, save } from '../../stores/register';
-import StudentCertificates from '../certificates/StudentCertificates';
 import StudentDocuments from '../documents/StudentDocuments';
 import DuplicateRow from '../duplicates/DuplicateRow';
 import { useDeletion } from '../records/useDeletion';
 import { ActionRow, Columns, Rows, Screen, useLanguage } from '../ui';
 import { describeDeletion } from './describeDeletion';
-import StudentCourses from './StudentCourses';
+import StudentStory from './story/StudentStory';
 import StudentFacts from './StudentFacts';
 
-// The screen of one student: who they are, their courses and their papers.
+// The screen of one student: who they are, their story and their papers.
 const StudentDetail = ({ student }) => {
   const { t } = useLanguage();
   const mayEdit = useCan('edit');
@@ -42,8 +41,7 @@ const StudentDetail = ({ student }) => {
         }
         end={
           <>
-            <StudentCourses student={student} />
-            <StudentCertificates student={student} />
+            <StudentStory student={student} />
             <Rows>
               <ActionRow
                 icon="time-outline"

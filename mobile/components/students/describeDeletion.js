@@ -7,6 +7,8 @@ export const describeDeletion = async (t, student) => {
     attendance: student.presentCount + student.absentCount + student.excusedCount,
     documents: student.documents.length,
     certificates: (await read('/students/:id/certificates', { id: student.id })).total,
+    handovers: (await read('/handovers', { studentId: student.id })).total,
+    followUps: (await read('/follow-ups', { studentId: student.id })).total,
   };
   const lines = Object.entries(counts)
     .filter(([, count]) => count > 0)

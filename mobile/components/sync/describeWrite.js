@@ -15,6 +15,8 @@ const ICONS = {
   deleteDocument: 'trash-outline',
   addAttachment: 'attach-outline',
   deleteAttachment: 'trash-outline',
+  createFollowUp: 'walk-outline',
+  createHandover: 'cube-outline',
   proposeVillage: 'location-outline',
   proposeCooperative: 'people-circle-outline',
 };

@@ -1,0 +1,61 @@
+import { VISIT_OUTCOMES } from '../../../common/rules/outcomes.js';
+import { useReference } from '../../hooks/useReference';
+import { ChoiceField, describeError, Field, OptionRow, TextField, useLanguage } from '../ui';
+
+// What a visit found, each part appearing once the one before calls for it. `onChange` gets the fields that changed.
+// `taught` holds the ids of the course's subjects, and `faults` an error's code by field.
+const VisitFields = ({ visit, taught, gender, faults = {}, onChange, ...outcomeLabel }) => {
+  const { t } = useLanguage();
+  const { nameOf } = useReference();
+  const { outcome, applying, subjectIds = [], note } = visit;
+  const errorOf = (field) => faults[field] && describeError({ code: faults[field] });
+  const toggle = (id) => (subjectIds.includes(id) ? subjectIds.filter((other) => other !== id) : [...subjectIds, id]);
+
+  return (
+    <>
+      <ChoiceField
+        {...outcomeLabel}
+        options={VISIT_OUTCOMES.map((value) => ({ value, label: t(`visitOutcome.${value}`) }))}
+        value={outcome}
+        error={errorOf('outcome')}
+        onChange={(value) => onChange({ outcome: value })}
+      />
+      {outcome === 'interviewed' && (
+        <>
+          <ChoiceField
+            label={t(`followUps.uses.${gender}`)}
+            options={[true, false].map((value) => ({ value, label: t(value ? 'shell.yes' : 'shell.no') }))}
+            value={applying}
+            error={errorOf('applying')}
+            onChange={(value) => onChange({ applying: value, ...(taught.length === 1 && { subjectIds: taught }) })}
+          />
+          {applying && taught.length > 1 && (
+            <Field optional label={t('followUps.whichSubjects')} error={errorOf('subjectIds')}>
+              {taught.map((id) => (
+                <OptionRow
+                  key={id}
+                  multiple
+                  label={nameOf(id)}
+                  checked={subjectIds.includes(id)}
+                  onPress={() => onChange({ subjectIds: toggle(id) })}
+                />
+              ))}
+            </Field>
+          )}
+        </>
+      )}
+      {Boolean(outcome) && (
+        <TextField
+          optional
+          multiline
+          label={t('field.note')}
+          value={note}
+          error={errorOf('note')}
+          onChange={(value) => onChange({ note: value })}
+        />
+      )}
+    </>
+  );
+};
+
+export default VisitFields;
