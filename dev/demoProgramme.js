@@ -1,5 +1,6 @@
 import { LEVELS } from '../common/rules/reference.js';
 import { bodyOf } from './apiClient.js';
+import { addDemoOutcomes } from './demoOutcomes.js';
 import { inventMark, inventName, inventPerson, seededChance } from './inventedPeople.js';
 import { day } from './records.js';
 
@@ -183,4 +184,5 @@ export const addDemoProgramme = async (admin) => {
       field === fields.at(-1) ? 'awareness' : chance.oneOf(['training', 'training', 'training', 'rehabilitation']);
     await holdCourse({ post, put }, chance, { start, field, kind, village: chance.oneOf(villages), students });
   }
+  await addDemoOutcomes(admin);
 };

@@ -16,6 +16,8 @@ const TOPICS = {
     photograph: ['/courses', 'tabs.courses', 'camera-outline'],
     attachments: ['/courses', 'tabs.courses', 'attach-outline'],
     closing: ['/courses', 'tabs.courses', 'ribbon-outline'],
+    kits: ['/courses', 'tabs.courses', 'cube-outline'],
+    followUp: ['/follow-ups', 'followUps.title', 'walk-outline'],
   },
   read: {
     find: ['/students', 'tabs.students', 'search-outline'],
@@ -26,6 +28,7 @@ const TOPICS = {
   administer: {
     lists: ['/settings/regions', 'settings.regions', 'location-outline'],
     proposals: ['/settings/proposals', 'proposals.title', 'git-merge-outline'],
+    outcomes: ['/settings/follow-up', 'followUps.title', 'walk-outline'],
     users: ['/settings/users', 'users.title', 'people-circle-outline'],
     access: ['/settings/users', 'users.title', 'eye-off-outline'],
     lostPhone: ['/settings/devices', 'devices.title', 'phone-portrait-outline'],

@@ -7,7 +7,17 @@ export const SIGNED_OUT_SCREENS = ['/sign-in', '/recover', '/setup'];
 export const NEW_PASSWORD_SCREEN = '/new-password';
 
 /** The address of every screen behind the sign-in, given the ids of the records to show. */
-export const signedInScreens = ({ student, twin, teacher, course, endedCourse, user, report }) => [
+export const signedInScreens = ({
+  student,
+  twin,
+  teacher,
+  course,
+  endedCourse,
+  user,
+  report,
+  kitCourse,
+  dueVillage,
+}) => [
   '/',
   '/students',
   '/students/new',
@@ -27,6 +37,12 @@ export const signedInScreens = ({ student, twin, teacher, course, endedCourse, u
   `/reports/names?figure=women&from=${day(-360)}&to=${day(0)}`,
   '/reports/kept',
   `/reports/kept/${report}`,
+  '/follow-ups',
+  `/follow-ups/${dueVillage}`,
+  ...['/kits', '/hand-over'].map((page) => `/courses/${kitCourse}${page}`),
+  '/kits/doubles',
+  '/settings/items',
+  '/settings/follow-up',
   '/duplicates',
   `/duplicates/compare?id=${student}&otherId=${twin}`,
   '/import/students',
@@ -75,5 +91,7 @@ export const fillScreens = async ({ admin, sessions }) => {
     endedCourse: courses.find(({ status }) => status === 'finished').id,
     user: sessions.clerk.user.id,
     report: report.id,
+    kitCourse: (await list('/handovers'))[0].courseId,
+    dueVillage: (await list('/due-visits'))[0].villageId,
   };
 };

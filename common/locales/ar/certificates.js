@@ -63,7 +63,6 @@ export default {
   },
   certificates: {
     title: 'الشهادات',
-    ofStudent: 'الشهادات الصادرة',
     standing: {
       due: 'بانتظار الإصدار',
       unissued: 'لم تصدر',

@@ -51,7 +51,6 @@ export default {
   },
   certificates: {
     title: 'Certificates',
-    ofStudent: 'Certificates issued',
     standing: {
       due: 'To issue',
       unissued: 'Not issued',

@@ -116,7 +116,7 @@ export default {
     same: 'The server already has the same values.',
     waitingWithIt: 'Waiting with it',
     correctIt: 'Correct the details to send them.',
-    whichDay: 'The sheet was saved for %{date}. On which day was the session held?',
+    whichDay: 'This was saved for %{date}. On which day did it take place?',
     lacksRecord: 'The record that this belongs to was deleted, so it can no longer be saved.',
     goesByItself: 'This is sent by itself once the cause is put right.',
     applyMine: 'Apply mine',
@@ -167,7 +167,7 @@ export default {
       forbidden: {
         message: 'You can now only view the register. If an administrator lets you edit again, this is sent by itself.',
       },
-      not_enrolled: { message: 'Enroll the student again to keep these marks.', remedy: 'Enroll again' },
+      not_enrolled: { message: 'Enroll the student again to keep what you entered.', remedy: 'Enroll again' },
       not_in_backup: { message: 'You sent this after the backup was made, so the server no longer has it.' },
       server_error: {
         title: 'The server keeps failing on this change',

@@ -53,7 +53,6 @@ export default {
   },
   certificates: {
     title: 'Certificats',
-    ofStudent: 'Certificats délivrés',
     standing: {
       due: 'À délivrer',
       unissued: 'Non délivré',

@@ -51,7 +51,7 @@ export default {
     title: 'Visites de suivi',
     hint: 'Les personnes à visiter, village par village',
     switchHint:
-      'Une visite est à faire après chaque formation ou réhabilitation terminée. Désactiver le suivi conserve les visites déjà faites.',
+      'Une visite est à faire après chaque formation ou réinsertion terminée. Désactiver le suivi conserve les visites déjà faites.',
     rule: 'Jours entre une formation terminée et sa visite : %{days}',
     off: 'Un administrateur peut activer le suivi dans les paramètres.',
     nobody: 'Personne à visiter ici',

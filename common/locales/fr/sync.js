@@ -123,7 +123,7 @@ export default {
     same: 'Le serveur a déjà les mêmes valeurs.',
     waitingWithIt: 'Également en attente',
     correctIt: 'Corrigez la fiche pour l’envoyer.',
-    whichDay: 'La feuille a été enregistrée pour le %{date}. Quel jour la séance a-t-elle eu lieu ?',
+    whichDay: 'Cette saisie est datée du %{date}. Quel jour cela a-t-il eu lieu ?',
     lacksRecord: 'La fiche dont dépend cette saisie a été supprimée : celle-ci ne peut plus être enregistrée.',
     goesByItself: 'L’envoi se fera tout seul une fois la cause corrigée.',
     applyMine: 'Appliquer ma saisie',
@@ -180,7 +180,7 @@ export default {
         message:
           'Vous ne pouvez plus que consulter le registre. Si un administrateur vous rend le droit de saisie, l’envoi se fera tout seul.',
       },
-      not_enrolled: { message: 'Réinscrivez cette personne pour garder ces pointages.', remedy: 'Réinscrire' },
+      not_enrolled: { message: 'Réinscrivez cette personne pour garder votre saisie.', remedy: 'Réinscrire' },
       not_in_backup: { message: 'Votre envoi est postérieur à la sauvegarde : le serveur ne l’a plus.' },
       server_error: {
         title: 'Le serveur n’arrive pas à enregistrer cette saisie',

@@ -66,8 +66,8 @@ const factsIn = ({ promised, applied, erased, givenUp, phones, samePeople }) => 
   const unite = (text) => swaps.reduce((united, [from, to]) => united.replace(from, to), text);
   for (const pair of samePeople) swaps.push(pair.map(unite));
   const united = (facts) => facts.map((fact) => ({ ...fact, record: unite(fact.record) }));
-  const isExcused = ({ record, wasKilled }) =>
-    wasKilled || givenUp.includes(record) || erased.some((id) => unite(record).includes(unite(id)));
+  const isExcused = ({ record, about = record, wasKilled }) =>
+    wasKilled || givenUp.includes(record) || erased.some((id) => unite(about).includes(unite(id)));
   return {
     promised: united(promised.map((fact) => ({ ...fact, isExcused: isExcused(fact) }))),
     applied: united(applied),
@@ -111,7 +111,7 @@ const expectNoStaleMarks = ({ phones, promised, samePeople }) => {
 const expectSameAnswers = async ({ admin, courses }, phone) => {
   const comparable = (answer) => JSON.stringify(answer, (key, value) => (/^(id|enrollmentId)$/.test(key) ? 0 : value));
   for (const path in SHARED_READS) {
-    const table = path.match(/^\/(\w+)\/:id/)?.[1];
+    const table = path.match(/^\/([\w-]+)\/:id/)?.[1].replace(/-(\w)/, (_, letter) => letter.toUpperCase());
     for (const { id } of table ? phone.rows(table).slice(-3) : [{}]) {
       const params = {
         id,

@@ -34,6 +34,8 @@ export const rowsHeldBy = ({ id: userId, regionIds }, all) => {
       Object.entries(all).map(([table, rows]) => [table, rows.filter(hasStudent).filter(hasCourse)]),
     ),
     students,
+    followUps: all.followUps.filter(hasStudent),
+    handovers: all.handovers.filter(hasStudent),
     enrollments: enrollments.map((row) => (hasCourse(row) ? row : { ...row, scoreBefore: null, scoreAfter: null })),
     courses: all.courses
       .filter((course) => isHere(course) || enrollments.some(({ courseId }) => courseId === course.id))

@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { startSignIn } from '../../../../../backend/services/accounts/signIns.js';
 import { apiClient } from '../../../../../dev/apiClient.js';
+import { AFTER_A_COURSE } from './afterCourse.js';
 import { backUp, day } from './field.js';
 import { addAnotherState, MOVES } from './moving.js';
 import { failingOn, NETWORKS, stuckIn } from './network.js';
 import { createPhone } from './phone.js';
+import { pick, promising } from './steps.js';
 import { unwatched, watchValues } from './watchedValues.js';
 import {
   admitWalkIn,
@@ -22,19 +24,6 @@ import {
 
 const PHONES = 4;
 const STATUSES = ['present', 'absent', 'excused', null];
-
-const pick = (items, number) => items[number % items.length];
-
-/** Counts a save as `promised` once the screen would say that it is saved or under review. */
-const promising = async ({ promised }, phone, facts, saving) => {
-  const refusal = await saving.then(
-    () => null,
-    (error) => error,
-  );
-  const wasKilled = phone.signal.aborted;
-  if (refusal && !refusal.held && !wasKilled) throw refusal;
-  for (const [record, value] of facts) promised.push({ phone, saving, record, value, wasKilled });
-};
 
 // A name needs a letter.
 const nameFrom = (tag) => `N${tag}`;
@@ -149,6 +138,7 @@ const RUNNING_A_COURSE = {
 };
 
 const IN_THE_FIELD = {
+  ...AFTER_A_COURSE,
   ...RUNNING_A_COURSE,
   ...Object.fromEntries(Object.entries(FORMS).map(([name, open]) => [name, atOnce(open)])),
   async leaveFormOpen(world, phone, chosen) {
@@ -276,6 +266,7 @@ export const createWorld = async (backend) => {
     capacity: 5,
     leadTeacherId: (await make.teacher()).id,
   };
+  const { body: item } = await backend.admin.post('/items', { name: 'Net' });
   const ownStudents = await make.students(PHONES);
   const stopWatching = await watchValues(site.db);
   const courses = [await make.course(shared), await make.course({ ...shared, endDate: day(-1) })];
@@ -289,7 +280,17 @@ export const createWorld = async (backend) => {
     phones.push(Object.assign(phone, { account, ownStudent, pageSize: 20, forms: [] }));
   }
   const lists = { promised, applied: [], erased: [], samePeople: [], givenUp: [], stuck: [] };
-  const world = { ...backend, ...lists, ...places, students, courses, phones, stopWatching, server: makeMortal(site) };
+  const world = {
+    ...backend,
+    ...lists,
+    ...places,
+    item,
+    students,
+    courses,
+    phones,
+    stopWatching,
+    server: makeMortal(site),
+  };
   await AT_THE_OFFICE.backUp(world);
   return world;
 };

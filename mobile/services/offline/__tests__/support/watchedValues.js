@@ -5,6 +5,8 @@ const WATCHED = {
   students: ['new.id', { fullName: '@.fullName', phone: '@.phone' }],
   courses: ['new.id', { title: '@.title', headCountMale: '@.headCountMale' }],
   teachers: ['new.id', { name: '@.name', phone: '@.phone' }],
+  followUps: ['new.id', { note: '@.note' }],
+  handovers: ['new.id', { quantity: '@.quantity' }],
   evaluations: ['new.courseId', { comment: "nullif(@.comment, '')" }],
   enrollments: [
     "concat(new.courseId, '/', new.studentId)",
