@@ -11,10 +11,10 @@ export const visitFormSchema = followUpSchema.shape({
   applying: followUpSchema.fields.applying.when('outcome', { is: 'interviewed', then: (rule) => rule.required() }),
 });
 
-/** Only an interview tells whether someone uses what they learnt, and only a yes tells which subjects. */
+/** Only an interview gives answers, and only someone who uses what they learnt can tell which subjects. */
 export const tidyVisit = (visit) => {
-  const applying = visit.outcome === 'interviewed' ? visit.applying : null;
-  return { ...visit, applying, subjectIds: applying ? visit.subjectIds : [] };
+  if (visit.outcome !== 'interviewed') return { ...visit, applying: null, subjectIds: [], answers: {} };
+  return visit.applying ? visit : { ...visit, subjectIds: [] };
 };
 
 /** The `nthTime` of a handover whose giver knows of these `earlier` ones, of the same item to the same student. */

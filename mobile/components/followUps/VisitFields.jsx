@@ -1,5 +1,7 @@
+import { answerField } from '../../../common/records/answers.js';
 import { VISIT_OUTCOMES } from '../../../common/rules/outcomes.js';
 import { useReference } from '../../hooks/useReference';
+import AnswerInputs from '../questions/AnswerInputs';
 import { ChoiceField, describeError, Field, OptionRow, TextField, useLanguage } from '../ui';
 
 // What a visit found, each part appearing once the one before calls for it. `onChange` gets the fields that changed.
@@ -42,6 +44,12 @@ const VisitFields = ({ visit, taught, gender, faults = {}, onChange, ...outcomeL
               ))}
             </Field>
           )}
+          <AnswerInputs
+            about="followUp"
+            value={visit.answers}
+            faultOf={(id) => faults[answerField(id)]}
+            onChange={(answers) => onChange({ answers })}
+          />
         </>
       )}
       {Boolean(outcome) && (

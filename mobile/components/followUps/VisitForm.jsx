@@ -1,4 +1,5 @@
 import { useFormState, useWatch } from 'react-hook-form';
+import { flatten } from '../../../common/records/answers.js';
 import { visitFormSchema } from '../../../common/rules/outcomes.js';
 import { useRead } from '../../hooks/useRead';
 import { useToday } from '../../hooks/useToday';
@@ -33,7 +34,7 @@ const VisitForm = ({ form: { control, setValue } }) => {
         visit={visit}
         taught={[...new Set([...(course?.subjectIds ?? []), ...visit.subjectIds])]}
         gender={student?.gender ?? 'male'}
-        faults={Object.fromEntries(Object.entries(errors).map(([name, error]) => [name, error.message]))}
+        faults={Object.fromEntries(Object.entries(flatten(errors)).map(([name, error]) => [name, error.message]))}
         onChange={change}
       />
     </>

@@ -1,10 +1,13 @@
 import { useState } from 'react';
+import { object } from 'yup';
 import { validate } from '../../../common/rules/fields.js';
 import { tidyVisit, visitFormSchema } from '../../../common/rules/outcomes.js';
+import { answerRuleOf } from '../../../common/rules/questions.js';
 import { useDraft } from '../../hooks/useDraft';
 import { useToday } from '../../hooks/useToday';
 import { saveAll } from '../../stores/register';
 import { announceSaved } from '../forms/announceSaved';
+import { useQuestions } from '../questions/useQuestions';
 
 export const keyOf = ({ studentId, courseId }) => `${studentId} ${courseId}`;
 
@@ -13,6 +16,7 @@ const BLANK = { byStudent: {} };
 /** The unsaved visits of a round in one village. Each entry has the `due` row that it answers, and the `visit` as typed. */
 export const useRound = (villageId) => {
   const today = useToday();
+  const questions = useQuestions('followUp');
   const [round, setRound] = useState(BLANK);
   const [faults, setFaults] = useState({});
   const { byStudent, visitDate = today, dateFromClock = true, isRestored } = round;
@@ -41,16 +45,13 @@ export const useRound = (villageId) => {
 
   /** Saves all or none. Gives the first `due` row that is at fault, if any. */
   const save = async () => {
+    const answers = object(Object.fromEntries(questions.map((question) => [question.id, answerRuleOf(question)])));
+    const schema = visitFormSchema.shape({ answers });
     const [writes, found] = [[], {}];
     for (const { due, visit } of entries) {
       try {
-        const values = validate(visitFormSchema, {
-          ...visit,
-          studentId: due.studentId,
-          courseId: due.courseId,
-          visitDate,
-        });
-        writes.push(['createFollowUp', { ...tidyVisit(values), dateFromClock }]);
+        const typed = tidyVisit({ ...visit, studentId: due.studentId, courseId: due.courseId, visitDate });
+        writes.push(['createFollowUp', { ...validate(schema, typed), dateFromClock }]);
       } catch (refusal) {
         if (refusal.fieldCodes?.visitDate) setFaults(refusal.fieldCodes);
         if (!refusal.fieldCodes || refusal.fieldCodes.visitDate) throw refusal;

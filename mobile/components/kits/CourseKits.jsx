@@ -65,7 +65,7 @@ const CourseKits = ({ frame, course, roll }) => {
           <ActionRow
             icon="attach-outline"
             title={t('kits.attach')}
-            onPress={() => router.push(`/courses/${course.id}/attachments`)}
+            onPress={() => router.push(`/courses/${course.id}/attachments?kind=handoverList`)}
           />
         </Rows>
       )}

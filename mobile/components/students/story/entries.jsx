@@ -2,6 +2,7 @@ import { MARKS } from '../../../../common/rules/attendance.js';
 import { useReference } from '../../../hooks/useReference';
 import { MARK_LOOKS } from '../../attendance/markLooks';
 import StandingBadge from '../../certificates/StandingBadge';
+import AnswerFacts from '../../questions/AnswerFacts';
 import CourseEntry from '../../records/CourseEntry';
 import Entry from '../../records/Entry';
 import { Badge, Row, Text, useLanguage } from '../../ui';
@@ -50,7 +51,7 @@ const Handover = ({ record, ...entry }) => {
   );
 };
 
-const Visit = ({ record: { outcome, applying, subjectIds, note }, ...entry }) => {
+const Visit = ({ record: { outcome, applying, subjectIds, answers, note }, ...entry }) => {
   const { t, format } = useLanguage();
   const { nameOf } = useReference();
   return (
@@ -65,6 +66,7 @@ const Visit = ({ record: { outcome, applying, subjectIds, note }, ...entry }) =>
         )}
       </Row>
       {subjectIds.length > 0 && <Text variant="note">{format.parts(...subjectIds.map(nameOf))}</Text>}
+      <AnswerFacts about="followUp" answers={answers} />
       {Boolean(note) && <Text variant="note">{note}</Text>}
     </Entry>
   );
