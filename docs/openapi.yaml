@@ -2840,6 +2840,7 @@ paths:
           in: query
           schema: { type: string, enum: [name, gender, birthDate, village, specialty, courseCount] }
         - { $ref: '#/components/parameters/order' }
+        - { $ref: '#/components/parameters/answer' }
       responses:
         '200':
           description: OK
@@ -3063,6 +3064,7 @@ paths:
           schema: { type: string, enum: [name, gender, birthDate, village, specialty, courseCount] }
         - { $ref: '#/components/parameters/order' }
         - { $ref: '#/components/parameters/lang' }
+        - { $ref: '#/components/parameters/answer' }
       responses:
         '200':
           description: OK
@@ -3623,6 +3625,13 @@ components:
             content: { text/csv: {} }
           default: { $ref: '#/components/responses/Refusal' }
   parameters:
+    answer:
+      name: answer
+      in: query
+      description: >-
+        Pairs of `questionId:value` with commas between them, all of which must hold. The value is a choice’s id, `true`,
+        `false` or `notAsked`. A viewer gets 403 for a sensitive question.
+      schema: { type: string }
     page: { name: page, in: query, schema: { type: integer, minimum: 1, maximum: 1000000 } }
     pageSize:
       name: pageSize

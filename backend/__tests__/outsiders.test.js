@@ -5,7 +5,7 @@ import { bodyOf } from '../../dev/apiClient.js';
 import { day } from '../../dev/records.js';
 import { OPERATIONS } from './support/apiDescription.js';
 import { backendPerFile } from './support/backend.js';
-import { pdfText, zipEntries } from './support/files.js';
+import { textIn } from './support/files.js';
 import { makeOneOfEverything } from './support/oneOfEverything.js';
 import { clientWith } from './support/twoStates.js';
 
@@ -49,14 +49,6 @@ beforeAll(async () => {
   traces = [outsider.fullName, outsider.id, ...Object.values(SECRETS), addressOf(':code')];
   before = await readOutside();
 });
-
-const textIn = async (bytes) => {
-  if (bytes.subarray(0, 2).toString() === 'PK')
-    return (
-      await Promise.all((await zipEntries(bytes)).map(async (file) => file.name + (await textIn(file.bytes))))
-    ).join();
-  return bytes.includes('startxref') ? pdfText(bytes) : bytes.toString();
-};
 
 /** A body or a query that names the outsider in every way that the route takes. */
 const inputsFor = ({ method, query, queryNames }) => {

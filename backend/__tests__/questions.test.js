@@ -1,4 +1,5 @@
 import { bodyOf } from '../../dev/apiClient.js';
+import { day } from '../../dev/records.js';
 import { addQuestions } from './support/askedRegister.js';
 import { backendPerFile } from './support/backend.js';
 import { tableText } from './support/tableText.js';
@@ -49,6 +50,44 @@ describe('answers', () => {
     await bodyOf(edit(seen, { seen, answers: { [household.id]: 5, [disability.id]: true } }));
     const { body } = await edit(seen, { seen, answers: { [disability.id]: false } }).expect(409);
     expect(body.current).toMatchObject({ phone: '22000000', answers: { [household.id]: 5, [disability.id]: true } });
+  });
+
+  it('filter the students, where a visit’s question goes by the latest visit that asked it', async () => {
+    const [canoe, earns] = [
+      await bodyOf(ask({ name: 'Canoe' })),
+      await bodyOf(ask({ about: 'followUp', name: 'Earns' })),
+    ];
+    const students = [
+      await answering({ [canoe.id]: true }),
+      await answering({ [canoe.id]: false }),
+      await answering({}),
+    ];
+    const course = await api.make.course({ students, startDate: day(-9), endDate: day(-5) });
+    for (const [student, ago, answer] of [
+      [0, 3, true],
+      [0, 2, false],
+      [1, 2, true],
+      [1, 1, null],
+    ]) {
+      const visit = {
+        studentId: students[student].id,
+        courseId: course.id,
+        visitDate: day(-ago),
+        outcome: 'interviewed',
+      };
+      await bodyOf(api.clerk.post('/follow-ups', { ...visit, answers: { [earns.id]: answer } }));
+    }
+    const found = async (answer) => {
+      const { items } = await bodyOf(api.viewer.get('/students', { answer, courseId: course.id }));
+      return items.map(({ id }) => students.findIndex((student) => student.id === id));
+    };
+    const groupsOf = ({ id }) => Promise.all([true, false, 'notAsked'].map((value) => found(`${id}:${value}`)));
+    expect(await groupsOf(canoe)).toEqual([[0], [1], [2]]);
+    expect(await groupsOf(earns)).toEqual([[1], [0], [2]]);
+    expect(await found(`${canoe.id}:true,${earns.id}:true`)).toEqual([]);
+    for (const answer of [`${canoe.id}:maybe`, `${household.id}:4`, 'yes'])
+      await api.clerk.get('/students', { answer }).expect(400);
+    await change(earns, { retired: true });
   });
 
   it('are united by a merge, which asks about each that differs, and erased with the student', async () => {

@@ -2,7 +2,9 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Kysely, MysqlDialect, sql } from 'kysely';
 import mysql from 'mysql2';
+import { can } from '../../common/rules/permissions.js';
 import { readScope } from '../../common/scope/places.js';
+import { hidingSensitive } from '../../common/scope/sensitive.js';
 import { everywhere, scopeOf, within } from '../../common/scope/within.js';
 import { givingWay } from './givingWay.js';
 import { openSqlite } from './sqlite.js';
@@ -47,8 +49,16 @@ export const readAtLength = ({ openReader }, read) => {
   return readSnapshot({ reader }, read).finally(() => opened.destroy());
 };
 
-/** The site with readers that find only what someone with `{ id, regionIds, figuresOnly }` sees. */
-export const siteSeenBy = async (site, user) => {
+const withoutSensitive = async (site) => {
+  const plugin = await hidingSensitive(site.reader);
+  const hiding = (db) => within(everywhere(db).withPlugin(plugin), scopeOf(db));
+  return { ...site, reader: hiding(site.reader), openReader: () => hiding(site.openReader()) };
+};
+
+/** The site with readers that find only what someone with `{ id, role, regionIds, figuresOnly }` sees. */
+export const siteSeenBy = async (wholeSite, user) => {
+  const seesSensitive = user.role ? can(user.role, 'sensitive') : !user.figuresOnly;
+  const site = seesSensitive ? wholeSite : await withoutSensitive(wholeSite);
   const scope = await readScope(site.reader, user, { engine: site.engine });
   if (!scope) return site;
   return { ...site, scope, reader: within(site.reader, scope), openReader: () => within(site.openReader(), scope) };

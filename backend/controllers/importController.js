@@ -29,10 +29,10 @@ export const run = (kind) => async (req, res) => {
 };
 
 export const template = (kind) =>
-  downloading('importTemplate', async (_req, { language, t }) => ({
+  downloading('importTemplate', async ({ site }, { language, t }) => ({
     nameParts: [t(`imports.${kind}.templateName`)],
     extension: 'xlsx',
-    body: await writeTemplate(kind, language),
+    body: await writeTemplate(site.reader, kind, language),
   }));
 
 export const failedRows = (kind) =>

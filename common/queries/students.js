@@ -10,6 +10,7 @@ import { liesWithin } from '../scope/places.js';
 import { everywhere, inAnyPlace, scopeOf } from '../scope/within.js';
 import { contains, givenFilters, hasWords, inRegion, phoneWhere, whereAll } from './conditions.js';
 import { presentEnrollment } from './enrollments.js';
+import { answerConditions } from './questions.js';
 import { byNameOf, counting, findRows, pageOf, sorted } from './rows.js';
 import { todayOf } from './settings.js';
 
@@ -52,12 +53,13 @@ export const presentDocument = presenterOf(RECORDS.documents);
 /** The filters of the list, the dashboard and the spreadsheet, as conditions for `whereAll`. */
 export const studentConditions = async (
   db,
-  { search, regionId, courseId, gender, cooperativeId, specialtyId, extraSpecialtyId },
+  { search, regionId, courseId, gender, cooperativeId, specialtyId, extraSpecialtyId, answer },
 ) => [
   ...givenFilters({ gender, cooperativeId, specialtyId, extraSpecialtyId }),
   regionId && (await inRegion(db, 'students', regionId)),
   courseId && sql`students.id in (select studentId from enrollments where courseId = ${courseId})`,
   search && isFoundBy(search),
+  ...(await answerConditions(db, answer)),
 ];
 
 export const inListOrder = (query, params) =>

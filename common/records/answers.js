@@ -36,7 +36,7 @@ export const ANSWERS_AS_STORED = {
 export const answerField = (questionId) => PREFIX + questionId;
 
 /** The question of an `answerField`, or null for any other field. */
-export const questionIdOf = (field) => (field?.startsWith(PREFIX) ? field.slice(PREFIX.length) : null);
+export const questionIdOf = (field) => (String(field).startsWith(PREFIX) ? field.slice(PREFIX.length) : null);
 
 /** The described field that holds a field of `flatten`. */
 export const holderOf = (field) => (questionIdOf(field) ? 'answers' : field);

@@ -19,6 +19,7 @@ import { teachers } from './teachers.js';
  * A field may hold:
  * - `rule`: its yup rule, if the record's form has it. Otherwise `type` says when it is a boolean, array or object.
  * - `personal`: it tells who someone is. A figures-only viewer's queries lack it, unless it is needed `inFigures`.
+ * - `sensitive`: it never reaches a viewer. scope/sensitive.js empties it by its name, which no other column may have.
  * - `about`: it holds the answers to a programme's questions. answers.js says how.
  * - `mentionsIds`: its JSON may hold the ids of any records, which are then "in use"
  * - `partOf`: another field, without which it means nothing

@@ -3,6 +3,7 @@ import { QUESTION_SUBJECTS } from '../records/reference.js';
 import { COURSE_KINDS } from './courses.js';
 import { calendarDate, choice, GENDERS, reference, text, validate, wholeNumber } from './fields.js';
 import { ROLES } from './permissions.js';
+import { answerFilter } from './questions.js';
 import { LEVELS } from './reference.js';
 import { TEACHER_ROLES } from './teachers.js';
 
@@ -32,6 +33,7 @@ export const filterSchema = object({
   kind: choice(COURSE_KINDS),
   level: choice(LEVELS),
   about: choice(QUESTION_SUBJECTS),
+  answer: answerFilter(),
   qualification: text().max(200),
   archived: boolean(),
   dismissed: boolean(),

@@ -1,7 +1,8 @@
 import { array, lazy, object, string } from 'yup';
+import { answerField, questionIdOf } from '../records/answers.js';
 import { fieldsWhere } from '../records/columns.js';
 import { students } from '../records/students.js';
-import { choice, flag, GENDERS, reference, text, wholeNumber } from './fields.js';
+import { choice, flag, GENDERS, reference, text, UUID, wholeNumber } from './fields.js';
 import { LEVELS } from './reference.js';
 import { Refusal } from './refusal.js';
 
@@ -59,7 +60,15 @@ export const IMPORT_FIELDS = {
   regions: LEVELS.flatMap(nameFieldsOf),
 };
 
-export const importFieldLabel = (t, field) => {
+/** `IMPORT_FIELDS`, and where rows are people, a field for each of these `questions` about students. */
+export const importFieldsWith = (kind, questions) => [
+  ...IMPORT_FIELDS[kind],
+  ...(kind === 'regions' ? [] : questions.map(({ id }) => answerField(id))),
+];
+
+/** `nameOf` names a question by its id. */
+export const importFieldLabel = (t, field, nameOf) => {
+  if (questionIdOf(field)) return nameOf?.(questionIdOf(field)) || t('field.answers');
   const level = LEVELS.find((name) => nameFieldsOf(name).includes(field));
   if (level === field) return t(`level.${level}`);
   if (level) return t(`imports.field.in${field.slice(-2)}`, { level: t(`level.${level}`) });
@@ -109,6 +118,13 @@ const rowChoice = object({
   id: reference(),
 });
 
+const fieldOf = (kind) =>
+  text().test(
+    'field',
+    'invalid',
+    (field) => !field || IMPORT_FIELDS[kind].includes(field) || (kind !== 'regions' && UUID.test(questionIdOf(field))),
+  );
+
 const sharedOptions = (kind) =>
   object({
     sheet: string().nullable().max(100),
@@ -116,10 +132,10 @@ const sharedOptions = (kind) =>
       ENCODINGS,
     ),
     headerRow: wholeNumber(0, 1000),
-    columns: array(choice(IMPORT_FIELDS[kind])).nullable().max(MAX_IMPORT_COLUMNS),
+    columns: array(fieldOf(kind)).nullable().max(MAX_IMPORT_COLUMNS),
     fillDown: flag(false),
     corrections: decisions(
-      object({ row: rowNumber().required(), field: choice(IMPORT_FIELDS[kind]).required(), text: text().max(300) }),
+      object({ row: rowNumber().required(), field: fieldOf(kind).required(), text: text().max(300) }),
     ),
     choices: decisions(rowChoice),
     listed: wholeNumber(1, MAX_IMPORT_LINES),

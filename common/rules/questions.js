@@ -1,4 +1,5 @@
 import { boolean } from 'yup';
+import { NOT_ASKED, QUESTION_SUBJECTS } from '../records/reference.js';
 import { choice, decimal, text } from './fields.js';
 import { localName } from './reference.js';
 
@@ -17,9 +18,13 @@ const RULES = {
 /** What a question takes. A retired choice still passes, since it may have been ticked offline. */
 export const answerRuleOf = (question) => RULES[question.type](question);
 
-/** The questions about students or visits, retired ones too, in the order that they are asked. */
+/** The questions `about` students or visits, or else both, retired ones too, in the order that they are asked. */
 export const questionsAbout = (questions, about) =>
-  questions.filter((question) => question.about === about).sort((first, second) => first.position - second.position);
+  (about ? [about] : QUESTION_SUBJECTS).flatMap((subject) =>
+    questions
+      .filter((question) => question.about === subject)
+      .sort((first, second) => first.position - second.position),
+  );
 
 /** An answer in the reader's `language`. It is empty if the question was not asked. */
 export const answerInWords = (question, value, { t, language }) => {
@@ -28,3 +33,32 @@ export const answerInWords = (question, value, { t, language }) => {
   const chosen = question?.choices?.find(({ id }) => id === value);
   return chosen ? localName(chosen, language) : String(value);
 };
+
+/** How a filter or a report names those who gave an answer, or with no `value`, those who were not asked. */
+export const answerKey = (questionId, value) => `${questionId}:${value ?? NOT_ASKED}`;
+
+/** The groups into which a question sorts people. A number or a text has none. */
+export const answerGroupsOf = (question) => {
+  const values = { yesNo: [true, false], choice: question.choices.map(({ id }) => id) }[question.type];
+  return values ? [...values, undefined].map((value) => ({ key: answerKey(question.id, value), question, value })) : [];
+};
+
+export const answerGroupName = ({ question, value }, wording) =>
+  answerInWords(question, value, wording) || wording.t('questions.notAsked');
+
+/** A group with its question, where it stands alone. */
+export const answerGroupTitle = (group, wording) =>
+  wording.t('questions.withAnswer', {
+    question: localName(group.question, wording.language),
+    answer: answerGroupName(group, wording),
+  });
+
+/** The filter `answer` holds keys with commas between them. A person must be in all of those groups. */
+export const parseAnswerFilter = (answer) =>
+  (answer?.split(',') ?? []).map((key) => ({ key, questionId: key.split(':')[0] }));
+
+export const answerFilter = () =>
+  text()
+    .transform((keys) => (Array.isArray(keys) ? keys.join() || null : keys))
+    .max(2000)
+    .matches(/^[\da-f-]{36}:[\w-]+(,[\da-f-]{36}:[\w-]+)*$/);

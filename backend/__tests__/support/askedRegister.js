@@ -7,6 +7,7 @@ export const addQuestions = async (admin) => {
     { id: 'fishing', name: 'Fishing', nameFr: 'Pêche', nameAr: 'الصيد' },
     { id: 'farming', name: 'Farming', nameFr: 'Agriculture' },
     { id: 'trade', name: 'Trade' },
+    { id: 'none', name: 'None' },
   ];
   return {
     livelihood: await add('choice', 'Main livelihood', { nameFr: 'Activité principale', choices }),

@@ -32,3 +32,12 @@ export const zipEntries = async (bytes) => {
   }
   return files;
 };
+
+/** All the words in an answer, be it JSON, a PDF, a spreadsheet or an archive of those. */
+export const textIn = async (bytes) => {
+  if (bytes.subarray(0, 2).toString() === 'PK')
+    return (
+      await Promise.all((await zipEntries(bytes)).map(async (file) => file.name + (await textIn(file.bytes))))
+    ).join();
+  return bytes.includes('startxref') ? pdfText(bytes) : bytes.toString();
+};

@@ -1,9 +1,11 @@
 import { matching } from '../../../common/queries/conditions.js';
 import { byKey, findRows } from '../../../common/queries/rows.js';
 import { survivorsOf } from '../../../common/queries/students.js';
+import { ANSWERS_AS_STORED, flatten, questionIdOf } from '../../../common/records/answers.js';
 import { POINTERS, RECORDS } from '../../../common/records/index.js';
 import { REFERENCE_TABLES } from '../../../common/rules/reference.js';
 import { keyFromText } from '../../../common/schema/tables.js';
+import { redactFor } from '../../../common/scope/sensitive.js';
 
 const ITEM_POINTERS = POINTERS.filter(({ pointsAt }) => REFERENCE_TABLES.includes(pointsAt));
 
@@ -48,6 +50,21 @@ const readLiveAndDeleted = async (db, table, ids) => {
   return { live, deleted: missing.length > 0 ? await readDeleted(db, { entity: table, rowKey: missing }) : new Map() };
 };
 
+/** Each answer that changed becomes a field of its own, and the others go. */
+const answerByAnswer = ({ oldValues, newValues }) => {
+  const [before, after] = [oldValues, newValues].map(
+    (values) => values && flatten({ ...values, answers: ANSWERS_AS_STORED.read(values.answers) }),
+  );
+  for (const field of before && after ? Object.keys({ ...before, ...after }).filter(questionIdOf) : []) {
+    const isUnchanged = before[field] === after[field];
+    for (const values of [before, after]) {
+      if (isUnchanged) delete values[field];
+      else values[field] ??= null;
+    }
+  }
+  return { oldValues: before, newValues: after };
+};
+
 /** Stored entries as the API gives them. Names are looked up, not stored, so a deleted student's is gone from all. */
 export const presentEntries = async (db, rows) => {
   const entries = rows.map(({ stamp, ...row }) => ({
@@ -55,6 +72,10 @@ export const presentEntries = async (db, rows) => {
     oldValues: JSON.parse(row.oldValues),
     newValues: JSON.parse(row.newValues),
   }));
+  await redactFor(
+    db,
+    entries.flatMap(({ oldValues, newValues }) => [oldValues, newValues]),
+  );
   const studentIds = entries.map(({ studentId }) => studentId).filter(Boolean);
   const survivorOf = await survivorsOf(db, studentIds);
   const students = await readLive(db, 'students', studentIds.map(survivorOf));
@@ -78,6 +99,7 @@ export const presentEntries = async (db, rows) => {
     const itemIds = REFERENCE_TABLES.flatMap((table) => itemsIn(table, entry));
     return {
       ...entry,
+      ...answerByAnswer(entry),
       studentName: students.get(survivorOf(entry.studentId))?.name ?? null,
       mergedFrom: madeTo === survivorOf(entry.studentId) ? null : madeTo,
       courseTitle: courses.get(entry.courseId)?.name ?? null,

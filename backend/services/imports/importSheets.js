@@ -1,17 +1,20 @@
 import { translator } from '../../../common/locales/index.js';
 import { importFieldLabel, NAME_PARTS, STUDENT_SHEET_FIELDS } from '../../../common/rules/imports.js';
 import { LEVELS } from '../../../common/rules/reference.js';
+import { readAnswerColumns } from '../reports/answerColumns.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
 import { findProblems } from './importService.js';
-import { headingAt } from './wording.js';
+import { headingAt, labelIn } from './wording.js';
 
 const TEMPLATE_FIELDS = { students: STUDENT_SHEET_FIELDS, regions: LEVELS };
 
 const columnFor = (t, field) => ({ title: importFieldLabel(t, field), width: field === 'fullName' ? 30 : 18 });
 
-export const writeTemplate = (kind, language) => {
+export const writeTemplate = async (db, kind, language) => {
   const t = translator(language);
   const columns = TEMPLATE_FIELDS[kind].map((field) => columnFor(t, field));
+  if (kind !== 'regions')
+    columns.push(...(await readAnswerColumns(db, 'student', { t, language })).filter(({ isRetired }) => !isRetired));
   return writeSpreadsheet([{ name: t(`imports.${kind}.sheet`), columns, rows: [] }], language);
 };
 
@@ -19,9 +22,10 @@ export const writeTemplate = (kind, language) => {
  * The file's columns, such that its failed rows read back as they were read, with no option given: each field once,
  * under our own heading, and what was not read under a heading in brackets.
  */
-const standaloneColumns = ({ columns, dateOrder }, rows, t) => {
+const standaloneColumns = (layout, rows, t) => {
+  const { columns, dateOrder } = layout;
   const ofField = (field) => {
-    const column = { ...columnFor(t, field), cellOf: ({ texts }) => texts[field] };
+    const column = { ...columnFor(t, field), title: labelIn(layout, t, field), cellOf: ({ texts }) => texts[field] };
     // A date that is still to be mended stays as it was typed.
     return field === 'birthDate' && dateOrder === 'mdy' ? { ...column, title: `${column.title} (MM/DD/YYYY)` } : column;
   };

@@ -7,6 +7,9 @@ const PROBLEMS_IN_FULL = 5000;
 
 export const headingAt = (columns, index) => columns[index].heading || columnLetter(index);
 
+/** A field's label, by the `layout` of a plan. */
+export const labelIn = ({ questionNames }, t, field) => importFieldLabel(t, field, (id) => questionNames[id]);
+
 const listOf = (t, items, most = ITEMS_NAMED) =>
   items.slice(0, most).join(t('imports.comma')) + (items.length > most ? '…' : '');
 
@@ -30,14 +33,15 @@ export const causeWriter = (t) => {
 };
 
 /** Without `withDetails`, nothing quotes a cell or names a person, so the problems can be stored. */
-export const wordProblems = (problems, { columns }, t, withDetails) => {
+export const wordProblems = (problems, layout, t, withDetails) => {
+  const { columns } = layout;
   const causeOf = causeWriter(t);
   const columnOf = (field) => {
     if (!field) return '';
     const sources = field === 'fullName' ? [field, ...NAME_PARTS] : nameFieldsOf(field);
     const index = columns.findIndex((column) => sources.includes(column.field));
     const isTicked = field !== 'fullName' && columns.filter((column) => column.field === field).length > 1;
-    return index < 0 || isTicked ? importFieldLabel(t, field) : headingAt(columns, index);
+    return index < 0 || isTicked ? labelIn(layout, t, field) : headingAt(columns, index);
   };
   return problems
     .toSorted((a, b) => a.row - b.row)
@@ -54,13 +58,14 @@ export const wordProblems = (problems, { columns }, t, withDetails) => {
 };
 
 /** What was decided about the file as a whole, and about its columns. */
-const noticesOfLayout = ({ layout: { sheets, sheet, columns }, hidesSomething }, t) => {
+const noticesOfLayout = ({ layout, hidesSomething }, t) => {
+  const { sheets, sheet, columns } = layout;
   const aboutColumns = (code, test, describe = (index) => headingAt(columns, index)) => {
     const indexes = columns.flatMap((column, index) => (column.example && test(column) ? index : []));
     return indexes.length > 0 && { code, columns: indexes, values: { columns: listOf(t, indexes.map(describe), 20) } };
   };
   const readAs = (index) =>
-    t('imports.readAs', { column: headingAt(columns, index), field: importFieldLabel(t, columns[index].field) });
+    t('imports.readAs', { column: headingAt(columns, index), field: labelIn(layout, t, columns[index].field) });
   const others = sheets.filter((name) => name !== sheet);
   return [
     columns.some(({ heading }) => isGarbled(heading)) && { code: 'garbled_headings' },

@@ -63,7 +63,7 @@ async function* bytesOf(steps, rightToLeft) {
 /**
  * Gives an .xlsx file as a stream, written as fast as it is read. A sheet is `{ name, columns, rows }`.
  * A column is `{ title, type, width }`, and `rows` is an iterable of arrays, async or not.
- * The types are `text`, `number`, `decimal`, `percent` (0 to 100) and `date` (YYYY-MM-DD, or YYYY for a year alone).
+ * The types are `text`, `number`, `decimal`, `amount`, `percent` (0 to 100) and `date` (YYYY-MM-DD, or YYYY for a year alone).
  * Rows past `sheetRows` go on to another sheet.
  */
 export const writeSpreadsheet = (sheets, language, sheetRows = SHEET_ROWS) =>

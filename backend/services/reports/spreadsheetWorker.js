@@ -20,6 +20,7 @@ const asIs = (value) => value;
 const TYPES = {
   text: { numFmt: '@', toCell: (value) => withoutMarks(String(value)).replace(NOT_IN_XML, '') },
   number: { numFmt: '0', toCell: asIs },
+  amount: { numFmt: 'General', toCell: asIs },
   decimal: { numFmt: '0.0', toCell: asIs },
   percent: { numFmt: '0.0%', toCell: (value) => value / 100 },
   date: { numFmt: 'dd/mm/yyyy', toCell: (value) => new Date(value) },

@@ -1,6 +1,7 @@
 import { getReference } from '../../../common/queries/reference.js';
 import { findRow } from '../../../common/queries/rows.js';
 import { todayOf } from '../../../common/queries/settings.js';
+import { ANSWERS_AS_STORED } from '../../../common/records/answers.js';
 import { students } from '../../../common/records/students.js';
 import {
   birthAsGiven,
@@ -10,6 +11,7 @@ import {
   valueInWords,
 } from '../../../common/rules/imports.js';
 import { indexReference, LEVELS } from '../../../common/rules/reference.js';
+import { readAnswerColumns } from './answerColumns.js';
 import { eachStudent } from './eachStudent.js';
 import { writeSpreadsheet } from './spreadsheet.js';
 
@@ -18,7 +20,7 @@ const WIDTHS = { fullName: 32, nationalId: 20, phone: 17 };
 const LISTED_COLUMNS = STUDENT_COLUMNS.filter(({ list }) => list);
 
 // The importer knows these headings, and the last column tells it whose row each is, so an export can be edited and read back.
-const columnsFor = ({ regions, nameOf, pathNames }, t) => {
+const columnsFor = ({ regions, nameOf, pathNames }, answerColumns, t) => {
   const paths = new Map(regions.map(({ id }) => [id, pathNames(id)]));
   const columnOf = ({ column, field, list, rule }) => {
     const title = field === 'specialty' ? t('field.mainSpecialty') : importFieldLabel(t, field);
@@ -38,23 +40,26 @@ const columnsFor = ({ regions, nameOf, pathNames }, t) => {
   };
   return [
     ...STUDENT_COLUMNS.flatMap(columnOf),
+    ...answerColumns,
     { title: importFieldLabel(t, 'recordId'), width: 38, cellOf: ({ id }) => id },
   ];
 };
 
-const readLayout = async (db, { language, t }) => {
+const readLayout = async (db, answerColumns, { language, t }) => {
   const reference = indexReference(await getReference(db), language);
   const canName = (student) =>
     LISTED_COLUMNS.every(({ column }) => !student[column] || reference.find(student[column]));
-  return { columns: columnsFor(reference, t), canName };
+  return { columns: columnsFor(reference, answerColumns, t), canName };
 };
 
 export const studentSpreadsheet = async ({ reader }, filters, wording) => {
-  let layout = await readLayout(reader, wording);
+  const answerColumns = await readAnswerColumns(reader, 'student', wording);
+  let layout = await readLayout(reader, answerColumns, wording);
   const present = async (student) => {
     // Their village or cooperative may have been added since the export began.
-    if (!layout.canName(student)) layout = await readLayout(reader, wording);
-    return layout.columns.map(({ cellOf }) => cellOf(student));
+    if (!layout.canName(student)) layout = await readLayout(reader, answerColumns, wording);
+    const row = { ...student, answers: ANSWERS_AS_STORED.read(student.answers) };
+    return layout.columns.map(({ cellOf }) => cellOf(row));
   };
   const title = wording.t('tabs.students');
   const course = filters.courseId && (await findRow(reader, 'courses', { id: filters.courseId }));

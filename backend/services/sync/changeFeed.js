@@ -3,8 +3,10 @@ import { sql } from 'kysely';
 import { array, boolean, mixed, number, object, string } from 'yup';
 import { whereAll } from '../../../common/queries/conditions.js';
 import { countOf } from '../../../common/queries/rows.js';
+import { can } from '../../../common/rules/permissions.js';
 import { conflictOnField, invalidField, Refusal } from '../../../common/rules/refusal.js';
 import { COPIED_TABLES } from '../../../common/schema/tables.js';
+import { readSensitiveIds } from '../../../common/scope/sensitive.js';
 import { scopeOf } from '../../../common/scope/within.js';
 import { readSnapshot } from '../../config/database.js';
 import { cutToOutline, findArrivals, limitedRows } from './limitedFeed.js';
@@ -103,9 +105,9 @@ const countToCome = async (db, pass) => {
 const rewind = ({ epoch, missedSince }) => ({ epoch, since: missedSince, hasCopy: true });
 
 /** Stands for all that decides what a user's copy holds. When it changes, the copy must be downloaded again. */
-const sightOf = ({ scope }, { role }) =>
+const sightOf = async (db, { scope }, { role }) =>
   createHash('sha256')
-    .update(JSON.stringify([role, scope?.places]))
+    .update(JSON.stringify([role, scope?.places, ...(can(role, 'sensitive') ? [] : await readSensitiveIds(db))]))
     .digest('base64url')
     .slice(0, 10);
 
@@ -119,7 +121,7 @@ export const readChanges = (site, { cursor: text, limit }, app, user) =>
     const given = text ? decodeCursor(text) : { epoch, since: 0 };
     // A cursor from the future means that the database was put back by hand, without a new epoch.
     if (given.epoch !== epoch || Math.max(given.since, given.upTo ?? 0) > stamp) throw new Refusal(409, 'other_epoch');
-    const sight = sightOf(site, user);
+    const sight = await sightOf(db, site, user);
     // Release 0.2.1 gave everyone the whole register, and its cursors don't say so.
     if (given.sight ? given.sight !== sight : text && site.scope) throw conflictOnField('cursor', 'access_changed');
 

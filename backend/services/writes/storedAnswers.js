@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { students } from '../../../common/records/students.js';
 import { Refusal } from '../../../common/rules/refusal.js';
+import { redactFor } from '../../../common/scope/sensitive.js';
 
 // The first answer to each Idempotency-Key. Keys go by e-mail, as a device's queue does, and never expire.
 
@@ -15,7 +16,12 @@ export const findAnswerRows = async (db, requests) => {
 
 export const presentAnswer = (row) => row && { status: row.status, body: JSON.parse(row.body), stamp: row.stamp };
 
-export const findAnswer = async (db, request) => presentAnswer((await findAnswerRows(db, [request]))[0]);
+export const findAnswer = async (db, request) => {
+  const answer = presentAnswer((await findAnswerRows(db, [request]))[0]);
+  // The clerk who got it first may have become a viewer since.
+  if (answer) await redactFor(db, [answer.body, answer.body?.current]);
+  return answer;
+};
 
 /** An answer may hold the personal details of one student at most, or they could not be erased. */
 const studentIn = (body) => {

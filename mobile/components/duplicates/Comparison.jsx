@@ -11,7 +11,7 @@ import { comparedLines, SIDES } from './comparedLines';
 
 // Two records side by side, to merge or to mark as different people.
 const Comparison = () => {
-  const { t, format } = useLanguage();
+  const { t, format, language } = useLanguage();
   const reference = useReference();
   const { id, otherId } = useLocalSearchParams();
   const [isDeciding, setDeciding] = useState(false);
@@ -93,7 +93,7 @@ const Comparison = () => {
               ))}
             </Grid>
             <Rows>
-              {comparedLines(preview, { t, format, ...reference }).map((line) => (
+              {comparedLines(preview, { t, format, language, ...reference }).map((line) => (
                 <ComparedLine
                   key={line.key}
                   line={line}

@@ -1,3 +1,5 @@
+import { answerField } from '../../../common/records/answers.js';
+import { answerInWords, questionsAbout } from '../../../common/rules/questions.js';
 import { compareStudents } from './compareStudents';
 
 export const SIDES = ['kept', 'other'];
@@ -19,9 +21,17 @@ const documentOf = (stored, side, { t, format }) => ({
   stored,
 });
 
+const compareAnswers = ({ kept, other }, wording) =>
+  questionsAbout(wording.questions, 'student').map((question) => ({
+    key: answerField(question.id),
+    label: wording.nameOf(question.id),
+    kept: answerInWords(question, kept.answers[question.id], wording) || null,
+    other: answerInWords(question, other.answers[question.id], wording) || null,
+  }));
+
 /** A merge's preview as lines of `{ key, label, kept, other, isClash }`: each field, then the marks, scores and documents that clash. */
 export const comparedLines = ({ kept, other, clashes }, wording) => {
-  const fields = compareStudents({ kept, other }, wording);
+  const fields = [compareStudents, compareAnswers].flatMap((compare) => compare({ kept, other }, wording));
   return [
     ...fields
       .filter((field) => field.kept || field.other)

@@ -11,7 +11,8 @@ const ACTION_TONES = { create: 'success', update: 'info', delete: 'danger' };
 // One entry of the history: what happened, who did it, and the values. A batch opens into its own list.
 const EntryCard = ({ entry, shownId, onOpenBatch }) => {
   const { t, format, language } = useLanguage();
-  const wording = { t, format, language, nameOf: useReference().nameOf };
+  const { find, nameOf } = useReference();
+  const wording = { t, format, language, find, nameOf };
   const isBatch = entry.batchSize > 1;
   const fields = isBatch ? [] : describeFields(entry, wording);
   const subject = describeSubject(entry, wording, shownId);

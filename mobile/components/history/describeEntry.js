@@ -33,11 +33,15 @@ const wordValues = (entry, stored, wording) => {
   };
 };
 
-/** An entry's fields as `{ label, before, after }`, worded through `{ t, format, language, nameOf }`. */
+/** An entry's fields as `{ label, before, after }`, worded through `{ t, format, language, find, nameOf }`. */
 export const describeFields = (entry, wording) => {
   const [before, after] = [entry.oldValues, entry.newValues].map((values) => wordValues(entry, values, wording));
   return [...new Set([...FIRST, ...Object.keys({ ...before, ...after })])]
-    .map((column) => ({ label: labelOf(column, wording.t), before: before[column], after: after[column] }))
+    .map((column) => ({
+      label: labelOf(column, wording.t, wording.nameOf),
+      before: before[column],
+      after: after[column],
+    }))
     .filter((field) => field.label && (field.before || field.after));
 };
 

@@ -1,7 +1,9 @@
 import { useState } from 'react';
-import { IMPORT_FIELDS, importFieldLabel, LIST_OF_FIELD } from '../../../common/rules/imports.js';
-import { LEVELS } from '../../../common/rules/reference.js';
+import { questionIdOf } from '../../../common/records/answers.js';
+import { importFieldLabel, importFieldsWith, LIST_OF_FIELD } from '../../../common/rules/imports.js';
+import { LEVELS, localName } from '../../../common/rules/reference.js';
 import { useReference } from '../../hooks/useReference';
+import { useQuestions } from '../questions/useQuestions';
 import { IconButton, TextField, useLanguage } from '../ui';
 import MatchSheet from './MatchSheet';
 
@@ -11,13 +13,14 @@ const KEYPADS = { phone: 'tel', age: 'numeric', birthYear: 'numeric' };
 
 // A row's cells as text. One that names something of the register can also be picked from its list.
 const CellFields = ({ kind, texts, problems, onChange }) => {
-  const { t } = useLanguage();
-  const { nameOf, pathNames } = useReference();
+  const { t, format, language } = useLanguage();
+  const { find, nameOf, pathNames } = useReference();
   const [picking, setPicking] = useState(null);
   const errorOf = (field) => problems.find((problem) => problem.field === field)?.message;
+  const choicesOf = (field) => find(questionIdOf(field))?.choices.map((choice) => localName(choice, language)) ?? [];
   // Those at fault come first, where they are seen without scrolling. They don't move as they are mended.
   const [atFault] = useState(problems.map(({ field }) => field));
-  const fields = IMPORT_FIELDS[kind]
+  const fields = importFieldsWith(kind, useQuestions('student'))
     .filter((field) => !NOT_TYPED.includes(field) && (field in texts || atFault.includes(field)))
     .sort((a, b) => atFault.includes(b) - atFault.includes(a));
 
@@ -29,7 +32,7 @@ const CellFields = ({ kind, texts, problems, onChange }) => {
   };
 
   const renderField = (field) => {
-    const label = importFieldLabel(t, field);
+    const label = importFieldLabel(t, field, nameOf);
     const end = kind !== 'regions' && PICKED.includes(field) && (
       <IconButton
         icon="list-outline"
@@ -43,6 +46,7 @@ const CellFields = ({ kind, texts, problems, onChange }) => {
         {...{ label, end }}
         value={texts[field]}
         error={errorOf(field)}
+        hint={format.parts(...choicesOf(field))}
         keypad={KEYPADS[field]}
         maxLength={300}
         onChange={(text) => onChange({ [field]: text })}

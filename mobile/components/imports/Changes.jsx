@@ -1,16 +1,19 @@
 import { StyleSheet, View } from 'react-native';
+import { questionIdOf } from '../../../common/records/answers.js';
 import { importFieldLabel, STUDENT_COLUMNS, valueInWords } from '../../../common/rules/imports.js';
+import { answerInWords } from '../../../common/rules/questions.js';
 import { space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
 import { Text, useLanguage } from '../ui';
 
 // Where a row differs from a record, old beside new. The value that the record will have is the strong one.
 const Changes = ({ changes, texts, action }) => {
-  const { t, format } = useLanguage();
-  const { nameOf } = useReference();
+  const { t, format, language } = useLanguage();
+  const { find, nameOf } = useReference();
 
   const wordsFor = (field, value) => {
     if (value === null) return '–';
+    if (questionIdOf(field)) return answerInWords(find(questionIdOf(field)), value, { t, language });
     if (field === 'birthDate') return value.length === 4 ? value : format.date(value);
     const { list } = STUDENT_COLUMNS.find((column) => column.field === field);
     // An item that the import will create has only the file's name.
@@ -33,7 +36,7 @@ const Changes = ({ changes, texts, action }) => {
         const isTaken = action === 'update' || (action === 'fill' && fills);
         return (
           <View key={field} style={styles.line}>
-            {cell(importFieldLabel(t, field))}
+            {cell(importFieldLabel(t, field, nameOf))}
             {cell(wordsFor(field, before), !isTaken)}
             {cell(wordsFor(field, after), isTaken)}
           </View>

@@ -1,5 +1,7 @@
 import { useState } from 'react';
-import { columnLetter, IMPORT_FIELDS, importFieldLabel, NAME_PARTS } from '../../../common/rules/imports.js';
+import { columnLetter, importFieldLabel, importFieldsWith, NAME_PARTS } from '../../../common/rules/imports.js';
+import { useReference } from '../../hooks/useReference';
+import { useQuestions } from '../questions/useQuestions';
 import { SelectField, useLanguage } from '../ui';
 import OptionsSheet from './OptionsSheet';
 
@@ -11,7 +13,11 @@ const ColumnsSheet = ({ flow: { kind, preview, adjust }, ...sheet }) => {
   const { columns } = preview.layout;
   const [chosen, setChosen] = useState(null);
   const fields = chosen ?? columns.map(({ field }) => field);
-  const options = IMPORT_FIELDS[kind].map((value) => ({ value, label: importFieldLabel(t, value) }));
+  const { nameOf } = useReference();
+  const options = importFieldsWith(kind, useQuestions('student')).map((value) => ({
+    value,
+    label: importFieldLabel(t, value, nameOf),
+  }));
 
   // Any other field comes from one column, so giving it to this one takes it from the last.
   const assign = (column, field) =>

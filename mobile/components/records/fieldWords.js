@@ -1,5 +1,6 @@
-import { flatten, holderOf, questionIdOf } from '../../../common/records/answers.js';
+import { flatten, questionIdOf } from '../../../common/records/answers.js';
 import { answerInWords } from '../../../common/rules/questions.js';
+import { localName } from '../../../common/rules/reference.js';
 import { useReference } from '../../hooks/useReference';
 import { useLanguage } from '../../stores/languageStore';
 
@@ -15,6 +16,8 @@ const ENUM_WORDS = {
   'attendance.status': 'mark',
   'followUps.outcome': 'visitOutcome',
   'regions.level': 'level',
+  'questions.about': 'questions.about',
+  'questions.type': 'questions.type',
 };
 const FLAGS = [
   'active',
@@ -29,18 +32,23 @@ const FLAGS = [
 const RENAMED = { specialtyIds: 'specialties', subjectIds: 'subjects', assistantIds: 'assistants', parentId: 'place' };
 const LABEL_GROUPS = ['history.field', 'field', 'reference', 'mailSettings'];
 
-/** A field's label. One with none is bookkeeping, and is not shown. */
-export const labelOf = (field, t) =>
-  [...LABEL_GROUPS.map((group) => `${group}.${field}`), `field.${RENAMED[field] ?? field.replace(/Id$/, '')}`]
+/** A field's label. One with none is bookkeeping, and is not shown. `nameOf` names an answer's question. */
+export const labelOf = (field, t, nameOf) => {
+  if (questionIdOf(field)) return nameOf?.(questionIdOf(field)) || t('field.answers');
+  return [...LABEL_GROUPS.map((group) => `${group}.${field}`), `field.${RENAMED[field] ?? field.replace(/Id$/, '')}`]
     .map((key) => t(key, { defaultValue: '' }))
     .find(Boolean);
+};
 
 // History holds a list as it is stored.
 const listIn = (value) => (typeof value === 'string' ? JSON.parse(value) : value);
 
 /** A value of any record in words. `nameOf` names the record that an id points at. */
-export const wordValue = (table, field, value, { t, format, nameOf }) => {
+export const wordValue = (table, field, value, { t, format, language, find, nameOf }) => {
   if (value == null) return '';
+  if (questionIdOf(field)) return answerInWords(find(questionIdOf(field)), value, { t, language });
+  if (field === 'choices')
+    return format.parts(...listIn(value).flatMap((choice) => (choice.retired ? [] : localName(choice, language))));
   if (ENUM_WORDS[`${table}.${field}`]) return t(`${ENUM_WORDS[`${table}.${field}`]}.${value}`);
   if (FLAGS.includes(field)) return t(value ? 'shell.yes' : 'shell.no');
   if (field === 'qualifications') return format.parts(...listIn(value));
@@ -64,10 +72,10 @@ export const useFieldWords = (table) => {
       return format.parts(reference.nameOf(id), reference.nameOf(item.parentId ?? item.villageId));
     };
     if (field === 'birthDate') return format.birth(record);
-    if (questionIdOf(field))
-      return answerInWords(reference.find(questionIdOf(field)), flatten(record)[field], { t, language }) || '–';
-    return wordValue(table, field, record[field], { t, format, nameOf }) || '–';
+    return (
+      wordValue(table, field, flatten(record)[field], { t, format, language, find: reference.find, nameOf }) || '–'
+    );
   };
 
-  return { labelOf: (field) => reference.nameOf(questionIdOf(field)) || labelOf(holderOf(field), t), wordsFor };
+  return { labelOf: (field) => labelOf(field, t, reference.nameOf), wordsFor };
 };

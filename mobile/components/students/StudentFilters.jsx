@@ -6,6 +6,7 @@ import GenderFilter from '../filters/GenderFilter';
 import ListFilters from '../filters/ListFilters';
 import SpecialtyFilter from '../filters/SpecialtyFilter';
 import PlaceFilter from '../places/PlaceFilter';
+import AnswerFilter from '../questions/AnswerFilter';
 import { useLanguage } from '../ui';
 
 // Short, since each typed letter reads a page.
@@ -22,6 +23,7 @@ export const STUDENT_FILTERS = [
   'courseId',
   'gender',
   'extraSpecialtyId',
+  'answer',
 ];
 
 const listFor = (filters) => pagedQueryOf(...studentListOf(filters));
@@ -43,6 +45,7 @@ const StudentFilters = ({ filters, onChange, onClear }) => {
         label={t('field.extraSpecialty')}
         icon={filters.extraSpecialtyId && 'add'}
       />
+      <AnswerFilter {...bind('answer')} />
     </ListFilters>
   );
 };

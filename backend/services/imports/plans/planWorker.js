@@ -1,3 +1,5 @@
+import { questionsAbout } from '../../../../common/rules/questions.js';
+import { localName } from '../../../../common/rules/reference.js';
 import { Refusal } from '../../../../common/rules/refusal.js';
 import { openFile } from '../files/openFile.js';
 import { placeReader } from '../places/planPlaces.js';
@@ -36,7 +38,8 @@ const describeRows = (rows, reader) =>
 
 const planFile = async ({ kind, bytes, options, reference, today, language, withRows, standalone }) => {
   const reader = READERS[kind];
-  const context = { options, today, standalone, lists: listReaders(reference, language) };
+  const questions = questionsAbout(reference.questions, 'student');
+  const context = { options, today, standalone, questions, lists: listReaders(reference, language) };
   const table = findTable(
     await openFile(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), options),
     reader,
@@ -62,6 +65,7 @@ const planFile = async ({ kind, bytes, options, reference, today, language, with
     dateOrder,
     columns: columns.map(describeColumn),
     missing,
+    questionNames: Object.fromEntries(questions.map((question) => [question.id, localName(question, language)])),
   };
   return {
     entries: [],

@@ -10,6 +10,7 @@ import { choiceReader } from '../values/choiceReader.js';
 import { readGender } from '../values/genders.js';
 import { readNationalId, readPhone } from '../values/numbers.js';
 import { plainReader } from '../values/plainValues.js';
+import { answersReader } from './answerColumns.js';
 import { CHOSEN_COLUMNS, studentChecker } from './studentChecker.js';
 import { findMissing, readContents, readHeadings } from './studentColumns.js';
 
@@ -68,7 +69,7 @@ const withoutRepeatedIds = (entries, findings) => {
  * Gives `read(record)`, which puts the person of a row through the form's rules. Their entry is
  * `{ fields, age, recordId, defaulted }`, where `defaulted` lists the fields that the row left to a default.
  */
-export const personReader = (table, records, { options, lists, today, standalone }) => {
+export const personReader = (table, records, { options, lists, questions, today, standalone }) => {
   const order = findDateOrder(
     options.dateOrder,
     table.columns.find(({ field }) => field === 'birthDate')?.heading,
@@ -77,6 +78,7 @@ export const personReader = (table, records, { options, lists, today, standalone
   const dates = { ...order, today, dayZero: table.dayZero };
   const choices = choiceReader(lists, options);
   const check = studentChecker(today);
+  const readAnswers = answersReader(questions);
   const withDefault = Object.keys(options.defaults).filter((field) => options.defaults[field]);
 
   const read = (record) => {
@@ -86,6 +88,9 @@ export const personReader = (table, records, { options, lists, today, standalone
     for (const column in typed) if (typed[column].notices) notices.push(...typed[column].notices);
     const chosen = choices.read(texts);
     const { fields, faults } = check(typed, chosen);
+    const answered = readAnswers(record);
+    fields.answers = answered.answers;
+    faults.push(...answered.faults);
 
     const { field: birthField, value: born, age } = typed.birthDate;
     // Among the failed rows alone, nothing would show the file's order of dates, its defaults or its matches.

@@ -1,8 +1,17 @@
+import { combine, questionIdOf } from '../../../../common/records/answers.js';
 import { birthAsGiven, STUDENT_COLUMNS } from '../../../../common/rules/imports.js';
 import { samePhone } from '../../../../common/rules/phones.js';
 import { searchKey } from '../../../../common/rules/text.js';
 
-const valueIn = (person, column) => (column === 'birthDate' ? birthAsGiven(person) : person[column]);
+const valueIn = (person, column) => {
+  if (questionIdOf(column)) return person.answers[questionIdOf(column)] ?? null;
+  return column === 'birthDate' ? birthAsGiven(person) : person[column];
+};
+
+const columnsWith = (fields) => [
+  ...STUDENT_COLUMNS,
+  ...fields.filter(questionIdOf).map((field) => ({ column: field, field })),
+];
 
 /** Whether another list says the same thing in its own way, or less exactly. */
 const SAYS_NO_MORE = {
@@ -16,10 +25,10 @@ const SAYS_NO_MORE = {
  * A row of our own export is taken to the letter: there, an emptied cell of one of the `fieldsRead` empties the field.
  */
 export const changesOf = (entry, record, isExport, fieldsRead) =>
-  STUDENT_COLUMNS.flatMap(({ column, field, rule }) => {
+  columnsWith(fieldsRead).flatMap(({ column, field, rule }) => {
     const [before, after] = [valueIn(record, column), valueIn(entry.fields, column)];
     if (before === after) return [];
-    const isUnsaid = after === null || (after === rule.getDefault() && !fieldsRead.includes(field));
+    const isUnsaid = after === null || (!fieldsRead.includes(field) && after === rule.getDefault());
     if (isUnsaid && !(isExport && fieldsRead.includes(field))) return [];
     if (before !== null && entry.defaulted?.includes(field)) return [];
     if (!isExport && SAYS_NO_MORE[column]?.(before, after, entry)) return [];
@@ -29,10 +38,11 @@ export const changesOf = (entry, record, isExport, fieldsRead) =>
 /** The record's fields as the form would send them with these changes. */
 export const withChanges = (record, changes) => {
   const afterOf = new Map(changes.map(({ field, after }) => [field, after]));
-  return Object.fromEntries(
-    STUDENT_COLUMNS.map(({ column, field }) => [
+  const values = Object.fromEntries(
+    columnsWith([...afterOf.keys()]).map(({ column, field }) => [
       column,
       afterOf.has(field) ? afterOf.get(field) : valueIn(record, column),
     ]),
   );
+  return combine({ answers: record.answers }, values);
 };

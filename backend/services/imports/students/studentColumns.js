@@ -14,6 +14,7 @@ import { readTick } from '../tables/records.js';
 import { readBirth } from '../values/births.js';
 import { readGender } from '../values/genders.js';
 import { readPhone } from '../values/numbers.js';
+import { claimAnswerColumns } from './answerColumns.js';
 import { chooseNameColumns, NAME_CLAIMS } from './nameColumns.js';
 
 // The parts of a name go by the known headings only: "Nom du père" beside "Nom" and "Prénom" is another person.
@@ -96,6 +97,7 @@ const looksOf = ({ lists, today }) => ({
 /** Finds by their cells the fields that no heading names. A heading that points to another field rules a column out. */
 export const readContents = (columns, _rows, context) => {
   if (!columns.some(({ field }) => field)) return;
+  claimAnswerColumns(columns, context.questions);
   readNameParts(columns);
   readTicked(columns, 'specialty', (heading) => context.lists.specialty(heading).value);
 

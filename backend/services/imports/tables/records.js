@@ -1,3 +1,4 @@
+import { questionIdOf } from '../../../../common/records/answers.js';
 import {
   givesWholeName,
   LIST_OF_FIELD,
@@ -32,11 +33,13 @@ const textReader = (columns, fieldOf) => {
     field: fieldOf(column),
     isShared: SHARED_FIELDS.has(fieldOf(column)),
     isName: NAME_FIELDS.includes(fieldOf(column)),
+    // Its reader knows whether "None" is one of the question's choices.
+    isAnswer: Boolean(questionIdOf(fieldOf(column))),
     isOneOfSeveral: read.some((other) => other !== column && fieldOf(other) === fieldOf(column)),
   }));
 
   return ({ cells, merged, texts, notices }, above) => {
-    for (const { index, heading, field, isShared, isName, isOneOfSeveral } of sources) {
+    for (const { index, heading, field, isShared, isName, isAnswer, isOneOfSeveral } of sources) {
       let text = cells[index] || (isShared && merged?.[index]) || '';
       texts[field] ??= '';
       if (!text) continue;
@@ -44,7 +47,7 @@ const textReader = (columns, fieldOf) => {
         text = above?.[field] ?? '';
         notices.push(text ? 'ditto' : 'read_as_empty');
         if (texts[field]) continue;
-      } else if (meansNothing(text)) {
+      } else if (!isAnswer && meansNothing(text)) {
         text = '';
         notices.push('read_as_empty');
       } else if (isOneOfSeveral && !isName && readTick(text) !== undefined) {

@@ -30,11 +30,11 @@ const planChange = async (db, { stored, before, after }) => {
   const step = { what: 'change', table: 'students', id: stored.id };
   if (!after || Object.keys(after).some((field) => stored[field] !== after[field]))
     return { ...step, reason: 'changed' };
+  const restored = presentStudent({ ...stored, ...before });
+  // An edit keeps the answers that it leaves out.
+  for (const id in presentStudent(stored).answers) restored.answers[id] ??= null;
   try {
-    const values = await updateStudent.check(
-      { db, now: new Date().toISOString() },
-      presentStudent({ ...stored, ...before }),
-    );
+    const values = await updateStudent.check({ db, now: new Date().toISOString() }, restored);
     return { ...step, values };
   } catch (error) {
     // Their old village may be gone, or their old national ID be someone else's by now.
