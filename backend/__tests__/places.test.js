@@ -176,3 +176,11 @@ it('tells an import only that an ID is held elsewhere, and adds people from else
   await (await clientWith(api, { regionIds: [here.state.id] })).delete(`/imports/${second.id}`).expect(404);
   expect(await bodyOf(local.delete(`/imports/${second.id}`))).toMatchObject({ removed: 1 });
 });
+
+it('no longer repeats the details of a student who has moved away', async () => {
+  const move = () =>
+    bodyOf(local.put(`/students/${resident.id}`, { ...resident, ...away.at }).set('Idempotency-Key', 'moved'));
+  expect(await move()).toMatchObject({ fullName: resident.fullName });
+  expect(await move()).toEqual({ id: resident.id });
+  expect((await bodyOf(local.get('/writes/moved'))).body).toEqual({ id: resident.id });
+});

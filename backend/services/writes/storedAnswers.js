@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
+import { countRows } from '../../../common/queries/rows.js';
 import { students } from '../../../common/records/students.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { redactFor } from '../../../common/scope/sensitive.js';
+import { scopeOf } from '../../../common/scope/within.js';
 
 // The first answer to each Idempotency-Key. Keys go by e-mail, as a device's queue does, and never expire.
 
@@ -16,11 +18,14 @@ export const findAnswerRows = async (db, requests) => {
 
 export const presentAnswer = (row) => row && { status: row.status, body: JSON.parse(row.body), stamp: row.stamp };
 
+/** An answer about a student who has since left the user's sight no longer describes them. */
 export const findAnswer = async (db, request) => {
-  const answer = presentAnswer((await findAnswerRows(db, [request]))[0]);
+  const [row] = await findAnswerRows(db, [request]);
+  const answer = presentAnswer(row);
   // The clerk who got it first may have become a viewer since.
   if (answer) await redactFor(db, [answer.body, answer.body?.current]);
-  return answer;
+  if (!row?.studentId || !scopeOf(db) || (await countRows(db, 'students', { id: row.studentId }))) return answer;
+  return { ...answer, body: row.status < 400 ? { id: row.studentId } : new Refusal(row.status, 'out_of_sight') };
 };
 
 /** An answer may hold the personal details of one student at most, or they could not be erased. */
