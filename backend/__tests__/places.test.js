@@ -1,3 +1,4 @@
+import { asObjects } from '../../common/schema/packing.js';
 import { bodyOf } from '../../dev/apiClient.js';
 import { day } from '../../dev/records.js';
 import { outcomeOf } from './support/accounts.js';
@@ -183,4 +184,35 @@ it('no longer repeats the details of a student who has moved away', async () => 
   expect(await move()).toMatchObject({ fullName: resident.fullName });
   expect(await move()).toEqual({ id: resident.id });
   expect((await bodyOf(local.get('/writes/moved'))).body).toEqual({ id: resident.id });
+});
+
+it('feeds a device what comes into sight, and tells a departure from a deletion', async () => {
+  const { admin } = api;
+  let cursor;
+  const pull = async () => {
+    const sent = {};
+    for (let page; !page || page.more; { cursor } = page) {
+      page = await bodyOf(local.get('/changes', { cursor, limit: cursor ? 2 : 5000 }));
+      for (const batch of page.batches) (sent[batch.table] ??= []).push(...asObjects(batch));
+    }
+    return sent;
+  };
+  expect((await pull()).courses).toMatchObject([here.at, { title: theirs.title, villageId: '', capacity: 0 }]);
+
+  await bodyOf(admin.put(`/students/${outsider.id}`, { ...outsider, ...here.at }));
+  await bodyOf(admin.delete(`/courses/${ours.id}/enrollments/${visitor.id}`));
+  await bodyOf(admin.delete(`/students/${resident.id}`));
+  await bodyOf(admin.delete(`/students/${(await api.make.student(away.at)).id}`));
+  const { tombstones, students, enrollments, attendance } = await pull();
+  expect(
+    tombstones.filter(({ entity }) => entity === 'students').map(({ rowKey, departed }) => [rowKey, departed]),
+  ).toEqual([
+    [resident.id, undefined],
+    [visitor.id, 1],
+  ]);
+  expect([students, enrollments, attendance]).toMatchObject([
+    [{ id: outsider.id }],
+    [{ studentId: outsider.id }],
+    undefined,
+  ]);
 });
