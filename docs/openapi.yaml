@@ -2244,6 +2244,51 @@ paths:
       x-access: admin
       parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
       responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /projects/{id}/progress:
+    get:
+      summary: Count a project’s indicators against their targets
+      x-access: figures
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/from' }
+        - { $ref: '#/components/parameters/to' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Progress' }
+        default: { $ref: '#/components/responses/Refusal' }
+  /projects/{id}/progress.pdf:
+    get:
+      summary: Download a progress table
+      x-access: figures
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/from' }
+        - { $ref: '#/components/parameters/to' }
+        - { $ref: '#/components/parameters/lang' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/pdf: {}
+        default: { $ref: '#/components/responses/Refusal' }
+  /projects/{id}/progress.xlsx:
+    get:
+      summary: Download a progress table
+      x-access: figures
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/from' }
+        - { $ref: '#/components/parameters/to' }
+        - { $ref: '#/components/parameters/lang' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {}
+        default: { $ref: '#/components/responses/Refusal' }
   /projects/{id}/usual-indicators:
     post:
       summary: Add the usual indicators that a project lacks
@@ -2424,7 +2469,11 @@ paths:
                 cooperativeId: { type: [string, 'null'], format: uuid }
                 specialtyId: { type: [string, 'null'], format: uuid }
                 gender: { type: [string, 'null'], enum: [female, male] }
-                kind: { type: [string, 'null'], enum: [awareness, training, rehabilitation] }
+                kind: { type: [string, 'null'], description: 'One or more, with commas between them' }
+                projectId: { type: [string, 'null'], format: uuid }
+                placeBy: { type: [string, 'null'], enum: [course, home] }
+                progress:
+                  { type: boolean, description: Keep the progress table of projectId. Other filters are then ignored. }
                 from: { type: string, format: date }
                 to: { type: string, format: date }
       responses:
@@ -2464,6 +2513,69 @@ paths:
         '200':
           description: OK
           content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {} }
+        default: { $ref: '#/components/responses/Refusal' }
+  /reports/kept/{id}/differences:
+    get:
+      summary: List the totals of a kept report that differ today
+      x-access: figures
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                {
+                  type: object,
+                  properties:
+                    {
+                      items: { type: array, items: { $ref: '#/components/schemas/Difference' } },
+                      total: { type: integer },
+                    },
+                }
+        default: { $ref: '#/components/responses/Refusal' }
+  /reports/kept/{id}/differences/records:
+    get:
+      summary: List the records by which one total differs
+      description: A report without `hasRecords`, as those kept before 0.3.0 are, lists none.
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/idInPath' }
+        - { $ref: '#/components/parameters/figure' }
+        - { $ref: '#/components/parameters/page' }
+        - { $ref: '#/components/parameters/pageSize' }
+        - { name: indicatorId, in: query, schema: { type: string, format: uuid }, description: For a progress table }
+        - { name: span, in: query, schema: { type: string, enum: [period, yearToDate, sinceStart] } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                {
+                  type: object,
+                  properties:
+                    {
+                      items: { type: array, items: { $ref: '#/components/schemas/DifferingRecord' } },
+                      total: { type: integer },
+                    },
+                }
+        default: { $ref: '#/components/responses/Refusal' }
+  /reports/impact:
+    get:
+      summary: Count the kept reports that a deletion would make differ
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/studentId' }
+        - { $ref: '#/components/parameters/courseId' }
+        - { name: sessionDate, in: query, schema: { type: string, format: date }, description: With courseId }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { type: object, properties: { keptReports: { type: integer } } }
         default: { $ref: '#/components/responses/Refusal' }
   /reports/period:
     get:
@@ -2536,55 +2648,76 @@ paths:
         - { $ref: '#/components/parameters/kinds' }
         - { $ref: '#/components/parameters/projectId' }
         - { $ref: '#/components/parameters/placeBy' }
+        - { $ref: '#/components/parameters/figure' }
+        - { $ref: '#/components/parameters/breakdown' }
+        - { $ref: '#/components/parameters/groupKey' }
+        - { $ref: '#/components/parameters/search' }
         - { $ref: '#/components/parameters/page' }
         - { $ref: '#/components/parameters/pageSize' }
-        - name: figure
-          in: query
-          schema:
-            type: string
-            enum:
-              [
-                people,
-                women,
-                youth,
-                firstTime,
-                participations,
-                completions,
-                trained,
-                personDays,
-                coursesHeld,
-                tested,
-                improved,
-              ]
-          required: true
-          example: people
-        - name: breakdown
-          in: query
-          schema: { type: string, enum: [byMonth, byGender, byAge, byPlace, bySpecialty, byKind] }
-        - name: key
-          in: query
-          schema: { type: string }
-          description: The group, within that breakdown
       responses:
         '200':
           description: OK
           content:
             application/json:
               schema:
-                type: object
-                properties:
-                  items:
-                    type: array
-                    items:
-                      type: object
-                      properties:
-                        studentId: { type: string, format: uuid }
-                        fullName: { type: string }
-                        gender: { type: string }
-                        villageId: { type: string, format: uuid }
-                        courseId: { type: string, format: uuid }
-                        courseTitle: { type: [string, 'null'] }
-                  total: { type: integer }
+                {
+                  type: object,
+                  properties:
+                    {
+                      items: { type: array, items: { $ref: '#/components/schemas/FigureEntry' } },
+                      total: { type: integer },
+                      value: { type: integer, description: The figure },
+                    },
+                }
+        default: { $ref: '#/components/responses/Refusal' }
+  /reports/period/names.xlsx:
+    get:
+      summary: Download the names behind a figure
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/from' }
+        - { $ref: '#/components/parameters/to' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/cooperativeId' }
+        - { $ref: '#/components/parameters/specialtyId' }
+        - { $ref: '#/components/parameters/gender' }
+        - { $ref: '#/components/parameters/kinds' }
+        - { $ref: '#/components/parameters/projectId' }
+        - { $ref: '#/components/parameters/placeBy' }
+        - { $ref: '#/components/parameters/figure' }
+        - { $ref: '#/components/parameters/breakdown' }
+        - { $ref: '#/components/parameters/groupKey' }
+        - { $ref: '#/components/parameters/lang' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {}
+        default: { $ref: '#/components/responses/Refusal' }
+  /reports/period/evidence.zip:
+    get:
+      summary: Download those names with their courses’ reports and signed sheets
+      description: More than 1,000 courses are refused with 409 `evidence_too_large`.
+      x-access: viewer
+      parameters:
+        - { $ref: '#/components/parameters/from' }
+        - { $ref: '#/components/parameters/to' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/cooperativeId' }
+        - { $ref: '#/components/parameters/specialtyId' }
+        - { $ref: '#/components/parameters/gender' }
+        - { $ref: '#/components/parameters/kinds' }
+        - { $ref: '#/components/parameters/projectId' }
+        - { $ref: '#/components/parameters/placeBy' }
+        - { $ref: '#/components/parameters/figure' }
+        - { $ref: '#/components/parameters/breakdown' }
+        - { $ref: '#/components/parameters/groupKey' }
+        - { $ref: '#/components/parameters/lang' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/zip: {}
         default: { $ref: '#/components/responses/Refusal' }
   /settings:
     get:
@@ -3661,6 +3794,32 @@ components:
       in: query
       schema: { type: string, enum: [teacher, assistant, admin, clerk, viewer] }
     projectId: { name: projectId, in: query, schema: { type: string, format: uuid } }
+    figure:
+      name: figure
+      in: query
+      required: true
+      example: people
+      schema:
+        type: string
+        enum:
+          [
+            people,
+            women,
+            youth,
+            firstTime,
+            participations,
+            completions,
+            trained,
+            personDays,
+            coursesHeld,
+            tested,
+            improved,
+          ]
+    breakdown:
+      name: breakdown
+      in: query
+      schema: { type: string, enum: [byMonth, byGender, byAge, byPlace, bySpecialty, byKind, byProject] }
+    groupKey: { name: key, in: query, schema: { type: string }, description: The group within that breakdown }
     placeBy:
       name: placeBy
       in: query
@@ -4241,11 +4400,93 @@ components:
         byPlace: { type: array, items: { $ref: '#/components/schemas/Figures' } }
         bySpecialty: { type: array, items: { $ref: '#/components/schemas/Figures' } }
         byKind: { type: array, items: { $ref: '#/components/schemas/Figures' } }
+        byProject: { type: array, items: { $ref: '#/components/schemas/Figures' } }
+        importedCourses: { type: integer, description: How many of the courses counted are imported summaries }
+        hasRecords: { type: boolean, description: Whether a kept report knows which records it counted }
+        progress: { $ref: '#/components/schemas/Progress' }
         headCounts:
           type: object
           properties: { courses: { type: integer }, female: { type: integer }, male: { type: integer } }
         names: { type: [object, 'null'] }
       description: Only a kept report has id, keptAt and keptBy.
+    Progress:
+      type: object
+      properties:
+        from: { type: string, format: date }
+        to: { type: string, format: date }
+        project: { $ref: '#/components/schemas/Project' }
+        year: { type: string, description: The project’s year in which the period ends }
+        spans: { type: object, description: 'The from and to of period, yearToDate and sinceStart' }
+        earlierCourses: { type: integer, description: How many of its courses began before the project did }
+        items:
+          type: array
+          items:
+            allOf: [{ $ref: '#/components/schemas/Spans' }]
+            properties:
+              indicatorId: { type: string, format: uuid }
+              name: { type: string }
+              figure: { type: string }
+              filters: { type: object }
+              yearTarget: { type: [integer, 'null'] }
+              finalTarget: { type: [integer, 'null'] }
+              yearPercent: { type: [number, 'null'] }
+              finalPercent: { type: [number, 'null'] }
+              women: { $ref: '#/components/schemas/Spans' }
+              youth: { $ref: '#/components/schemas/Spans' }
+    Spans:
+      type: [object, 'null']
+      description: Null for the women and youth of a figure that counts courses
+      properties: { period: { type: integer }, yearToDate: { type: integer }, sinceStart: { type: integer } }
+    FigureEntry:
+      type: object
+      description: A person, an enrollment or a course, as the figure counts them
+      properties:
+        studentId: { type: string, format: uuid }
+        fullName: { type: string }
+        gender: { type: string }
+        youth: { type: boolean }
+        villageId: { type: string, format: uuid }
+        courseId: { type: string, format: uuid }
+        courseTitle: { type: string }
+        counted: { type: integer, description: What it adds to the figure }
+        documents: { type: array, items: { type: string }, description: The kinds that are on file }
+        courses:
+          type: array
+          items:
+            type: object
+            properties:
+              courseId: { type: string, format: uuid }
+              courseTitle: { type: string }
+              startDate: { type: string, format: date }
+              endDate: { type: string, format: date }
+              daysPresent: { type: integer, description: In the whole course }
+              sessions: { type: integer }
+              imported: { type: boolean }
+              certificate: { type: boolean }
+              signedSheets: { type: integer }
+    Difference:
+      type: object
+      properties:
+        figure: { type: string }
+        indicatorId: { type: string, format: uuid }
+        span: { type: string }
+        kept: { type: integer }
+        now: { type: integer }
+    DifferingRecord:
+      type: object
+      description: A student who was deleted, or whom the caller doesn’t see, has no id or name.
+      properties:
+        studentId: { type: [string, 'null'], format: uuid }
+        fullName: { type: [string, 'null'] }
+        courses: { type: array, items: { type: object } }
+        kept: { type: integer }
+        now: { type: integer }
+        reason:
+          { type: string, enum: [erased, merged, courseDeleted, unenrolled, changed, ended, terms, sessions, other] }
+        entity: { type: string, description: What was changed }
+        field: { type: string }
+        at: { type: string, format: date-time }
+        by: { type: [string, 'null'] }
     HistoryEntry:
       type: object
       properties:

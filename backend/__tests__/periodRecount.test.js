@@ -4,7 +4,15 @@ import { bodyOf } from '../../dev/apiClient.js';
 import { day } from '../../dev/records.js';
 import { backendPerFile } from './support/backend.js';
 import { plainRecount } from './support/plainRecount.js';
-import { holdProgramme, periods, programmes, reportFilters, several, withIds } from './support/randomProgrammes.js';
+import {
+  holdProgramme,
+  oneOfTwo,
+  periods,
+  programmes,
+  reportFilters,
+  several,
+  withIds,
+} from './support/randomProgrammes.js';
 
 const api = backendPerFile();
 const PROJECTS = [
@@ -56,4 +64,31 @@ it('gives the reports and names of a plain recount, across the edges of periods'
     FIGURES.filter((name) => report.totals[name] > 1).forEach((name) => met.add(name));
   });
   expect(met).toEqual(new Set(FIGURES));
+}, 180_000);
+
+it('gives the progress tables of a plain recount over each longer span', async () => {
+  const indicators = fc.sample(reportFilters, { seed: 3, numRuns: 2 * FIGURES.length }).map((filters, index) => ({
+    name: `Indicator ${index}`,
+    projectId: lists.projects[index % 2].id,
+    figure: FIGURES[Math.floor(index / 2)],
+    filters: withIds({ ...filters, project: undefined }, lists),
+  }));
+  for (const indicator of indicators) await bodyOf(api.admin.post('/indicators', indicator));
+
+  await forRandomProgrammes(several(4, fc.tuple(periods, oneOfTwo)), 10, async ([{ from, to }, project], recount) => {
+    const { id: projectId, startDate, yearStartMonth } = lists.projects[project];
+    const yearStart = [0, 1].map((back) => `${to.slice(0, 4) - back}-0${yearStartMonth}-01`).find((date) => date <= to);
+    const { items } = await bodyOf(api.viewer.get(`/projects/${projectId}/progress`, { from, to }));
+
+    for (const [index, { figure, filters }] of indicators.filter((own) => own.projectId === projectId).entries()) {
+      for (const [span, start] of Object.entries({ period: from, yearToDate: yearStart, sinceStart: startDate })) {
+        const { totals, byGender, byAge } = recount({ ...filters, projectId, from: start, to });
+        const groups = [byGender.female, byAge.youth].map((group) =>
+          figure === 'coursesHeld' ? undefined : (group?.[figure] ?? 0),
+        );
+        const { women, youth, [span]: total } = items[index];
+        expect([figure, span, total, women?.[span], youth?.[span]]).toEqual([figure, span, totals[figure], ...groups]);
+      }
+    }
+  });
 }, 180_000);

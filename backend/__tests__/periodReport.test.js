@@ -2,6 +2,7 @@ import { BREAKDOWNS, FIGURES } from '../../common/rules/periodReport.js';
 import { bodyOf } from '../../dev/apiClient.js';
 import { backendPerTest } from './support/backend.js';
 import { bytesOf, pdfText, sheetsOf } from './support/files.js';
+import { holdCourse } from './support/heldCourse.js';
 
 const api = backendPerTest();
 const [Q1, Q2] = [
@@ -12,16 +13,7 @@ const YEAR = { from: '2024-01-01', to: '2024-12-31' };
 const report = (query) => bodyOf(api.viewer.get('/reports/period', query));
 let awa;
 
-const holdOn = async (date, students, fields) => {
-  const course = await api.make.course({ startDate: date, endDate: date, students, ...fields });
-  await api.make.session(
-    course,
-    date,
-    students,
-    students.map(() => 'present'),
-  );
-  return course;
-};
+const holdOn = (date, students, fields) => holdCourse(api, [date], students, fields);
 
 beforeEach(async () => {
   awa = await api.make.student({ fullName: 'Awa Ba' });

@@ -1,8 +1,8 @@
 import { object } from 'yup';
 import { schemaOf } from '../records/columns.js';
 import { indicators } from '../records/indicators.js';
-import { reference, references } from './fields.js';
-import { periodAround } from './periodReport.js';
+import { choice, flag, reference, references } from './fields.js';
+import { figureSchema, periodAround, periodSchema } from './periodReport.js';
 
 export const MOST_INDICATORS = 50;
 export const MOST_ASSIGNED = 500;
@@ -13,6 +13,22 @@ export const SUBGROUPS = {
   women: { breakdown: 'byGender', key: 'female' },
   youth: { breakdown: 'byAge', key: 'youth' },
 };
+
+/** The spans that have a target, with the fields of a progress table that hold it and the share reached. */
+export const TARGETS = {
+  yearToDate: { target: 'yearTarget', percent: 'yearPercent' },
+  sinceStart: { target: 'finalTarget', percent: 'finalPercent' },
+};
+
+export const keepingSchema = periodSchema.shape({
+  progress: flag(false),
+  projectId: reference().when('progress', ([progress], id) => (progress ? id.required() : id)),
+});
+
+/** Names one total of a kept report. In a progress table, that takes an indicator and a span. */
+export const keptLineSchema = figureSchema
+  .pick(['figure', 'page', 'pageSize'])
+  .shape({ indicatorId: reference(), span: choice(SPANS) });
 
 export const indicatorSchema = schemaOf(indicators);
 

@@ -93,7 +93,7 @@ const takeRolls = async (api, course, dates, enrollments) => {
   }
 };
 
-const holdCourse = async (api, students, { kind, dates, roll, crowd, isImported, ...planned }, lists) => {
+const enterCourse = async (api, students, { kind, dates, roll, crowd, isImported, ...planned }, lists) => {
   const { specialtyId, projectId } = withIds(planned, lists);
   const links = { specialtyId, projectId, villageId: lists.places[planned.place].village.id };
   const endDate = planned.endDate ?? dates.at(-1);
@@ -132,7 +132,7 @@ export const holdProgramme = async (api, programme, lists) => {
     ),
   );
   const held = [];
-  for (const course of programme.courses) held.push(await holdCourse(api, students, course, lists));
+  for (const course of programme.courses) held.push(await enterCourse(api, students, course, lists));
   return {
     courses: held.map(({ course }) => course),
     enrollments: held.flatMap(({ enrollments }) => enrollments),

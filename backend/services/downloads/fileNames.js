@@ -7,7 +7,7 @@ const RESERVED = /[\\/:*?"<>|%#[\]{}^`]/g;
 
 const shorten = (text) => text.slice(0, new TextEncoder().encodeInto(text, new Uint8Array(MAX_PART_BYTES)).read);
 
-const safePart = (text) => shorten(cleanLine(text.replace(RESERVED, ' '))).replace(/^[. ]+|[. ]+$/g, '');
+export const safePart = (text) => shorten(cleanLine(text.replace(RESERVED, ' '))).replace(/^[. ]+|[. ]+$/g, '');
 
 /** Joins users' texts into a name that every system can save. Each is shortened apart, so that none is lost. */
 export const fileName = (parts, extension) => `${parts.map(safePart).filter(Boolean).join(' - ')}.${extension}`;

@@ -1,7 +1,7 @@
 import { FIGURES } from '../../../common/rules/periodReport.js';
 
 const TRAINING_KINDS = ['training', 'rehabilitation'];
-const COMPLETION = ['attendance', 'courses.plannedSessions', 'courses.completionPercent'];
+const COMPLETION = ['attendance', 'courses.plannedSessions', 'settings.completionPercent'];
 const SCORES = ['enrollments.scoreBefore', 'enrollments.scoreAfter'];
 
 /**
@@ -19,7 +19,7 @@ export const FIGURE_RULES = {
   },
   youth: {
     counts: 'person',
-    restsOn: ['attendance', 'students.birthDate'],
+    restsOn: ['attendance', 'students.birthDate', 'settings.youthMinAge', 'settings.youthMaxAge'],
     pick: ({ facts, isYouth }) => facts.filter(({ days, person }) => days > 0 && isYouth(person)),
   },
   firstTime: {

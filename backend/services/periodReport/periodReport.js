@@ -85,7 +85,8 @@ export const noteSources = async (db, facts, ids) => {
   return { regionIds, importedCourses: countCourses(facts.filter(({ course }) => course.importedSessions)), names };
 };
 
-export const reportOn = async (db, selection) => {
+export const buildPeriodReport = async (db, query, context) => {
+  const selection = await selectPeriod(db, validate(periodSchema, query), context);
   const { from, to, filters, terms, placeLevel, facts } = selection;
   const breakdowns = Object.fromEntries(BREAKDOWNS.map((name) => [name, breakdownOf(selection, name)]));
   const keys = Object.values(breakdowns).flatMap((rows) => rows.map(({ key }) => key));
@@ -101,6 +102,3 @@ export const reportOn = async (db, selection) => {
     ...(await noteSources(db, facts, [...keys, ...Object.values(filters)])),
   };
 };
-
-export const buildPeriodReport = async (db, query, context) =>
-  reportOn(db, await selectPeriod(db, validate(periodSchema, query), context));

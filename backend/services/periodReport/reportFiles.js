@@ -11,20 +11,39 @@ import { breakdownsShown, FIGURE_SETS } from '../../../common/rules/periodReport
 import { renderOnLetterhead } from '../reports/letterhead.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
 
+export const countedOn = ({ keptAt, terms }, { t, format }) => ({
+  label: t(keptAt ? 'reports.keptOn' : 'reports.countedOn'),
+  value: format.date(terms.today),
+});
+
+export const scopeOfReport = (report, wording) => {
+  const { t, format } = wording;
+  return [
+    { label: t('field.dates'), value: format.dateRange(report.from, report.to) },
+    {
+      label: t('reports.filters'),
+      value: format.parts(...filterNames(report, wording)) || t('reports.wholeProgramme'),
+    },
+    countedOn(report, wording),
+  ];
+};
+
+export const definitionsSheet = ({ kicker, title, scope, definitions: defined }) => ({
+  name: defined.title,
+  columns: [
+    { title: kicker, type: 'text', width: 30 },
+    { title, type: 'text', width: 150 },
+  ],
+  rows: [...scope, ...defined.items].map(({ label, value }) => [label, value]),
+});
+
 /** What both files say, with the figures still as numbers. */
 const contentsOf = (report, wording) => {
-  const { t, format } = wording;
+  const { t } = wording;
   return {
     kicker: t('reports.title'),
     title: periodName(report, wording),
-    scope: [
-      { label: t('field.dates'), value: format.dateRange(report.from, report.to) },
-      {
-        label: t('reports.filters'),
-        value: format.parts(...filterNames(report, wording)) || t('reports.wholeProgramme'),
-      },
-      { label: t(report.keptAt ? 'reports.keptOn' : 'reports.countedOn'), value: format.date(report.terms.today) },
-    ],
+    scope: scopeOfReport(report, wording),
     totals: totalFigures(report, wording),
     tables: breakdownsShown(report).map((breakdown) => ({
       title: breakdownName(report, breakdown, wording),
@@ -70,7 +89,8 @@ export const reportPdf = async (db, report, wording) => {
 
 export const reportSpreadsheet = async (_db, report, wording) => {
   const { t, language } = wording;
-  const { kicker, title, scope, totals, tables, headCounts, definitions: defined } = contentsOf(report, wording);
+  const contents = contentsOf(report, wording);
+  const { kicker, title, totals, tables, headCounts } = contents;
   const numberColumns = (items) => items.map(({ label }) => ({ title: label, type: 'number', width: 20 }));
   const figureSheet = ({ title: name, rows }) => ({
     name,
@@ -85,14 +105,7 @@ export const reportSpreadsheet = async (_db, report, wording) => {
       columns: numberColumns(headCounts.items),
       rows: [headCounts.items.map(({ value }) => value)],
     },
-    {
-      name: defined.title,
-      columns: [
-        { title: kicker, type: 'text', width: 30 },
-        { title, type: 'text', width: 150 },
-      ],
-      rows: [...scope, ...defined.items].map(({ label, value }) => [label, value]),
-    },
+    definitionsSheet(contents),
   ];
   return { nameParts: [kicker, title], extension: 'xlsx', body: writeSpreadsheet(sheets.filter(Boolean), language) };
 };

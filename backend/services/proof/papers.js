@@ -6,6 +6,7 @@ const pairOf = ({ courseId, studentId }) => `${courseId}/${studentId}`;
 /** What is on file for a few hundred entries of a figure, at most. */
 export const readPapers = async (db, entries) => {
   const studentId = [...new Set(entries.flatMap(({ student }) => student?.id ?? []))];
+  const courseId = [...new Set(entries.flatMap(({ facts }) => facts.map(({ course }) => course.id)))];
   const read = (table, columns, match) => db.selectFrom(table).select(columns).where(matching(match)).execute();
 
   const documents = groupBy(await read('documents', ['studentId', 'kind'], { studentId }), (row) => row.studentId);
@@ -17,12 +18,16 @@ export const readPapers = async (db, entries) => {
     await read('certificates', ['courseId', 'studentId'], { studentId, revokedAt: null }),
     pairOf,
   );
+  const sheets = groupBy(
+    await read('attachments', ['courseId'], { courseId, kind: 'signedSheet' }),
+    (row) => row.courseId,
+  );
 
   return {
     ofStudent: (id) => (documents.get(id) ?? []).map(({ kind }) => kind).sort(),
-    ofCourse: () => ({}),
-    ofEnrollment(courseId, id) {
-      const pair = pairOf({ courseId, studentId: id });
+    ofCourse: (id) => ({ signedSheets: sheets.get(id)?.length ?? 0 }),
+    ofEnrollment(enrollment) {
+      const pair = pairOf(enrollment);
       return { daysPresent: enrollments.get(pair)?.[0].presentCount ?? 0, certificate: certified.has(pair) };
     },
   };

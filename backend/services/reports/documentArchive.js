@@ -12,7 +12,9 @@ const MOST_FILES_WITHOUT_ZIP64 = 150;
 const CHUNK_BYTES = 256 * 1024;
 // Without it, Windows reads Arabic and accents in another encoding.
 const BYTE_ORDER_MARK = '\ufeff';
-const FAULT_LINES = { lost: 'documentArchive.fileLost', damaged: 'documentArchive.fileDamaged' };
+export const FAULT_LINES = { lost: 'documentArchive.fileLost', damaged: 'documentArchive.fileDamaged' };
+
+export const textFile = (lines) => Buffer.from(`${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`);
 
 /** Each student's number in the course report and name, with what tells namesakes apart. */
 const slotsOf = (roll, { t, format }) =>
@@ -50,8 +52,8 @@ const pack = (course, slots, t) => {
   }
   const missing = slots.filter(({ document }) => !document?.handle);
   if (missing.length > 0 || slots.length === 0) {
-    const text = `${BYTE_ORDER_MARK}${course.title}\r\n${listMissing(missing, t)}\r\n`;
-    zip.addBuffer(Buffer.from(text), fileName([t('documentArchive.missingList')], 'txt'), { compress: false });
+    const text = textFile([course.title, listMissing(missing, t)]);
+    zip.addBuffer(text, fileName([t('documentArchive.missingList')], 'txt'), { compress: false });
   }
   const options = { forceZip64Format: filled.length > MOST_FILES_WITHOUT_ZIP64 };
   return new Promise((resolve) => zip.end(options, (size) => resolve({ body, size })));

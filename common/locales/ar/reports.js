@@ -18,6 +18,7 @@ export default {
     later: 'الفترة التالية',
     filters: 'التصفية',
     wholeProgramme: 'البرنامج كله',
+    byHome: 'حسب مكان السكن',
     livingIn: 'سكان %{place}',
     countedOn: 'تاريخ الإحصاء',
     keptOn: 'تاريخ تثبيت الأرقام',

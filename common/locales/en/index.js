@@ -17,6 +17,7 @@ import imports from './imports.js';
 import operations from './operations.js';
 import outcomes from './outcomes.js';
 import projects from './projects.js';
+import proof from './proof.js';
 import questions from './questions.js';
 import reference from './reference.js';
 import reports from './reports.js';
@@ -45,6 +46,7 @@ export default [
   operations,
   outcomes,
   projects,
+  proof,
   questions,
   reference,
   reports,

@@ -1,5 +1,55 @@
 export default {
   projects: {
+    title: 'Projects and targets',
+    add: 'Add a project',
+    edit: 'Edit the project',
+    empty: 'No projects yet',
+    purpose: 'A project gathers the courses that one funder pays for, and follows them against its targets.',
+    since: 'Since %{date}',
+    youthHint: 'The organisation’s: %{age}',
+    deleteMessage: 'Its indicators and targets go with it. Kept reports stay.',
+    progress: 'Progress table',
+    indicator: 'Indicator',
+    addIndicator: 'Add an indicator',
+    editIndicator: 'Edit %{name}',
+    deleteIndicatorMessage: 'Its targets go with it. Kept reports stay.',
+    noIndicators: 'No indicators yet',
+    usualHint:
+      'Start with people reached, people trained, person-days, courses held and test results. Then give them targets.',
+    askForIndicators: 'An administrator can add them.',
+    addUsual: 'Add the usual indicators',
+    targets: 'Targets',
+    laterYear: 'Add a year',
+    total: 'Total',
+    target: 'Target',
+    achieved: 'Achieved',
+    ofTarget: '%{percent} of %{target}',
+    noTarget: 'No target',
+    span: {
+      period: 'This period',
+      yearToDate: '%{year} to date',
+      sinceStart: 'Since the start',
+    },
+    spans: 'Running totals',
+    spansDefinition:
+      'The period (%{period}), the year to date (%{yearToDate}) and the time since the start (%{sinceStart}) are each counted afresh. A person counts once in each, so periods don’t add up.',
+    earlierCourses:
+      'Some of its courses began before its start date, %{date}. Days before that date are left out of “Since the start”.',
+    courses: {
+      title: 'Choose its courses',
+      count: { one: '%{count} course', other: '%{count} courses' },
+      shelf: {
+        unassigned: 'In no project',
+        own: 'In this project',
+      },
+      action: {
+        unassigned: 'Add to the project (%{count})',
+        own: 'Take out of the project (%{count})',
+      },
+      all: 'Select all (%{count})',
+      none: 'No courses here',
+      done: 'The project’s courses were saved',
+    },
     usual: {
       people: 'People reached',
       trained: 'People trained',

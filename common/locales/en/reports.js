@@ -18,6 +18,7 @@ export default {
     later: 'Later period',
     filters: 'Filters',
     wholeProgramme: 'The whole programme',
+    byHome: 'Place of residence',
     livingIn: 'Living in %{place}',
     countedOn: 'Counted on',
     keptOn: 'Kept on',

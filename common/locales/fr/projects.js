@@ -1,5 +1,55 @@
 export default {
   projects: {
+    title: 'Projets et cibles',
+    add: 'Ajouter un projet',
+    edit: 'Modifier le projet',
+    empty: 'Aucun projet pour l’instant',
+    purpose: 'Un projet réunit les formations financées par un même bailleur et les compare à ses cibles.',
+    since: 'Depuis le %{date}',
+    youthHint: 'Pour l’organisation : %{age}',
+    deleteMessage: 'Ses indicateurs et ses cibles seront supprimés aussi. Les rapports conservés restent.',
+    progress: 'Tableau d’avancement',
+    indicator: 'Indicateur',
+    addIndicator: 'Ajouter un indicateur',
+    editIndicator: 'Modifier « %{name} »',
+    deleteIndicatorMessage: 'Ses cibles seront supprimées aussi. Les rapports conservés restent.',
+    noIndicators: 'Aucun indicateur pour l’instant',
+    usualHint:
+      'Commencez par les personnes touchées et formées, les jours-personnes, les formations tenues et les résultats aux tests, puis fixez leurs cibles.',
+    askForIndicators: 'Un administrateur peut en ajouter.',
+    addUsual: 'Ajouter les indicateurs courants',
+    targets: 'Cibles',
+    laterYear: 'Ajouter une année',
+    total: 'Total',
+    target: 'Cible',
+    achieved: 'Atteint',
+    ofTarget: '%{percent} de %{target}',
+    noTarget: 'Sans cible',
+    span: {
+      period: 'Cette période',
+      yearToDate: 'Cumul %{year}',
+      sinceStart: 'Depuis le début',
+    },
+    spans: 'Cumuls',
+    spansDefinition:
+      'La période (%{period}), le cumul de l’année (%{yearToDate}) et le cumul depuis le début (%{sinceStart}) sont recomptés chacun à part. Une personne y compte une seule fois : les périodes ne s’additionnent donc pas.',
+    earlierCourses:
+      'Certaines de ses formations ont commencé avant son début, le %{date}. Les jours antérieurs ne comptent pas dans « Depuis le début ».',
+    courses: {
+      title: 'Choisir ses formations',
+      count: { one: '%{count} formation', other: '%{count} formations' },
+      shelf: {
+        unassigned: 'Sans projet',
+        own: 'Dans ce projet',
+      },
+      action: {
+        unassigned: 'Ajouter au projet (%{count})',
+        own: 'Retirer du projet (%{count})',
+      },
+      all: 'Tout sélectionner (%{count})',
+      none: 'Aucune formation ici',
+      done: 'Les formations du projet sont enregistrées',
+    },
     usual: {
       people: 'Personnes touchées',
       trained: 'Personnes formées',

@@ -18,6 +18,7 @@ export default {
     later: 'Période suivante',
     filters: 'Filtres',
     wholeProgramme: 'Tout le programme',
+    byHome: 'Lieu de résidence',
     livingIn: 'Résidence : %{place}',
     countedOn: 'Chiffres établis le',
     keptOn: 'Chiffres arrêtés le',

@@ -34,13 +34,4 @@
   block(breakable: false, counted-tiles(data.headCounts.items))
 }
 
-#block(breakable: false, above: 7mm, {
-  heading(data.definitions.title)
-  set text(size: 10pt)
-  grid(
-    columns: (auto, 1fr),
-    column-gutter: 5mm,
-    row-gutter: 2.5mm,
-    ..data.definitions.items.map(item => (strong(item.label), item.value)).flatten(),
-  )
-})
+#definitions(data.definitions)

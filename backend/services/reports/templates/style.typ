@@ -112,3 +112,15 @@
     ..if totals != none { totals.map(strong) },
   )
 }
+
+// What the figures mean, from a `title` and `items` of `(label, value)`.
+#let definitions((title, items)) = block(breakable: false, above: 7mm, {
+  heading(title)
+  set text(size: 10pt)
+  grid(
+    columns: (auto, 1fr),
+    column-gutter: 5mm,
+    row-gutter: 2.5mm,
+    ..items.map(item => (strong(item.label), item.value)).flatten(),
+  )
+})

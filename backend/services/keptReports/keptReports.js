@@ -1,14 +1,38 @@
 import { findRow, pageOf, pageOfList } from '../../../common/queries/rows.js';
+import { validate } from '../../../common/rules/fields.js';
+import { keepingSchema } from '../../../common/rules/projects.js';
 import { found } from '../../../common/rules/refusal.js';
 import { liesWithin, readRegions } from '../../../common/scope/places.js';
 import { everywhere, scopeOf } from '../../../common/scope/within.js';
+import { insertRows } from '../../../common/writes/writer.js';
+import { buildPeriodReport } from '../periodReport/periodReport.js';
+import { buildProgress } from '../progress/progress.js';
+import { currentRecords, linesOf, packRecords } from './keptRecords.js';
 
 const present = ({ id, keptAt, keptBy, report }) => ({ id, keptAt, keptBy, ...JSON.parse(report) });
 
+/** A period's report, with its project's `progress` table if that is asked for, and the records that it counts. */
+export const countForKeeping = async (db, body, context) => {
+  const { progress, ...params } = validate(keepingSchema, body);
+  const { projectId, from, to } = params;
+  const report = {
+    ...(await buildPeriodReport(db, progress ? { projectId, from, to } : params, context)),
+    ...(progress && { progress: await buildProgress(db, { id: projectId, from, to }, context) }),
+    hasRecords: true,
+  };
+  return { report, records: packRecords(await currentRecords(db, report, { lines: linesOf(report) }, context)) };
+};
+
 /** Freezes a report's figures. It holds no names of people, so deleting a student leaves it as it was sent. */
-export const keepReport = async (tx, report) => {
+export const keepReport = async (tx, { report, records }) => {
   const row = { id: tx.newId(), keptAt: tx.now, keptBy: tx.user.name, report: JSON.stringify(report) };
   await tx.insert('keptReports', [row]);
+  // Not through `tx`, which would copy them into the history.
+  await insertRows(
+    everywhere(tx.db),
+    'keptRecords',
+    records.map((record) => ({ ...record, reportId: row.id })),
+  );
   return present(row);
 };
 
@@ -27,15 +51,19 @@ export const getKeptReport = async (db, { id }) => {
   return found((await seesAllOf(db, report)) && report);
 };
 
+const newestFirst = async (query) => (await query.selectAll().orderBy('stamp', 'desc').execute()).map(present);
+
+/** Every kept report, whoever asks. */
+export const readAllKept = (db) => newestFirst(db.selectFrom('keptReports'));
+
 export const listKeptReports = async (db, params) => {
-  const newestFirst = async (query) => (await query.selectAll().orderBy('stamp', 'desc').execute()).map(present);
   if (!scopeOf(db)?.places) return pageOf(db.selectFrom('keptReports'), params, newestFirst);
   const seen = [];
-  for (const report of await newestFirst(db.selectFrom('keptReports')))
-    if (await seesAllOf(db, report)) seen.push(report);
+  for (const report of await readAllKept(db)) if (await seesAllOf(db, report)) seen.push(report);
   return pageOfList(seen, params);
 };
 
 export const deleteKeptReport = async (tx, id) => {
   found((await tx.remove('keptReports', { id }))[0]);
+  await tx.db.deleteFrom('keptRecords').where('reportId', '=', id).execute();
 };

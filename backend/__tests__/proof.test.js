@@ -1,0 +1,172 @@
+import { rm } from 'node:fs/promises';
+import { bodyOf } from '../../dev/apiClient.js';
+import { documentPath } from '../services/storage/fileStore.js';
+import { backendPerTest } from './support/backend.js';
+import { bytesOf, pdfText, sheetsOf, zipEntries } from './support/files.js';
+import { holdCourse } from './support/heldCourse.js';
+import { makeTwoStates } from './support/twoStates.js';
+
+const api = backendPerTest();
+const QUARTER = { from: '2024-01-01', to: '2024-03-31' };
+const SCAN = Buffer.from('%PDF-1.4\n%%EOF');
+const post = (path, body) => bodyOf(api.admin.post(path, body));
+const get = (path, query) => bodyOf(api.viewer.get(path, query));
+const edit = async (path, changes) => bodyOf(api.admin.put(path, { ...(await get(path)), ...changes }));
+const differences = async ({ id }) => (await get(`/reports/kept/${id}/differences`)).items;
+const differing = async ({ id }, figure) => (await get(`/reports/kept/${id}/differences/records`, { figure })).items;
+let awa, binta, nets, ponds;
+
+const merge = async (kept, other) => {
+  const pair = `/duplicates/${kept.id}/${other.id}`;
+  const { version, clashes } = await bodyOf(api.admin.get(pair));
+  await post(`${pair}/merge`, { version, choices: Object.fromEntries(clashes.map(({ key }) => [key, 'kept'])) });
+};
+
+beforeEach(async () => {
+  [awa, binta] = [await api.make.student({ fullName: 'Awa Ba' }), await api.make.student({ fullName: 'Binta Sy' })];
+  nets = await holdCourse(api, ['2024-02-01', '2024-02-02'], [awa, binta], { title: 'Nets / knots' });
+  ponds = await holdCourse(api, ['2024-03-31', '2024-04-01'], [awa], { title: 'Ponds' });
+});
+
+it('lists a figure’s people with their days and papers, and packs them with reports and signed sheets', async () => {
+  const attach = (course) =>
+    bodyOf(
+      api.clerk.post(`/courses/${course.id}/attachments`).field('kind', 'signedSheet').attach('file', SCAN, 'a.pdf'),
+    );
+  const [, lost] = [await attach(nets), await attach(nets)];
+  await bodyOf(api.clerk.post(`/students/${awa.id}/documents/undertaking`).attach('file', SCAN, 'signed.pdf'));
+  const { fileKey } = await api.site.db
+    .selectFrom('attachments')
+    .selectAll()
+    .where('id', '=', lost.id)
+    .executeTakeFirst();
+  await rm(documentPath(api.site, fileKey));
+  const people = { ...QUARTER, figure: 'people' };
+
+  expect(await get('/reports/period/names', { ...people, search: 'AWA' })).toMatchObject({
+    value: 2,
+    total: 1,
+    items: [
+      {
+        documents: ['undertaking'],
+        courses: [
+          { daysPresent: 2, signedSheets: 2 },
+          { courseTitle: 'Ponds', signedSheets: 0 },
+        ],
+      },
+    ],
+  });
+  expect(
+    (await get('/reports/period/names', { ...QUARTER, figure: 'personDays', search: 'ponds' })).items,
+  ).toMatchObject([{ counted: 1, courses: [{ daysPresent: 2, sessions: 2 }] }]);
+
+  const files = await zipEntries(await bytesOf(api.viewer.get('/reports/period/evidence.zip', people)));
+  expect(files.map(({ name }) => name)).toEqual([
+    'People - First quarter 2024.xlsx',
+    '1 - 2024-02-01 - Nets knots/Course report.pdf',
+    '1 - 2024-02-01 - Nets knots/Signed sheet 1.pdf',
+    '2 - 2024-03-31 - Ponds/Course report.pdf',
+    'Missing documents.txt',
+  ]);
+  const [headings, ...rows] = (await sheetsOf(files[0].bytes)).People;
+  const column = (title) => rows.map((row) => row[headings.indexOf(title)]);
+  expect([column('No.'), column('Full name'), column('Adds to the figure')]).toEqual([
+    [1, 1, 2],
+    ['Awa Ba', 'Awa Ba', 'Binta Sy'],
+    [1, null, 1],
+  ]);
+  expect(await pdfText(files[1].bytes)).toContain('Binta Sy');
+  expect(files[2].bytes).toEqual(SCAN);
+  expect(files[4].bytes.toString()).toMatch(/Signed sheet 2\.pdf.*\r\n.*Ponds - No signed sheet/);
+});
+
+describe('a kept report', () => {
+  it('tells which records differ today, and why', async () => {
+    const [twin, erased, leaver] = await Promise.all(
+      ['Awa Bah', 'Coumba Fall', 'Dado Ly'].map((fullName) => api.make.student({ fullName })),
+    );
+    const smoking = await holdCourse(api, ['2024-03-01'], [twin, erased, leaver]);
+    const kept = await post('/reports/kept', QUARTER);
+    expect(await differences(kept)).toEqual([]);
+
+    await merge(awa, twin);
+    await api.admin.delete(`/students/${erased.id}`).expect(204);
+    await api.admin.delete(`/courses/${smoking.id}/enrollments/${leaver.id}`).expect(204);
+    await holdCourse(api, ['2024-01-15'], [await api.make.student({ fullName: 'Late Sow' })]);
+    await edit(`/students/${binta.id}`, { gender: 'male' });
+
+    expect(await differences(kept)).toContainEqual({ figure: 'women', kept: 5, now: 2 });
+    const rows = await differing(kept, 'women');
+    expect(rows.map((row) => [row.fullName, row.kept, row.now, row.reason, row.field ?? row.entity]).sort()).toEqual([
+      [null, 1, 0, 'erased', undefined],
+      ['Awa Ba', 2, 1, 'merged', undefined],
+      ['Binta Sy', 1, 0, 'changed', 'gender'],
+      ['Dado Ly', 1, 0, 'unenrolled', 'enrollments'],
+      ['Late Sow', 0, 1, 'changed', 'attendance'],
+    ]);
+    expect(JSON.stringify(rows)).not.toContain(erased.id);
+  });
+
+  it('tells of a course that was moved or deleted, and of changed terms', async () => {
+    const kept = await post('/reports/kept', QUARTER);
+    await edit(`/courses/${nets.id}`, { endDate: '2024-04-10' });
+    await api.admin.delete(`/courses/${ponds.id}`).expect(204);
+    await bodyOf(api.admin.put('/settings', { youthMaxAge: 20 }));
+
+    expect(await differing(kept, 'coursesHeld')).toMatchObject([
+      { studentId: null, field: 'endDate', courses: [{ courseId: nets.id }] },
+    ]);
+    expect(await differing(kept, 'personDays')).toMatchObject([{ fullName: 'Awa Ba', reason: 'courseDeleted' }]);
+    expect(await differing(kept, 'youth')).toMatchObject([{ reason: 'terms' }, { reason: 'terms' }]);
+  });
+
+  it('sees no difference in a merge with someone whom it never counted', async () => {
+    const kept = await post('/reports/kept', QUARTER);
+    const survivor = await api.make.student();
+    await merge(survivor, binta);
+    expect([await differences(kept), await differing(kept, 'participations')]).toEqual([[], []]);
+    expect(await get('/reports/impact', { studentId: survivor.id })).toEqual({ keptReports: 1 });
+  });
+
+  it('is counted again within its keeper’s places, and takes its records with it', async () => {
+    const { here, local } = await makeTwoStates(api);
+    await holdCourse(api, ['2024-02-01'], [binta], here.at);
+    const kept = await bodyOf(local.post('/reports/kept', QUARTER));
+    expect([kept.totals.people, await differences(kept)]).toEqual([1, []]);
+    expect(await get('/reports/impact', { studentId: awa.id })).toEqual({ keptReports: 0 });
+
+    await api.admin.delete(`/reports/kept/${kept.id}`).expect(204);
+    expect(await api.site.db.selectFrom('keptRecords').selectAll().execute()).toEqual([]);
+  });
+
+  it('compares by totals alone when 0.2.1 kept it', async () => {
+    const { id, totals, from, to, filters, terms } = await post('/reports/kept', QUARTER);
+    const report = JSON.stringify({ from, to, filters, terms, totals: { people: totals.people } });
+    await api.site.db.updateTable('keptReports').set({ report }).execute();
+    await api.site.db.deleteFrom('keptRecords').execute();
+    expect(await get('/reports/impact', { studentId: binta.id })).toEqual({ keptReports: 1 });
+
+    await api.admin.delete(`/students/${binta.id}`).expect(204);
+    expect([await differences({ id }), await differing({ id }, 'people')]).toEqual([
+      [{ figure: 'people', kept: 2, now: 1 }],
+      [],
+    ]);
+  });
+});
+
+it('knows which deletions would alter a kept report', async () => {
+  await post('/reports/kept', QUARTER);
+  await post('/reports/kept', { ...QUARTER, gender: 'male' });
+  const later = await api.make.student();
+  const may = await holdCourse(api, ['2024-05-01'], [later]);
+  const asked = [
+    [{ studentId: awa.id }, 1],
+    [{ studentId: later.id }, 0],
+    [{ courseId: ponds.id }, 1],
+    [{ courseId: may.id }, 0],
+    [{ courseId: ponds.id, sessionDate: '2024-03-31' }, 1],
+    [{ courseId: ponds.id, sessionDate: '2024-04-01' }, 0],
+  ];
+  for (const [query, keptReports] of asked)
+    expect([query, await get('/reports/impact', query)]).toEqual([query, { keptReports }]);
+});

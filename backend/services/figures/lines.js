@@ -1,0 +1,43 @@
+import { readFacts } from './facts.js';
+import { FIGURE_RULES } from './figures.js';
+import { prepareFilters } from './filters.js';
+import { select } from './selection.js';
+
+const remembering = (make) => {
+  const made = new Map();
+  return (...keys) => made.get(keys.join()) ?? made.set(keys.join(), make(...keys)).get(keys.join());
+};
+
+/**
+ * Reads the register once for many `lines`, each `{ figure, filters, from }`, that all run until `to`.
+ * Gives all the `facts`, and `pickedBy(line)`: the selection of those that the line's figure takes in.
+ */
+export const readLines = async (db, lines, { to, terms, courseIds }, context) => {
+  const prepared = new Map();
+  for (const text of new Set(lines.map(({ filters }) => JSON.stringify(filters))))
+    prepared.set(text, await prepareFilters(db, JSON.parse(text)));
+  const starts = [...new Set(lines.map(({ from }) => from))].sort();
+  const allFilters = [...prepared.values()];
+
+  const read = await readFacts(
+    db,
+    {
+      from: starts[0] ?? to,
+      to,
+      terms,
+      courseIds,
+      sliceOf: (date) => starts.findLastIndex((start) => start <= date),
+      wantsCourse: (course) => allFilters.some(({ wantsCourse }) => wantsCourse(course)),
+      studentColumns: allFilters.flatMap(({ studentColumns }) => studentColumns),
+    },
+    context,
+  );
+  const since = remembering((from) => (from === starts[0] ? read.facts : read.facts.filter(({ on }) => on >= from)));
+  const selectionOf = remembering((filters, from) => select(read, prepared.get(filters).narrow(since(from)), from));
+
+  const pickedBy = ({ figure, filters, from }) => {
+    const selection = selectionOf(JSON.stringify(filters), from);
+    return { ...selection, facts: FIGURE_RULES[figure].pick(selection) };
+  };
+  return { facts: read.facts, pickedBy };
+};

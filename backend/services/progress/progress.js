@@ -1,0 +1,87 @@
+import { listIndicators } from '../../../common/queries/indicators.js';
+import { getItemOf } from '../../../common/queries/reference.js';
+import { countOf } from '../../../common/queries/rows.js';
+import { validate } from '../../../common/rules/fields.js';
+import { periodSchema } from '../../../common/rules/periodReport.js';
+import {
+  MOST_INDICATORS,
+  percentOf,
+  projectYearOf,
+  SPANS,
+  spansOf,
+  SUBGROUPS,
+} from '../../../common/rules/projects.js';
+import { groupOf } from '../figures/breakdowns.js';
+import { countPicked, FIGURE_RULES } from '../figures/figures.js';
+import { followMerges } from '../figures/filters.js';
+import { readLines } from '../figures/lines.js';
+import { readTerms } from '../figures/selection.js';
+import { noteSources } from '../periodReport/periodReport.js';
+
+const datesSchema = periodSchema.pick(['from', 'to']);
+
+/** What an indicator counts over each span. Every one is counted from the records, since periods never add up. */
+export const linesOfItem = ({ indicatorId, figure, filters }, { project, spans }) =>
+  SPANS.map((span) => ({
+    indicatorId,
+    span,
+    figure,
+    filters: { ...filters, projectId: project.id },
+    from: spans[span].from,
+  }));
+
+const readItems = async (db, projectId, year) => {
+  const items = [];
+  for (const indicator of (await listIndicators(db, { projectId, pageSize: MOST_INDICATORS })).items) {
+    const { id, name, nameAr, nameFr, nameEn, figure, yearTargets, finalTarget } = indicator;
+    const filters = await followMerges(db, indicator.filters);
+    const yearTarget = yearTargets[year] ?? null;
+    items.push({ indicatorId: id, name, nameAr, nameFr, nameEn, figure, filters, yearTarget, finalTarget });
+  }
+  return items;
+};
+
+const countItem = (lines, pickedBy) => {
+  const picked = lines.map(pickedBy);
+  const bySpan = (narrow) =>
+    Object.fromEntries(
+      lines.map(({ span, figure }, index) => [span, countPicked(figure, narrow(picked[index]).facts)]),
+    );
+  // A course is neither a woman nor young.
+  const subgroups = Object.entries(SUBGROUPS).map(([name, group]) => [
+    name,
+    FIGURE_RULES[lines[0].figure].counts === 'course' ? null : bySpan((selection) => groupOf(selection, group)),
+  ]);
+  return { ...bySpan((selection) => selection), ...Object.fromEntries(subgroups) };
+};
+
+/** A project's indicators over a period, over its year so far and since its start, against their targets. */
+export const buildProgress = async (db, { id, ...query }, context) => {
+  const project = await getItemOf('projects')(db, { id });
+  const { from, to } = validate(datesSchema, query);
+  const table = { project, year: projectYearOf(project, to), spans: spansOf(project, { from, to }) };
+  const terms = await readTerms(db, id, context.now);
+  const items = await readItems(db, id, table.year);
+  const lines = items.map((item) => linesOfItem(item, table));
+  const { facts, pickedBy } = await readLines(db, lines.flat(), { to, terms }, context);
+
+  return {
+    from,
+    to,
+    ...table,
+    terms,
+    items: items.map((item, index) => {
+      const counts = countItem(lines[index], pickedBy);
+      const yearPercent = percentOf(counts.yearToDate, item.yearTarget);
+      return { ...item, ...counts, yearPercent, finalPercent: percentOf(counts.sinceStart, item.finalTarget) };
+    }),
+    earlierCourses: await countOf(
+      db.selectFrom('courses').where('projectId', '=', id).where('startDate', '<', project.startDate),
+    ),
+    ...(await noteSources(
+      db,
+      facts,
+      items.flatMap(({ filters }) => Object.values(filters)),
+    )),
+  };
+};

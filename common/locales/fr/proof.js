@@ -1,0 +1,66 @@
+export default {
+  proof: {
+    number: 'N°',
+    daysPresent: 'Jours de présence',
+    daysOf: '%{days} sur %{sessions}',
+    sessions: 'Séances',
+    counted: 'Compte pour',
+    papers: 'Pièces au dossier',
+    certificate: 'Certificat',
+    signedSheet: 'Feuille signée',
+    signedSheets: 'Feuilles signées',
+    noSignedSheet: 'Pas de feuille signée',
+    imported: 'Résumé importé',
+    search: 'Nom ou formation',
+    evidence: 'Justificatifs',
+    downloadList: 'Télécharger la liste',
+    downloadEvidence: 'Justificatifs (ZIP)',
+    same: 'Le registre donne aujourd’hui les mêmes totaux.',
+    differences: 'Ce qui a changé depuis',
+    keptAndNow: 'Déclaré : %{kept}, aujourd’hui : %{now}',
+    kept: 'Déclaré',
+    now: 'Aujourd’hui',
+    why: 'Motif',
+    totalsOnly: 'Ce rapport a été conservé par une version antérieure : seuls ses totaux sont comparables.',
+    noRecords: 'Aucune fiche ne diffère',
+    elsewhere: 'Un apprenant d’un autre lieu',
+    reason: {
+      erased: 'Fiche supprimée du registre',
+      merged: 'Deux fiches d’une même personne ont été fusionnées',
+      courseDeleted: 'La formation a été supprimée',
+      unenrolled: 'Inscription retirée',
+      ended: 'La formation s’est terminée depuis',
+      terms: 'Les âges de la jeunesse ou la présence requise ont changé',
+      sessions: 'Les séances de la formation ont changé',
+      other: 'Les données ont changé',
+    },
+    changed: {
+      attendance: 'Présences saisies ou modifiées',
+      enrollments: 'Résultats saisis ou modifiés',
+      students: 'Fiche de l’apprenant modifiée',
+      courses: 'Formation modifiée',
+    },
+    impact: {
+      keptReports: {
+        one: 'Un rapport conservé en tient compte : il ne correspondra plus au registre.',
+        other: '%{count} rapports conservés en tiennent compte : ils ne correspondront plus au registre.',
+      },
+      archivedCourses: {
+        one: 'Les chiffres d’une formation archivée vont changer.',
+        other: 'Les chiffres de %{count} formations archivées vont changer.',
+      },
+      unknown: 'Impossible de vérifier pour l’instant si un rapport conservé en tient compte.',
+    },
+  },
+  errors: {
+    evidence_too_large:
+      'Ce chiffre repose sur plus de %{most} formations. Choisissez une période plus courte ou un seul lieu.',
+  },
+  history: {
+    entity: {
+      progress: 'Tableau d’avancement',
+      figureNames: 'Liste nominative d’un chiffre',
+      evidence: 'Justificatifs d’un chiffre',
+    },
+  },
+};
