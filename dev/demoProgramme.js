@@ -1,5 +1,6 @@
 import { LEVELS } from '../common/rules/reference.js';
 import { bodyOf } from './apiClient.js';
+import { addDemoProjects } from './demoProjects.js';
 import { addDemoOutcomes } from './demoOutcomes.js';
 import { inventMark, inventName, inventPerson, seededChance } from './inventedPeople.js';
 import { day } from './records.js';
@@ -70,6 +71,8 @@ const COMMENTS = [
 const COURSE_STARTS = [
   -400, -365, -330, -290, -255, -220, -190, -160, -130, -100, -80, -60, -45, -30, -14, -4, -3, -1, 9, 20,
 ];
+// The two years before those, in two-day courses, which keeps the demo quick to load.
+const EARLIER_STARTS = [-1090, -1000, -900, -810, -720, -630, -540, -460];
 
 const addPlaces = async (post, tree, parentId = null, depth = 0) => {
   const villages = [];
@@ -131,10 +134,10 @@ const addDuplicates = async (post, [{ villageId, specialtyId }]) => {
   await post(`/duplicates/${first.id}/${second.id}/flag`);
 };
 
-const holdCourse = async ({ post, put }, chance, { start, field, kind, village, students }) => {
+const holdCourse = async ({ post, put }, chance, { start, end = start + 5, field, kind, village, students }) => {
   const { specialtyId, subjectIds, teachers, titles } = field;
   const staff = { leadTeacherId: teachers[0].id, assistantIds: [teachers[1].id] };
-  const dates = { startDate: day(start), endDate: day(start + 5) };
+  const dates = { startDate: day(start), endDate: day(end) };
   const { id } = await post('/courses', {
     title: chance.oneOf(titles),
     kind,
@@ -149,19 +152,18 @@ const holdCourse = async ({ post, put }, chance, { start, field, kind, village, 
   const neighbours = students.filter((student) => student.municipalityId === village.parentId);
   const studentIds = chance.someOf(neighbours, start > 0 ? 9 : 22 + chance.below(7)).map((student) => student.id);
   await post(`/courses/${id}/enrollments`, { studentIds });
-  for (let offset = start; offset <= start + 5 && offset < 0; offset++) {
+  for (let offset = start; offset <= end && offset < 0; offset++) {
     await put(`/courses/${id}/attendance`, {
       sessionDate: day(offset),
       records: studentIds.map((studentId) => ({ studentId, status: inventMark(chance, 0.86) })),
     });
   }
-  if (start + 5 >= 0) return;
-  for (const teacher of teachers)
+  for (const teacher of end < 0 ? teachers : [])
     await put(`/courses/${id}/evaluations/${teacher.id}`, {
       score: 3 + chance.below(3),
       comment: chance.oneOf(COMMENTS),
     });
-  if (start < -70) await post(`/courses/${id}/archive`);
+  return { id, kind, studentIds, ...dates };
 };
 
 /** Fills an empty register, through an administrator's `apiClient`, with invented people and courses around today. */
@@ -178,11 +180,16 @@ export const addDemoProgramme = async (admin) => {
   const fields = await addFields(post, chance);
   const students = await addStudents(post, chance, villages, fields);
   await addDuplicates(post, students);
-  for (const [index, start] of COURSE_STARTS.entries()) {
+  const courses = [];
+  for (const [index, start] of [...COURSE_STARTS, ...EARLIER_STARTS].entries()) {
     const field = fields[index % fields.length];
     const kind =
       field === fields.at(-1) ? 'awareness' : chance.oneOf(['training', 'training', 'training', 'rehabilitation']);
-    await holdCourse({ post, put }, chance, { start, field, kind, village: chance.oneOf(villages), students });
+    const end = EARLIER_STARTS.includes(start) ? start + 1 : undefined;
+    const village = chance.oneOf(villages);
+    courses.push(await holdCourse({ post, put }, chance, { start, end, field, kind, village, students }));
   }
+  await addDemoProjects({ admin, post, put }, courses);
+  for (const { id } of courses.filter(({ startDate }) => startDate < day(-70))) await post(`/courses/${id}/archive`);
   await addDemoOutcomes(admin);
 };

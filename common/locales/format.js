@@ -56,6 +56,7 @@ export const formatter = (language) => {
     date,
     weekdayDate: dateAs(weekday, day, month),
     month: dateAs(month, year),
+    monthName: (number) => locale.localize.month(number - 1, { width: 'wide' }),
     dateTime: ifDate((moment) => `${date(moment)} · ${lightFormat(moment, 'HH:mm')}`),
     dateRange: (start, end) => {
       if (!start || !end || start === end) return date(start || end);

@@ -34,6 +34,14 @@ export const indicatorSchema = schemaOf(indicators);
 
 export const assignmentSchema = object({ projectId: reference(), courseIds: references(MOST_ASSIGNED).min(1) });
 
+/** The settings that figures depend on. A project, if there is one, has its own year and may have its own ages. */
+export const termsOf = ({ completionPercent, youthMinAge, youthMaxAge }, project) => ({
+  completionPercent,
+  youthMinAge: project?.youthMinAge ?? youthMinAge,
+  youthMaxAge: project?.youthMaxAge ?? youthMaxAge,
+  ...(project && { yearStartMonth: project.yearStartMonth }),
+});
+
 /** A project's year is named by the calendar year in which it starts. */
 export const projectYearOf = ({ yearStartMonth }, date) =>
   periodAround('year', date, 0, yearStartMonth).from.slice(0, 4);

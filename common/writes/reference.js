@@ -4,6 +4,7 @@ import { getSettings } from '../queries/settings.js';
 import { toColumns } from '../records/columns.js';
 import { allNames, REFERENCE_LISTS } from '../records/reference.js';
 import { validate } from '../rules/fields.js';
+import { termsOf } from '../rules/projects.js';
 import { ancestryUnder, levelBelow, NAME_FIELDS, referenceSchemas } from '../rules/reference.js';
 import { invalidField, Refusal, requireVersion } from '../rules/refusal.js';
 import { uniqueKey } from '../rules/text.js';
@@ -54,9 +55,8 @@ export const checkParent = (db, table, item, current) =>
 
 // An age that a project leaves blank is the organisation's, and the two must still make a range.
 const requireYouthRange = async (db, project) => {
-  const settings = await getSettings(db);
-  if ((project.youthMinAge ?? settings.youthMinAge) > (project.youthMaxAge ?? settings.youthMaxAge))
-    throw invalidField('youthMaxAge', 'youth_range');
+  const { youthMinAge, youthMaxAge } = termsOf(await getSettings(db), project);
+  if (youthMinAge > youthMaxAge) throw invalidField('youthMaxAge', 'youth_range');
 };
 
 const checkItem = async (db, table, input, current) => {

@@ -15,6 +15,7 @@ export const signedInScreens = ({
   endedCourse,
   user,
   report,
+  project,
   kitCourse,
   dueVillage,
 }) => [
@@ -37,6 +38,10 @@ export const signedInScreens = ({
   `/reports/names?figure=women&from=${day(-360)}&to=${day(0)}`,
   '/reports/kept',
   `/reports/kept/${report}`,
+  `/reports/differences?id=${report}&figure=personDays`,
+  `/reports/projects/${project}?from=${day(-120)}&to=${day(-30)}`,
+  `/reports/projects/${project}/courses`,
+  '/settings/projects',
   '/follow-ups',
   `/follow-ups/${dueVillage}`,
   ...['/kits', '/hand-over'].map((page) => `/courses/${kitCourse}${page}`),
@@ -62,7 +67,7 @@ export const signedInScreens = ({
   '/+not-found',
 ];
 
-/** Adds the demo programme, a duplicate and a kept report, and gives the ids that `signedInScreens` takes. */
+/** Adds the demo programme, a duplicate and an outdated kept report, and gives the ids that `signedInScreens` takes. */
 export const fillScreens = async ({ admin, sessions }) => {
   await addDemoProgramme(admin);
   const list = async (path, filters) => (await bodyOf(admin.get(path, filters))).items;
@@ -82,6 +87,10 @@ export const fillScreens = async ({ admin, sessions }) => {
   );
   await bodyOf(admin.post('/cooperative-proposals', { name: 'Bokk Jom', villageId }));
   const report = await bodyOf(admin.post('/reports/kept', { from: day(-90), to: day(0) }));
+  const { studentId: markedId } = (await list(`/courses/${course.id}/attendance`, { sessionDate: day(-1) })).findLast(
+    ({ status }) => status === 'present',
+  );
+  await bodyOf(admin.delete(`/courses/${course.id}/enrollments/${markedId}`));
 
   return {
     student: studentId,
@@ -91,6 +100,7 @@ export const fillScreens = async ({ admin, sessions }) => {
     endedCourse: courses.find(({ status }) => status === 'finished').id,
     user: sessions.clerk.user.id,
     report: report.id,
+    project: (await list('/projects'))[0].id,
     kitCourse: (await list('/handovers'))[0].courseId,
     dueVillage: (await list('/due-visits'))[0].villageId,
   };

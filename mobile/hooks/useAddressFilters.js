@@ -1,15 +1,17 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { filterSchema } from '../../common/rules/filters.js';
+import { reportFilterSchema } from '../../common/rules/periodReport.js';
 import { afterPaint } from '../services/afterPaint';
 import { useLanguage } from '../stores/languageStore';
 import { useStableCallback } from './useStableCallback';
 
 const TYPING_PAUSE = 250;
+const RULES = { ...filterSchema.fields, ...reportFilterSchema.fields };
 
 // Anyone can edit an address, so a value that no query would accept is left out.
 const isUsable = (name, value) =>
-  typeof value === 'string' && value !== '' && (filterSchema.fields[name]?.isValidSync(value) ?? true);
+  typeof value === 'string' && value !== '' && (RULES[name]?.isValidSync(value) ?? true);
 
 /**
  * Keeps a screen's filters, search and sort in its address, so that they survive a reload and Back.

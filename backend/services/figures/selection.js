@@ -1,18 +1,12 @@
 import { findRow } from '../../../common/queries/rows.js';
 import { getSettings, todayOf } from '../../../common/queries/settings.js';
+import { termsOf } from '../../../common/rules/projects.js';
 
 /** What figures are counted under: today's date, the share that completes a course, and the ages of youth. */
-export const readTerms = async (db, projectId, now) => {
-  const { completionPercent, youthMinAge, youthMaxAge } = await getSettings(db);
-  const project = projectId && (await findRow(db, 'projects', { id: projectId }));
-  return {
-    today: await todayOf(db, now),
-    completionPercent,
-    youthMinAge: project?.youthMinAge ?? youthMinAge,
-    youthMaxAge: project?.youthMaxAge ?? youthMaxAge,
-    ...(project && { yearStartMonth: project.yearStartMonth }),
-  };
-};
+export const readTerms = async (db, projectId, now) => ({
+  today: await todayOf(db, now),
+  ...termsOf(await getSettings(db), projectId && (await findRow(db, 'projects', { id: projectId }))),
+});
 
 const UNATTENDED = 100_000_000;
 

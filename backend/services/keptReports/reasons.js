@@ -28,7 +28,9 @@ export const readReasons = async (db, { report, line, rows }, { now }) => {
 
   const { restsOn, inAnyCourse } = FIGURE_RULES[line.figure];
   const causes = [...EVERY_FIGURE_RESTS_ON, ...restsOn, ...(await prepareFilters(db, line.filters)).restsOn];
-  const haveTermsChanged = TERMS.some((term) => causes.includes(`settings.${term}`) && terms[term] !== report.terms[term]);
+  const haveTermsChanged = TERMS.some(
+    (term) => causes.includes(`settings.${term}`) && terms[term] !== report.terms[term],
+  );
   const fieldOf = ({ entity, newValues }) =>
     Object.keys(JSON.parse(newValues) ?? {}).find((field) => causes.includes(`${entity}.${field}`));
   const matters = (entry) => causes.includes(entry.entity) || fieldOf(entry);
@@ -45,7 +47,8 @@ export const readReasons = async (db, { report, line, rows }, { now }) => {
     );
     const leavings = own.filter(({ entity, action }) => entity === 'enrollments' && action === 'delete');
     const hasLeft = (id) => leavings.some(({ courseId }) => courseId === id);
-    if (isLoss && row.courseIds.every(hasLeft)) return because('unenrolled', latest(leavings.filter(({ courseId }) => row.courseIds.includes(courseId))));
+    if (isLoss && row.courseIds.every(hasLeft))
+      return because('unenrolled', latest(leavings.filter(({ courseId }) => row.courseIds.includes(courseId))));
     if (haveTermsChanged && !own.some(matters)) return { reason: 'terms' };
     const change = latest(
       [...own, ...inCourses.filter(({ studentId }) => !studentId || !row.studentId)].filter(matters),

@@ -131,6 +131,22 @@ export default {
           'For one course, open it and press [downloads.report].',
         ],
       },
+      progress: {
+        title: 'Print a funder’s table',
+        steps: [
+          'Open [dashboard.report], and press the project’s name at the top.',
+          'Choose the quarter. Each indicator shows the period, the year to date and [projects.span.sinceStart], against its targets.',
+          'Press [reports.pdf] or [reports.spreadsheet]. Never add quarters up: someone who came in two of them counts once in the year.',
+        ],
+      },
+      proof: {
+        title: 'Prove a figure to an auditor',
+        steps: [
+          'Press the figure. Its people are listed with their courses, their days of presence and the papers on file.',
+          'Press [proof.downloadEvidence] for that list with each course’s report and signed sheets.',
+          'A report under [reports.kept] shows [proof.differences]. Press a total to see which records differ, and why.',
+        ],
+      },
       account: {
         title: 'Change your language or password',
         steps: [
@@ -154,6 +170,15 @@ export default {
           'Press [proposals.confirm] for a new one, after [actions.rename] if it is misspelt.',
           'If it is already listed, press [proposals.merge] and choose the one to keep. Its records move there, and so does work still on a phone.',
           'Any village or cooperative can be merged from its line in [settings.regions] or [settings.cooperatives].',
+        ],
+      },
+      projects: {
+        title: 'Set up a project and its targets',
+        steps: [
+          'In [tabs.settings], open [projects.title] and press [projects.add].',
+          'Press [projects.courses.title] and tick the past ones. A new course names its project in its own form.',
+          'Press [projects.addUsual], or [projects.addIndicator] to choose a figure and filters.',
+          'Press an indicator’s pencil to give it a target for each year, and a final one.',
         ],
       },
       users: {

@@ -130,6 +130,22 @@ export default {
           'Pour une seule formation, ouvrez-la et appuyez sur [downloads.report].',
         ],
       },
+      progress: {
+        title: 'Imprimer le tableau d’un bailleur',
+        steps: [
+          'Ouvrez [dashboard.report] et appuyez, en haut, sur le nom du projet.',
+          'Choisissez le trimestre. Chaque indicateur donne la période, le cumul de l’année et [projects.span.sinceStart], face à ses cibles.',
+          'Appuyez sur [reports.pdf] ou sur [reports.spreadsheet]. N’additionnez jamais les trimestres : une personne venue à deux reprises ne compte qu’une fois dans l’année.',
+        ],
+      },
+      proof: {
+        title: 'Justifier un chiffre lors d’un audit',
+        steps: [
+          'Appuyez sur le chiffre. Les personnes comptées s’affichent avec leurs formations, leurs jours de présence et les pièces au dossier.',
+          'Appuyez sur [proof.downloadEvidence] pour obtenir cette liste avec le rapport et les feuilles signées de chaque formation.',
+          'Dans [reports.kept], chaque rapport indique [proof.differences]. Appuyez sur un total pour voir quelles fiches diffèrent, et pourquoi.',
+        ],
+      },
       account: {
         title: 'Changer de langue ou de mot de passe',
         steps: [
@@ -153,6 +169,15 @@ export default {
           'Pour un nouveau nom, appuyez sur [proposals.confirm], après [actions.rename] s’il est mal écrit.',
           'S’il figure déjà dans la liste, appuyez sur [proposals.merge] et choisissez celui à garder. Ses fiches y passent, tout comme les saisies encore sur un téléphone.',
           'Tout village ou coopérative peut être fusionné depuis sa ligne, dans [settings.regions] ou [settings.cooperatives].',
+        ],
+      },
+      projects: {
+        title: 'Créer un projet et fixer ses cibles',
+        steps: [
+          'Dans [tabs.settings], ouvrez [projects.title] et appuyez sur [projects.add].',
+          'Appuyez sur [projects.courses.title] et cochez les formations passées. Pour une nouvelle formation, le projet se choisit dans son formulaire.',
+          'Appuyez sur [projects.addUsual], ou sur [projects.addIndicator] pour choisir un chiffre et des filtres.',
+          'Appuyez sur le crayon d’un indicateur pour lui donner une cible par année et une cible finale.',
         ],
       },
       users: {

@@ -1,58 +1,32 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { groupName } from '../../../common/locales/reportWording.js';
-import { COURSE_KINDS } from '../../../common/rules/courses.js';
-import { periodAround, periodSchema, REPORT_FILTERS } from '../../../common/rules/periodReport.js';
-import DashboardFilters from '../../components/dashboard/DashboardFilters';
+import { REPORT_FILTERS } from '../../../common/rules/periodReport.js';
 import WorkplacesLine from '../../components/places/WorkplacesLine';
-import PeriodChooser from '../../components/reports/PeriodChooser';
-import ReportActions from '../../components/reports/ReportActions';
+import ProjectLinks from '../../components/projects/ProjectLinks';
+import CurrentReport from '../../components/reports/CurrentReport';
+import { openNames } from '../../components/reports/openNames';
 import ReportFigures from '../../components/reports/ReportFigures';
-import { ActionRow, EmptyState, FilterPill, Loaded, notify, Screen, useAction, useLanguage } from '../../components/ui';
+import ReportFilters from '../../components/reports/ReportFilters';
+import { Screen, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { useCan } from '../../hooks/useCan';
-import { queryOf, useRead } from '../../hooks/useRead';
-import { useToday } from '../../hooks/useToday';
-import { queryClient } from '../../stores/queryClient';
-import { refresh, send } from '../../stores/register';
+import { useReference } from '../../hooks/useReference';
 
 // Who was trained in a quarter, a year or between any dates.
 const PeriodReportScreen = () => {
   const wording = useLanguage();
   const { t } = wording;
-  const today = useToday();
-  const mayKeep = useCan('edit');
   const mayRead = useCan('read');
   const { filters, setFilters, clearFilters } = useAddressFilters(REPORT_FILTERS, ['from', 'to']);
-  const asked = { from: filters.from, to: filters.to };
-  const period = periodSchema.isValidSync(asked) ? asked : periodAround('quarter', today);
-  const params = { ...filters, ...period };
-  const query = useRead('/reports/period', params);
-  const [lacksPeriod, setLacksPeriod] = useState(false);
+  const project = useReference().find(filters.projectId);
 
-  const choosePeriod = (chosen) => {
-    setLacksPeriod(!chosen);
-    if (chosen) setFilters(chosen);
-  };
-
-  // The server counts again for a file or a kept report, and work may have reached it since these figures were read.
-  const areFiguresCurrent = async () => {
-    await refresh();
-    const isSame = queryClient.getQueryData(queryOf('/reports/period', params).queryKey) === query.data;
-    if (!isSame) notify.warning(t('reports.figuresChanged'));
-    return isSame;
-  };
-
-  const [keep, isKeeping] = useAction(async () => {
-    if (!(await areFiguresCurrent())) return;
-    const { id } = await send('post', '/reports/kept', params);
-    notify.success(t('reports.keptDone'));
-    router.push(`/reports/kept/${id}`);
-  });
-
-  const openNames = ({ figure, breakdown, key }) => {
-    const group = breakdown && { breakdown, group: key, groupName: groupName(query.data, breakdown, key, wording) };
-    router.push({ pathname: '/reports/names', params: { ...params, figure, ...group } });
+  const figures = (report, actions) => {
+    const open = (figure) =>
+      openNames(report, { ...report.filters, from: report.from, to: report.to, ...figure }, wording);
+    return (
+      <ReportFigures report={report} onOpen={mayRead ? open : undefined}>
+        {actions}
+      </ReportFigures>
+    );
   };
 
   return (
@@ -61,31 +35,21 @@ const PeriodReportScreen = () => {
       back="/"
       actions={[{ label: t('reports.kept'), icon: 'bookmarks-outline', onPress: () => router.push('/reports/kept') }]}
     >
-      <PeriodChooser period={period} onChange={choosePeriod} />
-      <DashboardFilters filters={filters} onChange={setFilters} onClear={clearFilters}>
-        <FilterPill
-          label={t('field.kind')}
-          options={COURSE_KINDS.map((value) => ({ value, label: t(`courseKind.${value}`) }))}
-          value={filters.kind}
-          onChange={(kind) => setFilters({ kind })}
-        />
-      </DashboardFilters>
-      <WorkplacesLine />
-      {lacksPeriod ? (
-        <EmptyState icon="calendar-outline" title={t('reports.needsPeriod')} />
-      ) : (
-        <Loaded query={query}>
-          {(report) => (
-            <ReportFigures report={report} onOpen={mayRead ? openNames : undefined}>
-              <ReportActions url="/reports/period" params={params} mayStart={areFiguresCurrent}>
-                {mayKeep && (
-                  <ActionRow icon="bookmark-outline" title={t('reports.keep')} loading={isKeeping} onPress={keep} />
-                )}
-              </ReportActions>
-            </ReportFigures>
-          )}
-        </Loaded>
-      )}
+      <ProjectLinks />
+      <CurrentReport
+        route="/reports/period"
+        params={filters}
+        firstMonth={project?.yearStartMonth}
+        onPeriod={setFilters}
+        tools={
+          <>
+            <ReportFilters filters={filters} onChange={setFilters} onClear={clearFilters} />
+            <WorkplacesLine />
+          </>
+        }
+      >
+        {figures}
+      </CurrentReport>
     </Screen>
   );
 };

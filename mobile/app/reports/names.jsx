@@ -1,43 +1,75 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 import { FIGURES } from '../../../common/rules/periodReport.js';
-import { EmptyState, RecordList, Screen, useLanguage } from '../../components/ui';
+import { bindFilters } from '../../components/filters/bindFilters';
+import ListFilters from '../../components/filters/ListFilters';
+import { useNameLayouts } from '../../components/reports/useNameLayouts';
+import { Button, EmptyState, RecordList, Row, Screen, useIsWide, useLanguage } from '../../components/ui';
+import { useAddressFilters } from '../../hooks/useAddressFilters';
+import { useDownload } from '../../hooks/useDownload';
 import { usePagedRead } from '../../hooks/usePagedRead';
-import { useReference } from '../../hooks/useReference';
 
-const keyOf = ({ studentId, courseId }) => `${studentId} ${courseId}`;
+const keyOf = ({ number, course }) => `${number} ${course.courseId}`;
 
-// The people behind one figure of a period report.
+// A table has a line for each of someone's courses. A card holds them all.
+const linesOf = (entries, isTable) =>
+  entries.flatMap((entry, index) =>
+    entry.courses
+      .slice(0, isTable ? undefined : 1)
+      .map((course, nth) => ({ ...entry, course, number: index + 1, isFirst: nth === 0 })),
+  );
+
+const useFileAction = (url, params, action) => {
+  const [download, loading] = useDownload();
+  return { ...action, loading, onPress: () => download(url, params, { large: true }) };
+};
+
+// The people or courses behind one figure, with their papers.
 const FigureNamesScreen = () => {
   const { t, format } = useLanguage();
-  const { nameOf } = useReference();
-  const { group, groupName, ...params } = useLocalSearchParams();
-  const { total, ...names } = usePagedRead('/reports/period/names', { ...params, key: group });
+  const isWide = useIsWide();
+  const { group, groupName, search, ...address } = useLocalSearchParams();
+  const { filters, setFilters } = useAddressFilters(['search']);
+  const params = { ...address, ...(group && { key: group }) };
+  const { records, total, ...names } = usePagedRead('/reports/period/names', { ...params, search: filters.search });
+  const value = names.query.data?.pages[0].value;
   const title = t(FIGURES.includes(params.figure) ? `reports.figure.${params.figure}` : 'reports.title');
-
-  const card = useCallback(
-    ({ fullName, villageId, courseTitle }) => ({
-      title: fullName,
-      avatar: fullName,
-      note: format.parts(nameOf(villageId), courseTitle),
+  const files = [
+    useFileAction('/reports/period/names.xlsx', params, { label: t('proof.downloadList'), icon: 'grid-outline' }),
+    useFileAction('/reports/period/evidence.zip', params, {
+      label: t('proof.downloadEvidence'),
+      icon: 'archive-outline',
     }),
-    [format, nameOf],
-  );
+  ].filter(() => value > 0);
 
   return (
     <Screen
-      title={format.parts(title, total !== undefined && format.number(total))}
+      title={format.parts(title, value !== undefined && format.number(value))}
       subtitle={format.parts(groupName, format.dateRange(params.from, params.to))}
       back="/reports"
-      width="form"
+      actions={isWide ? files : []}
       scroll={false}
     >
       <RecordList
         {...names}
-        card={card}
+        {...useNameLayouts(params.figure)}
+        records={useMemo(() => linesOf(records, isWide), [records, isWide])}
+        label={title}
         keyOf={keyOf}
-        empty={<EmptyState icon="people-outline" title={t('reports.noNames')} />}
-        onOpen={({ studentId }) => router.push(`/students/${studentId}`)}
+        header={
+          <>
+            <ListFilters search={{ ...bindFilters(filters, setFilters)('search'), placeholder: t('proof.search') }} />
+            {!isWide && (
+              <Row>
+                {files.map((file) => (
+                  <Button key={file.label} variant="outline" {...file} />
+                ))}
+              </Row>
+            )}
+          </>
+        }
+        empty={<EmptyState icon="people-outline" title={t(filters.search ? 'shell.noMatches' : 'reports.noNames')} />}
+        onOpen={({ studentId, courseId }) => router.push(studentId ? `/students/${studentId}` : `/courses/${courseId}`)}
       />
     </Screen>
   );

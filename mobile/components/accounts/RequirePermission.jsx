@@ -19,7 +19,7 @@ const RequirePermission = ({ permission, children }) => {
   );
 };
 
-const NAMING_PEOPLE = /^(students|teachers|follow-ups|history|reports\/names|courses\/\[id\]\/(?!index))/;
+const NAMING_PEOPLE = /^(students|teachers|follow-ups|history|reports\/(names|differences)|courses\/\[id\]\/(?!index))/;
 
 /** Keeps a figures-only viewer from the routes that would only show them the server's refusals. */
 export const guardingNames = (routeName, screen) =>

@@ -71,6 +71,12 @@ const CourseFields = ({ form, staff, autoFocus }) => {
         autoComplete: 'off',
         hint: t('courses.form.plannedHint'),
       })}
+      {reference.projects.length > 0 &&
+        field('projectId', 'project', {
+          as: SelectField,
+          optional: true,
+          options: referenceOptions(reference, reference.projects),
+        })}
       <Columns
         start={field('leadTeacherId', 'leadTeacher', {
           as: SelectField,

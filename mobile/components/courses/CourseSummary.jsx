@@ -39,6 +39,7 @@ const CourseSummary = ({ course }) => {
           icon="fish-outline"
           text={format.parts(...[course.specialtyId, ...course.subjectIds].map(reference.nameOf))}
         />
+        {course.projectId && <IconLine icon="flag-outline" text={reference.nameOf(course.projectId)} />}
       </View>
       <Row testID="course-figures">
         {figures.map(([label, figure]) => (

@@ -1,6 +1,7 @@
 import { hasCrowd } from '../../../common/rules/courses.js';
 import { useRead } from '../../hooks/useRead';
 import { save } from '../../stores/register';
+import { describeImpact } from '../records/describeImpact';
 import { describeCrowd } from '../results/describeCrowd';
 import { ActionRow, useLanguage } from '../ui';
 import { goBack } from '../ui/screen/goBack';
@@ -28,6 +29,7 @@ const DeleteCourseRow = ({ course }) => {
       confirmLabel: t('actions.delete'),
       danger: true,
     },
+    warn: () => losses.length > 0 && describeImpact(t, { courseId: course.id }),
     act: async () => {
       await save('deleteCourse', { id: course.id, updatedAt: course.updatedAt, seen: course });
       goBack('/courses');

@@ -4,6 +4,7 @@ import { useCan } from '../../hooks/useCan';
 import { useRead } from '../../hooks/useRead';
 import { useUnsent } from '../../hooks/useUnsent';
 import MarkCounts from '../attendance/MarkCounts';
+import { describeImpact } from '../records/describeImpact';
 import UnsentBadge from '../sync/UnsentBadge';
 import { ActionRow, Loaded, useIsWide, useLanguage } from '../ui';
 import FoldedRows from './FoldedRows';
@@ -38,6 +39,7 @@ const SessionsTab = ({ course: { id }, mayChange }) => {
                 title: t('courses.session.removeTitle', { date }),
                 message: t('courses.session.removeMessage', { count: counts.present + counts.absent + counts.excused }),
               }}
+              warn={() => describeImpact(t, { courseId: id, sessionDate })}
               deletion={['deleteSession', { courseId: id, seen: { sessionDate, ...counts } }]}
               done={t('courses.session.removed')}
             />

@@ -4,7 +4,7 @@ import { useRead } from '../../hooks/useRead';
 import { ScreenGate, useLanguage } from '../ui';
 
 // Reads the record of a `section` that the address names, for `children(record)`.
-const RecordAtAddress = ({ section, staysOpen, children }) => {
+const RecordAtAddress = ({ section, title = `tabs.${section}`, back = `/${section}`, staysOpen, children }) => {
   const { t } = useLanguage();
   const { id } = useLocalSearchParams();
   // Without the lists, a village or specialty would read as left blank.
@@ -20,7 +20,7 @@ const RecordAtAddress = ({ section, staysOpen, children }) => {
     if (keptId && keptId !== id) navigation.setParams({ id: keptId });
   }, [id, keptId, navigation]);
 
-  const frame = { title: t(`tabs.${section}`), back: `/${section}`, width: 'detail' };
+  const frame = { title: t(title), back, width: 'detail' };
   return (
     <ScreenGate frame={frame} queries={queries} staysOpen={staysOpen}>
       {({ record }) => children(record)}

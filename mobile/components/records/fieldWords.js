@@ -1,3 +1,4 @@
+import { filterNames } from '../../../common/locales/reportWording.js';
 import { flatten, questionIdOf } from '../../../common/records/answers.js';
 import { answerInWords } from '../../../common/rules/questions.js';
 import { localName } from '../../../common/rules/reference.js';
@@ -14,6 +15,7 @@ const ENUM_WORDS = {
   'documents.kind': 'documentKind',
   'attachments.kind': 'attachmentKind',
   'attendance.status': 'mark',
+  'indicators.figure': 'reports.figure',
   'followUps.outcome': 'visitOutcome',
   'regions.level': 'level',
   'questions.about': 'questions.about',
@@ -43,6 +45,11 @@ export const labelOf = (field, t, nameOf) => {
 // History holds a list as it is stored.
 const listIn = (value) => (typeof value === 'string' ? JSON.parse(value) : value);
 
+const wordFilters = (filters, wording) => {
+  const names = Object.fromEntries(Object.values(filters).map((id) => [id, { name: wording.nameOf(id) }]));
+  return wording.format.parts(...filterNames({ filters, names }, wording));
+};
+
 /** A value of any record in words. `nameOf` names the record that an id points at. */
 export const wordValue = (table, field, value, { t, format, language, find, nameOf }) => {
   if (value == null) return '';
@@ -52,6 +59,10 @@ export const wordValue = (table, field, value, { t, format, language, find, name
   if (ENUM_WORDS[`${table}.${field}`]) return t(`${ENUM_WORDS[`${table}.${field}`]}.${value}`);
   if (FLAGS.includes(field)) return t(value ? 'shell.yes' : 'shell.no');
   if (field === 'qualifications') return format.parts(...listIn(value));
+  if (field === 'yearStartMonth') return format.monthName(value);
+  if (field === 'filters') return wordFilters(listIn(value), { t, format, nameOf });
+  if (field === 'yearTargets')
+    return format.parts(...Object.entries(listIn(value)).map(([year, target]) => `${format.number(target)} (${year})`));
   if (field === 'sizeBytes') return format.fileSize(value);
   if (field.endsWith('Ids')) return format.parts(...listIn(value).map(nameOf));
   if (field.endsWith('Id') && field !== 'nationalId') return nameOf(value);

@@ -8,29 +8,40 @@ import PeriodDates from './PeriodDates';
 const SPANS = ['quarter', 'year', 'dates'];
 
 // Chooses a quarter, a year or any two dates, as `{ from, to }`. Dates that are half typed or wrong give null.
-const PeriodChooser = ({ period, onChange }) => {
+// A project's years start in its `firstMonth`.
+const PeriodChooser = ({ period, firstMonth = 1, onChange }) => {
   const wording = useLanguage();
   const { t } = wording;
   const isWide = useIsWide();
-  const [wantsDates, setWantsDates] = useState(spanOf(period) === 'dates');
+  const [wantsDates, setWantsDates] = useState(spanOf(period, firstMonth) === 'dates');
   // The month and day that the period began on before it was widened to a year, for narrowing it again.
   const [placeInYear, setPlaceInYear] = useState(period.from.slice(4));
-  const span = wantsDates ? 'dates' : spanOf(period);
-  const step = (steps) => onChange(periodAround(span, period.from, steps));
+  const span = wantsDates ? 'dates' : spanOf(period, firstMonth);
+  const step = (steps) => onChange(periodAround(span, period.from, steps, firstMonth));
 
   const chooseSpan = (next) => {
-    const date = span === 'year' ? period.from.slice(0, 4) + placeInYear : period.from;
+    const inYear = [period.from, period.to]
+      .map((end) => end.slice(0, 4) + placeInYear)
+      .find((day) => day >= period.from);
+    const date = span === 'year' ? inYear : period.from;
     setPlaceInYear(date.slice(4));
     setWantsDates(next === 'dates');
-    if (next !== 'dates') onChange(periodAround(next, date));
+    if (next !== 'dates') onChange(periodAround(next, date, 0, firstMonth));
   };
 
   const stepper = (
     <View style={styles.stepper}>
       <IconButton icon="chevron-back" label={t('reports.earlier')} onPress={() => step(-1)} />
-      <Text variant="heading" center aria-live="polite" style={styles.name}>
-        {periodName(period, wording)}
-      </Text>
+      <View style={styles.name}>
+        <Text variant="heading" center aria-live="polite">
+          {periodName({ ...period, terms: { yearStartMonth: firstMonth } }, wording)}
+        </Text>
+        {firstMonth !== 1 && (
+          <Text variant="caption" tone="quiet" center>
+            {wording.format.dateRange(period.from, period.to)}
+          </Text>
+        )}
+      </View>
       <IconButton icon="chevron-forward" label={t('reports.later')} onPress={() => step(1)} />
     </View>
   );

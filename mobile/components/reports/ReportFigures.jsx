@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { definitions, headCountFigures, totalFigures } from '../../../common/locales/reportWording.js';
-import { Card, EmptyState, Fact, Grid, Text, Tile, useLanguage } from '../ui';
+import { Card, EmptyState, Fact, Grid, Tile, useLanguage } from '../ui';
+import Definitions from './Definitions';
 import ReportCharts from './ReportCharts';
 
 const ICONS = {
@@ -51,16 +51,7 @@ const ReportFigures = ({ report, onOpen, children }) => {
           ))}
         </Card>
       )}
-      <Card title={t('reports.definitions')}>
-        {definitions(report, wording).map(({ label, value }) => (
-          <View key={label}>
-            <Text variant="label">{label}</Text>
-            <Text variant="note" tone="quiet">
-              {value}
-            </Text>
-          </View>
-        ))}
-      </Card>
+      <Definitions items={definitions(report, wording)} />
     </>
   );
 };

@@ -5,6 +5,7 @@ export const REFERENCE_LISTS = {
     { path: '/settings/cooperatives', label: 'settings.cooperatives', icon: 'boat-outline' },
     { path: '/settings/specialties', label: 'field.specialties', icon: 'fish-outline' },
     { path: '/settings/subjects', label: 'field.subjects', icon: 'library-outline' },
+    { path: '/settings/projects', label: 'projects.title', icon: 'flag-outline' },
     { path: '/settings/items', label: 'reference.title.items', icon: 'cube-outline' },
     { path: '/import/places', label: 'settings.importPlaces', icon: 'push-outline' },
   ],

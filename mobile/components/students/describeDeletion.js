@@ -1,6 +1,7 @@
 import { read } from '../../stores/register';
+import { describeImpact } from '../records/describeImpact';
 
-/** What goes with a student, a line for each kind of record. */
+/** What goes with a student, a line for each kind of record, after any figures that it would alter. */
 export const describeDeletion = async (t, student) => {
   const counts = {
     enrollments: student.enrollments.length,
@@ -13,7 +14,12 @@ export const describeDeletion = async (t, student) => {
   const lines = Object.entries(counts)
     .filter(([, count]) => count > 0)
     .map(([kind, count]) => `• ${t(`students.remove.${kind}`, { count })}`);
-  return [lines.length > 0 && t('students.remove.along'), ...lines, t('students.remove.final')]
+  const archived = student.enrollments.filter(({ archivedAt }) => archivedAt).length;
+  const warnings = [
+    counts.enrollments > 0 && (await describeImpact(t, { studentId: student.id })),
+    archived > 0 && t('proof.impact.archivedCourses', { count: archived }),
+  ].map((warning) => warning && `${warning}\n`);
+  return [...warnings, lines.length > 0 && t('students.remove.along'), ...lines, t('students.remove.final')]
     .filter(Boolean)
     .join('\n');
 };

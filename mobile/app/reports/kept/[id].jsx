@@ -1,6 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { filterNames, periodName } from '../../../../common/locales/reportWording.js';
+import ProgressTable from '../../../components/projects/ProgressTable';
 import { useDeletion } from '../../../components/records/useDeletion';
+import Differences from '../../../components/reports/Differences';
 import ReportActions from '../../../components/reports/ReportActions';
 import ReportFigures from '../../../components/reports/ReportFigures';
 import { ActionRow, Loaded, Notice, Screen, useLanguage } from '../../../components/ui';
@@ -23,6 +25,19 @@ const KeptReportScreen = () => {
     remove: () => send('delete', `/reports/kept/${id}`),
   });
 
+  const showCurrent = ({ filters, from, to, progress }) =>
+    router.push(
+      progress
+        ? { pathname: `/reports/projects/${filters.projectId}`, params: { from, to } }
+        : { pathname: '/reports', params: { ...filters, from, to } },
+    );
+
+  const actionsOf = (report) => (
+    <ReportActions url={`/reports/kept/${id}/report`}>
+      <ActionRow icon="refresh-outline" title={t('reports.showCurrent')} onPress={() => showCurrent(report)} />
+    </ReportActions>
+  );
+
   return (
     <Screen
       title={title}
@@ -38,20 +53,15 @@ const KeptReportScreen = () => {
               title={format.parts(report.keptBy, format.dateTime(report.keptAt))}
               message={t('reports.keptNotice')}
             />
-            <ReportFigures report={report}>
-              <ReportActions url={`/reports/kept/${id}/report`}>
-                <ActionRow
-                  icon="refresh-outline"
-                  title={t('reports.showCurrent')}
-                  onPress={() =>
-                    router.push({
-                      pathname: '/reports',
-                      params: { ...report.filters, from: report.from, to: report.to },
-                    })
-                  }
-                />
-              </ReportActions>
-            </ReportFigures>
+            <Differences report={report} />
+            {report.progress ? (
+              <>
+                {actionsOf(report)}
+                <ProgressTable progress={report.progress} />
+              </>
+            ) : (
+              <ReportFigures report={report}>{actionsOf(report)}</ReportFigures>
+            )}
           </>
         )}
       </Loaded>

@@ -10,7 +10,9 @@ const KeptReportsScreen = () => {
 
   const card = (report) => ({
     title: periodName(report, wording),
-    note: format.parts(...filterNames(report, wording)) || t('reports.wholeProgramme'),
+    note:
+      format.parts(report.progress && t('projects.progress'), ...filterNames(report, wording)) ||
+      t('reports.wholeProgramme'),
     body: (
       <Text variant="note" tone="quiet">
         {format.parts(report.keptBy, format.dateTime(report.keptAt))}

@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import { useReference } from '../../hooks/useReference';
+import { Badge, Text, useLanguage } from '../ui';
+
+/** The `card` and `columns` of the list behind a `figure`. Someone who took several courses has a line for each. */
+export const useNameLayouts = (figure) => {
+  const { t, format } = useLanguage();
+  const { nameOf } = useReference();
+
+  return useMemo(() => {
+    const datesOf = ({ startDate, endDate }) => format.dateRange(startDate, endDate);
+    const daysOf = ({ daysPresent: days, sessions }) => days !== undefined && t('proof.daysOf', { days, sessions });
+    const papersOf = ({ signedSheets, certificate, imported }) => [
+      signedSheets > 0 && t('proof.signedSheet'),
+      certificate && t('proof.certificate'),
+      imported && t('proof.imported'),
+    ];
+    const allPapers = ({ documents = [], course }) =>
+      format.parts(...papersOf(course), ...documents.map((kind) => t(`documentKind.${kind}`))) || null;
+    const column = (key, flex, render) => ({ key, title: t(key), flex, render });
+    const isOfPeople = figure !== 'coursesHeld';
+
+    const columns = [
+      column('proof.number', 0.4, ({ number, isFirst }) => (isFirst ? format.number(number) : '')),
+      isOfPeople && column('field.name', 2, ({ fullName, isFirst }) => (isFirst ? fullName : '')),
+      column('field.village', 1.2, ({ villageId, isFirst }) => (isFirst ? nameOf(villageId) : '')),
+      column('field.course', 2.2, ({ course }) => course.courseTitle),
+      column('field.dates', 1.6, ({ course }) => datesOf(course)),
+      isOfPeople && column('proof.daysPresent', 1, ({ course }) => daysOf(course)),
+      figure === 'personDays' && column('proof.counted', 0.8, ({ counted }) => format.number(counted)),
+      column('proof.papers', 1.8, allPapers),
+    ];
+
+    const card = (line) => ({
+      title: line.fullName ?? line.courseTitle,
+      avatar: line.fullName,
+      note: format.parts(nameOf(line.villageId), ...(line.documents ?? []).map((kind) => t(`documentKind.${kind}`))),
+      end: figure === 'personDays' && <Badge label={format.number(line.counted)} />,
+      body: line.courses.map((course) => (
+        <Text key={course.courseId} variant="caption" tone="quiet">
+          {format.parts(isOfPeople && course.courseTitle, datesOf(course), daysOf(course), ...papersOf(course))}
+        </Text>
+      )),
+    });
+    return { card, columns: columns.filter(Boolean) };
+  }, [figure, format, nameOf, t]);
+};
