@@ -53,5 +53,6 @@ export const spansOf = ({ startDate, yearStartMonth }, { from, to }) => ({
   sinceStart: { from: startDate, to },
 });
 
-/** Rounded down, so that 100 always means that the target is met. Null without a target. */
-export const percentOf = (value, target) => (target ? Math.floor((value * 1000) / target) / 10 : null);
+/** To one decimal, and 100 only once the target is met. Null without a target. */
+export const percentOf = (value, target) =>
+  target ? Math.min(Math.round((value * 1000) / target) / 10, value < target ? 99.9 : Infinity) : null;

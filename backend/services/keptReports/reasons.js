@@ -49,9 +49,10 @@ export const readReasons = async (db, { report, line, rows }, { now }) => {
     const hasLeft = (id) => leavings.some(({ courseId }) => courseId === id);
     if (isLoss && row.courseIds.every(hasLeft))
       return because('unenrolled', latest(leavings.filter(({ courseId }) => row.courseIds.includes(courseId))));
-    if (haveTermsChanged && !own.some(matters)) return { reason: 'terms' };
+    const ownChanges = own.filter((entry) => matters(entry) && !(isLoss && hasLeft(entry.courseId)));
+    if (haveTermsChanged && ownChanges.length === 0) return { reason: 'terms' };
     const change = latest(
-      [...own, ...inCourses.filter(({ studentId }) => !studentId || !row.studentId)].filter(matters),
+      [...ownChanges, ...inCourses.filter(({ studentId }) => !studentId || !row.studentId)].filter(matters),
     );
     // Who changed another course is not this reader's to know.
     if (change?.courseId && !row.courseIds.includes(change.courseId))

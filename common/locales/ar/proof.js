@@ -2,7 +2,7 @@ export default {
   proof: {
     number: 'الرقم',
     daysPresent: 'أيام الحضور',
-    daysOf: '%{days} من %{sessions}',
+    daysOf: '%{days} من %{sessions}',
     sessions: 'الحصص',
     counted: 'المحسوب في الرقم',
     papers: 'الوثائق المتوفرة',

@@ -57,7 +57,7 @@ export default {
     },
     definition: {
       people: 'Those with at least one participation, each counted once.',
-      women: 'The women among those people.',
+      women: 'The women with at least one participation.',
       youth:
         'Those aged %{youthMinAge} to %{youthMaxAge} at the start of their first course in the period. A birth year alone counts as 1 July.',
       firstTime: 'Those whose earliest present mark of all, whatever the filters, falls in the period.',
@@ -68,7 +68,7 @@ export default {
       personDays: 'Days of presence in the period, added up over everybody.',
       coursesHeld: 'Courses that ended in the period, with someone present or a head count.',
       tested: 'Enrollments in a course that ended in the period, with a score both before and after.',
-      improved: 'Those among the tested whose second score is higher.',
+      improved: 'Enrollments in a course that ended in the period, with a higher score after than before.',
       imported:
         'Courses counted here that came in as summaries, with no daily marks: %{importedCourses}. Their days count on their end date.',
       headCounts:

@@ -2,7 +2,7 @@ export default {
   proof: {
     number: 'N°',
     daysPresent: 'Jours de présence',
-    daysOf: '%{days} sur %{sessions}',
+    daysOf: '%{days} sur %{sessions}',
     sessions: 'Séances',
     counted: 'Compte pour',
     papers: 'Pièces au dossier',

@@ -57,7 +57,7 @@ export default {
     },
     definition: {
       people: 'Celles qui comptent au moins une participation, chacune comptée une seule fois.',
-      women: 'Les femmes parmi ces personnes.',
+      women: 'Les femmes qui comptent au moins une participation.',
       youth:
         'Les personnes de %{youthMinAge} à %{youthMaxAge} ans au début de leur première formation de la période. Une année de naissance seule vaut le 1er juillet.',
       firstTime: 'Les personnes dont la toute première présence, quels que soient les filtres, tombe dans la période.',
@@ -69,7 +69,7 @@ export default {
       personDays: 'Les jours de présence de la période, additionnés pour toutes les personnes.',
       coursesHeld: 'Les formations terminées dans la période, avec au moins une présence ou un public compté.',
       tested: 'Les inscriptions à une formation terminée dans la période, avec une note avant et une note après.',
-      improved: 'Parmi ces inscriptions, celles dont la seconde note est plus élevée.',
+      improved: 'Les inscriptions à une formation terminée dans la période, avec une meilleure note après qu’avant.',
       imported:
         'Formations comptées ici et importées sous forme de résumé, sans appel quotidien : %{importedCourses}. Leurs jours comptent à leur date de fin.',
       headCounts:

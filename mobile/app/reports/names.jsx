@@ -1,13 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import { FIGURES } from '../../../common/rules/periodReport.js';
+import { FIGURES, filtersIn, REPORT_FILTERS } from '../../../common/rules/periodReport.js';
 import { bindFilters } from '../../components/filters/bindFilters';
 import ListFilters from '../../components/filters/ListFilters';
+import { wordFilters } from '../../components/records/fieldWords';
 import { useNameLayouts } from '../../components/reports/useNameLayouts';
-import { Button, EmptyState, RecordList, Row, Screen, useIsWide, useLanguage } from '../../components/ui';
+import { ActionRow, EmptyState, RecordList, Rows, Screen, useIsWide, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { useDownload } from '../../hooks/useDownload';
 import { usePagedRead } from '../../hooks/usePagedRead';
+import { useReference } from '../../hooks/useReference';
 
 const keyOf = ({ number, course }) => `${number} ${course.courseId}`;
 
@@ -29,7 +31,8 @@ const FigureNamesScreen = () => {
   const { t, format } = useLanguage();
   const isWide = useIsWide();
   const { group, groupName, search, ...address } = useLocalSearchParams();
-  const { filters, setFilters } = useAddressFilters(['search']);
+  const { filters, setFilters } = useAddressFilters(['search'], REPORT_FILTERS);
+  const { nameOf } = useReference();
   const params = { ...address, ...(group && { key: group }) };
   const { records, total, ...names } = usePagedRead('/reports/period/names', { ...params, search: filters.search });
   const value = names.query.data?.pages[0].value;
@@ -45,7 +48,11 @@ const FigureNamesScreen = () => {
   return (
     <Screen
       title={format.parts(title, value !== undefined && format.number(value))}
-      subtitle={format.parts(groupName, format.dateRange(params.from, params.to))}
+      subtitle={format.parts(
+        groupName,
+        format.dateRange(params.from, params.to),
+        wordFilters(filtersIn(filters), { t, format, nameOf }),
+      )}
       back="/reports"
       actions={isWide ? files : []}
       scroll={false}
@@ -60,11 +67,11 @@ const FigureNamesScreen = () => {
           <>
             <ListFilters search={{ ...bindFilters(filters, setFilters)('search'), placeholder: t('proof.search') }} />
             {!isWide && (
-              <Row>
-                {files.map((file) => (
-                  <Button key={file.label} variant="outline" {...file} />
+              <Rows>
+                {files.map(({ label, ...file }) => (
+                  <ActionRow key={label} title={label} {...file} />
                 ))}
-              </Row>
+              </Rows>
             )}
           </>
         }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { useReference } from '../../hooks/useReference';
 import { referenceOptions } from '../places/referenceOptions';
 import { ActionRow, Grid, Rows, useLanguage } from '../ui';
@@ -12,7 +13,7 @@ const ProjectLinks = () => {
   return (
     <Grid columns={1} wideColumns={2}>
       {referenceOptions(reference, reference.projects).map(({ value: id, label }) => (
-        <Rows key={id}>
+        <Rows key={id} style={styles.link}>
           <ActionRow
             icon="flag-outline"
             title={label}
@@ -24,5 +25,7 @@ const ProjectLinks = () => {
     </Grid>
   );
 };
+
+const styles = StyleSheet.create({ link: { flexGrow: 1, justifyContent: 'center' } });
 
 export default ProjectLinks;

@@ -45,7 +45,8 @@ export const labelOf = (field, t, nameOf) => {
 // History holds a list as it is stored.
 const listIn = (value) => (typeof value === 'string' ? JSON.parse(value) : value);
 
-const wordFilters = (filters, wording) => {
+/** A report's or an indicator's filters in words, by the names that the lists have today. */
+export const wordFilters = (filters, wording) => {
   const names = Object.fromEntries(Object.values(filters).map((id) => [id, { name: wording.nameOf(id) }]));
   return wording.format.parts(...filterNames({ filters, names }, wording));
 };

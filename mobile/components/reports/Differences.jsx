@@ -3,7 +3,10 @@ import { spanTitles } from '../../../common/locales/progressWording.js';
 import { localName } from '../../../common/rules/reference.js';
 import { useCan } from '../../hooks/useCan';
 import { useRead } from '../../hooks/useRead';
-import { ActionRow, Card, Grid, Loaded, Notice, useLanguage } from '../ui';
+import { useShowMore } from '../records/useShowMore';
+import { ActionRow, Loaded, Notice, Rows, useLanguage } from '../ui';
+
+const SHOWN_AT_FIRST = 4;
 
 const nameOfTotal = ({ progress }, { figure, indicatorId, span }, wording) => {
   if (!progress) return wording.t(`reports.figure.${figure}`);
@@ -17,6 +20,7 @@ const Differences = ({ report }) => {
   const { t, format } = wording;
   const { id, hasRecords } = report;
   const query = useRead('/reports/kept/:id/differences', { id });
+  const [shown, showMore] = useShowMore(query.data?.items ?? [], SHOWN_AT_FIRST);
   const mayOpen = useCan('read') && hasRecords;
 
   const rowOf = (total, index) => {
@@ -34,11 +38,10 @@ const Differences = ({ report }) => {
           <Notice tone="success" message={t('proof.same')} />
         ) : (
           <>
-            <Card flush title={t('proof.differences')}>
-              <Grid columns={1} wideColumns={3}>
-                {items.map(rowOf)}
-              </Grid>
-            </Card>
+            <Rows title={t('proof.differences')}>
+              {shown.map(rowOf)}
+              {showMore}
+            </Rows>
             {!hasRecords && <Notice tone="neutral" message={t('proof.totalsOnly')} />}
           </>
         )

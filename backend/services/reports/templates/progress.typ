@@ -8,6 +8,8 @@
   block(width: calc.min(percent, 100) * 1%, height: 100%, radius: 0.8mm, fill: colors.ocean),
 ))
 
+#let name-cell(row) = strong(isolate(row.name)) + if row.counts != row.name [\ #quiet(row.counts)]
+
 #let figure-cell(cell) = {
   text(weight: if cell.isTotal { "bold" } else { "regular" }, isolate(cell.value))
   if cell.bar != none { bar(cell.bar) }
@@ -32,7 +34,7 @@
       ..data.spans.map(span => table.cell(colspan: span.columns.len())[#strong(span.title) \ #quiet(span.dates)]),
       ..columns.map(column => text(size: 0.9em, weight: "bold", column.title)),
     ),
-    ..data.rows.map(row => ([#strong(isolate(row.name)) \ #quiet(row.counts)], ..row.cells.map(figure-cell))).flatten(),
+    ..data.rows.map(row => (name-cell(row), ..row.cells.map(figure-cell))).flatten(),
   )
 }
 
