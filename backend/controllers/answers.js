@@ -13,8 +13,8 @@ export const reading = (query) => async (req, res) =>
 export const callerOf = (req) => ({ user: req.user, epoch: req.get('Sanara-Epoch') });
 
 /** Runs `work(tx, req)` as the one write of a request, and gives the answer to send. */
-export const writeFor = (req, status, work) =>
-  answerWrite(req.site, { ...callerOf(req), writeKey: req.writeKey, status }, (tx) => work(tx, req));
+export const writeFor = (req, status, work, savedAt) =>
+  answerWrite(req.site, { ...callerOf(req), writeKey: req.writeKey, status, savedAt }, (tx) => work(tx, req));
 
 /** A handler that answers with what `work(tx, req)` gives. */
 export const writing = (status, work) => async (req, res) => sendAnswer(res, await writeFor(req, status, work));

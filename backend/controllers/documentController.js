@@ -1,3 +1,4 @@
+import { savedAtFrom } from '../../common/rules/batches.js';
 import { MAX_DOCUMENT_BYTES } from '../../common/rules/documents.js';
 import { uploading } from '../middleware/upload.js';
 import { attachmentFile } from '../services/documents/attachmentService.js';
@@ -19,7 +20,8 @@ export const saving = (write) => async (req, res) => {
   let record;
   let answer;
   try {
-    answer = await writeFor(req, 201, async (tx) => (record = await performWrite(tx, write, input)));
+    const work = async (tx) => (record = await performWrite(tx, write, input));
+    answer = await writeFor(req, 201, work, savedAtFrom(body.savedAt));
   } finally {
     if (record && answer?.body === record) await settleFile(site, stored.fileKey, { isRecorded: true });
     else await settleByRecords(site, [stored.fileKey]);

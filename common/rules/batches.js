@@ -6,7 +6,7 @@ export const MAX_BATCH_BYTES = 8 * 1024 * 1024;
 export const MAX_KEY_LENGTH = 200;
 
 // A time that can't be read costs the write only its time.
-const asInstant = (_, given) =>
+export const savedAtFrom = (given) =>
   typeof given === 'string' && /^\d{4}-/.test(given) && Date.parse(given) ? new Date(given).toISOString() : null;
 
 const writeSchema = object({
@@ -14,7 +14,9 @@ const writeSchema = object({
   method: string().strict().required(),
   path: string().strict().required(),
   body: mixed().nullable(),
-  savedAt: mixed().transform(asInstant).nullable(),
+  savedAt: mixed()
+    .transform((_, given) => savedAtFrom(given))
+    .nullable(),
 });
 
 export const batchSchema = object({ writes: array(writeSchema.required()).required().max(MAX_BATCH_WRITES) });

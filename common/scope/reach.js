@@ -41,8 +41,8 @@ export const requireWithinReach = async ({ db, changes }) => {
 };
 
 /** A queue takes "not found" to mean that its deletion is done, which is untrue of a record that has only moved away. */
-export const requireInSight = async (db, { id, courseId }) => {
-  const match = { id: [id, courseId].filter((given) => typeof given === 'string') };
+export const requireInSight = async (db, { id, courseId, studentId }) => {
+  const match = { id: [id, courseId ?? studentId].filter((given) => typeof given === 'string') };
   for (const table of PLACED_TABLES)
     if ((await countRows(everywhere(db), table, match)) > (await countRows(db, table, match)))
       throw new Refusal(404, 'out_of_sight');

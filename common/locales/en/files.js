@@ -6,6 +6,8 @@ export default {
     held: 'The file is kept under Needs review',
     waiting: 'Waiting to be sent',
     waitsHere: 'This file is only on this device until it is sent.',
+    enlarge: 'Enlarge',
+    fit: 'Show the whole picture',
     stillSending: 'Records are in sync. Files are still being sent.',
     remove: {
       label: 'Remove the file',
@@ -79,7 +81,7 @@ export default {
   help: {
     topic: {
       photograph: {
-        title: 'Photograph signed undertakings, even with no signal',
+        title: 'Photograph signed undertakings',
         steps: [
           'On the course, press [series.title]. It names the first student who lacks one.',
           'Press [documents.source.camera], and fill the frame with the page, in good light. The next name follows by itself.',

@@ -6,6 +6,8 @@ export default {
     held: 'Le fichier est gardé dans « À vérifier »',
     waiting: 'En attente d’envoi',
     waitsHere: 'Ce fichier n’est que sur cet appareil tant qu’il n’est pas envoyé.',
+    enlarge: 'Agrandir',
+    fit: 'Voir toute l’image',
     stillSending: 'Les fiches sont à jour. L’envoi des fichiers continue.',
     remove: {
       label: 'Retirer le fichier',
@@ -79,7 +81,7 @@ export default {
   help: {
     topic: {
       photograph: {
-        title: 'Photographier les engagements signés, même sans réseau',
+        title: 'Photographier les engagements signés',
         steps: [
           'Dans la formation, appuyez sur [series.title]. Le nom du premier apprenant sans engagement s’affiche.',
           'Appuyez sur [documents.source.camera] et cadrez la page de près, bien éclairée. Le nom suivant s’affiche tout seul.',

@@ -38,8 +38,6 @@ const AddAttachment = ({ course, suggested, isOpen, onClose }) => {
     path: `${slot}?kind=${kind}&sessionDate=${sessionDate ?? ''}`,
   };
   const choose = (source) => !hasWrongDate && upload.choose(source, target);
-  // The file in hand goes as it was described when it was chosen.
-  const disabled = Boolean(upload.fault?.retry);
 
   return (
     <UploadSheet
@@ -52,7 +50,7 @@ const AddAttachment = ({ course, suggested, isOpen, onClose }) => {
         label={t('field.kind')}
         value={kind}
         options={ATTACHMENT_KINDS.map((value) => ({ value, label: t(`attachmentKind.${value}`) }))}
-        disabled={disabled}
+
         onChange={setKind}
       />
       {isDated && (
@@ -62,7 +60,7 @@ const AddAttachment = ({ course, suggested, isOpen, onClose }) => {
           min={startDate}
           max={endDate}
           error={hasWrongDate ? t('errors.session_outside_course') : undefined}
-          disabled={disabled}
+
           onChange={setDate}
         />
       )}

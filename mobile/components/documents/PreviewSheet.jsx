@@ -1,7 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { Image, StyleSheet } from 'react-native';
-import { colors, radius } from '../../config/theme';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useProgress } from '../../hooks/useProgress';
 import { useUnsent } from '../../hooks/useUnsent';
@@ -10,6 +8,7 @@ import { loadFile, removeFile } from '../../stores/fileStore';
 import { HAND_OVER, handOver } from '../../stores/handOver';
 import { Button, Loaded, Notice, ProgressBar, Sheet, useAction, useLanguage } from '../ui';
 import PdfPreview from './PdfPreview';
+import PhotoPreview from './PhotoPreview';
 
 const RemoveFileButton = ({ stored, isWaiting, deletion, onDone }) => {
   const { t } = useLanguage();
@@ -62,16 +61,12 @@ const PreviewSheet = ({ title, url, stored, deletion, onClose }) => {
           mimeType === 'application/pdf' ? (
             <PdfPreview uri={uri} title={title} />
           ) : (
-            <Image aria-label={title} source={{ uri }} resizeMode="contain" style={styles.photo} />
+            <PhotoPreview uri={uri} title={title} />
           )
         }
       </Loaded>
     </Sheet>
   );
 };
-
-const styles = StyleSheet.create({
-  photo: { flex: 1, width: '100%', borderRadius: radius.control, backgroundColor: colors.idle },
-});
 
 export default PreviewSheet;

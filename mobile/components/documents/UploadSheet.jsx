@@ -31,13 +31,17 @@ const UploadSheet = ({ title, upload, hasRecovered, onClose, children }) => {
     );
   }
 
-  const close = async () => {
-    const question = { title: t('files.discard.title'), message: t('files.discard.message') };
-    if (!fault?.retry || (await confirm({ ...question, confirmLabel: t('actions.discard'), danger: true }))) onClose();
-  };
+  if (fault?.retry) {
+    const question = { ...t('files.discard'), confirmLabel: t('actions.discard'), danger: true };
+    return (
+      <Sheet title={title} onClose={async () => (await confirm(question)) && onClose()}>
+        <UploadFault upload={upload} />
+      </Sheet>
+    );
+  }
 
   return (
-    <Sheet title={title} onClose={close}>
+    <Sheet title={title} onClose={onClose}>
       {children}
       {!isOnline && !fault && (
         <Notice

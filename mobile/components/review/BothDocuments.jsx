@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import PreviewSheet from '../documents/PreviewSheet';
 import { documentUrl } from '../documents/useDocumentUpload';
 import { Button, useLanguage } from '../ui';
@@ -10,7 +11,7 @@ const BothDocuments = ({ write }) => {
   const documents = { mine: write.input, theirs: write.refusal.current };
 
   return (
-    <>
+    <View>
       {Object.keys(documents).map((name) => (
         <Button
           key={name}
@@ -28,7 +29,7 @@ const BothDocuments = ({ write }) => {
           onClose={() => setSide(null)}
         />
       )}
-    </>
+    </View>
   );
 };
 

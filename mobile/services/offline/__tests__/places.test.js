@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { backendPerTest } from '../../../../backend/__tests__/support/backend.js';
 import { makeTwoStates } from '../../../../backend/__tests__/support/twoStates.js';
+import { attachDocument } from '../../../../dev/sampleFiles.js';
 import { DECISIONS } from '../review/decisions.js';
 import {
   admitWalkIn,
@@ -45,6 +46,17 @@ it('keeps work on a student who has moved away under review, and sends it when t
   await phone.sync();
   expect((await bodyOf(api.admin.get(`/students/${edited.id}`))).phone).toBe('22334455');
   await expectSameAsServer(api, phone);
+});
+
+it('does not take a document for deleted when its student has only moved away', async () => {
+  const student = await api.make.student(here.at);
+  const seen = await bodyOf(attachDocument(api.admin, student, 'undertaking'));
+  await phone.sync();
+  phone.network = 'down';
+  await phone.save('deleteDocument', { seen });
+  await amend(api, `/students/${student.id}`, away.at);
+  await phone.reconnect();
+  expect(situations()).toEqual(['out_of_sight']);
 });
 
 it('settles a clash with an unseen national ID by a lookup, keeping the enrollment and the mark', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { bytesOf } from '../../../../backend/__tests__/support/files.js';
+import { apiClient } from '../../../../dev/apiClient.js';
 import { attachDocument, attachToCourse, jpegOfSize } from '../../../../dev/sampleFiles.js';
 import {
   admitWalkIn,
@@ -38,8 +39,10 @@ const sendAll = async (network = 'up') => {
   await phone.sendFiles();
   await phone.sync();
 };
-const expectOnServer = async ({ id }, { bytes }) =>
-  expect((await bytesOf(field.admin.get(`/students/${id}/documents/undertaking`))).equals(bytes)).toBe(true);
+const expectOnServer = async ({ id }, { bytes }) => {
+  const download = apiClient(field.url, phone.session.token).get(`/students/${id}/documents/undertaking`);
+  expect((await bytesOf(download)).equals(bytes)).toBe(true);
+};
 const keptIds = () => phone.rows('fileBytes').map(({ id }) => id);
 const pieces = () => phone.requests.filter(({ url, data }) => url.startsWith('/uploads') && data.byteLength > 0);
 const situations = () => phone.cases().map(({ situation }) => situation);
@@ -58,6 +61,8 @@ it('shows kept files at once, keeps them through a restart, and sends each once,
     /documents|attachments/.test(url) && !answered.has(url) && answered.add(url) ? 'replyLost' : 'up',
   );
   await expectOnServer(student, page);
+  const [{ savedAt, at }] = (await bodyOf(field.admin.get('/history', { entity: 'attachments' }))).items;
+  expect(Date.parse(savedAt)).toBeLessThan(Date.parse(at));
   expect([phone.held, phone.rows('attachments').length, answered.size]).toEqual([[], 1, 2]);
   await expectSameAsServer(field, phone);
 });

@@ -16,10 +16,10 @@ const nextFile = (queue) => {
 
 /** Gives the server's answer as `deliver` does. */
 const deliverFile = async (device, request, write) => {
-  const { method, path: url, body, key } = callFor(write);
+  const { method, path: url, body, key, savedAt } = callFor(write);
   const finish = async (upload) => {
     const headers = { 'Idempotency-Key': key, 'Sanara-Epoch': (await readCopyState(device)).epoch };
-    return request({ method, url, headers, data: { ...body, upload } });
+    return request({ method, url, headers, data: { ...body, savedAt, upload } });
   };
   const file = { id: body.id, bytes: await loadBytes(device, body.id) };
   try {
@@ -68,7 +68,7 @@ export const createFileSender = (device, { syncRecords, requestSync }) => {
     failure = null;
     await (lastSync = syncRecords()).finally(startSending);
     // Such as a full disk on the server, of which the user would otherwise not hear.
-    if (earlier?.status >= 500) throw earlier;
+    if (earlier && !(earlier.status < 500)) throw earlier;
   };
 
   return { sync, sendFiles };
