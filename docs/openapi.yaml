@@ -1101,9 +1101,11 @@ paths:
         '204': { description: Done }
         default: { $ref: '#/components/responses/Refusal' }
   /data/courses.csv: { $ref: '#/components/pathItems/DataTable' }
+  /data/handovers.csv: { $ref: '#/components/pathItems/DataTable' }
   /data/marks.csv: { $ref: '#/components/pathItems/DataTable' }
   /data/participations.csv: { $ref: '#/components/pathItems/DataTable' }
   /data/people.csv: { $ref: '#/components/pathItems/DataTable' }
+  /data/visits.csv: { $ref: '#/components/pathItems/DataTable' }
   /devices:
     get:
       summary: List signed-in devices

@@ -48,7 +48,11 @@ export const listDoubleHandovers = (db, params) => {
     const rows = await inOrder.select(['studentId', 'fullName', 'itemId']).execute();
     const handed = await readHandovers(db, rows);
     const seen = byKey(await findRows(db, 'courses', { id: handed.map(({ courseId }) => courseId) }), 'id');
-    const placed = handed.map((handover) => ({ ...handover, elsewhere: !seen.has(handover.courseId) }));
+    const placed = handed.map((handover) => ({
+      ...handover,
+      title: seen.get(handover.courseId)?.title ?? null,
+      elsewhere: !seen.has(handover.courseId),
+    }));
     // Those that this user can't change come first, where `renumbered` leaves them alone.
     placed.sort((first, second) => second.elsewhere - first.elsewhere);
     return rows.map((row) => ({

@@ -21,10 +21,15 @@ export const selectData = async (db, { filters: { from, to, ...given }, withName
   const filters = await followMerges(db, filtersIn(given));
   await requireAll(db, ...filterRules(filters));
   const { wantsCourse, wantsPerson, narrowsCourses } = await prepareFilters(db, filters);
-  const courses = await whereAll(db.selectFrom('courses').selectAll().orderBy('id'), [
+  const readCourses = async (conditions) =>
+    byKey(
+      (await whereAll(db.selectFrom('courses').selectAll().orderBy('id'), conditions).execute()).filter(wantsCourse),
+      'id',
+    );
+  const courses = await readCourses([
     from && ((eb) => eb('endDate', '>=', from)),
     to && ((eb) => eb('startDate', '<=', to)),
-  ]).execute();
+  ]);
   const reference = indexReference(await getReference(db), language);
   const t = translator(language);
   // For rows that are reached from a course or a student already seen, whose places need no second test.
@@ -34,7 +39,8 @@ export const selectData = async (db, { filters: { from, to, ...given }, withName
   return {
     ...{ db, onRolls, from, to, withNames, inWords, language, t, reference },
     terms: await completionTerms(db, now),
-    courses: byKey(courses.filter(wantsCourse), 'id'),
+    courses,
+    readCourses,
     narrowsCourses: Boolean(narrowsCourses || from || to),
     paths: new Map(reference.regions.map(({ id }) => [id, reference.pathNames(id)])),
 

@@ -1,4 +1,5 @@
 import { courses } from './courses.js';
+import { handovers, visits } from './outcomes.js';
 import { marks, participations } from './participations.js';
 import { people } from './people.js';
 
@@ -10,7 +11,7 @@ import { people } from './people.js';
  *
  * Unless a column has a `title` and a `meaning`, they are `dataOut.column.NAME` or `field.NAME`, and `dataOut.meaning.NAME`.
  */
-export const DATA_TABLES = { people, courses, participations, marks };
+export const DATA_TABLES = { people, courses, participations, marks, visits, handovers };
 
 export const columnsOf = async (table, selection) => {
   const { t, withNames } = selection;

@@ -10,21 +10,22 @@ import { openFile } from '../storage/fileStore.js';
 import { namesSpreadsheet } from './namesSpreadsheet.js';
 
 const MOST_COURSES = 1000;
+const KIT_FIGURES = ['equipped', 'quantity'];
 
 const numbered = (index, count) => String(index + 1).padStart(String(count).length, '0');
 
-const readSheets = ({ reader }, courseId) =>
+const readSheets = ({ reader }, courseId, kind) =>
   reader
     .selectFrom('attachments')
     .selectAll()
     .where('courseId', '=', courseId)
-    .where('kind', '=', 'signedSheet')
+    .where('kind', '=', kind)
     .orderBy('sessionDate')
     .orderBy('uploadedAt')
     .execute();
 
-/** A course's report and signed sheets, each as `{ name, body }`, or as the `gap` that stands in its place. */
-async function* filesOfCourse(site, { courseId, imported }, wording) {
+/** A course's report and the signed papers that prove the `figure`, each as `{ name, body }`, or as the `gap` that stands in its place. */
+async function* filesOfCourse(site, { courseId, imported }, figure, wording) {
   const { t } = wording;
   try {
     const { nameParts, body } = await courseReport(site, { id: courseId }, wording);
@@ -33,22 +34,25 @@ async function* filesOfCourse(site, { courseId, imported }, wording) {
     if (!(error instanceof Refusal)) throw error;
     yield { gap: t(`errors.${error.code}`) };
   }
-  const sheets = await readSheets(site, courseId);
-  if (sheets.length === 0) yield { gap: t(imported ? 'proof.imported' : 'proof.noSignedSheet') };
+  const [kind, title, gap] = KIT_FIGURES.includes(figure)
+    ? ['handoverList', 'attachmentKind.handoverList', 'proof.noHandoverList']
+    : ['signedSheet', 'proof.signedSheet', imported ? 'proof.imported' : 'proof.noSignedSheet'];
+  const sheets = await readSheets(site, courseId, kind);
+  if (sheets.length === 0) yield { gap: t(gap) };
   for (const [index, sheet] of sheets.entries()) {
-    const label = [`${t('proof.signedSheet')} ${numbered(index, sheets.length)}`, sheet.sessionDate ?? ''];
+    const label = [`${t(title)} ${numbered(index, sheets.length)}`, sheet.sessionDate ?? ''];
     const name = fileName(label, DOCUMENT_EXTENSIONS[sheet.mimeType]);
     const { handle, fault } = await openFile(site, sheet);
     yield handle ? { name, body: handle.createReadStream() } : { gap: t(FAULT_LINES[fault], { document: name }) };
   }
 }
 
-async function* filesOf(site, names, courses, wording) {
+async function* filesOf(site, { names, courses, figure }, wording) {
   yield { name: fileName(names.nameParts, names.extension), body: names.body };
   const gaps = [];
   for (const [index, course] of courses.entries()) {
     const folder = `${numbered(index, courses.length)} - ${course.startDate} - ${safePart(course.courseTitle)}`;
-    for await (const { name, body, gap } of filesOfCourse(site, course, wording)) {
+    for await (const { name, body, gap } of filesOfCourse(site, course, figure, wording)) {
       if (gap) gaps.push(`${folder} - ${gap}`);
       else yield { name: `${folder.replace(/[ -]+$/, '')}/${name}`, body };
     }
@@ -71,7 +75,7 @@ export const evidenceArchive = async (site, list, wording) => {
   const fail = (error) => zip.outputStream.destroy(error);
   zip.on('error', fail).outputStream.once('close', () => left.abort());
   const fill = async () => {
-    for await (const { name, body } of filesOf(site, names, courses, wording)) {
+    for await (const { name, body } of filesOf(site, { names, courses, figure: list.figure }, wording)) {
       zip.addReadStream(body, name, { compress: false });
       await finished(body, { signal: left.signal }).finally(() => body.destroy());
     }

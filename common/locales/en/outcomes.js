@@ -75,6 +75,7 @@ export default {
     incomplete: 'Check the visit to %{name}, then save again',
     add: 'Add a visit',
     deleteQuestion: 'Delete this visit?',
+    addNote: 'Add a note',
   },
   kits: {
     title: 'Kits',
@@ -172,6 +173,78 @@ export default {
     also: {
       followUp: 'tracer survey interview outcome due',
       kits: 'equipment distribution net give',
+    },
+  },
+  reports: {
+    figure: {
+      due: 'Due a visit',
+      followedUp: 'Interviewed',
+      applying: 'Applying',
+      equipped: 'Equipped',
+      quantity: 'Quantity',
+      subjects: 'Subjects',
+    },
+    underFigure: {
+      due: {
+        one: 'Due a visit',
+        other: 'Due a visit',
+      },
+      followedUp: {
+        one: 'Interviewed',
+        other: 'Interviewed',
+      },
+      applying: {
+        one: 'Uses what they learnt',
+        other: 'Use what they learnt',
+      },
+      equipped: {
+        one: 'Person equipped',
+        other: 'People equipped',
+      },
+    },
+    rate: {
+      applying: '%{part} applying, of %{whole} interviewed',
+      followedUp: '%{part} interviewed, of %{whole} due',
+    },
+    definition: {
+      due: 'Those who were waiting for a follow-up visit at any time in the period, or were visited in it. Someone found to have died by its end is left out, unless they were interviewed in it.',
+      followedUp: 'Those interviewed at a follow-up visit in the period, each counted once.',
+      applying: 'Those who said, on the day of their latest interview in the period, that they use what they learnt.',
+      equipped: 'Those handed at least one item in the period, each counted once.',
+      quantity: 'How many of an item were handed over in the period.',
+      subjects:
+        'A subject counts the people whose course taught it. Someone who uses what they learnt but named no subject is not counted as interviewed about any.',
+    },
+    breakdown: {
+      bySubject: 'By subject',
+      byItem: 'By item',
+    },
+  },
+  proof: {
+    changed: {
+      followUps: 'A visit was recorded, changed or deleted',
+      handovers: 'A handover was recorded, changed or deleted',
+    },
+    noHandoverList: 'No signed handover list',
+  },
+  dataOut: {
+    table: {
+      visits: 'Visits',
+      handovers: 'Handovers',
+    },
+    rowOf: {
+      visits: 'One row for each follow-up visit, whatever its outcome.',
+      handovers: 'One row for each time that a person was handed an item.',
+    },
+    meaning: {
+      visitDate: 'Reports count a visit on this date.',
+      outcome: 'Interviewed, not found, moved, died or refused.',
+      applying: '1 if they use what they learnt, otherwise 0. Empty if they were not asked.',
+      subjects: 'Those of the course’s subjects that they say they use.',
+      note: 'As the visitor wrote it.',
+      handedOn: 'Reports count a handover on this date.',
+      item: 'What was handed over.',
+      quantity: 'How many this person got.',
     },
   },
 };

@@ -53,7 +53,7 @@ export default {
     switchHint:
       'Une visite est à faire après chaque formation ou réinsertion terminée. Désactiver le suivi conserve les visites déjà faites.',
     rule: 'Jours entre une formation terminée et sa visite : %{days}',
-    off: 'Un administrateur peut activer le suivi dans les paramètres.',
+    off: 'Un administrateur peut activer le suivi dans les réglages.',
     nobody: 'Personne à visiter ici',
     people: {
       one: '%{count} personne',
@@ -75,6 +75,7 @@ export default {
     incomplete: 'Vérifiez la visite de %{name}, puis enregistrez à nouveau',
     add: 'Ajouter une visite',
     deleteQuestion: 'Supprimer cette visite ?',
+    addNote: 'Ajouter une note',
   },
   kits: {
     title: 'Kits',
@@ -172,6 +173,79 @@ export default {
     also: {
       followUp: 'enquête entretien suivi',
       kits: 'matériel équipement distribution filet',
+    },
+  },
+  reports: {
+    figure: {
+      due: 'À visiter',
+      followedUp: 'Interrogés',
+      applying: 'Appliquent',
+      equipped: 'Équipés',
+      quantity: 'Quantité',
+      subjects: 'Matières',
+    },
+    underFigure: {
+      due: {
+        one: 'Personne à visiter',
+        other: 'Personnes à visiter',
+      },
+      followedUp: {
+        one: 'Personne interrogée',
+        other: 'Personnes interrogées',
+      },
+      applying: {
+        one: 'Applique ses acquis',
+        other: 'Appliquent leurs acquis',
+      },
+      equipped: {
+        one: 'Personne équipée',
+        other: 'Personnes équipées',
+      },
+    },
+    rate: {
+      applying: 'Appliquent : %{part} sur %{whole} interrogés',
+      followedUp: 'Interrogés : %{part} sur %{whole} à visiter',
+    },
+    definition: {
+      due: 'Les personnes qui attendaient une visite de suivi à un moment de la période, ou qui y ont été visitées. Une personne dont le décès est constaté avant la fin de la période est exclue, sauf si elle y a été interrogée.',
+      followedUp: 'Les personnes interrogées lors d’une visite de suivi de la période, comptées une seule fois.',
+      applying:
+        'Les personnes qui ont dit, le jour de leur dernier entretien de la période, appliquer ce qu’elles ont appris.',
+      equipped: 'Les personnes qui ont reçu au moins un article pendant la période, comptées une seule fois.',
+      quantity: 'Le nombre d’unités d’un article remises pendant la période.',
+      subjects:
+        'Une matière compte les personnes dont la formation l’enseignait. Celle qui applique ses acquis sans citer de matière n’est comptée comme interrogée sur aucune.',
+    },
+    breakdown: {
+      bySubject: 'Par matière',
+      byItem: 'Par article',
+    },
+  },
+  proof: {
+    changed: {
+      followUps: 'Une visite a été saisie, modifiée ou supprimée',
+      handovers: 'Une remise a été saisie, modifiée ou supprimée',
+    },
+    noHandoverList: 'Aucune liste de remise signée',
+  },
+  dataOut: {
+    table: {
+      visits: 'Visites',
+      handovers: 'Remises',
+    },
+    rowOf: {
+      visits: 'Une ligne par visite de suivi, quel que soit son résultat.',
+      handovers: 'Une ligne par remise d’un article à une personne.',
+    },
+    meaning: {
+      visitDate: 'Les rapports comptent la visite à cette date.',
+      outcome: 'Entretien fait, introuvable, a déménagé, décès ou refus.',
+      applying: '1 si la personne applique ses acquis, sinon 0. Vide si la question n’a pas été posée.',
+      subjects: 'Les matières de la formation que la personne dit appliquer.',
+      note: 'Telle que saisie lors de la visite.',
+      handedOn: 'Les rapports comptent la remise à cette date.',
+      item: 'Ce qui a été remis.',
+      quantity: 'Le nombre d’unités reçues par cette personne.',
     },
   },
 };

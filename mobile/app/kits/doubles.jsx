@@ -17,16 +17,20 @@ const Double = ({ double: { studentId, fullName, itemId, handovers } }) => {
 
   return (
     <Rows>
-      <ActionRow icon="person-outline" title={fullName} onPress={() => router.push(`/students/${studentId}`)} />
+      <ActionRow
+        icon="person-outline"
+        title={fullName}
+        note={item}
+        onPress={() => router.push(`/students/${studentId}`)}
+      />
       {handovers.map((handover) => (
         <ActionRow
           key={handover.id}
           icon="cube-outline"
-          title={item}
+          title={handover.title ?? t('access.heldElsewhere')}
           note={format.parts(
             format.date(handover.handedOn),
             t('kits.quantity', { number: format.number(handover.quantity) }),
-            handover.elsewhere && t('access.heldElsewhere'),
           )}
           controls={!handover.elsewhere && <DeleteHandovers handovers={[handover]} />}
         />

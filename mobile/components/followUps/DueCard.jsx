@@ -15,7 +15,7 @@ const DueCard = ({ due, visit, faults, isGone, onChange }) => {
         <View style={styles.words}>
           <Text variant="strong">{fullName}</Text>
           <Text variant="note" tone="quiet">
-            {format.parts(due.birthDate.slice(0, 4), due.title)}
+            {format.parts(t(`gender.${due.gender}`), due.birthDate.slice(0, 4))}
           </Text>
         </View>
         {phone && (
@@ -28,6 +28,7 @@ const DueCard = ({ due, visit, faults, isGone, onChange }) => {
           />
         )}
       </Row>
+      <Text variant="note">{due.title}</Text>
       {(isGone || triedOn) && (
         <Badge
           tone="warning"
@@ -42,10 +43,8 @@ const DueCard = ({ due, visit, faults, isGone, onChange }) => {
           gender={due.gender}
           faults={faults}
           onChange={(changes) => onChange(due, changes)}
+          onClear={() => onChange(due, null)}
         />
-      )}
-      {visit && (
-        <Button variant="text" label={t('actions.clear')} onPress={() => onChange(due, null)} style={styles.clear} />
       )}
     </View>
   );
@@ -54,7 +53,6 @@ const DueCard = ({ due, visit, faults, isGone, onChange }) => {
 const styles = StyleSheet.create({
   card: { ...cardSurface, gap: space.sm, marginBottom: space.sm, padding: space.md },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  clear: { alignSelf: 'flex-end', marginVertical: -space.sm },
 });
 
 export default memoBesides('onChange', DueCard);

@@ -1,15 +1,18 @@
+import { StyleSheet } from 'react-native';
 import { answerField } from '../../../common/records/answers.js';
 import { VISIT_OUTCOMES } from '../../../common/rules/outcomes.js';
+import { space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
 import AnswerInputs from '../questions/AnswerInputs';
-import { ChoiceField, describeError, Field, OptionRow, TextField, useLanguage } from '../ui';
+import { Button, ChoiceField, describeError, Field, OptionRow, Row, TextField, useLanguage } from '../ui';
 
 // What a visit found, each part appearing once the one before calls for it. `onChange` gets the fields that changed.
 // `taught` holds the ids of the course's subjects, and `faults` an error's code by field.
-const VisitFields = ({ visit, taught, gender, faults = {}, onChange, ...outcomeLabel }) => {
+const VisitFields = ({ visit, taught, gender, faults = {}, onChange, onClear, ...outcomeLabel }) => {
   const { t } = useLanguage();
   const { nameOf } = useReference();
   const { outcome, applying, subjectIds = [], note } = visit;
+  const hasNote = typeof note === 'string';
   const errorOf = (field) => faults[field] && describeError({ code: faults[field] });
   const toggle = (id) => (subjectIds.includes(id) ? subjectIds.filter((other) => other !== id) : [...subjectIds, id]);
 
@@ -17,7 +20,11 @@ const VisitFields = ({ visit, taught, gender, faults = {}, onChange, ...outcomeL
     <>
       <ChoiceField
         {...outcomeLabel}
-        options={VISIT_OUTCOMES.map((value) => ({ value, label: t(`visitOutcome.${value}`) }))}
+        options={VISIT_OUTCOMES.map((value, index) => ({
+          value,
+          label: t(`visitOutcome.${value}`),
+          across: index < 2 ? 2 : 3,
+        }))}
         value={outcome}
         error={errorOf('outcome')}
         onChange={(value) => onChange({ outcome: value })}
@@ -52,8 +59,9 @@ const VisitFields = ({ visit, taught, gender, faults = {}, onChange, ...outcomeL
           />
         </>
       )}
-      {Boolean(outcome) && (
+      {hasNote && (
         <TextField
+          autoFocus={!note}
           optional
           multiline
           label={t('field.note')}
@@ -62,8 +70,16 @@ const VisitFields = ({ visit, taught, gender, faults = {}, onChange, ...outcomeL
           onChange={(value) => onChange({ note: value })}
         />
       )}
+      {Boolean(outcome) && (
+        <Row spread style={styles.more}>
+          {!hasNote && <Button variant="text" label={t('followUps.addNote')} onPress={() => onChange({ note: '' })} />}
+          {onClear && <Button variant="text" label={t('actions.clear')} onPress={onClear} />}
+        </Row>
+      )}
     </>
   );
 };
+
+const styles = StyleSheet.create({ more: { marginHorizontal: -space.md, marginBottom: -space.sm } });
 
 export default VisitFields;

@@ -56,7 +56,7 @@ const HandOverForm = ({ frame, course, roll: { items: roll }, lists }) => {
         multiple
         label={distinctName(student, format)}
         note={format.parts(
-          student.completed && t(`kits.completed.${student.gender}`),
+          !last && student.completed && t(`kits.completed.${student.gender}`),
           last && t('kits.hadOn', { date: format.date(last.handedOn) }),
         )}
         checked={isTicked(student)}

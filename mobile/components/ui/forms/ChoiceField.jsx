@@ -7,6 +7,7 @@ import Text from '../text/Text';
 import Touchable from '../buttons/Touchable';
 
 // One of a few `{ value, label }`, all in view. An option's `tone` and `icon` show when it is chosen.
+// `across` says how many share its line, if not all.
 const ChoiceField = ({
   ref,
   label,
@@ -22,7 +23,7 @@ const ChoiceField = ({
 }) => (
   <Field label={label} optional={optional} error={error} hint={hint} style={style}>
     <View role="radiogroup" aria-label={spokenLabel} style={styles.choices}>
-      {options.map(({ tone = 'info', icon = 'checkmark', ...option }, index) => {
+      {options.map(({ tone = 'info', icon = 'checkmark', across = options.length, ...option }, index) => {
         const isChosen = option.value === value;
         const { color, tint } = tones[tone];
         return (
@@ -36,7 +37,7 @@ const ChoiceField = ({
             style={[
               inputStyles.box,
               styles.choice,
-              { minWidth: `${100 / options.length - 3}%` },
+              { minWidth: `${100 / across - 3}%` },
               error && inputStyles.invalid,
               isChosen && { borderColor: color, backgroundColor: tint },
             ]}
