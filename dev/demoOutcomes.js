@@ -1,5 +1,6 @@
 import { daysAfter } from '../common/rules/dates.js';
 import { bodyOf } from './apiClient.js';
+import { addDemoQuestions } from './demoQuestions.js';
 import { seededChance } from './inventedPeople.js';
 import { day } from './records.js';
 
@@ -34,12 +35,14 @@ export const addDemoOutcomes = async (admin) => {
   // As two phones would record it.
   add('/handovers', writes[0].body);
 
+  const inventAnswers = await addDemoQuestions(admin, 'followUp');
   for (const { studentId, courseId, subjectIds, dueOn } of await list('/due-visits')) {
     const visitDate = daysAfter(dueOn, chance.below(12));
     if (visitDate > day(0) || chance.happens(0.05)) continue;
+    const outcome = chance.happens(0.85) ? 'interviewed' : chance.oneOf(MISSED);
     add('/follow-ups', {
-      ...{ studentId, courseId, visitDate },
-      outcome: chance.happens(0.85) ? 'interviewed' : chance.oneOf(MISSED),
+      ...{ studentId, courseId, visitDate, outcome },
+      answers: outcome === 'interviewed' ? inventAnswers() : {},
       applying: chance.happens(0.7),
       subjectIds: chance.someOf(subjectIds, 1 + chance.below(subjectIds.length)),
       note: chance.happens(0.2) ? chance.oneOf(NOTES) : null,

@@ -2,6 +2,7 @@ import { LEVELS } from '../common/rules/reference.js';
 import { bodyOf } from './apiClient.js';
 import { addDemoProjects } from './demoProjects.js';
 import { addDemoOutcomes } from './demoOutcomes.js';
+import { addDemoAnswerIndicators, addDemoQuestions } from './demoQuestions.js';
 import { inventMark, inventName, inventPerson, seededChance } from './inventedPeople.js';
 import { day } from './records.js';
 
@@ -103,7 +104,7 @@ const addFields = async (post, chance) => {
   return fields;
 };
 
-const addStudents = async (post, chance, villages, fields) => {
+const addStudents = async (post, chance, { villages, fields, inventAnswers }) => {
   const weighted = fields.flatMap(({ share, specialtyId }) => Array(share).fill(specialtyId));
   const students = [];
   for (const { id: villageId, name, nameAr } of villages) {
@@ -118,7 +119,9 @@ const addStudents = async (post, chance, villages, fields) => {
         extraSpecialtyId: chance.happens(0.25) ? second : null,
         cooperativeId: chance.happens(0.6) ? cooperative?.id : null,
       };
-      students.push(await post('/students', { ...inventPerson(chance, students.length), ...links }));
+      students.push(
+        await post('/students', { ...inventPerson(chance, students.length), ...links, answers: inventAnswers() }),
+      );
     }
   }
   return students;
@@ -178,7 +181,8 @@ export const addDemoProgramme = async (admin) => {
   });
   const villages = await addPlaces(post, PLACES);
   const fields = await addFields(post, chance);
-  const students = await addStudents(post, chance, villages, fields);
+  const inventAnswers = await addDemoQuestions(admin, 'student');
+  const students = await addStudents(post, chance, { villages, fields, inventAnswers });
   await addDuplicates(post, students);
   const courses = [];
   for (const [index, start] of [...COURSE_STARTS, ...EARLIER_STARTS].entries()) {
@@ -190,6 +194,7 @@ export const addDemoProgramme = async (admin) => {
     courses.push(await holdCourse({ post, put }, chance, { start, end, field, kind, village, students }));
   }
   await addDemoProjects({ admin, post, put }, courses);
+  await addDemoAnswerIndicators(admin);
   for (const { id } of courses.filter(({ startDate }) => startDate < day(-70))) await post(`/courses/${id}/archive`);
   await addDemoOutcomes(admin);
 };

@@ -1369,6 +1369,7 @@ paths:
         - { $ref: '#/components/parameters/kinds' }
         - { $ref: '#/components/parameters/projectId' }
         - { $ref: '#/components/parameters/placeBy' }
+        - { $ref: '#/components/parameters/answer' }
         - { $ref: '#/components/parameters/lang' }
       responses:
         '200':
@@ -1858,6 +1859,7 @@ paths:
                     gender: { type: [string, 'null'], enum: [female, male, null] }
                     kind: { type: [string, 'null'] }
                     placeBy: { type: [string, 'null'], enum: [course, home, null] }
+                    answer: { type: [string, 'null'], maxLength: 2000 }
                 yearTargets: {}
                 finalTarget: { type: [integer, 'null'], minimum: 0, maximum: 1000000000 }
       responses:
@@ -1915,6 +1917,7 @@ paths:
                     gender: { type: [string, 'null'], enum: [female, male, null] }
                     kind: { type: [string, 'null'] }
                     placeBy: { type: [string, 'null'], enum: [course, home, null] }
+                    answer: { type: [string, 'null'], maxLength: 2000 }
                 yearTargets: {}
                 finalTarget: { type: [integer, 'null'], minimum: 0, maximum: 1000000000 }
       responses:
@@ -2593,6 +2596,7 @@ paths:
         - { $ref: '#/components/parameters/kinds' }
         - { $ref: '#/components/parameters/projectId' }
         - { $ref: '#/components/parameters/placeBy' }
+        - { $ref: '#/components/parameters/answer' }
       responses:
         '200':
           description: OK
@@ -2612,6 +2616,7 @@ paths:
         - { $ref: '#/components/parameters/kinds' }
         - { $ref: '#/components/parameters/projectId' }
         - { $ref: '#/components/parameters/placeBy' }
+        - { $ref: '#/components/parameters/answer' }
         - { $ref: '#/components/parameters/lang' }
       responses:
         '200': { description: OK, content: { application/pdf: {} } }
@@ -2630,6 +2635,7 @@ paths:
         - { $ref: '#/components/parameters/kinds' }
         - { $ref: '#/components/parameters/projectId' }
         - { $ref: '#/components/parameters/placeBy' }
+        - { $ref: '#/components/parameters/answer' }
         - { $ref: '#/components/parameters/lang' }
       responses:
         '200':
@@ -2650,6 +2656,7 @@ paths:
         - { $ref: '#/components/parameters/kinds' }
         - { $ref: '#/components/parameters/projectId' }
         - { $ref: '#/components/parameters/placeBy' }
+        - { $ref: '#/components/parameters/answer' }
         - { $ref: '#/components/parameters/figure' }
         - { $ref: '#/components/parameters/breakdown' }
         - { $ref: '#/components/parameters/groupKey' }
@@ -2686,6 +2693,7 @@ paths:
         - { $ref: '#/components/parameters/kinds' }
         - { $ref: '#/components/parameters/projectId' }
         - { $ref: '#/components/parameters/placeBy' }
+        - { $ref: '#/components/parameters/answer' }
         - { $ref: '#/components/parameters/figure' }
         - { $ref: '#/components/parameters/breakdown' }
         - { $ref: '#/components/parameters/groupKey' }
@@ -2711,6 +2719,7 @@ paths:
         - { $ref: '#/components/parameters/kinds' }
         - { $ref: '#/components/parameters/projectId' }
         - { $ref: '#/components/parameters/placeBy' }
+        - { $ref: '#/components/parameters/answer' }
         - { $ref: '#/components/parameters/figure' }
         - { $ref: '#/components/parameters/breakdown' }
         - { $ref: '#/components/parameters/groupKey' }
@@ -3753,6 +3762,7 @@ components:
           - { $ref: '#/components/parameters/kinds' }
           - { $ref: '#/components/parameters/projectId' }
           - { $ref: '#/components/parameters/placeBy' }
+          - { $ref: '#/components/parameters/answer' }
           - { $ref: '#/components/parameters/lang' }
         responses:
           '200':
@@ -3764,8 +3774,8 @@ components:
       name: answer
       in: query
       description: >-
-        Pairs of `questionId:value` with commas between them, all of which must hold. The value is a choice’s id, `true`,
-        `false` or `notAsked`. A viewer gets 403 for a sensitive question.
+        Pairs of `questionId:value` with commas between them, all of which must hold. The value is a choice’s id,
+        `true`, `false` or `notAsked`. A viewer gets 403 for a sensitive question.
       schema: { type: string }
     page: { name: page, in: query, schema: { type: integer, minimum: 1, maximum: 1000000 } }
     pageSize:
@@ -4403,6 +4413,15 @@ components:
         bySpecialty: { type: array, items: { $ref: '#/components/schemas/Figures' } }
         byKind: { type: array, items: { $ref: '#/components/schemas/Figures' } }
         byProject: { type: array, items: { $ref: '#/components/schemas/Figures' } }
+        byAnswer:
+          type: array
+          description: >-
+            The figures of each answer, whose `key` is as the filter `answer` takes it. `names` holds the questions. For
+            a viewer, a hidden figure of a sensitive question is null.
+          items:
+            type: object
+            properties: { key: { type: string } }
+            additionalProperties: { type: [integer, 'null'] }
         importedCourses: { type: integer, description: How many of the courses counted are imported summaries }
         hasRecords: { type: boolean, description: Whether a kept report knows which records it counted }
         progress: { $ref: '#/components/schemas/Progress' }
@@ -4438,7 +4457,10 @@ components:
     Spans:
       type: [object, 'null']
       description: Null for the women and youth of a figure that counts courses
-      properties: { period: { type: integer }, yearToDate: { type: integer }, sinceStart: { type: integer } }
+      properties:
+        period: { type: [integer, 'null'], description: Null where a sensitive figure is hidden from a viewer }
+        yearToDate: { type: [integer, 'null'] }
+        sinceStart: { type: [integer, 'null'] }
     FigureEntry:
       type: object
       description: A person, an enrollment or a course, as the figure counts them

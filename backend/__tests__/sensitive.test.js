@@ -1,6 +1,6 @@
 import { fieldsWhere } from '../../common/records/columns.js';
 import { RECORDS } from '../../common/records/index.js';
-import { bodyOf } from '../../dev/apiClient.js';
+import { apiClient, bodyOf } from '../../dev/apiClient.js';
 import { day } from '../../dev/records.js';
 import { OPERATIONS } from './support/apiDescription.js';
 import { backendPerFile } from './support/backend.js';
@@ -13,13 +13,13 @@ const SECRETS = { illness: 'Bilharzia', debt: 'Owes the trader', note: 'Her husb
 const READS = OPERATIONS.filter(
   ({ method, 'x-access': least }) => method === 'get' && ['viewer', 'figures'].includes(least),
 );
-let addressOf, student, illness, boat, disability;
+let addressOf, canoe, student, illness, boat, disability;
 
 beforeAll(async () => {
   const ask = (name, facts) => bodyOf(api.admin.post('/questions', { about: 'student', type: 'text', name, ...facts }));
   const everything = await makeOneOfEverything(api);
   const { id } = everything.records.students;
-  ({ addressOf } = everything);
+  [addressOf, canoe] = [everything.addressOf, everything.records.questions];
   const courseId = everything.records.courses.id;
   [illness, boat] = [await ask('Illness', { sensitive: true }), await ask('Boat')];
   disability = await ask('Disability', { type: 'yesNo', sensitive: true });
@@ -68,6 +68,17 @@ it.each(READS.filter(({ queryNames }) => queryNames.includes('answer')))(
     }
   },
 );
+
+it.each([true, false])('gives a data key with names %s only the open answers', async (withNames) => {
+  const program = apiClient(api.url, (await bodyOf(api.admin.post('/data-keys', { name: 'Survey', withNames }))).key);
+  let text = '';
+  for (const { path } of OPERATIONS.filter((operation) => operation.path.startsWith('/data/')))
+    text += (await program.get(path).expect(200)).text;
+  expect(text).toContain(`answers.${canoe.id}`);
+  expect(text.includes('Jaam Rek')).toBe(withNames);
+  expect([disability.id, ...Object.values(SECRETS)].filter((trace) => text.includes(trace))).toEqual([]);
+  await program.get('/data/people.csv', { answer: `${disability.id}:true` }).expect(403);
+});
 
 it('has a viewer’s copy rebuilt when what is sensitive changes, and no clerk’s', async () => {
   const cursors = [(await bodyOf(api.viewer.get('/changes'))).cursor, (await bodyOf(api.clerk.get('/changes'))).cursor];

@@ -23,8 +23,9 @@ const fileOf = (entity, query, makeFile) =>
   downloading(entity, async (req, wording) => makeFile(req.site.reader, await countFor(req, query), wording));
 
 const keptFileOf = (makeReport, makeProgress) =>
-  downloading('periodReport', async ({ site: { reader }, params }, wording) => {
-    const report = await kept.getKeptReport(reader, params);
+  downloading('periodReport', async (req, wording) => {
+    const { reader } = req.site;
+    const report = await countFor(req, kept.getKeptReport);
     return report.progress
       ? makeProgress(reader, { ...report.progress, keptAt: report.keptAt }, wording)
       : makeReport(reader, report, wording);
@@ -49,7 +50,7 @@ export const keep = async (req, res) => {
   await writing(201, (tx) => kept.keepReport(tx, counted))(req, res);
 };
 export const listKept = reading(kept.listKeptReports);
-export const showKept = reading(kept.getKeptReport);
+export const showKept = counting(kept.getKeptReport);
 export const keptPdf = keptFileOf(reportPdf, progressFiles.progressPdf);
 export const keptSpreadsheet = keptFileOf(reportSpreadsheet, progressFiles.progressSpreadsheet);
 export const differences = counting(listDifferences);

@@ -1,7 +1,7 @@
 import { FIGURES } from '../rules/periodReport.js';
 import { SPANS } from '../rules/projects.js';
 import { localName } from '../rules/reference.js';
-import { definitionsOf, filterNames, yearName } from './reportWording.js';
+import { definitionsOf, filterNames, hiddenDefinition, yearName } from './reportWording.js';
 
 // How a project's progress table reads on screen and in its files.
 
@@ -38,5 +38,6 @@ export const progressDefinitions = (progress, wording) => {
       progress,
       wording,
     ),
+    ...(progress.items.some(({ sensitive }) => sensitive) ? [hiddenDefinition(wording)] : []),
   ];
 };

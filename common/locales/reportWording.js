@@ -1,4 +1,11 @@
 import { figuresShown, monthsBetween, periodAround, spanOf } from '../rules/periodReport.js';
+import {
+  answerFilterNames,
+  answerGroupName,
+  answerGroupTitle,
+  findAnswerGroup,
+  questionIdIn,
+} from '../rules/questions.js';
 import { localName } from '../rules/reference.js';
 
 // How a period report reads on screen, in its PDF and in its spreadsheet. `wording` is `{ language, t, format }`.
@@ -29,8 +36,32 @@ export const groupName = ({ names, terms }, breakdown, key, { language, t, forma
 export const breakdownName = ({ filters }, breakdown, { t }) =>
   t(`reports.breakdown.${breakdown === 'byPlace' && filters.placeBy === 'home' ? 'byHome' : breakdown}`);
 
+const FIGURES_OF_VISITS = ['followedUp', 'applying'];
+
+/** A report's rows by answer, as a table for each `question`, with the `figures` that suit it. */
+export const answerTables = (report, wording) => {
+  const { byAnswer = [], names } = report;
+  return [...new Set(byAnswer.map(({ key }) => names[questionIdIn(key)]))].flatMap((question) => {
+    const figures = figuresShown(report, question.about === 'followUp' ? FIGURES_OF_VISITS : undefined);
+    const rows = byAnswer
+      .filter((row) => questionIdIn(row.key) === question.id && figures.some((figure) => row[figure] !== 0))
+      .map((row) => {
+        const group = findAnswerGroup(row.key, () => question);
+        return { ...row, name: answerGroupName(group, wording), title: answerGroupTitle(group, wording) };
+      });
+    return rows.length > 0 ? { question, title: localName(question, wording.language), figures, rows } : [];
+  });
+};
+
+export const hiddenDefinition = ({ t }) => ({ label: t('questions.hidden'), value: t('questions.hiddenWhy') });
+
+const answerDefinitions = ({ byAnswer = [] }, wording) => [
+  ...(byAnswer.length > 0 ? [{ label: wording.t('field.answers'), value: wording.t('questions.definition') }] : []),
+  ...(byAnswer.some((row) => Object.values(row).includes(null)) ? [hiddenDefinition(wording)] : []),
+];
+
 export const filterNames = (report, wording) => {
-  const { regionId, placeBy, gender, kind, ...items } = report.filters;
+  const { regionId, placeBy, gender, kind, answer, ...items } = report.filters;
   const named = (breakdown) => (key) => groupName(report, breakdown, key, wording);
   const place = regionId && named()(regionId);
   return [
@@ -40,6 +71,7 @@ export const filterNames = (report, wording) => {
     place && placeBy === 'home' ? wording.t('reports.livingIn', { place }) : place,
     gender && named('byGender')(gender),
     ...(kind?.split(',') ?? []).map(named('byKind')),
+    ...answerFilterNames(answer, (id) => report.names[id], wording),
   ].filter(Boolean);
 };
 
@@ -49,8 +81,10 @@ export const definitionsOf = (names, { terms, importedCourses }, { t }) =>
     value: t(`reports.definition.${name}`, { ...terms, importedCourses }),
   }));
 
-export const definitions = (report, wording) =>
-  definitionsOf([...figuresShown(report), 'headCounts', 'groups'], report, wording);
+export const definitions = (report, wording) => [
+  ...definitionsOf([...figuresShown(report), 'headCounts', 'groups'], report, wording),
+  ...answerDefinitions(report, wording),
+];
 
 /** `label` heads the figure's column, and `unit` goes under the figure itself, agreeing with it. */
 const wordedFigure = (t, name, labelKey, value) => ({

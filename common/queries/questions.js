@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { presenterOf } from '../records/columns.js';
 import { RECORDS } from '../records/index.js';
-import { answerGroupsOf, parseAnswerFilter, questionsAbout } from '../rules/questions.js';
+import { answerGroupsOf, answerKeysIn, questionsAbout } from '../rules/questions.js';
 import { invalidField, Refusal } from '../rules/refusal.js';
 import { seesSensitive } from '../scope/sensitive.js';
 import { contains } from './conditions.js';
@@ -27,33 +27,33 @@ export const tableAsked = (about) =>
 export const hasAnswer = (table, questionId, value) =>
   contains(`${table}.answers`, `${questionId}":${JSON.stringify(value) ?? ''}`);
 
-/** The groups that the filter `answer` names. Refuses one that is not there, or that this reader may not single out. */
-export const readAnswerFilter = async (db, answer) => {
+/**
+ * The groups that the filter `answer` names. Refuses one that is not there, or that this reader may not single out.
+ * A caller that passes `forTotals` gets those too, and must hide what comes of them.
+ */
+export const readAnswerFilter = async (db, answer, { forTotals } = {}) => {
+  if (!answer) return [];
   const groups = (await readQuestions(db)).flatMap(answerGroupsOf);
-  const named = parseAnswerFilter(answer).map(({ key }) => groups.find((group) => group.key === key));
+  const named = answerKeysIn(answer).map((key) => groups.find((group) => group.key === key));
   if (named.includes(undefined)) throw invalidField('answer', 'missing_questions');
-  if (named.some(({ question }) => question.sensitive) && !(await seesSensitive(db)))
+  if (!forTotals && named.some(({ question }) => question.sensitive) && !(await seesSensitive(db)))
     throw new Refusal(403, 'sensitive_filter');
   return named;
 };
 
-const wasAskedAtVisit = (questionId) =>
-  sql`select studentId from followUps where ${hasAnswer('followUps', questionId)}`;
-
-const saidAtLatestVisit = (questionId, value) => sql`select studentId from followUps as visit
-  where ${hasAnswer('visit', questionId, value)} and not exists (select 1 from followUps as later
-    where later.studentId = visit.studentId and ${hasAnswer('later', questionId)}
-      and (later.visitDate, later.id) > (visit.visitDate, visit.id))`;
-
-const isInGroup = ({ question: { id, about }, value }) => {
-  const isAnswer = value !== undefined;
-  if (about === 'student')
-    return isAnswer ? hasAnswer('students', id, value) : sql`coalesce(${hasAnswer('students', id)}, 0) = 0`;
-  return isAnswer
-    ? sql`students.id in (${saidAtLatestVisit(id, value)})`
-    : sql`students.id not in (${wasAskedAtVisit(id)})`;
+const isInVisitGroup = ({ question: { id }, value }, until = '9999') => {
+  const asks = (visit) => sql`${hasAnswer(visit, id)} and ${sql.id(visit, 'visitDate')} <= ${until}`;
+  const asked = sql`select studentId from followUps as visit where ${asks('visit')}`;
+  if (value === undefined) return sql`students.id not in (${asked})`;
+  return sql`students.id in (${asked} and ${hasAnswer('visit', id, value)} and not exists (select 1 from followUps as later
+    where later.studentId = visit.studentId and ${asks('later')} and (later.visitDate, later.id) > (visit.visitDate, visit.id)))`;
 };
 
-/** The filter `answer`, as conditions on students. */
-export const answerConditions = async (db, answer) =>
-  answer ? (await readAnswerFilter(db, answer)).map(isInGroup) : [];
+const isInGroup = ({ question: { id }, value }) =>
+  value === undefined ? sql`coalesce(${hasAnswer('students', id)}, 0) = 0` : hasAnswer('students', id, value);
+
+/** The filter `answer`, as conditions on students. A visit's question goes by the latest visit `until` a date that asked it. */
+export const answerConditions = async (db, answer, options) =>
+  (await readAnswerFilter(db, answer, options)).map((group) =>
+    group.question.about === 'student' ? isInGroup(group) : isInVisitGroup(group, options?.until),
+  );

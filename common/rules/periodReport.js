@@ -30,7 +30,7 @@ const kinds = text((typed) => [...new Set(typed.match(/[^,\s]+/g))].join())
   .test('kinds', 'invalid', (list) => !list || list.split(',').every((kind) => COURSE_KINDS.includes(kind)));
 
 export const reportFilterSchema = filterSchema
-  .pick([...Object.keys(FILTER_TABLES), 'gender'])
+  .pick([...Object.keys(FILTER_TABLES), 'gender', 'answer'])
   .shape({ kind: kinds, placeBy: choice(['course', 'home']) });
 
 export const REPORT_FILTERS = Object.keys(reportFilterSchema.fields);

@@ -53,9 +53,24 @@ export const answerGroupTitle = (group, wording) =>
     answer: answerGroupName(group, wording),
   });
 
-/** The filter `answer` holds keys with commas between them. A person must be in all of those groups. */
-export const parseAnswerFilter = (answer) =>
-  (answer?.split(',') ?? []).map((key) => ({ key, questionId: key.split(':')[0] }));
+export const questionIdIn = (key) => key.split(':')[0];
+
+/** The filter `answer` holds keys with commas between them. Gives all of those, or those of some `questionIds`. */
+export const answerKeysIn = (answer, questionIds) =>
+  (answer ? answer.split(',') : []).filter((key) => questionIds?.includes(questionIdIn(key)) ?? true);
+
+/** The group of a key, if `findQuestion` finds its question by id and that still has it. */
+export const findAnswerGroup = (key, findQuestion) =>
+  [findQuestion(questionIdIn(key)) ?? []]
+    .flat()
+    .flatMap(answerGroupsOf)
+    .find((group) => group.key === key);
+
+/** A group for each key of the filter `answer`, in words. */
+export const answerFilterNames = (answer, findQuestion, wording) =>
+  answerKeysIn(answer)
+    .flatMap((key) => findAnswerGroup(key, findQuestion) ?? [])
+    .map((group) => answerGroupTitle(group, wording));
 
 export const answerFilter = () =>
   text()

@@ -43,6 +43,9 @@ export const seesSensitive = async (db) => {
   return Boolean((await sql`select 1 as ${sql.id(column)}`.execute(db)).rows[0][column]);
 };
 
+/** The questions whose answers this reader gets only as totals. */
+export const readHiddenIds = async (db) => ((await seesSensitive(db)) ? [] : readSensitiveIds(db));
+
 /** Does as `db` would to `records` that were stored as JSON, as in the history. */
 export const redactFor = async (db, records) => {
   if (!(await seesSensitive(db))) records.filter(Boolean).forEach(await readRedaction(db));

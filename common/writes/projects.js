@@ -1,5 +1,6 @@
 import { LANGUAGES, translator } from '../locales/index.js';
 import { getIndicator } from '../queries/indicators.js';
+import { readAnswerFilter } from '../queries/questions.js';
 import { findRow, findRows } from '../queries/rows.js';
 import { toColumns } from '../records/columns.js';
 import { indicators } from '../records/indicators.js';
@@ -22,6 +23,7 @@ const checkIndicator = async (db, input, current) => {
   // One that it already has may name a village that has since been merged.
   const newFilters = Object.fromEntries(Object.entries(filters).filter(([name, id]) => id !== current?.filters[name]));
   await requireAll(db, ...pointerRules('indicators', indicator), ...filterRules(newFilters, 'filters.'));
+  await readAnswerFilter(db, filters.answer);
   if (indicator.projectId !== current?.projectId)
     requireRoom(await findRows(db, 'indicators', { projectId: indicator.projectId }), 1);
   return { ...indicator, filters: filtersIn(filters), id: input.id };

@@ -47,6 +47,7 @@ export const signedInScreens = ({
   ...['/kits', '/hand-over'].map((page) => `/courses/${kitCourse}${page}`),
   '/kits/doubles',
   '/settings/items',
+  '/settings/questions',
   '/settings/follow-up',
   '/duplicates',
   `/duplicates/compare?id=${student}&otherId=${twin}`,

@@ -1,6 +1,7 @@
 import { plainStudentFields, students } from '../../../common/records/students.js';
 import { GENDERS } from '../../../common/rules/fields.js';
 import { perStatement } from '../../../common/writes/writer.js';
+import { answerColumns } from './answers.js';
 import { asOwnId, choiceColumn, placeColumns, STUDENT_ID } from './columns.js';
 
 const IDS_PER_READ = 1000;
@@ -26,7 +27,7 @@ const selectedIds = async ({ db, courses, narrowsCourses }) => {
 };
 
 export const people = {
-  columns(selection) {
+  async columns(selection) {
     const listed = (name) => ({ name, width: 28, of: ({ person }) => selection.reference.nameOf(person[`${name}Id`]) });
     return [
       asOwnId(STUDENT_ID, selection),
@@ -49,6 +50,7 @@ export const people = {
       })),
       ...homeColumns(selection),
       ...['cooperative', 'specialty', 'extraSpecialty'].map(listed),
+      ...(await answerColumns(selection, 'student', ({ person }) => person)),
     ];
   },
 

@@ -60,19 +60,17 @@ export const FIGURE_RULES = {
 
 let passes = 0;
 
+/** The first fact of each `person`, `enrollment` or `course`. */
+export const firstOfEach = (facts, counted) => {
+  // Marking what has been met is several times quicker than a Set.
+  const pass = (passes = (passes % 2 ** 30) + 1);
+  return facts.filter(({ [counted]: met }) => met.pass !== pass && (met.pass = pass));
+};
+
 /** A figure's value over facts that it has picked. */
 export const countPicked = (figure, facts) => {
   const { counts, sums } = FIGURE_RULES[figure];
-  if (sums) return facts.reduce((total, fact) => total + fact[sums], 0);
-  // Marking what has been met is several times quicker than a Set.
-  const pass = (passes = (passes % 2 ** 30) + 1);
-  let count = 0;
-  for (const fact of facts) {
-    const counted = fact[counts];
-    if (counted.pass !== pass) count += 1;
-    counted.pass = pass;
-  }
-  return count;
+  return sums ? facts.reduce((total, fact) => total + fact[sums], 0) : firstOfEach(facts, counts).length;
 };
 
 export const figuresOf = (selection) =>

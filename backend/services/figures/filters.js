@@ -1,8 +1,11 @@
+import { whereAll } from '../../../common/queries/conditions.js';
+import { answerConditions } from '../../../common/queries/questions.js';
 import { findRow } from '../../../common/queries/rows.js';
 import { FILTER_TABLES } from '../../../common/rules/periodReport.js';
+import { everywhere } from '../../../common/scope/within.js';
 
 /**
- * What each filter asks, given `(value, filters, db)`: a test of a fact's `course` or of its `person`, the student
+ * What each filter asks, given `(value, filters, db, options)`: a test of a fact's `course` or of its `person`, the student
  * `columns` that the test reads, and the fields that it `restsOn`.
  */
 const FILTER_RULES = {
@@ -22,6 +25,14 @@ const FILTER_RULES = {
     restsOn: 'students.cooperativeId',
   }),
 
+  async answer(answer, _filters, db, { idsByAnswer = new Map(), ...options }) {
+    const students = whereAll(everywhere(db).selectFrom('students'), await answerConditions(db, answer, options));
+    if (!idsByAnswer.has(answer))
+      idsByAnswer.set(answer, new Set((await students.select('id').execute()).map(({ id }) => id)));
+    const ids = idsByAnswer.get(answer);
+    return { person: ({ id }) => ids.has(id), restsOn: ['students.answers', 'followUps.answers'] };
+  },
+
   async regionId(id, { placeBy }, db) {
     const column = `${(await findRow(db, 'regions', { id }))?.level ?? 'village'}Id`;
     return placeBy === 'home'
@@ -39,10 +50,10 @@ export const followMerges = async (db, filters) => {
 };
 
 /** Turns checked filters into tests of a course and of a person. `narrow` applies both to a list of facts. */
-export const prepareFilters = async (db, filters) => {
+export const prepareFilters = async (db, filters, options = {}) => {
   const rules = [];
   for (const [name, value] of Object.entries(await followMerges(db, filters)))
-    rules.push(await FILTER_RULES[name](value, filters, db));
+    rules.push(await FILTER_RULES[name](value, filters, db, options));
   const all = (part) => rules.flatMap((rule) => rule[part] ?? []);
   const [courseTests, personTests] = [all('course'), all('person')];
   const wantsCourse = (course) => courseTests.every((test) => test(course));

@@ -11,11 +11,13 @@ const remembering = (make) => {
 /**
  * Reads the register once for many `lines`, each `{ figure, filters, from }`, that all run until `to`.
  * Gives all the `facts`, and `pickedBy(line)`: the selection of those that the line's figure takes in.
+ * A line may count by a sensitive answer, whoever asks: see services/sensitive before a viewer is told of it.
  */
 export const readLines = async (db, lines, { to, terms, courseIds }, context) => {
   const prepared = new Map();
+  const options = { until: to, forTotals: true, idsByAnswer: new Map() };
   for (const text of new Set(lines.map(({ filters }) => JSON.stringify(filters))))
-    prepared.set(text, await prepareFilters(db, JSON.parse(text)));
+    prepared.set(text, await prepareFilters(db, JSON.parse(text), options));
   const starts = [...new Set(lines.map(({ from }) => from))].sort();
   const allFilters = [...prepared.values()];
 

@@ -9,10 +9,13 @@ import { currentRecords, linesOf, readKeptRecords, recount } from './keptRecords
 import { getKeptReport } from './keptReports.js';
 import { readReasons } from './reasons.js';
 
+// How a sensitive total has moved would tell a viewer whose answer it was.
+const isTold = ({ kept }) => kept !== null;
+
 /** The totals of a kept report that today's register no longer gives. */
 export const listDifferences = async (db, { id }, context) => {
   const report = await getKeptReport(db, { id });
-  const lines = linesOf(report);
+  const lines = linesOf(report).filter(isTold);
   const factsOf = await recount(db, report, { lines }, context);
   const items = lines
     .map((line) => {
@@ -63,7 +66,7 @@ export const listDifferingRecords = async (db, { id, ...query }, context) => {
   const lines = linesOf(report);
   const isAsked = (line) =>
     line.figure === figure && (!report.progress || (line.indicatorId === indicatorId && line.span === span));
-  const line = found(lines.find(isAsked));
+  const line = found(lines.filter(isTold).find(isAsked));
   if (!report.hasRecords) return { items: [], total: 0 };
 
   const merges = byKey(await findRows(everywhere(db), 'merges', {}), 'id');

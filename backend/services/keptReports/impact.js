@@ -1,7 +1,8 @@
 import { findRows } from '../../../common/queries/rows.js';
 import { validateFilters } from '../../../common/rules/filters.js';
+import { readHiddenIds } from '../../../common/scope/sensitive.js';
 import { currentRecords, linesOf, readKeptRecords } from './keptRecords.js';
-import { readAllKept } from './keptReports.js';
+import { readAllKept, singlesOut } from './keptReports.js';
 
 /** How many kept reports count a student, a course, or the session of a course on one date. */
 export const countImpact = async (db, query, context) => {
@@ -10,9 +11,12 @@ export const countImpact = async (db, query, context) => {
   const courses = await findRows(db, 'courses', { id: enrollments.map((enrollment) => enrollment.courseId) });
   const courseIds = courses.map(({ id }) => id);
   const studentIds = [studentId, ...(await findRows(db, 'merges', { studentId })).map(({ id }) => id)];
+  const hiddenIds = await readHiddenIds(db);
 
   const counts = async (report) => {
     const lines = linesOf(report);
+    // That such a report counts someone would tell their answer.
+    if (lines.some(({ filters }) => singlesOut(filters, hiddenIds))) return false;
     const covers = (first, last = first) => first <= report.to && lines.some(({ from }) => from <= last);
     // Even outside the period, a session decides who completes a course that ends in it.
     const isConcerned = ({ startDate, endDate }) =>

@@ -1,12 +1,15 @@
 import { findRow, pageOf, pageOfList } from '../../../common/queries/rows.js';
 import { validate } from '../../../common/rules/fields.js';
 import { keepingSchema } from '../../../common/rules/projects.js';
+import { answerKeysIn } from '../../../common/rules/questions.js';
 import { found } from '../../../common/rules/refusal.js';
 import { liesWithin, readRegions } from '../../../common/scope/places.js';
+import { readHiddenIds } from '../../../common/scope/sensitive.js';
 import { everywhere, scopeOf } from '../../../common/scope/within.js';
 import { insertRows } from '../../../common/writes/writer.js';
-import { buildPeriodReport } from '../periodReport/periodReport.js';
+import { buildPeriodReport, reportForReader } from '../periodReport/periodReport.js';
 import { buildProgress } from '../progress/progress.js';
+import { hideInProgress } from '../sensitive/hideInProgress.js';
 import { currentRecords, linesOf, packRecords } from './keptRecords.js';
 
 const present = ({ id, keptAt, keptBy, report }) => ({ id, keptAt, keptBy, ...JSON.parse(report) });
@@ -46,9 +49,20 @@ const seesAllOf = async (db, { regionIds = [], filters }) => {
   return (await areWithin(regionIds)) || (filters.placeBy !== 'home' && areWithin([filters.regionId ?? []].flat()));
 };
 
-export const getKeptReport = async (db, { id }) => {
+/** Whether these filters single out people by an answer that is hidden from the reader. */
+export const singlesOut = (filters, hiddenIds) => answerKeysIn(filters.answer, hiddenIds).length > 0;
+
+const mayRead = async (db, report, hiddenIds) => !singlesOut(report.filters, hiddenIds) && seesAllOf(db, report);
+
+const forReader = async (db, report, context) => ({
+  ...(await reportForReader(db, report, !report.progress && context)),
+  ...(report.progress && { progress: await hideInProgress(db, report.progress, context) }),
+});
+
+/** A viewer gets its sensitive totals only where there is a `context` in which to check them. */
+export const getKeptReport = async (db, { id }, context) => {
   const report = present(found(await findRow(db, 'keptReports', { id })));
-  return found((await seesAllOf(db, report)) && report);
+  return forReader(db, found((await mayRead(db, report, await readHiddenIds(db))) && report), context);
 };
 
 const newestFirst = async (query) => (await query.selectAll().orderBy('stamp', 'desc').execute()).map(present);
@@ -57,9 +71,11 @@ const newestFirst = async (query) => (await query.selectAll().orderBy('stamp', '
 export const readAllKept = (db) => newestFirst(db.selectFrom('keptReports'));
 
 export const listKeptReports = async (db, params) => {
-  if (!scopeOf(db)?.places) return pageOf(db.selectFrom('keptReports'), params, newestFirst);
+  const hiddenIds = await readHiddenIds(db);
+  if (!scopeOf(db)?.places && hiddenIds.length === 0) return pageOf(db.selectFrom('keptReports'), params, newestFirst);
   const seen = [];
-  for (const report of await readAllKept(db)) if (await seesAllOf(db, report)) seen.push(report);
+  for (const report of await readAllKept(db))
+    if (await mayRead(db, report, hiddenIds)) seen.push(await forReader(db, report));
   return pageOfList(seen, params);
 };
 

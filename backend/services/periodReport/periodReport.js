@@ -1,3 +1,4 @@
+import { readQuestions } from '../../../common/queries/questions.js';
 import { findRow, findRows } from '../../../common/queries/rows.js';
 import { validate } from '../../../common/rules/fields.js';
 import {
@@ -11,11 +12,13 @@ import {
 import { levelBelow } from '../../../common/rules/reference.js';
 import { scopeOf } from '../../../common/scope/within.js';
 import { filterRules, requireAll } from '../../../common/writes/checks.js';
+import { columnsForAnswers, countByAnswer } from '../figures/answerBreakdown.js';
 import { groupsOf, monthOf } from '../figures/breakdowns.js';
 import { readFacts } from '../figures/facts.js';
 import { figuresOf } from '../figures/figures.js';
 import { followMerges, prepareFilters } from '../figures/filters.js';
 import { readTerms, select } from '../figures/selection.js';
+import { hideInReport } from '../sensitive/hideInReport.js';
 
 const LONGEST_FULL_TREND = 24;
 
@@ -33,7 +36,7 @@ export const selectPeriod = async (db, { from, to, ...params }, context, student
   const { placeBy, projectId, regionId } = filters;
   const placeLevel = await placeLevelUnder(db, regionId);
   const placeColumn = `${placeLevel}Id`;
-  const prepared = await prepareFilters(db, filters);
+  const prepared = await prepareFilters(db, filters, { until: to });
   const read = await readFacts(
     db,
     {
@@ -82,13 +85,16 @@ export const noteSources = async (db, facts, ids) => {
     for (const { id, name, nameAr, nameFr, nameEn } of await findRows(db, table, { id: [...ids, ...regionIds] }))
       names[id] = { name, nameAr, nameFr, nameEn };
   }
+  const mentioned = ids.join();
+  for (const { id, about, type, choices, name, nameAr, nameFr, nameEn } of await readQuestions(db))
+    if (mentioned.includes(id)) names[id] = { id, about, type, choices, name, nameAr, nameFr, nameEn };
   return { regionIds, importedCourses: countCourses(facts.filter(({ course }) => course.importedSessions)), names };
 };
 
-export const buildPeriodReport = async (db, query, context) => {
-  const selection = await selectPeriod(db, validate(periodSchema, query), context);
+const reportOn = async (db, selection) => {
   const { from, to, filters, terms, placeLevel, facts } = selection;
   const breakdowns = Object.fromEntries(BREAKDOWNS.map((name) => [name, breakdownOf(selection, name)]));
+  breakdowns.byAnswer = await countByAnswer(db, selection);
   const keys = Object.values(breakdowns).flatMap((rows) => rows.map(({ key }) => key));
   return {
     from,
@@ -101,4 +107,18 @@ export const buildPeriodReport = async (db, query, context) => {
     headCounts: headCountsOf(selection),
     ...(await noteSources(db, facts, [...keys, ...Object.values(filters)])),
   };
+};
+
+const selectWithAnswers = async (db, params, context) => selectPeriod(db, params, context, await columnsForAnswers(db));
+
+/** A report, new or kept, without what this reader may not be told. With no `context`, that is all that is sensitive. */
+export const reportForReader = (db, report, context) => {
+  const countProgramme = async () =>
+    countByAnswer(db, await selectWithAnswers(db, { from: report.from, to: report.to }, context));
+  return hideInReport(db, report, context && countProgramme);
+};
+
+export const buildPeriodReport = async (db, query, context) => {
+  const selection = await selectWithAnswers(db, validate(periodSchema, query), context);
+  return reportForReader(db, await reportOn(db, selection), context);
 };

@@ -1,4 +1,5 @@
 import {
+  answerTables,
   breakdownName,
   definitions,
   filterNames,
@@ -7,7 +8,7 @@ import {
   periodName,
   totalFigures,
 } from '../../../common/locales/reportWording.js';
-import { breakdownsShown, FIGURE_SETS } from '../../../common/rules/periodReport.js';
+import { breakdownsShown, FIGURE_SETS, FIGURES } from '../../../common/rules/periodReport.js';
 import { renderOnLetterhead } from '../reports/letterhead.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
 
@@ -61,20 +62,21 @@ export const reportPdf = async (db, report, wording) => {
   const { number } = wording.format;
   const { totals, tables, headCounts, ...contents } = contentsOf(report, wording);
   const worded = (items) => items.map(({ label, unit, value }) => ({ label, unit, value: number(value) }));
-  const sets = Object.values(FIGURE_SETS)
-    .map((set) => totals.filter(({ name }) => set.includes(name)))
-    .filter((set) => set.length > 0);
+  const setsOf = (figures = FIGURES) =>
+    Object.values(FIGURE_SETS)
+      .map((set) => totals.filter(({ name }) => set.includes(name) && figures.includes(name)))
+      .filter((set) => set.length > 0);
   const data = {
     ...contents,
     totals: worded(totals),
     headCounts: { ...headCounts, items: worded(headCounts.items) },
-    tables: tables.map(({ title, rows }) => ({
+    tables: [...tables, ...answerTables(report, wording)].map(({ title, rows, figures }) => ({
       title,
-      sets: sets.map((set) => ({
+      sets: setsOf(figures).map((set) => ({
         labels: set.map(({ label }) => label),
         rows: rows.map((row) => ({
           name: row.name,
-          bar: row[set[0].name],
+          bar: row[set[0].name] ?? 0,
           figures: set.map(({ name }) => number(row[name])),
         })),
       })),
@@ -97,9 +99,13 @@ export const reportSpreadsheet = async (_db, report, wording) => {
     rows: rows.map((row) => [row.name, ...totals.map((figure) => row[figure.name])]),
     columns: [{ title: name, type: 'text', width: 40 }, ...numberColumns(totals)],
   });
+  const answerRows = answerTables(report, wording).flatMap(({ rows }) =>
+    rows.map((row) => ({ ...row, name: row.title })),
+  );
   const sheets = [
     figureSheet({ title: t('reports.totals'), rows: [{ name: title, ...report.totals }] }),
     ...tables.map(figureSheet),
+    answerRows.length > 0 && figureSheet({ title: t('field.answers'), rows: answerRows }),
     headCounts.items.length > 0 && {
       name: headCounts.title,
       columns: numberColumns(headCounts.items),

@@ -17,6 +17,7 @@ import { followMerges } from '../figures/filters.js';
 import { readLines } from '../figures/lines.js';
 import { readTerms } from '../figures/selection.js';
 import { noteSources } from '../periodReport/periodReport.js';
+import { hideInProgress } from '../sensitive/hideInProgress.js';
 
 const datesSchema = periodSchema.pick(['from', 'to']);
 
@@ -65,7 +66,7 @@ export const buildProgress = async (db, { id, ...query }, context) => {
   const lines = items.map((item) => linesOfItem(item, table));
   const { facts, pickedBy } = await readLines(db, lines.flat(), { to, terms }, context);
 
-  return {
+  const progress = {
     from,
     to,
     ...table,
@@ -84,4 +85,5 @@ export const buildProgress = async (db, { id, ...query }, context) => {
       items.flatMap(({ filters }) => Object.values(filters)),
     )),
   };
+  return hideInProgress(db, progress, context);
 };

@@ -204,6 +204,22 @@ export default {
           'It loses access at once, and clears its copy of the register when it next connects.',
         ],
       },
+      questions: {
+        title: 'Ask the programme’s own questions',
+        steps: [
+          'In [questions.title], press + beside a usual question, or press [questions.add].',
+          'Tick [field.sensitive] for what viewers must not know about a person. They then get only totals.',
+          'Removing a question or a choice keeps the answers already given.',
+        ],
+      },
+      answers: {
+        title: 'Record and use answers',
+        steps: [
+          'On a student’s form or a visit, press [questions.more]. Leave [questions.notAsked] on what you did not ask.',
+          'To list those who gave an answer, press [field.answers] above the students. The report has the same filter, and a chart for each question.',
+          'To bring in a survey, import its file with each question’s name as a column heading.',
+        ],
+      },
       duplicates: {
         title: 'Merge two records of one person',
         steps: [

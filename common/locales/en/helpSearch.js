@@ -26,6 +26,8 @@ export default {
       lists: 'add village region cooperative subject',
       users: 'new account colleague clerk',
       lostPhone: 'stolen tablet device',
+      questions: 'question survey disability household displacement sensitive custom field',
+      answers: 'answer survey disability household livelihood',
       duplicates: 'duplicate twice same',
       backups: 'backup restore copy',
     },

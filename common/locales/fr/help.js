@@ -203,6 +203,22 @@ export default {
           'Il perd l’accès aussitôt, et efface sa copie du registre à son prochain contact.',
         ],
       },
+      questions: {
+        title: 'Poser les questions propres au programme',
+        steps: [
+          'Dans [questions.title], appuyez sur + à côté d’une question courante, ou sur [questions.add].',
+          'Cochez [field.sensitive] pour ce que les superviseurs ne doivent pas savoir d’une personne. Ils n’auront que des totaux.',
+          'Retirer une question ou un choix conserve les réponses déjà données.',
+        ],
+      },
+      answers: {
+        title: 'Saisir et exploiter les réponses',
+        steps: [
+          'Dans une fiche ou une visite, appuyez sur [questions.more]. Laissez [questions.notAsked] pour ce que vous n’avez pas demandé.',
+          'Pour lister les personnes qui ont donné une réponse, appuyez sur [field.answers] au-dessus de la liste. Le rapport a le même filtre, et un graphique par question.',
+          'Pour reprendre une enquête, importez son fichier avec le nom de chaque question en titre de colonne.',
+        ],
+      },
       duplicates: {
         title: 'Fusionner deux fiches d’une même personne',
         steps: [

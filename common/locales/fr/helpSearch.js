@@ -25,6 +25,8 @@ export default {
       lists: 'ajouter village région coopérative matière',
       users: 'créer compte collègue agent',
       lostPhone: 'volé tablette appareil portable',
+      questions: 'question enquête handicap ménage déplacement sensible champ',
+      answers: 'réponse enquête handicap ménage subsistance',
       duplicates: 'doublon double fois',
       backups: 'sauvegarde restaurer copie',
     },

@@ -28,11 +28,11 @@ const useFileAction = (url, params, action) => {
 
 // The people or courses behind one figure, with their papers.
 const FigureNamesScreen = () => {
-  const { t, format } = useLanguage();
+  const { t, format, language } = useLanguage();
   const isWide = useIsWide();
   const { group, groupName, search, ...address } = useLocalSearchParams();
   const { filters, setFilters } = useAddressFilters(['search'], REPORT_FILTERS);
-  const { nameOf } = useReference();
+  const { find, nameOf } = useReference();
   const params = { ...address, ...(group && { key: group }) };
   const { records, total, ...names } = usePagedRead('/reports/period/names', { ...params, search: filters.search });
   const value = names.query.data?.pages[0].value;
@@ -51,7 +51,7 @@ const FigureNamesScreen = () => {
       subtitle={format.parts(
         groupName,
         format.dateRange(params.from, params.to),
-        wordFilters(filtersIn(filters), { t, format, nameOf }),
+        wordFilters(filtersIn(filters), { t, format, language, find, nameOf }),
       )}
       back="/reports"
       actions={isWide ? files : []}

@@ -11,7 +11,7 @@ const IndicatorBars = ({ item, span = item.yearTarget ? 'yearToDate' : 'sinceSta
     <View style={styles.bar}>
       {percent !== null && <ProgressBar value={percent / 100} tone={percent >= 100 ? 'success' : 'primary'} />}
       <Text variant="note" tone="quiet">
-        {percent === null
+        {!target
           ? t('projects.noTarget')
           : t('projects.ofTarget', { percent: format.percent(percent), target: format.number(target) })}
       </Text>

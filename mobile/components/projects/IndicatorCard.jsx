@@ -72,9 +72,20 @@ const IndicatorCard = ({ progress, item, onOpen, onEdit }) => {
       </View>
       <Grid columns={1} wideColumns={3}>
         {SPANS.map((span) => (
-          <SpanFigures key={span} item={item} span={span} title={titles[span].title} onOpen={onOpen} />
+          <SpanFigures
+            key={span}
+            item={item}
+            span={span}
+            title={titles[span].title}
+            onOpen={item.sensitive ? undefined : onOpen}
+          />
         ))}
       </Grid>
+      {item.sensitive && (
+        <Text variant="caption" tone="quiet">
+          {wording.t('questions.hiddenWhy')}
+        </Text>
+      )}
     </Card>
   );
 };

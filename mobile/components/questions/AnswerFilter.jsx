@@ -1,10 +1,5 @@
 import { useState } from 'react';
-import {
-  answerGroupName,
-  answerGroupsOf,
-  answerGroupTitle,
-  parseAnswerFilter,
-} from '../../../common/rules/questions.js';
+import { answerGroupName, answerGroupsOf, answerGroupTitle, answerKeysIn } from '../../../common/rules/questions.js';
 import { localName } from '../../../common/rules/reference.js';
 import { Button, Field, NamedPill, Pill, PillRow, Sheet, useLanguage } from '../ui';
 import { useQuestions } from './useQuestions';
@@ -15,7 +10,7 @@ const AnswerFilter = ({ value, onChange }) => {
   const { t, format, language } = wording;
   const [isOpen, setOpen] = useState(false);
   const questions = useQuestions().filter((question) => answerGroupsOf(question).length > 0);
-  const isChosen = ({ key }) => parseAnswerFilter(value).some((named) => named.key === key);
+  const isChosen = ({ key }) => answerKeysIn(value).includes(key);
   const chosen = questions.flatMap(answerGroupsOf).filter(isChosen);
   const close = () => setOpen(false);
 

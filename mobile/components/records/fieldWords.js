@@ -1,6 +1,6 @@
 import { filterNames } from '../../../common/locales/reportWording.js';
 import { flatten, questionIdOf } from '../../../common/records/answers.js';
-import { answerInWords } from '../../../common/rules/questions.js';
+import { answerFilterNames, answerInWords } from '../../../common/rules/questions.js';
 import { localName } from '../../../common/rules/reference.js';
 import { useReference } from '../../hooks/useReference';
 import { useLanguage } from '../../stores/languageStore';
@@ -46,9 +46,12 @@ export const labelOf = (field, t, nameOf) => {
 const listIn = (value) => (typeof value === 'string' ? JSON.parse(value) : value);
 
 /** A report's or an indicator's filters in words, by the names that the lists have today. */
-export const wordFilters = (filters, wording) => {
+export const wordFilters = ({ answer, ...filters }, wording) => {
   const names = Object.fromEntries(Object.values(filters).map((id) => [id, { name: wording.nameOf(id) }]));
-  return wording.format.parts(...filterNames({ filters, names }, wording));
+  return wording.format.parts(
+    ...filterNames({ filters, names }, wording),
+    ...answerFilterNames(answer, wording.find, wording),
+  );
 };
 
 /** A value of any record in words. `nameOf` names the record that an id points at. */
@@ -61,7 +64,7 @@ export const wordValue = (table, field, value, { t, format, language, find, name
   if (FLAGS.includes(field)) return t(value ? 'shell.yes' : 'shell.no');
   if (field === 'qualifications') return format.parts(...listIn(value));
   if (field === 'yearStartMonth') return format.monthName(value);
-  if (field === 'filters') return wordFilters(listIn(value), { t, format, nameOf });
+  if (field === 'filters') return wordFilters(listIn(value), { t, format, language, find, nameOf });
   if (field === 'yearTargets')
     return format.parts(...Object.entries(listIn(value)).map(([year, target]) => `${format.number(target)} (${year})`));
   if (field === 'sizeBytes') return format.fileSize(value);

@@ -2,6 +2,7 @@ import { breakdownName, groupName } from '../../../common/locales/reportWording.
 import { breakdownsShown, figuresShown } from '../../../common/rules/periodReport.js';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { BarList, Card, Columns, Pill, PillRow, useLanguage } from '../ui';
+import AnswerCharts from './AnswerCharts';
 import MonthlyTrend from './MonthlyTrend';
 
 const LONG_LISTS = ['byPlace', 'bySpecialty'];
@@ -45,6 +46,7 @@ const ReportCharts = ({ report, onOpen }) => {
         start={breakdowns.filter((name) => LONG_LISTS.includes(name)).map(chart)}
         end={breakdowns.filter((name) => !['byMonth', ...LONG_LISTS].includes(name)).map(chart)}
       />
+      <AnswerCharts report={report} figure={figure} onOpen={onOpen} />
     </>
   );
 };

@@ -8,6 +8,7 @@ import ListFilters from '../filters/ListFilters';
 import SpecialtyFilter from '../filters/SpecialtyFilter';
 import PlaceFilter from '../places/PlaceFilter';
 import { referenceOptions } from '../places/referenceOptions';
+import AnswerFilter from '../questions/AnswerFilter';
 import { Button, FilterPill, NamedPill, OptionList, Pill, PillRow, Sheet, useLanguage } from '../ui';
 
 // Its value is one or more kinds, with commas between them.
@@ -69,6 +70,7 @@ const ReportFilters = ({ filters, isOfIndicator, onChange, onClear }) => {
       <SpecialtyFilter {...bind('specialtyId')} />
       <GenderFilter {...bind('gender')} />
       <KindsFilter {...bind('kind')} />
+      <AnswerFilter {...bind('answer')} />
       {(!isOfIndicator || Boolean(filters.regionId)) && (
         <Pill
           icon="home-outline"

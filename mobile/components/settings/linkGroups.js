@@ -7,6 +7,7 @@ export const REFERENCE_LISTS = {
     { path: '/settings/subjects', label: 'field.subjects', icon: 'library-outline' },
     { path: '/settings/projects', label: 'projects.title', icon: 'flag-outline' },
     { path: '/settings/items', label: 'reference.title.items', icon: 'cube-outline' },
+    { path: '/settings/questions', label: 'questions.title', icon: 'help-circle-outline' },
     { path: '/import/places', label: 'settings.importPlaces', icon: 'push-outline' },
   ],
 };

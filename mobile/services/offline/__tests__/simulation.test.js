@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import winston from 'winston';
 import { startBackend } from '../../../../backend/__tests__/support/backend.js';
 import { SHARED_READS } from '../../../../common/queries/index.js';
+import { flatten } from '../../../../common/records/answers.js';
 import { RECORDS } from '../../../../common/records/index.js';
 import { MARKS } from '../../../../common/rules/attendance.js';
 import { requestFor } from '../../../../common/writes/index.js';
@@ -27,7 +28,10 @@ const factsOf = ({ input: { id, courseId, studentIds, sessionDate, records, ...v
     return marked ? { record: `${courseId}/${studentId}/${sessionDate} status`, value: status } : [];
   }) ??
   studentIds?.map((studentId) => ({ record: `${courseId}/${studentId} enrolled`, value: 'yes' })) ??
-  Object.entries(values).map(([field, value]) => ({ record: `${id ?? courseId} ${field}`, value: String(value) }));
+  Object.entries(flatten(values)).map(([field, value]) => ({
+    record: `${id ?? courseId} ${field}`,
+    value: String(value),
+  }));
 
 /** A pull reverts only some writes. The copy must still be what applying them all afresh would make it. */
 const expectQueueShown = async (phone) => {

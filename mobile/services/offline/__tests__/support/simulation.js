@@ -8,7 +8,7 @@ import { addAnotherState, MOVES } from './moving.js';
 import { failingOn, NETWORKS, stuckIn } from './network.js';
 import { createPhone } from './phone.js';
 import { pick, promising } from './steps.js';
-import { unwatched, watchValues } from './watchedValues.js';
+import { QUESTION_IDS, unwatched, watchValues } from './watchedValues.js';
 import {
   admitWalkIn,
   amend,
@@ -48,6 +48,18 @@ const FORMS = {
     return openRecord(world, phone, { route: '/teachers/:id', kind: 'updateTeacher', id, field, tag });
   },
   editOwn: (world, phone, chosen) => FORMS.edit(world, phone, { ...chosen, student: phone.ownStudent }),
+  async answer(world, phone, { tag, number }) {
+    // Few students and few questions, so that clerks often answer for the same one.
+    const [student, questionId] = [pick(world.students.slice(0, 2), number), pick(QUESTION_IDS, number >> 3)];
+    const save = await openStudent(phone, student);
+    return () =>
+      promising(
+        world,
+        phone,
+        [[`${student.id} answers.${questionId}`, tag]],
+        save({ answers: { [questionId]: Number(tag) } }),
+      );
+  },
   async mark(world, phone, { course, number, date }) {
     const sessionDate = date ?? (course.endDate < day() ? course.endDate : day());
     const roll = (await phone.read('/courses/:id/enrollments', { id: course.id })).items;
@@ -217,6 +229,7 @@ const WEIGHTS = {
   walkIn: 5,
   edit: 5,
   editOwn: 4,
+  answer: 5,
   freeStuckRequest: 4,
   backUp: 1,
   restore: 1,
@@ -268,6 +281,8 @@ export const createWorld = async (backend) => {
   };
   const { body: item } = await backend.admin.post('/items', { name: 'Net' });
   const ownStudents = await make.students(PHONES);
+  for (const id of QUESTION_IDS)
+    await backend.admin.post('/questions', { id, about: 'student', type: 'number', name: id }).expect(201);
   const stopWatching = await watchValues(site.db);
   const courses = [await make.course(shared), await make.course({ ...shared, endDate: day(-1) })];
   const promised = courses.map(({ id, title }) => ({ record: `${id} title`, value: title }));

@@ -1,8 +1,11 @@
 import { sql } from 'kysely';
 
+export const QUESTION_IDS = [1, 2].map((number) => `00000000-0000-4000-8000-00000000000${number}`);
+const ANSWERS = Object.fromEntries(QUESTION_IDS.map((id) => [`answers.${id}`, `json_extract(@.answers, '$."${id}"')`]));
+
 // For each table, the SQL that names a row, and that of each value watched. The `promised` facts spell them alike.
 const WATCHED = {
-  students: ['new.id', { fullName: '@.fullName', phone: '@.phone' }],
+  students: ['new.id', { fullName: '@.fullName', phone: '@.phone', ...ANSWERS }],
   courses: ['new.id', { title: '@.title', headCountMale: '@.headCountMale' }],
   teachers: ['new.id', { name: '@.name', phone: '@.phone' }],
   followUps: ['new.id', { note: '@.note' }],
