@@ -2765,6 +2765,7 @@ paths:
                 undertakingEn: { type: [string, 'null'], maxLength: 5000 }
                 followUpEnabled: { type: boolean }
                 followUpDays: { type: integer, minimum: 1, maximum: 1825 }
+                lockMinutes: { type: integer, minimum: 1, maximum: 480 }
       responses:
         '200':
           description: OK
@@ -4388,6 +4389,7 @@ components:
         organisationName: { type: [string, 'null'] }
         followUpEnabled: { type: boolean }
         followUpDays: { type: integer }
+        lockMinutes: { type: integer }
     PeriodReport:
       type: object
       properties:
@@ -4636,3 +4638,7 @@ components:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
         serverId: { type: string, format: uuid }
+        deviceKeys:
+          type: object
+          description: Secrets under which the app wraps the key of its database. Other programs need not keep them.
+          additionalProperties: { type: string }

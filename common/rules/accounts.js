@@ -6,6 +6,7 @@ import { settingsSchema } from './settings.js';
 import { cleanLine, latinDigits } from './text.js';
 
 export const CODE_LENGTH = 8;
+export const PIN_LENGTH = 6;
 export const CODE_MINUTES = 15;
 export const USUAL_MAIL_PORTS = { starttls: 587, tls: 465, none: 25 };
 
@@ -49,6 +50,14 @@ export const temporaryPasswordSchema = object({ password: password() });
 export const newUserSchema = userSchema.omit(['active']).shape({ email: fullEmail().required(), password: password() });
 
 export const ownPasswordSchema = object({ password: secret().required() });
+
+export const pinSchema = object({
+  pin: text((typed) => latinDigits(cleanLine(typed)))
+    .required()
+    .matches(new RegExp(`^\\d{${PIN_LENGTH}}$`), 'pin_length'),
+});
+
+export const pinChangeSchema = ownPasswordSchema.concat(pinSchema);
 
 export const passwordChangeSchema = object({
   currentPassword: secret().required(),

@@ -31,6 +31,7 @@ export const settingsSchema = object({
   youthMaxAge: youthAges.youthMaxAge.required().default(35),
   followUpEnabled: flag(false),
   followUpDays: wholeNumber(1, 1825, 'days_range').required().default(180),
+  lockMinutes: wholeNumber(1, 480, 'lock_minutes_range').required().default(30),
   signatoryName: text().max(100),
   signatoryTitle: text().max(150),
   undertakingAr: undertaking(),

@@ -101,7 +101,7 @@ export const storedFiles = (site) => readdir(documentsDir(site)).catch(() => [])
 
 /** Every row that a restore must bring back, with each document's bytes in the place of its key. */
 export const contentsOf = async (site) => {
-  const { serverState, signIns, ...tables } = await describeTables(site.reader);
+  const { serverState, signIns, siteKeys, ...tables } = await describeTables(site.reader);
   const contents = {};
   for (const table of Object.keys(tables)) {
     const rows = await site.reader.selectFrom(table).selectAll().execute();

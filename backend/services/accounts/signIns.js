@@ -5,6 +5,7 @@ import { Refusal } from '../../../common/rules/refusal.js';
 import { describeForLog } from '../../config/logger.js';
 import { readServerState } from '../sync/serverState.js';
 import { runWrite } from '../writes/runWrite.js';
+import { deviceKeysOf } from './deviceKeys.js';
 import { isLive, pruneDeadRows } from './lifetimes.js';
 import { isPasswordOf } from './passwords.js';
 import { signInIdOf, signInIdOfStub, tokenFor, unverifiedSignInIdOf } from './tokens.js';
@@ -24,7 +25,7 @@ export const signOutLate = (site, input) =>
 
 // A token from before a move to another machine cannot be verified, so it may name only an ended sign-in of this user's.
 const forgetPrevious = (site, { db }, user, token) => {
-  const id = signInIdOf(site, token);
+  const id = signInIdOf(site, token) ?? signInIdOfStub(site, token);
   if (id) return signOut({ db }, id);
   return deleteUnlessRevoked(db, unverifiedSignInIdOf(token))
     .where('userId', '=', user.id)
@@ -32,7 +33,7 @@ const forgetPrevious = (site, { db }, user, token) => {
     .execute();
 };
 
-/** `previousToken` is the device's last one, whose row this one replaces. */
+/** `previousToken` is the device's last one, or its stub, whose row this one replaces. */
 const insertSignIn = async (site, tx, user, { device = null, sharedComputer = false, previousToken } = {}) => {
   const id = tx.newId();
   await pruneDeadRows(tx);
@@ -51,7 +52,8 @@ const insertSignIn = async (site, tx, user, { device = null, sharedComputer = fa
     .execute();
   tx.note('signIn', 'users', { rowKey: user.id, values: { device } });
   const { serverId } = await readServerState(tx.db);
-  return { token: tokenFor(site, id), user: presentUser(user), serverId };
+  const deviceKeys = sharedComputer ? {} : await deviceKeysOf(tx.db, user);
+  return { token: tokenFor(site, id), user: presentUser(user), serverId, deviceKeys };
 };
 
 /** Starts a sign-in for a user who has proved who they are. */
@@ -115,7 +117,7 @@ export const readSignInById = async (site, id) => {
 export const readSignIn = async (site, token) => {
   const id = signInIdOf(site, token);
   if (id) return readSignInById(site, id);
-  // A restore on a new machine changes the key. Older tokens then open nothing, but may still hear that they are revoked.
+  // A locked device's stub opens nothing, nor does a token from before a move. Both may still hear that they are revoked.
   await readSignInById(site, unverifiedSignInIdOf(token));
   throw new Refusal(401, 'signed_out');
 };

@@ -22,8 +22,10 @@ import { adoptKey } from './recoveryKey.js';
 import { makeScratchFolder } from './scratch.js';
 import { describeTables, readBatches } from './tables.js';
 
-// These two are merged, not replaced. With its secret and its sign-ins, a site can still tell a device that it is lost.
+// These are merged, not replaced. With its secret and its sign-ins, a site can still tell a device that it is lost.
 const MERGES = {
+  // Unsent work on some device may open under any of them.
+  siteKeys: (db, rows) => db.replaceInto('siteKeys').values(rows).execute(),
   serverState: (db, [{ secret, ...state }]) => db.updateTable('serverState').set(state).execute(),
   signIns: async (db, rows) => {
     for (const row of rows) {

@@ -66,6 +66,7 @@ export default {
       completionPercent: 'الحضور اللازم للإتمام (%)',
       youthMinAge: 'أدنى عمر للشباب',
       youthMaxAge: 'أقصى عمر للشباب',
+      lockMinutes: 'القفل بعد (بالدقائق)',
       signatoryName: 'الموقِّع',
       signatoryTitle: 'صفة الموقِّع',
       undertakingAr: 'التعهد بالعربية',

@@ -66,6 +66,7 @@ export default {
       completionPercent: 'Presence needed to complete (%)',
       youthMinAge: 'Youth from age',
       youthMaxAge: 'Youth up to age',
+      lockMinutes: 'Lock after (minutes)',
       signatoryName: 'Signatory',
       signatoryTitle: 'Signatory’s title',
       undertakingAr: 'Undertaking in Arabic',

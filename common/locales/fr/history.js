@@ -66,6 +66,7 @@ export default {
       completionPercent: 'Présence requise pour achever (%)',
       youthMinAge: 'Jeunes à partir de',
       youthMaxAge: 'Jeunes jusqu’à',
+      lockMinutes: 'Verrouillage après (minutes)',
       signatoryName: 'Signataire',
       signatoryTitle: 'Fonction du signataire',
       undertakingAr: 'Engagement en arabe',

@@ -14,6 +14,7 @@ import help from './help.js';
 import helpSearch from './helpSearch.js';
 import history from './history.js';
 import imports from './imports.js';
+import lock from './lock.js';
 import operations from './operations.js';
 import outcomes from './outcomes.js';
 import projects from './projects.js';
@@ -43,6 +44,7 @@ export default [
   helpSearch,
   history,
   imports,
+  lock,
   operations,
   outcomes,
   projects,

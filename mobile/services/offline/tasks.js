@@ -22,3 +22,9 @@ export const waitAtMost = (limit, work) =>
     const timer = setTimeout(resolve, limit);
     work.catch(ignore).then(() => resolve(clearTimeout(timer)));
   });
+
+/** Gives `inTurn(work)`, which runs each piece of work once the one before it has ended. */
+export const inTurns = () => {
+  let last = Promise.resolve();
+  return (work) => (last = last.catch(ignore).then(work));
+};

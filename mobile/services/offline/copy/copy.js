@@ -79,10 +79,11 @@ export const applyBatches = async (db, batches) => {
   return tables;
 };
 
+export const COPY_TABLES = [...Object.keys(COPIED_TABLES), 'coveredRows', 'waitingPages'];
+
 /** Empties the register, whoever downloaded it. Queues and drafts stay. */
 export const clearCopy = async (db) => {
-  for (const table of [...Object.keys(COPIED_TABLES), 'coveredRows', 'waitingPages'])
-    await db.deleteFrom(table).execute();
+  for (const table of COPY_TABLES) await db.deleteFrom(table).execute();
   const owners = await db.selectFrom('copyStates').select('owner').execute();
   for (const { owner } of owners) await changeCopyState({ db, owner }, NO_COPY);
 };

@@ -50,6 +50,12 @@ export const eraseDeleted = async (tx) => {
   }
 };
 
+/** In a database that users share, forgets what the others sent before this one's last 30 days of syncing. */
+export const forgetOthersWrites = async ({ db, owner }, { syncDays = [] }) => {
+  if (syncDays.length < KEPT_FOR_DAYS) return;
+  await db.deleteFrom('queue').where('owner', '<>', owner).where('sentAt', '<', syncDays[0]).execute();
+};
+
 /**
  * Forgets what any user of this device sent before its last 30 days of syncing.
  * Days are counted and not measured, so that a server whose clock jumps a year ahead costs one of them.
@@ -60,7 +66,7 @@ export const forgetOldWrites = async (tx, { syncDays = [] }) => {
   await changeCopyState(tx, { syncDays: days });
   if (days.length < KEPT_FOR_DAYS) return;
   for (const write of tx.queue.list('landed')) if (write.sentAt < days[0]) tx.queue.remove(write);
-  await tx.db.deleteFrom('queue').where('owner', '<>', tx.owner).where('sentAt', '<', days[0]).execute();
+  await forgetOthersWrites(tx, { syncDays: days });
 };
 
 /** Removes the register from the device, and from a lost one the sent writes too. Unsent work and drafts stay. */

@@ -11,7 +11,7 @@ export const ACCEPTED = ['landed', 'sent'];
 export const asTyped = (writes) =>
   [...writes].sort((first, second) => first.serial - second.serial || first.id - second.id);
 
-const storeChanges = async ({ db, owner }, writes, removedIds) => {
+export const storeChanges = async ({ db, owner }, writes, removedIds) => {
   const each = (values) => sql`json_each(${JSON.stringify(values)})`;
   if (removedIds.length > 0)
     await sql`delete from queue where owner = ${owner} and id in (select value from ${each(removedIds)})`.execute(db);

@@ -3,9 +3,12 @@ import { COPY_MIGRATIONS } from '../../../../common/schema/migrations.js';
 import { expoDialect } from './expoDialect.js';
 import { MIGRATIONS } from './migrations.js';
 
+// In a browser, the cost of reading or writing lies in each call more than in its size.
+// A phone's encrypted file opens only with the size that it was made with.
+export const PAGE_BYTES = 16384;
+
 const PRAGMAS = [
-  // In a browser, the cost of reading or writing lies in each call more than in its size.
-  'page_size = 16384',
+  `page_size = ${PAGE_BYTES}`,
   'journal_mode = truncate',
   'synchronous = full',
   'secure_delete = fast',

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { ignore, oneAtATime } from '../tasks.js';
+import { ignore, inTurns, oneAtATime } from '../tasks.js';
 
 // Sending must record its verdicts, which takes room in two places: pages in the database, and a journal beside it.
 const SLICE_BYTES = 256 * 1024;
@@ -30,8 +30,7 @@ export const createRoom = (db, spareFiles, onChange) => {
     await spareFiles.hold(TRIAL).finally(() => spareFiles.release(TRIAL));
   };
 
-  let lastTurn = Promise.resolve();
-  const inTurn = (work) => (lastTurn = lastTurn.catch(ignore).then(work));
+  const inTurn = inTurns();
 
   /** Takes what room it can. It never rejects. */
   const check = oneAtATime(() =>
