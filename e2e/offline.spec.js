@@ -7,21 +7,9 @@ import { button, press } from './support/controls.js';
 import { markOf } from './support/coursePages.js';
 import { expect, expectStored, signIn, submitLogin, test } from './support/fixtures.js';
 import { bannerOf, getReadyForField, rename } from './support/offline.js';
+import { opensByPassword, storedFiles, storedNames } from './support/storedFiles.js';
 
 const nameOnServer = async ({ admin }, { id }) => (await bodyOf(admin.get(`/students/${id}`))).fullName;
-
-/** Every file of the browser's private file system, where SQLite keeps the register, as one text. */
-const storedFiles = (page) =>
-  page.evaluate(async () => {
-    const read = async (handle) =>
-      handle.kind === 'file'
-        ? (await handle.getFile()).text()
-        : (await Array.fromAsync(handle.values(), read)).join('');
-    return read(await navigator.storage.getDirectory());
-  });
-
-const storedNames = async (page, names) =>
-  storedFiles(page).then((text) => names.filter((name) => text.includes(name)));
 
 /** Gives the one student of a register that is stored in the browser. */
 const readyWithStudent = async (page, backend) => {
@@ -76,7 +64,7 @@ test('a half-filled student form and attendance sheet survive the app being kill
   const awa = await backend.make.student();
   const sheet = `/courses/${(await backend.make.course({ students: [awa] })).id}/attendance`;
   const killAndOpen = async (tab, kept, address) => {
-    await expect.poll(() => storedNames(tab, [kept])).toEqual([kept]);
+    await expect.poll(() => storedNames(tab, backend, [kept])).toEqual([kept]);
     await tab.close();
     const next = await context.newPage();
     await next.goto(address);
@@ -171,7 +159,7 @@ test('a shared computer keeps no register, and no sign-in once the tab closes', 
   await page.waitForURL(`/students/${awa.id}`);
   await rename(page, backend, awa, 'Awa Sow');
   expect(await nameOnServer(backend, awa)).toBe('Awa Sow');
-  expect(await storedFiles(page)).toBe('');
+  expect(await storedFiles(page)).toEqual([]);
 
   await page.close();
   const next = await context.newPage();
@@ -196,7 +184,7 @@ test('signing out warns of unsent work and clears the register; the work waits f
   await signOut();
   await expect(page.getByText('1 change has not reached the server')).toBeVisible();
   await press(page, 'Sign out');
-  await expect.poll(() => storedNames(page, ['Awa Sow', 'Binta Ba'])).toEqual(['Awa Sow']);
+  await expect.poll(() => storedNames(page, backend, ['Awa Sow', 'Binta Ba'])).toEqual(['Awa Sow']);
 
   await expect(page.getByText('1 change waits on this device')).toBeVisible();
 
@@ -242,10 +230,8 @@ test('signing out in a second tab warns of the first tab’s unsent work, until 
 });
 
 for (const hasExpired of [false, true]) {
-  test(`a lost device clears its register at the next contact${hasExpired ? ', even after its sign-in expired' : ''}`, async ({
-    page,
-    backend,
-  }) => {
+  const outcome = hasExpired ? 'whose sign-in expired no longer opens by its password' : 'clears its register';
+  test(`at the next contact, a lost device ${outcome}`, async ({ page, backend }) => {
     await backend.make.student({ fullName: 'Binta Ba' });
     await getReadyForField(page, backend);
     const endSignIn = async (change) => {
@@ -259,8 +245,10 @@ for (const hasExpired of [false, true]) {
     };
 
     if (hasExpired) await endSignIn({ lastUsedAt: '2020-01-01T00:00:00.000Z' });
-    expect(await storedNames(page, ['Binta Ba'])).toEqual(['Binta Ba']);
+    expect(await storedNames(page, backend, ['Binta Ba'])).toEqual(['Binta Ba']);
+    expect(await opensByPassword(page)).toBe(true);
     await endSignIn({ revokedAt: new Date().toISOString() });
-    await expect.poll(() => storedNames(page, ['Binta Ba'])).toEqual([]);
+    await expect.poll(() => opensByPassword(page)).toBe(false);
+    if (!hasExpired) await expect.poll(() => storedNames(page, backend, ['Binta Ba'])).toEqual([]);
   });
 }

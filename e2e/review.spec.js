@@ -6,7 +6,7 @@ import { button, input, press, shown } from './support/controls.js';
 import { markOf } from './support/coursePages.js';
 import { expect, expectStored, submitLogin, test } from './support/fixtures.js';
 import { fillPerson, typedDay } from './support/forms.js';
-import { bannerOf, getReadyForField, rename } from './support/offline.js';
+import { bannerOf, getReadyForField, rename, unlock } from './support/offline.js';
 
 const amend = async ({ admin }, path, change) =>
   bodyOf(admin.put(path, { ...(await bodyOf(admin.get(path))), ...change }));
@@ -213,6 +213,8 @@ test('a sheet dated by a clock two days slow waits until its date is confirmed',
   await context.setOffline(true);
   await page.clock.setSystemTime(Date.now() - 2 * 86_400_000);
   await page.goto(`/courses/${course.id}/attendance`);
+  await unlock(page);
+  await press(page, 'Not now');
   await markOf(page, awa, 'Present').click();
   await press(page, 'Save');
   await expect(bannerOf(page)).toContainText('1 change to send');

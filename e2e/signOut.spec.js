@@ -49,8 +49,9 @@ test('a device left at the sign-in screen clears itself when its user is deactiv
 });
 
 test('a sign-out with no connection reaches the server later, and leaves no token', async ({ page, backend }) => {
+  const login = page.waitForResponse('**/auth/login').then((reply) => reply.json());
   await signIn(page, backend, 'clerk');
-  const { token } = await storedSession(page);
+  const { token } = await login;
   await page.route('**/auth/logout{,/late}', (route) => route.abort());
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();

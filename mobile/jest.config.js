@@ -1,4 +1,13 @@
-const UNTRANSPILED = ['@?react-native', '@?expo', '@react-navigation', '@noble', 'kysely', 'make-plural', 'i18n-js', 'uuid'];
+const UNTRANSPILED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@noble',
+  'kysely',
+  'make-plural',
+  'i18n-js',
+  'uuid',
+];
 
 const project = (platform) => ({
   displayName: platform,

@@ -1,3 +1,4 @@
+import { TEST_PASSWORD } from '../../dev/logins.js';
 import { press } from './controls.js';
 import { expect, signIn } from './fixtures.js';
 
@@ -7,6 +8,11 @@ export const getReadyForField = async (page, backend, role = 'clerk') => {
   await page.goto(`${backend.url}/sync`);
   await expect(page.getByText('Ready for the field')).toBeVisible({ timeout: 45_000 });
   await page.waitForFunction(() => navigator.serviceWorker.controller);
+};
+
+export const unlock = async (page, password = TEST_PASSWORD) => {
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.keyboard.press('Enter');
 };
 
 export const bannerOf = (page) => page.getByTestId('sync-banner').filter({ visible: true });

@@ -59,7 +59,7 @@ export const signedInScreens = ({
   '/help',
   '/settings',
   ...['regions', 'cooperatives', 'proposals', 'specialties', 'subjects'].map((list) => `/settings/${list}`),
-  ...['language', 'password', 'organisation', 'certificates', 'devices', 'email', 'backups'].map(
+  ...['language', 'password', 'lock', 'organisation', 'certificates', 'devices', 'email', 'backups'].map(
     (page) => `/settings/${page}`,
   ),
   '/settings/users',

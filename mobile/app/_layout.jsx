@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
+import LockWatch from '../components/lock/LockWatch';
 import DayWatch from '../components/shell/DayWatch';
 import PhotoRecovery from '../components/shell/PhotoRecovery';
 import SessionGuard from '../components/shell/SessionGuard';
@@ -17,12 +18,13 @@ const guarded = ({ route, children }) => <SessionGuard routeName={route.name}>{c
 // Every route sits in one stack, inside the shell.
 const RootLayout = () => {
   const isLaunched = useLaunch();
-  const mayRead = useSession(({ user }) => Boolean(user) && !user.mustChangePassword);
+  const mayRead = useSession(({ token, user }) => Boolean(token) && !user.mustChangePassword);
   if (!isLaunched) return null;
 
   return (
     <QueryClientProvider client={queryClient}>
       {mayRead && <DayWatch />}
+      {mayRead && <LockWatch />}
       <Shell>
         <Stack screenOptions={{ headerShown: false }} screenLayout={guarded} screenListeners={LISTENERS} />
       </Shell>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import EarlierWork from '../components/lock/EarlierWork';
 import FieldReadiness from '../components/sync/FieldReadiness';
 import { useReviewCases } from '../components/sync/useReviewCases';
 import SyncBadge from '../components/sync/SyncBadge';
@@ -49,6 +50,7 @@ const Sync = () => {
       footer={<Button icon="sync-outline" label={t('sync.now')} loading={isBusy} onPress={syncNow} />}
     >
       {hasFailed && <Notice tone="danger" title={t('sync.failed')} message={describeError(problem)} />}
+      <EarlierWork />
       <FieldReadiness />
       <SyncProgress />
       {Math.abs(clockOffset) > HOUR && <Notice tone="warning" icon="time-outline" message={t('sync.wrongClock')} />}

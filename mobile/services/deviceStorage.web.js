@@ -2,12 +2,6 @@ const LOCK = 'sanara.database';
 
 const untilTabCloses = () => new Promise(() => {});
 
-// A closing page gives up its lock before its SQLite worker lets go of the files, and expo-sqlite cannot try twice.
-const untilFilesAreFree = () =>
-  new Promise((resolve) =>
-    Object.assign(new Worker('/awaitDatabaseFiles.js'), { onmessage: resolve, onerror: resolve }),
-  );
-
 /**
  * Only one tab can have the database open. Gives `local` if this one may, `plainHttp` where a browser offers none,
  * or `otherTab`, after which `onFreed` is called when that tab closes.
@@ -16,10 +10,10 @@ export const claimStorage = (onFreed) =>
   new Promise((resolve) => {
     if (!window.isSecureContext) return resolve('plainHttp');
     navigator.locks.request(LOCK, { ifAvailable: true }, (lock) => {
-      resolve(lock ? untilFilesAreFree().then(() => 'local') : 'otherTab');
+      resolve(lock ? 'local' : 'otherTab');
       if (lock) return untilTabCloses();
       navigator.locks.request(LOCK, () => {
-        untilFilesAreFree().then(onFreed);
+        onFreed();
         return untilTabCloses();
       });
     });

@@ -1,12 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { stubOf } from '../../common/rules/accounts.js';
 import { api } from './api/client';
 
 // Sign-outs that the server has yet to hear of. Each keeps its token's stub, which opens nothing, and its server.
 
 const PREFIX = 'sanara.signOut.';
 
-export const signOutLater = (token) => AsyncStorage.setItem(PREFIX + stubOf(token), api.defaults.baseURL);
+export const signOutLater = (stub) => AsyncStorage.setItem(PREFIX + stub, api.defaults.baseURL);
 
 export const sendLateSignOuts = async () => {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const SESSION = 'sanara.session';
+const PRESENCE = 'sanara.presence';
 const ADDRESS = 'sanara.serverAddress';
 
 export const loadSession = async () => JSON.parse(await AsyncStorage.getItem(SESSION));
@@ -9,6 +10,11 @@ export const storeSession = (session) => AsyncStorage.setItem(SESSION, JSON.stri
 
 /** Leaves only `remains`, which tell the next launch how the session ended. */
 export const forgetSession = storeSession;
+
+export const loadPresence = async () => JSON.parse(await AsyncStorage.getItem(PRESENCE));
+
+/** Null locks the session. */
+export const storePresence = (presence) => AsyncStorage.setItem(PRESENCE, JSON.stringify(presence));
 
 export const loadServerAddress = () => AsyncStorage.getItem(ADDRESS);
 

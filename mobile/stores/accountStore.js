@@ -2,7 +2,8 @@ import { create } from 'zustand';
 import { invalidField } from '../../common/rules/refusal.js';
 import { api } from '../services/api/client';
 import { deviceLabel } from '../services/deviceLabel';
-import { sendLateSignOuts } from '../services/lateSignOuts';
+import { keyring } from '../services/keys/keyring';
+import { sendLateSignOuts, signOutLater } from '../services/lateSignOuts';
 import { watchNetwork } from '../services/network';
 import { queryClient } from './queryClient';
 import { askIfRevoked, setServerAddress, setUser, startSession, useSession } from './sessionStore';
@@ -24,17 +25,20 @@ export const connectTo = async (address) => {
   await setServerAddress(address);
 };
 
-export const signIn = async ({ email, password, sharedComputer }) => {
-  const previousToken = sharedComputer ? null : useSession.getState().endedToken;
-  const device = { device: deviceLabel(), sharedComputer, previousToken };
-  const { data } = await api.post('/auth/login', { email, password, ...device });
+/** It also replaces a session that is locked or unconverted. `options` are axios's. */
+export const signIn = async ({ email, password, sharedComputer }, options) => {
+  const { endedToken, stub: replaced } = useSession.getState();
+  const device = { device: deviceLabel(), sharedComputer, previousToken: sharedComputer ? null : endedToken };
+  const { data } = await api.post('/auth/login', { email, password, ...device }, options);
   useTyped.setState({ ...NOTHING_TYPED, ...(data.user.mustChangePassword && { temporaryPassword: password }) });
-  await startSession(data, { sharedComputer });
+  await startSession(data, { password, sharedComputer });
+  // Only now, so that a lost reply leaves the device with a token that works.
+  if (replaced) await signOutLater(replaced);
 };
 
 export const setUpSite = async (values) => {
   const { data } = await api.post('/auth/setup', { ...values, device: deviceLabel() });
-  await startSession(data);
+  await startSession(data, { password: values.password });
 };
 
 // A change whose reply was lost may have landed, and its password is then the current one.
@@ -54,7 +58,11 @@ export const changePassword = async ({ currentPassword, newPassword }) => {
   const mayHaveLanded = unanswered.filter((change) => change.currentPassword === currentPassword);
   try {
     const candidates = new Set([currentPassword, ...mayHaveLanded.map((change) => change.newPassword)]);
-    await setUser((await postPasswordChange(newPassword, [...candidates])).data);
+    const { data: user } = await postPasswordChange(newPassword, [...candidates]);
+    const { ring } = useSession.getState();
+    // Failing that, the new password still unlocks through the server.
+    if (ring) await keyring.setPassword(ring, newPassword).catch(console.error);
+    await setUser(user);
     useTyped.setState(NOTHING_TYPED);
   } catch (refusal) {
     // Without it, the screen shows the field that is at fault.

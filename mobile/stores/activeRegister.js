@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 import { Refusal } from '../../common/rules/refusal.js';
 import { readsAs } from '../../common/writes/edits.js';
 import { api } from '../services/api/client';
+import * as files from '../services/database/files';
 import {
   claimStorage,
   askToKeepStorage,
@@ -11,51 +12,55 @@ import {
 } from '../services/deviceStorage';
 import { clearDeviceFiles } from '../services/files/deviceFiles';
 import { newId } from '../services/ids';
-import { openLocalDatabase } from '../services/localDatabase';
+import { keyring } from '../services/keys/keyring';
 import { watchNetwork } from '../services/network';
 import { createDirectRegister } from '../services/offline/direct.js';
 import { openEngine, ownerOf } from '../services/offline/engine.js';
-import { clearDevice } from '../services/offline/queue/erasure.js';
 import { createScheduler } from '../services/offline/link/scheduler.js';
+import { createDatabases } from '../services/offline/storage/databases.js';
 import { createRoom } from '../services/offline/storage/room.js';
 import { queryClient, readAgainAfter, readAgainFromServer } from './queryClient';
-import { askIfRevoked, setUser, useSession } from './sessionStore';
+import { askIfRevoked, dropKey, setUser, useSession } from './sessionStore';
 import { link, NO_REGISTER, updateSync, useSync } from './syncStore';
 
+const databases = createDatabases({ files, keyring, onFault: console.error });
+
 let active = null;
-let device = null;
+let claim = null;
+
+const takeOverStorage = () => {
+  claim = 'local';
+  reopenRegister();
+};
+
+const claimedStorage = () => (claim ??= claimStorage(takeOverStorage));
+
+const clearRegister = async ({ ring, clearedBy }) => {
+  if ((await claimedStorage()) === 'local') await databases.clear(ring, { isLost: clearedBy === 'device_revoked' });
+  clearDeviceFiles();
+};
 
 /** Gives `{ storage, db, room }`, as `useSync` describes `storage`. */
-const openDevice = async (claim) => {
+const openStorage = async (session, signal) => {
+  if (session.sharedComputer) return { storage: 'sharedComputer' };
+  if (session.user.figuresOnly) {
+    // They may have been given a copy before they were limited.
+    clearRegister(session).catch(console.error);
+    return { storage: 'figuresOnly' };
+  }
   try {
-    const storage = await claim;
+    const storage = await claimedStorage();
     if (storage !== 'local') return { storage };
-    const db = await openLocalDatabase();
-    return { storage, db, room: createRoom(db, spareFiles, updateSync) };
+    if (!session.ring && !session.isUnconverted) return { storage: 'unavailable' };
+    const db = await databases.open(session.ring);
+    return { storage, db, room: createRoom(db, spareFiles, (room) => signal.aborted || updateSync(room)) };
   } catch (error) {
     console.error(error);
     return { storage: 'unavailable' };
   }
 };
 
-const takeOverStorage = () => {
-  device = openDevice('local');
-  reopen();
-  queryClient.invalidateQueries();
-};
-
-const thisDevice = () => (device ??= openDevice(claimStorage(takeOverStorage)));
-
-const storageFor = async ({ sharedComputer, user }) => {
-  if (sharedComputer) return { storage: 'sharedComputer' };
-  if (!user.figuresOnly) return thisDevice();
-  // They may have been given a copy before they were limited.
-  clearRegister().catch(console.error);
-  return { storage: 'figuresOnly' };
-};
-
-const openRegister = async (session, signal) => {
-  const { storage, db, room } = await storageFor(session);
+const openRegister = async ({ storage, db, room }, session, signal) => {
   const onUser = async (latest) => {
     const { user } = useSession.getState();
     if (!signal.aborted && !readsAs(user, latest, Object.keys(latest))) await setUser({ ...user, ...latest });
@@ -70,14 +75,8 @@ const openRegister = async (session, signal) => {
   return openEngine({ ...parts, ...user, db, room, link, signal, onStatus: updateSync, requestSync: syncNow });
 };
 
-const clearRegister = async (clearedBy) => {
-  const { db } = await thisDevice();
-  if (db) await clearDevice(db, { isLost: clearedBy === 'device_revoked' });
-  clearDeviceFiles();
-};
-
 /** Holds room back for sending, and tells `useSync` whether the device `isFull`. */
-export const checkRoom = async () => (await device)?.room?.check();
+export const checkRoom = async () => (await active?.device)?.room?.check();
 
 const usableToken = ({ token, user }) => (user?.mustChangePassword ? null : token);
 
@@ -85,12 +84,14 @@ const reopen = () => {
   const session = useSession.getState();
   active?.stop();
   active = null;
-  updateSync(NO_REGISTER);
-  if (session.clearedBy) clearRegister(session.clearedBy).catch(console.error);
+  updateSync({ ...NO_REGISTER, isFull: null });
+  if (!session.user)
+    (session.clearedBy ? clearRegister(session) : databases.close()).finally(dropKey).catch(console.error);
   if (!usableToken(session)) return;
 
   const controller = new AbortController();
-  const register = openRegister(session, controller.signal);
+  const device = openStorage(session, controller.signal);
+  const register = device.then((parts) => openRegister(parts, session, controller.signal));
   const syncAndCheck = async () => {
     // After the sync, so that the first screen doesn't wait for it.
     await (await register).sync().finally(() => useSync.getState().isFull === false || checkRoom());
@@ -100,8 +101,14 @@ const reopen = () => {
     signal: controller.signal,
     onChange: updateSync,
   });
-  active = { register, sync, stop: () => controller.abort() };
+  active = { device, register, sync, stop: () => controller.abort() };
   sync();
+};
+
+/** Opens the same user's register again, leaving their screens in place. */
+export const reopenRegister = () => {
+  reopen();
+  queryClient.invalidateQueries();
 };
 
 /** The signed-in user's register: the offline engine, or with no local database its direct twin. */

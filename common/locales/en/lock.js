@@ -19,7 +19,8 @@ export default {
     toSignIn: 'Go to sign-in',
     convert: {
       title: 'Protect this device',
-      intro: 'Sanara now encrypts what it keeps here, and locks when you are away. Enter your password to turn this on.',
+      intro:
+        'Sanara now encrypts what it keeps here, and locks when you are away. Enter your password to turn this on.',
       submit: 'Protect this device',
     },
     offer: {
@@ -33,8 +34,10 @@ export default {
     pinSaved: 'PIN saved',
     settings: {
       title: 'Lock and PIN',
-      intro: 'What Sanara keeps on this device is encrypted. It locks when you are away, and unlocks with no connection.',
-      onlineOnly: 'This sign-in keeps no register here, so it has no PIN. Unlocking needs your password and a connection.',
+      intro:
+        'What Sanara keeps on this device is encrypted. It locks when you are away, and unlocks with no connection.',
+      onlineOnly:
+        'This sign-in keeps no register here, so it has no PIN. Unlocking needs your password and a connection.',
       notYet: 'This device is not protected yet. Sanara will ask for your password once it has a connection.',
       lockNow: 'Lock now',
       choosePin: 'Choose a PIN',

@@ -51,7 +51,8 @@ export default {
     },
     earlier: {
       title: 'Des saisies antérieures sont verrouillées',
-      message: 'Cet appareil garde des saisies qui ne s’ouvrent qu’avec le dernier mot de passe que vous y avez utilisé.',
+      message:
+        'Cet appareil garde des saisies qui ne s’ouvrent qu’avec le dernier mot de passe que vous y avez utilisé.',
       open: 'Les ouvrir',
       password: 'Ancien mot de passe',
       opened: 'Les saisies antérieures sont ouvertes et seront envoyées',

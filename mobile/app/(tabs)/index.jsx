@@ -5,6 +5,7 @@ import DashboardFilters, { DASHBOARD_FILTERS } from '../../components/dashboard/
 import DashboardTiles from '../../components/dashboard/DashboardTiles';
 import FirstSteps from '../../components/dashboard/FirstSteps';
 import SyncLink from '../../components/dashboard/SyncLink';
+import EarlierWork from '../../components/lock/EarlierWork';
 import WorkplacesLine from '../../components/places/WorkplacesLine';
 import { ActionRow, Loaded, Rows, Screen, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
@@ -31,6 +32,7 @@ const DashboardScreen = () => {
       headerEnd={<SyncLink />}
       onRefresh={refresh}
     >
+      <EarlierWork />
       <WorkplacesLine />
       {!isEmpty && (
         <DashboardFilters filters={filters} queryFor={figuresFor} onChange={setFilters} onClear={clearFilters} />

@@ -6,12 +6,12 @@ import BrandPanel from './BrandPanel';
 import LanguageSwitch from './LanguageSwitch';
 
 // The frame of the screens before the register: the navy panel above the form on a phone, beside it at a desk.
-const EntryPage = ({ title, intro, children }) => {
+const EntryPage = ({ as: Frame = Page, title, intro, children }) => {
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
 
   return (
-    <Page title={title} style={[styles.page, { paddingTop: insets.top }]}>
+    <Frame title={title} style={[styles.page, { paddingTop: insets.top }]}>
       {isWide && <BrandPanel tall />}
       <AboveKeyboard style={styles.side}>
         <ScrollArea contentContainerStyle={styles.scrolled}>
@@ -30,7 +30,7 @@ const EntryPage = ({ title, intro, children }) => {
           </View>
         </ScrollArea>
       </AboveKeyboard>
-    </Page>
+    </Frame>
   );
 };
 

@@ -4,7 +4,7 @@ import { space } from '../../config/theme';
 import { useSession } from '../../stores/sessionStore';
 import { ActionRow, Avatar, Badge, Row, Rows, Text, useLanguage } from '../ui';
 
-// Who is signed in, and their password.
+// Who is signed in, their password and their PIN.
 const AccountRows = () => {
   const { t } = useLanguage();
   const { user } = useSession();
@@ -23,6 +23,11 @@ const AccountRows = () => {
         </View>
       </View>
       <ActionRow icon="key-outline" title={t('password.change')} onPress={() => router.push('/settings/password')} />
+      <ActionRow
+        icon="lock-closed-outline"
+        title={t('lock.settings.title')}
+        onPress={() => router.push('/settings/lock')}
+      />
     </Rows>
   );
 };

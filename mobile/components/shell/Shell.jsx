@@ -4,8 +4,12 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { colors, isDark } from '../../config/theme';
+import { noteActivity, useIsCovered } from '../../stores/lockStore';
+import { useSession } from '../../stores/sessionStore';
+import LockScreen from '../lock/LockScreen';
 import SyncBanner from '../sync/SyncBanner';
 import { Icon, useIsWide } from '../ui';
+import { CoverContext, HIDDEN } from '../ui/overlays/cover';
 import Overlays from '../ui/overlays/Overlays';
 import { BannerContext } from '../ui/screen/Screen';
 import Direction from './Direction';
@@ -28,25 +32,35 @@ const Bars = () => {
   );
 };
 
-// What surrounds every screen: themes, direction, the sidebar at desk width, questions and toasts.
-const Shell = ({ children }) => (
-  <GestureRoot style={styles.page}>
-    <Direction>
-      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-        <ThemeProvider value={navigationTheme}>
-          <View style={styles.columns}>
-            <Bars />
-            <View role="main" style={styles.page}>
-              <BannerContext value={SyncBanner}>{children}</BannerContext>
-              <UpdateNotice />
-            </View>
-          </View>
-          <Overlays />
-        </ThemeProvider>
-      </PaperProvider>
-    </Direction>
-  </GestureRoot>
-);
+// What surrounds every screen: themes, direction, the sidebar at desk width, questions, toasts and the lock.
+const Shell = ({ children }) => {
+  const isCovered = useIsCovered();
+  // Screens stay mounted under the lock, with what was typed. An app that starts locked has nothing to draw them from.
+  const hasStartedLocked = useSession(({ user, token }) => Boolean(user) && !token);
+
+  return (
+    <GestureRoot style={styles.page}>
+      <Direction>
+        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+          <ThemeProvider value={navigationTheme}>
+            <CoverContext value={isCovered ? LockScreen : null}>
+              {!hasStartedLocked && (
+                <View onTouchStart={noteActivity} style={[styles.columns, isCovered && HIDDEN]}>
+                  <Bars />
+                  <View role="main" style={styles.page}>
+                    <BannerContext value={SyncBanner}>{children}</BannerContext>
+                    <UpdateNotice />
+                  </View>
+                </View>
+              )}
+              <Overlays />
+            </CoverContext>
+          </ThemeProvider>
+        </PaperProvider>
+      </Direction>
+    </GestureRoot>
+  );
+};
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },

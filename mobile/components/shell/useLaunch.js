@@ -8,6 +8,7 @@ import { fonts } from '../../config/theme';
 import { keepCheckingIn } from '../../stores/accountStore';
 import { followSession } from '../../stores/activeRegister';
 import { restoreLanguage } from '../../stores/languageStore';
+import { lockWhenAway } from '../../stores/lockStore';
 import { restoreSession } from '../../stores/sessionStore';
 
 const FONT_FILES = {
@@ -30,6 +31,7 @@ export const useLaunch = () => {
   }, []);
 
   useEffect(() => (isLaunched ? keepCheckingIn() : undefined), [isLaunched]);
+  useEffect(() => (isLaunched ? lockWhenAway() : undefined), [isLaunched]);
 
   return isLaunched;
 };

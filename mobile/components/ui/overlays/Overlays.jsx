@@ -1,12 +1,14 @@
+import { use } from 'react';
 import { useDialogs } from '../../../stores/dialogStore';
 import { useLanguage } from '../../../stores/languageStore';
 import Button from '../buttons/Button';
+import { CoverContext } from './cover';
 import Panel from './Panel';
 import Text from '../text/Text';
 import ToastHost from './ToastHost';
 
 // What `confirm` shows.
-const Question = ({ title, message, confirmLabel, cancelLabel, danger, choices, answer }) => {
+const Question = ({ title, message, confirmLabel, cancelLabel, danger, choices, answer, above }) => {
   const { t } = useLanguage();
   const footer = choices?.map((choice, index) => (
     <Button
@@ -28,21 +30,24 @@ const Question = ({ title, message, confirmLabel, cancelLabel, danger, choices, 
   );
 
   return (
-    <Panel title={title} footer={footer} onClose={() => answer(false)}>
+    <Panel title={title} footer={footer} above={above} onClose={() => answer(false)}>
       {Boolean(message) && <Text tone="quiet">{message}</Text>}
     </Panel>
   );
 };
 
-// The question and the toast. The shell and each sheet have one; only the highest draws, since a modal hides what is below it.
+// The question, the toast and the lock. The shell and each sheet have one, and only the highest draws: a modal hides
+// what is below it.
 const Overlays = ({ sheetId }) => {
   const { sheets, question } = useDialogs();
+  const Cover = use(CoverContext);
   if (sheets.at(-1) !== sheetId) return null;
+  const cover = Cover && <Cover />;
 
   return (
     <>
-      <ToastHost />
-      {question && <Question {...question} />}
+      {!cover && <ToastHost />}
+      {question ? <Question {...question} above={cover} /> : cover}
     </>
   );
 };

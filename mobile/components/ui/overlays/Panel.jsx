@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, space } from '../../../config/theme';
@@ -6,6 +6,7 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import { useLanguage } from '../../../stores/languageStore';
 import AboveKeyboard from '../layout/AboveKeyboard';
 import ButtonBar from '../buttons/ButtonBar';
+import { CoverContext, HIDDEN } from './cover';
 import Directed from '../layout/Directed';
 import IconButton from '../buttons/IconButton';
 import ScrollArea from '../layout/ScrollArea';
@@ -22,6 +23,7 @@ const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, isCov
   const { t } = useLanguage();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  const isLocked = Boolean(use(CoverContext));
   useReturnFocus();
 
   const closeFromOutside = (event) => {
@@ -41,7 +43,7 @@ const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, isCov
       onRequestClose={onClose}
     >
       <Directed>
-        <AboveKeyboard style={styles.scrim}>
+        <AboveKeyboard style={[styles.scrim, isLocked && HIDDEN]}>
           <View style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xxl }]}>
             <View
               aria-hidden

@@ -14,7 +14,9 @@ const sharedDevice = async () => {
     const phone = await device.open(field, await field.signIn(role), null);
     await phone.sync();
     phone.network = 'down';
-    await (await openStudent(phone, student))({ fullName });
+    await (
+      await openStudent(phone, student)
+    )({ fullName });
     await phone.keepDraft('student:new', { fullName: `Half typed by ${role}` });
     return phone;
   };

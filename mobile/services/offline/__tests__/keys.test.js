@@ -12,7 +12,9 @@ const NEW_PASSWORD = 'another long password';
 
 const rename = async (phone, student, fullName) => {
   phone.network = 'down';
-  await (await openStudent(phone, student))({ fullName });
+  await (
+    await openStudent(phone, student)
+  )({ fullName });
 };
 
 const namesAt = async ({ site }) =>

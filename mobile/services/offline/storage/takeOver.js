@@ -10,7 +10,10 @@ const NOBODYS_TABLES = ['copyMigrations', 'spareRoom'];
 const namesFrom = async (db, query) => (await query.execute(db)).rows.map(({ name }) => name);
 
 export const workTablesOf = async (db) => {
-  const tables = await namesFrom(db, sql`select name from sqlite_schema where type = 'table' and name not like 'sqlite_%'`);
+  const tables = await namesFrom(
+    db,
+    sql`select name from sqlite_schema where type = 'table' and name not like 'sqlite_%'`,
+  );
   return tables.filter((table) => ![...COPY_TABLES, ...NOBODYS_TABLES].includes(table));
 };
 
@@ -38,7 +41,12 @@ const joinQueues = async ({ db, owner }) => {
   const writes = [
     // They were made on another copy, perhaps before the server was restored.
     ...earlier.map((write) => ({ ...write, covers: null, isDoubted: ACCEPTED.includes(write.state) })),
-    ...own.map((write) => ({ ...write, id: later(write.id), serial: later(write.serial), ticket: later(write.ticket) })),
+    ...own.map((write) => ({
+      ...write,
+      id: later(write.id),
+      serial: later(write.serial),
+      ticket: later(write.ticket),
+    })),
   ];
   await db.deleteFrom('main.queue').where('owner', '=', owner).execute();
   await storeChanges({ db, owner }, writes, []);
