@@ -30,6 +30,7 @@ it.each([
   ['en', 'I forgot my password', 'account'],
   ['en', 'how do I add a student', 'register'],
   ['en', 'My phone was stolen!', 'lostPhone'],
+  ['en', 'The app is locked', 'lock'],
   ['en', 'can I work without internet?', 'offline'],
   ['en', 'atendance', 'attendance'],
   ['en', 'namesakes', 'duplicates'],

@@ -27,6 +27,7 @@ const TOPICS = {
     progress: ['/reports', 'reports.title', 'flag-outline'],
     proof: ['/reports', 'reports.title', 'shield-checkmark-outline'],
     account: ['/settings', 'tabs.settings', 'key-outline'],
+    lock: ['/settings/lock', 'lock.settings.title', 'lock-closed-outline'],
   },
   administer: {
     lists: ['/settings/regions', 'settings.regions', 'location-outline'],

@@ -34,7 +34,7 @@ const lookAtRing = async () => {
 };
 
 useSession.subscribe((session, before) => {
-  if (session.stub !== before.stub) useLock.setState(NOTHING_ASKED);
+  if (session.stub !== before.stub) useLock.setState({ ...NOTHING_ASKED, hasPin: null });
   if (session.stub !== before.stub || session.isLocked !== before.isLocked)
     lookAtRing().catch(() => useLock.setState({ hasPin: false }));
 });

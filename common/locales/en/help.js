@@ -155,6 +155,14 @@ export default {
           'On someone else’s computer, tick [signIn.shared] as you sign in.',
         ],
       },
+      lock: {
+        title: 'Unlock the app, or choose a PIN',
+        steps: [
+          'Sanara locks when you are away. Enter your password and press [lock.unlock]: this needs no connection, and you return to the same screen.',
+          'To unlock faster, open [lock.settings.title] and press [lock.settings.choosePin]. Five wrong tries remove it.',
+          'If you have forgotten both, ask an administrator for a temporary password, and enter it with a connection. Your unsent work is kept.',
+        ],
+      },
       lists: {
         title: 'Set up places and specialties',
         steps: [

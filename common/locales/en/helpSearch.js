@@ -23,6 +23,7 @@ export default {
       projects: 'donor funder indicator',
       report: 'donor quarter figures pdf',
       account: 'forgot forgotten password login arabic french english',
+      lock: 'lock locked code encrypted',
       lists: 'add village region cooperative subject',
       users: 'new account colleague clerk',
       lostPhone: 'stolen tablet device',

@@ -154,6 +154,14 @@ export default {
           'Sur l’ordinateur de quelqu’un d’autre, cochez [signIn.shared] en vous connectant.',
         ],
       },
+      lock: {
+        title: 'Déverrouiller l’application ou choisir un code PIN',
+        steps: [
+          'Sanara se verrouille en votre absence. Saisissez votre mot de passe et appuyez sur [lock.unlock] : même sans réseau, vous retrouvez votre écran.',
+          'Pour aller plus vite, ouvrez [lock.settings.title] et appuyez sur [lock.settings.choosePin]. Cinq erreurs le suppriment.',
+          'Si vous avez oublié les deux, demandez un mot de passe temporaire à un administrateur et saisissez-le avec du réseau. Vos saisies non envoyées sont conservées.',
+        ],
+      },
       lists: {
         title: 'Préparer les lieux et les spécialités',
         steps: [

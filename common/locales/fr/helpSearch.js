@@ -22,6 +22,7 @@ export default {
       projects: 'bailleur objectif indicateur',
       report: 'bailleur trimestre chiffres pdf',
       account: 'oublié oubli connecter arabe français anglais',
+      lock: 'verrouillé verrouillage bloqué chiffré',
       lists: 'ajouter village région coopérative matière',
       users: 'créer compte collègue agent',
       lostPhone: 'volé tablette appareil portable',
