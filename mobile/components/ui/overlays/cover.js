@@ -5,4 +5,7 @@ import { Platform } from 'react-native';
 export const CoverContext = createContext(null);
 
 /** For what lies under it. A browser could otherwise still find, copy or print that. */
-export const HIDDEN = Platform.select({ web: { visibility: 'hidden' }, default: { opacity: 0 } });
+export const HIDDEN = Platform.select({
+  web: { visibility: 'hidden' },
+  default: { opacity: 0, pointerEvents: 'none' },
+});

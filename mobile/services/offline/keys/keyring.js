@@ -62,6 +62,13 @@ export const createKeyring = ({ store, newKey, uptime = () => performance.now() 
     return hasOpened;
   };
 
+  const renew = async (ring, own, secrets) => {
+    const byKey = { ...ring.byKey, ...sealUnderEach(secrets.deviceKeys, own.key) };
+    const byPassword = await wrap(secrets.password, own.key);
+    await change(ring.id, { byKey, byPassword, byPin: null, wasPinOffered: false, wrongPasswords: 0 });
+    await recover(own, secrets);
+  };
+
   return {
     recover,
 
@@ -71,12 +78,8 @@ export const createKeyring = ({ store, newKey, uptime = () => performance.now() 
       for (const ring of rings) {
         const own = await openWith(ring, secrets);
         if (!own) continue;
-        const byKey = { ...ring.byKey, ...sealUnderEach(secrets.deviceKeys, own.key) };
-        const byPassword = await wrap(secrets.password, own.key);
         // A full device must still open, to send its work.
-        await change(ring.id, { byKey, byPassword, byPin: null, wasPinOffered: false, wrongPasswords: 0 })
-          .then(() => recover(own, secrets))
-          .catch(ignore);
+        await renew(ring, own, secrets).catch(ignore);
         return own;
       }
       return create(secrets, (rings[0]?.serial ?? 0) + 1);
