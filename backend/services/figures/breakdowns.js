@@ -4,7 +4,7 @@ export const monthOf = (date) => date.slice(0, 7);
 const GROUP_KEYS = {
   byMonth: ({ on }) => monthOf(on),
   byGender: ({ person }) => person.gender,
-  byAge: ({ person }, { isYouth }) => person.id && (isYouth(person) ? 'youth' : 'other'),
+  byAge: ({ person }, { isYouth }) => person.id !== null && (isYouth(person) ? 'youth' : 'other'),
   byPlace: ({ person, course }, { placeBy, placeColumn }) => (placeBy === 'home' ? person.row : course)[placeColumn],
   bySpecialty: ({ course }) => course.specialtyId,
   byKind: ({ course }) => course.kind,
@@ -26,9 +26,15 @@ const asGroup = (selection, breakdown, key, facts) => {
   return { ...selection, facts, from: isLaterMonth ? `${key}-01` : selection.from };
 };
 
+/** Gives the test of whether a fact of the selection is in one group of a breakdown. */
+export const isInGroup = (selection, { breakdown, key }) => {
+  const keyOf = GROUP_KEYS[breakdown];
+  return (fact) => keyOf(fact, selection) === key;
+};
+
 /** One group of a breakdown, as a selection. */
 export const groupOf = (selection, { breakdown, key }) => {
-  const facts = selection.facts.filter((fact) => GROUP_KEYS[breakdown](fact, selection) === key);
+  const facts = selection.facts.filter(isInGroup(selection, { breakdown, key }));
   return asGroup(selection, breakdown, key, facts);
 };
 

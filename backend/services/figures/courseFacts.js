@@ -2,15 +2,18 @@ import { sql } from 'kysely';
 import { hasCompleted, scoreGain } from '../../../common/rules/completion.js';
 import { hasCrowd } from '../../../common/rules/courses.js';
 import { perStatement } from '../../../common/writes/writer.js';
+import { readMany } from './readMany.js';
 
 const COURSES_PER_READ = 50;
-
-const readEnrollments = (db, courseIds) =>
-  db
-    .selectFrom('enrollments')
-    .select(['courseId', 'studentId', 'presentCount', 'firstPresentOn', 'lastPresentOn', 'scoreBefore', 'scoreAfter'])
-    .where('courseId', 'in', courseIds)
-    .execute();
+const COLUMNS = [
+  'courseId',
+  'studentId',
+  'presentCount',
+  'firstPresentOn',
+  'lastPresentOn',
+  'scoreBefore',
+  'scoreAfter',
+];
 
 /** The days in the period on which each of a course's students was present, by student. */
 const readDaysPresent = async (db, courseId, { from, to }) => {
@@ -27,37 +30,44 @@ const readDaysPresent = async (db, courseId, { from, to }) => {
  * For each enrollment, its `days` of presence, and at its course's end whether it `tookPart`, whether it `completed`,
  * and its `gain` between the two tests. An imported summary's counters put all of its days on that last date.
  */
-export const enrollmentFacts = async (db, { from, to, terms, sliceOf, personOf, coursesWhere }) => {
+export const enrollmentFacts = async (db, { from, to, terms, engine, sliceOf, personOf, coursesWhere }) => {
   const courses = await coursesWhere(sql`startDate <= ${to} and endDate >= ${from}`);
   const facts = [];
-  const add = (enrollment, on, days, tookPart = false, completed = false, gain = null) => {
-    const { course, studentId } = enrollment;
-    enrollment.person ??= personOf(studentId);
-    facts.push({ person: enrollment.person, course, enrollment, on, days, tookPart, completed, gain });
+  /** The enrollment's fact for the slice that a date lies in. Its dates are met in order. */
+  const factAt = (enrollment, on) => {
+    const last = facts.at(-1);
+    if (last?.enrollment === enrollment && sliceOf(last.on) === sliceOf(on)) return last;
+    const person = last?.enrollment === enrollment ? last.person : personOf(enrollment.studentId);
+    const { course } = enrollment;
+    facts.push({ person, course, enrollment, on, days: 0, tookPart: false, completed: false, gain: null, addsTo: 0 });
+    return facts.at(-1);
   };
-  const addDays = (enrollment, dates) =>
-    dates.sort().forEach((date, index) => {
-      if (index > 0 && sliceOf(date) === sliceOf(dates[index - 1])) facts.at(-1).days += 1;
-      else add(enrollment, date, 1);
-    });
 
   let marks;
   for (const courseIds of perStatement([...courses.keys()], COURSES_PER_READ)) {
-    for (const row of await readEnrollments(db, courseIds)) {
+    for (const row of await readMany(
+      db.selectFrom('enrollments').where('courseId', 'in', courseIds),
+      COLUMNS,
+      engine,
+    )) {
       const { studentId, presentCount, firstPresentOn: first, lastPresentOn: last } = row;
       const course = courses.get(row.courseId);
-      const enrollment = { course, studentId, person: null, pass: 0 };
+      const enrollment = { course, studentId, pass: 0, countedIn: 0 };
 
       // The counters settle an enrollment whose days all lie in one slice, which spares most of the marks.
-      if (first >= from && last <= to && sliceOf(first) === sliceOf(last)) add(enrollment, first, presentCount);
+      if (first >= from && last <= to && sliceOf(first) === sliceOf(last))
+        factAt(enrollment, first).days = presentCount;
       else if (first <= to && last >= from) {
         if (marks?.course !== course) marks = { course, days: await readDaysPresent(db, course.id, { from, to }) };
-        addDays(enrollment, marks.days.get(studentId) ?? []);
+        for (const date of marks.days.get(studentId)?.sort() ?? []) factAt(enrollment, date).days += 1;
       }
 
       const gain = scoreGain(row);
-      if (course.endDate <= to && (presentCount > 0 || gain !== null))
-        add(enrollment, course.endDate, 0, presentCount > 0, hasCompleted(course, row, terms), gain);
+      if (course.endDate > to || (presentCount === 0 && gain === null)) continue;
+      const ending = factAt(enrollment, course.endDate);
+      ending.tookPart = presentCount > 0;
+      ending.completed = hasCompleted(course, row, terms);
+      ending.gain = gain;
     }
   }
   return facts;

@@ -1,77 +1,94 @@
-import { FIGURES } from '../../../common/rules/periodReport.js';
+import { dayNumber } from './facts.js';
 
 const TRAINING_KINDS = ['training', 'rehabilitation'];
 const COMPLETION = ['attendance', 'courses.plannedSessions', 'settings.completionPercent'];
 const SCORES = ['enrollments.scoreBefore', 'enrollments.scoreAfter'];
 
+const when = (takes) => ({ takes, pick: (selection) => selection.facts.filter((fact) => takes(fact, selection)) });
+
+const PRESENCES = when(({ days }) => days > 0);
+
 /**
  * How each figure is counted. A report, its names, a progress table and a kept report's records all come from here.
- * - `pick(selection)` gives the facts that it takes in
+ * - `pick(selection)` gives the facts that it takes in. Use `when` if each fact settles that alone, which is quicker.
  * - `counts` each `person`, `enrollment` or `course` among them once, unless it `sums` one of their values
  * - `restsOn` lists the tables and fields whose change can move it, which is how a difference is explained
  */
 export const FIGURE_RULES = {
-  people: { counts: 'person', restsOn: ['attendance'], pick: ({ facts }) => facts.filter(({ days }) => days > 0) },
+  people: { counts: 'person', restsOn: ['attendance'], ...PRESENCES },
   women: {
     counts: 'person',
     restsOn: ['attendance', 'students.gender'],
-    pick: ({ facts }) => facts.filter(({ days, person }) => days > 0 && person.gender === 'female'),
+    ...when(({ days, person }) => days > 0 && person.gender === 'female'),
   },
   youth: {
     counts: 'person',
     restsOn: ['attendance', 'students.birthDate', 'settings.youthMinAge', 'settings.youthMaxAge'],
-    pick: ({ facts, isYouth }) => facts.filter(({ days, person }) => days > 0 && isYouth(person)),
+    ...when(({ days, person }, { isYouth }) => days > 0 && isYouth(person)),
   },
   firstTime: {
     counts: 'person',
     restsOn: ['attendance'],
     inAnyCourse: true,
-    pick: ({ facts, from }) => facts.filter(({ days, person }) => days > 0 && person.row.firstPresentEver >= from),
+    pick({ facts, from }) {
+      const start = dayNumber(from);
+      return facts.filter(({ days, person }) => days > 0 && person.firstCameOn >= start);
+    },
   },
   participations: {
     counts: 'enrollment',
     restsOn: ['attendance'],
-    pick: (selection) => FIGURE_RULES.people.pick(selection),
+    ...PRESENCES,
   },
   completions: {
     counts: 'enrollment',
     restsOn: COMPLETION,
-    pick: ({ facts }) => facts.filter(({ completed }) => completed),
+    ...when(({ completed }) => completed),
   },
   trained: {
     counts: 'person',
     restsOn: [...COMPLETION, 'courses.kind'],
-    pick: ({ facts }) => facts.filter(({ completed, course }) => completed && TRAINING_KINDS.includes(course.kind)),
+    ...when(({ completed, course }) => completed && TRAINING_KINDS.includes(course.kind)),
   },
   personDays: {
     counts: 'enrollment',
     sums: 'days',
     restsOn: ['attendance'],
-    pick: (selection) => FIGURE_RULES.people.pick(selection),
+    ...PRESENCES,
   },
   coursesHeld: {
     counts: 'course',
     restsOn: ['attendance', 'courses.headCountFemale', 'courses.headCountMale'],
-    pick: ({ facts }) => facts.filter(({ tookPart, crowd }) => tookPart || crowd > 0),
+    ...when(({ tookPart, crowd }) => tookPart || crowd > 0),
   },
-  tested: { counts: 'enrollment', restsOn: SCORES, pick: ({ facts }) => facts.filter(({ gain }) => gain != null) },
-  improved: { counts: 'enrollment', restsOn: SCORES, pick: ({ facts }) => facts.filter(({ gain }) => gain > 0) },
+  tested: { counts: 'enrollment', restsOn: SCORES, ...when(({ gain }) => gain != null) },
+  improved: { counts: 'enrollment', restsOn: SCORES, ...when(({ gain }) => gain > 0) },
 };
 
 let passes = 0;
 
-/** The first fact of each `person`, `enrollment` or `course`. */
-export const firstOfEach = (facts, counted) => {
-  // Marking what has been met is several times quicker than a Set.
-  const pass = (passes = (passes % 2 ** 30) + 1);
-  return facts.filter(({ [counted]: met }) => met.pass !== pass && (met.pass = pass));
+/** A number to mark what one count has met, which is several times quicker than a Set. */
+export const nextPass = () => (passes = (passes % 2 ** 30) + 1);
+
+const isFirstMet = (counted, pass) => counted.pass !== pass && (counted.pass = pass);
+
+/** The first fact of each person, enrollment or course, as `counts` says. */
+export const firstOfEach = (facts, counts) => {
+  const pass = nextPass();
+  return facts.filter((fact) => isFirstMet(fact[counts], pass));
 };
 
-/** A figure's value over facts that it has picked. */
-export const countPicked = (figure, facts) => {
+/** A figure's value over facts that it has picked, and then over those of them that pass each test of their person. */
+export const countPickedAmong = (figure, facts, tests) => {
   const { counts, sums } = FIGURE_RULES[figure];
-  return sums ? facts.reduce((total, fact) => total + fact[sums], 0) : firstOfEach(facts, counts).length;
+  const [totals, pass] = [[0, ...tests.map(() => 0)], nextPass()];
+  for (const fact of facts) {
+    if (!sums && !isFirstMet(fact[counts], pass)) continue;
+    const amount = sums ? fact[sums] : 1;
+    totals[0] += amount;
+    for (let index = 0; index < tests.length; index++) if (tests[index](fact)) totals[index + 1] += amount;
+  }
+  return totals;
 };
 
-export const figuresOf = (selection) =>
-  Object.fromEntries(FIGURES.map((figure) => [figure, countPicked(figure, FIGURE_RULES[figure].pick(selection))]));
+export const countPicked = (figure, facts) => countPickedAmong(figure, facts, [])[0];

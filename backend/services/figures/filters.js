@@ -1,8 +1,14 @@
-import { whereAll } from '../../../common/queries/conditions.js';
+import { inRegion, matching, whereAll } from '../../../common/queries/conditions.js';
 import { answerConditions } from '../../../common/queries/questions.js';
 import { findRow } from '../../../common/queries/rows.js';
 import { FILTER_TABLES } from '../../../common/rules/periodReport.js';
 import { everywhere } from '../../../common/scope/within.js';
+
+// An index finds these few far sooner than one more column can be read of everybody.
+const studentsWhere = async (db, ...conditions) => {
+  const rows = await whereAll(everywhere(db).selectFrom('students'), conditions).select('id').execute();
+  return new Set(rows.map(({ id }) => id));
+};
 
 /**
  * What each filter asks, given `(value, filters, db, options)`: a test of a fact's `course` or of its `person`, the student
@@ -19,25 +25,27 @@ const FILTER_RULES = {
     return { course: ({ kind }) => kinds.includes(kind), restsOn: 'courses.kind' };
   },
 
-  cooperativeId: (id) => ({
-    person: ({ row }) => row.cooperativeId === id,
-    columns: ['cooperativeId'],
-    restsOn: 'students.cooperativeId',
-  }),
+  async cooperativeId(cooperativeId, _filters, db) {
+    const members = await studentsWhere(db, matching({ cooperativeId }));
+    return { person: ({ id }) => members.has(id), restsOn: 'students.cooperativeId' };
+  },
 
   async answer(answer, _filters, db, { idsByAnswer = new Map(), ...options }) {
-    const students = whereAll(everywhere(db).selectFrom('students'), await answerConditions(db, answer, options));
-    if (!idsByAnswer.has(answer))
-      idsByAnswer.set(answer, new Set((await students.select('id').execute()).map(({ id }) => id)));
+    const conditions = await answerConditions(db, answer, options);
+    if (!idsByAnswer.has(answer)) idsByAnswer.set(answer, await studentsWhere(db, ...conditions));
     const ids = idsByAnswer.get(answer);
     return { person: ({ id }) => ids.has(id), restsOn: ['students.answers', 'followUps.answers'] };
   },
 
   async regionId(id, { placeBy }, db) {
     const column = `${(await findRow(db, 'regions', { id }))?.level ?? 'village'}Id`;
-    return placeBy === 'home'
-      ? { person: ({ row }) => row[column] === id, columns: [column], restsOn: 'students.villageId' }
-      : { course: (course) => course[column] === id, restsOn: 'courses.villageId' };
+    const isHeldThere = (course) => course[column] === id;
+    if (placeBy !== 'home') return { course: isHeldThere, restsOn: 'courses.villageId' };
+    const residents = await studentsWhere(db, await inRegion(db, 'students', id));
+    return {
+      person: (person) => (person.id ? residents.has(person.id) : isHeldThere(person.row)),
+      restsOn: 'students.villageId',
+    };
   },
 };
 

@@ -15,7 +15,7 @@ const firstStarts = (facts, peopleCount) => {
   const starts = new Int32Array(peopleCount).fill(2 * UNATTENDED);
   for (const { person, course, days } of facts) {
     const rank = course.startedOn + (days > 0 ? 0 : UNATTENDED);
-    if (person.id && rank < starts[person.number]) starts[person.number] = rank;
+    if (person.id !== null && rank < starts[person.number]) starts[person.number] = rank;
   }
   return starts;
 };

@@ -15,9 +15,9 @@ import { filterRules, requireAll } from '../../../common/writes/checks.js';
 import { columnsForAnswers, countByAnswer } from '../figures/answerBreakdown.js';
 import { groupsOf, monthOf } from '../figures/breakdowns.js';
 import { readFacts } from '../figures/facts.js';
-import { figuresOf } from '../figures/figures.js';
 import { followMerges, prepareFilters } from '../figures/filters.js';
 import { readTerms, select } from '../figures/selection.js';
+import { figureCounter } from '../figures/tally.js';
 import { hideInReport } from '../sensitive/hideInReport.js';
 
 const LONGEST_FULL_TREND = 24;
@@ -54,7 +54,7 @@ export const selectPeriod = async (db, { from, to, ...params }, context, student
 
 const largestFirst = (first, second) => second.people - first.people || (first.key < second.key ? -1 : 1);
 
-const breakdownOf = (selection, breakdown) => {
+const breakdownOf = (selection, breakdown, figuresOf) => {
   const rows = [...groupsOf(selection, breakdown)]
     .map(([key, group]) => ({ key, ...figuresOf(group) }))
     .filter((row) => FIGURES.some((figure) => row[figure] > 0));
@@ -93,7 +93,8 @@ export const noteSources = async (db, facts, ids) => {
 
 const reportOn = async (db, selection) => {
   const { from, to, filters, terms, placeLevel, facts } = selection;
-  const breakdowns = Object.fromEntries(BREAKDOWNS.map((name) => [name, breakdownOf(selection, name)]));
+  const figuresOf = figureCounter(selection);
+  const breakdowns = Object.fromEntries(BREAKDOWNS.map((name) => [name, breakdownOf(selection, name, figuresOf)]));
   breakdowns.byAnswer = await countByAnswer(db, selection);
   const keys = Object.values(breakdowns).flatMap((rows) => rows.map(({ key }) => key));
   return {

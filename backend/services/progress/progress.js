@@ -11,8 +11,8 @@ import {
   spansOf,
   SUBGROUPS,
 } from '../../../common/rules/projects.js';
-import { groupOf } from '../figures/breakdowns.js';
-import { countPicked, FIGURE_RULES } from '../figures/figures.js';
+import { isInGroup } from '../figures/breakdowns.js';
+import { countPickedAmong, FIGURE_RULES } from '../figures/figures.js';
 import { followMerges } from '../figures/filters.js';
 import { readLines } from '../figures/lines.js';
 import { readTerms } from '../figures/selection.js';
@@ -43,17 +43,16 @@ const readItems = async (db, projectId, year) => {
 };
 
 const countItem = (lines, pickedBy) => {
-  const picked = lines.map(pickedBy);
-  const bySpan = (narrow) =>
-    Object.fromEntries(
-      lines.map(({ span, figure }, index) => [span, countPicked(figure, narrow(picked[index]).facts)]),
-    );
   // A course is neither a woman nor young.
-  const subgroups = Object.entries(SUBGROUPS).map(([name, group]) => [
-    name,
-    FIGURE_RULES[lines[0].figure].counts === 'course' ? null : bySpan((selection) => groupOf(selection, group)),
-  ]);
-  return { ...bySpan((selection) => selection), ...Object.fromEntries(subgroups) };
+  const hasSubgroups = FIGURE_RULES[lines[0].figure].counts !== 'course';
+  const counted = lines.map((line) => {
+    const selection = pickedBy(line);
+    const tests = hasSubgroups ? Object.values(SUBGROUPS).map((group) => isInGroup(selection, group)) : [];
+    return countPickedAmong(line.figure, selection.facts, tests);
+  });
+  const bySpan = (column) => Object.fromEntries(lines.map(({ span }, index) => [span, counted[index][column]]));
+  const subgroups = Object.keys(SUBGROUPS).map((name, index) => [name, hasSubgroups ? bySpan(index + 1) : null]);
+  return { ...bySpan(0), ...Object.fromEntries(subgroups) };
 };
 
 /** A project's indicators over a period, over its year so far and since its start, against their targets. */
