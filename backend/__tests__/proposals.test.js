@@ -60,6 +60,27 @@ it('makes one of the same name under the same parent, in any language, and keeps
   expect(await codeOf(api.admin.post('/regions', { id, name: 'Other', level: 'village', parentId }))).toBe('id_taken');
 });
 
+it('leads a spelling that was merged away to the item kept, from where either lay and nowhere else', async () => {
+  const [here, there] = [await newMunicipality(), await newMunicipality()];
+  const [misspelt, kept] = [
+    await propose({ name: 'Breune', parentId: here }),
+    await propose({ name: 'Breun', parentId: there }),
+  ];
+  const [former, cooperative] = [
+    await proposeCooperative({ name: 'Bok Diom', villageId: misspelt.id }),
+    await proposeCooperative({ name: 'Bokk Jom', villageId: (await api.make.basics()).villageId }),
+  ];
+  await api.make.student({ cooperativeId: former.id });
+  await bodyOf(merge('cooperatives', former, cooperative));
+  await bodyOf(merge('regions', misspelt, kept));
+
+  for (const parentId of [here, there]) expect((await propose({ name: 'BREUNE', parentId })).id).toBe(kept.id);
+  expect(await propose({ name: 'Breune', parentId: await newMunicipality() })).toMatchObject({ name: 'Breune' });
+  expect((await proposeCooperative({ name: 'Bok Diom', villageId: kept.id })).id).toBe(cooperative.id);
+  expect(await get('/students', { cooperativeId: former.id })).toMatchObject({ total: 1 });
+  expect(await get('/dashboard', { cooperativeId: former.id })).toMatchObject({ students: 1 });
+});
+
 it('moves everything in a merge, leaves each `updatedAt`, and leads late writes through any number of merges', async () => {
   const [here, there] = [await newMunicipality(), await newMunicipality()];
   const [first, second] = [

@@ -8,7 +8,7 @@ import { found } from '../rules/refusal.js';
 import { cleanNationalId } from '../rules/text.js';
 import { liesWithin } from '../scope/places.js';
 import { everywhere, inAnyPlace, scopeOf } from '../scope/within.js';
-import { contains, givenFilters, hasWords, inRegion, phoneWhere, whereAll } from './conditions.js';
+import { contains, givenFilters, hasWords, inRegion, keptItemId, phoneWhere, whereAll } from './conditions.js';
 import { presentEnrollment } from './enrollments.js';
 import { answerConditions } from './questions.js';
 import { byNameOf, counting, findRows, pageOf, sorted } from './rows.js';
@@ -55,7 +55,7 @@ export const studentConditions = async (
   db,
   { search, regionId, courseId, gender, cooperativeId, specialtyId, extraSpecialtyId, answer },
 ) => [
-  ...givenFilters({ gender, cooperativeId, specialtyId, extraSpecialtyId }),
+  ...givenFilters({ gender, cooperativeId: cooperativeId && keptItemId(cooperativeId), specialtyId, extraSpecialtyId }),
   regionId && (await inRegion(db, 'students', regionId)),
   courseId && sql`students.id in (select studentId from enrollments where courseId = ${courseId})`,
   search && isFoundBy(search),

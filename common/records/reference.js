@@ -57,8 +57,13 @@ const listOf = ({ fields, ...facts }) => ({
   ...facts,
 });
 
-/** A village or cooperative that turned out to be another, under the name that it had. */
-export const listMerges = { key: ['id'], seen: 'byAll', fields: { name: {}, intoId: {} }, automatic: ['id'] };
+/** A village or cooperative that turned out to be another, with the name and the place that it had. */
+export const listMerges = {
+  key: ['id'],
+  seen: 'byAll',
+  fields: { name: {}, parentId: {}, intoId: {} },
+  automatic: ['id'],
+};
 
 /** A list to which a clerk may propose items, which can therefore need merging. */
 const openListOf = ({ fields, ...facts }) =>

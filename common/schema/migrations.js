@@ -21,7 +21,13 @@ export const COPY_MIGRATIONS = {
     await addColumns(db, engine, 'courses', { plannedSessions: 'integer' });
     for (const table of ['regions', 'cooperatives']) await addColumns(db, engine, table, { proposed: COUNT });
     await defineTable(db, engine, 'listMerges', {
-      columns: { id: required(ID), intoId: required(ID), name: required(LINE), stamp: required('bigint') },
+      columns: {
+        id: required(ID),
+        intoId: required(ID),
+        name: required(LINE),
+        parentId: ID,
+        stamp: required('bigint'),
+      },
       indexes: [['stamp', 'id']],
     });
   },

@@ -13,6 +13,20 @@ const mergeSchema = object({ intoId: reference().required() });
 const findSibling = async (db, table, item) =>
   findNamesake(await findRows(db, table, pick(item, [RECORDS[table].parentField])), item);
 
+/** The item into which one of that name was merged, if either of the two lay where `item` does. */
+const findByFormerName = async (db, table, item) => {
+  const { parentField } = RECORDS[table];
+  for (const merge of (await findRows(db, 'listMerges', {})).filter((former) => findNamesake([former], item))) {
+    const kept = await findRow(db, table, { id: merge.intoId });
+    if (kept && [merge.parentId, kept[parentField]].includes(item[parentField])) return kept;
+  }
+};
+
+const noteMerge = (tx, table, other, kept) =>
+  tx.insert('listMerges', [
+    { id: other.id, name: other.name, parentId: other[RECORDS[table].parentField], intoId: kept.id },
+  ]);
+
 /** Points all that named the row `other` at `kept`. Nobody edited those records, so their `updatedAt` stays. */
 const mergeItem = async (tx, table, other, kept) => {
   const place = table === 'regions' ? ancestryUnder(kept) : {};
@@ -25,8 +39,9 @@ const mergeItem = async (tx, table, other, kept) => {
   }
   if (kept.proposed && !other.proposed) await tx.update(table, kept, { proposed: 0 });
   await tx.remove(table, { id: other.id });
-  await tx.derive('listMerges', { intoId: other.id }, { intoId: kept.id });
-  await tx.insert('listMerges', [{ id: other.id, name: other.name, intoId: kept.id }]);
+  for (const field of ['intoId', 'parentId'])
+    await tx.derive('listMerges', { [field]: other.id }, { [field]: kept.id });
+  await noteMerge(tx, table, other, kept);
 };
 
 /** `fixed` holds what all the items that can be proposed or merged have in common. */
@@ -49,8 +64,8 @@ const writesOf = (table, path, fixed = {}) => {
       },
       async apply(tx, { id, ...item }) {
         if ((await findRow(tx.db, table, { id })) || (await findRow(tx.db, 'listMerges', { id }))) return;
-        const namesake = await findSibling(tx.db, table, item);
-        if (namesake) await tx.insert('listMerges', [{ id, name: item.name, intoId: namesake.id }]);
+        const namesake = (await findSibling(tx.db, table, item)) ?? (await findByFormerName(tx.db, table, item));
+        if (namesake) await noteMerge(tx, table, { ...item, id }, namesake);
         else await addItem(tx, table, { ...item, ...fixed, id, proposed: true });
       },
       answer,
