@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useCan } from '../../hooks/useCan';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { send } from '../../stores/register';
+import { useSync } from '../../stores/syncStore';
 import { sendUnsentOrAsk } from '../../stores/transfers';
 import { Button, notify, Row, useLanguage } from '../ui';
 import PrintSheet from './PrintSheet';
@@ -11,6 +12,7 @@ import PrintSheet from './PrintSheet';
 const CertificateActions = ({ certificate: { code, facts, revokedAt, completed, archived } }) => {
   const { t } = useLanguage();
   const isAdministrator = useCan('administer');
+  const isOnline = useSync((state) => state.isOnline);
   const [isPrinting, setPrinting] = useState(false);
 
   const questionOf = (action) => ({
@@ -33,7 +35,13 @@ const CertificateActions = ({ certificate: { code, facts, revokedAt, completed, 
   });
 
   const button = (action, props) => (
-    <Button variant="outline" label={t(`certificates.${action}`)} style={styles.button} {...props} />
+    <Button
+      variant="outline"
+      label={t(`certificates.${action}`)}
+      disabled={!isOnline}
+      style={styles.button}
+      {...props}
+    />
   );
 
   return (

@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 import { Divider } from 'react-native-paper';
+import NeedsConnection from '../sync/NeedsConnection';
 import { Sheet, useLanguage } from '../ui';
 import CertificateDetails from './CertificateDetails';
 
@@ -8,6 +9,7 @@ const CertificateSheet = ({ certificates, onClose }) => {
   const { t } = useLanguage();
   return (
     <Sheet title={t('documentKind.certificate')} width={560} onClose={onClose}>
+      <NeedsConnection />
       {certificates.map((certificate, index) => (
         <Fragment key={certificate.code}>
           {index > 0 && <Divider />}
