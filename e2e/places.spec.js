@@ -64,7 +64,7 @@ test('a limited clerk enrolls someone from elsewhere, and settles a clash with a
   await page.goto('/students/new');
   await me.write('field.fullName', 'Awa Sy');
   await me.choose('gender.female');
-  await me.write(/^Birth/, '1990');
+  await me.write('students.birth', '1990');
   await me.write(new RegExp(`^${t('field.nationalId')}`), '2222222222');
   await me.press(new RegExp(`^${t('field.village')}`));
   await page.getByPlaceholder(t('places.searchVillages')).fill('Breun');

@@ -21,7 +21,7 @@ test('a village and its cooperative are proposed with no signal, then merged and
   await page.goto('/students/new');
   await me.write('field.fullName', 'Awa Sy');
   await me.choose('gender.female');
-  await me.write(/^Birth/, '1990');
+  await me.write('students.birth', '1990');
   await me.press(/^Village/);
   await page.getByPlaceholder(t('places.searchVillages')).fill('Breune');
   await me.press('proposals.add.regions');

@@ -1,6 +1,7 @@
 import { array, object } from 'yup';
 import { schemaOf } from '../records/columns.js';
 import { COURSE_KINDS, courses, MAX_CAPACITY } from '../records/courses.js';
+import { daysOf } from './dates.js';
 import { reference, references } from './fields.js';
 
 export { COURSE_KINDS, MAX_CAPACITY };
@@ -13,6 +14,18 @@ export const courseSchema = schemaOf(courses).shape({
     (ids, { parent }) => !ids.includes(parent.leadTeacherId),
   ),
 });
+
+/** The form of a course held again at another `placeAndDates`, with those of its `teachers` who are still active. */
+export const rerunOf = (course, placeAndDates, teachers) => {
+  const isActive = (teacherId) => teachers.some(({ id, active }) => id === teacherId && active);
+  return {
+    ...Object.fromEntries(Object.keys(courseSchema.fields).map((name) => [name, course[name]])),
+    ...placeAndDates,
+    plannedSessions: course.plannedSessions && Math.min(course.plannedSessions, daysOf(placeAndDates)),
+    leadTeacherId: isActive(course.leadTeacherId) ? course.leadTeacherId : null,
+    assistantIds: course.assistantIds.filter(isActive),
+  };
+};
 
 export const enrollmentSchema = object({ studentIds: references(MAX_CAPACITY).min(1) });
 

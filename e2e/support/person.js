@@ -33,6 +33,31 @@ export const BY_KEYBOARD = {
   select: async (control, label) => (await tabTo(control)).type(label.split(' ')[0]),
 };
 
+/** Hands that count their `taps`. Typing is free, but reaching an input is a tap, and a picker takes two. */
+export const countingHands = () => {
+  const hands = {
+    taps: 0,
+    async activate(control) {
+      hands.taps += 1;
+      await control.click();
+    },
+    async write(control, text) {
+      if (!(await control.evaluate((input) => input === document.activeElement))) await hands.activate(control);
+      await control.fill(text);
+    },
+    async select(control, label) {
+      hands.taps += 2;
+      await BY_POINTER.select(control, label);
+    },
+    async tapsFor(task) {
+      const before = hands.taps;
+      await task();
+      return hands.taps - before;
+    },
+  };
+  return hands;
+};
+
 /** Someone who uses the app with these `hands`. Controls are named by their label's key, or by a pattern. */
 export const personAt = (page, t, hands) => {
   const find = (role, label, values) =>

@@ -30,7 +30,7 @@ export const signedInScreens = ({
   `/teachers/${teacher}/edit`,
   '/courses',
   '/courses/new',
-  ...['', '/edit', '/enroll', '/attendance'].map((page) => `/courses/${course}${page}`),
+  ...['', '/edit', '/enroll', '/attendance', '/grid'].map((page) => `/courses/${course}${page}`),
   ...['/attachments', '/undertakings', '/evaluate', '/results', '/scores'].map(
     (page) => `/courses/${endedCourse}${page}`,
   ),

@@ -21,11 +21,13 @@ const READS = {
   '/courses/:id/enrollments': { items: ['Awa', 'Baba'].map((name) => ({ studentId: name, fullName: name })) },
 };
 
-const press = async (text, scope = screen) => {
-  const target = await scope.findByText(text);
+const press = async (text) => {
+  const target = await screen.findByText(text);
   // A handler's promise is not awaited: it may be waiting for the next press.
   await act(async () => void fireEvent.press(target));
 };
+
+const mark = (name, word) => fireEvent.press(within(screen.getByLabelText(name)).getByLabelText(word));
 
 const savedRollCall = () => saveAll.mock.lastCall[0][0][1];
 
@@ -58,7 +60,7 @@ test('a roll call keeps the date that it took from the clock, even past midnight
   openRollCallOn('2027-01-06');
   await press('All present');
   await act(async () => useToday.setState('2027-01-07'));
-  await press('Absent', within(screen.getByLabelText('Baba')));
+  mark('Baba', 'Absent');
   await press('Save');
 
   expect(savedRollCall()).toMatchObject({
@@ -104,7 +106,7 @@ test('correcting a saved session leaves someone who joined later unrecorded', as
   const items = [{ studentId: 'Awa', status: 'absent', marked: true, updatedAt: 'then' }];
   openRollCallOn('2027-01-06', { '/courses/:id/attendance': { items } });
   expect(await screen.findByText('Not recorded')).toBeOnTheScreen();
-  await press('Present', within(screen.getByLabelText('Awa')));
+  mark('Awa', 'Present');
   await press('Save');
 
   expect(savedRollCall().records).toMatchObject([{ studentId: 'Awa', status: 'present' }]);

@@ -54,12 +54,12 @@ test('a clerk signs in, registers a walk-in and takes attendance offline, and th
   setConnected(false);
   act(() => router.push(`/courses/${courseId}`));
   await press('Take attendance');
-  fireEvent.press(within(await screen.findByLabelText('Awa Sy', {}, PATIENCE)).getByText('Absent'));
+  fireEvent.press(within(await screen.findByLabelText('Awa Sy', {}, PATIENCE)).getByLabelText('Absent'));
   fireEvent.press(screen.getByRole('button', { name: 'Walk-in' }));
   await press('Register a new person');
   fireEvent.changeText(screen.getByLabelText('Full name'), 'Coumba Dia');
   await press('Female');
-  fireEvent.changeText(screen.getByLabelText('Birth year or date'), '1994');
+  fireEvent.changeText(screen.getByLabelText('Age, birth year or date'), '1994');
   await press('Register and mark present');
   await screen.findByLabelText('Coumba Dia', {}, PATIENCE);
   await press('Save');

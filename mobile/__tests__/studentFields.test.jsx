@@ -67,10 +67,19 @@ test.each([
   ['١٩٩٤', '1994'],
   ['19031994', '1994-03-19'],
   ['5.3.1994', '1994-03-05'],
+  ['32', '1994'],
+  ['٣٢', '1994'],
+  ['100', '1926'],
+  ['199', null],
   ['2503', null],
   ['31021994', null],
 ])('a birth typed key by key as %s reads as %s', (keys, birth) => {
-  expect(typedToBirth([...keys].reduce((text, key) => tidyBirth(text + key, text), ''))).toBe(birth);
+  expect(
+    typedToBirth(
+      [...keys].reduce((text, key) => tidyBirth(text + key, text), ''),
+      '2027-01-08',
+    ),
+  ).toBe(birth);
 });
 
 test('erasing a stray fifth digit gives the year back', () => {
@@ -89,13 +98,13 @@ test('a village is found by any of its names, and ranks above those that only li
 test('the fields say what is wrong, then submit clean values', async () => {
   const onSave = showFields();
   await type('Full name', ' Awa  Sow ');
-  await type('Birth year or date', '2503');
+  await type('Age, birth year or date', '2503');
   await press('button', 'Save');
-  expect(screen.getByText('Enter a year like 1994, or a date like 25/03/1994')).toBeOnTheScreen();
+  expect(screen.getByText('Enter an age like 32, a year like 1994, or a date like 25/03/1994')).toBeOnTheScreen();
   expect(screen.getAllByText('Fill in this field')).toHaveLength(3);
 
   await press('radio', 'Female');
-  await type('Birth year or date', '1994');
+  await type('Age, birth year or date', '1994');
   await press('button', 'Village');
   await press('radio', /^Gani/);
   if (Platform.OS === 'ios') await press('button', 'Main specialty');
@@ -119,7 +128,7 @@ test('someone who has since passed 100 can be edited, and a whole date replaces 
     updatedAt: '2009-01-01T00:00:00.000Z',
   });
   await press('button', 'Save');
-  await type('Birth year or date', '01/07/1960');
+  await type('Age, birth year or date', '01/07/1960');
   await press('button', 'Save');
 
   expect(onSave.mock.calls).toMatchObject([

@@ -1,7 +1,6 @@
 export default {
   results: {
     title: 'النتائج والشهادات',
-    withHeadCount: 'عدد الجمهور والنتائج',
     completedCount: 'إتمام الدورة',
     notCompleted: { female: 'لم تُتمّ', male: 'لم يُتمّ' },
     outOf: '%{part} من %{whole}',

@@ -10,7 +10,7 @@ export default {
         title: 'إضافة متدرب إلى السجل',
         steps: [
           'في قسم [tabs.students] اضغط [students.add] (زر + على الهاتف).',
-          'يكفي الاسم والجنس وسنة الميلاد والقرية والتخصص.',
+          'يكفي الاسم والجنس والعمر أو سنة الميلاد والقرية والتخصص.',
           'إن كان هناك من ينتظر فاضغط [students.saveAndAdd]، فتبقى القرية والتخصص كما اخترتهما.',
           'إذا ظهر التنبيه [duplicates.warning] فراجع ذلك الملف قبل الحفظ.',
           'إن كان لشخص واحد ملفان فافتح أحدهما واضغط [duplicates.flag].',
@@ -47,6 +47,7 @@ export default {
           'أضف أولًا من سيقدّمها في قسم [tabs.teachers].',
           'في قسم [tabs.courses] اضغط [courses.add].',
           'افتح الدورة واضغط [courses.enroll.action] ثم حدّد الأسماء.',
+          'لشخص واحد، يمكنك أيضًا فتح ملفه والضغط على [students.enroll].',
         ],
       },
       elsewhere: {
@@ -60,7 +61,7 @@ export default {
       attendance: {
         title: 'تسجيل الحضور والغياب',
         steps: [
-          'افتح الدورة واضغط [attendance.take]. اضغط التاريخ لتسجيل يوم سابق.',
+          'اضغط الدورة تحت [attendance.today] في [tabs.dashboard]، أو افتحها واضغط [attendance.take]. اضغط التاريخ لتسجيل يوم سابق.',
           'يبدأ كل متدرب بحالة [mark.absent]، وزر [attendance.allPresent] يملأ الكشف دفعة واحدة.',
           'زر [attendance.walkIn.action] يضيف من ليس في القائمة.',
           'اضغط [actions.save]. لا تدخل حالة [mark.excused] في نسبة الحضور.',

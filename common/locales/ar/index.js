@@ -8,6 +8,7 @@ import dashboard from './dashboard.js';
 import dataOut from './dataOut.js';
 import documents from './documents.js';
 import duplicates from './duplicates.js';
+import fieldwork from './fieldwork.js';
 import files from './files.js';
 import forms from './forms.js';
 import help from './help.js';
@@ -38,6 +39,7 @@ export default [
   dataOut,
   documents,
   duplicates,
+  fieldwork,
   files,
   forms,
   help,

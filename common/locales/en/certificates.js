@@ -1,7 +1,6 @@
 export default {
   results: {
     title: 'Results and certificates',
-    withHeadCount: 'Head count and results',
     completedCount: 'Completed the course',
     notCompleted: { female: 'Not completed', male: 'Not completed' },
     outOf: '%{part} of %{whole}',

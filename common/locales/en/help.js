@@ -11,7 +11,7 @@ export default {
         title: 'Register a student',
         steps: [
           'In [tabs.students], press [students.add] (the + button on a phone).',
-          'A name, a gender, a birth year, a village and a specialty are enough.',
+          'A name, a gender, an age or birth year, a village and a specialty are enough.',
           'With people waiting, press [students.saveAndAdd]: the village and specialty stay filled in.',
           'If you see [duplicates.warning], look at that record before you save.',
           'If someone has two records, open one and press [duplicates.flag].',
@@ -48,6 +48,7 @@ export default {
           'First add whoever teaches it, in [tabs.teachers].',
           'In [tabs.courses], press [courses.add].',
           'Open the course, press [courses.enroll.action] and tick the names.',
+          'For one person, you can also open their page and press [students.enroll].',
         ],
       },
       elsewhere: {
@@ -61,7 +62,7 @@ export default {
       attendance: {
         title: 'Take attendance',
         steps: [
-          'Open the course and press [attendance.take]. Press the date to fill in an earlier day.',
+          'Press the course under [attendance.today] on the [tabs.dashboard], or open it and press [attendance.take]. Press the date to fill in an earlier day.',
           'Everyone starts as [mark.absent]. [attendance.allPresent] marks the whole sheet at once.',
           '[attendance.walkIn.action] adds someone who is not on the list.',
           'Press [actions.save]. Marks of [mark.excused] are left out of the attendance rate.',

@@ -1,7 +1,6 @@
 export default {
   results: {
     title: 'Résultats et certificats',
-    withHeadCount: 'Public compté et résultats',
     completedCount: { one: 'A achevé la formation', other: 'Ont achevé la formation' },
     notCompleted: { female: 'N’a pas achevé', male: 'N’a pas achevé' },
     outOf: '%{part} sur %{whole}',

@@ -10,7 +10,7 @@ export default {
         title: 'Enregistrer un apprenant',
         steps: [
           'Dans [tabs.students], appuyez sur [students.add] (le bouton + sur téléphone).',
-          'Un nom, un sexe, une année de naissance, un village et une spécialité suffisent.',
+          'Un nom, un sexe, un âge ou une année de naissance, un village et une spécialité suffisent.',
           'Si d’autres personnes attendent, appuyez sur [students.saveAndAdd] : le village et la spécialité restent remplis.',
           'Si le message [duplicates.warning] s’affiche, regardez cette fiche avant d’enregistrer.',
           'Si une personne a deux fiches, ouvrez-en une et appuyez sur [duplicates.flag].',
@@ -47,6 +47,7 @@ export default {
           'Ajoutez d’abord les personnes qui l’animent, dans [tabs.teachers].',
           'Dans [tabs.courses], appuyez sur [courses.add].',
           'Ouvrez la formation, appuyez sur [courses.enroll.action] et cochez les noms.',
+          'Pour une seule personne, vous pouvez aussi ouvrir sa fiche et appuyer sur [students.enroll].',
         ],
       },
       elsewhere: {
@@ -60,7 +61,7 @@ export default {
       attendance: {
         title: 'Faire l’appel',
         steps: [
-          'Ouvrez la formation et appuyez sur [attendance.take]. Appuyez sur la date pour saisir un jour passé.',
+          'Dans [tabs.dashboard], appuyez sur la formation sous [attendance.today], ou ouvrez-la et appuyez sur [attendance.take]. Appuyez sur la date pour saisir un jour passé.',
           'Chacun est d’abord noté [mark.absent]. [attendance.allPresent] pointe toute la feuille d’un coup.',
           '[attendance.walkIn.action] ajoute une personne qui n’est pas sur la liste.',
           'Appuyez sur [actions.save]. Les pointages [mark.excused] ne comptent pas dans le taux de présence.',

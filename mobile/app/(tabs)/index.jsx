@@ -6,6 +6,7 @@ import DashboardTiles from '../../components/dashboard/DashboardTiles';
 import FirstSteps from '../../components/dashboard/FirstSteps';
 import SyncLink from '../../components/dashboard/SyncLink';
 import EarlierWork from '../../components/lock/EarlierWork';
+import TodayCard from '../../components/dashboard/TodayCard';
 import WorkplacesLine from '../../components/places/WorkplacesLine';
 import { ActionRow, Loaded, Rows, Screen, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
@@ -18,6 +19,7 @@ const figuresFor = (filters) => queryOf('/dashboard', filters);
 // The programme in figures.
 const DashboardScreen = () => {
   const { t } = useLanguage();
+  const mayEdit = useCan('edit');
   const { filters, setFilters, clearFilters, isFiltered } = useAddressFilters(DASHBOARD_FILTERS);
   const query = useRead('/dashboard', filters, { placeholderData: keepPreviousData });
   const { data: settings } = useRead('/settings');
@@ -33,6 +35,7 @@ const DashboardScreen = () => {
       onRefresh={refresh}
     >
       <EarlierWork />
+      {mayEdit && <TodayCard />}
       <WorkplacesLine />
       {!isEmpty && (
         <DashboardFilters filters={filters} queryFor={figuresFor} onChange={setFilters} onClear={clearFilters} />

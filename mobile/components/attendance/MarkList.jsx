@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../config/theme';
+import { isTextLarge, space } from '../../config/theme';
 import { useUnsent } from '../../hooks/useUnsent';
 import { useRollSearch } from '../courses/useRollSearch';
-import { Button, confirm, LongList, SearchBox, useLanguage } from '../ui';
+import { Button, confirm, LongList, SearchBox, useIsWide, useLanguage } from '../ui';
 import EmptyRollCall from './EmptyRollCall';
+import MarkLine, { MarkHeadings } from './MarkLine';
 import MarkRow from './MarkRow';
 import MarkTally from './MarkTally';
 import UnsavedNotice from './UnsavedNotice';
@@ -16,6 +17,8 @@ const keyOf = (row) => row.student.studentId;
 const MarkList = ({ course, roll, rollCall, walkInIds, mayMark }) => {
   const { t, format } = useLanguage();
   const unsent = useUnsent();
+  const hasIcons = !useIsWide() && !isTextLarge && mayMark;
+  const Mark = hasIcons ? MarkLine : MarkRow;
   const { searchBox, isFound } = useRollSearch(roll);
   const rows = mayMark ? rollCall.rows : rollCall.rows.filter((row) => row.stored || row.edit);
   const arrival = (row) => walkInIds.lastIndexOf(keyOf(row));
@@ -32,7 +35,7 @@ const MarkList = ({ course, roll, rollCall, walkInIds, mayMark }) => {
   };
 
   const renderItem = ({ item: { student, status, marked, edit } }) => (
-    <MarkRow
+    <Mark
       student={student}
       status={status}
       marked={marked}
@@ -59,9 +62,14 @@ const MarkList = ({ course, roll, rollCall, walkInIds, mayMark }) => {
         data={shown}
         keyExtractor={keyOf}
         renderItem={renderItem}
-        screenful={6}
+        screenful={10}
         tabIndex={mayMark ? undefined : 0}
-        header={roll.length > LONG_ROLL && <SearchBox {...searchBox} style={styles.search} />}
+        header={
+          <>
+            {roll.length > LONG_ROLL && <SearchBox {...searchBox} style={styles.search} />}
+            {hasIcons && shown.length > 0 && <MarkHeadings />}
+          </>
+        }
         empty={<EmptyRollCall course={course} rollCall={rollCall} mayMark={mayMark} isSearching={rows.length > 0} />}
         footer={
           rollCall.unsavedDates.includes(rollCall.date) && (

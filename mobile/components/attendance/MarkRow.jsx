@@ -7,9 +7,9 @@ import { useReference } from '../../hooks/useReference';
 import { identityOf } from '../students/identityOf';
 import UnsentBadge from '../sync/UnsentBadge';
 import { Badge, ChoiceField, Text, useIsWide, useLanguage } from '../ui';
-import { MARK_LOOKS } from './markLooks';
+import { MARK_LOOKS, markWord } from './markLooks';
 
-const Identity = ({ student }) => (
+export const Identity = ({ student }) => (
   <Text variant="note" tone="quiet">
     {identityOf(useReference(), useLanguage().format, student)}
   </Text>
@@ -19,7 +19,7 @@ const Identity = ({ student }) => (
 const MarkRow = ({ student, status, marked, theirs, isUnsent, onMark }) => {
   const { t, format } = useLanguage();
   const isOneLine = useIsWide() || !onMark;
-  const wordFor = (mark) => t(student.gender === 'female' ? `attendance.feminineMark.${mark}` : `mark.${mark}`);
+  const wordFor = (mark) => markWord(t, student, mark);
   const optionOf = (value) => ({
     value,
     label: wordFor(value),

@@ -3,11 +3,12 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { textScale } from '../../config/theme';
 import { loadDraft } from '../../stores/draftStore';
+import { rememberVillage, restoreRecentVillages } from '../../stores/recentVillageStore';
 import { useMayChange } from '../courses/useMayChange';
 import { Button, Row, Screen, useLanguage, useLeaveGuard } from '../ui';
 import MarkList from './MarkList';
 import SessionDatePill from './SessionDatePill';
-import { useSaveRollCall } from './useSaveRollCall';
+import { useSaveRollCalls } from './useSaveRollCalls';
 import { useRollCall } from './useRollCall';
 import WalkIn, { walkInDraftOf } from './WalkIn';
 
@@ -24,14 +25,18 @@ const RollCall = ({ frame, course, roll, sessions }) => {
     loadDraft(walkInDraftOf(course.id)).then((halfTyped) => halfTyped && setAdding(true));
   }, [course.id]);
 
-  const [submit, isSaving] = useSaveRollCall(course.id, rollCall, () => {
+  // The dashboard then lists this course first.
+  useEffect(() => {
+    if (course.status === 'active') restoreRecentVillages().then(() => rememberVillage(course.villageId));
+  }, [course.status, course.villageId]);
+
+  const [submit, isSaving] = useSaveRollCalls(course.id, [rollCall], () => {
     if (rollCall.unsavedDates.length === 0) leave(() => router.dismissTo(frame.back));
   });
 
   const welcome = (studentId) => {
     rollCall.mark(studentId, 'present');
     setWalkInIds((ids) => [...ids, studentId]);
-    setAdding(false);
   };
 
   const datePill = course.status !== 'planned' && (

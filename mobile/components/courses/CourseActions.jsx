@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useCan } from '../../hooks/useCan';
 import { useReference } from '../../hooks/useReference';
 import { send } from '../../stores/register';
+import { useSync } from '../../stores/syncStore';
 import CourseFileRows from '../attachments/CourseFileRows';
 import DownloadRow from '../documents/DownloadRow';
 import CoursePaperRow from '../paper/CoursePaperRow';
@@ -10,6 +11,7 @@ import CourseResultsRow from '../results/CourseResultsRow';
 import { ActionRow, notify, Rows, useAction, useLanguage } from '../ui';
 import ArchiveRow from './ArchiveRow';
 import DeleteCourseRow from './DeleteCourseRow';
+import RunAgainRow from './RunAgainRow';
 
 const filesOf = ({ id }) => ({
   report: { icon: 'document-text-outline', url: `/courses/${id}/report.pdf` },
@@ -26,17 +28,27 @@ const CourseDownloadRow = ({ course, file }) => {
 // Returns an archived course to finished.
 const UnarchiveRow = ({ course }) => {
   const { t } = useLanguage();
+  const isOnline = useSync((state) => state.isOnline);
   const [unarchive, isBusy] = useAction(async () => {
     await send('post', `/courses/${course.id}/unarchive`);
     notify.success(t('courses.archive.undone'));
   });
-  return <ActionRow icon="arrow-undo-outline" title={t('courses.archive.undo')} loading={isBusy} onPress={unarchive} />;
+  return (
+    <ActionRow
+      icon="arrow-undo-outline"
+      title={t('courses.archive.undo')}
+      note={!isOnline && t('forms.needsConnection')}
+      disabled={!isOnline}
+      loading={isBusy}
+      onPress={unarchive}
+    />
+  );
 };
 
 // What can be done with a whole course: its files, its results, and its end.
 const CourseActions = ({ course, mayChange }) => {
   const { t } = useLanguage();
-  const maySeeDocuments = useCan('edit');
+  const mayEdit = useCan('edit');
   const hasItems = useReference().items.length > 0;
   const mayUnarchive = useCan('administer') && course.status === 'archived';
 
@@ -54,7 +66,7 @@ const CourseActions = ({ course, mayChange }) => {
       <Rows>
         <CourseDownloadRow course={course} file="report" />
         <CourseDownloadRow course={course} file="students" />
-        {maySeeDocuments && <CourseDownloadRow course={course} file="documents" />}
+        {mayEdit && <CourseDownloadRow course={course} file="documents" />}
         <CoursePaperRow course={course} />
       </Rows>
       <Rows>
@@ -80,6 +92,7 @@ const CourseActions = ({ course, mayChange }) => {
           title={t('students.history')}
           onPress={() => router.push(`/history?courseId=${course.id}`)}
         />
+        {mayEdit && <RunAgainRow course={course} />}
         {mayChange && <ArchiveRow course={course} />}
         {mayUnarchive && <UnarchiveRow course={course} />}
         {mayChange && <DeleteCourseRow course={course} />}

@@ -4,7 +4,8 @@ import { useCan } from '../../hooks/useCan';
 import { refresh } from '../../stores/register';
 import InterruptedRollCalls from '../attendance/InterruptedRollCalls';
 import { useOpenRecord } from '../records/useOpenRecord';
-import { Button, Columns, Notice, Screen, Tabs, useIsWide, useLanguage } from '../ui';
+import HeadCountRow from '../results/HeadCountRow';
+import { Button, Columns, Notice, Rows, Screen, Tabs, useIsWide, useLanguage } from '../ui';
 import CourseActions from './CourseActions';
 import CourseSummary from './CourseSummary';
 import RollTab from './RollTab';
@@ -34,6 +35,11 @@ const CourseDetail = ({ course }) => {
     icon: 'create-outline',
     onPress: () => router.push(`/courses/${course.id}/edit`),
   };
+  const grid = {
+    label: t('grid.title'),
+    icon: 'grid-outline',
+    onPress: () => router.push(`/courses/${course.id}/grid`),
+  };
   const take = mayChange &&
     !isPlanned && { label: t('attendance.take'), icon: 'checkbox-outline', onPress: () => openRollCall(course) };
 
@@ -42,7 +48,7 @@ const CourseDetail = ({ course }) => {
       title={t('field.course')}
       back="/courses"
       width="detail"
-      actions={[mayChange && edit]}
+      actions={[mayChange && edit, isWide && take && grid]}
       primaryAction={isWide && take}
       onRefresh={refresh}
     >
@@ -58,6 +64,11 @@ const CourseDetail = ({ course }) => {
             )}
             {course.status === 'archived' && (
               <Notice tone="neutral" icon="lock-closed-outline" message={t('courses.archive.notice')} />
+            )}
+            {course.kind === 'awareness' && (
+              <Rows>
+                <HeadCountRow course={course} mayChange={mayChange} />
+              </Rows>
             )}
             <Tabs
               options={tabs.map(({ value, title }) => ({ value, label: t(title) }))}

@@ -1,20 +1,13 @@
 import { router } from 'expo-router';
 import { hasCrowd } from '../../../common/rules/courses.js';
-import { save } from '../../stores/register';
 import { announceSaved } from '../forms/announceSaved';
 import EditorForm from '../forms/EditorForm';
-import { recordSaver } from '../forms/recordSaver';
 import { useSave } from '../forms/useSave';
 import { describeCrowd } from '../results/describeCrowd';
 import { Button, confirm, Screen, useLanguage, useLeaveGuard } from '../ui';
 import { goBack } from '../ui/screen/goBack';
 import CourseFields from './CourseFields';
-import { useCourseEditor } from './useCourseEditor';
-
-const saveCourse = recordSaver('/courses/:id', {
-  create: (course) => save('createCourse', course),
-  update: (changes, seen) => save('updateCourse', { ...changes, seen }),
-});
+import { saveCourse, useCourseEditor } from './useCourseEditor';
 
 // The form of a new course, or of `course` as it was when the form opened.
 const CourseForm = ({ frame, course }) => {

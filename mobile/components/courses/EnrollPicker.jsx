@@ -13,6 +13,7 @@ import CandidateRow from './CandidateRow';
 import CourseFullNotice from './CourseFullNotice';
 import EnrollFromElsewhere from './EnrollFromElsewhere';
 import { enroll, freeSeats } from './enrollments';
+import NewCandidateSheet from './NewCandidateSheet';
 import StudentResults from './StudentResults';
 
 // Picks students from all that the user sees. Ticks stay through every search, and stop at the last seat.
@@ -24,6 +25,7 @@ const EnrollPicker = ({ frame, course, roll }) => {
   const [ticked, setTicked] = useState([]);
   const isLimited = useWorkplaces().length > 0;
   const [isLookingUp, setLookingUp] = useState(false);
+  const [isRegistering, setRegistering] = useState(false);
   const [isReviewing, setReviewing] = useState(false);
   // Someone else may have enrolled a ticked student meanwhile.
   const chosen = ticked.filter(({ id }) => !enrolledIds.has(id));
@@ -53,6 +55,13 @@ const EnrollPicker = ({ frame, course, roll }) => {
     else if (unticked.length <= seatsLeft) setTicked([...chosen, ...unticked]);
     else notify.warning(t('errors.course_full'));
   });
+
+  const tickNewcomer = (student) => {
+    setRegistering(false);
+    if (enrolledIds.has(student.id)) return notify.info(t(`courses.enroll.already.${student.gender}`));
+    if (!chosenIds.includes(student.id)) toggle(student);
+    setReviewing(true);
+  };
 
   const [submit, isSaving] = useAction(async () => {
     try {
@@ -89,7 +98,7 @@ const EnrollPicker = ({ frame, course, roll }) => {
       <View style={styles.tools}>
         <CandidateFilters filters={filters} nearId={course.villageId} onChange={narrow} />
         {freeSeats(course) === 0 ? (
-          <CourseFullNotice />
+          <CourseFullNotice course={course} />
         ) : (
           <Row spread aria-live="polite" style={styles.seats}>
             <Badge
@@ -120,10 +129,19 @@ const EnrollPicker = ({ frame, course, roll }) => {
             onToggle={toggle}
           />
         )}
+        emptyAction={{ icon: 'add', label: t('attendance.walkIn.register'), onPress: () => setRegistering(true) }}
         header={allFit && !isReviewing && tickAll}
         style={styles.list}
         contentContainerStyle={styles.rows}
       />
+      {isRegistering && (
+        <NewCandidateSheet
+          course={course}
+          search={filters.search}
+          onPick={tickNewcomer}
+          onClose={() => setRegistering(false)}
+        />
+      )}
       {isLookingUp && <EnrollFromElsewhere courseId={course.id} onClose={() => setLookingUp(false)} />}
     </Screen>
   );

@@ -1,7 +1,12 @@
 import { EmptyState, LongList, useLanguage } from '../ui';
 
 // The students that a `usePagedRead` of the register has found, as rows to pick from.
-const StudentResults = ({ results: { query, records, resultKey, onEndReached }, renderStudent, ...list }) => {
+const StudentResults = ({
+  results: { query, records, resultKey, onEndReached },
+  renderStudent,
+  emptyAction,
+  ...list
+}) => {
   const { t } = useLanguage();
   return (
     <LongList
@@ -11,7 +16,7 @@ const StudentResults = ({ results: { query, records, resultKey, onEndReached }, 
       resultKey={resultKey}
       screenful={9}
       onEndReached={onEndReached}
-      empty={<EmptyState icon="search-outline" title={t('students.noMatches')} />}
+      empty={<EmptyState icon="search-outline" title={t('students.noMatches')} action={emptyAction} />}
       {...list}
     />
   );

@@ -8,6 +8,7 @@ import { cleanNationalId } from '../../../common/rules/text.js';
 import { colors, radius } from '../../config/theme';
 import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
+import { useToday } from '../../hooks/useToday';
 import { useDialogs } from '../../stores/dialogStore';
 import { identityOf } from '../students/identityOf';
 import { fromFormValues } from '../students/useStudentEditor';
@@ -20,7 +21,10 @@ const LikelyMatches = ({ control, studentId, byNumber = false, onPick }) => {
   const { t, format } = useLanguage();
   const reference = useReference();
   const [peek, setPeek] = useState(null);
-  const { fullName, gender, birthDate, villageId, phone, nationalId } = fromFormValues(useWatch({ control }));
+  const { fullName, gender, birthDate, villageId, phone, nationalId } = fromFormValues(
+    useWatch({ control }),
+    useToday(),
+  );
   // Once saved, the person would match their own new record.
   const isAsking = !useFormState({ control }).isSubmitting && fullName.trim().length > 2;
   const person = { fullName, gender, birthDate, villageId, phone, nationalId, studentId };

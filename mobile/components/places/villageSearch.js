@@ -9,6 +9,8 @@ const isVillage = ({ level }) => level === 'village';
 
 export const hasVillages = (reference) => reference.regions.some(isVillage);
 
+export const hasMunicipalities = (reference) => reference.regions.some(({ level }) => level === 'municipality');
+
 const indexVillages = (reference) => {
   const keys = new Map(reference.regions.map((region) => [region.id, allNames(region).map(nameKeyOf)]));
   return referenceOptions(reference, reference.regions.filter(isVillage)).map(({ value: id }) => ({

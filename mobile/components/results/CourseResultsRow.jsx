@@ -13,7 +13,7 @@ const CourseResultsRow = ({ course }) => {
   return (
     <ActionRow
       icon="ribbon-outline"
-      title={t(course.kind === 'awareness' ? 'results.withHeadCount' : 'results.title')}
+      title={t('results.title')}
       end={standing && <StandingBadge standing={standing} />}
       onPress={() => router.push(`/courses/${course.id}/results`)}
     />

@@ -1,18 +1,24 @@
+import { useToday } from '../../hooks/useToday';
 import { TextField, useLanguage } from '../ui';
-import { tidyBirth, typedToBirth } from './typedBirth';
+import { isAge, tidyBirth, typedToBirth } from './typedBirth';
 
-// A year or a whole date, from the number pad: a calendar is a slow way to go back forty years.
+// An age, a year or a whole date, from the number pad: a calendar is a slow way to go back forty years.
 const BirthField = ({ value, error, onChange, ...field }) => {
   const { t } = useLanguage();
+  const birth = typedToBirth(value, useToday());
+  const hint = isAge(value)
+    ? t('students.birthFromAge', { age: t('students.age', { count: Number(value) }), year: birth })
+    : t('students.birthHint');
+
   return (
     <TextField
       {...field}
       keypad="numeric"
       autoComplete="off"
       maxLength={10}
-      hint={t('students.birthHint')}
+      hint={hint}
       value={value}
-      error={error && value && !typedToBirth(value) ? t('students.birthUnreadable') : error}
+      error={error && value && !birth ? t('students.birthUnreadable') : error}
       onChange={(keys) => onChange(tidyBirth(keys, value))}
     />
   );

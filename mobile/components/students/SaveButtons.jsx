@@ -3,7 +3,7 @@ import { isTextLarge } from '../../config/theme';
 import { Button, Row, useLanguage } from '../ui';
 
 // A new student's two ways to save, on one line to leave room above the keyboard. The filled one is what Enter does.
-const SaveButtons = ({ isSeries, busy, onSave }) => {
+const SaveButtons = ({ isSeries, busy, lastLabel = 'actions.save', onSave }) => {
   const { t } = useLanguage();
   const button = (addsAnother, label) => (
     <Button
@@ -18,7 +18,7 @@ const SaveButtons = ({ isSeries, busy, onSave }) => {
   return (
     <Row style={styles.line}>
       {button(true, 'students.saveAndAdd')}
-      {button(false, 'actions.save')}
+      {button(false, lastLabel)}
     </Row>
   );
 };

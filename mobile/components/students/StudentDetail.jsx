@@ -5,6 +5,7 @@ import StudentDocuments from '../documents/StudentDocuments';
 import DuplicateRow from '../duplicates/DuplicateRow';
 import { useDeletion } from '../records/useDeletion';
 import { ActionRow, Columns, Rows, Screen, useLanguage } from '../ui';
+import EnrollRow from './EnrollRow';
 import { describeDeletion } from './describeDeletion';
 import StudentStory from './story/StudentStory';
 import StudentFacts from './StudentFacts';
@@ -43,6 +44,7 @@ const StudentDetail = ({ student }) => {
           <>
             <StudentStory student={student} />
             <Rows>
+              {mayEdit && <EnrollRow student={student} />}
               <ActionRow
                 icon="time-outline"
                 title={t('students.history')}

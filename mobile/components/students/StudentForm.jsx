@@ -6,7 +6,7 @@ import { Button, notify, Screen, useLanguage, useLeaveGuard } from '../ui';
 import MissingLists from './MissingLists';
 import SaveButtons from './SaveButtons';
 import StudentFields from './StudentFields';
-import { saveStudent, useStudentEditor } from './useStudentEditor';
+import { keptForNext, saveStudent, useStudentEditor } from './useStudentEditor';
 
 // The screen that edits `student`, or without one, registers people one after another.
 const StudentForm = ({ student }) => {
@@ -17,9 +17,9 @@ const StudentForm = ({ student }) => {
   const [isSeries, setSeries] = useState(false);
 
   const [submit, busy] = useSave(editor, async (edit, addsAnother) => {
-    const { fullName, gender, villageId, cooperativeId, specialtyId } = edit.values;
+    const { fullName, gender } = edit.values;
     const goesOn = addsAnother || edit.hasNext;
-    if (goesOn) edit.startNext({ villageId, cooperativeId, specialtyId });
+    if (goesOn) edit.startNext(keptForNext(edit.values));
     try {
       const { queued } = await saveStudent(edit);
       const saved = student ? 'shell.saved' : `students.registered.${gender}`;

@@ -1,8 +1,9 @@
 import { isCalendarDate } from '../../../common/rules/dates.js';
+import { birthYearAt } from '../../../common/rules/students.js';
 import { latinDigits } from '../../../common/rules/text.js';
 import { dayToTyped, tidyTyped, typedToDay } from '../../services/typedDate';
 
-// One input takes both kinds of birth: up to four digits are a year, and a fifth makes them the start of DD/MM/YYYY.
+// One input takes an age, a year or a date: a fifth digit makes the first four the start of DD/MM/YYYY.
 
 export const tidyBirth = (keys, previous = '') => {
   const text = latinDigits(keys);
@@ -11,8 +12,13 @@ export const tidyBirth = (keys, previous = '') => {
   return /^\d{0,4}$/.test(text) ? text : tidyTyped(text);
 };
 
-/** Gives YYYY or YYYY-MM-DD, or null while the text is neither. */
-export const typedToBirth = (typed) => (/^(19|20)\d\d$/.test(typed) ? typed : typedToDay(typed));
+export const isAge = (typed) => /^(\d\d?|100)$/.test(typed);
+
+/** Gives YYYY or YYYY-MM-DD, or null while the text is none of the three. */
+export const typedToBirth = (typed, today) => {
+  if (isAge(typed)) return birthYearAt(Number(typed), today);
+  return /^(19|20)\d\d$/.test(typed) ? typed : typedToDay(typed);
+};
 
 export const birthToTyped = ({ birthDate, birthYearOnly }) => {
   if (!isCalendarDate(birthDate)) return birthDate ?? '';

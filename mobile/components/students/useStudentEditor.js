@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { plainStudentFields } from '../../../common/records/students.js';
 import { studentSchema } from '../../../common/rules/students.js';
+import { latinDigits } from '../../../common/rules/text.js';
 import { useToday } from '../../hooks/useToday';
 import { save } from '../../stores/register';
 import { recordSaver } from '../forms/recordSaver';
@@ -23,9 +24,9 @@ const toInputs = (student) => ({
 });
 
 /** What is typed so far, in the shape that `studentSchema` takes. */
-export const fromFormValues = (values) => ({
+export const fromFormValues = (values, today) => ({
   ...values,
-  birthDate: typedToBirth(values.birthDate) ?? values.birthDate,
+  birthDate: typedToBirth(values.birthDate, today) ?? values.birthDate,
 });
 
 /** The `useEditor` behind StudentFields. */
@@ -36,10 +37,16 @@ export const useStudentEditor = ({ record, ...options }) =>
     record,
     toInputs,
     context: { today: useToday(), storedBirthDate: record?.updatedAt && record.birthDate },
-    resolver: (values, context, more) => checkStudent(fromFormValues(values), context, more),
+    resolver: (values, context, more) => checkStudent(fromFormValues(values, context.today), context, more),
   });
 
 export const saveStudent = recordSaver('/students/:id', {
   create: (student) => save('createStudent', student),
   update: (changes, seen) => save('updateStudent', { ...changes, seen }),
 });
+
+/** The field of the form that a search which found nobody was for. */
+export const fieldSearchedBy = (search) => (/\d/.test(latinDigits(search)) ? 'nationalId' : 'fullName');
+
+/** What stays in the form from one person of a queue to the next. */
+export const keptForNext = ({ villageId, cooperativeId, specialtyId }) => ({ villageId, cooperativeId, specialtyId });

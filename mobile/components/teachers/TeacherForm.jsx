@@ -7,7 +7,7 @@ import { useSave } from '../forms/useSave';
 import { Button, Screen, useLanguage, useLeaveGuard } from '../ui';
 import TeacherFields, { useTeacherEditor } from './TeacherFields';
 
-const saveTeacher = recordSaver('/teachers/:id', {
+export const saveTeacher = recordSaver('/teachers/:id', {
   create: (teacher) => save('createTeacher', teacher),
   update: (changes, seen) => save('updateTeacher', { ...changes, seen }),
 });

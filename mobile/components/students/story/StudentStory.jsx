@@ -48,9 +48,7 @@ const StudentStory = ({ student }) => {
   if (events.length === 0) {
     return (
       <Card title={t('tabs.courses')}>
-        <Text tone="quiet">
-          {t(`students.noCourses.${student.gender}`)}. {mayEdit && t('students.noCoursesHint')}
-        </Text>
+        <Text tone="quiet">{t(`students.noCourses.${student.gender}`)}</Text>
       </Card>
     );
   }
