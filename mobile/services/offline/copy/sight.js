@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { asObjects } from '../../../../common/schema/packing.js';
-import { inPlaces, LIMITED_TABLES, ownersOf, PLACED_TABLES } from '../../../../common/scope/places.js';
+import { listOutlines, removeOrphans } from '../../../../common/scope/limitedCopy.js';
+import { LIMITED_TABLES, PLACED_TABLES } from '../../../../common/scope/places.js';
 import { within } from '../../../../common/scope/within.js';
 import { changeCopyState, readCopyState } from './copyState.js';
 
@@ -14,9 +14,7 @@ export const seenIn = (db, { places }) => within(db, places && { places, engine:
 /** The courses elsewhere, as `courses/id`. The copy has too little of them for a write to be applied. */
 export const findOutlines = async (tx) => {
   const copy = await readCopyState(tx);
-  if (!copy.places) return new Set();
-  const { rows } = await sql`select id from courses where not ${inPlaces(copy, 'courses')}`.execute(tx.db);
-  return new Set(rows.map(({ id }) => `courses/${id}`));
+  return new Set(copy.places ? await listOutlines(tx.db, copy) : []);
 };
 
 /** Whether a record that the copy lacks may still be in the register. */
@@ -25,16 +23,7 @@ export const mayBeElsewhere = ({ places, deletedIds }, [table, id]) =>
 
 /** Drops what belonged to the students and courses that these batches took away. No write may be applied meanwhile. */
 export const dropUnseen = async (tx, copy, batches) => {
-  const seenIds = {
-    courses: sql`select id from courses where ${inPlaces(copy, 'courses')}`,
-    students: sql`select id from students`,
-  };
-  const keepOnly = (table, field, ids) =>
-    sql`delete from ${sql.id(table)} where ${sql.id(field)} not in (${ids})`.execute(tx.db);
-  for (const table of LIMITED_TABLES.filter((name) => name !== 'enrollments'))
-    for (const { field, pointsAt } of ownersOf(table)) await keepOnly(table, field, seenIds[pointsAt]);
-  await keepOnly('enrollments', 'studentId', seenIds.students);
-  await keepOnly('courses', 'id', sql`${seenIds.courses} union select courseId from enrollments`);
+  await removeOrphans(tx.db, copy);
   tx.touch(LIMITED_TABLES);
 
   const deleted = batches
