@@ -1666,6 +1666,73 @@ paths:
                   going: { type: array, maxItems: 500, items: { type: object } }
                   kept: { type: array, items: { type: object } }
         default: { $ref: '#/components/responses/Refusal' }
+  /imports/participations:
+    get:
+      summary: List past imports of participations
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/page' }, { $ref: '#/components/parameters/pageSize' }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/PastImport' } }
+                  total: { type: integer }
+        default: { $ref: '#/components/responses/Refusal' }
+    post:
+      summary: Import past courses, one row for each participation. A preview writes nothing, and answers 200.
+      x-access: clerk
+      parameters:
+        - { name: preview, in: query, schema: { type: boolean } }
+        - { $ref: '#/components/parameters/lang' }
+        - { $ref: '#/components/parameters/writeKey' }
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, contentMediaType: application/octet-stream }
+                options: { type: string, description: 'JSON, as docs/importing.md lists' }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/components/schemas/ImportResult' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /imports/participations/failed-rows.xlsx:
+    post:
+      summary: Download the rows of a file that cannot be imported
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/lang' }]
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, contentMediaType: application/octet-stream }
+                options: { type: string, description: 'JSON, as docs/importing.md lists' }
+      responses:
+        '200':
+          description: OK
+          content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {} }
+        default: { $ref: '#/components/responses/Refusal' }
+  /imports/participations/template.xlsx:
+    get:
+      summary: Download a template
+      x-access: clerk
+      parameters: [{ $ref: '#/components/parameters/lang' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {} }
+        default: { $ref: '#/components/responses/Refusal' }
   /imports/regions:
     get:
       summary: List past imports of regions
@@ -4581,6 +4648,8 @@ components:
         leftOut: { type: array, items: { type: object } }
         updated: { type: integer }
         newItems: { type: integer }
+        newStudents: { type: integer }
+        newCourses: { type: integer }
         courseId: { type: [string, 'null'], format: uuid }
         courseTitle: { type: [string, 'null'] }
     Backups:

@@ -53,6 +53,24 @@ const STUDENT_COLUMNS = [
   ),
 ];
 
+const ofParticipation =
+  (name) =>
+  ({ participation }) => [String(participation[name])];
+const PARTICIPATION_COLUMNS = [
+  ...STUDENT_COLUMNS,
+  column(['Formation', 'عنوان الدورة'], ['Fumage', 'Filets'], [], ofParticipation('title')),
+  column(
+    ['Du', 'Start'],
+    ['2023-03-06', '2023-03-07'],
+    ['06/03/23', 'lundi 6 mars 2023'],
+    ofParticipation('startDate'),
+  ),
+  column(['Au', 'Date de fin'], ['2023-03-20'], ['2023', '45005'], ofParticipation('endDate')),
+  column(['Séances', 'Durée'], ['5'], ['4'], ofParticipation('sessions')),
+  column(['Présences'], ['0', '3', '5'], ['2,5'], ofParticipation('daysPresent')),
+  column(['Post-test'], ['40', '72.5'], ['12/20', 'abs'], ofParticipation('scoreAfter')),
+];
+
 const level = (headings, names) => column(headings, names, ['https://example.org', 'S/Total'], ({ path }) => path);
 const PLACE_COLUMNS = [
   level(['Wilaya', 'ADM1'], ['Trarza', 'Gorgol']),
@@ -89,6 +107,7 @@ const ascending = (numbers) => numbers.toSorted((a, b) => a - b);
 
 test.each([
   ['students', STUDENT_COLUMNS],
+  ['participations', PARTICIPATION_COLUMNS],
   ['regions', PLACE_COLUMNS],
 ])(
   'every filled row, column and cell of a list of %s is saved as it is, or accounted for',

@@ -14,6 +14,7 @@ const routesOf = (kind, access) => [
 
 export default [
   ...routesOf('students', 'edit'),
+  ...routesOf('participations', 'edit'),
   ...routesOf('regions', 'administer'),
   get('/imports/:id', 'edit', imports.show),
   get('/imports/:id/undo', 'edit', imports.showUndo),

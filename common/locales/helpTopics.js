@@ -8,6 +8,7 @@ const TOPICS = {
     import: ['/import/students', 'imports.students.title', 'push-outline'],
     updateMany: ['/students', 'tabs.students', 'create-outline'],
     answers: ['/students', 'tabs.students', 'chatbox-ellipses-outline'],
+    pastYears: ['/import/participations', 'imports.participations.title', 'time-outline'],
     course: ['/courses/new', 'courses.form.newTitle', 'book-outline'],
     elsewhere: ['/courses', 'tabs.courses', 'globe-outline'],
     attendance: ['/courses', 'tabs.courses', 'checkbox-outline'],

@@ -44,19 +44,38 @@ export const LIST_OF_FIELD = Object.fromEntries(
 /** The columns of the template and of an export. */
 export const STUDENT_SHEET_FIELDS = STUDENT_COLUMNS.flatMap(({ field }) => (field === 'village' ? LEVELS : field));
 
+/** The lists in which a value of a file can be matched, by field. */
+export const MATCHED_LISTS = { ...LIST_OF_FIELD, project: 'projects' };
+
+/** What a row of past years says of its course, and of how its person did in it. */
+export const COURSE_FIELDS = [
+  'courseTitle',
+  'startDate',
+  'endDate',
+  'sessions',
+  'coursePlace',
+  'courseKind',
+  'project',
+];
+export const RESULT_FIELDS = ['daysPresent', 'scoreBefore', 'scoreAfter'];
+
 const OTHER_FORMS = { fullName: NAME_PARTS, birthDate: BIRTH_FIELDS.slice(1) };
-const FILE_ONLY_FIELDS = [...Object.values(OTHER_FORMS).flat(), 'recordId', 'enrollIn'];
+const FILE_ONLY_FIELDS = [
+  ...Object.values(OTHER_FORMS).flat(),
+  'recordId',
+  'enrollIn',
+  ...COURSE_FIELDS,
+  ...RESULT_FIELDS,
+];
+const PERSON_FIELDS = [...STUDENT_SHEET_FIELDS.flatMap((field) => [field, ...(OTHER_FORMS[field] ?? [])]), 'recordId'];
 
 /** A level's columns: its name, then its name in each language. */
 export const nameFieldsOf = (level) => [level, `${level}Fr`, `${level}Ar`, `${level}En`];
 
 /** What a column can be read as, for each kind of import. */
 export const IMPORT_FIELDS = {
-  students: [
-    ...STUDENT_SHEET_FIELDS.flatMap((field) => [field, ...(OTHER_FORMS[field] ?? [])]),
-    'recordId',
-    'enrollIn',
-  ],
+  students: [...PERSON_FIELDS, 'enrollIn'],
+  participations: [...PERSON_FIELDS, ...COURSE_FIELDS, ...RESULT_FIELDS],
   regions: LEVELS.flatMap(nameFieldsOf),
 };
 
@@ -144,7 +163,7 @@ const sharedOptions = (kind) =>
 const match = lazy((given) => {
   const to = given?.field === 'gender' ? CHOSEN_VALUES.gender : reference();
   return object({
-    field: choice(Object.keys(CHOSEN_VALUES)).required(),
+    field: choice([...Object.keys(CHOSEN_VALUES), 'project']).required(),
     value: text().required(),
     to: given?.create ? to : to.required(),
     create: flag(false),
@@ -152,11 +171,12 @@ const match = lazy((given) => {
   });
 });
 
+const PEOPLE_OPTIONS = { dateOrder: choice(DATE_ORDERS), matches: decisions(match), defaults: object(CHOSEN_VALUES) };
+
 export const importOptionsSchemas = {
+  participations: sharedOptions('participations').shape(PEOPLE_OPTIONS),
   students: sharedOptions('students').shape({
-    dateOrder: choice(DATE_ORDERS),
-    matches: decisions(match),
-    defaults: object(CHOSEN_VALUES),
+    ...PEOPLE_OPTIONS,
     // Left out, it is the course that the file names. Null is no course.
     courseId: reference().default(undefined),
   }),

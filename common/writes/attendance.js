@@ -12,7 +12,7 @@ import {
 } from '../rules/attendance.js';
 import { validate } from '../rules/fields.js';
 import { found, invalidField, Refusal } from '../rules/refusal.js';
-import { requireOpenCourse } from './checks.js';
+import { requireOpenCourse, requireRollCourse } from './checks.js';
 import { recountMarks } from './counters.js';
 import { pick, requireNoMore } from './edits.js';
 import { ENROLL_AGAIN } from './enrollments.js';
@@ -57,7 +57,7 @@ export const saveAttendance = {
   schema: rollCallSchema,
 
   async check({ db, now }, { courseId, ...input }) {
-    const course = await requireOpenCourse(db, courseId);
+    const course = await requireRollCourse(db, courseId);
     const { sessionDate, records } = validate(rollCallSchema, input);
     const dateFault = sessionDateFault(course, sessionDate, await todayOf(db, now));
     if (dateFault) throw invalidField('sessionDate', dateFault);

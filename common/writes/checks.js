@@ -67,6 +67,13 @@ export const requireOpenCourse = async (db, id) => {
   return course;
 };
 
+/** Like `requireOpenCourse`, for enrolling or marking. A course that came in as a summary takes neither. */
+export const requireRollCourse = async (db, id) => {
+  const course = await requireOpenCourse(db, id);
+  if (course.importedSessions) throw new Refusal(409, 'course_imported');
+  return course;
+};
+
 /** A certificate that someone holds must be revoked before the enrollment behind it can go. */
 export const requireNoValidCertificate = async (db, match) => {
   if (await countRows(db, 'certificates', { ...match, revokedAt: null }))

@@ -6,6 +6,7 @@ import { toColumns } from '../records/columns.js';
 import { courses } from '../records/courses.js';
 import { MARKS } from '../rules/attendance.js';
 import { courseSchema, courseStatus } from '../rules/courses.js';
+import { daysOf } from '../rules/dates.js';
 import { validate } from '../rules/fields.js';
 import { ancestryUnder } from '../rules/reference.js';
 import { conflictOnField, found, invalidField, Refusal } from '../rules/refusal.js';
@@ -85,6 +86,11 @@ const requireRoomForRecords = async (db, { id: courseId, capacity, startDate, en
   if (last && last > endDate) throw conflictOnField('endDate', 'dates_leave_out_session');
 };
 
+const requirePastDates = async ({ db, now }, course, importedSessions) => {
+  if (course.endDate >= (await todayOf(db, now))) throw invalidField('endDate', 'course_not_past');
+  if (daysOf(course) < importedSessions) throw conflictOnField('endDate', 'dates_leave_out_session');
+};
+
 const columnsFor = async (db, course) => ({
   ...toColumns(courses, course),
   ...ancestryUnder(await findRow(db, 'regions', { id: course.villageId })),
@@ -125,6 +131,7 @@ export const updateCourse = {
     requireUnchanged(current, input, FIELDS);
     const course = await checkCourse(tx.db, { ...current, ...input });
     await requireRoomForRecords(tx.db, course);
+    if (current.importedSessions) await requirePastDates(tx, course, current.importedSessions);
     return { ...course, updatedAt: input.updatedAt };
   },
 
@@ -134,6 +141,11 @@ export const updateCourse = {
     const course = pick(known ? changes : { ...(await savedCourse(tx, { id })), ...changes }, FIELDS);
     await tx.update('courses', stored, await columnsFor(tx.db, course));
     await saveStaff(tx, { ...course, id });
+    // A summary's days count on the end date.
+    if (stored.importedSessions && course.endDate !== stored.endDate) {
+      const studentIds = (await findRows(tx.db, 'enrollments', { courseId: id })).map(({ studentId }) => studentId);
+      await recountMarks(tx, id, studentIds);
+    }
   },
 
   answer: savedCourse,

@@ -6,7 +6,13 @@ import { validate } from '../rules/fields.js';
 import { found, Refusal } from '../rules/refusal.js';
 import { SCORE_FIELDS } from '../rules/results.js';
 import { everywhere } from '../scope/within.js';
-import { requireExisting, requireNoOutcomes, requireNoValidCertificate, requireOpenCourse } from './checks.js';
+import {
+  requireExisting,
+  requireNoOutcomes,
+  requireNoValidCertificate,
+  requireOpenCourse,
+  requireRollCourse,
+} from './checks.js';
 import { countMarks, recountMarks } from './counters.js';
 import { requireNoMore } from './edits.js';
 
@@ -29,7 +35,7 @@ export const enrollStudents = {
   schema: enrollmentSchema,
 
   async check({ db, lookedUp }, { courseId, ...input }) {
-    const course = await requireOpenCourse(db, courseId);
+    const course = await requireRollCourse(db, courseId);
     const studentIds = await survivingIds(everywhere(db), validate(enrollmentSchema, input).studentIds);
     const fromElsewhere = (await lookedUp?.(studentIds)) ?? [];
     await requireExisting(everywhere(db), 'students', 'studentIds', [...new Set(fromElsewhere)]);

@@ -52,6 +52,7 @@ export const signedInScreens = ({
   '/duplicates',
   `/duplicates/compare?id=${student}&otherId=${twin}`,
   '/import/students',
+  '/import/participations',
   '/import/places',
   '/history',
   '/sync',

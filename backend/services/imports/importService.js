@@ -4,6 +4,8 @@ import { importFieldLabel } from '../../../common/rules/imports.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { refreshStatistics } from '../../config/database.js';
 import { describeForLog } from '../../config/logger.js';
+import { saveParticipations } from './participations/saveParticipations.js';
+import { settleParticipations } from './participations/settleParticipations.js';
 import { findImportOf, recordImport } from './pastImports.js';
 import { savePlaces, settlePlaces } from './places/savePlaces.js';
 import { planImport } from './planImport.js';
@@ -17,10 +19,12 @@ import { causeWriter, wordNotices, wordProblems } from './wording.js';
  * What each kind does with the plan that its reader made.
  * - `settle(db, plan, findings, request)` writes nothing. It gives the `rows` that are `new` or `known`, the `summary`
  *   for the answer, what a `preview` adds to that, and any `fileNotices`. It reports every other row to `findings`.
- * - `save(tx, settled)` gives the `recordIds` that it added, and any `updatedIds` and `itemIds` by list.
+ * - `save(tx, settled)` gives the `recordIds` that it added, and any `updatedIds`, `itemIds` by table, `courseIds`
+ *   that it enrolled people in, and `listedIds` of enrollments that it found there.
  */
 const KINDS = {
   students: { settle: settleStudents, save: saveStudents },
+  participations: { settle: settleParticipations, save: saveParticipations },
   regions: { settle: settlePlaces, save: savePlaces },
 };
 const MOST_UNKNOWN_VALUES = 500;

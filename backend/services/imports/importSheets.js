@@ -1,14 +1,27 @@
 import { translator } from '../../../common/locales/index.js';
-import { importFieldLabel, NAME_PARTS, STUDENT_SHEET_FIELDS } from '../../../common/rules/imports.js';
+import {
+  COURSE_FIELDS,
+  importFieldLabel,
+  NAME_PARTS,
+  RESULT_FIELDS,
+  STUDENT_SHEET_FIELDS,
+} from '../../../common/rules/imports.js';
 import { LEVELS } from '../../../common/rules/reference.js';
 import { readAnswerColumns } from '../reports/answerColumns.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
 import { findProblems } from './importService.js';
 import { headingAt, labelIn } from './wording.js';
 
-const TEMPLATE_FIELDS = { students: STUDENT_SHEET_FIELDS, regions: LEVELS };
+const TEMPLATE_FIELDS = {
+  students: STUDENT_SHEET_FIELDS,
+  participations: [...STUDENT_SHEET_FIELDS, ...COURSE_FIELDS, ...RESULT_FIELDS],
+  regions: LEVELS,
+};
 
-const columnFor = (t, field) => ({ title: importFieldLabel(t, field), width: field === 'fullName' ? 30 : 18 });
+const columnFor = (t, field) => ({
+  title: importFieldLabel(t, field),
+  width: ['fullName', 'courseTitle'].includes(field) ? 30 : 18,
+});
 
 export const writeTemplate = async (db, kind, language) => {
   const t = translator(language);

@@ -12,6 +12,9 @@ const SHOWN_COLUMNS = [
   (eb) => eb.selectFrom('courses').select('title').whereRef('courses.id', '=', 'imports.courseId').as('courseTitle'),
 ];
 
+/** The table of an import's `recordIds`. */
+export const tableOf = ({ kind }) => (kind === 'regions' ? 'regions' : 'students');
+
 /** An import is in no one place, so a user who is limited to places sees only their own. */
 export const seenImports = (db) => (scopeOf(db) ? { userId: scopeOf(db).userId } : {});
 
@@ -19,7 +22,7 @@ export const seenImports = (db) => (scopeOf(db) ? { userId: scopeOf(db).userId }
 export const findImportOf = async (db, kind, digest) =>
   (await findRow(db, 'imports', { kind, digest, undoneAt: null, ...seenImports(db) }))?.id ?? null;
 
-export const recordImport = async (tx, { kind, fileName, digest }, answer, { recordIds, ...saved }) => {
+export const recordImport = async (tx, { kind, fileName, digest }, answer, { recordIds, listedIds = [], ...saved }) => {
   const { created, existing, failed, updated = 0, enrolled = 0, courseId = null, skipped } = answer;
   // The same file sent twice is no second list of these people, and must not stand in the way of undoing the first.
   const isRepeat = created + updated + enrolled === 0 && Boolean(await findImportOf(tx.db, kind, digest));
@@ -36,7 +39,7 @@ export const recordImport = async (tx, { kind, fileName, digest }, answer, { rec
       stamp: tx.stamp,
       recordIds: JSON.stringify(recordIds),
       digest: isListed ? digest : null,
-      listedIds: isListed ? JSON.stringify(skipped.map((known) => known.id)) : null,
+      listedIds: isListed ? JSON.stringify(skipped.map((known) => known.id).concat(listedIds)) : null,
       otherIds: JSON.stringify(saved),
     })
     .execute();
@@ -55,7 +58,7 @@ export const listImports = (kind) => (db, params) =>
     (page) => page.select(SHOWN_COLUMNS).orderBy('stamp', 'desc').execute(),
   );
 
-/** Gives each of these `{ table, id }` the `name` that its record has now, and drops those that are gone. */
+/** Gives each of these `{ table, id }` the `name` that its record has now and any `courseTitle`, and drops those that are gone. */
 export const withNames = async (db, entries) => {
   const records = [];
   for (const table of new Set(entries.map((entry) => entry.table))) {
@@ -63,7 +66,11 @@ export const withNames = async (db, entries) => {
     records.push(await rowsAmong(db, table, 'id', ids, ['id', `${RECORDS[table].nameField} as name`]));
   }
   const named = byKey(records.flat(), 'id');
-  return entries.filter(({ id }) => named.has(id)).map((entry) => ({ ...entry, ...named.get(entry.id) }));
+  const courseIds = entries.map(({ courseId }) => courseId);
+  const courses = byKey(await rowsAmong(db, 'courses', 'id', courseIds, ['id', 'title']), 'id');
+  return entries
+    .filter(({ id }) => named.has(id))
+    .map((entry) => ({ ...entry, ...named.get(entry.id), courseTitle: courses.get(entry.courseId)?.title }));
 };
 
 /** An import, with what its undoing `kept`. */

@@ -51,7 +51,7 @@ export const wordProblems = (problems, layout, t, withDetails) => {
       column: columnOf(field),
       field,
       code,
-      message: causeOf({ code, values: match && withDetails ? { holder: match.fullName } : values }),
+      message: causeOf({ code, values: match && withDetails ? { ...values, holder: match.fullName } : values }),
       holderId: match?.id,
       ...(withDetails && { value }),
     }));

@@ -23,6 +23,17 @@ const plainRoll = ({ roll, reference }, { t, format }) => ({
   empty: t('courseReport.noStudents'),
 });
 
+const importedRoll = ({ roll, reference }, { t, format }) => ({
+  title: t('courseReport.roll'),
+  ...studentSection(roll, { t, format }, [t('field.gender'), t('field.village'), t('field.importedDays')], (row) => [
+    t(`gender.${row.gender}`),
+    reference.nameOf(row.villageId),
+    format.number(row.importedDays),
+  ]),
+  note: t('courses.importedNote'),
+  empty: t('courseReport.noStudents'),
+});
+
 const scoresByStudent = ({ roll }, { t, format }) => ({
   title: t('courseReport.scoresByStudent'),
   ...studentSection(roll, { t, format }, scoreHeadings(t), (row) =>
@@ -74,7 +85,7 @@ export const rollSections = (records, wording) => {
   const hasScores = records.roll.some((row) => (row.scoreBefore ?? row.scoreAfter) !== null);
   return {
     grid: hasMarks ? attendanceGrid(records, wording) : null,
-    roll: hasMarks ? null : plainRoll(records, wording),
+    roll: hasMarks ? null : (records.course.importedSessions ? importedRoll : plainRoll)(records, wording),
     scores: hasScores ? scoresByStudent(records, wording) : null,
   };
 };

@@ -15,7 +15,10 @@ const factsOf = ({ course, reference }, { t, format }) => {
   return [
     { label: t('field.kind'), value: t(`courseKind.${course.kind}`) },
     { label: t('field.dates'), value: format.dateRange(course.startDate, course.endDate) },
-    { label: t('field.status'), value: t(`courseStatus.${course.status}`) },
+    {
+      label: t('field.status'),
+      value: t(course.importedSessions ? 'proof.imported' : `courseStatus.${course.status}`),
+    },
     { label: t('field.specialty'), value: reference.nameOf(course.specialtyId) },
     { label: t('field.place'), value: list(reference.pathNames(course.villageId)), span: 2 },
     { label: t('field.capacity'), value: format.number(course.capacity) },

@@ -1,5 +1,5 @@
 // A count that follows a verbal noun, as in "importing two students".
-const counted = (before, [zero, one, two, few, many, other]) => ({
+export const counted = (before, [zero, one, two, few, many, other]) => ({
   zero: `${before} %{number} ${zero}`,
   one: `${before} ${one}`,
   two: `${before} ${two}`,
@@ -72,7 +72,7 @@ export default {
     nothingNew: 'لا جديد للاستيراد',
     nothingAdded: 'لم يُضف شيء',
     enrollOnly: 'التسجيل في الدورة',
-    enrolled: 'التسجيلات في الدورة: %{number}',
+    enrolled: 'التسجيلات في الدورات: %{number}',
     levelCount: {
       state: 'الولايات: %{number}',
       department: 'المقاطعات: %{number}',
@@ -201,7 +201,7 @@ export default {
       refused: 'القيم السابقة لم تعد صالحة',
       administrator: 'يحذفه المسؤول',
       what: {
-        enrollment: 'التسجيل في الدورة',
+        enrollment: 'التسجيل في «%{title}»',
         change: 'تعديلات الملف',
         enrolled: 'مع التسجيل في الدورة',
       },
@@ -272,7 +272,7 @@ export default {
       read_as_dmy: '%{where}: تُقرأ التواريخ باليوم أولًا، فيكون 04/05 هو 4 مايو.',
       read_as_mdy: '%{where}: تُقرأ التواريخ بالشهر أولًا، فيكون 04/05 هو 5 أبريل.',
       year_from_age: '%{where}: حُسبت سنة الميلاد من العمر بتاريخ اليوم.',
-      day_numbers: '%{where}: تاريخ الميلاد رقم تسلسلي من برنامج الجداول، وقُرئ كذلك.',
+      day_numbers: '%{where}: التاريخ رقم تسلسلي من برنامج الجداول، وقُرئ كذلك.',
       garbled_headings: 'بعض العناوين مشوّهة. اختر ترميزًا آخر.',
       lookalike_places: '%{where}: مكان جديد يكاد يطابق في كتابته مكانًا مجاورًا. إن كانا واحدًا فصحّح الملف.',
       lone_place: '%{where}: اسم منفرد أسفل الجدول. استبعده إن لم يكن مكانًا.',

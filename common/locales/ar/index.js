@@ -18,6 +18,7 @@ import imports from './imports.js';
 import lock from './lock.js';
 import operations from './operations.js';
 import outcomes from './outcomes.js';
+import pastYears from './pastYears.js';
 import projects from './projects.js';
 import proof from './proof.js';
 import questions from './questions.js';
@@ -49,6 +50,7 @@ export default [
   lock,
   operations,
   outcomes,
+  pastYears,
   projects,
   proof,
   questions,

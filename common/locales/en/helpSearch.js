@@ -7,6 +7,7 @@ export default {
       register: 'add new enter student beneficiary trainee participant person',
       propose: 'missing unlisted unknown hamlet camp',
       proposals: 'proposal approve spelling',
+      pastYears: 'old previous earlier years participations',
       import: 'load upload spreadsheet csv kobo students',
       course: 'add new course training class enrol',
       attendance: 'mark absent absence present roll call',

@@ -174,7 +174,7 @@ export default {
       refused: 'Old values no longer valid',
       administrator: 'For an administrator',
       what: {
-        enrollment: 'Their enrollment in the course',
+        enrollment: 'Their enrollment in “%{title}”',
         change: 'The changes to their record',
         enrolled: 'With their enrollment in the course',
       },
@@ -243,7 +243,7 @@ export default {
       read_as_dmy: '%{where}: dates are read day first, so 04/05 is 4 May.',
       read_as_mdy: '%{where}: dates are read month first, so 04/05 is 5 April.',
       year_from_age: '%{where}: the birth year was worked out from the age as of today.',
-      day_numbers: '%{where}: the birth date is a spreadsheet’s day number, and was read as one.',
+      day_numbers: '%{where}: a date is a spreadsheet’s day number, and was read as one.',
       garbled_headings: 'Some headings are garbled. Choose another encoding.',
       lookalike_places:
         '%{where}: a new place is spelled almost like another beside it. If they are one, correct the file.',

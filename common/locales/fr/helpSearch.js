@@ -6,6 +6,7 @@ export default {
       register: 'ajouter nouveau nouvel saisir apprenant élève étudiant bénéficiaire stagiaire',
       propose: 'manquant introuvable inconnu hameau campement',
       proposals: 'proposition valider orthographe',
+      pastYears: 'anciennes précédentes antérieures participations',
       import: 'charger tableur fichier csv kobo',
       course: 'ajouter nouvelle formation cours',
       attendance: 'noter marquer présence absence absent pointer',

@@ -178,7 +178,7 @@ export default {
       refused: 'Anciennes valeurs devenues invalides',
       administrator: 'Réservé à un administrateur',
       what: {
-        enrollment: 'Son inscription à la formation',
+        enrollment: 'Son inscription à « %{title} »',
         change: 'Les modifications de sa fiche',
         enrolled: 'Avec son inscription à la formation',
       },
@@ -255,7 +255,7 @@ export default {
       read_as_dmy: '%{where} : les dates sont lues jour d’abord, 04/05 est donc le 4 mai.',
       read_as_mdy: '%{where} : les dates sont lues mois d’abord, 04/05 est donc le 5 avril.',
       year_from_age: '%{where} : l’année de naissance est déduite de l’âge à ce jour.',
-      day_numbers: '%{where} : la date de naissance est un numéro de jour du tableur, lu comme tel.',
+      day_numbers: '%{where} : une date est un numéro de jour du tableur, lu comme tel.',
       garbled_headings: 'Des en-têtes sont illisibles. Choisissez un autre encodage.',
       lookalike_places:
         '%{where} : un nouveau lieu s’écrit presque comme un lieu voisin. S’ils ne font qu’un, corrigez le fichier.',

@@ -26,12 +26,18 @@ const CoursesScreen = () => {
   const { total, ...list } = usePagedRead('/courses', { ...filters, archived });
   const bind = bindFilters(filters, setFilters);
   const add = useCan('edit') && { label: t('courses.add'), icon: 'add', onPress: () => router.push('/courses/new') };
+  const importPast = add && {
+    label: t('imports.participations.title'),
+    icon: 'push-outline',
+    onPress: () => router.push('/import/participations'),
+  };
 
   return (
     <Screen
       title={t('tabs.courses')}
       subtitle={total > 0 && t('courses.count', { count: total })}
       scroll={false}
+      actions={[importPast]}
       primaryAction={add}
     >
       <RecordList

@@ -26,7 +26,9 @@ const CourseDetail = ({ course }) => {
   const mayChange = useMayChange(course);
   const mayRead = useCan('read');
   const { filters, setFilters } = useAddressFilters([], ['tab']);
-  const tabs = TABS.filter(({ namesNoStudent }) => mayRead || namesNoStudent);
+  const tabs = TABS.filter(
+    ({ value, namesNoStudent }) => (mayRead || namesNoStudent) && !(course.importedSessions && value === 'sessions'),
+  );
   const tab = tabs.find(({ value }) => value === filters.tab) ?? tabs[0];
   const openRollCall = useOpenRecord('courses', 'attendance');
   const isPlanned = course.status === 'planned';
@@ -41,7 +43,12 @@ const CourseDetail = ({ course }) => {
     onPress: () => router.push(`/courses/${course.id}/grid`),
   };
   const take = mayChange &&
-    !isPlanned && { label: t('attendance.take'), icon: 'checkbox-outline', onPress: () => openRollCall(course) };
+    !isPlanned &&
+    !course.importedSessions && {
+      label: t('attendance.take'),
+      icon: 'checkbox-outline',
+      onPress: () => openRollCall(course),
+    };
 
   return (
     <Screen
@@ -61,6 +68,9 @@ const CourseDetail = ({ course }) => {
             {take && !isWide && <Button {...take} />}
             {mayChange && isPlanned && (
               <Notice message={t('attendance.opensOn', { date: format.date(course.startDate) })} />
+            )}
+            {Boolean(course.importedSessions) && (
+              <Notice tone="neutral" icon="push-outline" message={t('courses.importedNote')} />
             )}
             {course.status === 'archived' && (
               <Notice tone="neutral" icon="lock-closed-outline" message={t('courses.archive.notice')} />

@@ -28,7 +28,7 @@ const CourseSummary = ({ course }) => {
           <Text role="heading" aria-level={2} variant="heading" selectable style={styles.title}>
             {course.title}
           </Text>
-          <CourseStatusBadge status={course.status} />
+          <CourseStatusBadge course={course} />
         </View>
         <IconLine
           icon="calendar-outline"

@@ -47,7 +47,7 @@ const RollTab = ({ course, mayChange }) => {
           search={isUnfolded && searchBox}
           emptyMessage={t(roll.length > 0 ? 'shell.noMatches' : 'courses.roll.empty')}
         >
-          {mayChange && (
+          {mayChange && !course.importedSessions && (
             <ActionRow
               icon="person-add-outline"
               title={t('courses.enroll.action')}

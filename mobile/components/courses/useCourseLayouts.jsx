@@ -19,7 +19,7 @@ export const useCourseLayouts = () => {
     const seats = (key, course) => t(key, { enrolled: course.enrolledCount, capacity: course.capacity });
     const badges = (course) => (
       <>
-        <CourseStatusBadge status={course.status} />
+        <CourseStatusBadge course={course} />
         {unsent.course(course.id) && <UnsentBadge iconOnly />}
       </>
     );

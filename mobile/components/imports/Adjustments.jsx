@@ -20,7 +20,7 @@ const Adjustments = ({ flow, openSheet, onOpen }) => {
   const { kind, options, preview } = flow;
   const { sheet, encoding, dateOrder, columns } = preview.layout;
   const { gender, ...otherDefaults } = options.defaults;
-  const defaultNames = Object.values(otherDefaults).map(kind === 'students' ? nameOf : String);
+  const defaultNames = Object.values(otherDefaults).map(kind === 'regions' ? String : nameOf);
   const OpenSheet = SHEETS[openSheet];
 
   const notes = {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { questionIdOf } from '../../../common/records/answers.js';
-import { importFieldLabel, importFieldsWith, LIST_OF_FIELD } from '../../../common/rules/imports.js';
+import { importFieldLabel, importFieldsWith, MATCHED_LISTS } from '../../../common/rules/imports.js';
 import { LEVELS, localName } from '../../../common/rules/reference.js';
 import { useReference } from '../../hooks/useReference';
 import { useQuestions } from '../questions/useQuestions';
@@ -8,8 +8,8 @@ import { IconButton, TextField, useLanguage } from '../ui';
 import MatchSheet from './MatchSheet';
 
 const NOT_TYPED = ['recordId', 'enrollIn'];
-const PICKED = ['gender', 'village', ...Object.keys(LIST_OF_FIELD)];
-const KEYPADS = { phone: 'tel', age: 'numeric', birthYear: 'numeric' };
+const PICKED = ['gender', 'village', 'coursePlace', ...Object.keys(MATCHED_LISTS)];
+const KEYPADS = { phone: 'tel', age: 'numeric', birthYear: 'numeric', sessions: 'numeric', daysPresent: 'numeric' };
 
 // A row's cells as text. One that names something of the register can also be picked from its list.
 const CellFields = ({ kind, texts, problems, onChange }) => {
@@ -28,6 +28,7 @@ const CellFields = ({ kind, texts, problems, onChange }) => {
     setPicking(null);
     // With its whole path, a village cannot be taken for a namesake.
     if (picking === 'village') onChange(Object.fromEntries(pathNames(to).map((name, depth) => [LEVELS[depth], name])));
+    else if (picking === 'coursePlace') onChange({ coursePlace: pathNames(to).reverse().join(', ') });
     else onChange({ [picking]: picking === 'gender' ? t(`gender.${to}`) : nameOf(to) });
   };
 

@@ -13,6 +13,7 @@ const CreateValue = ({ entry: { field, value, creates }, onDecide }) => {
   const mayCreate = useCan('administer');
   const [isPlacing, setPlacing] = useState(false);
   if (!mayCreate) return <Notice tone="neutral" message={t('imports.unknown.askAdministrator')} />;
+  if (field === 'project') return <Notice tone="neutral" message={t('imports.unknown.addProject')} />;
 
   const placesUpFrom = (id) => reference.pathNames(id).reverse();
   const parentOptions = () =>

@@ -27,7 +27,7 @@ const DefaultsSheet = ({ flow: { kind, options, adjust }, ...sheet }) => {
       <Text variant="note" tone="quiet">
         {t('imports.defaults.note')}
       </Text>
-      {kind === 'students' ? (
+      {kind !== 'regions' ? (
         <>
           <SelectField options={specialties} {...input('specialty')} />
           <VillageField {...input('village')} />

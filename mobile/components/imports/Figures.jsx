@@ -17,7 +17,7 @@ const Figures = ({ kind, createdLabel, flush, answer }) => {
     ...LEVELS.filter((level) => byLevel[level] > 0).map((level) =>
       t(`imports.levelCount.${level}`, { number: format.number(byLevel[level]) }),
     ),
-    ...['updated', 'newItems', 'enrolled']
+    ...['newCourses', 'newStudents', 'updated', 'newItems', 'enrolled']
       .filter((name) => answer[name] > 0)
       .map((name) => t(`imports.${name}`, { number: format.number(answer[name]) })),
   ];

@@ -1,9 +1,20 @@
 import { StyleSheet, View } from 'react-native';
+import { SCORE_FIELDS } from '../../../common/rules/results.js';
 import { space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
 import { identityOf } from '../students/identityOf';
 import { Badge, Icon, Row, Text, Touchable, useLanguage } from '../ui';
 import Changes from './Changes';
+
+const describeParticipation = ({ title, startDate, endDate, sessions, daysPresent, ...scores }, { t, format }) => [
+  format.parts(title, format.dateRange(startDate, endDate)),
+  format.parts(
+    t('imports.daysPresent', { days: daysPresent, sessions }),
+    ...SCORE_FIELDS.map(
+      (field) => scores[field] !== null && t(`imports.${field}`, { score: format.number(scores[field]) }),
+    ),
+  ),
+];
 
 // One row of the file, by its number in the spreadsheet: what it will be saved as, or what is wrong with it.
 const FileRow = ({ entry, onPress }) => {
@@ -23,6 +34,7 @@ const FileRow = ({ entry, onPress }) => {
         fields.nationalId,
         fields.phone,
       ),
+    ...(entry.participation ? describeParticipation(entry.participation, { t, format }) : []),
   ].filter(Boolean);
 
   return (
@@ -39,9 +51,9 @@ const FileRow = ({ entry, onPress }) => {
         </Text>
       ))}
       {outcome === 'new' && match && (
-        <Text variant="note" tone="warning">
+        <Text variant="note" tone={action ? 'quiet' : 'warning'}>
           {format.parts(
-            t('duplicates.resembles', { name: match.fullName }),
+            t(action ? 'imports.choice.sameAs' : 'duplicates.resembles', { name: match.fullName }),
             match.id ? identityOf(reference, format, match) : t('imports.row', { row: match.row }),
           )}
         </Text>
@@ -58,7 +70,9 @@ const FileRow = ({ entry, onPress }) => {
           </Text>
         </View>
       ))}
-      {outcome === 'known' && changes?.length > 0 && <Changes changes={changes} texts={texts} action={action} />}
+      {(outcome === 'known' || action) && changes?.length > 0 && (
+        <Changes changes={changes} texts={texts} action={action} />
+      )}
     </Touchable>
   );
 };

@@ -6,6 +6,7 @@ import GroupChoices from './GroupChoices';
 import MissingColumns from './MissingColumns';
 import Notices from './Notices';
 import NoticeSheet from './NoticeSheet';
+import PastCourses from './PastCourses';
 import PastImportSheet from './PastImportSheet';
 import RowGroup from './RowGroup';
 import { groupRows, rowsOf } from './rowGroups';
@@ -70,6 +71,7 @@ const ImportPreview = ({ flow }) => {
             <>
               <UnknownValues flow={flow} />
               {likely && <RowGroup flow={flow} group={likely} onOpen={setOpenRow} />}
+              <PastCourses preview={preview} />
               <RowTabs
                 flow={flow}
                 groups={groups.filter((group) => group !== likely)}

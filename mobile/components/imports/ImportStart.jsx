@@ -19,10 +19,10 @@ const ImportStart = ({ flow: { kind, file, error, choose } }) => {
   return (
     <>
       {error && <Notice tone="danger" title={file.name} message={describeError(error)} />}
-      {kind === 'students' && lacksVillages && (
+      {kind !== 'regions' && lacksVillages && (
         <Notice tone="warning" message={t('imports.placesFirst')} action={mayAddPlaces && importPlaces} />
       )}
-      {kind === 'students' && !lacksVillages && <MissingLists />}
+      {kind !== 'regions' && !lacksVillages && <MissingLists />}
       <Stage icon="grid-outline" title={t(`imports.${kind}.heading`)} message={t(`imports.${kind}.intro`)}>
         <Button testID="choose-file" icon="push-outline" label={t('imports.choose')} onPress={choose} />
         <Text variant="caption" tone="quiet" center>

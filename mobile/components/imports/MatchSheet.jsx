@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { LIST_OF_FIELD } from '../../../common/rules/imports.js';
+import { MATCHED_LISTS } from '../../../common/rules/imports.js';
 import { useReference } from '../../hooks/useReference';
 import { referenceOptions } from '../places/referenceOptions';
 import VillageList from '../places/VillageList';
@@ -25,7 +25,7 @@ const MatchSheet = ({ entry, onDecide, onClose }) => {
     const label = field === 'village' ? places.shift() : option.label;
     return { ...option, label, note: format.parts(...places) };
   };
-  const items = reference[LIST_OF_FIELD[field]] ?? candidates.map((id) => ({ id }));
+  const items = reference[MATCHED_LISTS[field]] ?? candidates.map((id) => ({ id }));
   const options = field === 'gender' ? genderOptions(t) : referenceOptions(reference, items).map(withPlace);
 
   const buttons = [

@@ -35,7 +35,7 @@ const ReadingSheet = ({ flow: { kind, options, preview, error, adjust }, ...shee
         />
       )}
       <SelectField placeholder={automatic} {...choiceOf('headerRow', HEADER_ROWS, rowLabel, { columns: null })} />
-      {kind === 'students' && (
+      {kind !== 'regions' && (
         <ChoiceField {...choiceOf('dateOrder', DATE_ORDERS, (order) => t(`imports.reading.${order}`))} />
       )}
       <CheckField

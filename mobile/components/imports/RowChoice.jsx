@@ -17,8 +17,8 @@ const RowChoice = ({ flow: { kind, options }, entry, onChoose }) => {
   const isPerson = kind !== 'regions';
 
   const adding = isPerson && (match || outcome === 'new') ? 'add' : 'read';
-  const unasked = { known: isPerson ? (entry.action ?? 'same') : adding, leftOut: 'skip' }[outcome] ?? adding;
-  const action = own?.action === 'read' && outcome === 'known' ? unasked : (own?.action ?? unasked);
+  const unasked = entry.action ?? { known: isPerson ? 'same' : adding, leftOut: 'skip' }[outcome] ?? adding;
+  const action = own?.action === 'read' && (outcome === 'known' || entry.action) ? unasked : (own?.action ?? unasked);
   const isSame = SAME_PERSON_ACTIONS.includes(action);
   const chooseSame = (chosen) => onChoose({ action: chosen, id: outcome === 'new' ? match.id : own?.id });
   const pickPerson = (id) => {

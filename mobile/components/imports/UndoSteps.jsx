@@ -11,11 +11,15 @@ const UndoSteps = ({ steps, onLeave, ...card }) => {
     onLeave();
     router.push(`/students/${id}`);
   };
-  const renderStep = ({ what, table, id, name, reason, enrolled }) => (
+  const noteOf = ({ what, enrolled, courseTitle }) => {
+    if (courseTitle) return t('imports.undo.what.enrollment', { title: courseTitle });
+    return (what === 'change' || enrolled) && t(`imports.undo.what.${enrolled ? 'enrolled' : what}`);
+  };
+  const renderStep = ({ table, id, courseId, name, reason, ...step }) => (
     <ActionRow
-      key={`${what} ${id}`}
+      key={`${step.what} ${id} ${courseId}`}
       title={name}
-      note={(what !== 'record' || enrolled) && t(`imports.undo.what.${enrolled ? 'enrolled' : what}`)}
+      note={table === 'courses' ? t('field.course') : noteOf(step)}
       end={reason && <Badge label={t(`imports.undo.${reason}`)} />}
       onPress={onLeave && table === 'students' ? () => open(id) : undefined}
     />

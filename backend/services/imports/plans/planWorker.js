@@ -2,6 +2,7 @@ import { questionsAbout } from '../../../../common/rules/questions.js';
 import { localName } from '../../../../common/rules/reference.js';
 import { Refusal } from '../../../../common/rules/refusal.js';
 import { openFile } from '../files/openFile.js';
+import { participationReader } from '../participations/planParticipations.js';
 import { placeReader } from '../places/planPlaces.js';
 import { studentReader } from '../students/planStudents.js';
 import { readColumns } from '../tables/columns.js';
@@ -16,7 +17,7 @@ import { createFindings } from './findings.js';
  * - `plan(table, findings, context)` gives the `entries` to save, and whatever else the kind's `settle` needs
  * - `nameIn(texts)` is what a row is listed under
  */
-const READERS = { students: studentReader, regions: placeReader };
+const READERS = { students: studentReader, participations: participationReader, regions: placeReader };
 const SHOWN_LENGTH = 80;
 
 const describeColumn = ({ heading, field, example, reason, isHidden }) => ({

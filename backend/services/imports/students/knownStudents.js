@@ -98,8 +98,8 @@ export const findKnownStudents = async (db, entries, findings) => {
   const bearers = await namesakesOf(db, unsettled);
   // A row that has a record's phone comes before one that has none. One with another phone is a namesake.
   for (const phonesAgree of bearers.size > 0 ? [samePhone, (own, stored) => !own || !stored] : []) {
-    for (const { row, fields, age } of unsettled.filter((entry) => !verdicts.has(entry.row))) {
-      const record = [age, fields.birthDate]
+    for (const { row, fields, age, otherBirths = [] } of unsettled.filter((entry) => !verdicts.has(entry.row))) {
+      const record = [age, fields.birthDate, ...otherBirths]
         .flatMap((birth) => (birth && bearers.get(identityOf(fields, birth))) || [])
         .find(
           ({ id, nationalId, phone }) =>

@@ -48,7 +48,7 @@ const whyLeftOut = (row) => {
 };
 
 /** A spreadsheet drops the zeros before a number, which leaves some IDs shorter than the usual length. */
-const noticeShortIds = (entries, findings) => {
+export const noticeShortIds = (entries, findings) => {
   const numbered = entries.filter(({ fields }) => /^\d+$/.test(fields.nationalId));
   const lengths = numbered.map(({ fields }) => fields.nationalId.length).sort((a, b) => a - b);
   const usual = lengths[Math.floor(lengths.length / 2)];
@@ -66,14 +66,16 @@ const withoutRepeatedIds = (entries, findings) => {
 };
 
 /**
- * Gives `read(record)`, which puts the person of a row through the form's rules. Their entry is
+ * Gives `read(record, agedOn)`, which puts the person of a row through the form's rules. Their entry is
  * `{ fields, age, recordId, defaulted }`, where `defaulted` lists the fields that the row left to a default.
+ * With `agedOn`, an age is of that past day, and the entry has the `otherBirths` that it may mean in place of `age`.
+ * `otherDates` are the file's other dates, which help to tell their order.
  */
-export const personReader = (table, records, { options, lists, questions, today, standalone }) => {
+export const personReader = (table, records, { options, lists, questions, today, standalone }, otherDates = []) => {
   const order = findDateOrder(
     options.dateOrder,
     table.columns.find(({ field }) => field === 'birthDate')?.heading,
-    records.map(({ texts }) => texts.birthDate || texts.birthYear || texts.age || ''),
+    records.map(({ texts }) => texts.birthDate || texts.birthYear || texts.age || '').concat(otherDates),
   );
   const dates = { ...order, today, dayZero: table.dayZero };
   const choices = choiceReader(lists, options);
@@ -81,9 +83,12 @@ export const personReader = (table, records, { options, lists, questions, today,
   const readAnswers = answersReader(questions);
   const withDefault = Object.keys(options.defaults).filter((field) => options.defaults[field]);
 
-  const read = (record) => {
+  const read = (record, agedOn) => {
     const { texts, notices } = record;
-    const typed = { fullName: { value: nameIn(texts) }, birthDate: readBirths(texts, dates) };
+    const typed = {
+      fullName: { value: nameIn(texts) },
+      birthDate: readBirths(texts, agedOn ? { ...dates, agedOn } : dates),
+    };
     for (const [column, readCell] of TYPED_COLUMNS) typed[column] = readCell(texts[column]);
     for (const column in typed) if (typed[column].notices) notices.push(...typed[column].notices);
     const chosen = choices.read(texts);
@@ -99,19 +104,26 @@ export const personReader = (table, records, { options, lists, questions, today,
       record.standalone = { ...choices.inWords(chosen, texts), ...(isSound && { [birthField]: born }) };
     }
     const defaulted = withDefault.length > 0 ? withDefault.filter((field) => !texts[field]) : undefined;
-    return { faults, entry: { fields, age, recordId: idIn(texts.recordId), defaulted } };
+    const entry = { fields, age: agedOn ? undefined : age, recordId: idIn(texts.recordId), defaulted };
+    if (age && agedOn) entry.otherBirths = [-1, 1].map((years) => `${Number(born) + years}-07-01`);
+    return { faults, entry };
   };
-  return { read, dateOrder: order.dateOrder, choices };
+  return { read, dates, choices };
+};
+
+export const readPeopleRecords = (table, findings, options) => {
+  const records = readRecords(table, findings, options, whyLeftOut);
+  if (options.fillDown) fillPlacesDown(records, () => LEVELS.length);
+  return records;
 };
 
 const plan = (table, findings, context) => {
-  const records = readRecords(table, findings, context.options, whyLeftOut);
-  if (context.options.fillDown) fillPlacesDown(records, () => LEVELS.length);
-  const { read, dateOrder, choices } = personReader(table, records, context);
+  const records = readPeopleRecords(table, findings, context.options);
+  const { read, dates, choices } = personReader(table, records, context);
   const entries = withoutRepeatedIds(checkRecords(table, records, findings, read), findings);
   noticeShortIds(entries, findings);
   const courseId = records.map(({ texts }) => idIn(texts.enrollIn)).find(Boolean);
-  return { entries, dateOrder, courseId, unknown: choices.unknown(), newItems: choices.newItems() };
+  return { entries, dateOrder: dates.dateOrder, courseId, unknown: choices.unknown(), newItems: choices.newItems() };
 };
 
 export const studentReader = {

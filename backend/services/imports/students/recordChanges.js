@@ -16,7 +16,7 @@ const columnsWith = (fields) => [
 /** Whether another list says the same thing in its own way, or less exactly. */
 const SAYS_NO_MORE = {
   fullName: (before, after) => searchKey(before) === searchKey(after),
-  birthDate: (before, after, { age }) => Boolean(age) || before.startsWith(after),
+  birthDate: (before, after, { age, otherBirths }) => Boolean(age || otherBirths) || before.startsWith(after),
   phone: samePhone,
 };
 

@@ -8,6 +8,12 @@ import { performWrite } from '../../writes/runWrite.js';
 
 const VILLAGE_COLUMNS = ['id', 'level', 'stateId', 'departmentId', 'municipalityId'];
 
+/** The villages that these records name, by id. */
+export const readVillages = async (db, records) => {
+  const ids = records.map(({ villageId }) => villageId);
+  return byKey(await rowsAmong(db, 'regions', 'id', ids, VILLAGE_COLUMNS), 'id');
+};
+
 /** Saves what `settlePeople` decided, and gives each new row its record's `id`. Gives what undoing it needs. */
 export const savePeople = async (tx, { rows, updates, items }) => {
   const itemIds = {};
@@ -17,8 +23,7 @@ export const savePeople = async (tx, { rows, updates, items }) => {
   }
 
   const newcomers = rows.filter(({ outcome }) => outcome === 'new');
-  const villageIds = [...newcomers.map(({ fields }) => fields), ...updates.values()].map(({ villageId }) => villageId);
-  const villages = byKey(await rowsAmong(tx.db, 'regions', 'id', villageIds, VILLAGE_COLUMNS), 'id');
+  const villages = await readVillages(tx.db, [...newcomers.map(({ fields }) => fields), ...updates.values()]);
   const columnsOf = (fields) => studentColumns(fields, villages.get(fields.villageId));
 
   const storedRowOf = (row) =>

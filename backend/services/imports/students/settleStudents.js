@@ -1,7 +1,7 @@
 import { byKey, findRow, findRows } from '../../../../common/queries/rows.js';
 import { SAME_PERSON_ACTIONS, STUDENT_COLUMNS } from '../../../../common/rules/imports.js';
 import { studentSchema } from '../../../../common/rules/students.js';
-import { requireOpenCourse } from '../../../../common/writes/checks.js';
+import { requireRollCourse } from '../../../../common/writes/checks.js';
 import { inBatches, rowsAmong } from '../../storage/batches.js';
 import { likelyAmongRows } from '../likelyRows.js';
 import { tryRules } from '../plans/findings.js';
@@ -28,10 +28,10 @@ const withLiveReferences = async (db, { entries, newItems }, findings) => {
   });
 };
 
-/** The new items that these people need, with those that they lie in. */
-const itemsNeededBy = (people, newItems) => {
+/** The new items that these records need, with those that they lie in. */
+export const itemsNeededBy = (records, newItems) => {
   if (newItems.length === 0) return [];
-  const needed = new Set(people.flatMap((fields) => POINTING_COLUMNS.map(({ column }) => fields[column])));
+  const needed = new Set(records.flatMap((fields) => POINTING_COLUMNS.map(({ column }) => fields[column])));
   for (const { id, parentId, villageId } of newItems.toReversed())
     if (needed.has(id)) needed.add(parentId ?? villageId);
   return newItems.filter(({ id }) => needed.has(id));
@@ -43,7 +43,7 @@ const restsOnLikeness = ({ reason, action, id }) =>
 
 /**
  * Decides who each row is. Gives the `rows`, each `new` with its `fields` or `known` with its record's `id`;
- * `updates`, the new fields by id; and the new `items` of the reference lists.
+ * `updates`, the new fields by id; and the `repeats`, each with the earlier row that the user said it is.
  */
 export const settlePeople = async (db, plan, findings, { options, isPreview }) => {
   const entries = await withoutUnseenHolders(db, await withLiveReferences(db, plan, findings), findings);
@@ -57,7 +57,7 @@ export const settlePeople = async (db, plan, findings, { options, isPreview }) =
     likely.flatMap(({ match }) => match.id ?? []),
   );
   const fieldsRead = plan.layout.columns.map(({ field }) => field);
-  const [rows, updates] = [[], new Map()];
+  const [rows, repeats, updates] = [[], [], new Map()];
   const compare = (entry, record, by) =>
     changesOf(entry, { ...record, ...updates.get(record.id) }, by === 'recordId', fieldsRead);
 
@@ -100,20 +100,19 @@ export const settlePeople = async (db, plan, findings, { options, isPreview }) =
     const { match } = likeness.get(row) ?? {};
     const like = findRecord(match?.id);
     if (like && isSaidToBeSame(row)) return settleKnown(entry, { record: like }, ['likely']);
-    if (match && isSaidToBeSame(row)) return findings.leaveOut(row, 'repeat');
+    if (match && isSaidToBeSame(row)) return repeats.push({ row, match });
     const reason = match ? 'likely' : 'new';
     if (!findings.skips(row, [reason]))
       rows.push({ row, outcome: 'new', reason, fields, match, changes: like && compare(entry, like) });
   };
 
   await inBatches(entries, (batch) => batch.forEach(settleRow));
-  const people = [...rows.flatMap(({ fields }) => fields ?? []), ...updates.values()];
-  return { rows, updates, likely, items: itemsNeededBy(people, plan.newItems) };
+  return { rows, repeats, updates, likely };
 };
 
 /** The course chosen, or else the one that the file names, while that one can still take students. */
 const courseFor = async (db, plan, { courseId }) => {
-  if (courseId !== undefined) return courseId && requireOpenCourse(db, courseId);
+  if (courseId !== undefined) return courseId && requireRollCourse(db, courseId);
   return plan.courseId && findRow(db, 'courses', { id: plan.courseId, archivedAt: null });
 };
 
@@ -126,11 +125,13 @@ const seatsIn = async (db, { id: courseId, capacity }, rows) => {
 
 /** Holds a plan against the register as it is now. A preview shows the outcome, and an import saves it. */
 export const settleStudents = async (db, plan, findings, request) => {
-  const { likely, ...people } = await settlePeople(db, plan, findings, request);
+  const { likely, repeats, ...people } = await settlePeople(db, plan, findings, request);
+  for (const { row } of repeats) findings.leaveOut(row, 'repeat');
   const course = await courseFor(db, plan, request.options);
   if (!course) people.rows = await withoutNewOutsiders(db, people.rows, findings);
   const seats = course && (await seatsIn(db, course, people.rows));
   const newcomers = people.rows.filter(({ outcome }) => outcome === 'new');
+  people.items = itemsNeededBy([...newcomers.map(({ fields }) => fields), ...people.updates.values()], plan.newItems);
   const isFromFile = plan.courseId && request.options.courseId === undefined;
   return {
     ...people,

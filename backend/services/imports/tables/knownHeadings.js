@@ -50,6 +50,38 @@ export const STUDENT_HEADINGS = {
     Spécialité supplémentaire, Spécialité additionnelle, Autre spécialité, التخصص الإضافي, التخصص الثانوي`),
 };
 
+// Either the course's days or the person's, whichever no other column gives.
+const DAYS = 'Days, Jours, Nombre de jours, Nb jours, Nbre de jours, الأيام, عدد الأيام';
+
+export const PARTICIPATION_HEADINGS = {
+  courseTitle:
+    list(`Course title, Intitulé de la formation, Titre de la formation, Thème de la formation, Training title,
+    عنوان الدورة, موضوع الدورة, عنوان التكوين, موضوع التكوين, موضوع التدريب, Intitulé, Course, Training, Formation,
+    Formation suivie, Cours, الدورة, الدورة التدريبية, الدورة التكوينية, التكوين, التدريب, Thème, Topic, Module, الموضوع,
+    Title, Titre, Atelier`),
+  startDate: list(`Start date, Date de début, Début, Début de la formation, Date de début de la formation, Course start,
+    Date de démarrage, Start, Du, From, تاريخ البداية, تاريخ البدء, تاريخ الانطلاق, بداية الدورة, البداية, من,
+    Date de la formation, Course date, Training date, تاريخ الدورة, Date, التاريخ`),
+  endDate:
+    list(`End date, Date de fin, Fin, Fin de la formation, Date de fin de la formation, Course end, Date de clôture,
+    End, Au, To, تاريخ النهاية, تاريخ الانتهاء, تاريخ الاختتام, نهاية الدورة, النهاية, إلى`),
+  sessions: list(`Sessions, Séances, Nombre de séances, Nb séances, Nbre de séances, Séances tenues, Total séances,
+    Sessions held, Total sessions, الحصص, عدد الحصص, عدد الجلسات, Jours de formation, Nombre de jours de formation,
+    Training days, Course days, أيام الدورة, عدد أيام الدورة, Durée, Durée en jours, Duration, المدة, ${DAYS}`),
+  daysPresent: list(`Days present, Days attended, Sessions attended, Jours de présence, Nombre de jours de présence,
+    Nb jours de présence, Jours présent, Séances suivies, Nombre de présences, Nb présences, أيام الحضور, عدد أيام الحضور,
+    Présences, Présent, Attended, Attendance, الحضور, ${DAYS}`),
+  coursePlace: list(`Course place, Lieu de la formation, Site de la formation, Village de la formation, Training place,
+    Training location, Venue, مكان الدورة, مكان التكوين, مكان التدريب, مكان الانعقاد, Lieu, Place, Location, المكان`),
+  courseKind: list(`Course kind, Course type, Training type, Type de formation, Nature de la formation, Type d'activité,
+    نوع الدورة, نوع التكوين, نوع النشاط, Kind, Type`),
+  project: list('Project, Projet, المشروع, Bailleur, Donor, Funder, Financement, الممول, الجهة الممولة'),
+  scoreBefore: list(`Score before, Pre-test, Note pré-test, Pre-test score, Note avant, Test initial, Note initiale,
+    Test d'entrée, الاختبار القبلي, التقييم القبلي, الدرجة قبل, Before, Avant, قبل`),
+  scoreAfter: list(`Score after, Post-test, Note post-test, Post-test score, Note après, Test final, Note finale,
+    Test de sortie, الاختبار البعدي, التقييم البعدي, الدرجة بعد, After, Après, بعد`),
+};
+
 /** A column of names when no other is, and a filler in any longer heading. */
 export const PERSON_WORDS = list(
   'Participant, Bénéficiaire, Beneficiary, Apprenant, Student, Trainee, Stagiaire, Respondent, Répondant, Enquêté, المتدرب, المستفيد, المشارك',

@@ -1,5 +1,6 @@
 import { questionIdOf } from '../../../../common/records/answers.js';
 import {
+  COURSE_FIELDS,
   givesWholeName,
   LIST_OF_FIELD,
   MAX_IMPORT_ROWS,
@@ -12,7 +13,13 @@ import { LEVELS } from '../../../../common/rules/reference.js';
 // Longer than any rule allows, so that the rule still refuses it.
 const LONGEST_CELL = 5000;
 // What several rows can share through one merged cell. A merged name is one person.
-const SHARED_FIELDS = new Set([...LEVELS.flatMap(nameFieldsOf), ...Object.keys(LIST_OF_FIELD), 'gender', 'phone']);
+const SHARED_FIELDS = new Set([
+  ...LEVELS.flatMap(nameFieldsOf),
+  ...Object.keys(LIST_OF_FIELD),
+  ...COURSE_FIELDS,
+  'gender',
+  'phone',
+]);
 const NAME_FIELDS = ['fullName', ...NAME_PARTS];
 const NOTHING =
   /^([-–—_./\s]+|\?|n\/a|n\.a\.?|n\/d|null|none|n[ée]ant|aucune?|r\.?a\.?s|لا يوجد|لا توجد|لا شيء|بدون)$/i;

@@ -5,8 +5,9 @@ import { found, Refusal } from '../../../../common/rules/refusal.js';
 import { everywhere, scopeOf } from '../../../../common/scope/within.js';
 import { removeEnrollments } from '../../../../common/writes/enrollments.js';
 import { updateStudent } from '../../../../common/writes/students.js';
+import { groupBy } from '../../figures/breakdowns.js';
 import { inBatches, rowsAmong } from '../../storage/batches.js';
-import { seenImports, withNames } from '../pastImports.js';
+import { seenImports, tableOf, withNames } from '../pastImports.js';
 import { planUndo } from './planUndo.js';
 
 const MOST_NAMED = 500;
@@ -26,11 +27,11 @@ const planFor = async (db, user, id) => {
   const digest = hash(
     'sha1',
     steps
-      .map(({ what, id: recordId, reason }) => `${what} ${recordId} ${reason}`)
+      .map(({ what, id: recordId, courseId, reason }) => `${what} ${recordId} ${courseId} ${reason}`)
       .sort()
       .join(),
   );
-  return { kind: past.kind, going, kept: steps.filter(({ reason }) => reason), digest };
+  return { past, going, kept: steps.filter(({ reason }) => reason), digest };
 };
 
 const idsOf = (steps, what, table) =>
@@ -58,7 +59,7 @@ export const previewUndo = async (db, user, id) => {
     counts: countsOf(going),
     going: await withNames(
       db,
-      first.map(({ what, table, id: recordId }) => ({ what, table, id: recordId })),
+      first.map(({ what, table, id: recordId, courseId }) => ({ what, table, id: recordId, courseId })),
     ),
     kept: await withNames(db, kept),
   };
@@ -66,12 +67,13 @@ export const previewUndo = async (db, user, id) => {
 
 /** Takes back what an import did, as far as nobody has built on it. Run again, it takes back what has since come free. */
 export const undoImport = async (tx, id, shownPlan) => {
-  const { kind, going, kept, digest } = await planFor(tx.db, tx.user, id);
+  const { past, going, kept, digest } = await planFor(tx.db, tx.user, id);
+  const [{ kind }, ownTable] = [past, tableOf(past)];
   if (shownPlan && shownPlan !== digest) throw new Refusal(409, 'undo_changed');
 
   const enrollments = going.filter(({ what }) => what === 'enrollment');
-  for (const courseId of new Set(enrollments.map((step) => step.courseId))) {
-    const studentIds = enrollments.filter((step) => step.courseId === courseId).map((step) => step.id);
+  for (const [courseId, steps] of groupBy(enrollments, (step) => step.courseId)) {
+    const studentIds = steps.map((step) => step.id);
     await removeEnrollments(tx, courseId, studentIds);
   }
   for (const { values } of going.filter(({ what }) => what === 'change')) await updateStudent.apply(tx, values);
@@ -79,16 +81,20 @@ export const undoImport = async (tx, id, shownPlan) => {
     await inBatches(idsOf(going, 'record', table), async (batch) => void (await tx.remove(table, { id: batch })));
 
   const counts = countsOf(going);
-  const removed = counts[kind] ?? 0;
+  const removed = counts[kind === 'participations' ? 'enrollments' : kind] ?? 0;
   const itemIds = {};
   for (const { what, table, id: itemId } of kept)
-    if (what === 'record' && table !== kind) (itemIds[table] ??= []).push(itemId);
+    if (what === 'record' && table !== ownTable) (itemIds[table] ??= []).push(itemId);
   await tx.db
     .updateTable('imports')
     .set({
       undoneAt: tx.now,
-      recordIds: JSON.stringify(idsOf(kept, 'record', kind)),
-      otherIds: JSON.stringify({ updatedIds: idsOf(kept, 'change', 'students'), itemIds }),
+      recordIds: JSON.stringify(idsOf(kept, 'record', ownTable)),
+      otherIds: JSON.stringify({
+        ...JSON.parse(past.otherIds),
+        updatedIds: idsOf(kept, 'change', 'students'),
+        itemIds,
+      }),
       listedIds: null,
       kept: JSON.stringify(kept),
       keptCount: kept.length,

@@ -43,10 +43,11 @@ export const findDateOrder = (chosen, heading = '', texts) => {
   return { dateOrder: monthFirst > dayFirst ? 'mdy' : 'dmy', isProven: dayFirst > 0 && monthFirst === 0 };
 };
 
-const fromAge = (age, { today }) => {
-  const year = today.slice(0, 4) - age;
-  const value = String(ageOn(today, `${year}-07-01`) < age ? year - 1 : year);
-  return { value, age: Number(age), notices: ['year_from_age'] };
+const fromAge = (age, { today, agedOn }) => {
+  const day = agedOn ?? today;
+  const year = day.slice(0, 4) - age;
+  const value = String(ageOn(day, `${year}-07-01`) < age ? year - 1 : year);
+  return { value, age: Number(age), notices: [agedOn ? 'year_from_past_age' : 'year_from_age'] };
 };
 
 const inYear = (year, { today }, valueOf) =>
@@ -96,7 +97,8 @@ const fromNumbers = (text, numbers, field, context) => {
 
 /**
  * Gives a date or a year as the form takes them, from a cell of one of the BIRTH_FIELDS. Words around the date, such as
- * "né vers" or a birthplace, are passed over with a notice. `context` is `{ today, dateOrder, isProven, dayZero }`.
+ * "né vers" or a birthplace, are passed over with a notice. `context` is `{ today, dateOrder, isProven, dayZero }`,
+ * with `agedOn` if an age is not today's.
  */
 export const readBirth = (cell, field, context) => {
   if (!cell) return { value: null };
@@ -106,6 +108,14 @@ export const readBirth = (cell, field, context) => {
   const isMonth = (words) => numbers.length === 2 && monthIn(words) && words.split(' ').length <= 2;
   const hasOtherWords = !reading.age && text.match(WORDS)?.some((words) => !isMonth(words));
   return withNotices(reading, hasOtherWords && 'part_of_birth');
+};
+
+/** Like `readBirth`, for a cell that must hold a whole date. */
+export const readDate = (cell, context) => {
+  // Unlike a birth, it may well be of this very year.
+  const { value, code, notices } = readBirth(cell, 'birthDate', { ...context, today: daysAfter(context.today, 366) });
+  if (cell && value?.length !== 10) return { code: code?.startsWith('date_not') ? code : 'day_unreadable' };
+  return { value, notices: notices?.map((notice) => (notice === 'part_of_birth' ? 'part_of_date' : notice)) };
 };
 
 /** Reads the most exact of a row's date, year and age, and says which `field` that is. */

@@ -7,7 +7,7 @@ import { itemMaker } from './newItems.js';
 /**
  * Reads the cells that name one of a set of values, with the user's `matches` and `defaults`.
  * `unknown()` gives each value that the register could not settle, once for all its rows, and
- * `newItems()` the villages, cooperatives and specialties that the matches ask to create.
+ * `newItems()` the items of the lists that the matches ask to create.
  */
 export const choiceReader = (lists, { matches, defaults }) => {
   const keyOf = (field, value) => `${field} ${uniqueKey(value)}`;
@@ -70,5 +70,33 @@ export const choiceReader = (lists, { matches, defaults }) => {
     return words;
   };
 
-  return { read, inWords, unknown: () => [...unknown.values()], newItems: maker.items };
+  /** A village in one cell, alone or followed by the places above it: "Médina, Boghé". */
+  const readPlace = (text) => {
+    if (!text) return { value: null };
+    const pathOf = (names) => LEVELS.map((_, depth) => names[LEVELS.length - 1 - depth]);
+    const path = pathOf(text.split(/ ?[,،] ?/));
+    const find = () => [lists.place(pathOf([text]))].find(({ value }) => value) ?? lists.place(path);
+    return choose('village', text, find, (parentId) => maker.describeVillage(path, parentId), 'course');
+  };
+
+  // A project needs more than a name, so an import never creates one.
+  const readProject = (text) => choose('project', text, lists.project);
+
+  const courseInWords = ({ coursePlace: place, project }) => {
+    const wasMatched = ({ value, tally }) => value && tally && !tally.create;
+    return {
+      ...(wasMatched(place) && { coursePlace: lists.pathNames(place.value).reverse().join(', ') }),
+      ...(wasMatched(project) && { project: lists.nameOf(project.value) }),
+    };
+  };
+
+  return {
+    read,
+    readPlace,
+    readProject,
+    inWords,
+    courseInWords,
+    unknown: () => [...unknown.values()],
+    newItems: maker.items,
+  };
 };

@@ -31,6 +31,7 @@ export const listReaders = (lists, language) => {
   const findPlaces = LEVELS.map((level) => finderOf(lists.regions.filter((region) => region.level === level)));
   const findCooperatives = finderOf(lists.cooperatives);
   const findSpecialties = finderOf(lists.specialties);
+  const findProjects = finderOf(lists.projects);
 
   const doubt = (code, items) => {
     const candidates = items.slice(0, MOST_CANDIDATES);
@@ -61,5 +62,6 @@ export const listReaders = (lists, language) => {
       return theOne('cooperative', local.length > 0 ? local : findCooperatives(name));
     },
     specialty: (name) => theOne('specialty', findSpecialties(name)),
+    project: (name) => theOne('project', findProjects(name)),
   };
 };

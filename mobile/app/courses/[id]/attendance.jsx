@@ -16,7 +16,7 @@ const AttendanceScreen = () => {
     settings: useRead('/settings'),
   };
   const frame = { title: t('field.attendance'), back: `/courses/${id}?tab=sessions`, width: 'detail' };
-  return <CourseTask key={id} readable as={RollCall} frame={frame} queries={queries} />;
+  return <CourseTask key={id} readable needsRoll as={RollCall} frame={frame} queries={queries} />;
 };
 
 export default AttendanceScreen;

@@ -10,7 +10,7 @@ const EnrollScreen = () => {
   const { id } = useLocalSearchParams();
   const queries = { course: useRead('/courses/:id', { id }), roll: useRead('/courses/:id/enrollments', { id }) };
   const frame = { title: t('courses.enroll.action'), back: `/courses/${id}`, width: 'detail' };
-  return <CourseTask key={id} as={EnrollPicker} frame={frame} queries={queries} />;
+  return <CourseTask key={id} needsRoll as={EnrollPicker} frame={frame} queries={queries} />;
 };
 
 export default EnrollScreen;

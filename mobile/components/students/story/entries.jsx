@@ -9,11 +9,12 @@ import { Badge, Row, Text, useLanguage } from '../../ui';
 
 const CourseTaken = ({ record: enrollment }) => {
   const { t, format } = useLanguage();
+  const status = t(enrollment.importedDays == null ? `courseStatus.${enrollment.status}` : 'proof.imported');
   return (
     <CourseEntry
       icon="book-outline"
       course={enrollment}
-      note={format.parts(t(`courseStatus.${enrollment.status}`), enrollment.elsewhere && t('access.heldElsewhere'))}
+      note={format.parts(status, enrollment.elsewhere && t('access.heldElsewhere'))}
       figure={<Text variant="strong">{format.percent(enrollment.attendanceRate)}</Text>}
     >
       <Row gap={6}>
