@@ -2510,6 +2510,52 @@ paths:
       x-access: admin
       parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
       responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
+  /reports/coverage:
+    get:
+      summary: Count the people of every place or cooperative, zeros included
+      x-access: figures
+      parameters:
+        - { $ref: '#/components/parameters/coverageBy' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/projectId' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [level, items, total]
+                properties:
+                  level: { type: string, enum: [state, department, municipality, village, cooperative] }
+                  total: { type: integer }
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id: { type: string, format: uuid }
+                        name: { type: string }
+                        registered: { type: integer }
+                        women: { type: integer }
+                        trained: { type: integer }
+                        womenTrained: { type: integer }
+                        lastSession: { type: [string, 'null'], format: date }
+        default: { $ref: '#/components/responses/Refusal' }
+  /reports/coverage.xlsx:
+    get:
+      summary: Download the coverage table
+      x-access: figures
+      parameters:
+        - { $ref: '#/components/parameters/coverageBy' }
+        - { $ref: '#/components/parameters/regionId' }
+        - { $ref: '#/components/parameters/projectId' }
+        - { $ref: '#/components/parameters/lang' }
+      responses:
+        '200':
+          description: OK
+          content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {} }
+        default: { $ref: '#/components/responses/Refusal' }
   /reports/kept:
     get:
       summary: List kept reports
@@ -3944,6 +3990,7 @@ components:
       required: true
       example: '2099-12-31'
       schema: { type: string, format: date }
+    coverageBy: { name: by, in: query, schema: { type: string, enum: [place, cooperative], default: place } }
     since: { name: from, in: query, schema: { type: string, format: date } }
     until: { name: to, in: query, schema: { type: string, format: date } }
     idInPath: { name: id, in: path, required: true, schema: { type: string, format: uuid } }

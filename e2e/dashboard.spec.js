@@ -30,7 +30,7 @@ test('acceptance 1: a fresh install shows zeros, the next step and each list’s
 
   await page.goto('/');
   await button(page, 'Add the five training fields').click();
-  await expect(shown(page, 'Done')).toBeVisible();
+  await expect(shown(page, 'Specialties').locator('..')).toContainText('Done');
   expect(await bodyOf(backend.admin.get('/specialties'))).toMatchObject({ total: 5 });
 });
 

@@ -32,7 +32,7 @@ test('the quarter’s report opens from the dashboard, names its people, downloa
   await page.reload();
   await expect(page.getByText('People', { exact: true }).first().locator('..')).toHaveText('2People');
   await page.getByRole('button', { name: 'See today’s figures' }).click();
-  await expect(page.getByRole('button', { name: '1 Person' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '1 Person', exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Earlier period' }).click();
   await expect(page.getByText('Nobody attended in this period')).toBeVisible();
 });

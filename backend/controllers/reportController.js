@@ -1,4 +1,6 @@
 import { readAtLength } from '../config/database.js';
+import { buildCoverage } from '../services/coverage/coverage.js';
+import { coverageSpreadsheet } from '../services/coverage/coverageSpreadsheet.js';
 import { listDifferences, listDifferingRecords } from '../services/keptReports/differences.js';
 import { countImpact } from '../services/keptReports/impact.js';
 import * as kept from '../services/keptReports/keptReports.js';
@@ -44,6 +46,9 @@ export const evidence = downloading('evidence', async (req, wording) =>
 export const progress = counting(buildProgress);
 export const progressPdf = fileOf('progress', buildProgress, progressFiles.progressPdf);
 export const progressSpreadsheet = fileOf('progress', buildProgress, progressFiles.progressSpreadsheet);
+
+export const coverage = counting(buildCoverage);
+export const coverageFile = fileOf('coverage', buildCoverage, coverageSpreadsheet);
 
 export const keep = async (req, res) => {
   const counted = await count(req.site, kept.countForKeeping, req.body);

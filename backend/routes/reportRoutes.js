@@ -13,6 +13,9 @@ export default [
   get('/projects/:id/progress.pdf', 'figures', reports.progressPdf),
   get('/projects/:id/progress.xlsx', 'figures', reports.progressSpreadsheet),
 
+  get('/reports/coverage', 'figures', reports.coverage),
+  get('/reports/coverage.xlsx', 'figures', reports.coverageFile),
+
   get('/reports/kept', 'figures', reports.listKept),
   post('/reports/kept', 'edit', reports.keep),
   get('/reports/kept/:id', 'figures', reports.showKept),

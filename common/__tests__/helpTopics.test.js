@@ -17,7 +17,17 @@ it.each(LANGUAGES)('quotes only labels that the app has, in %s', (language) => {
 });
 
 it('tells each role only of what it may do', () => {
-  expect(namesFor('viewer', 'en')).toEqual(['find', 'dashboard', 'report', 'progress', 'proof', 'account']);
+  expect(namesFor('viewer', 'en')).toEqual([
+    'find',
+    'dashboard',
+    'toDo',
+    'report',
+    'progress',
+    'proof',
+    'coverage',
+    'data',
+    'account',
+  ]);
   expect(namesFor('clerk', 'en')).toContain('attendance');
   expect(namesFor('clerk', 'en')).not.toContain('users');
   expect(namesFor('admin', 'en')).toEqual(expect.arrayContaining(['find', 'attendance', 'users']));

@@ -27,9 +27,12 @@ const TOPICS = {
   read: {
     find: ['/students', 'tabs.students', 'search-outline'],
     dashboard: ['/', 'tabs.dashboard', 'stats-chart-outline'],
+    toDo: ['/', 'tabs.dashboard', 'list-outline'],
     report: ['/reports', 'reports.title', 'document-text-outline'],
     progress: ['/reports', 'reports.title', 'flag-outline'],
     proof: ['/reports', 'reports.title', 'shield-checkmark-outline'],
+    coverage: ['/reports/coverage', 'coverage.title', 'map-outline'],
+    data: ['/reports/data', 'dataOut.title', 'grid-outline'],
     account: ['/settings', 'tabs.settings', 'key-outline'],
     lock: ['/settings/lock', 'lock.settings.title', 'lock-closed-outline'],
   },
@@ -43,9 +46,12 @@ const TOPICS = {
     access: ['/settings/users', 'users.title', 'eye-off-outline'],
     lostPhone: ['/settings/devices', 'devices.title', 'phone-portrait-outline'],
     duplicates: ['/duplicates', 'duplicates.title', 'copy-outline'],
+    dataKeys: ['/reports/data', 'dataOut.title', 'key-outline'],
     backups: ['/settings/backups', 'settings.backups', 'server-outline'],
   },
 };
+
+const NAMING_PEOPLE = ['find', 'toDo', 'data'];
 
 // Quoting labels by key keeps the help true when a screen is reworded.
 const partsOf = (step, t) =>
@@ -67,6 +73,6 @@ export const helpFor = (role, t, { figuresOnly } = {}) =>
     .map(([permission, topics]) => ({
       title: t(`help.group.${permission}`),
       topics: Object.entries(topics)
-        .filter(([, [path]]) => !(figuresOnly && path.startsWith('/students')))
+        .filter(([name]) => !(figuresOnly && NAMING_PEOPLE.includes(name)))
         .map((topic) => wordTopic(topic, t)),
     }));

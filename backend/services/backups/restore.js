@@ -22,17 +22,21 @@ import { adoptKey } from './recoveryKey.js';
 import { makeScratchFolder } from './scratch.js';
 import { describeTables, readBatches } from './tables.js';
 
+/** The backup's rows join the site's, and one that either has revoked stays so. */
+const keepingRevocations = (table) => async (db, rows) => {
+  for (const row of rows) {
+    const known = await findRow(db, table, { id: row.id });
+    if (!known || (row.revokedAt && !known.revokedAt)) await db.replaceInto(table).values(row).execute();
+  }
+};
+
 // These are merged, not replaced. With its secret and its sign-ins, a site can still tell a device that it is lost.
 const MERGES = {
   // Unsent work on some device may open under any of them.
   siteKeys: (db, rows) => db.replaceInto('siteKeys').values(rows).execute(),
   serverState: (db, [{ secret, ...state }]) => db.updateTable('serverState').set(state).execute(),
-  signIns: async (db, rows) => {
-    for (const row of rows) {
-      const known = await findRow(db, 'signIns', { id: row.id });
-      if (!known || (row.revokedAt && !known.revokedAt)) await db.replaceInto('signIns').values(row).execute();
-    }
-  },
+  signIns: keepingRevocations('signIns'),
+  dataKeys: keepingRevocations('dataKeys'),
 };
 
 const replaceRecords = async (db, batchesOf) => {

@@ -1,6 +1,6 @@
 import { dayNumber } from './facts.js';
 
-const TRAINING_KINDS = ['training', 'rehabilitation'];
+export const TRAINING_KINDS = ['training', 'rehabilitation'];
 const COMPLETION = ['attendance', 'courses.plannedSessions', 'settings.completionPercent'];
 const SCORES = ['enrollments.scoreBefore', 'enrollments.scoreAfter'];
 

@@ -57,14 +57,15 @@ export const listHistory = async (db, query, { changesOnly } = {}) => {
   });
 };
 
-/** Everyone who may have made an entry: today's users, then those who have been `deleted`. */
+/** Everyone who may have made an entry: today's users and the data keys, then those who have been `deleted`. */
 export const listHistoryUsers = async (db) => {
   const users = await db.selectFrom('users').select(['id', 'name']).orderBy('nameKey').execute();
+  const keys = await db.selectFrom('dataKeys').select(['id', 'name']).orderBy('createdAt').execute();
   const former = [...(await readDeleted(db, { entity: 'users' }))].map(([id, { name }]) => ({
     id,
     name,
     deleted: true,
   }));
-  const items = [...users.map((user) => ({ ...user, deleted: false })), ...former];
+  const items = [...[...users, ...keys].map((user) => ({ ...user, deleted: false })), ...former];
   return { items, total: items.length };
 };

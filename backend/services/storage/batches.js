@@ -31,3 +31,17 @@ export const rowsAmongPairs = (db, table, [column, other], pairs, columns) =>
       .where(sql`concat(${sql.ref(column)}, '/', ${other})`, 'in', batch)
       .execute(),
   );
+
+/**
+ * Each of the named `columns`, which are expressions, as an array with a value for every row of `query`.
+ * SQLite hands over one long text far more quickly than many short rows.
+ */
+export const readColumns = async (query, columns, engine) => {
+  const names = Object.keys(columns);
+  const isPacked = engine === 'sqlite';
+  const selected = names.map((name) => (isPacked ? sql`json_group_array(${columns[name]})` : columns[name]).as(name));
+  const rows = await query.select(selected).execute();
+  return Object.fromEntries(
+    names.map((name) => [name, isPacked ? JSON.parse(rows[0][name]) : rows.map((row) => row[name])]),
+  );
+};

@@ -31,6 +31,7 @@ export default {
     students: 'المتدربون',
     courses: 'الدورات',
     teachers: 'المدربون',
+    reports: 'التقارير',
     settings: 'الإعدادات',
   },
   languageName: {

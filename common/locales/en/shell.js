@@ -31,6 +31,7 @@ export default {
     students: 'Students',
     courses: 'Courses',
     teachers: 'Teachers',
+    reports: 'Reports',
     settings: 'Settings',
   },
   languageName: {

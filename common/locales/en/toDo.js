@@ -24,6 +24,8 @@ export default {
       doubleHandovers: { title: 'Items handed over twice', hint: 'Check whether the person really got two.' },
     },
     unsent: 'Unsent changes when last heard from: %{number}',
+    unsentShort: 'Unsent: %{number}',
+    noSilentDevice: 'No device has been silent that long',
     done: 'Nothing is left here',
     doneMessage: 'The dashboard lists whatever else needs action.',
     lastPresent: 'Last present',
@@ -31,5 +33,19 @@ export default {
     ofPlanned: '%{number} of %{planned}',
     labelled: '%{label}: %{value}',
     beforeKeeping: 'Still to do for this period',
+    beforeKeepingHint: 'These may change its figures, or leave them without proof.',
+    keepAnyway: 'Keep it anyway',
+  },
+  help: {
+    topic: {
+      toDo: {
+        title: 'See what is missing',
+        steps: [
+          'On the [tabs.dashboard], look under [toDo.title]. With nothing to do, or with a filter on, it is not shown.',
+          'Press a line to see its records, then one of them to put it right. The line goes when the last is done.',
+          'Archived and imported courses are left out, and so is any paper that you have never used.',
+        ],
+      },
+    },
   },
 };

@@ -10,7 +10,7 @@ export default {
       import: 'charger tableur fichier csv kobo',
       course: 'ajouter nouvelle formation cours',
       attendance: 'noter marquer présence absence absent pointer',
-      offline: 'hors ligne internet connexion synchroniser',
+      offline: 'hors ligne sans réseau internet connexion synchroniser',
       review: 'conflit refusé rejeté erreur',
       photograph: 'appareil caméra série attente',
       attachments: 'pièce justificatif émargement preuve',

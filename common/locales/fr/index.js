@@ -4,7 +4,9 @@ import access from './access.js';
 import accounts from './accounts.js';
 import certificates from './certificates.js';
 import courses from './courses.js';
+import coverage from './coverage.js';
 import dashboard from './dashboard.js';
+import dataKeys from './dataKeys.js';
 import dataOut from './dataOut.js';
 import documents from './documents.js';
 import duplicates from './duplicates.js';
@@ -36,7 +38,9 @@ export default [
   accounts,
   certificates,
   courses,
+  coverage,
   dashboard,
+  dataKeys,
   dataOut,
   documents,
   duplicates,

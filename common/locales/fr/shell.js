@@ -31,6 +31,7 @@ export default {
     students: 'Apprenants',
     courses: 'Formations',
     teachers: 'Formateurs',
+    reports: 'Rapports',
     settings: 'Réglages',
   },
   languageName: {

@@ -39,6 +39,8 @@ export default {
       doubleHandovers: { title: 'Articles remis deux fois', hint: 'Vérifiez si la personne en a vraiment reçu deux.' },
     },
     unsent: 'Modifications non envoyées au dernier contact : %{number}',
+    unsentShort: 'Non envoyé : %{number}',
+    noSilentDevice: 'Aucun appareil n’est muet depuis si longtemps',
     done: 'Il ne reste rien ici',
     doneMessage: 'Le tableau de bord indique ce qui reste à faire par ailleurs.',
     lastPresent: 'Dernière présence',
@@ -46,5 +48,19 @@ export default {
     ofPlanned: '%{number} sur %{planned}',
     labelled: '%{label} : %{value}',
     beforeKeeping: 'Encore à faire pour cette période',
+    beforeKeepingHint: 'Ces points peuvent changer ses chiffres, ou les laisser sans preuve.',
+    keepAnyway: 'Conserver quand même',
+  },
+  help: {
+    topic: {
+      toDo: {
+        title: 'Voir ce qui manque',
+        steps: [
+          'Dans le [tabs.dashboard], regardez sous [toDo.title]. Cette liste disparaît s’il n’y a rien à faire, ou si un filtre est actif.',
+          'Appuyez sur une ligne pour voir ses fiches, puis sur l’une d’elles pour la compléter. La ligne disparaît avec la dernière.',
+          'Les formations archivées ou importées n’y figurent pas, ni les pièces que vous n’avez jamais utilisées.',
+        ],
+      },
+    },
   },
 };

@@ -3,14 +3,15 @@ import { router } from 'expo-router';
 import DashboardCharts from '../../components/dashboard/DashboardCharts';
 import DashboardFilters, { DASHBOARD_FILTERS } from '../../components/dashboard/DashboardFilters';
 import DashboardTiles from '../../components/dashboard/DashboardTiles';
+import DeskFigures from '../../components/dashboard/DeskFigures';
 import FirstSteps from '../../components/dashboard/FirstSteps';
 import SyncLink from '../../components/dashboard/SyncLink';
 import EarlierWork from '../../components/lock/EarlierWork';
 import TodayCard from '../../components/dashboard/TodayCard';
 import WorkplacesLine from '../../components/places/WorkplacesLine';
-import { ActionRow, Loaded, Rows, Screen, useLanguage } from '../../components/ui';
+import ToDoCard from '../../components/toDo/ToDoCard';
+import { Loaded, Screen, useIsWide, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
-import { useCan } from '../../hooks/useCan';
 import { queryOf, useRead } from '../../hooks/useRead';
 import { refresh } from '../../stores/register';
 
@@ -23,8 +24,9 @@ const DashboardScreen = () => {
   const { filters, setFilters, clearFilters, isFiltered } = useAddressFilters(DASHBOARD_FILTERS);
   const query = useRead('/dashboard', filters, { placeholderData: keepPreviousData });
   const { data: settings } = useRead('/settings');
-  const mayRead = useCan('read');
-  const isEmpty = query.data?.students === 0 && !isFiltered && !query.isPlaceholderData;
+  const isWide = useIsWide();
+  const isWhole = !isFiltered && !query.isPlaceholderData;
+  const isEmpty = isWhole && query.data?.students === 0;
   const openFiltered = (pathname, params) => router.navigate({ pathname, params: { ...filters, ...params } });
 
   return (
@@ -44,17 +46,12 @@ const DashboardScreen = () => {
         {(figures) => (
           <>
             <DashboardTiles figures={figures} filters={filters} />
-            {settings?.followUpEnabled && mayRead && (
-              <Rows>
-                <ActionRow
-                  icon="walk-outline"
-                  title={t('followUps.title')}
-                  note={t('followUps.hint')}
-                  onPress={() => router.push('/follow-ups')}
-                />
-              </Rows>
+            {!isEmpty && <DashboardCharts figures={figures} onOpen={openFiltered} />}
+            {isWhole && <FirstSteps figures={figures} />}
+            {isWhole && !isEmpty && <ToDoCard />}
+            {isWide && !isEmpty && (
+              <DeskFigures students={figures.students} filters={filters} isFiltered={isFiltered} />
             )}
-            {isEmpty ? <FirstSteps /> : <DashboardCharts figures={figures} onOpen={openFiltered} />}
           </>
         )}
       </Loaded>

@@ -6,7 +6,8 @@ import CurrentReport from '../../components/reports/CurrentReport';
 import { openNames } from '../../components/reports/openNames';
 import ReportFigures from '../../components/reports/ReportFigures';
 import ReportFilters from '../../components/reports/ReportFilters';
-import { Screen, useLanguage } from '../../components/ui';
+import ReportTabs from '../../components/reports/ReportTabs';
+import { Screen, useIsWide, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { useCan } from '../../hooks/useCan';
 import { useReference } from '../../hooks/useReference';
@@ -15,6 +16,7 @@ import { useReference } from '../../hooks/useReference';
 const PeriodReportScreen = () => {
   const wording = useLanguage();
   const { t } = wording;
+  const isWide = useIsWide();
   const mayRead = useCan('read');
   const { filters, setFilters, clearFilters } = useAddressFilters(REPORT_FILTERS, ['from', 'to']);
   const project = useReference().find(filters.projectId);
@@ -32,9 +34,10 @@ const PeriodReportScreen = () => {
   return (
     <Screen
       title={t('reports.title')}
-      back="/"
+      back={!isWide && '/'}
       actions={[{ label: t('reports.kept'), icon: 'bookmarks-outline', onPress: () => router.push('/reports/kept') }]}
     >
+      <ReportTabs current="/reports" />
       <ProjectLinks />
       <CurrentReport
         route="/reports/period"

@@ -1,12 +1,16 @@
+import { router } from 'expo-router';
 import { GENDERS } from '../../../common/rules/fields.js';
 import { useCan } from '../../hooks/useCan';
+import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
 import { ActionRow, BarList, Card, Columns, Loaded, memoBesides, Rows, SplitBar, Text, useLanguage } from '../ui';
 
 // Students by specialty and by gender. A bar opens the students that it counts.
 const DashboardCharts = ({ figures: { bySpecialty, byGender }, onOpen }) => {
   const { t } = useLanguage();
-  const openStudents = useCan('read') ? ({ key }) => onOpen('/students', { specialtyId: key }) : undefined;
+  const mayRead = useCan('read');
+  const { data: settings } = useRead('/settings');
+  const openStudents = mayRead ? ({ key }) => onOpen('/students', { specialtyId: key }) : undefined;
   const { nameOf, query: names } = useReference();
   const bars = bySpecialty.map(({ specialtyId, count }) => ({
     key: specialtyId,
@@ -39,6 +43,14 @@ const DashboardCharts = ({ figures: { bySpecialty, byGender }, onOpen }) => {
               note={t('dashboard.reportHint')}
               onPress={() => onOpen('/reports')}
             />
+            {settings?.followUpEnabled && mayRead && (
+              <ActionRow
+                icon="walk-outline"
+                title={t('followUps.title')}
+                note={t('followUps.hint')}
+                onPress={() => router.push('/follow-ups')}
+              />
+            )}
           </Rows>
         </>
       }

@@ -7,7 +7,8 @@ import { queryOf, useRead } from '../../hooks/useRead';
 import { useToday } from '../../hooks/useToday';
 import { queryClient } from '../../stores/queryClient';
 import { refresh, send } from '../../stores/register';
-import { ActionRow, EmptyState, Loaded, notify, useAction, useLanguage } from '../ui';
+import KeepRow from '../toDo/KeepRow';
+import { EmptyState, Loaded, notify, useAction, useLanguage } from '../ui';
 import PeriodChooser from './PeriodChooser';
 import ReportActions from './ReportActions';
 
@@ -47,7 +48,9 @@ const CurrentReport = ({ route, params: { from, to, ...others }, firstMonth, toK
 
   const actions = (
     <ReportActions url={request.url} params={request.params} mayStart={areFiguresCurrent}>
-      {mayKeep && <ActionRow icon="bookmark-outline" title={t('reports.keep')} loading={isKeeping} onPress={keep} />}
+      {mayKeep && (
+        <KeepRow about={{ projectId: toKeep?.projectId, ...request.params }} isKeeping={isKeeping} onKeep={keep} />
+      )}
     </ReportActions>
   );
 

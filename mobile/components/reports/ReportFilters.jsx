@@ -49,7 +49,7 @@ const KindsFilter = ({ value, onChange }) => {
 };
 
 // What narrows a report or, in its form, an indicator. `onChange` gets the filters that changed, null for one removed.
-const ReportFilters = ({ filters, isOfIndicator, onChange, onClear }) => {
+const ReportFilters = ({ filters, isOfIndicator, onChange, onClear, children }) => {
   const { t } = useLanguage();
   const reference = useReference();
   const bind = bindFilters(filters, onChange);
@@ -58,6 +58,7 @@ const ReportFilters = ({ filters, isOfIndicator, onChange, onClear }) => {
 
   return (
     <Frame wrap onClear={onClear}>
+      {children}
       {!isOfIndicator && reference.projects.length > 0 && (
         <FilterPill
           label={t('field.project')}

@@ -3,13 +3,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { Brand, Icon, Text, Touchable, useLanguage } from '../ui';
-import { sectionOf, useOpenSection, useSections } from './sections';
+import { sectionOf, useDeskSections, useOpenSection } from './sections';
 
 // The sections at desk width.
 const Sidebar = () => {
   const { t } = useLanguage();
   const current = sectionOf(useSegments(), useGlobalSearchParams());
-  const sections = useSections();
+  const sections = useDeskSections();
   const open = useOpenSection();
 
   return (

@@ -20,11 +20,18 @@ export const useSections = () => {
   return SECTIONS.filter(({ namesPeople }) => mayRead || !namesPeople);
 };
 
+const REPORTS = { route: 'reports', path: '/reports', label: 'tabs.reports', icon: 'document-text-outline' };
+
+/** The sidebar has room for Reports too, before Settings. */
+export const useDeskSections = () => {
+  const sections = useSections();
+  return [...sections.slice(0, -1), REPORTS, sections.at(-1)];
+};
+
 /** The section that a screen belongs to, from its address: the one that it is opened from. */
 export const sectionOf = ([first, second], { studentId, courseId }) => {
   if (first === '(tabs)') return second ?? 'index';
-  if (first === 'reports') return 'index';
-  if (['follow-ups', 'kits'].includes(first)) return 'index';
+  if (['follow-ups', 'kits', 'to-do'].includes(first)) return 'index';
   if (first === 'import' && second === 'students') return 'students';
   if (first === 'history' && studentId) return 'students';
   if (first === 'history' && courseId) return 'courses';

@@ -4,7 +4,7 @@ import PlacePickers from '../places/PlacePickers';
 import { Button, ChoiceField, Pill, PillRow, Sheet, useLanguage } from '../ui';
 
 // Where a user works: a list of regions at any level. An empty one means everywhere, and null that nobody has said.
-const WorkplacesField = ({ ref, value, onChange, error }) => {
+const WorkplacesField = ({ ref, label, hint, value, onChange, error }) => {
   const { t, format } = useLanguage();
   const reference = useReference();
   const [isAdding, setAdding] = useState(false);
@@ -30,8 +30,8 @@ const WorkplacesField = ({ ref, value, onChange, error }) => {
     <>
       <ChoiceField
         ref={ref}
-        label={t('field.regionIds')}
-        hint={regionIds.length > 0 && t('access.whereHint')}
+        label={label ?? t('field.regionIds')}
+        hint={regionIds.length > 0 && (hint ?? t('access.whereHint'))}
         error={error}
         value={value && value.length > 0}
         options={[

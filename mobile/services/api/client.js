@@ -16,3 +16,6 @@ export const pointApiAt = (serverAddress, token) => {
   api.defaults.baseURL = `${serverAddress}/api`;
   api.defaults.headers.common.Authorization = token ? `Bearer ${token}` : undefined;
 };
+
+/** A route's address for another program. In a browser the API's own is relative to the page. */
+export const wholeAddressOf = (url, params) => new URL(api.getUri({ url, params }), globalThis.location?.href).href;

@@ -27,6 +27,11 @@ describe('the server fails on one write and takes others', () => {
     await syncOften(phone);
   });
 
+  test('the phone tells the server how much it has not sent', async () => {
+    const reported = field.site.db.selectFrom('signIns').select('unsentCount').where('unsentCount', '>', 0);
+    expect(await reported.execute()).toEqual([{ unsentCount: phone.held.length }]);
+  });
+
   test('it waits under review with what depends on it, and the rest is sent', async () => {
     expect(await field.names()).toEqual(['Awa Sy', 'Binta Sow']);
     expect(await field.marks()).toEqual({ [field.awa.id]: 'present' });

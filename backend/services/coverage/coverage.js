@@ -1,0 +1,103 @@
+import { sql } from 'kysely';
+import { inRegion, reachesCompletion, whereAll } from '../../../common/queries/conditions.js';
+import { byKey, findRow, findRows } from '../../../common/queries/rows.js';
+import { completionTerms } from '../../../common/queries/settings.js';
+import { COVERAGE_COUNTS, coverageSchema } from '../../../common/rules/coverage.js';
+import { validate } from '../../../common/rules/fields.js';
+import { filtersIn } from '../../../common/rules/periodReport.js';
+import { levelBelow } from '../../../common/rules/reference.js';
+import { inPlaces, liesWithin } from '../../../common/scope/places.js';
+import { forFigures, scopeOf } from '../../../common/scope/within.js';
+import { filterRules, requireAll } from '../../../common/writes/checks.js';
+import { TRAINING_KINDS } from '../figures/figures.js';
+import { followMerges } from '../figures/filters.js';
+import { readColumns } from '../storage/batches.js';
+
+/** The user's places under `parent`, at the first level where there is more than one. */
+const placesUnder = async (db, parent) => {
+  const scope = scopeOf(db);
+  const own = await findRows(db, 'regions', { id: Object.values(scope?.places ?? {}).flat() });
+  const isSeen = (place) => liesWithin(scope, place) || own.some((part) => part[`${place.level}Id`] === place.id);
+  const descend = async (above) => {
+    if (above?.level === 'village') return { level: 'village', groups: [above].filter(isSeen) };
+    const groups = (await findRows(db, 'regions', { parentId: above?.id ?? null })).filter(isSeen);
+    const deeper = groups.length === 1 && (await descend(groups[0]));
+    return deeper.groups?.length > 0 ? deeper : { level: levelBelow(above?.level), groups };
+  };
+  return descend(parent);
+};
+
+const cooperativesIn = async (db, regionId) => {
+  const all = whereAll(db.selectFrom('cooperatives'), [regionId && (await inRegion(db, 'cooperatives', regionId))]);
+  const groups = (await all.selectAll().execute()).filter((cooperative) => liesWithin(scopeOf(db), cooperative));
+  return { level: 'cooperative', groups };
+};
+
+const readPeople = async (db, level, regionId, engine) => {
+  const isByHome = level !== 'cooperative';
+  const people = whereAll(forFigures(db).selectFrom('students'), [
+    isByHome && regionId && (await inRegion(db, 'students', regionId)),
+    // An outsider who trains here is not of the user's places, though their state may have a row.
+    isByHome && scopeOf(db)?.places && inPlaces(scopeOf(db), 'students'),
+  ]);
+  return readColumns(
+    people,
+    { ids: sql`id`, groupIds: sql.ref(`${level}Id`), areWomen: sql`gender = 'female'` },
+    engine,
+  );
+};
+
+const readPresence = async (db, projectId, { now, engine }) => {
+  const { today, completionPercent } = await completionTerms(db, now);
+  const attended = whereAll(db.selectFrom('courses').crossJoin('enrollments'), [
+    sql`enrollments.courseId = courses.id and presentCount > 0`,
+    projectId && sql`projectId = ${projectId}`,
+  ]);
+  const trained = sql`kind in (${sql.join(TRAINING_KINDS)}) and endDate < ${today} and ${reachesCompletion(completionPercent)}`;
+  return readColumns(attended, { studentIds: sql`studentId`, lastDays: sql`lastPresentOn`, trained }, engine);
+};
+
+/** Every place or cooperative, even one with nobody, with how many of its people are registered and trained. */
+export const buildCoverage = async (db, query, context) => {
+  const { by, ...given } = validate(coverageSchema, query);
+  const filters = await followMerges(db, filtersIn(given));
+  await requireAll(db, ...filterRules(filters));
+  const { regionId, projectId } = filters;
+  const { level, groups } =
+    by === 'cooperative'
+      ? await cooperativesIn(db, regionId)
+      : await placesUnder(db, regionId && (await findRow(db, 'regions', { id: regionId })));
+
+  const zeros = Object.fromEntries(COVERAGE_COUNTS.map((count) => [count, 0]));
+  const items = groups
+    .sort((first, second) => (first.nameKey < second.nameKey ? -1 : 1))
+    .map(({ id, name, nameAr, nameFr, nameEn, villageId }) => ({
+      ...{ id, name, nameAr, nameFr, nameEn, villageId },
+      ...zeros,
+      lastSession: null,
+    }));
+  const rows = byKey(items, 'id');
+
+  const { ids, groupIds, areWomen } = await readPeople(db, level, regionId, context.engine);
+  const people = new Map();
+  ids.forEach((id, index) => {
+    const row = rows.get(groupIds[index]);
+    if (!row) return;
+    row.registered += 1;
+    row.women += areWomen[index];
+    people.set(id, { row, isWoman: areWomen[index], isTrained: false });
+  });
+
+  const { studentIds, lastDays, trained } = await readPresence(db, projectId, context);
+  studentIds.forEach((id, index) => {
+    const person = people.get(id);
+    if (!person) return;
+    if (lastDays[index] > (person.row.lastSession ?? '')) person.row.lastSession = lastDays[index];
+    if (!trained[index] || person.isTrained) return;
+    person.isTrained = true;
+    person.row.trained += 1;
+    person.row.womenTrained += person.isWoman;
+  });
+
+  return { level, filters, items, total: items.length };
+};
