@@ -1918,6 +1918,10 @@ paths:
                     - coursesHeld
                     - tested
                     - improved
+                    - due
+                    - followedUp
+                    - applying
+                    - equipped
                 filters:
                   type: object
                   properties:
@@ -1976,6 +1980,10 @@ paths:
                     - coursesHeld
                     - tested
                     - improved
+                    - due
+                    - followedUp
+                    - applying
+                    - equipped
                 filters:
                   type: object
                   properties:
@@ -3941,11 +3949,17 @@ components:
             coursesHeld,
             tested,
             improved,
+            due,
+            followedUp,
+            applying,
+            equipped,
+            quantity,
           ]
     breakdown:
       name: breakdown
       in: query
-      schema: { type: string, enum: [byMonth, byGender, byAge, byPlace, bySpecialty, byKind, byProject] }
+      schema:
+        { type: string, enum: [byMonth, byGender, byAge, byPlace, bySpecialty, byKind, byProject, bySubject, byItem] }
     groupKey: { name: key, in: query, schema: { type: string }, description: The group within that breakdown }
     placeBy:
       name: placeBy
@@ -4530,6 +4544,8 @@ components:
         bySpecialty: { type: array, items: { $ref: '#/components/schemas/Figures' } }
         byKind: { type: array, items: { $ref: '#/components/schemas/Figures' } }
         byProject: { type: array, items: { $ref: '#/components/schemas/Figures' } }
+        bySubject: { type: array, items: { $ref: '#/components/schemas/Figures' } }
+        byItem: { type: array, items: { $ref: '#/components/schemas/Figures' } }
         byAnswer:
           type: array
           description: >-
@@ -4736,6 +4752,7 @@ components:
           properties: { at: { type: string, format: date-time }, fault: { type: [string, 'null'] } }
     Figures:
       type: object
+      description: A subject has only due, followedUp and applying, which a month lacks. An item has equipped and quantity.
       properties:
         key: { type: string }
         people: { type: integer }
@@ -4749,6 +4766,11 @@ components:
         coursesHeld: { type: integer }
         tested: { type: integer }
         improved: { type: integer }
+        due: { type: integer }
+        followedUp: { type: integer }
+        applying: { type: integer }
+        equipped: { type: integer }
+        quantity: { type: integer, description: Only by item }
     SignIn:
       type: object
       properties:

@@ -3,6 +3,7 @@ import { bodyOf } from '../../dev/apiClient.js';
 import { endedCourse } from '../../dev/endedCourse.js';
 import { day } from '../../dev/records.js';
 import { backendPerTest } from './support/backend.js';
+import { bytesOf, sheetsOf } from './support/files.js';
 import { tableText } from './support/tableText.js';
 import { makeTwoStates } from './support/twoStates.js';
 
@@ -108,4 +109,29 @@ it('lets a limited clerk visit for the courses of their places only, but know of
   expect((await bodyOf(local.get('/follow-ups'))).items).toEqual([death]);
   expect((await local.delete(`/follow-ups/${death.id}`)).body.code).toBe('reaches_outside');
   expect((await local.post('/follow-ups', { ...death, id: undefined })).body.code).toBe('missing_courses');
+});
+
+it('reports those applying beside those due, explains a later change, and gives the visits as data', async () => {
+  await setUp({ followUpEnabled: true, followUpDays: 5 });
+  const today = { from: day(0), to: day(0) };
+  await visit(awa, { applying: true, subjectIds: [subjects[0]], note: 'Sells nets' }).expect(201);
+  const kept = await bodyOf(api.admin.post('/reports/kept', today));
+  await visit(coumba, { outcome: 'died' }).expect(201);
+
+  const counts = { due: 2, followedUp: 1, applying: 1 };
+  expect(await bodyOf(api.viewer.get('/reports/period', today))).toMatchObject({
+    totals: counts,
+    bySubject: [{ key: subjects[0], ...counts }],
+  });
+  const group = { ...today, figure: 'applying', breakdown: 'bySubject', key: subjects[0] };
+  expect((await bodyOf(api.viewer.get('/reports/period/names', group))).items).toMatchObject([{ fullName: 'Awa' }]);
+  expect((await bodyOf(api.admin.get(`/reports/kept/${kept.id}/differences`))).items).toEqual([
+    { figure: 'due', kept: 3, now: 2 },
+  ]);
+
+  const sheets = (caller, path) => bytesOf(caller.get(path, today)).then(sheetsOf);
+  expect((await sheets(api.viewer, '/reports/period.xlsx'))['By subject'][1]).toEqual(['Knots', 2, 1, 1]);
+  const visitsFor = async (caller) => (await sheets(caller, '/exports/register.xlsx')).Visits.join('\n');
+  expect(await visitsFor(api.clerk)).toMatch(/Awa.*Interviewed,1,Knots,Sells nets/);
+  expect(await visitsFor(api.viewer)).not.toContain('Sells');
 });

@@ -27,6 +27,9 @@ beforeAll(async () => {
     specialties: [await api.make.specialty(), await api.make.specialty()],
     projects: await Promise.all(PROJECTS.map((project) => bodyOf(api.admin.post('/projects', project)))),
   };
+  const add = (path, fields) => ['One', 'Two'].map((name) => bodyOf(api.admin.post(path, { name, ...fields })));
+  lists.items = await Promise.all(add('/items'));
+  lists.subjects = await Promise.all(lists.specialties.flatMap(({ id }) => add('/subjects', { specialtyId: id })));
 });
 
 /** Runs `check(question, recount)` for each question about each of many programmes. */

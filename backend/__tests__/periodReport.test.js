@@ -1,4 +1,4 @@
-import { BREAKDOWNS, FIGURES } from '../../common/rules/periodReport.js';
+import { BREAKDOWNS, figuresIn } from '../../common/rules/periodReport.js';
 import { bodyOf } from '../../dev/apiClient.js';
 import { backendPerTest } from './support/backend.js';
 import { bytesOf, pdfText, sheetsOf } from './support/files.js';
@@ -44,11 +44,11 @@ it('opens every figure into as many names as it counts', async () => {
   for (const breakdown of BREAKDOWNS) {
     for (const row of figures[breakdown]) {
       const lists = await Promise.all(
-        FIGURES.map((figure) =>
+        figuresIn(breakdown).map((figure) =>
           bodyOf(api.viewer.get('/reports/period/names', { ...Q1, figure, breakdown, key: row.key })),
         ),
       );
-      expect(lists.map(({ items }) => items.length)).toEqual(FIGURES.map((figure) => row[figure]));
+      expect(lists.map(({ items }) => items.length)).toEqual(figuresIn(breakdown).map((figure) => row[figure]));
     }
   }
   expect(

@@ -82,7 +82,11 @@ export const definitionsOf = (names, { terms, importedCourses }, { t }) =>
   }));
 
 export const definitions = (report, wording) => [
-  ...definitionsOf([...figuresShown(report), 'headCounts', 'groups'], report, wording),
+  ...definitionsOf(
+    [...figuresShown(report), 'headCounts', 'groups', ...(report.bySubject?.length > 0 ? ['subjects'] : [])],
+    report,
+    wording,
+  ),
   ...answerDefinitions(report, wording),
 ];
 

@@ -7,13 +7,35 @@ import { filterSchema } from './filters.js';
 export const FIGURE_SETS = {
   reach: ['people', 'women', 'youth', 'firstTime', 'participations', 'completions'],
   training: ['trained', 'personDays', 'coursesHeld', 'tested', 'improved'],
+  followUp: ['due', 'followedUp', 'applying'],
+  kits: ['equipped'],
 };
 export const FIGURES = Object.values(FIGURE_SETS).flat();
 
 /** A figure that means nothing without the one that it is a share of. Neither is shown while that one is zero. */
-export const OUT_OF = { improved: 'tested' };
+export const OUT_OF = { improved: 'tested', followedUp: 'due', applying: 'due', equipped: 'equipped' };
 
-export const BREAKDOWNS = ['byMonth', 'byGender', 'byAge', 'byPlace', 'bySpecialty', 'byKind', 'byProject'];
+export const BREAKDOWNS = [
+  'byMonth',
+  'byGender',
+  'byAge',
+  'byPlace',
+  'bySpecialty',
+  'byKind',
+  'byProject',
+  'bySubject',
+  'byItem',
+];
+
+// People stay due from one month to the next. Nets and fingerlings don't add up, so a quantity is only ever an item's.
+const SOME_FIGURES = {
+  byMonth: FIGURES.filter((figure) => !FIGURE_SETS.followUp.includes(figure)),
+  bySubject: FIGURE_SETS.followUp,
+  byItem: ['equipped', 'quantity'],
+};
+
+/** The figures of a breakdown's rows, or of the totals. */
+export const figuresIn = (breakdown) => (BREAKDOWNS.includes(breakdown) && SOME_FIGURES[breakdown]) || FIGURES;
 
 /** The filters that hold an id, each with its list. */
 export const FILTER_TABLES = {
@@ -46,7 +68,9 @@ export const periodSchema = reportFilterSchema.shape({
 
 /** Names one figure: a total, or that of the group `key` in a breakdown. */
 export const figureSchema = periodSchema.concat(filterSchema.pick(['page', 'pageSize', 'search'])).shape({
-  figure: choice(FIGURES).required(),
+  figure: text()
+    .required()
+    .when('breakdown', ([breakdown], figure) => figure.oneOf(figuresIn(breakdown))),
   breakdown: choice(BREAKDOWNS),
   key: text().when('breakdown', ([breakdown], key) => (breakdown ? key.required() : key)),
 });

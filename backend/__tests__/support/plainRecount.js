@@ -1,7 +1,8 @@
 import { differenceInYears, parseISO } from 'date-fns';
+import { plainOutcomes } from './plainOutcomes.js';
 
 // A period report counted the slow way, straight from its definitions and with none of the product's code.
-// An enrollment is `{ student, course, marks: [{ date, status }], scores: [before, after], importedDays }`.
+// An enrollment is `{ student, course, marks: [{ date, status }], scores: [before, after], importedDays, visits, handovers }`.
 
 const once = (values) => [...new Set(values)];
 const earliest = (dates) => dates.toSorted()[0];
@@ -14,7 +15,7 @@ const daysOf = ({ course, marks, importedDays }) =>
 export const plainRecount = (
   { courses, enrollments },
   { from, to, placeBy, ...filters },
-  { today, completionPercent, youthMinAge, youthMaxAge },
+  { today, completionPercent, youthMinAge, youthMaxAge, ...settings },
 ) => {
   const within = (date) => date >= from && date <= to && date <= today;
   const placeOf = ({ student, course }) => (placeBy === 'home' ? student : course);
@@ -44,12 +45,14 @@ export const plainRecount = (
   const completes = (row) =>
     row.course.endDate < today && daysOf(row).length / sessionsOf(row.course) >= completionPercent / 100;
   const isTested = ({ scores }) => !scores.includes(null);
+  const outcomes = plainOutcomes(enrollments, { ...settings, from, to, today, within, completes });
   const isYouth = (student) => {
     const firstStart = (test) =>
       earliest(matching.filter((row) => row.student === student && test(row)).map(({ course }) => course.startDate));
     const start =
       firstStart((row) => daysOf(row).some(within)) ??
-      firstStart((row) => within(row.course.endDate) && (daysOf(row).length > 0 || isTested(row)));
+      firstStart((row) => within(row.course.endDate) && (daysOf(row).length > 0 || isTested(row))) ??
+      firstStart(outcomes.counts);
     const age = start && differenceInYears(parseISO(start), parseISO(student.birthDate));
     return age >= youthMinAge && age <= youthMaxAge;
   };
@@ -73,6 +76,8 @@ export const plainRecount = (
       coursesHeld: once(held.map(({ course }) => course)).filter(({ endDate }) => counts(endDate)).length,
       tested: ended.filter(isTested).length,
       improved: ended.filter((row) => isTested(row) && row.scores[1] > row.scores[0]).length,
+      ...(!month && outcomes.followUp(own)),
+      ...outcomes.kits(own.map((row) => ({ ...row, handovers: row.handovers.filter(({ date }) => counts(date)) }))),
     };
   };
   const groups = (keys, figuresOf) =>
@@ -82,9 +87,13 @@ export const plainRecount = (
         .filter(([key, counted]) => key && Object.values(counted).some(Boolean)),
     );
   const by = (keyOf) => groups([...matching, ...crowds].map(keyOf), (key) => figures((row) => keyOf(row) === key));
-  const months = [...enrollments.flatMap(daysOf), ...courses.map(({ endDate }) => endDate)].map((date) =>
-    date.slice(0, 7),
-  );
+  const handovers = enrollments.flatMap((row) => row.handovers);
+  const taught = (id) => matching.filter(({ course }) => course.subjectIds.includes(id));
+  const months = [
+    ...enrollments.flatMap(daysOf),
+    ...courses.map(({ endDate }) => endDate),
+    ...handovers.map(({ date }) => date),
+  ].map((date) => date.slice(0, 7));
 
   return {
     totals: figures(),
@@ -95,5 +104,13 @@ export const plainRecount = (
     bySpecialty: by(({ course }) => course.specialtyId),
     byKind: by(({ course }) => course.kind),
     byProject: by(({ course }) => course.projectId),
+    bySubject: groups(
+      courses.flatMap(({ subjectIds }) => subjectIds),
+      (id) => outcomes.followUp(taught(id), id),
+    ),
+    byItem: groups(
+      handovers.map(({ itemId }) => itemId),
+      (id) => outcomes.kits(matching, id),
+    ),
   };
 };

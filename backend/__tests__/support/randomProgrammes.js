@@ -25,6 +25,15 @@ const sometimes = (value) => fc.oneof({ weight: 3, arbitrary: fc.constant(undefi
 const gender = fc.constantFrom('female', 'male');
 const score = fc.constantFrom(null, 0, 40, 40.5, 90);
 
+const visit = fc.record({
+  date: fc.constantFrom(...DATES),
+  outcome: fc.constantFrom(...Array(12).fill('interviewed'), 'notFound', 'notFound', 'moved', 'refused', 'died'),
+  applying: fc.constantFrom(true, true, false, null),
+  subjects: fc.subarray([0, 1]),
+});
+const handover = fc.record({ date: fc.constantFrom(...DATES), item: oneOfTwo, quantity: fc.constantFrom(1, 500) });
+const fewOf = (value) => fc.constantFrom(0, 0, 1, 2).chain((count) => several(count, value));
+
 export const periods = fc
   .subarray([...DATES, day(9)], { minLength: 1, maxLength: 2 })
   .map((dates) => ({ from: dates[0], to: dates.at(-1) }));
@@ -49,6 +58,8 @@ export const withIds = ({ place, specialty, project, ...filters }, lists) => ({
 export const programmes = fc.record({
   terms: fc.record({
     completionPercent: fc.constantFrom(50, 75, 100),
+    followUpEnabled: fc.constantFrom(true, true, false),
+    followUpDays: fc.constantFrom(1, 2, 91),
     youthMinAge: fc.constant(15),
     youthMaxAge: fc.constantFrom(24, 35),
   }),
@@ -68,6 +79,8 @@ export const programmes = fc.record({
         fc.record({
           statuses: several(SESSIONS, fc.constantFrom('present', 'present', 'present', 'absent', 'excused', null)),
           scores: several(2, score),
+          visits: fewOf(visit),
+          handovers: fewOf(handover),
         }),
       ),
     }),
@@ -93,9 +106,31 @@ const takeRolls = async (api, course, dates, enrollments) => {
   }
 };
 
+const enterOutcomes = async (api, roll, enrollments, lists) => {
+  const writes = enrollments.flatMap((row, index) => {
+    const { student, course } = row;
+    const write = (path, body) => ({
+      key: crypto.randomUUID(),
+      method: 'post',
+      path,
+      body: { ...body, studentId: student.id, courseId: course.id },
+    });
+    row.handovers = roll[index].handovers.map((one) => ({ ...one, itemId: lists.items[one.item].id }));
+    row.visits = roll[index].visits
+      .filter(({ date }) => date >= course.startDate)
+      .map((one) => ({ ...one, subjectIds: one.subjects.map((nth) => course.subjectIds[nth]) }));
+    return [
+      ...row.handovers.map((one) => write('/handovers', { ...one, handedOn: one.date })),
+      ...row.visits.map((one) => write('/follow-ups', { ...one, visitDate: one.date })),
+    ];
+  });
+  await bodyOf(api.admin.post('/writes', { writes }));
+};
+
 const enterCourse = async (api, students, { kind, dates, roll, crowd, isImported, ...planned }, lists) => {
   const { specialtyId, projectId } = withIds(planned, lists);
-  const links = { specialtyId, projectId, villageId: lists.places[planned.place].village.id };
+  const subjectIds = lists.subjects.filter((subject) => subject.specialtyId === specialtyId).map(({ id }) => id);
+  const links = { specialtyId, subjectIds, projectId, villageId: lists.places[planned.place].village.id };
   const endDate = planned.endDate ?? dates.at(-1);
   const course = await api.make.course({ kind, startDate: dates[0], endDate, students, ...links });
   const enrollments = roll.map(({ statuses, scores }, row) => {
@@ -120,6 +155,7 @@ const enterCourse = async (api, students, { kind, dates, roll, crowd, isImported
     const days = Object.fromEntries(enrollments.map(({ student, importedDays }) => [student.id, importedDays]));
     await storeSummary(api.site, course.id, dates.length, days);
   }
+  await enterOutcomes(api, roll, enrollments, lists);
   return { course, enrollments };
 };
 
@@ -136,6 +172,9 @@ export const holdProgramme = async (api, programme, lists) => {
   return {
     courses: held.map(({ course }) => course),
     enrollments: held.flatMap(({ enrollments }) => enrollments),
-    clear: () => Promise.all(held.map(({ course }) => api.admin.delete(`/courses/${course.id}`).expect(204))),
+    async clear() {
+      for (const table of ['followUps', 'handovers']) await api.site.db.deleteFrom(table).execute();
+      await Promise.all(held.map(({ course }) => api.admin.delete(`/courses/${course.id}`).expect(204)));
+    },
   };
 };

@@ -4,6 +4,7 @@ import { OUTCOME_DATES } from '../../../common/queries/outcomes.js';
 import { hasRows } from '../../../common/queries/rows.js';
 import { VISIT_OUTCOMES } from '../../../common/rules/outcomes.js';
 import { seesSensitive } from '../../../common/scope/sensitive.js';
+import { answerColumns } from './answers.js';
 import { choiceColumn, COURSE_ID, flagColumn, STUDENT_ID } from './columns.js';
 import { courseColumns } from './courses.js';
 import { FULL_NAME, genderColumn, homeColumns } from './people.js';
@@ -45,6 +46,7 @@ export const visits = tableOf('followUps', async (selection) => {
     }),
     flagColumn('applying', ({ row }) => row.applying),
     { name: 'subjects', width: 32, of: ({ row }) => JSON.parse(row.subjectIds).map(reference.nameOf).join('; ') },
+    ...(await answerColumns(selection, 'followUp', ({ row }) => row)),
     ...((await seesSensitive(db)) ? [note] : []),
   ];
 });

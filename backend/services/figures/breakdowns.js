@@ -1,3 +1,5 @@
+import { subjectGroups } from './outcomeFigures.js';
+
 export const monthOf = (date) => date.slice(0, 7);
 
 /** The key of the group that a fact of a selection falls in. With none, it is in no group. */
@@ -9,6 +11,7 @@ const GROUP_KEYS = {
   bySpecialty: ({ course }) => course.specialtyId,
   byKind: ({ course }) => course.kind,
   byProject: ({ course }) => course.projectId,
+  byItem: ({ itemId }) => itemId,
 };
 
 export const groupBy = (items, keyOf) => {
@@ -34,12 +37,14 @@ export const isInGroup = (selection, { breakdown, key }) => {
 
 /** One group of a breakdown, as a selection. */
 export const groupOf = (selection, { breakdown, key }) => {
+  if (breakdown === 'bySubject') return subjectGroups(selection).get(key) ?? { ...selection, facts: [] };
   const facts = selection.facts.filter(isInGroup(selection, { breakdown, key }));
   return asGroup(selection, breakdown, key, facts);
 };
 
 /** Every group of a breakdown, as selections by key. */
 export const groupsOf = (selection, breakdown) => {
+  if (breakdown === 'bySubject') return subjectGroups(selection);
   const groups = groupBy(selection.facts, (fact) => GROUP_KEYS[breakdown](fact, selection));
   return new Map([...groups].map(([key, facts]) => [key, asGroup(selection, breakdown, key, facts)]));
 };

@@ -3,6 +3,7 @@ import { matching } from '../../../common/queries/conditions.js';
 import { everywhere } from '../../../common/scope/within.js';
 import { perStatement } from '../../../common/writes/writer.js';
 import { crowdFacts, enrollmentFacts } from './courseFacts.js';
+import { outcomeFacts } from './outcomeFacts.js';
 import { readMany } from './readMany.js';
 
 const PEOPLE_PER_READ = 1000;
@@ -12,7 +13,7 @@ const USUAL_COLUMNS = ['id', 'gender', 'birthDate', 'firstPresentEver'];
  * Every figure counts facts. A fact is `{ person, course, on }` and what happened to that person in that course on that
  * date. A source takes `(db, reading)`, and gives those dated from `reading.from` to `reading.to`.
  */
-const SOURCES = [enrollmentFacts, crowdFacts];
+const SOURCES = [enrollmentFacts, crowdFacts, outcomeFacts];
 
 /** YYYYMMDD, so that an age is a subtraction. */
 export const dayNumber = (date) => (date.slice(0, 4) * 10_000 + date.slice(5, 7) * 100 + Number(date.slice(8))) | 0;
@@ -51,6 +52,7 @@ const describePeople = async (db, engine, people, columns) => {
 /**
  * The facts of a period, in the courses that `db` sees and that pass `wantsCourse`. None is dated after today.
  * - `studentColumns`: what each person's `row` must hold besides the usual
+ * - `figures`: if only some will be counted, those, which can spare a source
  * - `sliceOf(date)`: what happens to an enrollment makes one fact for as long as this gives the same value
  */
 export const readFacts = async (db, { to, wantsCourse, studentColumns = [], ...asked }, { engine }) => {

@@ -1,10 +1,10 @@
 import { dayNumber } from './facts.js';
+import { OUTCOME_RULES } from './outcomeFigures.js';
+import { when } from './selection.js';
 
 export const TRAINING_KINDS = ['training', 'rehabilitation'];
 const COMPLETION = ['attendance', 'courses.plannedSessions', 'settings.completionPercent'];
 const SCORES = ['enrollments.scoreBefore', 'enrollments.scoreAfter'];
-
-const when = (takes) => ({ takes, pick: (selection) => selection.facts.filter((fact) => takes(fact, selection)) });
 
 const PRESENCES = when(({ days }) => days > 0);
 
@@ -63,6 +63,7 @@ export const FIGURE_RULES = {
   },
   tested: { counts: 'enrollment', restsOn: SCORES, ...when(({ gain }) => gain != null) },
   improved: { counts: 'enrollment', restsOn: SCORES, ...when(({ gain }) => gain > 0) },
+  ...OUTCOME_RULES,
 };
 
 let passes = 0;

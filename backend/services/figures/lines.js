@@ -28,13 +28,16 @@ export const readLines = async (db, lines, { to, terms, courseIds }, context) =>
       to,
       terms,
       courseIds,
+      figures: lines.map(({ figure }) => figure),
       sliceOf: (date) => starts.findLastIndex((start) => start <= date),
       wantsCourse: (course) => allFilters.some(({ wantsCourse }) => wantsCourse(course)),
       studentColumns: allFilters.flatMap(({ studentColumns }) => studentColumns),
     },
     context,
   );
-  const since = remembering((from) => (from === starts[0] ? read.facts : read.facts.filter(({ on }) => on >= from)));
+  const since = remembering((from) =>
+    from === starts[0] ? read.facts : read.facts.filter(({ on, dueUntil }) => (dueUntil ?? on) >= from),
+  );
   const selectionOf = remembering((filters, from) => select(read, prepared.get(filters).narrow(since(from)), from));
 
   const pickedBy = ({ figure, filters, from }) => {

@@ -2,19 +2,26 @@ import { findRow } from '../../../common/queries/rows.js';
 import { getSettings, todayOf } from '../../../common/queries/settings.js';
 import { termsOf } from '../../../common/rules/projects.js';
 
-/** What figures are counted under: today's date, the share that completes a course, and the ages of youth. */
-export const readTerms = async (db, projectId, now) => ({
-  today: await todayOf(db, now),
-  ...termsOf(await getSettings(db), projectId && (await findRow(db, 'projects', { id: projectId }))),
-});
+/** What figures are counted under: today's date, the share that completes a course, youth's ages, and a visit's delay. */
+export const readTerms = async (db, projectId, now) => {
+  const settings = await getSettings(db);
+  return {
+    today: await todayOf(db, now),
+    ...termsOf(settings, projectId && (await findRow(db, 'projects', { id: projectId }))),
+    ...(settings.followUpEnabled && { followUpDays: settings.followUpDays }),
+  };
+};
 
 const UNATTENDED = 100_000_000;
 
-/** By each person's number, the start of the first course that they attended, or else of their first. */
+/**
+ * By each person's number, the start of the first course that they attended, or else of their first.
+ * The course behind a visit or a handover may be years older, so it counts only for someone with no other.
+ */
 const firstStarts = (facts, peopleCount) => {
-  const starts = new Int32Array(peopleCount).fill(2 * UNATTENDED);
-  for (const { person, course, days } of facts) {
-    const rank = course.startedOn + (days > 0 ? 0 : UNATTENDED);
+  const starts = new Int32Array(peopleCount).fill(3 * UNATTENDED);
+  for (const { person, course, enrollment, days } of facts) {
+    const rank = course.startedOn + (days > 0 ? 0 : UNATTENDED) + (enrollment ? 0 : UNATTENDED);
     if (person.id !== null && rank < starts[person.number]) starts[person.number] = rank;
   }
   return starts;
@@ -33,3 +40,9 @@ export const select = ({ peopleCount, terms }, facts, from) => {
   };
   return { facts, from, terms, isYouth };
 };
+
+/** For a figure that each fact enters or not by itself. */
+export const when = (takes) => ({
+  takes,
+  pick: (selection) => selection.facts.filter((fact) => takes(fact, selection)),
+});

@@ -34,12 +34,12 @@ const tally = (facts) => {
   return totals;
 };
 
-/** Gives a function from the selection, or any group of it, to all of its figures. */
+/** Gives a function from the selection, or any group of it, to its `figures`. */
 export const figureCounter = (selection) => {
   for (const fact of selection.facts) fact.addsTo = bitsWhere(({ takes }) => takes(fact, selection));
-  return (group) => {
+  return (group, figures = FIGURES) => {
     const totals = tally(group.facts);
     const valueOf = (figure) => totals[BY_BIT.indexOf(figure)] ?? countPicked(figure, FIGURE_RULES[figure].pick(group));
-    return Object.fromEntries(FIGURES.map((figure) => [figure, valueOf(figure)]));
+    return Object.fromEntries(figures.map((figure) => [figure, valueOf(figure)]));
   };
 };

@@ -6,7 +6,7 @@ import { prepareFilters } from '../figures/filters.js';
 import { readTerms } from '../figures/selection.js';
 
 const EVERY_FIGURE_RESTS_ON = ['courses.startDate', 'courses.endDate', 'enrollments.importedDays'];
-const TERMS = ['completionPercent', 'youthMinAge', 'youthMaxAge'];
+const TERMS = ['completionPercent', 'youthMinAge', 'youthMaxAge', 'followUpDays'];
 
 const readChanges = async (db, column, ids, since) => {
   const query = db.selectFrom('history').selectAll().where('at', '>=', since);

@@ -3,7 +3,7 @@ import { findRow, findRows } from '../../../common/queries/rows.js';
 import { validate } from '../../../common/rules/fields.js';
 import {
   BREAKDOWNS,
-  FIGURES,
+  figuresIn,
   FILTER_TABLES,
   filtersIn,
   monthsBetween,
@@ -43,6 +43,7 @@ export const selectPeriod = async (db, { from, to, ...params }, context, student
       from,
       to,
       terms: await readTerms(db, projectId, context.now),
+      figures: params.figure && [params.figure],
       sliceOf: monthOf,
       wantsCourse: prepared.wantsCourse,
       studentColumns: [...studentColumns, ...prepared.studentColumns, ...(placeBy === 'home' ? [placeColumn] : [])],
@@ -52,17 +53,20 @@ export const selectPeriod = async (db, { from, to, ...params }, context, student
   return { ...select(read, prepared.narrow(read.facts), from), to, filters, placeBy, placeLevel, placeColumn };
 };
 
-const largestFirst = (first, second) => second.people - first.people || (first.key < second.key ? -1 : 1);
+const sizeOf = ({ people, due, equipped }) => people ?? due ?? equipped;
+
+const largestFirst = (first, second) => sizeOf(second) - sizeOf(first) || (first.key < second.key ? -1 : 1);
 
 const breakdownOf = (selection, breakdown, figuresOf) => {
+  const figures = figuresIn(breakdown);
   const rows = [...groupsOf(selection, breakdown)]
-    .map(([key, group]) => ({ key, ...figuresOf(group) }))
-    .filter((row) => FIGURES.some((figure) => row[figure] > 0));
+    .map(([key, group]) => ({ key, ...figuresOf(group, figures) }))
+    .filter((row) => figures.some((figure) => row[figure] > 0));
   if (breakdown !== 'byMonth') return rows.sort(largestFirst);
 
   // Quiet months belong in a trend, but not the decades before a programme began.
   const months = monthsBetween(selection.from, selection.to);
-  const nothing = figuresOf({ ...selection, facts: [] });
+  const nothing = figuresOf({ ...selection, facts: [] }, figures);
   return (months.length <= LONGEST_FULL_TREND ? months : rows.map(({ key }) => key).sort()).map(
     (key) => rows.find((row) => row.key === key) ?? { key, ...nothing },
   );
@@ -81,7 +85,7 @@ const headCountsOf = ({ facts }) => {
 export const noteSources = async (db, facts, ids) => {
   const regionIds = Object.values(scopeOf(db)?.places ?? {}).flat();
   const names = {};
-  for (const table of Object.values(FILTER_TABLES)) {
+  for (const table of [...Object.values(FILTER_TABLES), 'subjects', 'items']) {
     for (const { id, name, nameAr, nameFr, nameEn } of await findRows(db, table, { id: [...ids, ...regionIds] }))
       names[id] = { name, nameAr, nameFr, nameEn };
   }

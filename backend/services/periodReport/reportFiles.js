@@ -8,7 +8,7 @@ import {
   periodName,
   totalFigures,
 } from '../../../common/locales/reportWording.js';
-import { breakdownsShown, FIGURE_SETS, FIGURES } from '../../../common/rules/periodReport.js';
+import { breakdownsShown, FIGURE_SETS, figuresIn, figuresShown } from '../../../common/rules/periodReport.js';
 import { renderOnLetterhead } from '../reports/letterhead.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
 
@@ -48,6 +48,7 @@ const contentsOf = (report, wording) => {
     totals: totalFigures(report, wording),
     tables: breakdownsShown(report).map((breakdown) => ({
       title: breakdownName(report, breakdown, wording),
+      figures: breakdown === 'byItem' ? figuresIn(breakdown) : figuresShown(report, figuresIn(breakdown)),
       rows: report[breakdown].map((row) => ({ ...row, name: groupName(report, breakdown, row.key, wording) })),
     })),
     headCounts: {
@@ -58,14 +59,17 @@ const contentsOf = (report, wording) => {
   };
 };
 
+// Follow-up and kits have few figures, and share a table.
+const { followUp, kits, ...OTHER_SETS } = FIGURE_SETS;
+const PRINTED_SETS = [...Object.values(OTHER_SETS), [...followUp, ...kits, 'quantity']];
+
+const setsOf = (figures) =>
+  PRINTED_SETS.map((set) => set.filter((name) => figures.includes(name))).filter((set) => set.length > 0);
+
 export const reportPdf = async (db, report, wording) => {
   const { number } = wording.format;
   const { totals, tables, headCounts, ...contents } = contentsOf(report, wording);
   const worded = (items) => items.map(({ label, unit, value }) => ({ label, unit, value: number(value) }));
-  const setsOf = (figures = FIGURES) =>
-    Object.values(FIGURE_SETS)
-      .map((set) => totals.filter(({ name }) => set.includes(name) && figures.includes(name)))
-      .filter((set) => set.length > 0);
   const data = {
     ...contents,
     totals: worded(totals),
@@ -73,11 +77,11 @@ export const reportPdf = async (db, report, wording) => {
     tables: [...tables, ...answerTables(report, wording)].map(({ title, rows, figures }) => ({
       title,
       sets: setsOf(figures).map((set) => ({
-        labels: set.map(({ label }) => label),
+        labels: set.map((name) => wording.t(`reports.figure.${name}`)),
         rows: rows.map((row) => ({
           name: row.name,
-          bar: row[set[0].name] ?? 0,
-          figures: set.map(({ name }) => number(row[name])),
+          bar: row[set[0]] ?? 0,
+          figures: set.map((name) => number(row[name])),
         })),
       })),
     })),
@@ -92,12 +96,15 @@ export const reportPdf = async (db, report, wording) => {
 export const reportSpreadsheet = async (_db, report, wording) => {
   const { t, language } = wording;
   const contents = contentsOf(report, wording);
-  const { kicker, title, totals, tables, headCounts } = contents;
+  const { kicker, title, tables, headCounts } = contents;
   const numberColumns = (items) => items.map(({ label }) => ({ title: label, type: 'number', width: 20 }));
-  const figureSheet = ({ title: name, rows }) => ({
+  const figureSheet = ({ title: name, rows, figures = figuresShown(report) }) => ({
     name,
-    rows: rows.map((row) => [row.name, ...totals.map((figure) => row[figure.name])]),
-    columns: [{ title: name, type: 'text', width: 40 }, ...numberColumns(totals)],
+    rows: rows.map((row) => [row.name, ...figures.map((figure) => row[figure])]),
+    columns: [
+      { title: name, type: 'text', width: 40 },
+      ...numberColumns(figures.map((figure) => ({ label: t(`reports.figure.${figure}`) }))),
+    ],
   });
   const answerRows = answerTables(report, wording).flatMap(({ rows }) =>
     rows.map((row) => ({ ...row, name: row.title })),

@@ -6,8 +6,8 @@ import { groupBy } from '../figures/breakdowns.js';
 import { FIGURE_RULES } from '../figures/figures.js';
 import { groupsToHide, isWholePeriod } from './smallGroups.js';
 
-// What these leave of the people is a group too: the men, and the older.
-const PARTS_OF_PEOPLE = ['women', 'youth'];
+// What each leaves of its whole is a group too: the men, the older, those not interviewed, those not applying.
+const WHOLES = { women: 'people', youth: 'people', followedUp: 'due', applying: 'followedUp' };
 
 /** Any other filter could be turned around, and one report be subtracted from another. */
 const isUnnarrowed = (db, { filters: { projectId, placeBy, ...others }, regionIds }) =>
@@ -22,7 +22,7 @@ const shownRows = (rows, figure, programmeRows) => {
     size: row[figure],
     people: row.people,
     wholes: [
-      ...(PARTS_OF_PEOPLE.includes(figure) ? [row.people] : []),
+      ...(WHOLES[figure] ? [row[WHOLES[figure]]] : []),
       ...programmeRows.filter(({ key }) => key === row.key).map((whole) => whole[figure]),
     ],
   }));

@@ -30,7 +30,7 @@ export default {
       courseDeleted: 'The course was deleted',
       unenrolled: 'Taken off the course',
       ended: 'The course has ended since',
-      terms: 'The ages of youth or the presence needed changed',
+      terms: 'A setting changed: the ages of youth, the presence needed or follow-up',
       sessions: 'The course’s sessions changed',
       other: 'The records changed',
     },

@@ -30,7 +30,7 @@ export default {
       courseDeleted: 'La formation a été supprimée',
       unenrolled: 'Inscription retirée',
       ended: 'La formation s’est terminée depuis',
-      terms: 'Les âges de la jeunesse ou la présence requise ont changé',
+      terms: 'Un réglage a changé : âges de la jeunesse, présence requise ou suivi',
       sessions: 'Les séances de la formation ont changé',
       other: 'Les données ont changé',
     },

@@ -1,18 +1,20 @@
 import { breakdownName, groupName } from '../../../common/locales/reportWording.js';
-import { breakdownsShown, figuresShown } from '../../../common/rules/periodReport.js';
+import { breakdownsShown, figuresIn, figuresShown } from '../../../common/rules/periodReport.js';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { BarList, Card, Columns, Pill, PillRow, useLanguage } from '../ui';
 import AnswerCharts from './AnswerCharts';
 import MonthlyTrend from './MonthlyTrend';
 
 const LONG_LISTS = ['byPlace', 'bySpecialty'];
+const IN_THEIR_OWN_CARDS = ['bySubject', 'byItem'];
 
 // One figure at a time, in each of a report's breakdowns.
 const ReportCharts = ({ report, onOpen }) => {
   const wording = useLanguage();
   const { t } = wording;
   const { filters, setFilters } = useAddressFilters([], ['chart']);
-  const [figures, breakdowns] = [figuresShown(report), breakdownsShown(report)];
+  const figures = figuresShown(report);
+  const breakdowns = breakdownsShown(report).filter((name) => !IN_THEIR_OWN_CARDS.includes(name));
   const figure = figures.includes(filters.chart) ? filters.chart : 'people';
 
   const chart = (breakdown) => {
@@ -41,7 +43,7 @@ const ReportCharts = ({ report, onOpen }) => {
           />
         ))}
       </PillRow>
-      {chart('byMonth')}
+      {figuresIn('byMonth').includes(figure) && chart('byMonth')}
       <Columns
         start={breakdowns.filter((name) => LONG_LISTS.includes(name)).map(chart)}
         end={breakdowns.filter((name) => !['byMonth', ...LONG_LISTS].includes(name)).map(chart)}

@@ -1,6 +1,8 @@
 import { definitions, headCountFigures, totalFigures } from '../../../common/locales/reportWording.js';
+import { FIGURE_SETS } from '../../../common/rules/periodReport.js';
 import { Card, EmptyState, Fact, Grid, Tile, useLanguage } from '../ui';
 import Definitions from './Definitions';
+import OutcomeCards from './OutcomeCards';
 import ReportCharts from './ReportCharts';
 
 const ICONS = {
@@ -15,6 +17,7 @@ const ICONS = {
   coursesHeld: 'book-outline',
   tested: 'create-outline',
   improved: 'trending-up-outline',
+  equipped: 'cube-outline',
 };
 
 // A whole report, current or kept, with its actions as children. `onOpen` is told which figure was pressed.
@@ -27,15 +30,17 @@ const ReportFigures = ({ report, onOpen, children }) => {
   return (
     <>
       <Grid wideColumns={3}>
-        {totalFigures(report, wording).map(({ name: figure, value, unit }) => (
-          <Tile
-            key={figure}
-            icon={ICONS[figure]}
-            figure={format.number(value)}
-            label={unit}
-            onPress={onOpen && (() => onOpen({ figure }))}
-          />
-        ))}
+        {totalFigures(report, wording)
+          .filter(({ name }) => !FIGURE_SETS.followUp.includes(name))
+          .map(({ name: figure, value, unit }) => (
+            <Tile
+              key={figure}
+              icon={ICONS[figure]}
+              figure={format.number(value)}
+              label={unit}
+              onPress={onOpen && (() => onOpen({ figure }))}
+            />
+          ))}
       </Grid>
       {children}
       {hasNamed && <ReportCharts report={report} onOpen={onOpen} />}
@@ -44,6 +49,7 @@ const ReportFigures = ({ report, onOpen, children }) => {
           <EmptyState icon="calendar-outline" title={t('reports.empty')} message={onOpen && t('reports.emptyHint')} />
         </Card>
       )}
+      <OutcomeCards report={report} onOpen={onOpen} />
       {hasCrowds && (
         <Card title={t('reports.figure.headCounts')}>
           {headCountFigures(report, wording).map(({ label, value }) => (
