@@ -12,6 +12,7 @@ import WorkplacesLine from '../../components/places/WorkplacesLine';
 import ToDoCard from '../../components/toDo/ToDoCard';
 import { Loaded, Screen, useIsWide, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
+import { useCan } from '../../hooks/useCan';
 import { queryOf, useRead } from '../../hooks/useRead';
 import { refresh } from '../../stores/register';
 
