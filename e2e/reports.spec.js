@@ -30,7 +30,8 @@ test('the quarter’s report opens from the dashboard, names its people, downloa
   await page.waitForURL(/reports\/kept\/./);
   await backend.admin.delete(`/students/${students[0].id}`).expect(204);
   await page.reload();
-  await expect(page.getByText('People', { exact: true }).first().locator('..')).toHaveText('2People');
+  await expect(page.getByRole('button', { name: 'People Reported 2, today 1' })).toBeVisible();
+  await expect(page.getByText('People', { exact: true }).nth(1).locator('..')).toHaveText('2People');
   await page.getByRole('button', { name: 'See today’s figures' }).click();
   await expect(page.getByRole('button', { name: '1 Person', exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Earlier period' }).click();

@@ -92,6 +92,11 @@ it('downloads as a spreadsheet of numbers, with its definitions', async () => {
   const sheets = await sheetsOf(await bytesOf(api.viewer.get('/reports/period.xlsx', { ...Q2, lang: 'fr' })));
   expect(sheets.Totaux[1]).toEqual(['Deuxième trimestre 2024', 1, 1, 1, 0, 1, 1, 1, 1, 1]);
   expect(sheets['Définitions'].flat().join()).toMatch(/au moins 75/);
+  const quiet = { from: '2020-01-01', to: '2020-03-31', lang: 'fr' };
+  expect(await pdfText(await bytesOf(api.viewer.get('/reports/period.pdf', quiet)))).not.toContain('Par sexe');
+  expect(Object.keys(await sheetsOf(await bytesOf(api.viewer.get('/reports/period.xlsx', quiet))))).toEqual(
+    Object.keys(sheets),
+  );
 });
 
 it('refuses a period that ends before it starts', async () => {

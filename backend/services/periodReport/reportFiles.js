@@ -12,6 +12,9 @@ import { breakdownsShown, FIGURE_SETS, figuresIn, figuresShown } from '../../../
 import { renderOnLetterhead } from '../reports/letterhead.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
 
+// Even when empty, so that a workbook that links to these sheets finds them.
+const CONSTANT_SHEETS = ['byMonth', 'byGender', 'byAge', 'byPlace', 'bySpecialty', 'byKind'];
+
 export const countedOn = ({ keptAt, terms }, { t, format }) => ({
   label: t(keptAt ? 'reports.keptOn' : 'reports.countedOn'),
   value: format.date(terms.today),
@@ -46,7 +49,7 @@ const contentsOf = (report, wording) => {
     title: periodName(report, wording),
     scope: scopeOfReport(report, wording),
     totals: totalFigures(report, wording),
-    tables: breakdownsShown(report).map((breakdown) => ({
+    tables: [...new Set([...CONSTANT_SHEETS, ...breakdownsShown(report)])].map((breakdown) => ({
       title: breakdownName(report, breakdown, wording),
       figures: breakdown === 'byItem' ? figuresIn(breakdown) : figuresShown(report, figuresIn(breakdown)),
       rows: report[breakdown].map((row) => ({ ...row, name: groupName(report, breakdown, row.key, wording) })),

@@ -15,7 +15,7 @@
   )
 }
 
-#let breakdown((title, sets)) = for (index, part) in sets.enumerate() {
+#let breakdown((title, sets)) = for (index, part) in sets.filter(part => part.rows.len() > 0).enumerate() {
   block(breakable: part.rows.len() > 12, above: if index == 0 { 6mm } else { 3mm }, {
     if index == 0 { heading(title) }
     figure-set(part)
