@@ -6,14 +6,13 @@ import { columnsOf, DATA_TABLES, tablesInUse } from './tables.js';
 
 // Without it Excel reads Arabic as Western letters.
 const BYTE_ORDER_MARK = '\ufeff';
+const FORMULA = /^[\s"]*[=+\-@]/;
 // Excel in French parts cells at semicolons, and then takes no notice of our quotation marks.
-const FORMULA_START = /(^|[;\n])(?=[\s"]*[=+\-@])/g;
+const FORMULA_INSIDE = /[;\n](?=[\s"]*[=+\-@])/g;
 
 const cellsOf = (columns, entry) => columns.map(({ of }) => of(entry));
 
-const keepAsText = (cell) => (typeof cell === 'string' ? cell.replace(FORMULA_START, "$1'") : cell);
-
-const csvLines = (rows) => `${Papa.unparse(rows.map((cells) => cells.map(keepAsText)))}\r\n`;
+const csvLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA }).replace(FORMULA_INSIDE, "$&'")}\r\n`;
 
 /** Writes one `table` to `stream`, as fast as that takes it. The other arguments are those of `selectData`. */
 export const writeCsv = async (db, { table, ...asked }, stream) => {

@@ -3,8 +3,8 @@ import { GENDERS } from '../../../common/rules/fields.js';
 import { perStatement } from '../../../common/writes/writer.js';
 import { answerColumns } from './answers.js';
 import { asOwnId, choiceColumn, placeColumns, STUDENT_ID } from './columns.js';
+import { PAGE_ROWS } from './selection.js';
 
-const IDS_PER_READ = 1000;
 const CELL_TYPES = { number: 'number', boolean: 'number' };
 
 export const FULL_NAME = { name: 'fullName', personal: true, width: 32, of: ({ person }) => person.fullName };
@@ -19,7 +19,7 @@ const selectedIds = async ({ db, courses, narrowsCourses }) => {
   if (!narrowsCourses)
     return (await db.selectFrom('students').select('id').orderBy('id').execute()).map(({ id }) => id);
   const ids = new Set();
-  for (const courseIds of perStatement([...courses.keys()], IDS_PER_READ)) {
+  for (const courseIds of perStatement([...courses.keys()], PAGE_ROWS)) {
     const enrolled = db.selectFrom('enrollments').select('studentId').where('courseId', 'in', courseIds);
     for (const { studentId } of await enrolled.execute()) ids.add(studentId);
   }
@@ -55,7 +55,7 @@ export const people = {
   },
 
   async *pages(selection) {
-    for (const ids of perStatement(await selectedIds(selection), IDS_PER_READ))
+    for (const ids of perStatement(await selectedIds(selection), PAGE_ROWS))
       yield (await selection.readPeople(ids)).map((person) => ({ person }));
   },
 };

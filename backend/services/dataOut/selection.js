@@ -3,13 +3,19 @@ import { whereAll } from '../../../common/queries/conditions.js';
 import { getReference } from '../../../common/queries/reference.js';
 import { byKey } from '../../../common/queries/rows.js';
 import { completionTerms } from '../../../common/queries/settings.js';
+import { fieldsWhere } from '../../../common/records/columns.js';
+import { RECORDS } from '../../../common/records/index.js';
 import { filtersIn } from '../../../common/rules/periodReport.js';
 import { indexReference } from '../../../common/rules/reference.js';
 import { scopeOf, within } from '../../../common/scope/within.js';
 import { filterRules, requireAll } from '../../../common/writes/checks.js';
 import { followMerges, prepareFilters } from '../figures/filters.js';
 
-const PAGE_ROWS = 2000;
+// Larger pages outlive the collector's quick passes, and the heap then grows by a hundred megabytes.
+export const PAGE_ROWS = 200;
+
+const readableFields = (withNames) =>
+  fieldsWhere(RECORDS.students, ({ personal, inFigures }) => withNames || !personal || inFigures);
 
 /**
  * What an export covers, and how it words things. Every table is read through this.
@@ -20,7 +26,7 @@ const PAGE_ROWS = 2000;
 export const selectData = async (db, { filters: { from, to, ...given }, withNames, inWords, language, now }) => {
   const filters = await followMerges(db, filtersIn(given));
   await requireAll(db, ...filterRules(filters));
-  const { wantsCourse, wantsPerson, narrowsCourses } = await prepareFilters(db, filters);
+  const { wantsCourse, wantsPerson, narrowsCourses, studentColumns } = await prepareFilters(db, filters);
   const readCourses = async (conditions) =>
     byKey(
       (await whereAll(db.selectFrom('courses').selectAll().orderBy('id'), conditions).execute()).filter(wantsCourse),
@@ -34,7 +40,9 @@ export const selectData = async (db, { filters: { from, to, ...given }, withName
   const t = translator(language);
   // For rows that are reached from a course or a student already seen, whose places need no second test.
   const onRolls = within(db, scopeOf(db) && { ...scopeOf(db), places: null });
-  const students = onRolls.selectFrom('students');
+  const students = onRolls
+    .selectFrom('students')
+    .select([...new Set(['id', ...readableFields(withNames), ...studentColumns])]);
 
   return {
     ...{ db, onRolls, from, to, withNames, inWords, language, t, reference },
@@ -46,7 +54,7 @@ export const selectData = async (db, { filters: { from, to, ...given }, withName
 
     /** Those of these students who pass the filters. */
     async readPeople(ids) {
-      const rows = ids.length > 0 ? await students.selectAll().where('id', 'in', ids).orderBy('id').execute() : [];
+      const rows = ids.length > 0 ? await students.where('id', 'in', ids).orderBy('id').execute() : [];
       return rows.filter((row) => wantsPerson({ id: row.id, gender: row.gender, row }));
     },
   };
