@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { LANGUAGES } from '../../common/locales/index.js';
+import { insertRows } from '../../common/writes/writer.js';
 import { apiClient, bodyOf } from '../../dev/apiClient.js';
 import { day } from '../../dev/records.js';
 import { ROUTES } from '../routes/index.js';
@@ -12,7 +13,7 @@ import { eventually } from './support/eventually.js';
 import { bytesOf, sheetsOf } from './support/files.js';
 import { makeOneOfEverything } from './support/oneOfEverything.js';
 import { backendOnDisk, backUp, contentsOf, restore } from './support/operator.js';
-import { holdProgramme, programmes, reportFilters, withIds } from './support/randomProgrammes.js';
+import { holdProgramme, makeLists, programmes, reportFilters, withIds } from './support/randomProgrammes.js';
 import { makeTwoStates } from './support/twoStates.js';
 
 const api = backendPerTest();
@@ -72,12 +73,8 @@ it('explains every column of the workbook, in each language', async () => {
 });
 
 it('gives tables whose ids join, and whose rows add up to the report’s figures', async () => {
-  const two = (make) => Promise.all(['River', 'Lake'].map(make));
-  const lists = {
-    places: await two(() => api.make.place()),
-    specialties: await two(() => api.make.specialty()),
-    projects: await two((name) => post('/projects', { name, startDate: '2020-01-01' })),
-  };
+  const projects = ['River', 'Lake'].map((name) => ({ name, startDate: '2020-01-01' }));
+  const lists = await makeLists(api, projects);
   const distinct = (rows, column) => new Set(rows.map((row) => row[column]));
   const property = fc.asyncProperty(programmes, reportFilters, async (programme, filters) => {
     const held = await holdProgramme(api, programme, lists);
@@ -101,6 +98,30 @@ it('gives tables whose ids join, and whose rows add up to the report’s figures
   });
   await fc.assert(property, { seed: 3, numRuns: 6, endOnFailure: true });
 }, 120_000);
+
+it('gives each row once when they fill many pages', async () => {
+  const { db } = api.site;
+  await api.make.course({ students: await api.make.students(1) });
+  const copy = async (table, length, changes) => {
+    const row = await db.selectFrom(table).selectAll().executeTakeFirst();
+    await insertRows(
+      db,
+      table,
+      Array.from({ length }, (_, index) => ({ ...row, ...changes(index) })),
+    );
+  };
+  await copy('students', 3999, (index) => ({ id: `s${index}` }));
+  await copy('courses', 250, (index) => ({ id: `c${index}` }));
+  await copy('enrollments', 500, (index) => ({ studentId: `s${index}`, courseId: `c${index % 250}` }));
+
+  const sizesOf = async (table, column, query) => {
+    const ids = (await rowsOf(api.viewer, table, query)).map((row) => row[column]);
+    return [ids.length, new Set(ids).size];
+  };
+  expect(await sizesOf('people', 'id')).toEqual([4000, 4000]);
+  expect(await sizesOf('people', 'id', { kind: 'training' })).toEqual([501, 501]);
+  expect(await sizesOf('participations', 'studentId')).toEqual([501, 501]);
+});
 
 it('keeps users’ text as text', async () => {
   const titles = ['=1+1', '@SUM(A1)', '-2+3', 'Nets;=1+1;', 'شباك, "صيد"', '007'];

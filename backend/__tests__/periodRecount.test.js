@@ -6,6 +6,7 @@ import { backendPerFile } from './support/backend.js';
 import { plainRecount } from './support/plainRecount.js';
 import {
   holdProgramme,
+  makeLists,
   oneOfTwo,
   periods,
   programmes,
@@ -21,16 +22,7 @@ const PROJECTS = [
 ];
 let lists;
 
-beforeAll(async () => {
-  lists = {
-    places: [await api.make.place(), await api.make.place()],
-    specialties: [await api.make.specialty(), await api.make.specialty()],
-    projects: await Promise.all(PROJECTS.map((project) => bodyOf(api.admin.post('/projects', project)))),
-  };
-  const add = (path, fields) => ['One', 'Two'].map((name) => bodyOf(api.admin.post(path, { name, ...fields })));
-  lists.items = await Promise.all(add('/items'));
-  lists.subjects = await Promise.all(lists.specialties.flatMap(({ id }) => add('/subjects', { specialtyId: id })));
-});
+beforeAll(async () => (lists = await makeLists(api, PROJECTS)));
 
 /** Runs `check(question, recount)` for each question about each of many programmes. */
 const forRandomProgrammes = (questions, numRuns, check) => {

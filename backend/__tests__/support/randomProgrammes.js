@@ -48,6 +48,19 @@ export const reportFilters = fc.record({
   project: sometimes(oneOfTwo),
 });
 
+/** Gives a site the `lists` that programmes choose from, with these two `projects`. */
+export const makeLists = async (api, projects) => {
+  const lists = {
+    places: [await api.make.place(), await api.make.place()],
+    specialties: [await api.make.specialty(), await api.make.specialty()],
+    projects: await Promise.all(projects.map((project) => bodyOf(api.admin.post('/projects', project)))),
+  };
+  const add = (path, fields) => ['One', 'Two'].map((name) => bodyOf(api.admin.post(path, { name, ...fields })));
+  lists.items = await Promise.all(add('/items'));
+  lists.subjects = await Promise.all(lists.specialties.flatMap(({ id }) => add('/subjects', { specialtyId: id })));
+  return lists;
+};
+
 export const withIds = ({ place, specialty, project, ...filters }, lists) => ({
   ...filters,
   regionId: lists.places[place]?.state.id,

@@ -5,6 +5,7 @@ import { answerColumns } from './answers.js';
 import { asOwnId, choiceColumn, placeColumns, STUDENT_ID } from './columns.js';
 import { PAGE_ROWS } from './selection.js';
 
+const IDS_PER_RUN = 2000;
 const CELL_TYPES = { number: 'number', boolean: 'number' };
 
 export const FULL_NAME = { name: 'fullName', personal: true, width: 32, of: ({ person }) => person.fullName };
@@ -14,10 +15,17 @@ export const genderColumn = (selection) =>
 
 export const homeColumns = (selection) => placeColumns(selection, 'home', ({ person }) => person.villageId);
 
-/** Everyone, or once courses are filtered, those enrolled in them. */
-const selectedIds = async ({ db, courses, narrowsCourses }) => {
-  if (!narrowsCourses)
-    return (await db.selectFrom('students').select('id').orderBy('id').execute()).map(({ id }) => id);
+// In long runs, since each statement of a limited user works out anew whom they see.
+async function* everyonesIds({ db }) {
+  const run = db.selectFrom('students').select('id').orderBy('id').limit(IDS_PER_RUN);
+  let ids = [];
+  do {
+    ids = (await run.where('id', '>', ids.at(-1) ?? '').execute()).map(({ id }) => id);
+    yield ids;
+  } while (ids.length === IDS_PER_RUN);
+}
+
+const enrolledIds = async ({ db, courses }) => {
   const ids = new Set();
   for (const courseIds of perStatement([...courses.keys()], PAGE_ROWS)) {
     const enrolled = db.selectFrom('enrollments').select('studentId').where('courseId', 'in', courseIds);
@@ -55,7 +63,8 @@ export const people = {
   },
 
   async *pages(selection) {
-    for (const ids of perStatement(await selectedIds(selection), PAGE_ROWS))
-      yield (await selection.readPeople(ids)).map((person) => ({ person }));
+    for await (const run of selection.narrowsCourses ? [await enrolledIds(selection)] : everyonesIds(selection))
+      for (const ids of perStatement(run, PAGE_ROWS))
+        yield (await selection.readPeople(ids)).map((person) => ({ person }));
   },
 };
