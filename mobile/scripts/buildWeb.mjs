@@ -9,7 +9,7 @@ import { APP_FOLDER, exportApp } from './exportApp.mjs';
 const DIST = join(APP_FOLDER, 'dist');
 const COMPRESSIBLE = /\.(html|js|css|wasm|ttf|ico|webmanifest)$/;
 const ENCODERS = {
-  br: (bytes) => promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  br: (bytes) => promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
   gz: promisify(gzip),
 };
 

@@ -35,7 +35,7 @@ export default {
     settings: {
       title: 'Lock and PIN',
       intro:
-        'What Sanara keeps on this device is encrypted. It locks when you are away, and unlocks with no connection.',
+        'The register and your work are encrypted on this device. Sanara locks when you are away, and unlocks with no connection.',
       onlineOnly:
         'This sign-in keeps no register here, so it has no PIN. Unlocking needs your password and a connection.',
       notYet: 'This device is not protected yet. Sanara will ask for your password once it has a connection.',

@@ -24,8 +24,8 @@ export default {
       submit: 'Protéger cet appareil',
     },
     offer: {
-      title: 'Plus rapide avec un code PIN',
-      intro: 'Choisissez 6 chiffres à saisir à la place de votre mot de passe. Ils ne valent que sur cet appareil.',
+      title: 'Choisissez un code PIN',
+      intro: 'Pour aller plus vite, 6 chiffres remplaceront votre mot de passe, sur cet appareil seulement.',
     },
     notNow: 'Plus tard',
     newPin: 'Nouveau code PIN',
@@ -35,7 +35,7 @@ export default {
     settings: {
       title: 'Verrouillage et code PIN',
       intro:
-        'Ce que Sanara conserve sur cet appareil est chiffré. Il se verrouille en votre absence et se déverrouille sans réseau.',
+        'Le registre et vos saisies sont chiffrés sur cet appareil. Sanara se verrouille en votre absence et se déverrouille sans réseau.',
       onlineOnly:
         'Cette session ne conserve pas le registre ici : elle n’a donc pas de code PIN. Il faut votre mot de passe et du réseau pour déverrouiller.',
       notYet: 'Cet appareil n’est pas encore protégé. Sanara demandera votre mot de passe dès qu’il aura du réseau.',

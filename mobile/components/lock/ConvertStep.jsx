@@ -20,7 +20,12 @@ const ConvertStep = ({ user }) => {
 
   return (
     <LockPage title={t('lock.convert.title')} intro={t('lock.convert.intro')} user={user}>
-      <SecretForm schema={ownPasswordSchema} password label={t('lock.convert.submit')} onSubmit={convert} />
+      <SecretForm
+        schema={ownPasswordSchema}
+        password={{ autoFocus: true }}
+        label={t('lock.convert.submit')}
+        onSubmit={convert}
+      />
       {isOnline && !hasServerFailed ? (
         <WayOut />
       ) : (

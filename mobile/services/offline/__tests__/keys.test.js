@@ -110,6 +110,7 @@ describe('unsent work reaches the server after', () => {
     expect(await device.keyring.earlierThan(fresh.ring)).toEqual([{ ...ring, key: null }]);
     expect(device.fileNames()).toHaveLength(2);
 
+    await device.keyring.signOut({ isLost: true });
     expect(await device.keyring.recover(fresh.ring, { password: 'not that one' })).toBe(false);
     expect(await device.keyring.recover(fresh.ring, { password: TEST_PASSWORD })).toBe(true);
     const phone = await device.open(field, fresh.session, fresh.ring);

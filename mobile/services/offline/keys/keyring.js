@@ -69,21 +69,31 @@ export const createKeyring = ({ store, newKey, uptime = () => performance.now() 
     await recover(own, secrets);
   };
 
+  const openOrCreate = async (secrets) => {
+    const rings = await newestFirst(secrets.owner);
+    for (const ring of rings) {
+      const own = await openWith(ring, secrets);
+      if (!own) continue;
+      // A full device must still open, to send its work.
+      await renew(ring, own, secrets).catch(ignore);
+      return own;
+    }
+    return create(secrets, (rings[0]?.serial ?? 0) + 1);
+  };
+
+  /** Notes the rings for which the server has no key, and which only their password can open. */
+  const noteStranded = async ({ deviceKeys }) => {
+    for (const ring of await store.loadRings()) {
+      const isStranded = !Object.keys(deviceKeys).some((id) => ring.byKey[id]);
+      if (isStranded !== Boolean(ring.isStranded)) await store.saveRing({ ...ring, isStranded });
+    }
+  };
+
   return {
     recover,
 
     /** Opens the ring of a user whom the server has just let in. If none opens it makes another, and keeps the rest. */
-    async signIn(secrets) {
-      const rings = await newestFirst(secrets.owner);
-      for (const ring of rings) {
-        const own = await openWith(ring, secrets);
-        if (!own) continue;
-        // A full device must still open, to send its work.
-        await renew(ring, own, secrets).catch(ignore);
-        return own;
-      }
-      return create(secrets, (rings[0]?.serial ?? 0) + 1);
-    },
+    signIn: (secrets) => openOrCreate(secrets).finally(() => noteStranded(secrets).catch(ignore)),
 
     /** The owner's other rings. Those that `recover` has not opened have no `key`. */
     earlierThan: async (own) =>
@@ -123,10 +133,10 @@ export const createKeyring = ({ store, newKey, uptime = () => performance.now() 
     setPin: async ({ id, key }, pin) =>
       change(id, { wasPinOffered: true, byPin: pin ? { ...(await wrap(pin, key)), triesLeft: PIN_TRIES } : null }),
 
-    /** A PIN ends with its sign-in. On a lost device the passwords go too, and only the server can open anything. */
+    /** A PIN ends with its sign-in. On a lost device so does the password, wherever signing in can stand in for it. */
     async signOut({ isLost }) {
       for (const ring of await store.loadRings())
-        await store.saveRing({ ...ring, byPin: null, ...(isLost && { byPassword: null }) });
+        await store.saveRing({ ...ring, byPin: null, ...(isLost && !ring.isStranded && { byPassword: null }) });
     },
   };
 };
