@@ -35,6 +35,9 @@ const takeOverStorage = () => {
 
 const claimedStorage = () => (claim ??= claimStorage(takeOverStorage));
 
+// While an app that started locked waits for its password.
+const loadSqliteAhead = async () => (await claimedStorage()) === 'local' && files.warmUp();
+
 const clearRegister = async ({ ring, clearedBy }) => {
   if ((await claimedStorage()) === 'local') await databases.clear(ring, { isLost: clearedBy === 'device_revoked' });
   clearDeviceFiles();
@@ -87,6 +90,7 @@ const reopen = () => {
   updateSync({ ...NO_REGISTER, isFull: null });
   if (!session.user)
     (session.clearedBy ? clearRegister(session) : databases.close()).finally(dropKey).catch(console.error);
+  if (session.ringId && !session.token && !session.user.figuresOnly) loadSqliteAhead();
   if (!usableToken(session)) return;
 
   const controller = new AbortController();

@@ -32,35 +32,39 @@ const Bars = () => {
   );
 };
 
-// What surrounds every screen: themes, direction, the sidebar at desk width, questions, toasts and the lock.
-const Shell = ({ children }) => {
+// Screens stay mounted under the lock, with what was typed. An app that starts locked has nothing to draw them from.
+const Lockable = ({ children }) => {
   const isCovered = useIsCovered();
-  // Screens stay mounted under the lock, with what was typed. An app that starts locked has nothing to draw them from.
   const hasStartedLocked = useSession(({ user, token }) => Boolean(user) && !token);
 
   return (
-    <GestureRoot style={styles.page}>
-      <Direction>
-        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-          <ThemeProvider value={navigationTheme}>
-            <CoverContext value={isCovered ? LockScreen : null}>
-              {!hasStartedLocked && (
-                <View onTouchStart={noteActivity} style={[styles.columns, isCovered && HIDDEN]}>
-                  <Bars />
-                  <View role="main" style={styles.page}>
-                    <BannerContext value={SyncBanner}>{children}</BannerContext>
-                    <UpdateNotice />
-                  </View>
-                </View>
-              )}
-              <Overlays />
-            </CoverContext>
-          </ThemeProvider>
-        </PaperProvider>
-      </Direction>
-    </GestureRoot>
+    <CoverContext value={isCovered ? LockScreen : null}>
+      {!hasStartedLocked && (
+        <View onTouchStart={noteActivity} style={[styles.columns, isCovered && HIDDEN]}>
+          <Bars />
+          <View role="main" style={styles.page}>
+            <BannerContext value={SyncBanner}>{children}</BannerContext>
+            <UpdateNotice />
+          </View>
+        </View>
+      )}
+      <Overlays />
+    </CoverContext>
   );
 };
+
+// What surrounds every screen: themes, direction, the sidebar at desk width, questions, toasts and the lock.
+const Shell = ({ children }) => (
+  <GestureRoot style={styles.page}>
+    <Direction>
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+        <ThemeProvider value={navigationTheme}>
+          <Lockable>{children}</Lockable>
+        </ThemeProvider>
+      </PaperProvider>
+    </Direction>
+  </GestureRoot>
+);
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },

@@ -9,6 +9,8 @@ const keyText = (key) => (key ? `x'${key}'` : '');
 
 const onDisk = (name) => new File(Paths.document, 'SQLite', name);
 
+export const warmUp = () => {};
+
 export const open = async ({ name, key }) => {
   const sqlite = await openDatabaseAsync(name);
   if (!key) return sqlite;

@@ -6,6 +6,8 @@ let worker;
 
 const inWorker = () => (worker ??= wrap(new Worker(new URL('./sqliteWorker', window.location.href))));
 
+export const warmUp = () => void inWorker();
+
 // In this form the cipher takes the key as it is, without stretching it. An empty one means a plain file.
 const keyText = (key) => (key ? `raw:${key}` : '');
 
