@@ -27,6 +27,7 @@ it('tells each role only of what it may do', () => {
     'coverage',
     'data',
     'account',
+    'lock',
   ]);
   expect(namesFor('clerk', 'en')).toContain('attendance');
   expect(namesFor('clerk', 'en')).not.toContain('users');
