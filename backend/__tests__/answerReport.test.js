@@ -125,6 +125,25 @@ it('hides the same in kept reports, and tells a viewer nothing of whom they coun
   expect([(await progressOf(api.viewer, lake)).period, (await progressOf(api.viewer, river)).period]).toEqual([6, 7]);
 });
 
+it('hides a year to date that is only a few more than its period', async () => {
+  const students = [...river.students.slice(0, 5), ...river.students.slice(12)];
+  const dates = { startDate: '2024-05-01', endDate: '2024-05-01' };
+  const course = await api.make.course({ students, capacity: 30, kind: 'training', projectId: river.id, ...dates });
+  await api.make.session(course, dates.endDate, students, Array(students.length).fill('present'));
+  const quarter = { from: '2024-04-01', to: '2024-06-30' };
+  expect(await progressOf(api.clerk, river, quarter)).toMatchObject({ period: 5, yearToDate: 7 });
+  expect(await progressOf(api.viewer, river, quarter)).toMatchObject({ period: 5, yearToDate: null });
+});
+
+it('groups by a visit’s question as it had been answered by the end of the period', async () => {
+  const earns = await bodyOf(api.admin.post('/questions', { about: 'followUp', type: 'yesNo', name: 'Earns more' }));
+  const visit = { studentId: lake.students[0].id, courseId: lake.course.id, outcome: 'interviewed' };
+  await bodyOf(api.clerk.post('/follow-ups', { ...visit, visitDate: '2024-09-01', answers: { [earns.id]: true } }));
+  await bodyOf(api.clerk.post('/follow-ups', { ...visit, visitDate: '2025-03-01', answers: { [earns.id]: false } }));
+  expect(column(await reportFor(api.viewer), 'people', earns)).toEqual([1, 0, 47]);
+  expect((await reportFor(api.viewer, { answer: `${earns.id}:true` })).totals.people).toBe(1);
+});
+
 it.each([
   ['a small group takes the largest with it', [3, 40, 9, 20], [0, 1]],
   ['a few who were not asked leave the rare answer shown', [12, 90, 2], [1, 2]],
@@ -132,6 +151,6 @@ it.each([
   ['an answer that everyone gave is each one’s', [8, 0, 20], [0, 1]],
   ['large groups are all shown', [5, 0, 60, 0], []],
 ])('%s', (_rule, sizes, hidden) => {
-  const groups = sizes.map((size, index) => ({ size, people: size, wholes: [], isAnswer: index < sizes.length - 1 }));
+  const groups = sizes.map((size, index) => ({ size, people: size, others: [], isAnswer: index < sizes.length - 1 }));
   expect(groupsToHide(groups).map((group) => groups.indexOf(group))).toEqual(hidden);
 });

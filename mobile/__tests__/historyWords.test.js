@@ -36,6 +36,14 @@ test('a deleted village keeps its name, in the reader’s language', () => {
   expect(describeSubject(entry({ entity: 'regions', rowKey: 'gone', deletedItems }), wording)).toBe('Guiraye');
 });
 
+test('an answer is told under its question’s name, in the words of its choice', () => {
+  const find = () => ({ choices: [{ id: 'net', name: 'Net', nameFr: 'Filet' }] });
+  const changed = entry({ oldValues: { 'answers.gear': null }, newValues: { 'answers.gear': 'net' } });
+  expect(describeFields(changed, { ...wording, find, nameOf: () => 'Engin' })).toEqual([
+    { label: 'Engin', before: '', after: 'Filet' },
+  ]);
+});
+
 test('a replaced document says which it is', () => {
   const replaced = entry({ entity: 'documents', rowKey: 'awa/undertaking', studentId: 'awa' });
   expect(describeSubject(replaced, wording, 'awa')).toBe(wording.t('documentKind.undertaking'));

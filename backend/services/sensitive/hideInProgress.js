@@ -17,21 +17,24 @@ const groupsAround = (key, question, filters, projectId) =>
   }));
 
 /** Whether a `value` of an indicator may be told. It is judged on today's records, so a kept one must still hold. */
-const isSafe = (value, { groups, figure, from, subgroup }, pickedBy) => {
-  const factsOf = (line, part) => (part ? groupOf(pickedBy(line), SUBGROUPS[part]) : pickedBy(line)).facts;
-  const peopleIn = (filters, part, counted = figure) =>
-    countPicked('people', factsOf({ figure: counted, filters, from }, part));
+const isSafe = (value, { groups, figure, from, laterStarts, subgroup }, pickedBy) => {
+  const factsOf = (filters, changes) => {
+    const { part, ...line } = { figure, filters, from, part: subgroup, ...changes };
+    return (part ? groupOf(pickedBy(line), SUBGROUPS[part]) : pickedBy(line)).facts;
+  };
+  const peopleIn = (...asked) => countPicked('people', factsOf(...asked));
   const sized = groups.map(({ filters, wider, ...group }) => ({
     ...group,
-    size: peopleIn(filters, subgroup),
-    people: peopleIn(filters, null, 'people'),
-    wholes: [peopleIn(filters), ...wider.map((other) => peopleIn(other, subgroup))],
+    size: peopleIn(filters),
+    people: peopleIn(filters, { figure: 'people', part: null }),
+    others: [
+      peopleIn(filters, { part: null }),
+      ...wider.map((fewer) => peopleIn(fewer)),
+      ...laterStarts.map((later) => peopleIn(filters, { from: later })),
+    ],
   }));
-  const { filters } = groups.find(({ isOwn }) => isOwn);
-  return (
-    value === countPicked(figure, factsOf({ figure, filters, from }, subgroup)) &&
-    !groupsToHide(sized).some(({ isOwn }) => isOwn)
-  );
+  const own = groups.findIndex(({ isOwn }) => isOwn);
+  return value === countPicked(figure, factsOf(groups[own].filters)) && !groupsToHide(sized).includes(sized[own]);
 };
 
 const keepingOnly = (item, isShown) => {
@@ -63,15 +66,16 @@ export const hideInProgress = async (db, progress, context) => {
   if (groupsOf.size === 0) return progress;
 
   const { spans, to, terms } = progress;
+  const starts = SPANS.map((span) => spans[span].from);
   const allFilters = [...groupsOf.values()].flat().flatMap(({ filters, wider }) => [filters, ...wider]);
-  const lines = allFilters.flatMap((filters) => SPANS.map((span) => ({ filters, from: spans[span].from })));
+  const lines = allFilters.flatMap((filters) => starts.map((from) => ({ filters, from })));
   const { pickedBy } = lines.length > 0 ? await readLines(db, lines, { to, terms }, context) : {};
   const hideIn = (item, groups) =>
-    keepingOnly(
-      item,
-      (value, span, subgroup) =>
-        groups.length > 0 && isSafe(value, { groups, figure: item.figure, from: spans[span].from, subgroup }, pickedBy),
-    );
+    keepingOnly(item, (value, span, subgroup) => {
+      const { from } = spans[span];
+      const laterStarts = starts.filter((start) => start > from);
+      return groups.length > 0 && isSafe(value, { groups, figure: item.figure, from, laterStarts, subgroup }, pickedBy);
+    });
   return {
     ...progress,
     items: progress.items.map((item) => (groupsOf.has(item) ? hideIn(item, groupsOf.get(item)) : item)),

@@ -21,7 +21,7 @@ const shownRows = (rows, figure, programmeRows) => {
     isAnswer: row.key !== answerKey(questionIdIn(row.key)),
     size: row[figure],
     people: row.people,
-    wholes: [
+    others: [
       ...(WHOLES[figure] ? [row[WHOLES[figure]]] : []),
       ...programmeRows.filter(({ key }) => key === row.key).map((whole) => whole[figure]),
     ],

@@ -10,12 +10,12 @@ const sum = (groups, name) => groups.reduce((total, group) => total + group[name
  * Which of one question's `groups` a viewer may not be told a figure of. A group has:
  * - `isAnswer`, unless it is those who were not asked
  * - `size`: how many of its people the figure takes in, and `people`: how many were reached
- * - `wholes`: other counts of the group that a viewer can get, and could subtract this one from
+ * - `others`: more counts of the group that a viewer can get, whose difference from this one is a group too
  */
 export const groupsToHide = (groups) => {
   // The few whom a figure leaves out can be told by its list of names.
   if (isSmall(sum(groups, 'people') - sum(groups, 'size'))) return groups;
-  const isTelling = ({ size, wholes }) => isSmall(size) || wholes.some((whole) => isSmall(whole - size));
+  const isTelling = ({ size, others }) => isSmall(size) || others.some((other) => isSmall(other - size));
   const isUnanimous = groups.filter(({ isAnswer, size }) => isAnswer && size > 0).length === 1;
   if (!isUnanimous && !groups.some(isTelling)) return [];
   // One more, or the total would give the rest away. Not those who were not asked: open questions show who they are.

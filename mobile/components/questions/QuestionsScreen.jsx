@@ -7,7 +7,19 @@ import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
 import { send } from '../../stores/register';
 import NeedsConnection from '../sync/NeedsConnection';
-import { ActionRow, Badge, IconButton, Loaded, Rows, Screen, Tabs, Text, useAction, useLanguage } from '../ui';
+import {
+  ActionRow,
+  Badge,
+  IconButton,
+  Loaded,
+  Rows,
+  Screen,
+  Tabs,
+  Text,
+  useAction,
+  useIsWide,
+  useLanguage,
+} from '../ui';
 import QuestionSheet from './QuestionSheet';
 
 const change = ({ id, updatedAt }, changes) => send('put', `/questions/${id}`, { ...changes, updatedAt });
@@ -15,6 +27,7 @@ const change = ({ id, updatedAt }, changes) => send('put', `/questions/${id}`, {
 // A question with one button. `does` names its label, and `act` is what it runs.
 const QuestionRow = ({ question, icon, does, act, onPress }) => {
   const { t, format, language } = useLanguage();
+  const isWide = useIsWide();
   const [run, loading] = useAction(() => act());
   const name = localName(question, language);
   const choices = question.choices.filter(({ retired }) => !retired).map((choice) => localName(choice, language));
@@ -22,7 +35,7 @@ const QuestionRow = ({ question, icon, does, act, onPress }) => {
   return (
     <ActionRow
       title={name}
-      note={format.parts(...choices) || t(`questions.type.${question.type}`)}
+      note={(isWide && format.parts(...choices)) || t(`questions.type.${question.type}`)}
       end={question.sensitive && <Badge tone="warning" label={t('field.sensitive')} />}
       onPress={onPress}
       controls={

@@ -2,12 +2,12 @@
 
 #show: report.with(title: data.title, kicker: data.kicker)
 
-#let figure-set((labels, rows)) = {
+#let figure-set((labels, rows), title) = {
   let most = calc.max(1, ..rows.map(row => row.bar))
   let bar(row) = block(width: 100% * row.bar / most, height: 2mm, radius: 1mm, fill: colors.ocean)
   set text(size: 10pt)
   listing(
-    ("", "", ..labels),
+    (title, "", ..labels),
     rows.map(row => (isolate(row.name), bar(row), ..row.figures.map(isolate))),
     columns: (1fr, 20mm) + (auto,) * labels.len(),
     align: (x, _) => horizon + if x < 2 { start } else { center },
@@ -18,7 +18,8 @@
 #let breakdown((title, sets)) = for (index, part) in sets.filter(part => part.rows.len() > 0).enumerate() {
   block(breakable: part.rows.len() > 12, above: if index == 0 { 6mm } else { 3mm }, {
     if index == 0 { heading(title) }
-    figure-set(part)
+    // A later set may start a page, so it repeats the title.
+    figure-set(part, if index == 0 { "" } else { title })
   })
 }
 

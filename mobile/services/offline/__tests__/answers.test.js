@@ -57,6 +57,18 @@ test('a registration that turns out to be a known person gives them the answers 
   await expectSameAsServer(field, phone);
 });
 
+test('a backup brings back the questions and their answers', async () => {
+  const { answers } = await amend(field, `/students/${field.awa.id}`, {
+    answers: { [livelihood.id]: 'trade', [household.id]: 2.5 },
+  });
+  const restore = await field.backUp();
+  await field.admin.delete(`/students/${field.awa.id}`).expect(204);
+  await field.admin.delete(`/questions/${livelihood.id}`).expect(204);
+  await restore();
+  const phone = await field.phone();
+  expect((await phone.read('/students', { answer: `${livelihood.id}:trade` })).items).toMatchObject([{ answers }]);
+});
+
 test('a viewer’s device holds no sensitive answer, and gives up those that become so', async () => {
   await amend(field, `/students/${field.awa.id}`, { answers: { [disability.id]: true, [boat.id]: 'Jaam Rek' } });
   const phone = await createPhone(field.url).start(await field.signIn('viewer'));
