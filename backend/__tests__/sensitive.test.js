@@ -49,7 +49,12 @@ it('gives a clerk what is sensitive, and a viewer only the rest, by every route'
   const usual = ['/students', '/students/:id', '/students/:id/history', '/students/export.xlsx', '/changes'];
   expect(await routesTelling(api.clerk, Object.values(SECRETS))).toEqual({
     [SECRETS.illness]: expect.arrayContaining(usual),
-    [SECRETS.debt]: expect.arrayContaining(['/follow-ups', '/courses/:id/history', '/changes', '/exports/register.xlsx']),
+    [SECRETS.debt]: expect.arrayContaining([
+      '/follow-ups',
+      '/courses/:id/history',
+      '/changes',
+      '/exports/register.xlsx',
+    ]),
     [SECRETS.note]: expect.arrayContaining(['/follow-ups', '/students/:id/history', '/changes']),
   });
   for (const viewer of [api.viewer, await clientWith(api, { role: 'viewer', regionIds: [student.stateId] })]) {

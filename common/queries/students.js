@@ -11,7 +11,7 @@ import { everywhere, inAnyPlace, scopeOf } from '../scope/within.js';
 import { contains, givenFilters, hasWords, inRegion, keptItemId, phoneWhere, whereAll } from './conditions.js';
 import { presentEnrollment } from './enrollments.js';
 import { answerConditions } from './questions.js';
-import { byNameOf, counting, findRows, pageOf, sorted } from './rows.js';
+import { byNameOf, counting, countOf, findRows, pageOf, sorted } from './rows.js';
 import { todayOf } from './settings.js';
 
 const courseCount = sql`(select count(*) from ${inAnyPlace('enrollments')} where studentId = students.id)`;
@@ -85,8 +85,22 @@ const presentListed = (row) =>
     documentKinds: row.documentKinds?.split(',').sort() ?? [],
   });
 
+const FEW_MATCHES = 200;
+
+// No index holds answers. Going by name soon fills a page with a common one, but would visit every row for a rare one.
+const listByAnswer = async (db, query, params) => {
+  const total = await countOf(query);
+  if (total === 0) return { items: [], total };
+  const matches = total > FEW_MATCHES ? query : db.selectFrom('students').where('id', 'in', query.select('id'));
+  const { items } = await pageOf(matches, params, (page) =>
+    pageQuery(db, page, params).select(sql.lit(total).as('total')).execute(),
+  );
+  return { items: items.map(presentListed), total };
+};
+
 export const listStudents = async (db, params) => {
   const query = whereAll(db.selectFrom('students'), await listConditions(db, params));
+  if (params.answer) return listByAnswer(db, query, params);
   // Counted along with the page, since on a device a second statement waits for the screen. An ID seldom fills a page.
   const count = mayBeNationalId(params.search ?? '') ? [] : counting(query).as('total');
   const { items, total } = await pageOf(query, params, (page) => pageQuery(db, page, params).select(count).execute());

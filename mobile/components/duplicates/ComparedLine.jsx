@@ -40,7 +40,9 @@ const ComparedLine = ({ line, choice, isMissed, onChoose, onView }) => (
               name={side === choice ? 'radio-button-on' : 'radio-button-off'}
               tone={side === choice ? 'primary' : 'quiet'}
             />
-            <Text style={styles.side}>{line[side]}</Text>
+            <Text variant="note" style={styles.side}>
+              {line[side]}
+            </Text>
           </Touchable>
         ) : (
           <Text key={side} style={styles.side}>
