@@ -61,7 +61,10 @@ test('a change that waited gives both its times, and any other gives one', () =>
 test.each(LANGUAGES)(
   'every field of a form has a label in %s, without which history would leave it out',
   (language) => {
-    const fields = Object.values(RECORDS).flatMap(formFields);
+    // An entry names its student apart from its values.
+    const fields = Object.values(RECORDS)
+      .flatMap(formFields)
+      .filter((field) => field !== 'studentId');
     expect(fields.filter((field) => !labelOf(field, translator(language)))).toEqual([]);
   },
 );

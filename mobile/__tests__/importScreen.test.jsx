@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { translator } from '../../common/locales/index.js';
+import { REFERENCE_TABLES } from '../../common/rules/reference.js';
 import { Refusal } from '../../common/rules/refusal.js';
 import ImportPlacesScreen from '../app/import/places';
 import ImportStudentsScreen from '../app/import/students';
@@ -16,7 +17,7 @@ jest.mock('../services/ids', () => ({ newId: require('node:crypto').randomUUID }
 jest.mock('../hooks/useCan', () => ({ useCan: () => true }));
 
 const FILE = { uri: 'file:///list.csv', name: 'list.csv', size: 300 };
-const NO_LISTS = { items: [], regions: [], cooperatives: [], specialties: [], subjects: [] };
+const NO_LISTS = Object.fromEntries(REFERENCE_TABLES.map((table) => [table, []]));
 const LAYOUT = { sheets: [], encoding: 'UTF-8', headerRow: 1, dateOrder: 'dmy', columns: [], missing: [] };
 
 const answerOf = (created) => ({

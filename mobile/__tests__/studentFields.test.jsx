@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { indexReference, LEVELS } from '../../common/rules/reference.js';
+import { indexReference, LEVELS, REFERENCE_TABLES } from '../../common/rules/reference.js';
 import { searchVillages } from '../components/places/villageSearch';
 import StudentFields from '../components/students/StudentFields';
 import { tidyBirth, typedToBirth } from '../components/students/typedBirth';
@@ -30,8 +30,8 @@ const villages = [
   region('Tékane', municipality),
 ];
 const lists = {
+  ...Object.fromEntries(REFERENCE_TABLES.map((table) => [table, []])),
   regions: [state, department, municipality, ...villages],
-  cooperatives: [],
   specialties: [item('Smoking')],
   subjects: [],
 };
