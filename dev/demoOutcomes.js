@@ -24,12 +24,15 @@ export const addDemoOutcomes = async (admin) => {
   const [courses, specialties] = [await list('/courses'), await list('/specialties')];
   for (const [names, quantity, specialty] of ITEMS) {
     const { id: itemId } = await bodyOf(admin.post('/items', names));
+    const served = new Set();
     const specialtyId = specialties.find(({ name }) => name === specialty).id;
     for (const course of courses) {
       if (course.specialtyId !== specialtyId || course.endDate > day(-45)) continue;
-      for (const { studentId, completed } of await list(`/courses/${course.id}/kits`))
-        if (completed)
-          add('/handovers', { studentId, courseId: course.id, itemId, quantity, handedOn: course.endDate });
+      for (const { studentId, completed } of await list(`/courses/${course.id}/kits`)) {
+        if (!completed || served.has(studentId)) continue;
+        served.add(studentId);
+        add('/handovers', { studentId, courseId: course.id, itemId, quantity, handedOn: course.endDate });
+      }
     }
   }
   // As two phones would record it.

@@ -53,6 +53,7 @@ test('a village is visited and kits are handed out with no signal, and the story
   await page.goto(`/students/${course.students[0].id}`);
   await expect(page.getByRole('button', { name: /^Gill net/ })).toHaveCount(2);
   await me.press(/^Follow-up visit/);
+  await me.press('followUps.addNote');
   await me.write('field.note', 'Mends nets for pay');
   await me.confirm('actions.save');
   await expect(page.getByRole('button', { name: /Mends nets for pay/ })).toBeVisible();
