@@ -40,7 +40,7 @@ test('an answer is told under its question’s name, in the words of its choice'
   const find = () => ({ choices: [{ id: 'net', name: 'Net', nameFr: 'Filet' }] });
   const changed = entry({ oldValues: { 'answers.gear': null }, newValues: { 'answers.gear': 'net' } });
   expect(describeFields(changed, { ...wording, find, nameOf: () => 'Engin' })).toEqual([
-    { label: 'Engin', before: '', after: 'Filet' },
+    { column: 'answers.gear', label: 'Engin', before: '', after: 'Filet' },
   ]);
 });
 

@@ -43,7 +43,7 @@ const EntryCard = ({ entry, shownId, onOpenBatch }) => {
       {fields.length > 0 && (
         <View style={styles.fields}>
           {fields.map((field) => (
-            <ChangedField key={field.label} {...field} isEdit={Boolean(entry.oldValues && entry.newValues)} />
+            <ChangedField key={field.column} {...field} isEdit={Boolean(entry.oldValues && entry.newValues)} />
           ))}
         </View>
       )}

@@ -33,11 +33,12 @@ const wordValues = (entry, stored, wording) => {
   };
 };
 
-/** An entry's fields as `{ label, before, after }`, worded through `{ t, format, language, find, nameOf }`. */
+/** An entry's fields as `{ column, label, before, after }`, worded through `{ t, format, language, find, nameOf }`. */
 export const describeFields = (entry, wording) => {
   const [before, after] = [entry.oldValues, entry.newValues].map((values) => wordValues(entry, values, wording));
   return [...new Set([...FIRST, ...Object.keys({ ...before, ...after })])]
     .map((column) => ({
+      column,
       label: labelOf(column, wording.t, wording.nameOf),
       before: before[column],
       after: after[column],
