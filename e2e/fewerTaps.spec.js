@@ -1,5 +1,6 @@
 import { translator } from '../common/locales/index.js';
 import { birthYearAt } from '../common/rules/students.js';
+import { bodyOf } from '../dev/apiClient.js';
 import { day } from '../dev/records.js';
 import { button, input } from './support/controls.js';
 import { openCourse } from './support/coursePages.js';
@@ -82,7 +83,8 @@ test('a paper register is keyed into the grid, and a day left empty is no sessio
   await expect(button(page, /^Awa Ba/).nth(1)).toBeFocused();
 
   await page.keyboard.type('1a3');
-  for (const key of ['1', 'ArrowUp', 'Delete', 'ArrowRight', '2']) await page.keyboard.press(key);
+  for (const key of ['Enter', '1', '1', 'Enter', 'Backspace', 'ArrowUp', 'Delete', 'ArrowRight', '2'])
+    await page.keyboard.press(key);
   await button(page, 'All others present').click();
   expect(await faultsOf(page)).toEqual([]);
   await button(page, 'Save').click();
@@ -95,4 +97,21 @@ test('a paper register is keyed into the grid, and a day left empty is no sessio
       { sessionDate: day(-4), present: 3, absent: 0, excused: 0 },
     ],
   });
+});
+
+test('with no signal, unarchiving and a certificate’s actions say so before the tap', async ({ page, backend }) => {
+  const { admin, make } = backend;
+  const students = await make.students(1);
+  const course = await make.course({ students, startDate: day(-1), endDate: day(-1) });
+  await make.session(course, day(-1), students, ['present']);
+  for (const step of ['certificates', 'archive']) await bodyOf(admin.post(`/courses/${course.id}/${step}`));
+  await openCourse(page, backend, 'admin', course);
+  await expect(button(page, 'Unarchive')).toBeEnabled();
+  await page.context().setOffline(true);
+
+  await expect(button(page, /^Unarchive.*needs a connection/)).toBeDisabled();
+  await button(page, new RegExp(`^${students[0].fullName}`)).click();
+  await button(page, /Valid/).click();
+  await expect(page.getByRole('dialog')).toContainText(t('forms.needsConnection'));
+  await expect(button(page, 'Revoke')).toBeDisabled();
 });

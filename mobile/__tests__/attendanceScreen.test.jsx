@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, waitFor, within } from 'expo-router/testing-library';
 import { courseStatus } from '../../common/rules/courses.js';
 import AttendanceScreen from '../app/courses/[id]/attendance';
+import GridScreen from '../app/courses/[id]/grid';
 import DayWatch from '../components/shell/DayWatch';
 import Overlays from '../components/ui/overlays/Overlays';
 import { useToday } from '../hooks/useToday';
@@ -31,7 +32,7 @@ const mark = (name, word) => fireEvent.press(within(screen.getByLabelText(name))
 
 const savedRollCall = () => saveAll.mock.lastCall[0][0][1];
 
-const openRollCallOn = (today, reads = {}) => {
+const openRollCallOn = (today, reads = {}, page = 'attendance') => {
   queryClient.clear();
   read.mockImplementation(async (route) =>
     route === '/courses/:id'
@@ -51,8 +52,9 @@ const openRollCallOn = (today, reads = {}) => {
       ),
       'courses/[id]/index': () => null,
       'courses/[id]/attendance': AttendanceScreen,
+      'courses/[id]/grid': GridScreen,
     },
-    { initialUrl: '/courses/pond/attendance' },
+    { initialUrl: `/courses/pond/${page}` },
   );
 };
 
@@ -123,4 +125,16 @@ test('during a search, All present marks those shown and says how many', async (
   await press('Save');
 
   expect(savedRollCall().records.filter((row) => row.marked)).toMatchObject([{ studentId: 'a' }, { studentId: 'b' }]);
+});
+
+test('with no keyboard, a press brings the grid’s cursor, and each further one gives the next mark', async () => {
+  openRollCallOn('2027-01-06', {}, 'grid');
+  for (const name of [/^Awa/, /^Baba/, /^Baba/, /^Baba/, /^Baba/]) fireEvent.press(await screen.findByLabelText(name));
+  await press('Save');
+
+  expect(saveAll).toHaveBeenCalledTimes(1);
+  expect(savedRollCall()).toMatchObject({
+    sessionDate: '2027-01-04',
+    records: [{ status: 'present' }, { status: 'excused' }],
+  });
 });

@@ -68,9 +68,15 @@ test('a clerk signs in, registers a walk-in and takes attendance offline, and th
   act(() => router.dismissTo('/'));
   await shown('50.0%');
   await shown('Offline · 3 changes to send');
+  await press('Start a session');
+  for (const name of [/^Breun/, /Net mending/, /Training/, /Not chosen yet/])
+    fireEvent.press(await screen.findByRole('radio', { name }, PATIENCE));
+  await press('Start and take the roll');
+  await shown('Nobody is enrolled yet');
+  act(() => router.dismissTo('/'));
 
   setConnected(true);
   await shown('Up to date');
   await waitFor(() => expect(screen.queryByTestId('sync-banner')).toBeNull(), PATIENCE);
-  expect((await api.get('/dashboard')).data).toMatchObject({ students: 2, attendanceRate: 50 });
+  expect((await api.get('/dashboard')).data).toMatchObject({ students: 2, courses: { active: 2 }, attendanceRate: 50 });
 }, 300_000);

@@ -114,7 +114,7 @@ const AttendanceGrid = ({ frame, course, roll: { items: roll }, marks }) => {
           <MarkTally rows={current.isBegun ? current.rows : []} shown={current.rows} onEdit={fillDay} />
         </View>
       </View>
-      <View style={styles.grid} onLayout={fitDays} onKeyDown={onKeyDown}>
+      <View style={styles.grid} onLayout={fitDays}>
         <Headings
           dates={shown.map(({ date }) => date)}
           cursorDate={current.date}
@@ -123,17 +123,19 @@ const AttendanceGrid = ({ frame, course, roll: { items: roll }, marks }) => {
         />
         <ScrollArea>
           {namesFrom(firstRow - 1, 'grid.previousNames')}
-          {roll.slice(firstRow, firstRow + NAMES_A_PAGE).map((student, index) => (
-            <GridRow
-              key={student.studentId}
-              student={student}
-              row={firstRow + index}
-              rollCalls={shown}
-              cursorDate={firstRow + index === cursor.row && current.date}
-              place={place}
-              onPress={onPress}
-            />
-          ))}
+          <View onKeyDownCapture={onKeyDown}>
+            {roll.slice(firstRow, firstRow + NAMES_A_PAGE).map((student, index) => (
+              <GridRow
+                key={student.studentId}
+                student={student}
+                row={firstRow + index}
+                rollCalls={shown}
+                cursorDate={firstRow + index === cursor.row && current.date}
+                place={place}
+                onPress={onPress}
+              />
+            ))}
+          </View>
           {namesFrom(firstRow + NAMES_A_PAGE, 'grid.nextNames')}
         </ScrollArea>
       </View>

@@ -12,8 +12,8 @@ export const markOfKey = ({ key, code }, t) =>
 export const stepOfKey = ({ key }, isRtl) =>
   ({ ArrowUp: [-1, 0], ArrowDown: [1, 0], ArrowLeft: [0, isRtl ? 1 : -1], ArrowRight: [0, isRtl ? -1 : 1] })[key];
 
-/** The cell after a mark: the next name, then the top of the next day. The last cell stays. */
-export const nextCell = ({ row, day }, rowCount, dayCount) => {
-  if (row + 1 < rowCount) return { row: row + 1, day };
-  return day + 1 < dayCount ? { row: 0, day: day + 1 } : { row, day };
+/** The cell so many `steps` on, counting down each day and then along. It stops at the first and the last. */
+export const cellAfter = ({ row, day }, steps, { rows, days }) => {
+  const index = Math.max(0, Math.min(day * rows + row + steps, rows * days - 1));
+  return { row: index % rows, day: Math.floor(index / rows) };
 };

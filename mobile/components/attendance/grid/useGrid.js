@@ -4,11 +4,14 @@ import { daysOf } from '../../../../common/rules/dates.js';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useToday } from '../../../hooks/useToday';
 import { useLanguage } from '../../ui';
-import { markRows, recentSessionDates, withMarks } from '../marks';
+import { latestSessionDate, markRows, recentSessionDates, withMarks } from '../marks';
 import { unsavedDatesOf, useUnsavedRollCalls } from '../useUnsavedRollCalls';
-import { markOfKey, nextCell, stepOfKey } from './gridKeys';
+import { cellAfter, markOfKey, stepOfKey } from './gridKeys';
 
 const within = (index, { length }) => Math.max(0, Math.min(index, length - 1));
+
+const datesSoFar = (course, today) =>
+  recentSessionDates(course, today, daysOf({ ...course, endDate: latestSessionDate(course, today) })).reverse();
 
 const byDate = (marks) => {
   const groups = {};
@@ -20,7 +23,7 @@ const byDate = (marks) => {
 export const useGrid = (course, roll, marks) => {
   const { t, isRtl } = useLanguage();
   const today = useToday();
-  const dates = useMemo(() => recentSessionDates(course, today, daysOf(course)).reverse(), [course, today]);
+  const dates = useMemo(() => datesSoFar(course, today), [course, today]);
   const stored = useMemo(() => byDate(marks), [marks]);
   const [unsaved, change] = useUnsavedRollCalls(course.id);
   // By student, so that a colleague's enrollment doesn't slide another name under the cursor.
@@ -47,24 +50,33 @@ export const useGrid = (course, roll, marks) => {
     };
   };
 
-  const editCell = (update) => {
-    const { rows, edit } = rollCallOn(dates[cursor.day]);
-    edit((edits) => update(edits, rows[cursor.row]));
+  const editCell = (update, { row, day } = cursor) => {
+    const { rows, edit } = rollCallOn(dates[day]);
+    edit((edits) => update(edits, rows[row]));
+  };
+
+  const takeBack = (cell) => {
+    editCell(
+      (edits, { student }) => Object.fromEntries(Object.entries(edits).filter(([id]) => id !== student.studentId)),
+      cell,
+    );
+    moveTo(cell);
   };
 
   const onKeyDown = (event) => {
     if (event.ctrlKey || event.metaKey || event.altKey) return;
+    const size = { rows: roll.length, days: dates.length };
     const [status, step] = [markOfKey(event, t), stepOfKey(event, isRtl)];
     if (status) {
       editCell((edits, row) => withMarks(edits, [row], status));
-      moveTo(nextCell(cursor, roll.length, dates.length));
+      moveTo(cellAfter(cursor, 1, size));
     } else if (step) moveTo({ row: cursor.row + step[0], day: cursor.day + step[1] });
-    else if (['Delete', 'Backspace'].includes(event.key))
-      editCell((edits, { student }) =>
-        Object.fromEntries(Object.entries(edits).filter(([id]) => id !== student.studentId)),
-      );
-    else return;
+    else if (event.key === 'Delete') takeBack(cursor);
+    else if (event.key === 'Backspace') takeBack(cellAfter(cursor, -1, size));
+    // Enter is swallowed: typed from habit after each mark, it would press the next cell.
+    else if (event.key !== 'Enter') return;
     event.preventDefault();
+    event.stopPropagation();
   };
 
   /** A first press brings the cursor, and each further one gives the next mark. */
