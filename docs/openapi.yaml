@@ -390,6 +390,7 @@ paths:
         - { $ref: '#/components/parameters/specialtyId' }
         - { $ref: '#/components/parameters/kind' }
         - { $ref: '#/components/parameters/archived' }
+        - { name: imported, in: query, schema: { type: boolean }, description: Whether it came in as a summary }
         - { name: heldOn, in: query, schema: { type: string, format: date }, description: Only those running that day }
         - { $ref: '#/components/parameters/projectId' }
         - { name: unassigned, in: query, schema: { type: boolean }, description: Only those in no project }

@@ -64,12 +64,13 @@ const presentCourses = async (db, rows, now) => {
 
 export const courseConditions = async (
   db,
-  { search, regionId, specialtyId, kind, archived, heldOn, projectId, unassigned },
+  { search, regionId, specialtyId, kind, archived, imported, heldOn, projectId, unassigned },
 ) => [
   ...givenFilters({ 'courses.specialtyId': specialtyId, 'courses.kind': kind, 'courses.projectId': projectId }),
   unassigned && sql`courses.projectId is null`,
   regionId && (await inRegion(db, 'courses', regionId)),
   archived != null && (archived ? sql`archivedAt is not null` : sql`archivedAt is null`),
+  imported != null && (imported ? sql`importedSessions is not null` : sql`importedSessions is null`),
   heldOn && sql`${heldOn} between courses.startDate and courses.endDate`,
   search && hasWords('courses.nameKey', search),
 ];

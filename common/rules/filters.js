@@ -36,6 +36,7 @@ export const filterSchema = object({
   answer: answerFilter(),
   qualification: text().max(200),
   archived: boolean(),
+  imported: boolean(),
   heldOn: calendarDate(),
   dismissed: boolean(),
   silent: boolean(),

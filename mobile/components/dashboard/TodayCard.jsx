@@ -37,7 +37,7 @@ const TodayCard = () => {
   const today = useToday();
   const reference = useReference();
   const recentIds = useRecentVillages().ids.map((id) => reference.find(id)?.id);
-  const { records } = useEveryPage('/courses', { heldOn: today, archived: false });
+  const { records } = useEveryPage('/courses', { heldOn: today, archived: false, imported: false });
   const openRollCall = useOpenRecord('courses', 'attendance');
   const [isStarting, setStarting] = useState(false);
   const rankOf = ({ villageId }) => [...recentIds, villageId].indexOf(villageId);

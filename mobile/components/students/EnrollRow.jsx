@@ -4,7 +4,7 @@ import { enroll, freeSeats } from '../courses/enrollments';
 import CourseOptions from '../filters/CourseOptions';
 import { ActionRow, Button, notify, Sheet, useAction, useLanguage } from '../ui';
 
-const OPEN_COURSES = { archived: false };
+const OPEN_COURSES = { archived: false, imported: false };
 
 const EnrollSheet = ({ student, onClose }) => {
   const { t, format } = useLanguage();

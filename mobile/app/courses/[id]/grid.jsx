@@ -14,7 +14,7 @@ const GridScreen = () => {
     marks: useRead('/courses/:id/attendance', { id }),
   };
   const frame = { title: t('grid.title'), back: `/courses/${id}?tab=sessions`, width: 'detail' };
-  return <CourseTask key={id} as={AttendanceGrid} frame={frame} queries={queries} />;
+  return <CourseTask key={id} needsRoll as={AttendanceGrid} frame={frame} queries={queries} />;
 };
 
 export default GridScreen;
