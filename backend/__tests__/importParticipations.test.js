@@ -52,6 +52,8 @@ test('past participations count once each, on their course’s end date, with no
     sessionCount: 5,
   });
   expect(nets).toMatchObject({ kind: 'awareness', municipalityId: expect.any(String), enrolledCount: 1 });
+  expect(await get('/courses', { imported: true, heldOn: '2024-10-16' })).toMatchObject({ items: [{ id: nets.id }] });
+  expect(await get('/courses', { imported: false })).toMatchObject({ total: 0 });
   expect(nets.municipalityId).not.toBe(smoking.municipalityId);
   expect((await get(`/courses/${smoking.id}/sessions`)).items).toEqual([]);
   expect((await get(`/courses/${smoking.id}/enrollments`)).items[0]).toMatchObject({ scoreBefore: 40, scoreAfter: 75 });
