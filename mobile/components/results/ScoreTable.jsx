@@ -14,7 +14,15 @@ const keyOf = (student) => student.studentId;
 const ScoreTable = ({ frame, course, results: { items: roll } }) => {
   const { t, format } = useLanguage();
   const [inputs] = useState(() => new Map());
-  const focus = useCallback((index, field) => inputs.get(`${index} ${field}`)?.focus(), [inputs]);
+  // Quick typing holds back the drawing of further rows, and Enter must always find the next one.
+  const [rowsNeeded, setRowsNeeded] = useState(0);
+  const focus = useCallback(
+    (index, field) => {
+      inputs.get(`${index} ${field}`)?.focus();
+      setRowsNeeded(index + 2);
+    },
+    [inputs],
+  );
   const keepInput = useCallback((index, field, input) => void inputs.set(`${index} ${field}`, input), [inputs]);
 
   const { edits, type, save, isSaving, isRestored, startOver } = useScoreEdits(course.id, roll, {
@@ -73,7 +81,7 @@ const ScoreTable = ({ frame, course, results: { items: roll } }) => {
             </Text>
           ))}
         </View>
-        <LongList data={roll} keyExtractor={keyOf} renderItem={renderItem} screenful={12} />
+        <LongList data={roll} keyExtractor={keyOf} renderItem={renderItem} screenful={12} rowsNeeded={rowsNeeded} />
       </View>
     </Screen>
   );

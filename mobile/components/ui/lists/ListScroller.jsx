@@ -8,7 +8,7 @@ const Empty = () => use(Surroundings).empty;
 const Footer = () => use(Surroundings).footer;
 
 // Scrolls a LongList. Its `header`, `empty` and `footer` change without touching the rows.
-const ListScroller = ({ screenful, header, empty, footer, ...props }) => (
+const ListScroller = ({ screenful, rowsNeeded: _forBrowsers, header, empty, footer, ...props }) => (
   <Surroundings value={{ header, empty, footer }}>
     <FlatList
       onEndReachedThreshold={1}

@@ -32,7 +32,7 @@ const Batch = ({ drawRows }) => {
   );
 };
 
-// Scrolls a LongList, adding a `screenful` of rows whenever its end is near.
+// Scrolls a LongList, adding a `screenful` of rows whenever its end is near, or at once to have `rowsNeeded`.
 // In a browser, FlatList renders far more, and a fast scroll can leave it stuck short of the end.
 const ListScroller = ({
   ref,
@@ -40,6 +40,7 @@ const ListScroller = ({
   renderItem,
   keyExtractor,
   screenful,
+  rowsNeeded = 0,
   header,
   empty,
   footer,
@@ -49,6 +50,7 @@ const ListScroller = ({
   const view = useRef(null);
   const end = useRef(null);
   const [limit, setLimit] = useState(screenful);
+  if (limit < rowsNeeded) setLimit(limit + screenful);
   const isWhole = limit >= data.length;
   useImperativeHandle(
     ref,
