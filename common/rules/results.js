@@ -4,6 +4,9 @@ import { decimal, reference, wholeNumber } from './fields.js';
 
 export const SCORE_FIELDS = ['scoreBefore', 'scoreAfter'];
 
+export const countScores = (enrollments) =>
+  enrollments.flatMap((enrollment) => SCORE_FIELDS.filter((field) => enrollment[field] != null)).length;
+
 export const testScore = () =>
   decimal()
     .typeError('test_score_range')

@@ -45,7 +45,7 @@ export const saveAttendance = {
     table: 'attendance',
     rows: 'records',
     fields: ['status', 'marked'],
-    needs: ({ courseId, studentId, sessionDate }) => [
+    goesWith: ({ courseId, studentId, sessionDate }) => [
       ['enrollments', { courseId, studentId }],
       ['attendance', { courseId, sessionDate }],
     ],

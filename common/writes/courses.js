@@ -10,6 +10,7 @@ import { daysOf } from '../rules/dates.js';
 import { validate } from '../rules/fields.js';
 import { ancestryUnder } from '../rules/reference.js';
 import { conflictOnField, found, invalidField, Refusal } from '../rules/refusal.js';
+import { countScores } from '../rules/results.js';
 import {
   pointerRules,
   requireNoOutcomes,
@@ -151,7 +152,7 @@ export const updateCourse = {
   answer: savedCourse,
 };
 
-/** How much goes with a course. Its marks and attachments are left out where there is no `db` to count them in. */
+/** How much goes with a course. Its marks, scores and attachments are left out with no `db` to count them in. */
 const attachedTo = async (db, course) => {
   const sessions = db ? (await listSessions(db, course)).items : [];
   const marks = MARKS.map((mark) => [mark, db && sessions.reduce((total, session) => total + session[mark], 0)]);
@@ -160,6 +161,7 @@ const attachedTo = async (db, course) => {
     sessions: course.sessionCount,
     evaluations: course.staff.filter(({ evaluation }) => evaluation).length,
     crowd: course.headCountFemale + course.headCountMale,
+    scores: db && countScores(await findRows(db, 'enrollments', { courseId: course.id })),
     attachments: db && (await countRows(db, 'attachments', { courseId: course.id })),
     ...Object.fromEntries(marks),
   };

@@ -4,7 +4,7 @@ import { survivorsOf } from '../queries/students.js';
 import { enrollmentSchema } from '../rules/courses.js';
 import { validate } from '../rules/fields.js';
 import { found, Refusal } from '../rules/refusal.js';
-import { SCORE_FIELDS } from '../rules/results.js';
+import { countScores } from '../rules/results.js';
 import { everywhere } from '../scope/within.js';
 import {
   requireExisting,
@@ -71,7 +71,7 @@ export const enrollStudents = {
   }),
 };
 
-/** For a queued sheet's row whose student has left the roll. */
+/** For a queued write whose student has left the roll. */
 export const ENROLL_AGAIN = {
   not_enrolled: ({ courseId, studentId }) => ['enrollStudents', { courseId, studentIds: [studentId] }],
 };
@@ -82,10 +82,7 @@ export const removeEnrollments = async (tx, courseId, studentIds) => {
   await recountMarks(tx, courseId, studentIds);
 };
 
-const attachedTo = (enrollment) => ({
-  attendance: countMarks(enrollment),
-  scores: SCORE_FIELDS.filter((field) => enrollment[field] !== null).length,
-});
+const attachedTo = (enrollment) => ({ attendance: countMarks(enrollment), scores: countScores([enrollment]) });
 
 export const unenrollStudent = {
   method: 'delete',

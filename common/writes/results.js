@@ -10,7 +10,7 @@ import { ENROLL_AGAIN } from './enrollments.js';
 
 const HEAD_COUNTS = Object.keys(headCountSchema.fields);
 
-/** Gives a function from a row of the sheet to its student's enrollment, or undefined. */
+/** Gives a function from a row of scores to its student's enrollment, or undefined. */
 const enrollmentFinder = async (db, courseId, records) => {
   const studentIds = records.map((row) => row.studentId);
   const survivorOf = await survivorsOf(db, studentIds);

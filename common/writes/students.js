@@ -9,6 +9,7 @@ import { students } from '../records/students.js';
 import { validate } from '../rules/fields.js';
 import { ancestryUnder } from '../rules/reference.js';
 import { conflictOnField, found, Refusal } from '../rules/refusal.js';
+import { countScores } from '../rules/results.js';
 import { studentSchema } from '../rules/students.js';
 import { rowKeyOf } from '../schema/tables.js';
 import { inAnyPlace } from '../scope/within.js';
@@ -102,10 +103,11 @@ const keysOf = (table, rows) => rows.map((row) => rowKeyOf(table, row));
 
 /**
  * The keys of what goes with a student, by table, taken from `student` where it lists them.
- * Marks are only counted, since a device has none of an archived course.
+ * Scores are only counted, and so are marks, since a device has none of an archived course.
  */
 const attachedTo = async (db, student) => {
-  const attached = { attendance: countMarks(student) };
+  const enrollments = student.enrollments ?? (db && (await findRows(db, 'enrollments', { studentId: student.id })));
+  const attached = { attendance: countMarks(student), scores: enrollments && countScores(enrollments) };
   for (const table of ['enrollments', 'documents']) attached[table] = student[table] && keysOf(table, student[table]);
   for (const { table, match } of db ? await dependentsOf(db, 'students', student.id) : [])
     attached[table] ??= keysOf(table, await findRows(db, table, match));

@@ -37,10 +37,11 @@ const oncePer = (property, compute) => {
  * A write has one part for each record that it writes:
  * - `row`: its share of the input, `whole`: that with what all parts share, and `values`: the fields that it sets, flattened
  * - `record`, the records that it `needs`, and its `owners`: those whose deletion leaves nothing to write
+ * - `goesWith`: all the records whose deletion deletes it, its own included
  * - `isBlank`: a form filled it in, and nobody typed it
  */
 export const partsOf = oncePer('input', (write) => {
-  const { does, table, rows, needs = () => [], asRow = (row) => row, isBlank } = factsOf(write);
+  const { does, table, rows, needs, goesWith, asRow = (row) => row, isBlank } = factsOf(write);
   const [fields, pointers] = [fieldsOf(write), POINTERS.filter((pointer) => pointer.table === table)];
   const cascading = pointers.filter(({ onDelete }) => onDelete === 'cascade');
 
@@ -48,6 +49,7 @@ export const partsOf = oncePer('input', (write) => {
     const whole = asRow({ ...write.input, ...row });
     const record = recordOf(table, whole);
     const targets = ({ field, pointsAt }) => [whole[field] ?? []].flat().map((id) => `${pointsAt}/${id}`);
+    const [needed, parents] = [needs, goesWith].map((list) => list?.(whole).map((other) => recordOf(...other)) ?? []);
     return {
       does,
       row,
@@ -55,7 +57,8 @@ export const partsOf = oncePer('input', (write) => {
       record,
       values: isBlank?.(row) ? {} : flatten(pick(row, fields)),
       isBlank: Boolean(isBlank?.(row)),
-      needs: [...pointers.flatMap(targets), ...needs(whole).map((other) => recordOf(...other))],
+      needs: [...pointers.flatMap(targets), ...needed, ...parents],
+      goesWith: [record, ...cascading.flatMap(targets), ...parents],
       owners: [...(whole.id && does !== 'create' ? [record] : []), ...cascading.flatMap(targets)],
     };
   });

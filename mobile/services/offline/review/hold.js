@@ -1,5 +1,5 @@
 import { combine, unflatten } from '../../../../common/records/answers.js';
-import { faultOf, fieldsOf, mapParts, partsOf, withParts } from '../queue/parts.js';
+import { factsOf, faultOf, fieldsOf, mapParts, partsOf, withParts } from '../queue/parts.js';
 import { asTyped } from '../queue/queue.js';
 import { followingMerges, isUndated, UNDATED } from './superseded.js';
 
@@ -28,12 +28,14 @@ export const hold = (tx, write, refusal) => {
 /**
  * Call it when writes have just been held, so that the user decides once about each record.
  * A later edit of a held record joins the held write, and a write that needs a refused record waits with it.
+ * No edit joins across a deletion, which would then take that edit too.
  */
 export const gatherHeld = async (tx, justHeld) => {
   if (justHeld.length === 0) return;
   const { queue } = tx;
   const [follow, newIds] = [await followingMerges(tx), new Set(justHeld.map(({ id }) => id))];
-  const holders = new Map();
+  const [holders, deletedAt] = [new Map(), new Map()];
+  const isDeletedSince = ({ part, turn }) => part.goesWith.some((record) => deletedAt.get(follow(record)) > turn);
 
   const join = ({ id, part: earlier }, { values }) => {
     const holder = queue.get(id);
@@ -41,7 +43,8 @@ export const gatherHeld = async (tx, justHeld) => {
     queue.narrow(holder, joined);
   };
 
-  for (const write of asTyped(queue.list('held', 'pending'))) {
+  for (const [turn, write] of asTyped(queue.list('held', 'pending')).entries()) {
+    if (factsOf(write).does === 'delete') for (const { record } of partsOf(write)) deletedAt.set(follow(record), turn);
     // A form that is waiting may yet take its write back.
     if (isUndated(write) || tx.awaited.has(write.ticket)) continue;
     const isHeld = write.state === 'held';
@@ -52,8 +55,8 @@ export const gatherHeld = async (tx, justHeld) => {
 
     const left = mapParts(write, (part) => {
       const holder = part.does === 'edit' && holderOf(part.record);
-      if (holder && Object.keys(unflatten(part.values)).every((field) => holder.fields.includes(field)))
-        return join(holder, part);
+      const fits = holder && Object.keys(unflatten(part.values)).every((field) => holder.fields.includes(field));
+      if (fits && !isDeletedSince(holder)) return join(holder, part);
       return isHeld && part.isBlank && write.refusal.rows && !waits(part) ? null : part.row;
     });
     const narrowed = queue.narrow(write, left);
@@ -64,7 +67,7 @@ export const gatherHeld = async (tx, justHeld) => {
     for (const part of held ? partsOf(held) : []) {
       const record = follow(part.record);
       const isUnmade = part.does === 'edit' && holders.get(record)?.part.does === 'create';
-      if (part.does !== 'delete' && !isUnmade) holders.set(record, { id: held.id, part, fields: fieldsOf(held) });
+      if (part.does !== 'delete' && !isUnmade) holders.set(record, { id: held.id, part, turn, fields: fieldsOf(held) });
     }
   }
 };

@@ -29,8 +29,8 @@ export const remainderAfter = async (tx, others) => {
   }
 
   return (write) =>
-    mapParts(write, ({ does, row, record, needs, values }) => {
-      if ([record, ...needs].some((key) => deletedAt.get(follow(key)) > write.serial)) return null;
+    mapParts(write, ({ does, row, record, goesWith, values }) => {
+      if (goesWith.some((key) => deletedAt.get(follow(key)) > write.serial)) return null;
       if (usedAt.get(`${factsOf(write).undoneBy} ${record}`) > write.serial) return null;
       const isRetyped = (field) => setAt.get(`${follow(record)} ${field}`) > write.serial;
       if (does !== 'edit' || !Object.keys(values).some(isRetyped)) return row;
