@@ -58,7 +58,6 @@ const writesOf = (table, { path, schema, tidy = (values) => values, checkOwn }) 
         needs: (row) => [['enrollments', pick(row, WHOSE)]],
         remedies: ENROLL_AGAIN,
         date: { field: dateField, usual: (db, _input, instant) => todayOf(db, instant) },
-        clean: (_tx, input) => ({ ...validate(schema, input), ...pick(input, ['id', 'dateFromClock']) }),
       },
       creates: table,
       schema,

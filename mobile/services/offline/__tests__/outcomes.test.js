@@ -2,6 +2,8 @@ import { bodyOf, day, deleteStudent, expectSameAsServer, fieldPerTest, mergeInto
 
 const field = fieldPerTest();
 
+const DAY = 86_400_000;
+
 const atOffice = async (url) => (await bodyOf(field.admin.get(url))).items;
 const takenBy = ({ id }) => ({ studentId: id, courseId: field.course.id });
 const visitTo = (student) => ({ ...takenBy(student), visitDate: day(), outcome: 'interviewed', applying: true });
@@ -53,4 +55,30 @@ test('a queued deletion of a student waits if they have been visited since', asy
   await bodyOf(field.admin.post('/follow-ups', visitTo(field.awa)));
   await phone.reconnect();
   expect(phone.held).toMatchObject([{ refusal: { attached: { followUps: 1 } } }]);
+});
+
+test('a visit’s date is asked about once, even if its user gives another day than the likelier', async () => {
+  const phone = await field.phone('down');
+  phone.clockError = -2 * DAY;
+  await phone.save('createFollowUp', { ...visitTo(field.awa), visitDate: day(-2), dateFromClock: true });
+  await phone.reconnect();
+  await phone.choose('changeDate', day(-1));
+  await phone.sync();
+
+  expect(phone.reasons()).toEqual([]);
+  expect(await atOffice('/follow-ups')).toMatchObject([{ visitDate: day(-1) }]);
+});
+
+test('a visit dated by a wrong clock and then corrected can be given its date, and keeps the correction', async () => {
+  const phone = await field.phone('down');
+  phone.clockError = -2 * DAY;
+  const { id } = await phone.save('createFollowUp', { ...visitTo(field.awa), visitDate: day(-2), dateFromClock: true });
+  const seen = await phone.read('/follow-ups/:id', { id });
+  await phone.save('updateFollowUp', { id, updatedAt: seen.updatedAt, seen, note: 'Has a boat' });
+  await phone.reconnect();
+  await phone.choose('changeDate', day());
+  await phone.sync();
+
+  expect(phone.reasons()).toEqual([]);
+  expect(await atOffice('/follow-ups')).toMatchObject([{ visitDate: day(), note: 'Has a boat' }]);
 });

@@ -114,11 +114,17 @@ const remedy = (reviewCase) =>
   deciding(reviewCase, (writes) => [...remediesFor(writes).map((write) => ({ ...write, isTyped: true })), ...writes]);
 
 const changeDate = (reviewCase, date) => {
+  const { field, saved } = reviewCase.date;
+  const [{ record: redated }] = partsOf(reviewCase.cause);
+  // A later edit of the record would otherwise take the new date for someone else's change.
+  const following = ({ record, row }) =>
+    record === redated && row.seen?.[field] === saved ? { ...row, seen: { ...row.seen, [field]: date } } : row;
   const dated = (write) => {
+    if (write.kind !== reviewCase.cause.kind) return mapParts(write, following);
     const { input } = mapParts(write, ({ row }) => unseen(row));
-    return { ...write, input: { ...input, [factsOf(write).date.field]: date }, isTyped: true };
+    return { ...write, input: { ...input, [field]: date }, isTyped: true };
   };
-  return date === reviewCase.date.saved ? sendAgain(reviewCase) : deciding(reviewCase, (writes) => writes.map(dated));
+  return date === saved ? sendAgain(reviewCase) : deciding(reviewCase, (writes) => writes.map(dated));
 };
 
 export const DECISIONS = {
