@@ -27,7 +27,7 @@ export const createDevice = ({ db, client, link, room, newId, owner, userId, sig
   /** Runs `use(queue)` by itself. What a failed transaction left changed in memory is read again. */
   const withQueue = (use) => {
     const turn = lastTurn.then(async () => {
-      if (!loaded || loaded.hasChanges()) loaded = await loadQueue({ db, owner });
+      if (!loaded || loaded.hasChanges()) loaded = await loadQueue({ db, owner }, loaded?.lastId());
       return use(loaded);
     });
     lastTurn = turn.catch(ignore);

@@ -204,3 +204,19 @@ it('sends a file again after a restore, and gives up sent files only, to make ro
   expect(await phone.makeRoom()).toBeGreaterThan(page.bytes.length / 2);
   expect(keptIds()).toEqual([waiting.id]);
 });
+
+it('gives no other write the verdict of a file that was removed on its way', async () => {
+  const page = await photograph(field.awa);
+  const fields = await field.make.studentFields({ fullName: 'Coumba Dia' });
+  await sendAll(async ({ url }) => {
+    if (!url.includes('/documents/')) return 'up';
+    await phone.withdrawFile(page.id);
+    phone.link.markDown();
+    // A save that fails half way has the queue read again.
+    const halfValid = [fields, {}].map((input) => ['createStudent', input]);
+    await expect(phone.saveAll(halfValid)).rejects.toMatchObject({ status: 400 });
+    await phone.save('createStudent', fields);
+    return 'up';
+  });
+  expect(await field.names()).toContain('Coumba Dia');
+});

@@ -24,12 +24,13 @@ export const storeChanges = async ({ db, owner }, writes, removedIds) => {
 /**
  * One user's writes, read once and then worked on in memory, since in a browser each statement is a trip to a worker.
  * A transaction ends with `store`, which saves what has changed.
+ * No id up to `usedId` is given again: a write that has left the queue may still be awaiting its verdict.
  */
-export const loadQueue = async ({ db, owner }) => {
+export const loadQueue = async ({ db, owner }, usedId = 0) => {
   const byState = { pending: new Map(), held: new Map(), sent: new Map(), landed: new Map() };
   const byId = new Map();
   const [changedIds, unappliedIds] = [new Set(), new Set()];
-  let lastId = 0;
+  let lastId = usedId;
 
   const place = (id, write) => {
     const before = byId.get(id);
@@ -55,6 +56,7 @@ export const loadQueue = async ({ db, owner }) => {
     outdated: [],
     /** Writes as they were before this transaction removed them or changed their input. */
     dropped: [],
+    lastId: () => lastId,
     get: (id) => byId.get(id),
     list: (...states) => states.map((state) => [...byState[state].values()]).reduce((all, more) => all.concat(more)),
     // A save uses these three, so that it takes no longer when the queue is long.
