@@ -108,3 +108,9 @@ it('refuses a whole batch that is too long, too large once unzipped, or from ano
   expect([tooMany.body.code, stale.body.code, tooLarge.status]).toEqual(['too_many', 'other_epoch', 413]);
   await api.clerk.get(`/writes/${write.key}`).expect(404);
 });
+
+test('a batch with no list, or a write with no key, is refused in words', async () => {
+  expect((await api.clerk.post('/writes', {}).expect(400)).body.fieldCodes).toEqual({ writes: 'required' });
+  const { body } = await api.clerk.post('/writes', { writes: [{ method: 'POST', path: '/students' }] }).expect(400);
+  expect(Object.values(body.fieldCodes)).toEqual(['required']);
+});

@@ -1,4 +1,6 @@
 import { array, mixed, object, string } from 'yup';
+// It words yup's faults, which a schema takes up as it is built.
+import './fields.js';
 
 export const MAX_BATCH_WRITES = 500;
 /** Before it is compressed. */
