@@ -121,7 +121,7 @@ test('a course edited at the office keeps its copy, takes the head count, and "A
   expect(await atOffice(`/courses/${course.id}`)).toMatchObject({ title: 'Renamed', capacity: 35, headCountMale: 7 });
 });
 
-test('of two sheets of scores, only the score that differs waits, beside the other clerk’s', async () => {
+test('of two lists of scores, only the score that differs waits, beside the other clerk’s', async () => {
   const { awa, binta, course } = field;
   const [first, second] = [await field.phone(), await field.phone('down')];
   await enterScores(second, course, { [awa.id]: { scoreBefore: 20 }, [binta.id]: { scoreAfter: 80 } });

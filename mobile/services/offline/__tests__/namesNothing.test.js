@@ -6,9 +6,8 @@ const ENGINE = new URL('../', import.meta.url);
 // It converts the writes that release 0.2.1 stored, so it must know them.
 const EXEMPT = ['storage/queueUpgrade.js'];
 // Some record has a field of each of these names, and the engine has its own use for the word.
-const ORDINARY_WORDS = 'about answers choices code facts key kind name note outcome position role status value'.split(
-  ' ',
-);
+const ORDINARY_WORDS =
+  'about answers choices code facts key kind name note outcome position role status type value'.split(' ');
 
 const names = new Set([
   ...Object.keys(WRITES),

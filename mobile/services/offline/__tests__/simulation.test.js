@@ -15,7 +15,7 @@ import { LOST, SERVER_FAULT } from '../review/hold.js';
 import { prepareDatabase } from '../storage/database.js';
 import { expectSameAsServer } from './support/field.js';
 import { asExpoDatabase } from './support/nodeSqlite.js';
-import { createWorld, play, stories } from './support/simulation.js';
+import { createWorld, play, STEP_NAMES, stories } from './support/simulation.js';
 import { unwatched } from './support/watchedValues.js';
 
 const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 6);
@@ -70,10 +70,13 @@ const factsIn = ({ promised, applied, erased, givenUp, phones, samePeople }) => 
   const unite = (text) => swaps.reduce((united, [from, to]) => united.replace(from, to), text);
   for (const pair of samePeople) swaps.push(pair.map(unite));
   const united = (facts) => facts.map((fact) => ({ ...fact, record: unite(fact.record) }));
-  const isExcused = ({ record, about = record, wasKilled }) =>
-    wasKilled || givenUp.includes(record) || erased.some((id) => unite(about).includes(unite(id)));
+  const isErased = ({ phone, record, about = record }, index) =>
+    erased.some(
+      (erasure) => unite(about).includes(unite(erasure.about)) && (erasure.phone !== phone || index < erasure.until),
+    );
+  const isExcused = (fact, index) => fact.wasKilled || givenUp.includes(fact.record) || isErased(fact, index);
   return {
-    promised: united(promised.map((fact) => ({ ...fact, isExcused: isExcused(fact) }))),
+    promised: united(promised.map((fact, index) => ({ ...fact, isExcused: isExcused(fact, index) }))),
     applied: united(applied),
     held: united(phones.flatMap((phone) => phone.held.flatMap(factsOf))),
   };
@@ -90,7 +93,7 @@ const expectPromisesKept = ({ promised, applied, held }) => {
     const isRival = (other, place) => place > index || (place < index && other.saving === fact.saving);
     const isSuperseded = promised.filter(isRival).some((other) => other.phone === phone && other.record === record);
     if (places === 0 && !isSuperseded && !isExcused) throw new Error(`Lost: ${record} ${value}`);
-    // One sheet gives the same score to all, and two of them may be merged.
+    // One step gives the same score to all, and two of them may be merged.
     if (places > countOf(fact, promised) && /^N?\d+$/.test(value)) throw new Error(`Counted twice: ${record} ${value}`);
   }
 };
@@ -176,10 +179,37 @@ test.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(
   (seed) => fc.assert(simulate(), { seed, numRuns: 1, unbiased: true, endOnFailure: true }),
 );
 
+const QUIET_STEP = { phone: 0, network: ['up'], batchSize: 100, killPhoneAt: Infinity, killServerAt: Infinity };
+
+// A story goes on past refusals, so a step that is always refused would otherwise prove nothing, unnoticed.
+test('each step that writes does change the register', async () => {
+  const needingEarlierSteps = ['sync', 'signOut', 'decide', 'freeStuckRequest', 'backUp'];
+  const backend = await startBackend({ log: SILENT_LOG });
+  const readAll = (table) => backend.site.db.selectFrom(table).selectAll().execute();
+  const readRegister = async () => JSON.stringify(await Promise.all([...Object.keys(RECORDS), 'users'].map(readAll)));
+  const changesRegister = async (world, action) => {
+    const before = await readRegister();
+    for (const number of [0, 9, 66, 19, 20]) {
+      await play(world, [{ ...QUIET_STEP, action, number }]);
+      await world.phones[0].sync();
+      if (before !== (await readRegister())) return true;
+    }
+    return false;
+  };
+
+  try {
+    const [world, idle] = [await createWorld(backend), []];
+    for (const action of STEP_NAMES)
+      if (!needingEarlierSteps.includes(action) && !(await changesRegister(world, action))) idle.push(action);
+    expect(idle).toEqual([]);
+  } finally {
+    await backend.stop();
+  }
+});
+
 test('the simulation fails when the server forgets its idempotency keys', async () => {
   const forgetKeys = ({ site }) => site.db.deleteFrom('storedAnswers').execute();
-  const kills = { killPhoneAt: Infinity, killServerAt: Infinity };
-  const story = [{ action: 'walkIn', phone: 0, number: 1, network: ['replyLost'], batchSize: 100, ...kills }];
+  const story = [{ ...QUIET_STEP, action: 'walkIn', number: 1, network: ['replyLost'] }];
   const once = { examples: [[story]], numRuns: 1, endOnFailure: true };
 
   await fc.assert(simulate(), once);

@@ -82,7 +82,7 @@ describe('a held edit of a student', () => {
 });
 
 describe('a roll call that waits for its date', () => {
-  const phoneWithUndatedSheet = async () => {
+  const phoneWithUndatedRollCall = async () => {
     const phone = Object.assign(await field.phone('down'), { clockError: -2 * 86_400_000 });
     const everyone = { [field.awa.id]: 'present', [field.binta.id]: 'present' };
     await takeAttendance(phone, field.course, everyone, { sessionDate: day(-2), dateFromClock: true });
@@ -94,7 +94,7 @@ describe('a roll call that waits for its date', () => {
     ['moved to today', 0],
     ['left on its day', -2],
   ])('and is %s leaves the marks made there since', async (_how, days) => {
-    const phone = await phoneWithUndatedSheet();
+    const phone = await phoneWithUndatedRollCall();
     await takeAttendance(phone, field.course, { [field.awa.id]: 'excused' }, { sessionDate: day(days) });
     await phone.choose('changeDate', day(days));
 
@@ -103,7 +103,7 @@ describe('a roll call that waits for its date', () => {
   });
 
   test('loses nothing to marks made for the day that it wrongly bears', async () => {
-    const phone = await phoneWithUndatedSheet();
+    const phone = await phoneWithUndatedRollCall();
     await takeAttendance(phone, field.course, { [field.awa.id]: 'excused' }, { sessionDate: day(-2) });
     await phone.choose('changeDate', day());
     expect(await field.marks()).toEqual({ [field.awa.id]: 'present', [field.binta.id]: 'present' });

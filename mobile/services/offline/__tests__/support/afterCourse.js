@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { day, rollOf } from './field.js';
-import { pick, promising } from './steps.js';
+import { erasing, pick, promising } from './steps.js';
 
 const recordAfterCourse = async (world, phone, { course, number }, kind, field, values) => {
   const { studentId } = pick(await rollOf(phone, course), number) ?? {};
@@ -30,7 +30,7 @@ export const AFTER_A_COURSE = {
   async takeBack(world, phone, { number }) {
     const seen = pick((await phone.read('/handovers', {})).items, number);
     if (!seen) return;
-    world.erased.push(seen.id);
+    erasing(world, phone, seen.id);
     await phone.save('deleteHandover', { id: seen.id, updatedAt: seen.updatedAt, seen });
   },
 };

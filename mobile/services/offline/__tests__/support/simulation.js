@@ -7,7 +7,7 @@ import { backUp, day } from './field.js';
 import { addAnotherState, MOVES } from './moving.js';
 import { failingOn, NETWORKS, stuckIn } from './network.js';
 import { createPhone } from './phone.js';
-import { pick, promising } from './steps.js';
+import { erasing, pick, promising } from './steps.js';
 import { QUESTION_IDS, unwatched, watchValues } from './watchedValues.js';
 import {
   admitWalkIn,
@@ -79,13 +79,13 @@ const FORMS = {
     const seen = pick(await rollOf(phone, course), number);
     return async () => {
       if (!seen) return;
-      world.erased.push(`${course.id}/${seen.studentId}`);
+      erasing(world, phone, `${course.id}/${seen.studentId}`);
       await phone.save('unenrollStudent', { seen });
     };
   },
   async erase(world, phone, { student }) {
     const save = await openStudent(phone, student, 'deleteStudent');
-    return () => save(void world.erased.push(student.id));
+    return () => save(void erasing(world, phone, student.id));
   },
 };
 
@@ -144,7 +144,7 @@ const RUNNING_A_COURSE = {
   async dropSession(world, phone, { course }) {
     const { total } = await phone.read('/courses/:id/attendance', { id: course.id, sessionDate: MISTAKEN_DAY });
     if (total === 0) return;
-    world.erased.push(MISTAKEN_DAY);
+    erasing(world, phone, MISTAKEN_DAY);
     await deleteSession(phone, course, MISTAKEN_DAY);
   },
 };
@@ -179,6 +179,9 @@ const IN_THE_FIELD = {
     ),
   async decide(world, phone, { number }) {
     const decision = pick(phone.cases(), number)?.decisions.at(-1);
+    // "Delete anyway" takes what was saved since, too.
+    if (decision === 'applyMine')
+      for (const erasure of world.erased) if (erasure.phone === phone) erasure.until = world.promised.length;
     if (['applyMine', 'sendAgain', 'remedy'].includes(decision)) await phone.choose(decision);
     if (decision !== 'sameRecord') return;
     const { values } = phone.cases().find(({ decisions }) => decisions.includes(decision));
@@ -189,8 +192,11 @@ const IN_THE_FIELD = {
     await phone.choose(decision, existing);
   },
   sync: (_world, phone, { number }) => (number % 3 === 0 ? syncPastFault(phone, number) : phone.sync()),
-  syncWhileSaving: (world, phone, chosen) =>
-    Promise.allSettled([phone.sync(), ...['editOwn', 'mark'].map((name) => IN_THE_FIELD[name](world, phone, chosen))]),
+  async syncWhileSaving(world, phone, chosen) {
+    const steps = [phone.sync(), ...['editOwn', 'mark'].map((name) => IN_THE_FIELD[name](world, phone, chosen))];
+    await Promise.allSettled(steps);
+    await Promise.all(steps);
+  },
   signOut: (_world, phone) => phone.clear(),
 };
 
@@ -234,9 +240,8 @@ const WEIGHTS = {
   backUp: 1,
   restore: 1,
 };
-const ACTIONS = Object.keys({ ...IN_THE_FIELD, ...AT_THE_OFFICE }).flatMap((name) =>
-  Array(WEIGHTS[name] ?? 2).fill(name),
-);
+export const STEP_NAMES = Object.keys({ ...IN_THE_FIELD, ...AT_THE_OFFICE });
+const ACTIONS = STEP_NAMES.flatMap((name) => Array(WEIGHTS[name] ?? 2).fill(name));
 
 const sometimes = (arbitrary) => fc.oneof({ arbitrary: fc.constant(Infinity), weight: 5 }, arbitrary);
 
@@ -304,6 +309,7 @@ export const createWorld = async (backend) => {
     courses,
     phones,
     stopWatching,
+    nextTag: 20_000_000,
     server: makeMortal(site),
   };
   await AT_THE_OFFICE.backUp(world);
@@ -333,11 +339,11 @@ const playInTheField = async (world, step, chosen) => {
 };
 
 export const play = async (world, story, afterStep) => {
-  for (const [index, step] of story.entries()) {
+  for (const step of story) {
     const { action, number } = step;
     const chosen = {
       number,
-      tag: String(20_000_000 + index),
+      tag: String(world.nextTag++),
       student: pick(world.students, number),
       course: pick(world.courses, number >> 6),
     };

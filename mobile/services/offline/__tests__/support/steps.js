@@ -13,3 +13,6 @@ export const promising = async ({ promised }, phone, facts, saving) => {
   for (const [record, value, about = record] of facts)
     promised.push({ phone, saving, record, value, about, wasKilled });
 };
+
+/** A deletion excuses the loss of whatever is `about` it, but not of what the same phone saves afterwards. */
+export const erasing = ({ erased, promised }, phone, about) => erased.push({ about, phone, until: promised.length });
