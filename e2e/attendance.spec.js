@@ -13,7 +13,7 @@ const storedMarks = async (backend, course, sessionDate = day()) => {
   return Object.fromEntries(items.map(({ studentId, status, marked }) => [studentId, marked ? status : 'unmarked']));
 };
 
-const openSheet = async (page, backend, size, fields) => {
+const openRollCall = async (page, backend, size, fields) => {
   const students = await backend.make.students(size);
   const course = await backend.make.course({ students, ...fields });
   await openCourse(page, backend, 'clerk', course);
@@ -21,7 +21,7 @@ const openSheet = async (page, backend, size, fields) => {
   return { course, students };
 };
 
-const saveSheet = async (page) => {
+const saveRollCall = async (page) => {
   await button(page, 'Save').click();
   await expect(button(page, 'Take attendance')).toBeVisible();
 };
@@ -41,33 +41,33 @@ const registerWalkIn = async (page, fullName) => {
 };
 
 test('acceptance 5: three present and one absent give the course a 75.0% rate', async ({ page, backend }) => {
-  const { course, students } = await openSheet(page, backend, 4);
+  const { course, students } = await openRollCall(page, backend, 4);
   await expect(markOf(page, students[3], 'Absent')).toBeChecked();
   for (const student of students.slice(0, 3)) await markOf(page, student, 'Present').click();
-  await saveSheet(page);
+  await saveRollCall(page);
 
   await expect(page.getByTestId('course-figures')).toContainText('75.0%');
   expect((await storedMarks(backend, course))[students[3].id]).toBe('unmarked');
 
   await button(page, 'Take attendance').click();
   await expect(markOf(page, students[0], 'Present')).toBeChecked();
-  await saveSheet(page);
+  await saveRollCall(page);
   await expect(page.getByText('Nothing was changed')).toBeVisible();
 });
 
 test('a session of 40 with 3 absent takes six taps from the course', async ({ page, backend }) => {
-  const { course, students } = await openSheet(page, backend, 40);
+  const { course, students } = await openRollCall(page, backend, 40);
   const absent = students.sort((first, second) => first.fullName.localeCompare(second.fullName)).slice(1, 4);
   await button(page, 'All present').click();
   for (const student of absent) await markOf(page, student, 'Absent').click();
-  await saveSheet(page);
+  await saveRollCall(page);
 
   const expected = students.map((student) => [student.id, absent.includes(student) ? 'absent' : 'present']);
   expect(await storedMarks(backend, course)).toEqual(Object.fromEntries(expected));
 });
 
 test('unsaved marks stay with their date, or move to the right one', async ({ page, backend }) => {
-  const { course, students } = await openSheet(page, backend, 1);
+  const { course, students } = await openRollCall(page, backend, 1);
   await markOf(page, students[0], 'Excused').click();
   await chooseDate(page, day(-1));
   await button(page, /^Keep them/).click();
@@ -77,16 +77,16 @@ test('unsaved marks stay with their date, or move to the right one', async ({ pa
 
   await chooseDate(page, day(-2));
   await button(page, /^Move them/).click();
-  await saveSheet(page);
+  await saveRollCall(page);
   expect(await storedMarks(backend, course, day(-2))).toEqual({ [students[0].id]: 'excused' });
   expect(await storedMarks(backend, course)).toEqual({});
 });
 
-test('a date in the future or outside the course is refused, and so is a blank sheet unless meant', async ({
+test('a date in the future or outside the course is refused, and so is a blank roll call unless meant', async ({
   page,
   backend,
 }) => {
-  const { course } = await openSheet(page, backend, 1, { startDate: day(-20) });
+  const { course } = await openRollCall(page, backend, 1, { startDate: day(-20) });
   await button(page, 'Save').click();
   await expect(page.getByText('Save everyone as absent?')).toBeVisible();
   await button(page, 'Cancel').click();
@@ -102,12 +102,12 @@ test('a date in the future or outside the course is refused, and so is a blank s
   await expect(button(page, `Session date: ${format.date(day(-20))}`)).toBeVisible();
 });
 
-test('a half-filled sheet survives the app being killed, and goes once discarded', async ({
+test('a half-filled roll call survives the app being killed, and goes once discarded', async ({
   page,
   backend,
   context,
 }) => {
-  const { course, students } = await openSheet(page, backend, 2);
+  const { course, students } = await openRollCall(page, backend, 2);
   await markOf(page, students[0], 'Excused').click();
   // A draft is written once the taps pause, and nothing on screen says when.
   await page.waitForTimeout(1500);
@@ -130,7 +130,7 @@ test('walk-ins are found or registered, enrolled and marked present, offline and
   context,
 }) => {
   const known = await backend.make.student({ fullName: 'Aïssata Diallo' });
-  const { course } = await openSheet(page, backend, 0);
+  const { course } = await openRollCall(page, backend, 0);
   await context.setOffline(true);
 
   await registerWalkIn(page, 'Coumba Sy');
@@ -139,7 +139,7 @@ test('walk-ins are found or registered, enrolled and marked present, offline and
   await page.getByRole('searchbox').fill('aissata');
   await button(page, /^Aïssata Diallo/).click();
   await expect(markOf(page, known, 'Present')).toBeChecked();
-  await saveSheet(page);
+  await saveRollCall(page);
   await expect(page.getByTestId('course-figures')).toContainText('100.0%');
 
   await context.setOffline(false);
@@ -149,7 +149,7 @@ test('walk-ins are found or registered, enrolled and marked present, offline and
 });
 
 test('a walk-in who finds the course full is still registered, once', async ({ page, backend }) => {
-  await openSheet(page, backend, 1, { capacity: 1 });
+  await openRollCall(page, backend, 1, { capacity: 1 });
   await registerWalkIn(page, 'Coumba Sy');
   await expect(button(page, /^Coumba Sy/)).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('Course full');
@@ -158,7 +158,7 @@ test('a walk-in who finds the course full is still registered, once', async ({ p
 });
 
 test('a mark made elsewhere wins, the other rows are saved, and mine waits for review', async ({ page, backend }) => {
-  const { course, students } = await openSheet(page, backend, 2);
+  const { course, students } = await openRollCall(page, backend, 2);
   const [first, second] = students.map(({ id }) => id);
   await button(page, 'All present').click();
   await backend.make.session(course, day(), [students[0]], ['excused']);
@@ -175,13 +175,13 @@ for (const timezoneId of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
     test.use({ timezoneId });
 
     test('a session keeps its date, whether it is today or chosen', async ({ page, backend }) => {
-      const { course, students } = await openSheet(page, backend, 1);
+      const { course, students } = await openRollCall(page, backend, 1);
       await button(page, 'All present').click();
-      await saveSheet(page);
+      await saveRollCall(page);
       await button(page, 'Take attendance').click();
       await chooseDate(page, day(-3));
       await button(page, 'All present').click();
-      await saveSheet(page);
+      await saveRollCall(page);
 
       for (const date of [day(), day(-3)]) {
         await expect(page.getByText(format.weekdayDate(date), { exact: true })).toBeVisible();

@@ -71,7 +71,7 @@ test('the next student can be typed during a slow save, and waits if the first i
   await fillPerson(tab, 'Awa Sow', 'Female', '1994');
   await fillBasics(tab);
   await input(tab, 'National ID').fill('77');
-  const request = new Promise((resolve) => context.route('**/api/students', resolve, { times: 1 }));
+  const request = new Promise((resolve) => context.route('**/api/writes', resolve, { times: 1 }));
   await press(tab, 'Save and add another');
   await expect(input(tab, 'Full name')).toBeFocused();
   await tab.keyboard.type('Demba Ba');

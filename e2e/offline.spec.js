@@ -25,7 +25,7 @@ test('acceptance 11: attendance taken in airplane mode, on a device closed and r
 }, testInfo) => {
   const [awa, binta] = await backend.make.students(2);
   const course = await backend.make.course({ students: [awa, binta] });
-  const sheet = `${backend.url}/courses/${course.id}/attendance`;
+  const rollCall = `${backend.url}/courses/${course.id}/attendance`;
   const openPhone = async (offline) =>
     (await playwright.chromium.launchPersistentContext(testInfo.outputPath('phone'), { offline })).pages()[0];
 
@@ -33,7 +33,7 @@ test('acceptance 11: attendance taken in airplane mode, on a device closed and r
   let phone = await openPhone(false);
   await getReadyForField(phone, backend);
   await phone.context().setOffline(true);
-  await phone.goto(sheet);
+  await phone.goto(rollCall);
   await markOf(phone, awa, 'Present').click();
   await markOf(phone, binta, 'Excused').click();
   await press(phone, 'Save');
@@ -41,7 +41,7 @@ test('acceptance 11: attendance taken in airplane mode, on a device closed and r
   await phone.context().close();
 
   phone = await openPhone(true);
-  await phone.goto(sheet);
+  await phone.goto(rollCall);
   await expect(markOf(phone, binta, 'Excused')).toBeChecked();
   await expect(phone.getByRole('img', { name: 'Not sent' })).toHaveCount(2);
   await phone.context().setOffline(false);
@@ -51,18 +51,14 @@ test('acceptance 11: attendance taken in airplane mode, on a device closed and r
   await press(office, 'Sync now');
   await expect(office.getByText('Sync finished')).toBeVisible();
   await office.context().setOffline(true);
-  await office.goto(sheet);
+  await office.goto(rollCall);
   await expect(markOf(office, awa, 'Present')).toBeChecked();
   await expect(markOf(office, binta, 'Excused')).toBeChecked();
 });
 
-test('a half-filled student form and attendance sheet survive the app being killed', async ({
-  page,
-  context,
-  backend,
-}) => {
+test('a half-filled student form and roll call survive the app being killed', async ({ page, context, backend }) => {
   const awa = await backend.make.student();
-  const sheet = `/courses/${(await backend.make.course({ students: [awa] })).id}/attendance`;
+  const rollCall = `/courses/${(await backend.make.course({ students: [awa] })).id}/attendance`;
   const killAndOpen = async (tab, kept, address) => {
     await expect.poll(() => storedNames(tab, backend, [kept])).toEqual([kept]);
     await tab.close();
@@ -75,9 +71,9 @@ test('a half-filled student form and attendance sheet survive the app being kill
   await context.setOffline(true);
   await page.goto('/students/new');
   await page.getByLabel('Full name').fill('Coumba Di');
-  let tab = await killAndOpen(page, 'Coumba Di', sheet);
+  let tab = await killAndOpen(page, 'Coumba Di', rollCall);
   await markOf(tab, awa, 'Excused').click();
-  tab = await killAndOpen(tab, '"status":"excused"', sheet);
+  tab = await killAndOpen(tab, '"status":"excused"', rollCall);
   await expect(markOf(tab, awa, 'Excused')).toBeChecked();
   tab = await killAndOpen(tab, 'Coumba Di', '/students/new');
   await expect(tab.getByLabel('Full name')).toHaveValue('Coumba Di');

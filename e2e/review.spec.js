@@ -206,7 +206,11 @@ test('a roll call’s disputed rows are decided one by one, its unmarked rows ne
   await expectMarks(backend, shortened, day(-1)).toEqual({ [awa.id]: 'excused' });
 });
 
-test('a sheet dated by a clock two days slow waits until its date is confirmed', async ({ page, context, backend }) => {
+test('a roll call dated by a clock two days slow waits until its date is confirmed', async ({
+  page,
+  context,
+  backend,
+}) => {
   const awa = await backend.make.student();
   const course = await backend.make.course({ students: [awa] });
   await getReadyForField(page, backend);

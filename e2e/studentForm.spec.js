@@ -131,7 +131,7 @@ test('in a tab with no queue, saving again after a lost reply makes one student'
   await openForm(page, backend);
   const secondTab = await context.newPage();
   await secondTab.goto('/students/new');
-  await context.route('**/api/students', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await context.route('**/api/writes', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await fillPerson(secondTab, 'Awa Sow', 'Female', '1994');
   await fillBasics(secondTab);
   await button(secondTab, 'Save').click();

@@ -4,7 +4,7 @@ import { useDraft } from '../../hooks/useDraft';
 // Devices hold drafts under this name.
 export const draftNameOf = (courseId) => `sheet:${courseId}`;
 
-/** The dates of the `roll calls` that hold an edit, oldest first. */
+/** The dates of the roll calls that hold an edit, oldest first. */
 export const unsavedDatesOf = (rollCalls) =>
   Object.keys(rollCalls)
     .filter((date) => Object.keys(rollCalls[date].edits).length > 0)
