@@ -33,9 +33,8 @@ export const listDoubleHandovers = (db, params) => {
   const doubles = db
     .selectFrom('handovers')
     .select(['studentId', 'itemId'])
-    .distinct()
-    .groupBy(['studentId', 'itemId', 'nthTime'])
-    .having(sql`count(*) > 1`);
+    .groupBy(['studentId', 'itemId'])
+    .having(sql`count(*) > count(distinct nthTime)`);
   const named = db
     .selectFrom(doubles.as('twice'))
     .innerJoin('students', 'students.id', 'twice.studentId')
