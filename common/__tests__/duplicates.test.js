@@ -21,6 +21,11 @@ const match = (known, typed) => {
 it.each([
   ['Mohamed Ould Ahmed', 'Mohammed Ahmed'],
   ['Mohamed Lemine Ould Sidi', 'Med. Lemine O/ Sidi'],
+  ['Oumoulkhairy Mint Salem', 'أم الخير بنت سالم'],
+  ['Oumoulkhairy Salem', 'Oum El Khair Salem'],
+  ['Ely Ould Boubacar', 'اعل ولد بوبكر'],
+  ['Yacoub Messaoud', 'Yaghoub Messoud'],
+  ['Harouna Camara', 'هارون كمارا'],
   ['Mouhamed Sy', 'SY Muhammad'],
   ['Fatimetou Mint Salem', 'Fatma M/Salem'],
   ['Aïssata Diallo', 'Aissata Amadou Djallo'],
@@ -89,6 +94,8 @@ it.each([
 it.each([
   ['Mohamed Ould Ahmed', 'Ahmed Ould Mohamed'],
   ['Mohamed Ould Ahmed', 'Mahmoud Ould Ahmed'],
+  ['Mohamed Ould Taleb', 'Mohamed Mahmoud Ould Taleb'],
+  ['أحمد سالم ولد باه', 'Ahmed Ould Bah'],
   ['Amadou Sow', 'Oumar Amadou Sow'],
   ['Amadou Sow', 'Amadou Sy'],
   ['Amadou Sow', 'Amadou'],

@@ -88,6 +88,8 @@ const liesWithin = (part, whole, isLenient) => {
     at += best.span;
     matched++;
   }
+  // Mohamed Lemine Ould Sidi is the brother of Mohamed Ould Sidi.
+  if (!isLenient && part.givenWords > 0 && free.slice(0, whole.givenWords).some(Boolean)) return false;
   // Oumar Amadou Sow is the son of Amadou Sow, and Amadou alone could be anyone.
   return !free[0] && matched >= (free.some(Boolean) ? 2 : 1);
 };

@@ -3,17 +3,23 @@ import { openingsNear, openingsOf } from './soundDistance.js';
 import { isArabic, readingsOf } from './sounds.js';
 
 const LINEAGE = new Set('ould oul wuld weld mint ment mt bint bent ben bin ibn ولد منت بنت بن ابن'.split(' '));
+// In Mauritania all that comes before these is the given name, as in Mohamed Lemine Ould Sidi.
+const AFTER_GIVEN_NAME = new Set(['ould', 'mint', 'ولد', 'منت', 'بنت']);
 // Written with the next word, apart from it, or not at all.
 const PARTICLES = new Set(['el', 'al', 'ul', 'ben', 'ال', 'بن']);
-const OPENS_A_WORD = /^(abd|abd[aeou]+l|عبد|n|m)$/;
+const OPENS_A_WORD = /^(abd|abd[aeou]+l|عبد|oum(oul|el)?|ام|n|m)$/;
 const CLOSES_A_WORD = /^([aeu]d?d(in|ine|een)|الدين)$/;
 // Abbreviations, and forms of one name that no rule of sound connects.
 const FULL_FORMS = new Map([
   ...['med', 'mhd', 'mohd', 'mhamed', 'محمد'].map((form) => [form, 'mohamed']),
   ...['fatma', 'فاطمه', 'فاطمتو'].map((form) => [form, 'fatima']),
+  ...['oumoulkhairy', 'oumoulkhairi', 'oumkhair', 'oumkheir', 'امالخيري'].map((form) => [form, 'oumelkhair']),
+  ['اعل', 'ely'],
 ]);
 // Hassaniya and West African endings of a woman's name: Khadijetou is Khadija, and Aminata is Amina.
 const FEMININE_ENDING = /(?<=.{4})[ae]t(ou|u|a)$|(?<=.{3})تو$/;
+// West African endings of a man's name: Harouna is Haroun. After any other name, an a makes it a woman's.
+const MASCULINE_ENDING = /(?<=^(i?brahim|haroun|idriss?|ya[ck]oub|daoud|ismail|youssou(f|ph)))a$/;
 
 const remembering = (compute) => {
   const known = new Map();
@@ -44,7 +50,11 @@ const wordOf = (letters, readings) => {
 const hear = (text) => {
   const bare = text.split(' ').at(-1);
   const letters = FULL_FORMS.get(bare) ?? bare;
-  const spellings = new Set([letters, letters.replace(FEMININE_ENDING, isArabic(letters) ? 'ه' : 'a')]);
+  const spellings = new Set([
+    letters,
+    letters.replace(FEMININE_ENDING, isArabic(letters) ? 'ه' : 'a'),
+    letters.replace(MASCULINE_ENDING, ''),
+  ]);
   if (bare !== text) spellings.add(text.replace(' ', ''));
   return wordOf(letters, [...spellings].flatMap(readingsOf));
 };
@@ -75,9 +85,10 @@ export const nameParser = () => {
     // "O/" and "M/" stand for Ould and Mint.
     const typed = fullName.replace(/(^|\s)(o|mt?)\s?\//gi, ' ould ').match(/[^\s.,،-]+/g) ?? [];
     const texts = [];
-    let [particle, hasLineage] = ['', false];
+    let [particle, hasLineage, givenWords] = ['', false, 0];
     for (const part of givenNameFirst(typed).map(foldOnce)) {
       if (LINEAGE.has(part)) hasLineage ||= texts.length > 0;
+      if (AFTER_GIVEN_NAME.has(part)) givenWords ||= texts.length;
       if (PARTICLES.has(part)) particle = `${part} `;
       else if (part && !LINEAGE.has(part)) {
         const goesOn = texts.length > 0 && (OPENS_A_WORD.test(texts.at(-1)) || CLOSES_A_WORD.test(part));
@@ -85,6 +96,6 @@ export const nameParser = () => {
         particle = '';
       }
     }
-    return { words: texts.map(hearOnce), hasLineage };
+    return { words: texts.map(hearOnce), hasLineage, givenWords };
   };
 };

@@ -11,7 +11,7 @@ const SWAPS = {
   5: 'ou iY IY fv kq tθ dð gɣ',
   10: 'eA eY zð gq gj',
   15: 'ae ei eI bp kx',
-  25: 'sθ θð gk qɣ jɣ eo eu',
+  25: 'sθ θð gk qɣ kɣ jɣ eo eu',
   40: 'sz sš ao',
   50: 'ai au io iu oA jz hx kš',
   70: 'iA aI uA aU eU',
