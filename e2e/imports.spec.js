@@ -180,3 +180,27 @@ test.describe('in Arabic', () => {
     expect(await faultsOf(page)).toEqual([]);
   });
 });
+
+test('a clerk mends and imports a past course, which is then labelled and takes no roll call', async ({
+  page,
+  backend,
+}) => {
+  await addLists(backend);
+  await signIn(page, backend, 'clerk');
+  await page.goto('/courses');
+  await press(page, 'Import past courses');
+  await chooseFile(page, '2023.csv', [
+    `${HEADINGS};Formation;Du;Au;Séances;Présences`,
+    `${line({})};Fumage;13/03/2023;17/03/2023;5;5`,
+    `${line({ name: 'Hawa Kane' })};;;;;7`,
+  ]);
+  await press(page, 'Hawa Kane');
+  await page.getByLabel('Days present').fill('4');
+  await press(page, 'Done');
+  await press(page, 'Import 2 participations');
+  await press(page, 'See the courses');
+  await press(page, 'Fumage');
+  await expect(page.getByText('imported as a summary')).toBeVisible();
+  await expect(page.getByTestId('course-figures')).toContainText('90.0%');
+  await expect(page.getByRole('button', { name: 'Take attendance' })).toHaveCount(0);
+});

@@ -189,6 +189,21 @@ test('a clerk who is limited to places imports only the courses held there', asy
   expect(await bodyOf(local.delete(`/imports/${answer.id}`))).toMatchObject({ removed: 1, kept: [] });
 });
 
+test('days alone are the course’s, and a heading may give the scale of its scores', async () => {
+  const { rows } = await preview([
+    'Nom;Sexe;Âge;Localité;Spécialité;Thème;Date début;Date fin;Nbre jours;Nbre jours présents;Note pré-test (/20)',
+    'Awa Sy;F;30;Thidé;Pisciculture;Fumage;1er mars 2023;03/03/23;3;2;8',
+  ]);
+  const participation = {
+    startDate: '2023-03-01',
+    endDate: '2023-03-03',
+    sessions: 3,
+    daysPresent: 2,
+    scoreBefore: 40,
+  };
+  expect(rows).toMatchObject([{ participation }]);
+});
+
 test.each(['ar', 'fr', 'en'])('every column of the template in %s is known by its heading', async (lang) => {
   const { body } = await backend.clerk.get('/imports/participations/template.xlsx', { lang }).responseType('blob');
   const [headings] = utils.sheet_to_json(Object.values(read(body).Sheets)[0], { header: 1 });

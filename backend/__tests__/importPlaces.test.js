@@ -190,3 +190,33 @@ test('a cell right under the table is listed as a footer or, if it may be a plac
     'Trarza > Rosso > Jidr > Station Total',
   ]);
 });
+
+test('an estate is no total, and neither dittos in words, marks nor a signature become states', async () => {
+  const answer = await run([
+    HEADINGS,
+    'Trarza,Rosso,Jidr,Ensemble Scolaire',
+    '» »,ibid,même commune,Breun',
+    'نفس الولاية,Same as above,idem,Garak',
+    ',,,Ensemble Jidr',
+    '*,*,*,Dieuk',
+    'Préparé par,Ahmed Salem,,',
+  ]);
+  expect(await leaves()).toEqual(
+    ['Breun', 'Ensemble Scolaire', 'Garak'].map((name) => `Trarza > Rosso > Jidr > ${name}`),
+  );
+  expect(answer.leftOut).toEqual([
+    { row: 5, reason: 'total' },
+    { row: 7, reason: 'note' },
+  ]);
+  expect(causesOf(answer)).toEqual([[6, 'name_letters']]);
+});
+
+test('undo keeps a place that an indicator counts in', async () => {
+  const { admin } = backend;
+  const { id } = await run([HEADINGS, 'Trarza,Rosso,Jidr,Breun']);
+  const project = await bodyOf(admin.post('/projects', { name: 'PRAPS', startDate: '2023-01-01' }));
+  const filters = { regionId: await idOf(backend, 'regions', 'Rosso') };
+  await bodyOf(admin.post('/indicators', { projectId: project.id, name: 'Reached', figure: 'people', filters }));
+  await bodyOf(admin.delete(`/imports/${id}`));
+  expect(await leaves()).toEqual(['Trarza > Rosso']);
+});

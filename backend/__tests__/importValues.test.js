@@ -302,3 +302,35 @@ test('a name that is half given in one script is read whole from the other', asy
   );
   expect(sample.map(({ fullName }) => fullName)).toEqual(['Farid BOUZID', 'علي سعيد', 'Samia HADDAD']);
 });
+
+describe('columns that could be misread', () => {
+  const previewOf = (...lines) => {
+    const file = lines.map((text) => text + (text.startsWith('Nom;') ? ';Village;Spécialité' : ';Thidé;Pisciculture'));
+    return bodyOf(sendFile(backend.clerk, 'students', file, {}, { preview: true }));
+  };
+
+  test('a second table with its columns in another order is not read by the first one’s headings', async () => {
+    const answer = await previewOf(
+      'Nom;Sexe;Né le;Tél;NNI',
+      'Awa Sy;F;1990;46001122;2751199400',
+      'Nom;Sexe;Né le;NNI;Tél',
+      'Hawa Ba;F;1980;2751199401;46001123',
+      'Nom;SEXE;Né le;Tél;NNI',
+      'Binta Ly;Femme / أنثى;1970;46001124;2751199402',
+    );
+    expect(causesOf(answer)).toEqual([[4, 'other_table']]);
+    expect(answer.created).toBe(2);
+  });
+
+  test('a relative’s ID or phone is not taken for the person’s', async () => {
+    const answer = await previewOf('Nom;Sexe;Né le;Tél. du tuteur;NNI du père', 'Awa Sy;F;1990;46001122;2751199400');
+    expect(answer.sample).toMatchObject([{ nationalId: null, phone: null }]);
+    expect(answer.notices).toMatchObject([{ code: 'unread_columns', columns: [3, 4] }]);
+  });
+
+  test('under “age or year of birth”, 31 is an age and 85 is asked about', async () => {
+    const heading = 'Nom;Sexe;Âge / année de naissance';
+    expect(causesOf(await previewOf(heading, 'Awa Sy;F;31'))).toEqual([]);
+    expect(causesOf(await previewOf(heading, 'Awa Sy;F;85'))).toEqual([[2, 'age_or_year']]);
+  });
+});

@@ -21,7 +21,8 @@ export const dependentsOf = async (db, table, ids) => {
   return dependents;
 };
 
-const MENTIONS = Object.entries(RECORDS).flatMap(([table, record]) =>
+/** The fields whose JSON may hold the id of any record. */
+export const MENTIONS = Object.entries(RECORDS).flatMap(([table, record]) =>
   fieldsWhere(record, ({ mentionsIds }) => mentionsIds).map((field) => ({ table, field, isList: true })),
 );
 

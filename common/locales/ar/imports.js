@@ -72,7 +72,7 @@ export default {
     nothingNew: 'لا جديد للاستيراد',
     nothingAdded: 'لم يُضف شيء',
     enrollOnly: 'التسجيل في الدورة',
-    enrolled: 'التسجيلات في الدورات: %{number}',
+    enrolled: 'التسجيلات في الدورة: %{number}',
     levelCount: {
       state: 'الولايات: %{number}',
       department: 'المقاطعات: %{number}',
@@ -210,7 +210,7 @@ export default {
         regions: 'الأماكن: %{number}',
         cooperatives: 'التعاونيات: %{number}',
         specialties: 'التخصصات: %{number}',
-        enrollments: 'التسجيلات في الدورة: %{number}',
+        enrollments: 'التسجيلات: %{number}',
         changes: 'ملفات تعود كما كانت: %{number}',
       },
     },
@@ -237,6 +237,8 @@ export default {
       required: 'هذه الخانة فارغة',
       column_missing: 'لم يُعثر على هذا العمود',
       too_many_cells: 'خانات هذا السطر أكثر من العناوين. ربما قسمت فاصلةٌ إحدى القيم.',
+      other_table:
+        'عناوين السطر %{row} تختلف عن العناوين الأولى، فستُقرأ هذه الخانات خطأً. استورد ذلك الجدول من ورقة مستقلة.',
       cell_error: 'في هذه الخانة خطأ من برنامج الجداول',
       wrong_encoding: 'الحروف مشوّهة. اختر ترميزًا آخر، أو احفظ الملف بصيغة xlsx.',
       letters_lost: 'حُفظت الحروف علاماتِ استفهام. احفظ الملف الأصلي بصيغة xlsx.',

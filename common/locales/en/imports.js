@@ -205,6 +205,8 @@ export default {
       required: 'This cell is empty',
       column_missing: 'No column was found for this',
       too_many_cells: 'This row has more cells than there are headings. A separator may have split a value.',
+      other_table:
+        'The headings in row %{row} differ from the first ones, so these cells would be misread. Import that table from a sheet of its own.',
       cell_error: 'This cell shows a spreadsheet error',
       wrong_encoding: 'The letters are garbled. Choose another encoding, or save the file as .xlsx.',
       letters_lost: 'The letters were saved as question marks. Save the original as .xlsx.',

@@ -215,6 +215,8 @@ export default {
       column_missing: 'Aucune colonne n’y correspond',
       too_many_cells:
         'Cette ligne a plus de cellules qu’il n’y a d’en-têtes. Un séparateur a peut-être coupé une valeur.',
+      other_table:
+        'Les en-têtes de la ligne %{row} diffèrent des premiers, et ces cellules seraient mal lues. Importez ce tableau depuis une feuille à part.',
       cell_error: 'Cette cellule affiche une erreur du tableur',
       wrong_encoding: 'Les lettres sont illisibles. Choisissez un autre encodage, ou enregistrez le fichier en .xlsx.',
       letters_lost: 'Les lettres sont devenues des points d’interrogation. Enregistrez l’original en .xlsx.',

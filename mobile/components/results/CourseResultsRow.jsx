@@ -9,7 +9,9 @@ const NEEDING_ACTION = ['flagged', 'due'];
 const CourseResultsRow = ({ course }) => {
   const { t } = useLanguage();
   const { data } = useRead('/courses/:id/results', { id: course.id });
-  const standing = NEEDING_ACTION.find((wanted) => data?.items.some((item) => item.standing === wanted));
+  // The certificates of past years were settled in their time.
+  const watched = course.importedSessions ? ['flagged'] : NEEDING_ACTION;
+  const standing = watched.find((wanted) => data?.items.some((item) => item.standing === wanted));
   return (
     <ActionRow
       icon="ribbon-outline"

@@ -33,6 +33,7 @@ export const sectionOf = ([first, second], { studentId, courseId }) => {
   if (first === '(tabs)') return second ?? 'index';
   if (['follow-ups', 'kits', 'to-do'].includes(first)) return 'index';
   if (first === 'import' && second === 'students') return 'students';
+  if (first === 'import' && second === 'participations') return 'courses';
   if (first === 'history' && studentId) return 'students';
   if (first === 'history' && courseId) return 'courses';
   return ['duplicates', 'help', 'history', 'import', 'review', 'sync'].includes(first) ? 'settings' : first;

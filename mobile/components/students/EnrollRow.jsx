@@ -19,6 +19,7 @@ const EnrollSheet = ({ student, onClose }) => {
   const roomIn = (course) => {
     if (student.enrollments.some((own) => own.courseId === course.id))
       return t(`courses.enroll.already.${student.gender}`);
+    if (course.importedSessions) return t('proof.imported');
     return freeSeats(course) > 0
       ? t('courses.enroll.seatsLeft', { count: freeSeats(course) })
       : t('errors.course_full');

@@ -1,16 +1,24 @@
 import { COURSE_FIELDS, RESULT_FIELDS } from '../../../../common/rules/imports.js';
+import { SCORE_FIELDS } from '../../../../common/rules/results.js';
 import { checkRecords } from '../plans/findings.js';
 import { noticeShortIds, personReader, readPeopleRecords, studentReader } from '../students/planStudents.js';
 import { grantClaims, headingReader, withLabels } from '../tables/headings.js';
-import { PARTICIPATION_HEADINGS } from '../tables/knownHeadings.js';
+import { COUNT_WORDS, PARTICIPATION_HEADINGS } from '../tables/knownHeadings.js';
 import { readCourseCells, readKind, readResultCells } from './courseCells.js';
 
 const REQUIRED = ['courseTitle', 'startDate', 'sessions', 'daysPresent'];
+const SCALE = /(?:\/|\bsur|\bout of|من) ?(\p{Nd}+)/iu;
 
 const { meaningsOf } = headingReader(withLabels(PARTICIPATION_HEADINGS, [...COURSE_FIELDS, ...RESULT_FIELDS]));
 
+const claimsOf = (column) => {
+  const meanings = meaningsOf(column.heading.replace(COUNT_WORDS, '').replace(SCALE, ''));
+  const isSecondBest = (field) => field === 'daysPresent' && meanings.some((other) => other.field === 'sessions');
+  return meanings.map(({ field, rank }) => ({ column, field, rank: isSecondBest(field) ? Infinity : rank }));
+};
+
 const readHeadings = (columns, rows) => {
-  grantClaims(columns.flatMap((column) => meaningsOf(column.heading).map((meaning) => ({ ...meaning, column }))));
+  grantClaims(columns.flatMap(claimsOf));
   studentReader.readHeadings(
     columns.filter(({ field }) => !field),
     rows,
@@ -26,6 +34,15 @@ const fillCoursesDown = (records) =>
     notices.push('course_from_above');
   });
 
+/** Under "Test /20", 12 is 12/20. */
+const addScales = (records, columns) => {
+  for (const { field, heading } of columns.filter((column) => SCORE_FIELDS.includes(column.field))) {
+    const [, scale] = SCALE.exec(heading) ?? [];
+    if (!scale || scale === '100') continue;
+    for (const { texts } of records) if (/^[\p{Nd}.,]+$/u.test(texts[field])) texts[field] += `/${scale}`;
+  }
+};
+
 /** The rules are most of the work, and many rows have the same texts in these fields. */
 const oncePer = (fields, read) => {
   const known = new Map();
@@ -39,6 +56,7 @@ const oncePer = (fields, read) => {
 const plan = (table, findings, context) => {
   const records = readPeopleRecords(table, findings, context.options);
   fillCoursesDown(records);
+  addScales(records, table.columns);
   const courseDates = records.flatMap(({ texts }) => [texts.startDate, texts.endDate].filter(Boolean));
   const { read: readPerson, dates, choices } = personReader(table, records, context, courseDates);
   const readCourse = oncePer(COURSE_FIELDS, (texts) => readCourseCells(texts, dates));

@@ -8,6 +8,7 @@ import { fillPlacesDown, placeName } from '../tables/placeCells.js';
 import { readRecords } from '../tables/records.js';
 import { strayRowFinder } from './strayRows.js';
 
+const ONLY_MARKS = /^[^\p{L}\p{N}]+$/u;
 const namesSchema = referenceSchemas.regions.pick(['name', 'nameAr', 'nameFr', 'nameEn']);
 const { meaningsOf } = headingReader(withLabels(PLACE_HEADINGS, LEVELS));
 
@@ -29,6 +30,7 @@ const claimsOf = (column) => {
 
 /** A level's checked `names`, or the `faults` that the form would find in them. */
 const checkNames = (texts, level) => {
+  if (ONLY_MARKS.test(placeName(texts, level))) return { faults: [{ field: level, code: 'name_letters' }] };
   const [plain, nameFr, arabic, nameEn] = nameFieldsOf(level).map((field) => texts[field]);
   const nameAr = arabic || (plain && (nameFr || nameEn) && isArabic(plain) ? plain : null);
   const { values, fieldCodes } = tryRules(namesSchema, { name: placeName(texts, level), nameAr, nameFr, nameEn });

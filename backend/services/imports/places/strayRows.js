@@ -6,6 +6,9 @@ const NO_PLACE_NAME = /:|www\.|@|.{60}/;
 const SENTENCE = /\b(19|20)\d\d\b|(\S+ ){5}/;
 // As Excel words its subtotals. A village may be named so, after a filling station.
 const ENDS_AS_TOTAL = /[ (]total\)?$/i;
+// "Ensemble" heads a total in French tables, but also names housing estates and schools.
+const ESTATE = /^ensemble (?!d[eu]s? |commune|moughataa|wilaya|d[ée]partement|r[ée]gion)(\p{L}[^:]+)$/iu;
+const SIGNED = /^\p{L}+ (par|by) ?:?$/iu;
 const SHORT_NAME = /^\p{L}\S*( \S+)?$/u;
 // Humanitarian data sets put a row of tags, such as #adm1+name, under the header.
 const TAG = /^#[a-z]|^[([].*[)\]]$/;
@@ -31,16 +34,24 @@ export const strayRowFinder = ({ rows, columns }) => {
       .map((row) => depthsOf(row).join()),
   );
   const nextOf = new Map(rows.map((row, index) => [row, rows[index + 1]]));
+  const upperNames = new Set(rows.flatMap(({ cells }) => upper.map(({ index }) => cells[index]?.toLowerCase())));
+  const isEstate = (name) =>
+    ESTATE.test(name) && [name, ESTATE.exec(name)[1]].every((text) => !upperNames.has(text.toLowerCase()));
 
   return (row) => {
+    const remark = isEstate(row.cells.find(hasLetters) ?? '') ? null : remarkIn(row);
     const names = read
       .map(({ index, field }) => (row.cells[index] || row.isCorrected) && row.texts[field])
       .filter(Boolean);
-    if (names.some(isTotal) || upper.some(({ field }) => ENDS_AS_TOTAL.test(row.texts[field]))) return 'total';
+    if (
+      names.some((name) => isTotal(name) && !isEstate(name)) ||
+      upper.some(({ field }) => ENDS_AS_TOTAL.test(row.texts[field]))
+    )
+      return 'total';
     if (!names.some((name) => hasLetters(name) || name.includes('???')))
       return remarkIn(row) ?? (names.length > 0 || row.cells.some(hasLetters) ? 'note' : 'no_details');
-    if (names.every((name) => TAG.test(name))) return 'note';
-    if (remarkIn(row) && (names.filter(hasLetters).length < 2 || /^\S+ ?:?$/.test(names[0]))) return remarkIn(row);
+    if (names.every((name) => TAG.test(name)) || SIGNED.test(names[0])) return 'note';
+    if (remark && (names.filter(hasLetters).length < 2 || /^\S+ ?:?$/.test(names[0]))) return remark;
 
     const depths = depthsOf(row);
     const isLowest = depths.includes(lowest);

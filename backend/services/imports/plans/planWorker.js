@@ -1,3 +1,5 @@
+import { Console } from 'node:console';
+import { PassThrough } from 'node:stream';
 import { questionsAbout } from '../../../../common/rules/questions.js';
 import { localName } from '../../../../common/rules/reference.js';
 import { Refusal } from '../../../../common/rules/refusal.js';
@@ -19,6 +21,9 @@ import { createFindings } from './findings.js';
  */
 const READERS = { students: studentReader, participations: participationReader, regions: placeReader };
 const SHOWN_LENGTH = 80;
+
+// SheetJS prints what it cannot parse, which would put a file's own text in the server's log. This console is the thread's.
+globalThis.console = new Console(new PassThrough().resume());
 
 const describeColumn = ({ heading, field, example, reason, isHidden }) => ({
   heading: heading.slice(0, SHOWN_LENGTH),

@@ -6,10 +6,10 @@ import {
   NAME_PARTS,
   STUDENT_COLUMNS,
 } from '../../../../common/rules/imports.js';
-import { cleanNationalId, cleanPhone } from '../../../../common/rules/text.js';
+import { cleanNationalId, cleanPhone, latinDigits } from '../../../../common/rules/text.js';
 import { mostly } from '../tables/columns.js';
 import { grantClaims, hasWordOf, headingReader, isVague, namesPerson, withLabels } from '../tables/headings.js';
-import { ID_WORDS, STUDENT_HEADINGS } from '../tables/knownHeadings.js';
+import { BIRTH_WORDS, ID_WORDS, OTHER_PERSON_WORDS, STUDENT_HEADINGS } from '../tables/knownHeadings.js';
 import { readTick } from '../tables/records.js';
 import { readBirth } from '../values/births.js';
 import { readGender } from '../values/genders.js';
@@ -52,6 +52,10 @@ const readTicked = (columns, field, valueOf) => {
     for (const column of ticked) Object.assign(column, { field, reason: 'contents' });
 };
 
+/** Under "Age or year of birth", 85 may be either. Read as a date, it is a problem that says so. */
+const mayHoldShortYears = ({ field, heading, sample = [] }) =>
+  field === 'age' && hasWordOf(heading, BIRTH_WORDS) && sample.some((text) => /^[07-9]\d$/.test(latinDigits(text)));
+
 export const readHeadings = (columns, rows) => {
   const claims = columns.flatMap(claimsOf);
   const hasName = claims.some(
@@ -62,6 +66,7 @@ export const readHeadings = (columns, rows) => {
     NAME_CLAIMS,
   );
   chooseNameColumns(columns, rows);
+  for (const column of columns.filter(mayHoldShortYears)) column.field = 'birthDate';
   readTicked(columns, 'gender', (heading) => readGender(heading).value);
 };
 
@@ -105,6 +110,7 @@ export const readContents = (columns, _rows, context) => {
   // Survey tools begin the names of their own columns with an underscore, and the failed rows bracket those not read.
   const unknown = columns
     .filter(({ field, reason, isEmpty, heading }) => !field && !reason && !isEmpty && !/^[_[]/.test(heading))
+    .filter(({ heading }) => !hasWordOf(heading, OTHER_PERSON_WORDS))
     .map((column) => {
       const hinted = [...hintsOf(column.heading), ...(hasWordOf(column.heading, ID_WORDS) ? ['nationalId'] : [])];
       const others = hinted.filter((field) => !NAME_CLAIMS.includes(field));

@@ -50,8 +50,11 @@ export const STUDENT_HEADINGS = {
     Spécialité supplémentaire, Spécialité additionnelle, Autre spécialité, التخصص الإضافي, التخصص الثانوي`),
 };
 
-// Either the course's days or the person's, whichever no other column gives.
-const DAYS = 'Days, Jours, Nombre de jours, Nb jours, Nbre de jours, الأيام, عدد الأيام';
+// The course's days, or the person's if another column gives those.
+const DAYS = 'Days, Jours, الأيام';
+
+/** Words that make no difference to the headings below. */
+export const COUNT_WORDS = /\b(nombre|nbre?|nb|total)\b|عدد/gi;
 
 export const PARTICIPATION_HEADINGS = {
   courseTitle:
@@ -65,12 +68,10 @@ export const PARTICIPATION_HEADINGS = {
   endDate:
     list(`End date, Date de fin, Fin, Fin de la formation, Date de fin de la formation, Course end, Date de clôture,
     End, Au, To, تاريخ النهاية, تاريخ الانتهاء, تاريخ الاختتام, نهاية الدورة, النهاية, إلى`),
-  sessions: list(`Sessions, Séances, Nombre de séances, Nb séances, Nbre de séances, Séances tenues, Total séances,
-    Sessions held, Total sessions, الحصص, عدد الحصص, عدد الجلسات, Jours de formation, Nombre de jours de formation,
-    Training days, Course days, أيام الدورة, عدد أيام الدورة, Durée, Durée en jours, Duration, المدة, ${DAYS}`),
-  daysPresent: list(`Days present, Days attended, Sessions attended, Jours de présence, Nombre de jours de présence,
-    Nb jours de présence, Jours présent, Séances suivies, Nombre de présences, Nb présences, أيام الحضور, عدد أيام الحضور,
-    Présences, Présent, Attended, Attendance, الحضور, ${DAYS}`),
+  sessions: list(`Sessions, Séances, Séances tenues, Sessions held, الحصص, الجلسات, Jours de formation,
+    Training days, Course days, أيام الدورة, Durée, Durée en jours, Duration, المدة, ${DAYS}`),
+  daysPresent: list(`Days present, Days attended, Sessions attended, Jours de présence, Jours présent, Séances suivies,
+    أيام الحضور, Présences, Présent, Attended, Attendance, الحضور, ${DAYS}`),
   coursePlace: list(`Course place, Lieu de la formation, Site de la formation, Village de la formation, Training place,
     Training location, Venue, مكان الدورة, مكان التكوين, مكان التدريب, مكان الانعقاد, Lieu, Place, Location, المكان`),
   courseKind: list(`Course kind, Course type, Training type, Type de formation, Nature de la formation, Type d'activité,
@@ -98,6 +99,13 @@ export const FILLERS = list(
 export const ID_WORDS = list(
   'ID, Identifiant, Identité, Identity, Identification, Carte, Pièce, المعرف, البطاقة, الهوية',
 );
+
+/** A heading with one of these is about someone else than the row's person. */
+export const OTHER_PERSON_WORDS =
+  list(`Père, Mère, Parent, Tuteur, Conjoint, Mari, Époux, Épouse, Chef, Formateur, Enquêteur,
+  Father, Mother, Guardian, Spouse, Husband, Wife, Trainer, Enumerator, الأب, الأم, الولي, الزوج, المدرب`);
+
+export const BIRTH_WORDS = list('Naissance, Né, Birth, Born, الميلاد, الازدياد, الولادة');
 
 export const LANGUAGE_WORDS = {
   Ar: list('ar, arabe, arabic, العربية, بالعربية'),

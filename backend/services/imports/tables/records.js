@@ -9,6 +9,7 @@ import {
   tooManyRows,
 } from '../../../../common/rules/imports.js';
 import { LEVELS } from '../../../../common/rules/reference.js';
+import { uniqueKey } from '../../../../common/rules/text.js';
 
 // Longer than any rule allows, so that the rule still refuses it.
 const LONGEST_CELL = 5000;
@@ -22,9 +23,9 @@ const SHARED_FIELDS = new Set([
 ]);
 const NAME_FIELDS = ['fullName', ...NAME_PARTS];
 const NOTHING =
-  /^([-–—_./\s]+|\?|n\/a|n\.a\.?|n\/d|null|none|n[ée]ant|aucune?|r\.?a\.?s|لا يوجد|لا توجد|لا شيء|بدون)$/i;
+  /^([-–—_./…\s]+|\?|n\/a|n\.a\.?|n\/d|null|none|n[ée]ant|aucune?|r\.?a\.?s|لا يوجد|لا توجد|لا شيء|بدون)$/i;
 const DITTO =
-  /^(["“”„«»〃″]{1,2}|['’,]{2}|-?(\/\/|\|\||")-?|[=^↑]|-(do|id)-|do\.|d°|id(em)?\.?|ditt?o|same|m[êe]me|نفسه|نفسها|نفس الشيء|كذلك)$/i;
+  /^(["“”„«»〃″]( ?["“”„«»〃″]){0,3}|['’,]{2}|-?(\/\/|\|\||")-?|[=^↑]|-(do|id)-|do\.|d°|(ib)?id(em)?\.?|ditt?o|same( as above)?|as above|m[êe]me( (wilaya|r[ée]gion|moughataa|d[ée]partement|commune|village|localit[ée]))?|نفسه|نفسها|نفس ال\S+|كذلك)$/i;
 const TICK = /^([x×✓✔☑√*+1]|oui|yes|true|vrai|نعم)$/i;
 const NO_TICK = /^([0☐]|non?|false|faux|لا)$/i;
 
@@ -82,21 +83,32 @@ const standInReader = (columns) => {
   };
 };
 
+/** Gives the function that tells a header among the rows: the `same` again, as lists made for printing have, or `other`. */
+const headerFinder = (columns) => {
+  const headed = columns.filter(({ field, heading }) => field && heading);
+  const headings = new Set(headed.map(({ heading }) => heading));
+  return ({ cells }) => {
+    if (cells.filter((cell) => headings.has(cell)).length <= headed.length / 2) return null;
+    return headed.every(({ index, heading }) => !cells[index] || uniqueKey(cells[index]) === uniqueKey(heading))
+      ? 'same'
+      : 'other';
+  };
+};
+
 /**
  * Gives each row its `texts` by field, with the user's corrections, and gives the rows that are records.
  * Every other filled row goes to `findings` as left out, with the reason that `whyLeftOut(row)` gives.
+ * A record of a second table, whose columns differ, has the row of that `otherHeader`.
  */
 export const readRecords = ({ above, rows, columns }, findings, { corrections }, whyLeftOut) => {
   const readTexts = textReader(columns, ({ field }) => field);
   const readStandIns = standInReader(columns);
   const corrected = new Map();
   for (const { row, field, text } of corrections) corrected.set(row, { ...corrected.get(row), [field]: text ?? '' });
-  // Lists made for printing repeat their header on each page.
-  const headed = columns.filter(({ field, heading }) => field && heading);
-  const repeatsHeader = ({ cells }) =>
-    headed.length > 0 && headed.every(({ index, heading }) => cells[index] === heading);
+  const findHeader = headerFinder(columns);
 
   const records = [];
+  let otherHeader;
   [...above, ...rows].forEach((row, index) => {
     const previous = records.at(-1)?.texts;
     row.texts = {};
@@ -105,7 +117,10 @@ export const readRecords = ({ above, rows, columns }, findings, { corrections },
     row.isCorrected = corrected.has(row.number);
     Object.assign(row.texts, corrected.get(row.number));
 
-    const reason = index < above.length ? 'above_header' : repeatsHeader(row) ? 'repeated_header' : whyLeftOut(row);
+    const header = index >= above.length && findHeader(row);
+    if (header) otherHeader = header === 'other' ? row.number : undefined;
+    else row.otherHeader = otherHeader;
+    const reason = index < above.length ? 'above_header' : header ? 'repeated_header' : whyLeftOut(row);
     const { action } = findings.choiceFor(row.number, reason ? [reason] : []);
     if (reason && (action ?? 'skip') === 'skip') return findings.leaveOut(row.number, reason);
     // A record that the user skips is left out later: the rows under it may take their places from it.

@@ -1,3 +1,4 @@
+import { MENTIONS } from '../../../../common/queries/pointers.js';
 import { byKey } from '../../../../common/queries/rows.js';
 import { RECORDS } from '../../../../common/records/index.js';
 import { everywhere } from '../../../../common/scope/within.js';
@@ -34,6 +35,9 @@ const findUsed = async (db, table, ids, goes) => {
     for (const row of rows)
       if (!goes(user, row)) for (const id of isList ? JSON.parse(row[field]) : [row[field]]) used.add(id);
   }
+  for (const { table: user, field } of MENTIONS)
+    for (const row of await db.selectFrom(user).select(field).execute())
+      for (const id of row[field]?.match(/[\da-f-]{36}/g) ?? []) used.add(id);
   return used;
 };
 

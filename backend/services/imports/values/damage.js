@@ -14,7 +14,8 @@ const ANY_DAMAGE = new RegExp(DAMAGES.map(([, { source }]) => source).join('|'),
 export const isGarbled = (text) => WRONG_ENCODING.test(text);
 
 /** The faults of a row that was spoilt on its way into the file, as `{ field, code }`. */
-export const findDamage = ({ cells, texts, isCorrected }, { isText, headings, columns }) => {
+export const findDamage = ({ cells, texts, isCorrected, otherHeader }, { isText, headings, columns }) => {
+  if (otherHeader && !isCorrected) return [{ field: null, code: 'other_table', values: { row: otherHeader } }];
   const isStray = (cell, index) => cell && index >= headings.length && !columns[index]?.field;
   if (isText && !isCorrected && headings.length > 0 && cells.length > headings.length && cells.some(isStray))
     return [{ field: null, code: 'too_many_cells' }];
