@@ -1,13 +1,11 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Kysely, MysqlDialect, sql } from 'kysely';
-import mysql from 'mysql2';
 import { can } from '../../common/rules/permissions.js';
 import { readScope } from '../../common/scope/places.js';
 import { hidingSensitive } from '../../common/scope/sensitive.js';
 import { everywhere, scopeOf, within } from '../../common/scope/within.js';
-import { givingWay } from './givingWay.js';
-import { openSqlite } from './sqlite.js';
+import { openSqlite, openSqliteReader } from './sqlite.js';
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 
@@ -18,10 +16,17 @@ export const mysqlAccess = ({ databaseUrl, databaseCa }) => ({
   ssl: databaseCa && { ca: readFileSync(databaseCa, 'utf8') },
 });
 
-const openMysql = (config) => {
+const connectMysql = (config) => {
   const options = { ...mysqlAccess(config), charset: 'utf8mb4_bin', decimalNumbers: true, connectionLimit: 10 };
-  const connect = () => new Kysely({ dialect: new MysqlDialect({ pool: mysql.createPool(options) }) });
-  return { engine: 'mysql', db: connect(), reader: connect(), openReader: connect };
+  // Loaded only when it is used, since every worker would otherwise start more slowly.
+  const pool = async () => (await import('mysql2')).default.createPool(options);
+  return new Kysely({ dialect: new MysqlDialect({ pool }) });
+};
+
+const openMysql = ({ databaseUrl, databaseCa }) => {
+  const readerSource = () => ({ databaseUrl, databaseCa });
+  const connect = () => connectMysql(readerSource());
+  return { engine: 'mysql', db: connect(), reader: connect(), openReader: connect, readerSource };
 };
 
 export const sqliteFileOf = ({ dataDir, sqliteFile }) => sqliteFile ?? path.join(dataDir, 'sanara.sqlite');
@@ -29,8 +34,14 @@ export const sqliteFileOf = ({ dataDir, sqliteFile }) => sqliteFile ?? path.join
 /**
  * `reader` has connections of its own, so reads never queue behind writes.
  * `openReader()` gives one more, for a read that lasts; its caller destroys it.
+ * `readerSource()` gives plain data with which another thread can `openReaderFrom`.
  */
 export const openDatabase = (config) => (config.databaseUrl ? openMysql(config) : openSqlite(sqliteFileOf(config)));
+
+export const openReaderFrom = (source) =>
+  source.databaseUrl
+    ? { engine: 'mysql', reader: connectMysql(source) }
+    : { engine: 'sqlite', reader: openSqliteReader(source) };
 
 export const closeDatabase = ({ db, reader }) =>
   Promise.all([...new Set([reader, db])].map((kysely) => kysely.destroy()));
@@ -42,26 +53,17 @@ export const readSnapshot = ({ reader }, read) =>
     .setIsolationLevel('repeatable read')
     .execute((db) => read(within(db, scopeOf(reader))));
 
-/** Like `readSnapshot`, but on a connection of its own, so that other requests are answered between its statements. */
-export const readAtLength = ({ openReader }, read) => {
-  const opened = openReader();
-  const reader = within(everywhere(opened).withPlugin(givingWay()), scopeOf(opened));
-  return readSnapshot({ reader }, read).finally(() => opened.destroy());
-};
-
-const withoutSensitive = async (site) => {
-  const plugin = await hidingSensitive(site.reader);
-  const hiding = (db) => within(everywhere(db).withPlugin(plugin), scopeOf(db));
-  return { ...site, reader: hiding(site.reader), openReader: () => hiding(site.openReader()) };
-};
-
-/** The site with readers that find only what someone with `{ id, role, regionIds, figuresOnly }` sees. */
-export const siteSeenBy = async (wholeSite, user) => {
-  const seesSensitive = user.role ? can(user.role, 'sensitive') : !user.figuresOnly;
-  const site = seesSensitive ? wholeSite : await withoutSensitive(wholeSite);
-  const scope = await readScope(site.reader, user, { engine: site.engine });
-  if (!scope) return site;
-  return { ...site, scope, reader: within(site.reader, scope), openReader: () => within(site.openReader(), scope) };
+/**
+ * The site with a `reader` that finds only what someone with `{ id, role, regionIds, figuresOnly }` sees.
+ * Workers limit theirs by its `seenBy`.
+ */
+export const siteSeenBy = async (site, { id, role, regionIds, figuresOnly }) => {
+  const seenBy = { id, role, regionIds, figuresOnly };
+  const seesSensitive = role ? can(role, 'sensitive') : !figuresOnly;
+  const scope = await readScope(site.reader, seenBy, { engine: site.engine });
+  if (seesSensitive && !scope) return site;
+  const reader = seesSensitive ? site.reader : site.reader.withPlugin(await hidingSensitive(site.reader));
+  return { ...site, seenBy, scope, reader: within(reader, scope), openReader: undefined };
 };
 
 /** Lets SQLite's planner see which tables have grown. MySQL does so by itself. */

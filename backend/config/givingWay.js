@@ -1,11 +1,8 @@
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 
-// One thread answers everybody, and SQLite never waits, so long work must step aside by itself.
+// Writes run on the thread that answers everybody, and SQLite never waits, so a long one must step aside by itself.
 
 const LONGEST_RUN_MS = 20;
-const PAUSE_FOR_WRITES_MS = 150;
-
-let writesUnderWay = 0;
 
 /** A Kysely plugin for one transaction, which lets other requests in once it has run for a while. */
 export const givingWay = () => {
@@ -22,15 +19,4 @@ export const givingWay = () => {
       return result;
     },
   };
-};
-
-export const withRightOfWay = (write) => {
-  writesUnderWay++;
-  return write.finally(() => writesUnderWay--);
-};
-
-/** For between the pages of an export. Writes take turns, so one that is kept waiting holds up all the others. */
-export const giveWayToWrites = async () => {
-  await setImmediate();
-  if (writesUnderWay > 0) await setTimeout(PAUSE_FOR_WRITES_MS);
 };

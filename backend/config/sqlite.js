@@ -13,7 +13,7 @@ const WRITER_PRAGMAS = [
   'journal_size_limit = 67108864',
 ];
 
-const connect = (source) => new Database(source, { timeout: 20_000 });
+const connect = (source, options) => new Database(source, { timeout: 20_000, ...options });
 
 // A plain insert copies each page that it touches, so as to undo just itself: a gigabyte in a large import.
 // Here a failed statement always undoes its whole write.
@@ -58,10 +58,16 @@ const kyselyOver = (connection, pragmas) => {
   return new Kysely({ dialect: new SqliteDialect({ database }) });
 };
 
+/** A connection that only reads, to a file or to the bytes of a database. */
+export const openSqliteReader = ({ file, bytes }) =>
+  kyselyOver(bytes ? connect(Buffer.from(bytes)) : connect(file, { fileMustExist: true }), ['query_only = ON']);
+
 export const openSqlite = (file) => {
   const connection = connect(file);
   const db = kyselyOver(connection, WRITER_PRAGMAS);
-  // A database in memory has a single connection, so another can only read a copy.
-  const openReader = () => kyselyOver(connect(connection.memory ? connection.serialize() : file), ['query_only = ON']);
-  return { engine: 'sqlite', db, reader: connection.memory ? db : openReader(), openReader };
+  // A database in memory has a single connection, so another can only read a copy, taken between two writes.
+  const source = () => (connection.memory ? { bytes: connection.serialize() } : { file });
+  const readerSource = () => (connection.memory ? db.connection().execute(source) : source());
+  const openReader = () => openSqliteReader(source());
+  return { engine: 'sqlite', db, reader: connection.memory ? db : openReader(), openReader, readerSource };
 };

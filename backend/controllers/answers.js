@@ -10,6 +10,8 @@ export const sendAnswer = (res, { status, body, stamp }) => res.status(status).s
 export const reading = (query) => async (req, res) =>
   res.json(await query(req.site.reader, paramsOf(req), new Date().toISOString()));
 
+export const hasLeft = (req) => () => req.socket.destroyed;
+
 export const callerOf = (req) => ({ user: req.user, epoch: req.get('Sanara-Epoch') });
 
 /** Runs `work(tx, req)` as the one write of a request, and gives the answer to send. */

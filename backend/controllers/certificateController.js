@@ -9,7 +9,7 @@ export const verify = reading(verifyCertificate);
 export const printAll = downloading('certificates', async ({ site, params }, wording) => {
   const certificates = await readPrintRun(site.reader, params.id, new Date().toISOString());
   return {
-    body: await renderCertificates(site.reader, certificates, wording),
+    body: await renderCertificates(site, certificates, wording),
     nameParts: [wording.t('certificates.title'), certificates[0].facts.title],
     extension: 'pdf',
     about: { courseId: params.id },
@@ -21,7 +21,7 @@ export const printOne = downloading('certificates', async ({ site, params }, wor
   if (revokedAt) throw new Refusal(409, 'certificate_revoked');
   const facts = JSON.parse(frozen);
   return {
-    body: await renderCertificates(site.reader, [{ code, facts }], wording),
+    body: await renderCertificates(site, [{ code, facts }], wording),
     nameParts: [wording.t('documentKind.certificate'), facts.fullName],
     extension: 'pdf',
     about: { courseId, studentId },

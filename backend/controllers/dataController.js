@@ -1,38 +1,23 @@
-import { PassThrough } from 'node:stream';
-import { todayOf } from '../../common/queries/settings.js';
 import { openPeriodSchema } from '../../common/rules/dataOut.js';
 import { validate } from '../../common/rules/fields.js';
-import { readAtLength } from '../config/database.js';
 import * as keys from '../services/dataOut/dataKeys.js';
-import { writeCsv, writeWorkbook } from '../services/dataOut/files.js';
+import { tableAsCsv, tablesAsWorkbook } from '../services/dataOut/files.js';
 import { tablesInUse } from '../services/dataOut/tables.js';
 import { reading, sendAnswer, writeFor, writing } from './answers.js';
-import { downloading } from './downloading.js';
+import { exporting } from './downloading.js';
 
-const LONGEST_STALL_MS = 5 * 60_000;
-
-/** What `write` gives from one state of the register, so that its ids agree. A caller who stalls must not hold that for good. */
-const streamOf = ({ site, query, dataKey, res }, write, asked) => {
+const askedBy = ({ query, dataKey }) => {
   const filters = validate(openPeriodSchema, { ...query });
   if (dataKey?.projectId) filters.projectId = dataKey.projectId;
-  const all = { ...asked, filters, withNames: dataKey?.withNames ?? true, now: new Date().toISOString() };
-  const stream = new PassThrough();
-  res.setTimeout(LONGEST_STALL_MS);
-  readAtLength(site, (db) => write(db, all, stream)).catch((error) => stream.destroy(error));
-  return stream;
+  return { filters, withNames: dataKey?.withNames ?? true };
 };
 
-export const workbook = downloading('workbook', async (req, { language, t }) => ({
-  nameParts: [t('dataOut.fileName'), await todayOf(req.site.reader, Date.now())],
-  extension: 'xlsx',
-  body: streamOf(req, writeWorkbook, { language }),
-}));
+export const workbook = exporting('workbook', tablesAsWorkbook, askedBy);
 
 export const csv = (table) =>
-  downloading('dataTable', (req, { language }) => ({
-    nameParts: [table],
-    extension: 'csv',
-    body: streamOf(req, writeCsv, { table, language }),
+  exporting('dataTable', tableAsCsv, (req) => ({
+    ...askedBy(req),
+    table,
     about: { values: { dataFile: `${table}.csv`, ...(req.dataKey && { networkAddress: req.ip }) } },
   }));
 

@@ -1,15 +1,16 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { formatter } from '../../common/locales/format.js';
-import { translator } from '../../common/locales/index.js';
 import { languageSchema } from '../../common/rules/accounts.js';
 import { validate } from '../../common/rules/fields.js';
 import { describeForLog } from '../config/logger.js';
 import { noteUse } from '../services/dataOut/dataKeys.js';
 import { LINK_LIFETIME_MS } from '../services/downloads/downloadLinks.js';
 import { fileName } from '../services/downloads/fileNames.js';
+import { wordingOf } from '../services/downloads/wording.js';
+import { readAsFile } from '../services/readers/pool.js';
 import { runWrite } from '../services/writes/runWrite.js';
+import { hasLeft } from './answers.js';
 
 // Only a shutdown waits for this: a download must not queue behind an import.
 const noteInHistory = ({ site, user, dataKey }, entity, about) => {
@@ -40,8 +41,7 @@ const unlessClientLeft = (error) => {
  * History gets `entity` and `about`, the `{ courseId, studentId }` concerned.
  */
 export const downloading = (entity, prepare) => async (req, res) => {
-  const language = validate(languageSchema, { ...req.query }).lang;
-  const wording = { language, t: translator(language), format: formatter(language) };
+  const wording = wordingOf(validate(languageSchema, { ...req.query }).lang);
   const { nameParts, extension, body, size = body.length, about } = await prepare(req, wording);
   const stream = Buffer.isBuffer(body) ? Readable.from(body) : body;
   // Until the first bytes are ready, a failure can still be answered as an error.
@@ -50,3 +50,7 @@ export const downloading = (entity, prepare) => async (req, res) => {
   if (req.method === 'GET') noteInHistory(req, entity, about);
   await pipeline(stream, res).catch(unlessClientLeft);
 };
+
+/** `downloading`, for a long file that a worker's `job` makes. That is given `askedBy(req)` and the `language`. */
+export const exporting = (entity, job, askedBy) =>
+  downloading(entity, (req, { language }) => readAsFile(req.site, job, { ...askedBy(req), language }, hasLeft(req)));

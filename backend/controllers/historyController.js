@@ -1,16 +1,12 @@
-import { findRow } from '../../common/queries/rows.js';
-import { found } from '../../common/rules/refusal.js';
-import { listHistory, listHistoryUsers } from '../services/history/listHistory.js';
-import { reading } from './answers.js';
+import { listHistory, listHistoryOfRecord, listHistoryUsers } from '../services/history/listHistory.js';
+import { readBriefly } from '../services/readers/pool.js';
 
-const ofRecord =
-  (table, filter) =>
-  async ({ site, query, params }, res) => {
-    const { id } = found(await findRow(site.reader, table, { id: params.id }));
-    res.json(await listHistory(site.reader, { ...query, [filter]: id }, { changesOnly: true }));
-  };
+const listing =
+  (job, fixed) =>
+  async ({ site, query, params }, res) =>
+    res.json(await readBriefly(site, job, { ...query, ...params, ...fixed }));
 
-export const all = async ({ site, query }, res) => res.json(await listHistory(site.reader, { ...query }));
-export const users = reading(listHistoryUsers);
-export const ofStudent = ofRecord('students', 'studentId');
-export const ofCourse = ofRecord('courses', 'courseId');
+export const all = listing(listHistory, { changesOnly: false });
+export const users = listing(listHistoryUsers);
+export const ofStudent = listing(listHistoryOfRecord, { table: 'students', filter: 'studentId' });
+export const ofCourse = listing(listHistoryOfRecord, { table: 'courses', filter: 'courseId' });

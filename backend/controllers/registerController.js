@@ -1,6 +1,6 @@
-import { readShared } from '../../common/queries/index.js';
 import { found } from '../../common/rules/refusal.js';
 import { reportError } from '../middleware/errors.js';
+import { readSharedOn } from '../services/readers/sharedReads.js';
 import { lookUpStudents } from '../services/students/lookup.js';
 import { answerBatch, inputOf } from '../services/sync/writeBatch.js';
 import { performWrite, runWrite } from '../services/writes/runWrite.js';
@@ -10,7 +10,7 @@ import { callerOf, writing } from './answers.js';
 export const read =
   (route) =>
   async ({ site, params, query }, res) =>
-    res.json(await readShared(site.reader, route, { params, query }, new Date().toISOString()));
+    res.json(await readSharedOn(site, { route, params, query }));
 
 export const write = (described) =>
   writing(described.status, (tx, req) => performWrite(tx, described, inputOf(described, req)));

@@ -1,4 +1,3 @@
-import { readAtLength } from '../config/database.js';
 import { buildCoverage } from '../services/coverage/coverage.js';
 import { coverageSpreadsheet } from '../services/coverage/coverageSpreadsheet.js';
 import { listDifferences, listDifferingRecords } from '../services/keptReports/differences.js';
@@ -9,15 +8,15 @@ import { reportPdf, reportSpreadsheet } from '../services/periodReport/reportFil
 import { buildProgress } from '../services/progress/progress.js';
 import * as progressFiles from '../services/progress/progressFiles.js';
 import { evidenceArchive } from '../services/proof/evidenceArchive.js';
-import { listFigureNames, readFigureList } from '../services/proof/figureNames.js';
-import { namesSpreadsheet } from '../services/proof/namesSpreadsheet.js';
-import { reading, writing } from './answers.js';
-import { downloading } from './downloading.js';
+import { listFigureNames } from '../services/proof/figureNames.js';
+import { figureNamesFile } from '../services/proof/namesSpreadsheet.js';
+import { readAtLength, readBriefly } from '../services/readers/pool.js';
+import { hasLeft, reading, writing } from './answers.js';
+import { downloading, exporting } from './downloading.js';
 
-const count = (site, query, params) =>
-  readAtLength(site, (db) => query(db, { ...params }, { now: new Date().toISOString(), engine: site.engine }));
+const askedBy = (req) => ({ ...req.query, ...req.params });
 
-const countFor = (req, query) => count(req.site, query, { ...req.query, ...req.params });
+const countFor = (req, query, asked = askedBy(req)) => readAtLength(req.site, query, asked, hasLeft(req));
 
 const counting = (query) => async (req, res) => res.json(await countFor(req, query));
 
@@ -38,9 +37,9 @@ export const pdf = fileOf('periodReport', buildPeriodReport, reportPdf);
 export const spreadsheet = fileOf('periodReport', buildPeriodReport, reportSpreadsheet);
 
 export const names = counting(listFigureNames);
-export const namesFile = fileOf('figureNames', readFigureList, namesSpreadsheet);
-export const evidence = downloading('evidence', async (req, wording) =>
-  evidenceArchive(req.site, await countFor(req, readFigureList), wording),
+export const namesFile = exporting('figureNames', figureNamesFile, askedBy);
+export const evidence = downloading('evidence', (req, wording) =>
+  evidenceArchive(req.site, askedBy(req), wording, hasLeft(req)),
 );
 
 export const progress = counting(buildProgress);
@@ -51,7 +50,7 @@ export const coverage = counting(buildCoverage);
 export const coverageFile = fileOf('coverage', buildCoverage, coverageSpreadsheet);
 
 export const keep = async (req, res) => {
-  const counted = await count(req.site, kept.countForKeeping, req.body);
+  const counted = await countFor(req, kept.countForKeeping, { ...req.body });
   await writing(201, (tx) => kept.keepReport(tx, counted))(req, res);
 };
 export const listKept = reading(kept.listKeptReports);
@@ -60,5 +59,5 @@ export const keptPdf = keptFileOf(reportPdf, progressFiles.progressPdf);
 export const keptSpreadsheet = keptFileOf(reportSpreadsheet, progressFiles.progressSpreadsheet);
 export const differences = counting(listDifferences);
 export const differingRecords = counting(listDifferingRecords);
-export const impact = counting(countImpact);
+export const impact = async (req, res) => res.json(await readBriefly(req.site, countImpact, askedBy(req)));
 export const removeKept = writing(204, (tx, { params }) => kept.deleteKeptReport(tx, params.id));

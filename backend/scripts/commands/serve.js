@@ -1,6 +1,7 @@
 import { openSite } from '../../config/site.js';
 import { startServer } from '../../server.js';
 import { setupLink } from '../../services/accounts/setup.js';
+import { startReaders } from '../../services/readers/pool.js';
 import { startUpkeep } from '../../services/storage/upkeep.js';
 import { checkIfNew } from '../existingSite.js';
 
@@ -10,6 +11,7 @@ export default async (config) => {
   await checkIfNew(config);
   const site = await openSite(config);
   const { url, stop } = await startServer(site);
+  startReaders(1);
   const stopUpkeep = startUpkeep(site);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stopUpkeep().then(stop));
   console.log(`Sanara is at ${url}, with its data in ${site.dataDir}`);

@@ -10,7 +10,7 @@ const PREFIX = 'sanara-scratch-';
 /** A new folder on the same disk as the documents. */
 export const makeScratchFolder = (site) => mkdtemp(path.join(site.dataDir, PREFIX));
 
-/** Removes what a killed backup or restore left. */
+/** Removes what a killed backup, restore or export left. */
 export const sweepScratch = async (site, now = Date.now()) => {
   for (const name of (await readdir(site.dataDir)).filter((entry) => entry.startsWith(PREFIX))) {
     const folder = path.join(site.dataDir, name);

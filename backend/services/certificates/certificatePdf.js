@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { translator } from '../../../common/locales/index.js';
 import { getSettings } from '../../../common/queries/settings.js';
 import { localName } from '../../../common/rules/reference.js';
 import { Refusal } from '../../../common/rules/refusal.js';
+import { readBriefly } from '../readers/pool.js';
 import { renderOnLetterhead } from '../reports/letterhead.js';
 import { longDateIn } from './longDate.js';
 
@@ -38,25 +38,29 @@ const splitIntoPages = async (certificates, address) => {
     if (!forms.includes(form)) forms.push(form);
     const qr = await qrcode.toString([{ data: `${address}/${code}`, mode: 'byte' }], QR_OPTIONS);
     pages.push({ fullName, code, qr, form: forms.indexOf(form) });
-    await nextTurn();
   }
   return { forms: forms.map((form) => JSON.parse(form)), pages };
 };
 
 /** Arabic is always there. Beside it goes English when that is the language asked for, and otherwise French. */
-export const renderCertificates = async (db, certificates, wording) => {
+export const readCertificatePages = async (db, { certificates, language }) => {
   const { publicUrl } = await getSettings(db);
   if (!publicUrl) throw new Refusal(409, 'public_url_required');
   if (certificates.length === 0) throw new Refusal(409, 'no_certificates');
 
-  const beside = wording.language === 'en' ? 'en' : 'fr';
+  const beside = language === 'en' ? 'en' : 'fr';
   const [inLatin, inArabic] = [beside, 'ar'].map(wordingIn);
   const address = `${publicUrl}/verify`;
   const { forms, pages } = await splitIntoPages(certificates, address);
-  return renderOnLetterhead(db, 'certificates', wording, {
+  return {
     language: beside,
     address,
     forms: forms.map((facts) => ({ ...facts, latin: inLatin(facts), arabic: inArabic(facts) })),
     certificates: pages,
-  });
+  };
+};
+
+export const renderCertificates = async (site, certificates, wording) => {
+  const pages = await readBriefly(site, readCertificatePages, { certificates, language: wording.language });
+  return renderOnLetterhead(site.reader, 'certificates', wording, pages);
 };

@@ -1,5 +1,5 @@
-import { pipeline } from 'node:stream/promises';
 import Papa from 'papaparse';
+import { todayOf } from '../../../common/queries/settings.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
 import { selectData } from './selection.js';
 import { columnsOf, DATA_TABLES, tablesInUse } from './tables.js';
@@ -14,15 +14,17 @@ const cellsOf = (columns, entry) => columns.map(({ of }) => of(entry));
 
 const csvLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA }).replace(FORMULA_INSIDE, "$&'")}\r\n`;
 
-/** Writes one `table` to `stream`, as fast as that takes it. The other arguments are those of `selectData`. */
-export const writeCsv = async (db, { table, ...asked }, stream) => {
-  const selection = await selectData(db, { ...asked, inWords: false });
+async function* linesOf(table, columns, selection) {
+  yield BYTE_ORDER_MARK + csvLines([columns.map(({ name }) => name)]);
+  for await (const page of DATA_TABLES[table].pages(selection))
+    if (page.length > 0) yield csvLines(page.map((entry) => cellsOf(columns, entry)));
+}
+
+/** The file of one `table`. `about` is for the history, and the other arguments are those of `selectData`. */
+export const tableAsCsv = async (db, { table, about, ...asked }, { now }) => {
+  const selection = await selectData(db, { ...asked, now, inWords: false });
   const columns = await columnsOf(table, selection);
-  await pipeline(async function* () {
-    yield BYTE_ORDER_MARK + csvLines([columns.map(({ name }) => name)]);
-    for await (const page of DATA_TABLES[table].pages(selection))
-      if (page.length > 0) yield csvLines(page.map((entry) => cellsOf(columns, entry)));
-  }, stream);
+  return { nameParts: [table], extension: 'csv', body: linesOf(table, columns, selection), about };
 };
 
 async function* rowsOf(table, columns, selection) {
@@ -41,9 +43,9 @@ const guideTo = (sheets, { t }) => ({
   ]),
 });
 
-/** Writes every table to `stream` as one workbook, with a last sheet that explains their columns. */
-export const writeWorkbook = async (db, asked, stream) => {
-  const selection = await selectData(db, { ...asked, inWords: true });
+/** Every table in one file, with a last sheet that explains their columns. */
+export const tablesAsWorkbook = async (db, asked, { now }) => {
+  const selection = await selectData(db, { ...asked, now, inWords: true });
   const sheets = [];
   for (const table of await tablesInUse(db)) {
     const columns = await columnsOf(table, selection);
@@ -54,5 +56,9 @@ export const writeWorkbook = async (db, asked, stream) => {
       rows: rowsOf(table, columns, selection),
     });
   }
-  await pipeline(writeSpreadsheet([...sheets, guideTo(sheets, selection)], asked.language), stream);
+  return {
+    nameParts: [selection.t('dataOut.fileName'), await todayOf(db, now)],
+    extension: 'xlsx',
+    body: writeSpreadsheet([...sheets, guideTo(sheets, selection)], asked.language),
+  };
 };

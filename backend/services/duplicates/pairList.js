@@ -2,8 +2,8 @@ import { PERSON_COLUMNS } from '../../../common/queries/duplicates.js';
 import { matching } from '../../../common/queries/conditions.js';
 import { previewMerge, requireTwoStudents } from '../../../common/queries/mergePlan.js';
 import { byKey, countRows, findRow, findRows, pageOfList } from '../../../common/queries/rows.js';
-import { readAtLength } from '../../config/database.js';
 import { describeForLog } from '../../config/logger.js';
+import { readAtLength, readBriefly } from '../readers/pool.js';
 import { rowsAmong } from '../storage/batches.js';
 import { findLikelyPairs, pairId } from './likelyPairs.js';
 
@@ -64,18 +64,19 @@ const readDecisions = async (db, likely) => {
   return { flagged, dismissed, open: [...flagged, ...likely.filter((id) => !dismissed.has(id) && !flagged.has(id))] };
 };
 
+export const countOpenPairs = async (db, { likely }) => {
+  const pairs = (await readDecisions(db, likely)).open.map((id) => id.split('/'));
+  const students = byKey(await rowsAmong(db, 'students', 'id', pairs.flat()), 'id');
+  return pairs.filter((pair) => pair.every((id) => students.has(id))).length;
+};
+
 /** How many pairs wait for a decision. Those merged or dismissed since the search are left out. */
 export const countPairs = async (site) => {
   const { ids, isSearching } = await recentPairsOf(site);
-  const pairs = (await readDecisions(site.reader, ids)).open.map((id) => id.split('/'));
-  const students = byKey(await rowsAmong(site.reader, 'students', 'id', pairs.flat()), 'id');
-  return { count: pairs.filter((pair) => pair.every((id) => students.has(id))).length, isSearching };
+  return { count: await readBriefly(site, countOpenPairs, { likely: ids }), isSearching };
 };
 
-/** The pairs for an administrator to decide, flagged ones first, or else those `dismissed` as different people. */
-export const listPairs = async (site, params) => {
-  const db = site.reader;
-  const likely = params.dismissed ? [] : await likelyPairsOf(site);
+export const pageOfPairs = async (db, { likely, ...params }) => {
   const { flagged, dismissed, open } = await readDecisions(db, likely);
   const { items: ids, total } = pageOfList(params.dismissed ? [...dismissed] : open, params);
 
@@ -87,6 +88,10 @@ export const listPairs = async (site, params) => {
   });
   return { items: items.filter(({ first, second }) => first && second), total };
 };
+
+/** The pairs for an administrator to decide, flagged ones first, or else those `dismissed` as different people. */
+export const listPairs = async (site, params) =>
+  readBriefly(site, pageOfPairs, { ...params, likely: params.dismissed ? [] : await likelyPairsOf(site) });
 
 export const comparePair = async (db, ids) => {
   const preview = await previewMerge(db, ids);

@@ -39,7 +39,7 @@ const withoutOutsiders = async (db, rows) => {
  * Entries, newest first. A batch shows as one entry with its `batchSize`; `batch`, that entry's id, lists its rows.
  * `changesOnly` leaves out sign-ins, lookups and downloads, which are for administrators.
  */
-export const listHistory = async (db, query, { changesOnly } = {}) => {
+export const listHistory = async (db, { changesOnly, ...query }) => {
   const { page, pageSize, from, before, batch, ...filters } = validate(historyFilterSchema, query);
   const rowByRow = Boolean(batch || filters.studentId);
   const entries = whereAll(db.selectFrom('history'), [
@@ -56,6 +56,10 @@ export const listHistory = async (db, query, { changesOnly } = {}) => {
     return presentEntries(db, rowByRow ? rows.map((row) => ({ ...row, batchSize: 1 })) : rows);
   });
 };
+
+/** The changes to one record of `table`, whose id the entries hold as `filter`. */
+export const listHistoryOfRecord = async (db, { table, filter, id, ...query }) =>
+  listHistory(db, { ...query, [filter]: found(await findRow(db, table, { id })).id, changesOnly: true });
 
 /** Everyone who may have made an entry: today's users and the data keys, then those who have been `deleted`. */
 export const listHistoryUsers = async (db) => {

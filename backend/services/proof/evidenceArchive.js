@@ -4,9 +4,12 @@ import yazl from 'yazl';
 import { DOCUMENT_EXTENSIONS } from '../../../common/rules/documents.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { fileName, safePart } from '../downloads/fileNames.js';
+import { wordingOf } from '../downloads/wording.js';
+import { readAsFile } from '../readers/pool.js';
 import { courseReport } from '../reports/courseReport.js';
 import { FAULT_LINES, textFile } from '../reports/documentArchive.js';
 import { openFile } from '../storage/fileStore.js';
+import { readFigureList } from './figureNames.js';
 import { namesSpreadsheet } from './namesSpreadsheet.js';
 
 const MOST_COURSES = 1000;
@@ -61,21 +64,28 @@ async function* filesOf(site, { names, courses, figure }, wording) {
     yield { name: fileName([wording.t('documentArchive.missingList')], 'txt'), body: Readable.from(textFile(gaps)) };
 }
 
-/** A figure's list with each of its courses' papers. A file is made or opened only once the last has been sent. */
-export const evidenceArchive = async (site, list, wording) => {
+/** The file of a figure's names, with the `courses` that they come from. */
+export const namesWithCourses = async (db, { language, ...query }, context) => {
+  const list = await readFigureList(db, query, context);
   const courses = [
     ...new Map(list.items.flatMap((item) => item.courses).map((course) => [course.courseId, course])).values(),
   ];
   if (courses.length > MOST_COURSES) throw new Refusal(409, 'evidence_too_large', { values: { most: MOST_COURSES } });
   courses.sort((first, second) => (first.startDate + first.courseId < second.startDate + second.courseId ? -1 : 1));
-  const names = await namesSpreadsheet(site.reader, list, wording);
+  return { ...(await namesSpreadsheet(db, list, wordingOf(language))), courses, figure: list.figure };
+};
+
+/** A figure's list with each of its courses' papers. A paper is made or opened only once the last has been sent. */
+export const evidenceArchive = async (site, query, wording, hasLeft) => {
+  const asked = { ...query, language: wording.language };
+  const { courses, figure, ...names } = await readAsFile(site, namesWithCourses, asked, hasLeft);
 
   const zip = new yazl.ZipFile();
   const left = new AbortController();
   const fail = (error) => zip.outputStream.destroy(error);
   zip.on('error', fail).outputStream.once('close', () => left.abort());
   const fill = async () => {
-    for await (const { name, body } of filesOf(site, { names, courses, figure: list.figure }, wording)) {
+    for await (const { name, body } of filesOf(site, { names, courses, figure }, wording)) {
       zip.addReadStream(body, name, { compress: false });
       await finished(body, { signal: left.signal }).finally(() => body.destroy());
     }

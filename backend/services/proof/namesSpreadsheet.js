@@ -2,8 +2,10 @@ import { definitionsOf, groupName, periodName } from '../../../common/locales/re
 import { getReference } from '../../../common/queries/reference.js';
 import { indexReference } from '../../../common/rules/reference.js';
 import { DOCUMENT_KINDS } from '../../../common/rules/students.js';
+import { wordingOf } from '../downloads/wording.js';
 import { definitionsSheet, scopeOfReport } from '../periodReport/reportFiles.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
+import { readFigureList } from './figureNames.js';
 
 const columnsFor = ({ t }, nameOf) => {
   const yesOrNo = (value) => t(value ? 'shell.yes' : 'shell.no');
@@ -61,3 +63,6 @@ export const namesSpreadsheet = async (db, list, wording) => {
   const body = writeSpreadsheet([{ name: kicker, columns, rows: rowsOf(items, columns) }, about], language);
   return { nameParts: [kicker, group, title], extension: 'xlsx', body };
 };
+
+export const figureNamesFile = async (db, { language, ...query }, context) =>
+  namesSpreadsheet(db, await readFigureList(db, query, context), wordingOf(language));

@@ -5,7 +5,8 @@ import { getReference } from '../../../common/queries/reference.js';
 import { indexReference } from '../../../common/rules/reference.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { scopeOf } from '../../../common/scope/within.js';
-import { readSnapshot } from '../../config/database.js';
+import { wordingOf } from '../downloads/wording.js';
+import { readBriefly } from '../readers/pool.js';
 import { rollSections } from './courseRoll.js';
 import { courseSummary } from './courseSummary.js';
 import { renderOnLetterhead } from './letterhead.js';
@@ -24,8 +25,7 @@ const readNamelessRoll = (db, id) =>
     .where('courseId', '=', id)
     .execute();
 
-const readReportRecords = async (db, id, wording) => {
-  const now = new Date().toISOString();
+const readReportRecords = async (db, { id, language }, now) => {
   const course = await getCourse(db, { id }, now);
   if (course.enrolledCount * course.sessionCount > MAX_GRID_CELLS) throw new Refusal(409, 'report_too_large');
   const marks = db.selectFrom('attendance').select(['studentId', 'sessionDate', 'status']).where('courseId', '=', id);
@@ -33,17 +33,22 @@ const readReportRecords = async (db, id, wording) => {
     course,
     roll: scopeOf(db)?.figuresOnly ? await readNamelessRoll(db, id) : (await listEnrollments(db, { id })).items,
     marks: await marks.execute(),
-    reference: indexReference(await getReference(db), wording.language),
+    reference: indexReference(await getReference(db), language),
     terms: await completionTerms(db, now),
   };
 };
 
-export const courseReport = async (site, { id }, wording) => {
-  const records = await readSnapshot(site, (db) => readReportRecords(db, id, wording));
-  const data = {
+/** All that a course's report says, in words. */
+export const readCourseReport = async (db, asked, { now }) => {
+  const [records, wording] = [await readReportRecords(db, asked, now), wordingOf(asked.language)];
+  return {
     ...courseSummary(records, wording),
-    ...(site.scope?.figuresOnly ? NO_ROLL_SECTIONS : rollSections(records, wording)),
+    ...(scopeOf(db)?.figuresOnly ? NO_ROLL_SECTIONS : rollSections(records, wording)),
   };
+};
+
+export const courseReport = async (site, { id }, wording) => {
+  const data = await readBriefly(site, readCourseReport, { id, language: wording.language });
   return {
     nameParts: [data.kicker, data.title],
     extension: 'pdf',

@@ -57,7 +57,8 @@ const attendanceGrid = ({ course, roll, marks }, { t, format }) => {
   for (const { studentId, sessionDate, status } of marks) marksOf.get(studentId).set(sessionDate, status);
   const students = roll.map((row) => ({
     name: distinctName(row, format),
-    marks: dates.map((date) => marksOf.get(row.studentId).get(date) ?? 'notRecorded'),
+    // The initial of each status, in one text: a list would take far more time and memory to hand to Typst.
+    marks: dates.map((date) => (marksOf.get(row.studentId).get(date) ?? 'notRecorded')[0]).join(''),
     rate: format.percent(row.attendanceRate),
   }));
   const legend = MARKS.map((status) => [

@@ -1,12 +1,18 @@
 import { Piscina } from 'piscina';
 
-// Typst blocks its thread. A second one spares a short report the wait behind a long one.
-const workers = new Piscina({
-  filename: new URL('./pdfWorker.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 2,
-  idleTimeout: 60_000,
-});
+// About 500 students by 30 sessions.
+const LONG_DATA_CHARACTERS = 50_000;
+
+const typesetter = () =>
+  new Piscina({
+    filename: new URL('./pdfWorker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: 60_000,
+  });
+
+// Typst blocks its thread. Long papers take hundreds of megabytes each, so they go one by one, and short ones pass them.
+const [forShort, forLong] = [typesetter(), typesetter()];
 
 const wellFormed = (_key, value) => (typeof value === 'string' ? value.toWellFormed() : value);
 
@@ -16,5 +22,7 @@ const wellFormed = (_key, value) => (typeof value === 'string' ? value.toWellFor
  */
 export const renderPdf = async (template, data, files) => {
   const given = Object.entries(files).filter(([, bytes]) => bytes);
-  return Buffer.from(await workers.run({ template, json: JSON.stringify(data, wellFormed), files: given }));
+  const json = JSON.stringify(data, wellFormed);
+  const worker = json.length > LONG_DATA_CHARACTERS ? forLong : forShort;
+  return Buffer.from(await worker.run({ template, json, files: given }));
 };

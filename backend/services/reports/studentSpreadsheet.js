@@ -11,13 +11,13 @@ import {
   valueInWords,
 } from '../../../common/rules/imports.js';
 import { indexReference, LEVELS } from '../../../common/rules/reference.js';
+import { wordingOf } from '../downloads/wording.js';
 import { readAnswerColumns } from './answerColumns.js';
 import { eachStudent } from './eachStudent.js';
 import { writeSpreadsheet } from './spreadsheet.js';
 
 const STORED = Object.keys(students.fields);
 const WIDTHS = { fullName: 32, nationalId: 20, phone: 17 };
-const LISTED_COLUMNS = STUDENT_COLUMNS.filter(({ list }) => list);
 
 // The importer knows these headings, and the last column tells it whose row each is, so an export can be edited and read back.
 const columnsFor = ({ regions, nameOf, pathNames }, answerColumns, t) => {
@@ -45,29 +45,21 @@ const columnsFor = ({ regions, nameOf, pathNames }, answerColumns, t) => {
   ];
 };
 
-const readLayout = async (db, answerColumns, { language, t }) => {
+export const studentSpreadsheet = async (db, { language, ...filters }, { now }) => {
+  const wording = wordingOf(language);
   const reference = indexReference(await getReference(db), language);
-  const canName = (student) =>
-    LISTED_COLUMNS.every(({ column }) => !student[column] || reference.find(student[column]));
-  return { columns: columnsFor(reference, answerColumns, t), canName };
-};
-
-export const studentSpreadsheet = async ({ reader }, filters, wording) => {
-  const answerColumns = await readAnswerColumns(reader, 'student', wording);
-  let layout = await readLayout(reader, answerColumns, wording);
-  const present = async (student) => {
-    // Their village or cooperative may have been added since the export began.
-    if (!layout.canName(student)) layout = await readLayout(reader, answerColumns, wording);
+  const columns = columnsFor(reference, await readAnswerColumns(db, 'student', wording), wording.t);
+  const present = (student) => {
     const row = { ...student, answers: ANSWERS_AS_STORED.read(student.answers) };
-    return layout.columns.map(({ cellOf }) => cellOf(row));
+    return columns.map(({ cellOf }) => cellOf(row));
   };
   const title = wording.t('tabs.students');
-  const course = filters.courseId && (await findRow(reader, 'courses', { id: filters.courseId }));
-  const rows = eachStudent(reader, filters, { columns: STORED, present });
+  const course = filters.courseId && (await findRow(db, 'courses', { id: filters.courseId }));
+  const rows = eachStudent(db, filters, { columns: STORED, present });
   return {
-    nameParts: [title, course?.title ?? (await todayOf(reader, Date.now()))],
+    nameParts: [title, course?.title ?? (await todayOf(db, now))],
     extension: 'xlsx',
-    body: writeSpreadsheet([{ name: title, columns: layout.columns, rows }], wording.language),
+    body: writeSpreadsheet([{ name: title, columns, rows }], language),
     about: { courseId: course?.id },
   };
 };

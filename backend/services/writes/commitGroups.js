@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { givingWay, withRightOfWay } from '../../config/givingWay.js';
+import { givingWay } from '../../config/givingWay.js';
 import { openLedger } from './ledger.js';
 
 // A commit waits milliseconds for the disk, and on MySQL each statement is a round trip that all other writes wait for.
@@ -94,5 +94,5 @@ export const inTurn = (site, request, run) =>
   new Promise((resolve, reject) => {
     const write = { request, run, resolve, reject };
     if (queues.has(site.db)) queues.get(site.db).push(write);
-    else withRightOfWay(drain(site, queues.set(site.db, [write]).get(site.db)));
+    else drain(site, queues.set(site.db, [write]).get(site.db));
   });

@@ -37,7 +37,7 @@
     center + horizon,
     text(fill: tones.at(status).ink, sheet.legend.at(status).letter),
   ))
-  let chips = tones.keys().map(status => (status, slot(chip(status)))).to-dict()
+  let chips = tones.keys().map(status => (status.first(), slot(chip(status)))).to-dict()
   let key(status) = grid(columns: 2, gutter: 1.5mm, align: horizon, chip(status), sheet.legend.at(status).label)
   // A line's sessions share one cell, in runs of five: Typst lays equal runs out only once.
   let side-by-side(items) = stack(dir: if data.language == "ar" { rtl } else { ltr }, ..items)
@@ -67,7 +67,7 @@
       strong(sheet.headings.rate),
     ),
     ..for (number, student) in sheet.students.enumerate(start: 1) {
-      (str(number), isolate(student.name), across(student.marks, status => chips.at(status)), isolate(student.rate))
+      (str(number), isolate(student.name), across(student.marks.codepoints(), initial => chips.at(initial)), isolate(student.rate))
     },
     none,
     strong(sheet.totals.name),
