@@ -28,7 +28,7 @@ const press = async (text) => {
   await act(async () => void fireEvent.press(target));
 };
 
-const mark = (name, word) => fireEvent.press(within(screen.getByLabelText(name)).getByLabelText(word));
+const mark = (name, word) => fireEvent.press(within(screen.getByLabelText(name)).getByRole('radio', { name: word }));
 
 const savedRollCall = () => saveAll.mock.lastCall[0][0][1];
 

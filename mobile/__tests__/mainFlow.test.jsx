@@ -54,7 +54,7 @@ test('a clerk signs in, registers a walk-in and takes attendance offline, and th
   setConnected(false);
   act(() => router.push(`/courses/${courseId}`));
   await press('Take attendance');
-  fireEvent.press(within(await screen.findByLabelText('Awa Sy', {}, PATIENCE)).getByLabelText('Absent'));
+  fireEvent.press(within(await screen.findByLabelText('Awa Sy', {}, PATIENCE)).getByRole('radio', { name: 'Absent' }));
   fireEvent.press(screen.getByRole('button', { name: 'Walk-in' }));
   await press('Register a new person');
   fireEvent.changeText(screen.getByLabelText('Full name'), 'Coumba Dia');
