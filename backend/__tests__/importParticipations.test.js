@@ -192,7 +192,7 @@ test('a clerk who is limited to places imports only the courses held there', asy
 test('days alone are the course’s, and a heading may give the scale of its scores', async () => {
   const { rows } = await preview([
     'Nom;Sexe;Âge;Localité;Spécialité;Thème;Date début;Date fin;Nbre jours;Nbre jours présents;Note pré-test (/20)',
-    'Awa Sy;F;30;Thidé;Pisciculture;Fumage;1er mars 2023;03/03/23;3;2;8',
+    'Awa Sy;F;30;Thidé;Pisciculture;Fumage;1er mars 2023;03/03/23;3.0;2,00;8',
   ]);
   const participation = {
     startDate: '2023-03-01',

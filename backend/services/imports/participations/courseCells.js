@@ -43,7 +43,7 @@ const check = (schema, readings, context) => {
   };
 };
 
-const readCount = (text = '') => ({ value: text.replace(UNIT, '') });
+const readCount = (text = '') => ({ value: text.replace(UNIT, '').replace(/[.,]00?$/, '') });
 
 /** "4/5" is 4 days only in a course of 5 sessions. */
 const readDays = (text = '', sessions) => {
