@@ -14,12 +14,11 @@ export const useReveal = () => use(RevealContext);
 // The scrolling body of a screen or sheet.
 const ScrollArea = ({ children, ...props }) => {
   const scroller = useRef(null);
-  const content = useRef(null);
   const held = useRef(null);
 
   const scrollToHeld = useCallback(() => {
     const scrollTo = (_left, top) => scroller.current?.scrollTo({ y: Math.max(top - space.lg, 0), animated: false });
-    held.current?.current?.measureLayout(content.current, scrollTo);
+    held.current?.current?.measureLayout(scroller.current.getInnerViewRef(), scrollTo);
   }, []);
 
   const reveal = useCallback(
@@ -31,13 +30,7 @@ const ScrollArea = ({ children, ...props }) => {
   );
 
   return (
-    <ScrollView
-      ref={scroller}
-      innerViewRef={content}
-      keyboardShouldPersistTaps="handled"
-      onContentSizeChange={scrollToHeld}
-      {...props}
-    >
+    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" onContentSizeChange={scrollToHeld} {...props}>
       <RevealContext value={reveal}>{children}</RevealContext>
     </ScrollView>
   );
