@@ -137,6 +137,22 @@ test('of two lists of scores, only the score that differs waits, beside the othe
   expect(await officeRoll()).toMatchObject([{ scoreBefore: 20 }, {}]);
 });
 
+test('applying my score before the other clerk’s have been pulled leaves the score that I never typed', async () => {
+  const { awa, course } = field;
+  const [first, second] = [await field.phone(), await field.phone('down')];
+  await enterScores(second, course, { [awa.id]: { scoreAfter: 80 } });
+  await enterScores(first, course, { [awa.id]: { scoreBefore: 40, scoreAfter: 70 } });
+  second.network = ({ url }) => (url === '/changes' ? 'down' : 'up');
+  await expect(second.sync()).rejects.toMatchObject({ status: 0 });
+  await second.choose('applyMine');
+  await second.reconnect();
+  expect(second.cases()).toMatchObject([{ rows: [{ field: 'scoreAfter', theirs: { scoreAfter: 70 } }] }]);
+
+  await second.choose('applyMine');
+  await expectSettled(second);
+  expect(await officeRoll()).toMatchObject([{ scoreBefore: 40, scoreAfter: 80 }, {}]);
+});
+
 describe('a deletion that would take marks that its user never saw', () => {
   const deleteBeforeOthersMark = async (remove) => {
     const { awa, binta, course, make } = field;

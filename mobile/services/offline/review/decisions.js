@@ -52,6 +52,8 @@ const sendAgain = (reviewCase) => ({ ...deciding(reviewCase, (writes) => writes)
 const overTheirs = (write) =>
   mapParts(write, (part) => {
     const { current } = faultOf(write, part);
+    // Until a pull brings the server's values, the user has seen nothing to override.
+    if (current === undefined) return part.row;
     const seen = part.does === 'delete' ? current : pick(current, fieldsOf(write));
     // With no record left, the fields that were not changed must come back too.
     return combine(!current && part.row.seen, part.row, { seen, updatedAt: current?.updatedAt ?? null });
