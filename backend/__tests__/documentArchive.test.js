@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { readdir, readlink, rm } from 'node:fs/promises';
 import { DOCUMENT_KINDS } from '../../common/rules/students.js';
+import { saveDocument } from '../../common/writes/documents.js';
 import { attachDocument, greyPng, pdfOfSize } from '../../dev/sampleFiles.js';
-import { recordDocument } from '../services/documents/documentService.js';
 import { documentsDir, storeFile } from '../services/storage/fileStore.js';
 import { runWrite } from '../services/writes/runWrite.js';
 import { backendPerFile } from './support/backend.js';
@@ -63,7 +63,8 @@ test('archives of many long names have the size that they announce, with and wit
   const students = await backend.make.students(160, { fullName: 'محمد '.repeat(20) });
   const file = { fileKey: await storeFile(backend.site, pdfOfSize(99)), mimeType: 'application/pdf', sizeBytes: 99 };
   await runWrite(backend.site, null, async (tx) => {
-    for (const { id } of students) for (const kind of DOCUMENT_KINDS) await recordDocument(tx, { id, kind }, file);
+    for (const { id } of students)
+      for (const kind of DOCUMENT_KINDS) await saveDocument.apply(tx, { studentId: id, kind, ...file });
   });
   for (const capacity of [75, 160]) {
     const course = await backend.make.course({ students: students.slice(0, capacity), capacity });
