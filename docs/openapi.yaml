@@ -2831,7 +2831,7 @@ paths:
     get:
       summary: Download those names with their courses’ reports and signed sheets
       description: More than 1,000 courses are refused with 409 `evidence_too_large`.
-      x-access: viewer
+      x-access: clerk
       parameters:
         - { $ref: '#/components/parameters/from' }
         - { $ref: '#/components/parameters/to' }

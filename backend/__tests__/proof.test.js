@@ -61,7 +61,8 @@ it('lists a figure’s people with their days and papers, and packs them with re
     (await get('/reports/period/names', { ...QUARTER, figure: 'personDays', search: 'ponds' })).items,
   ).toMatchObject([{ counted: 1, courses: [{ daysPresent: 2, sessions: 2 }] }]);
 
-  const files = await zipEntries(await bytesOf(api.viewer.get('/reports/period/evidence.zip', people)));
+  expect((await api.viewer.get('/reports/period/evidence.zip', people)).status).toBe(403);
+  const files = await zipEntries(await bytesOf(api.clerk.get('/reports/period/evidence.zip', people)));
   expect(files.map(({ name }) => name)).toEqual([
     'People - First quarter 2024.xlsx',
     '1 - 2024-02-01 - Nets knots/Course report.pdf',

@@ -7,7 +7,8 @@ export default [
   get('/reports/period.xlsx', 'figures', reports.spreadsheet),
   get('/reports/period/names', 'read', reports.names),
   get('/reports/period/names.xlsx', 'read', reports.namesFile),
-  get('/reports/period/evidence.zip', 'read', reports.evidence),
+  // It holds signed sheets, which are not for viewers.
+  get('/reports/period/evidence.zip', 'edit', reports.evidence),
 
   get('/projects/:id/progress', 'figures', reports.progress),
   get('/projects/:id/progress.pdf', 'figures', reports.progressPdf),

@@ -7,6 +7,7 @@ import { wordFilters } from '../../components/records/fieldWords';
 import { useNameLayouts } from '../../components/reports/useNameLayouts';
 import { ActionRow, EmptyState, RecordList, Rows, Screen, useIsWide, useLanguage } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
+import { useCan } from '../../hooks/useCan';
 import { useDownload } from '../../hooks/useDownload';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import { useReference } from '../../hooks/useReference';
@@ -30,20 +31,22 @@ const useFileAction = (url, params, action) => {
 const FigureNamesScreen = () => {
   const { t, format, language } = useLanguage();
   const isWide = useIsWide();
-  const { group, groupName, search, ...address } = useLocalSearchParams();
+  const { group, groupName, search, sealedSearch, ...address } = useLocalSearchParams();
   const { filters, setFilters } = useAddressFilters(['search'], REPORT_FILTERS);
   const { find, nameOf } = useReference();
   const params = { ...address, ...(group && { key: group }) };
   const { records, total, ...names } = usePagedRead('/reports/period/names', { ...params, search: filters.search });
   const value = names.query.data?.pages[0].value;
   const title = t(FIGURES.includes(params.figure) ? `reports.figure.${params.figure}` : 'reports.title');
-  const files = [
-    useFileAction('/reports/period/names.xlsx', params, { label: t('proof.downloadList'), icon: 'grid-outline' }),
-    useFileAction('/reports/period/evidence.zip', params, {
-      label: t('proof.downloadEvidence'),
-      icon: 'archive-outline',
-    }),
-  ].filter(() => value > 0);
+  const list = useFileAction('/reports/period/names.xlsx', params, {
+    label: t('proof.downloadList'),
+    icon: 'grid-outline',
+  });
+  const evidence = useFileAction('/reports/period/evidence.zip', params, {
+    label: t('proof.downloadEvidence'),
+    icon: 'archive-outline',
+  });
+  const files = (useCan('edit') ? [list, evidence] : [list]).filter(() => value > 0);
 
   return (
     <Screen
