@@ -186,6 +186,32 @@ it('no longer repeats the details of a student who has moved away', async () => 
   expect((await bodyOf(local.get('/writes/moved'))).body).toEqual({ id: resident.id });
 });
 
+it('repeats in a batch no conflict about a student or a course that has moved away', async () => {
+  const records = { students: resident, courses: ours };
+  const writes = Object.entries(records).map(([table, record]) => ({
+    key: table,
+    method: 'PUT',
+    path: `/${table}/${record.id}`,
+    body: { ...record, phone: '22334455', capacity: 77, updatedAt: '2020-01-01T00:00:00.000Z' },
+  }));
+  const send = async () => (await bodyOf(local.post('/writes', { writes }))).results.map(({ body }) => body);
+  expect(await send()).toMatchObject([{ current: { id: resident.id } }, { current: { id: ours.id } }]);
+
+  for (const { path } of writes)
+    await bodyOf(api.admin.put(path, { ...(await bodyOf(api.admin.get(path))), ...away.at }));
+  for (const body of [...(await send()), (await bodyOf(local.get('/writes/courses'))).body])
+    expect([body.code, body.current]).toEqual(['out_of_sight', undefined]);
+});
+
+it('repeats the id of a visit, and not that of its student, once both are out of sight', async () => {
+  const visit = { studentId: visitor.id, courseId: ours.id, visitDate: day(0), outcome: 'notFound' };
+  const send = () => bodyOf(local.post('/follow-ups', visit).set('Idempotency-Key', 'visit'));
+  const { id } = await send();
+  const path = `/courses/${ours.id}`;
+  await bodyOf(api.admin.put(path, { ...(await bodyOf(api.admin.get(path))), ...away.at }));
+  expect(await send()).toEqual({ id });
+});
+
 it('feeds a device what comes into sight, and tells a departure from a deletion', async () => {
   const { admin } = api;
   let cursor;

@@ -40,10 +40,16 @@ export const requireWithinReach = async ({ db, changes }) => {
   if (courses.some(isOutside)) throw new Refusal(409, 'reaches_outside');
 };
 
+/** Whether any of the ids is that of a student or a course which is in the register, but which the user does not see. */
+export const isAnyOutOfSight = async (db, ids) => {
+  if (!scopeOf(db)?.places) return false;
+  const match = { id: ids.filter((given) => typeof given === 'string') };
+  for (const table of PLACED_TABLES)
+    if ((await countRows(everywhere(db), table, match)) > (await countRows(db, table, match))) return true;
+  return false;
+};
+
 /** A queue takes "not found" to mean that its deletion is done, which is untrue of a record that has only moved away. */
 export const requireInSight = async (db, { id, courseId, studentId }) => {
-  const match = { id: [id, courseId ?? studentId].filter((given) => typeof given === 'string') };
-  for (const table of PLACED_TABLES)
-    if ((await countRows(everywhere(db), table, match)) > (await countRows(db, table, match)))
-      throw new Refusal(404, 'out_of_sight');
+  if (await isAnyOutOfSight(db, [id, courseId ?? studentId])) throw new Refusal(404, 'out_of_sight');
 };

@@ -2,7 +2,7 @@ import { insertRows } from '../../../common/writes/writer.js';
 import { inBatches } from '../storage/batches.js';
 import { eraseFromHistory, recordHistory, studentsErasedBy } from '../history/recordHistory.js';
 import { recordMoves } from '../sync/moves.js';
-import { answerRow, eraseFromAnswers, findAnswerRows, presentAnswer } from './storedAnswers.js';
+import { answerRow, eraseFromAnswers, findAnswerRows } from './storedAnswers.js';
 import { recordTombstones } from './tombstones.js';
 
 /** Gathers the history and the answers of the `requests` that share a commit, so that one statement saves each kind. */
@@ -25,8 +25,7 @@ export const openLedger = async (db, requests) => {
   return {
     save,
 
-    answerTo: ({ user, writeKey }) =>
-      presentAnswer(answers.find((row) => row.writeKey === writeKey && row.email === user.email)),
+    answerRowOf: ({ user, writeKey }) => answers.find((row) => row.writeKey === writeKey && row.email === user.email),
 
     addAnswer(request, answer) {
       const row = answerRow(request, answer);

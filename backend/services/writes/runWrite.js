@@ -6,6 +6,7 @@ import { markReleasedFiles, removeReleasedFiles } from '../storage/fileStore.js'
 import { lookedUpBy } from '../students/lookup.js';
 import { inTurn } from './commitGroups.js';
 import { newId } from './newId.js';
+import { presentAnswer } from './storedAnswers.js';
 import { claimId, findDeleted } from './tombstones.js';
 
 const openWrite = ({ db, ledger, stamp }, { user, scope, savedAt }) => {
@@ -36,8 +37,8 @@ const attempt = async (tx, status, work, undo) => {
 const writeOnce = async (turn, request, work) => {
   const { writeKey, epoch, status = 200 } = request;
   if (epoch && epoch !== turn.epoch) throw new Refusal(409, 'other_epoch');
-  const earlier = turn.ledger.answerTo(request);
-  if (earlier) return earlier;
+  const earlier = turn.ledger.answerRowOf(request);
+  if (earlier) return presentAnswer(within(turn.db, request.scope), earlier);
 
   const outcome = { ...(await attempt(openWrite(turn, request), status, work, turn.undo)), stamp: turn.stamp };
   if (writeKey) turn.ledger.addAnswer(request, outcome);

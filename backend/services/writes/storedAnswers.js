@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
-import { countRows } from '../../../common/queries/rows.js';
 import { students } from '../../../common/records/students.js';
 import { Refusal } from '../../../common/rules/refusal.js';
+import { isAnyOutOfSight } from '../../../common/scope/reach.js';
 import { redactFor } from '../../../common/scope/sensitive.js';
-import { scopeOf } from '../../../common/scope/within.js';
 
 // The first answer to each Idempotency-Key. Keys go by e-mail, as a device's queue does, and never expire.
 
@@ -16,21 +15,26 @@ export const findAnswerRows = async (db, requests) => {
   return (await sql`select * from storedAnswers where email in (${emails}) and writeKey in (${keys})`.execute(db)).rows;
 };
 
-export const presentAnswer = (row) => row && { status: row.status, body: JSON.parse(row.body), stamp: row.stamp };
+const recordIn = (body) => body?.current ?? body ?? {};
 
-/** An answer about a student who has since left the user's sight no longer describes them. */
+/** A stored answer as the reader of `db` may have it now. It no longer describes what has since left their sight. */
+export const presentAnswer = async (db, { status, stamp, studentId, body: text }) => {
+  const body = JSON.parse(text);
+  // The clerk who got it first may have become a viewer since.
+  await redactFor(db, [body, body?.current]);
+  const { id, courseId, items } = recordIn(body);
+  if (!(await isAnyOutOfSight(db, [studentId, id, courseId, items?.[0]?.courseId]))) return { status, body, stamp };
+  return { status, body: status < 400 ? { id } : new Refusal(status, 'out_of_sight'), stamp };
+};
+
 export const findAnswer = async (db, request) => {
   const [row] = await findAnswerRows(db, [request]);
-  const answer = presentAnswer(row);
-  // The clerk who got it first may have become a viewer since.
-  if (answer) await redactFor(db, [answer.body, answer.body?.current]);
-  if (!row?.studentId || !scopeOf(db) || (await countRows(db, 'students', { id: row.studentId }))) return answer;
-  return { ...answer, body: row.status < 400 ? { id: row.studentId } : new Refusal(row.status, 'out_of_sight') };
+  return row && presentAnswer(db, row);
 };
 
 /** An answer may hold the personal details of one student at most, or they could not be erased. */
 const studentIn = (body) => {
-  const record = body?.current ?? body ?? {};
+  const record = recordIn(body);
   return record.studentId ?? (record[students.nameField] ? record.id : null);
 };
 
