@@ -48,6 +48,33 @@ it('keeps work on a student who has moved away under review, and sends it when t
   await expectSameAsServer(api, phone);
 });
 
+it('keeps the drafts of what has left its sight for 30 days of syncing, but not of what is deleted', async () => {
+  const [moved, deleted] = await api.make.students(2, here.at);
+  const course = await api.make.course({ ...here.at, students: [moved] });
+  await phone.sync();
+  const drafts = {
+    [`student:${moved.id}`]: { fullName: 'Awa S' },
+    [`sheet:${course.id}`]: { [day()]: { edits: { [moved.id]: 'absent' } } },
+  };
+  const readDrafts = () => Object.fromEntries(phone.rows('drafts').map(({ name, value }) => [name, JSON.parse(value)]));
+  for (const name in drafts) await phone.keepDraft(name, drafts[name]);
+  await phone.keepDraft(`student:${deleted.id}`, { fullName: 'Binta B' });
+  for (const path of [`/students/${moved.id}`, `/courses/${course.id}`]) await amend(api, path, away.at);
+  await bodyOf(api.admin.delete(`/students/${deleted.id}`));
+  await phone.sync();
+  expect([phone.rows('students'), readDrafts()]).toEqual([[], drafts]);
+
+  await amend(api, `/users/${local.user.id}`, { regionIds: [here.village.id] });
+  const syncOn = (days) => {
+    phone.link.now = () => `${day(days)}T12:00:00.000Z`;
+    return phone.sync();
+  };
+  for (let days = 1; days <= 30; days++) await syncOn(days);
+  expect(readDrafts()).toEqual(drafts);
+  await syncOn(31);
+  expect(readDrafts()).toEqual({});
+});
+
 it('does not take a document for deleted when its student has only moved away', async () => {
   const student = await api.make.student(here.at);
   const seen = await bodyOf(attachDocument(api.admin, student, 'undertaking'));

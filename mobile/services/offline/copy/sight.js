@@ -21,15 +21,19 @@ export const findOutlines = async (tx) => {
 export const mayBeElsewhere = ({ places, deletedIds }, [table, id]) =>
   Boolean(places) && PLACED_TABLES.includes(table) && !deletedIds.includes(id);
 
+/** The tombstones in these batches, but for those of records that have only left the user's sight. */
+export const deletionsIn = (batches) =>
+  batches
+    .filter(({ table }) => table === 'tombstones')
+    .flatMap(asObjects)
+    .filter(({ departed }) => !departed);
+
 /** Drops what belonged to the students and courses that these batches took away. No write may be applied meanwhile. */
 export const dropUnseen = async (tx, copy, batches) => {
   await removeOrphans(tx.db, copy);
   tx.touch(LIMITED_TABLES);
 
-  const deleted = batches
-    .filter(({ table }) => table === 'tombstones')
-    .flatMap(asObjects)
-    .filter(({ entity, departed }) => PLACED_TABLES.includes(entity) && !departed);
+  const deleted = deletionsIn(batches).filter(({ entity }) => PLACED_TABLES.includes(entity));
   const deletedIds = [...copy.deletedIds, ...deleted.map(({ rowKey }) => rowKey)].slice(-DELETIONS_REMEMBERED);
   await changeCopyState(tx, { deletedIds });
 };

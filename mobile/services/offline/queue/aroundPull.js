@@ -54,7 +54,7 @@ export const landChanges = async (tx, batches, { stamp, user, before }) => {
   tx.touch(await applyBatches(tx.db, batches));
   if (mayLoseSight) await dropUnseen(tx, before, batches);
 
-  if (isNewDay || hasRemovals) await eraseDeleted(tx);
+  if (isNewDay || hasRemovals) await eraseDeleted(tx, batches);
   if (isNewDay) await forgetOldWrites(tx, before);
   if (isNewDay || batches.length > 0) await refreshStatistics(tx.db);
   await applyQueue(tx);

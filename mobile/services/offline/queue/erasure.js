@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { RECORDS } from '../../../../common/records/index.js';
 import { clearCopy } from '../copy/copy.js';
-import { changeCopyState } from '../copy/copyState.js';
+import { changeCopyState, readCopyState } from '../copy/copyState.js';
+import { deletionsIn } from '../copy/sight.js';
 import { dropDraft, keepDraft, listDrafts } from '../storage/drafts.js';
 import { dropUnusedBytes } from '../storage/fileBytes.js';
 import { factsOf, IDS, mapParts, partsOf } from './parts.js';
@@ -25,8 +26,23 @@ const isObject = (value) => typeof value === 'object' && value !== null;
 const keysIn = (value) =>
   Object.entries(isObject(value) ? value : {}).flatMap(([key, inner]) => [key, ...keysIn(inner)]);
 
+/**
+ * Those of the missing `ids` that may only have left a limited user's sight, and may come back. The device will not hear
+ * if they are deleted meanwhile, so it gives them 30 days of syncing.
+ */
+const awaitReturnOf = async (tx, ids, batches) => {
+  const { places, deletedIds, syncDays = [], missingSince = {} } = await readCopyState(tx);
+  if (!places) return [];
+  const deleted = new Set([...deletedIds, ...deletionsIn(batches).map(({ rowKey }) => rowKey)]);
+  const awaited = ids
+    .map((id) => [id, missingSince[id] ?? tx.now.slice(0, 10)])
+    .filter(([id, since]) => !deleted.has(id) && (syncDays.length < KEPT_FOR_DAYS || since >= syncDays[0]));
+  await changeCopyState(tx, { missingSince: Object.fromEntries(awaited) });
+  return awaited.map(([id]) => id);
+};
+
 /** Erases from landed writes and from drafts the records that the server no longer has. The copy must be whole. */
-export const eraseDeleted = async (tx) => {
+export const eraseDeleted = async (tx, batches) => {
   const isSettled = (write) => write.state === 'landed' && !write.isDoubted;
   const writes = tx.queue.list('landed', 'held', 'sent', 'pending');
   const idsOf = (write) => partsOf(write).flatMap(({ record }) => idsIn(record));
@@ -43,6 +59,8 @@ export const eraseDeleted = async (tx) => {
     const left = mapParts(write, ({ record, row }) => (namesDeleted(record) ? null : row));
     tx.queue.narrow(write, left);
   }
+  const missingFromDrafts = inDrafts.filter((id) => deleted.has(id));
+  for (const id of await awaitReturnOf(tx, missingFromDrafts, batches)) deleted.delete(id);
   for (const { name, value } of drafts) {
     const left = JSON.stringify(value, (key, inner) => (deleted.has(key) ? undefined : inner));
     if (namesDeleted(name)) await dropDraft(tx, name);
