@@ -50,6 +50,10 @@ test('a limited clerk enrolls someone from elsewhere, and settles a clash with a
   const me = personAt(page, t, BY_POINTER);
   await getReadyForField(page, backend);
 
+  await page.goto('/courses/new');
+  await me.press(new RegExp(`^${t('field.village')}`));
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([/Breun/]);
+
   await page.goto(`/courses/${course.id}/enroll`);
   await me.press('access.lookup.title');
   await me.write('field.nationalId', '1111111111');

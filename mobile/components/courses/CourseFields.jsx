@@ -58,7 +58,7 @@ const CourseFields = ({ form, staff, autoFocus }) => {
         end={field('subjectIds', 'subjects', { as: SubjectsField, specialtyId })}
       />
       <Columns
-        start={field('villageId', 'village', { as: VillageField })}
+        start={field('villageId', 'village', { as: VillageField, ownOnly: true })}
         end={field('capacity', 'capacity', { keypad: 'numeric', autoComplete: 'off' })}
       />
       <Columns

@@ -38,7 +38,7 @@ const RunAgainSheet = ({ course, onClose }) => {
   return (
     <EditorSheet editor={editor} title={t('runAgain.title')} isSaving={isSaving} onSubmit={submit} onClose={onClose}>
       <Text tone="quiet">{t('runAgain.hint')}</Text>
-      <FormField control={control} name="villageId" as={VillageField} />
+      <FormField control={control} name="villageId" as={VillageField} ownOnly />
       <FormField {...date('startDate')} onChange={keepLength} />
       <FormField {...date('endDate')} min={startDate} openAt={startDate} onChange={() => setEndChosen(true)} />
     </EditorSheet>

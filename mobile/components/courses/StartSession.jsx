@@ -109,7 +109,7 @@ const StartSession = ({ onStarted, onClose }) => {
         </Text>
       )}
       {question === 'village' ? (
-        <VillageChooser value={answers.village} onPick={answer} />
+        <VillageChooser ownOnly value={answers.village} onPick={answer} />
       ) : (
         <OptionList key={question} options={options[question]} selected={[answers[question]]} onPick={answer} />
       )}

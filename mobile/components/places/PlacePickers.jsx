@@ -4,14 +4,16 @@ import { SelectField, useLanguage } from '../ui';
 import { referenceOptions } from './referenceOptions';
 
 // State › department › municipality › village. Each offers what lies in the one above it.
-const PlacePickers = ({ value, onChange, levels = LEVELS, required, error }) => {
+const PlacePickers = ({ value, onChange, levels = LEVELS, isOffered = () => true, required, error }) => {
   const { t } = useLanguage();
   const reference = useReference();
   const path = reference.pathOf(value);
 
   return levels.map((level, depth) => {
     const parentId = path[depth - 1]?.id ?? null;
-    const regions = reference.regions.filter((region) => region.level === level && region.parentId === parentId);
+    const regions = reference.regions.filter(
+      (region) => region.level === level && region.parentId === parentId && isOffered(region.id),
+    );
     return (
       <SelectField
         key={level}

@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { useReference } from '../../hooks/useReference';
+import { useOwnRegions } from '../../hooks/useWorkplaces';
 import { rememberVillage, useRecentVillages } from '../../stores/recentVillageStore';
 import { Loaded } from '../ui';
 import MunicipalityField from './MunicipalityField';
 import ProposalSheet from './ProposalSheet';
 import VillageList from './VillageList';
-import { hasMunicipalities } from './villageSearch';
 
 // Picks a village, or proposes one that isn't listed. Goes in a tall Sheet with `scroll={false}`.
-const VillageChooser = ({ value, onPick }) => {
+// With `ownOnly`, it lists only the villages in the user's places.
+const VillageChooser = ({ value, ownOnly, onPick }) => {
   const reference = useReference();
+  const { isWithin } = useOwnRegions();
   const { ids: recentIds } = useRecentVillages();
   const [proposal, setProposal] = useState(null);
 
@@ -17,7 +19,11 @@ const VillageChooser = ({ value, onPick }) => {
     rememberVillage(id);
     onPick(id);
   };
-  const propose = (name) => setProposal({ name, parentId: reference.find(value ?? recentIds[0])?.parentId ?? null });
+  const mayPropose = reference.regions.some(({ id, level }) => level === 'municipality' && isWithin(id));
+  const propose = (name) => {
+    const parentId = reference.find(value ?? recentIds[0])?.parentId;
+    setProposal({ name, parentId: parentId && isWithin(parentId) ? parentId : null });
+  };
 
   return (
     <>
@@ -26,8 +32,9 @@ const VillageChooser = ({ value, onPick }) => {
           <VillageList
             value={value}
             recentIds={recentIds}
+            isOffered={ownOnly ? isWithin : undefined}
             onPick={pick}
-            onPropose={hasMunicipalities(reference) && propose}
+            onPropose={mayPropose && propose}
           />
         )}
       </Loaded>

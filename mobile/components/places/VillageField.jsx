@@ -6,7 +6,7 @@ import VillageChooser from './VillageChooser';
 import { placesAbove } from './villageSearch';
 
 // One village out of thousands, with its path underneath. One that isn't listed can be proposed.
-const VillageField = ({ ref, label, error, hint, value, onChange, disabled, style }) => {
+const VillageField = ({ ref, label, error, hint, value, onChange, disabled, ownOnly, style }) => {
   const { t, format } = useLanguage();
   const reference = useReference();
   const [isOpen, setOpen] = useState(false);
@@ -40,7 +40,7 @@ const VillageField = ({ ref, label, error, hint, value, onChange, disabled, styl
         onPress={() => setOpen(true)}
       />
       <Sheet visible={isOpen} title={title} scroll={false} tall onClose={() => setOpen(false)}>
-        <VillageChooser value={value} onPick={pick} />
+        <VillageChooser value={value} ownOnly={ownOnly} onPick={pick} />
       </Sheet>
     </Field>
   );

@@ -5,23 +5,27 @@ import { useReference } from '../../hooks/useReference';
 import { Button, LongList, OptionRow, SearchBox, Text, useLanguage } from '../ui';
 import { placesAbove, searchVillages } from './villageSearch';
 
+const always = () => true;
+
 // Every village with its path, the recent ones first until something is typed. Enter picks the best match.
-const VillageList = ({ value, recentIds, onPick, onPropose }) => {
+const VillageList = ({ value, recentIds, isOffered = always, onPick, onPropose }) => {
   const { t, format } = useLanguage();
   const reference = useReference();
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed).trim();
 
   const rows = useMemo(() => {
-    const found = searchVillages(reference, search);
-    const recent = search ? [] : [...new Set(recentIds.flatMap((id) => reference.find(id)?.id ?? []))];
+    const found = searchVillages(reference, search).filter(isOffered);
+    const recent = search
+      ? []
+      : [...new Set(recentIds.flatMap((id) => reference.find(id)?.id ?? []))].filter(isOffered);
     const others = found.filter((id) => !recent.includes(id));
     const section = (heading, ids) => ids.map((id, index) => ({ id, heading: index === 0 && heading }));
     return [...section('places.recent', recent), ...section(recent.length > 0 && 'places.otherVillages', others)];
-  }, [recentIds, reference, search]);
+  }, [isOffered, recentIds, reference, search]);
 
   const pickBest = () => {
-    const [best] = typed.trim() ? searchVillages(reference, typed) : [];
+    const [best] = typed.trim() ? searchVillages(reference, typed).filter(isOffered) : [];
     if (best) onPick(best);
   };
 

@@ -26,7 +26,7 @@ const FORMS = [
   { kinds: ['createFollowUp', 'updateFollowUp'], useRecordEditor: useVisitEditor, Fields: VisitForm },
   { kinds: ['createHandover', 'updateHandover'], useRecordEditor: useHandoverEditor, Fields: HandoverFields },
   proposalForm('proposeVillage', 'regions', { name: 'parentId', as: MunicipalityField }),
-  proposalForm('proposeCooperative', 'cooperatives', { name: 'villageId', as: VillageField }),
+  proposalForm('proposeCooperative', 'cooperatives', { name: 'villageId', as: VillageField, ownOnly: true }),
 ];
 
 /** The form in which a case's cause can be corrected, if it has one. */

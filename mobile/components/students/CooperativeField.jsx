@@ -55,7 +55,7 @@ const CooperativeField = ({ ref, label, error, value, villageId, onChange }) => 
             <ProposalSheet
               table="cooperatives"
               start={{ name: '', villageId }}
-              parentField={{ name: 'villageId', as: VillageField }}
+              parentField={{ name: 'villageId', as: VillageField, ownOnly: true }}
               onPick={pick}
               onClose={() => setProposing(false)}
             />
