@@ -4,6 +4,8 @@ import { AppState } from 'react-native';
 import LockScreen from '../components/lock/LockScreen';
 import { api } from '../services/api/client';
 import * as files from '../services/database/files';
+import { keyring } from '../services/keys/keyring';
+import { forgetSession } from '../services/sessionVault';
 import { signIn } from '../stores/accountStore';
 import { lockWhenAway, useIsCovered } from '../stores/lockStore';
 import { restoreSession, useSession } from '../stores/sessionStore';
@@ -90,6 +92,16 @@ test('without the secure store the password opens nothing, until the server vouc
   setOnline(true);
   await enter('Password', LOGIN.password, 'Unlock');
   await waitFor(() => expect(useSession.getState()).toMatchObject({ isLocked: false, ring }));
+});
+
+test('a phone that is killed as it hears that it is lost drops its password at the next launch', async () => {
+  await forgetSession({ clearedBy: 'device_revoked' });
+  await restart();
+  expect(await keyring.openByPassword(ring.id, LOGIN.password)).toBeNull();
+
+  setOnline(true);
+  await signIn(LOGIN);
+  expect(useSession.getState().ring).toEqual(ring);
 });
 
 test('SQLCipher gets the raw key before anything else, and a build without it keeps no register', async () => {

@@ -60,6 +60,8 @@ const restore = async () => {
   const stored = { ...SIGNED_OUT, ...(await vault.loadSession()), serverAddress: await vault.loadServerAddress() };
   const isAway = Boolean(stored.user) && !(await isPresent(stored, { asStored: true }));
   if (isAway) await leave(stored);
+  // The app may have been closed just as it heard.
+  if (stored.clearedBy === 'device_revoked' && usesKeys(stored)) await keyring.signOut({ isLost: true }).catch(ignore);
   const held = usesKeys(stored) ? await loadHeld().catch(ignore) : null;
   if (!stored.user) return useSession.setState({ ...stored, ring: useSession.getState().ring ?? held });
 
