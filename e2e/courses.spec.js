@@ -179,7 +179,7 @@ test('the table keeps its search and order through a reload', async ({ page, bac
   await signIn(page, backend, 'viewer');
   await page.goto('/courses');
   await page.getByRole('searchbox').fill('peche');
-  await expect(page).toHaveURL(/search=peche/);
+  await expect(page).toHaveURL(/sealedSearch=/);
   await button(page, 'Title').click();
   await button(page, 'Title').click();
   await expect(page).toHaveURL(/order=desc/);

@@ -35,6 +35,11 @@ test('a closed browser’s files hold no name, ID, photo or token, and a quick r
   const login = page.waitForResponse('**/auth/login').then((reply) => reply.json());
   await getReadyForField(page, backend);
   await page.context().setOffline(true);
+  await page.goto(`${backend.url}/students`);
+  await page.getByRole('searchbox').fill(downloaded.nationalId);
+  await page.waitForURL(/search=/i);
+  await shown(page, downloaded.fullName).click();
+  await expect(page.getByRole('heading', { name: downloaded.fullName })).toBeVisible();
   await page.goto(`${backend.url}/courses/${course.id}/undertakings`);
   await expect(page.getByTestId('next-undertaking')).toHaveText(downloaded.fullName);
   const picture = { name: 'photo.png', mimeType: 'image/png', buffer: await readFile(PICTURE) };

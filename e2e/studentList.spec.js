@@ -46,7 +46,7 @@ test('filters, search and sort stay in the address through a reload and Back', a
   await pickFrom(page, 'Additional specialty', 'Smoking');
   await button(page, 'Born').click();
   await page.getByRole('searchbox').fill('sow');
-  await expect(page).toHaveURL(/search=sow/);
+  await expect(page).toHaveURL(/sealedSearch=/);
   await page.reload();
   await expect(listedNames(page)).toHaveText(['Binta Sow', 'Awa Sow']);
 

@@ -3,7 +3,10 @@ import { useEffect, useState } from 'react';
 import { filterSchema } from '../../common/rules/filters.js';
 import { reportFilterSchema } from '../../common/rules/periodReport.js';
 import { afterPaint } from '../services/afterPaint';
+import { newKey } from '../services/ids';
+import { seal, unseal } from '../services/offline/keys/sealing.js';
 import { useLanguage } from '../stores/languageStore';
+import { useSession } from '../stores/sessionStore';
 import { useStableCallback } from './useStableCallback';
 
 const TYPING_PAUSE = 250;
@@ -12,6 +15,21 @@ const RULES = { ...filterSchema.fields, ...reportFilterSchema.fields };
 // Anyone can edit an address, so a value that no query would accept is left out.
 const isUsable = (name, value) =>
   typeof value === 'string' && value !== '' && (RULES[name]?.isValidSync(value) ?? true);
+
+// A search is often a name or a national ID, and a browser's history keeps every address. So it goes there sealed under
+// the user's key, or where they have none, under one that ends with the page or their sign-in.
+let passingKey = null;
+useSession.subscribe(({ user }) => user || (passingKey = null));
+
+const sealingKey = () => useSession.getState().ring?.key ?? (passingKey ??= newKey());
+
+const withSearchSealed = (params) =>
+  'search' in params
+    ? { ...params, search: undefined, sealedSearch: params.search && seal(sealingKey(), params.search) }
+    : params;
+
+const withSearchOpened = ({ sealedSearch, ...params }) =>
+  sealedSearch ? { ...params, search: unseal(sealingKey(), sealedSearch) } : params;
 
 /**
  * Keeps a screen's filters, search and sort in its address, so that they survive a reload and Back.
@@ -26,7 +44,7 @@ export const useAddressFilters = (filterNames, viewNames = []) => {
   const [waiting, setWaiting] = useState(null);
 
   const writeAddress = useStableCallback((params) => {
-    navigation.setParams({ ...waiting, ...params });
+    navigation.setParams(withSearchSealed({ ...waiting, ...params }));
     setWaiting(null);
   });
 
@@ -34,7 +52,7 @@ export const useAddressFilters = (filterNames, viewNames = []) => {
     if (waiting) return afterPaint(writeAddress, waiting.search ? TYPING_PAUSE : 0);
   }, [waiting, writeAddress]);
 
-  const values = { ...address, ...waiting };
+  const values = { ...withSearchOpened(address), ...waiting };
   const filters = Object.fromEntries(
     [...filterNames, ...viewNames, 'sort', 'order']
       .filter((name) => isUsable(name, values[name]))
