@@ -12,10 +12,8 @@ const WayOut = () => {
 
   return (
     <>
-      <Notice
-        message={t('lock.forgotHint')}
-        action={{ label: t('lock.toSignIn'), loading: isLeaving, onPress: leave }}
-      />
+      <Notice message={t('lock.forgotHint')} />
+      <Button variant="outline" label={t('lock.toSignIn')} loading={isLeaving} onPress={leave} />
       {refusal && <Notice tone="danger" message={describeError(refusal)} />}
     </>
   );
