@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { bodyOf } from '../../dev/apiClient.js';
 import { day } from '../../dev/records.js';
 import { attachDocument, attachToCourse } from '../../dev/sampleFiles.js';
@@ -115,7 +116,7 @@ it('tells an administrator of the recovery key, proposals and duplicates until e
   expect(await siteToDo()).toEqual({});
 });
 
-it('does not wait for the duplicates of a large register, and forgets a pair that has gone since', async () => {
+it('does not wait for the duplicates of a large register, and follows the pairs that go and come', async () => {
   const [twin] = await api.make.students(2, { fullName: 'Awa Ba' });
   const row = await api.site.db.selectFrom('students').selectAll().executeTakeFirst();
   const stranger = (_, index) => ({ ...row, id: `id ${index}`, villageId: `${index}`, birthDate: day(-index - 5000) });
@@ -125,6 +126,14 @@ it('does not wait for the duplicates of a large register, and forgets a pair tha
   await eventually(async () => expect(await siteToDo()).toMatchObject({ duplicates: 1 }));
   await api.admin.delete(`/students/${twin.id}`).expect(204);
   expect(await bodyOf(api.admin.get('/site/to-do'))).toMatchObject({ total: 1, isSearching: false });
+
+  await api.make.student({ fullName: 'Awa Ba' });
+  const clock = performance.now.bind(performance);
+  const later = jest.spyOn(performance, 'now').mockImplementation(() => clock() + 15_000);
+  await eventually(async () => expect(await siteToDo()).toMatchObject({ duplicates: 1 }));
+  later.mockImplementation(() => clock() + 60_000);
+  expect(await bodyOf(api.admin.get('/site/to-do'))).toMatchObject({ isSearching: false });
+  later.mockRestore();
 });
 
 it('counts the devices silent for a week, with what they last said was unsent', async () => {

@@ -8,32 +8,38 @@ import { rowsAmong } from '../storage/batches.js';
 import { findLikelyPairs, pairId } from './likelyPairs.js';
 
 const QUICK_SEARCH_STUDENTS = 2000;
-const COUNT_LIFETIME_MS = 60 * 60_000;
+// A search takes longer with each student, so it rests longer: a minute for 10,000.
+const REST_MS_PER_STUDENT = 6;
 
 const latestSearches = new WeakMap();
 const finishedSearches = new WeakMap();
 
+const versionOfStudents = async ({ reader }) => {
+  const students = reader.selectFrom('students');
+  const { stamp } = await students.select(({ fn }) => fn.max('stamp').as('stamp')).executeTakeFirst();
+  return `${stamp} ${await countRows(reader, 'students', {})}`;
+};
+
 /** The search takes seconds, so its result serves each page, and each reader, until a student changes. */
 const likelyPairsOf = async (site) => {
-  const students = site.reader.selectFrom('students');
-  const { stamp } = await students.select(({ fn }) => fn.max('stamp').as('stamp')).executeTakeFirst();
-  const version = `${stamp} ${await countRows(site.reader, 'students', {})}`;
+  const version = await versionOfStudents(site);
   if (latestSearches.get(site)?.version !== version) {
     const ids = readAtLength(site, findLikelyPairs);
     ids.catch(() => latestSearches.delete(site));
     latestSearches.set(site, { version, ids });
   }
   const ids = await latestSearches.get(site).ids;
-  finishedSearches.set(site, { ids, at: performance.now() });
+  finishedSearches.set(site, { ids, version, at: performance.now() });
   return ids;
 };
 
-/** The pairs as last found, with no wait for a long search. A large register is searched again once an hour at most. */
+/** The pairs as last found, with no wait for a long search. */
 const recentPairsOf = async (site) => {
-  if ((await countRows(site.reader, 'students', {})) <= QUICK_SEARCH_STUDENTS)
-    return { ids: await likelyPairsOf(site) };
-  const { ids = [], at = -Infinity } = finishedSearches.get(site) ?? {};
-  const isSearching = performance.now() - at > COUNT_LIFETIME_MS;
+  const size = await countRows(site.reader, 'students', {});
+  if (size <= QUICK_SEARCH_STUDENTS) return { ids: await likelyPairsOf(site) };
+  const { ids = [], version, at = -Infinity } = finishedSearches.get(site) ?? {};
+  const isSearching =
+    performance.now() - at > size * REST_MS_PER_STUDENT && version !== (await versionOfStudents(site));
   if (isSearching)
     likelyPairsOf(site).catch((error) => site.log.error('duplicates not searched', describeForLog(error)));
   return { ids, isSearching };
