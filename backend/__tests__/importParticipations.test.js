@@ -130,6 +130,11 @@ test('failed rows join their course later, and what is recorded already stays as
   const again = await run(listOf({ sessions: '6', days: '1' }, { name: 'Coumba Fall', sessions: '6' }));
   expect(noticesOf(again)).toMatchObject({ result_kept: [2] });
   expect(causesOf(again)).toEqual([[3, 'sessions_differ']]);
+
+  await bodyOf(backend.admin.post('/projects', { name: 'PRAPS', startDate: '2023-01-01' }));
+  expect(noticesOf(await preview(listOf({ kind: 'Formation' })))).not.toHaveProperty('course_kept');
+  for (const cells of [{ project: 'PRAPS' }, { kind: 'Sensibilisation' }, { sessions: '6' }])
+    expect(noticesOf(await preview(listOf(cells)))).toMatchObject({ course_kept: [2] });
 });
 
 test('an imported course takes no marks or enrollments, and its days follow its end date', async () => {

@@ -70,6 +70,8 @@ export default {
       part_of_date: '%{where}: the words beside a course’s date are not kept.',
       score_scaled: '%{where}: scores are brought to 100, so 12/20 is 60.',
       person_varies: '%{where}: an earlier row gives other details for this person, and those are kept.',
+      course_kept:
+        '%{where}: the register has this course with another kind, project or number of sessions, and keeps them.',
       result_kept: '%{where}: the register has other days or scores for this participation, and keeps them.',
     },
     reason: {

@@ -72,6 +72,8 @@ export default {
       part_of_date: '%{where} : les mots qui entourent la date de la formation ne sont pas gardés.',
       score_scaled: '%{where} : les notes sont ramenées sur 100, donc 12/20 vaut 60.',
       person_varies: '%{where} : une ligne précédente décrit cette personne autrement, et c’est elle qui est gardée.',
+      course_kept:
+        '%{where} : le registre a un autre type, projet ou nombre de séances pour cette formation, et le garde.',
       result_kept: '%{where} : le registre a d’autres jours ou d’autres notes pour cette participation, et les garde.',
     },
     reason: {

@@ -46,6 +46,12 @@ const describeCourse = (entries, hasSiblings, namesakes = []) => {
   };
 };
 
+/** Whether a row's own cells say otherwise than the register does of its course. */
+const contradicts = (cells, { kind, projectId, importedSessions: sessions }) =>
+  Object.entries({ kind, projectId, ...(sessions && { sessions }) }).some(
+    ([name, value]) => cells[name] && cells[name] !== value,
+  );
+
 /**
  * Sorts the entries into courses, each with its `stored` row if the register has it. Gives the entries that fit theirs,
  * in order, each with that one `course` in place of its own cells.
@@ -78,6 +84,7 @@ export const settleCourses = async (db, { entries, newItems }, findings) => {
       const odd = Object.keys(AGREED).filter((name) => entry.course[name] && entry.course[name] !== course[name]);
       const faults = fault ? [fault] : odd.map((name) => ({ field: AGREED[name], code: 'course_varies' }));
       if (faults.length > 0) findings.fail(entry.row, faults);
+      else if (course.stored && contradicts(entry.course, course.stored)) findings.notice('course_kept', entry.row);
       return faults.length > 0 ? [] : { ...entry, course };
     });
   });
