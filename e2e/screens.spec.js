@@ -78,7 +78,7 @@ test('the sidebar marks the section that a screen is opened from', async ({ page
   await signIn(page, backend, 'admin');
 
   for (const [address, section] of [
-    ['/reports', 'Dashboard'],
+    ['/reports', 'Reports'],
     ['/import/students', 'Students'],
     [`/history?studentId=${student.id}`, 'Students'],
     ['/history', 'Settings'],
