@@ -2675,6 +2675,7 @@ paths:
         - { $ref: '#/components/parameters/pageSize' }
         - { name: indicatorId, in: query, schema: { type: string, format: uuid }, description: For a progress table }
         - { name: span, in: query, schema: { type: string, enum: [period, yearToDate, sinceStart] } }
+        - { name: group, in: query, schema: { type: string, enum: [women, youth] } }
       responses:
         '200':
           description: OK
@@ -4618,6 +4619,8 @@ components:
               startDate: { type: string, format: date }
               endDate: { type: string, format: date }
               daysPresent: { type: integer, description: In the whole course }
+              scoreBefore: { type: [number, 'null'] }
+              scoreAfter: { type: [number, 'null'] }
               sessions: { type: integer }
               imported: { type: boolean }
               certificate: { type: boolean }
@@ -4628,6 +4631,7 @@ components:
         figure: { type: string }
         indicatorId: { type: string, format: uuid }
         span: { type: string }
+        group: { type: string, enum: [women, youth], description: Left out for the indicator’s total }
         kept: { type: integer }
         now: { type: integer }
     DifferingRecord:

@@ -122,6 +122,27 @@ describe('a kept report', () => {
     expect(await differing(kept, 'youth')).toMatchObject([{ reason: 'terms' }, { reason: 'terms' }]);
   });
 
+  it('compares a progress table’s women and youth, though its totals stand', async () => {
+    const { id: projectId } = await post('/projects', { name: 'River fund', startDate: '2024-01-01' });
+    await post('/project-assignments', { projectId, courseIds: [nets.id, ponds.id] });
+    for (const figure of ['personDays', 'coursesHeld']) await post('/indicators', { projectId, name: figure, figure });
+    const kept = await post('/reports/kept', { ...QUARTER, projectId, progress: true });
+    expect(await differences(kept)).toEqual([]);
+
+    await edit(`/students/${binta.id}`, { gender: 'male' });
+    await edit(`/students/${awa.id}`, { birthDate: '1960-01-01' });
+    const [women, youth, ...others] = (await differences(kept)).filter(({ span }) => span === 'period');
+    expect([women, youth, others]).toMatchObject([
+      { group: 'women', kept: 5, now: 3 },
+      { group: 'youth', kept: 5, now: 2 },
+      [],
+    ]);
+    const recordsOf = async (line) => (await get(`/reports/kept/${kept.id}/differences/records`, line)).items;
+    expect(await recordsOf(women)).toMatchObject([{ fullName: 'Binta Sy', kept: 2, now: 0, field: 'gender' }]);
+    expect(await recordsOf(youth)).toMatchObject(Array(2).fill({ fullName: 'Awa Ba', now: 0, field: 'birthDate' }));
+    expect(await recordsOf({ ...women, group: undefined })).toEqual([]);
+  });
+
   it('sees no difference in a merge with someone whom it never counted', async () => {
     const kept = await post('/reports/kept', QUARTER);
     const survivor = await api.make.student();
@@ -175,4 +196,36 @@ it('knows which deletions would alter a kept report', async () => {
   ];
   for (const [query, keptReports] of asked)
     expect([query, await get('/reports/impact', query)]).toEqual([query, { keptReports }]);
+});
+
+it('knows that deleting an earlier presence would make a first-timer', async () => {
+  const [first, second] = [
+    await holdCourse(api, ['2023-05-01'], [awa]),
+    await holdCourse(api, ['2023-06-01', '2023-06-02'], [binta]),
+  ];
+  await post('/reports/kept', QUARTER);
+  await post('/reports/kept', { ...QUARTER, gender: 'male' });
+  const impact = async ({ id }, sessionDate) =>
+    (await get('/reports/impact', { courseId: id, sessionDate })).keptReports;
+  expect([await impact(first, '2023-05-01'), await impact(second, '2023-06-01'), await impact(second)]).toEqual([
+    1, 0, 1,
+  ]);
+
+  await holdCourse(api, ['2023-07-01'], [awa]);
+  expect(await impact(first)).toBe(0);
+});
+
+it('proves an improvement by both scores, under headings that all differ', async () => {
+  const records = [
+    { studentId: awa.id, scoreBefore: 40, scoreAfter: 62.5 },
+    { studentId: binta.id, scoreBefore: 50, scoreAfter: 50 },
+  ];
+  await bodyOf(api.admin.put(`/courses/${nets.id}/scores`, { records }));
+  const file = await bytesOf(api.viewer.get('/reports/period/names.xlsx', { ...QUARTER, figure: 'improved' }));
+  const [headings, ...rows] = (await sheetsOf(file)).Improved;
+  expect(new Set(headings).size).toBe(headings.length);
+  const cells = rows.map((row) =>
+    ['Full name', 'Test before', 'Test after'].map((title) => row[headings.indexOf(title)]),
+  );
+  expect(cells).toEqual([['Awa Ba', 40, 62.5]]);
 });

@@ -12,6 +12,9 @@ export const FIGURE_SETS = {
 };
 export const FIGURES = Object.values(FIGURE_SETS).flat();
 
+/** The figures that are proved by the two test scores. */
+export const SCORED_FIGURES = ['tested', 'improved'];
+
 /** A figure that means nothing without the one that it is a share of. Neither is shown while that one is zero. */
 export const OUT_OF = { improved: 'tested', followedUp: 'due', applying: 'due', equipped: 'equipped' };
 

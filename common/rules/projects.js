@@ -25,10 +25,10 @@ export const keepingSchema = periodSchema.shape({
   projectId: reference().when('progress', ([progress], id) => (progress ? id.required() : id)),
 });
 
-/** Names one total of a kept report. In a progress table, that takes an indicator and a span. */
+/** Names one total of a kept report. In a progress table, that takes an indicator, a span and perhaps a group. */
 export const keptLineSchema = figureSchema
   .pick(['figure', 'page', 'pageSize'])
-  .shape({ indicatorId: reference(), span: choice(SPANS) });
+  .shape({ indicatorId: reference(), span: choice(SPANS), group: choice(Object.keys(SUBGROUPS)) });
 
 export const indicatorSchema = schemaOf(indicators);
 

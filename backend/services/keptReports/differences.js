@@ -4,36 +4,46 @@ import { validate } from '../../../common/rules/fields.js';
 import { keptLineSchema } from '../../../common/rules/projects.js';
 import { found } from '../../../common/rules/refusal.js';
 import { everywhere } from '../../../common/scope/within.js';
-import { countPicked, FIGURE_RULES } from '../figures/figures.js';
-import { currentRecords, linesOf, readKeptRecords, recount } from './keptRecords.js';
+import { FIGURE_RULES } from '../figures/figures.js';
+import { countLine } from '../progress/progress.js';
+import { amountIn, currentRecords, linesOf, readKeptRecords, recount } from './keptRecords.js';
 import { getKeptReport } from './keptReports.js';
 import { readReasons } from './reasons.js';
 
 // How a sensitive total has moved would tell a viewer whose answer it was.
 const isTold = ({ kept }) => kept !== null;
 
-/** The totals of a kept report that today's register no longer gives. */
+/** The totals of a kept report that today's register no longer gives, and then a progress table's women and youth. */
 export const listDifferences = async (db, { id }, context) => {
   const report = await getKeptReport(db, { id });
   const lines = linesOf(report).filter(isTold);
-  const factsOf = await recount(db, report, { lines }, context);
+  const pickedBy = await recount(db, report, { lines }, context);
   const items = lines
-    .map((line) => {
-      const { figure, indicatorId, span, kept } = line;
-      return { figure, indicatorId, span, kept, now: countPicked(figure, factsOf(line)) };
+    .flatMap((line) => {
+      const { figure, indicatorId, span, kept, groups = [] } = line;
+      const counts = countLine(line, pickedBy);
+      return [{ kept }, ...groups].map((stated, index) => ({
+        figure,
+        indicatorId,
+        span,
+        ...stated,
+        now: counts[index],
+      }));
     })
-    .filter(({ kept, now }) => kept !== now);
+    .filter(({ kept, now }) => kept !== now)
+    .sort((first, second) => Boolean(first.group) - Boolean(second.group));
   return { items, total: items.length };
 };
 
 /** What each person, enrollment or course added to a figure on each of two `sides`: `{ kept, now }`. */
-const compareRecords = (figure, sides, survivorOf) => {
+const compareRecords = ({ figure, group }, sides, survivorOf) => {
   const isOfPeople = FIGURE_RULES[figure].counts === 'person';
   const rows = new Map();
   for (const [side, { records, index }] of Object.entries(sides)) {
     const counted = new Set();
     for (const [courseId, students] of records) {
-      for (const [recordedId, { [index]: amount }] of Object.entries(students)) {
+      for (const [recordedId, numbers] of Object.entries(students)) {
+        const amount = amountIn(numbers[index], group);
         if (!amount) continue;
         const studentId = survivorOf(recordedId);
         const key = isOfPeople ? studentId : `${studentId}/${courseId}`;
@@ -62,7 +72,7 @@ const readNames = async (db, table, column, ids) =>
 /** One page of the records by which a kept total differs, each with why. Whom the caller can't see has no name or id. */
 export const listDifferingRecords = async (db, { id, ...query }, context) => {
   const report = await getKeptReport(db, { id });
-  const { figure, indicatorId, span, ...page } = validate(keptLineSchema, query);
+  const { figure, indicatorId, span, group, ...page } = validate(keptLineSchema, query);
   const lines = linesOf(report);
   const isAsked = (line) =>
     line.figure === figure && (!report.progress || (line.indicatorId === indicatorId && line.span === span));
@@ -74,7 +84,7 @@ export const listDifferingRecords = async (db, { id, ...query }, context) => {
     kept: { records: await readKeptRecords(db, { reportId: id }), index: lines.indexOf(line) },
     now: { records: await currentRecords(db, report, { lines: [line] }, context), index: 0 },
   };
-  const differing = compareRecords(figure, sides, (studentId) => merges.get(studentId)?.studentId ?? studentId)
+  const differing = compareRecords({ figure, group }, sides, (kept) => merges.get(kept)?.studentId ?? kept)
     .filter(({ kept, now }) => kept !== now)
     .sort((first, second) => first.now - first.kept - (second.now - second.kept) || (first.key < second.key ? -1 : 1));
 
@@ -91,7 +101,7 @@ export const listDifferingRecords = async (db, { id, ...query }, context) => {
     'title',
     rows.flatMap(({ courseIds }) => courseIds),
   );
-  const reasonFor = await readReasons(everywhere(db), { report, line, rows }, context);
+  const reasonFor = await readReasons(everywhere(db), { report, line, group, rows }, context);
   const items = rows.map((row) => ({
     studentId: students.get(row.studentId)?.id ?? null,
     fullName: students.get(row.studentId)?.fullName ?? null,

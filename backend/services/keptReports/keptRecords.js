@@ -1,42 +1,57 @@
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import { findRows } from '../../../common/queries/rows.js';
+import { SUBGROUPS } from '../../../common/rules/projects.js';
 import { readScope } from '../../../common/scope/places.js';
 import { everywhere, within } from '../../../common/scope/within.js';
 import { FIGURE_RULES } from '../figures/figures.js';
 import { readLines } from '../figures/lines.js';
 import { readTerms } from '../figures/selection.js';
-import { linesOfItem } from '../progress/progress.js';
+import { linesOfItem, subgroupTests } from '../progress/progress.js';
 
 // A report's records are a Map from a course's id to `{ [studentId]: what it adds to each line }`: ids and numbers only.
 // A figure that counts courses has them under NO_STUDENT.
 
 export const NO_STUDENT = '';
 
-/** Each total that a report states, as `readLines` takes it, with its `kept` value. */
+const GROUPS = Object.keys(SUBGROUPS);
+
+/** What a record adds to a line, or to one `group` of it. The lowest bits of its number say which groups it is in. */
+export const amountIn = (number, group) =>
+  !group || number & (1 << GROUPS.indexOf(group)) ? number >> GROUPS.length : 0;
+
+const withKeptValues = (item, line) => ({
+  ...line,
+  kept: item[line.span],
+  groups: GROUPS.filter((group) => item[group]).map((group) => ({ group, kept: item[group][line.span] })),
+});
+
+/** Each total that a report states, as `readLines` takes it, with its `kept` value, and those of its `groups` if any. */
 export const linesOf = ({ progress, totals, filters, from }) =>
   progress
-    ? progress.items.flatMap((item) => linesOfItem(item, progress).map((line) => ({ ...line, kept: item[line.span] })))
+    ? progress.items.flatMap((item) => linesOfItem(item, progress).map((line) => withKeptValues(item, line)))
     : Object.entries(totals).map(([figure, kept]) => ({ figure, filters, from, kept }));
 
-/** Counts `lines` of a report again, within its keeper's places. Gives a function from a line to its facts. */
+/** Counts `lines` of a report again, within its keeper's places. Gives a function from a line to its selection. */
 export const recount = async (db, { regionIds, filters, to }, { lines, courseIds }, context) => {
   const seen = within(db, await readScope(everywhere(db), { regionIds }, { engine: context.engine }));
   const terms = await readTerms(seen, filters.projectId, context.now);
-  const { pickedBy } = await readLines(seen, lines, { to, terms, courseIds }, context);
-  return (line) => pickedBy(line).facts;
+  return (await readLines(seen, lines, { to, terms, courseIds }, context)).pickedBy;
 };
 
 /** The records that `asked.lines` count today. */
 export const currentRecords = async (db, report, asked, context) => {
-  const factsOf = await recount(db, report, asked, context);
+  const pickedBy = await recount(db, report, asked, context);
   const records = new Map();
   asked.lines.forEach((line, index) => {
     const { counts, sums } = FIGURE_RULES[line.figure];
-    for (const fact of factsOf(line)) {
+    const selection = pickedBy(line);
+    const tests = line.groups ? subgroupTests(line.figure, selection) : [];
+    for (const fact of selection.facts) {
       if (!records.has(fact.course.id)) records.set(fact.course.id, Object.create(null));
       const studentId = counts === 'course' ? NO_STUDENT : fact.person.id;
       const amounts = (records.get(fact.course.id)[studentId] ??= Array(asked.lines.length).fill(0));
-      amounts[index] = sums ? amounts[index] + fact[sums] : 1;
+      const amount = sums ? amountIn(amounts[index]) + fact[sums] : 1;
+      amounts[index] = tests.reduce((number, isIn, bit) => number | (isIn(fact) << bit), amount << GROUPS.length);
     }
   });
   return records;

@@ -18,7 +18,7 @@ const latest = (entries) => entries.reduce((last, entry) => (last?.id > entry.id
 const because = (reason, { entity, at, userName }, field) => ({ reason, entity, field, at, by: userName });
 
 /** Gives a function that tells why one of `rows` differs in a kept report's `line`, from what has happened since. */
-export const readReasons = async (db, { report, line, rows }, { now }) => {
+export const readReasons = async (db, { report, line, group, rows }, { now }) => {
   const [studentIds, courseIds] = [rows.map((row) => row.studentId), rows.flatMap((row) => row.courseIds)];
   const students = byKey(await findRows(db, 'students', { id: studentIds }), 'id');
   const courses = byKey(await findRows(db, 'courses', { id: courseIds }), 'id');
@@ -27,7 +27,12 @@ export const readReasons = async (db, { report, line, rows }, { now }) => {
   const terms = await readTerms(db, report.filters.projectId, now);
 
   const { restsOn, inAnyCourse } = FIGURE_RULES[line.figure];
-  const causes = [...EVERY_FIGURE_RESTS_ON, ...restsOn, ...(await prepareFilters(db, line.filters)).restsOn];
+  const causes = [
+    ...EVERY_FIGURE_RESTS_ON,
+    ...restsOn,
+    ...(group ? FIGURE_RULES[group].restsOn : []),
+    ...(await prepareFilters(db, line.filters)).restsOn,
+  ];
   const haveTermsChanged = TERMS.some(
     (term) => causes.includes(`settings.${term}`) && terms[term] !== report.terms[term],
   );

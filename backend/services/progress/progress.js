@@ -42,14 +42,19 @@ const readItems = async (db, projectId, year) => {
   return items;
 };
 
+/** For each of `SUBGROUPS`, the test of whether a fact is in it. A course is neither a woman nor young. */
+export const subgroupTests = (figure, selection) =>
+  FIGURE_RULES[figure].counts === 'course' ? [] : Object.values(SUBGROUPS).map((group) => isInGroup(selection, group));
+
+/** A line's total, and then that of each subgroup. */
+export const countLine = (line, pickedBy) => {
+  const selection = pickedBy(line);
+  return countPickedAmong(line.figure, selection.facts, subgroupTests(line.figure, selection));
+};
+
 const countItem = (lines, pickedBy) => {
-  // A course is neither a woman nor young.
-  const hasSubgroups = FIGURE_RULES[lines[0].figure].counts !== 'course';
-  const counted = lines.map((line) => {
-    const selection = pickedBy(line);
-    const tests = hasSubgroups ? Object.values(SUBGROUPS).map((group) => isInGroup(selection, group)) : [];
-    return countPickedAmong(line.figure, selection.facts, tests);
-  });
+  const counted = lines.map((line) => countLine(line, pickedBy));
+  const hasSubgroups = counted[0].length > 1;
   const bySpan = (column) => Object.fromEntries(lines.map(({ span }, index) => [span, counted[index][column]]));
   const subgroups = Object.keys(SUBGROUPS).map((name, index) => [name, hasSubgroups ? bySpan(index + 1) : null]);
   return { ...bySpan(0), ...Object.fromEntries(subgroups) };

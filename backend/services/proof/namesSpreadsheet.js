@@ -1,16 +1,19 @@
 import { definitionsOf, groupName, periodName } from '../../../common/locales/reportWording.js';
 import { getReference } from '../../../common/queries/reference.js';
+import { SCORED_FIGURES } from '../../../common/rules/periodReport.js';
 import { indexReference } from '../../../common/rules/reference.js';
+import { SCORE_FIELDS } from '../../../common/rules/results.js';
 import { DOCUMENT_KINDS } from '../../../common/rules/students.js';
 import { wordingOf } from '../downloads/wording.js';
 import { definitionsSheet, scopeOfReport } from '../periodReport/reportFiles.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
 import { readFigureList } from './figureNames.js';
 
-const columnsFor = ({ t }, nameOf) => {
+const columnsFor = (figure, { t }, nameOf) => {
   const yesOrNo = (value) => t(value ? 'shell.yes' : 'shell.no');
   const column = (key, type, of, width) => ({ title: t(key), type, of, width });
   const ofPerson = (...facts) => ({ ...column(...facts), isOfPerson: true });
+  const scores = SCORED_FIGURES.includes(figure) ? SCORE_FIELDS : [];
   return [
     column('proof.number', 'number', (row) => row.number, 6),
     ofPerson('field.fullName', 'text', (row) => row.fullName, 32),
@@ -22,6 +25,7 @@ const columnsFor = ({ t }, nameOf) => {
     column('field.endDate', 'date', (row) => row.endDate),
     ofPerson('proof.daysPresent', 'number', (row) => row.daysPresent),
     column('proof.sessions', 'number', (row) => row.sessions),
+    ...scores.map((name) => ofPerson(`history.field.${name}`, 'decimal', (row) => row[name])),
     column('proof.counted', 'number', (row) => row.counted),
     ...DOCUMENT_KINDS.map((kind) =>
       ofPerson(`documentKind.${kind}`, 'text', (row) => yesOrNo(row.documents.includes(kind))),
@@ -47,7 +51,7 @@ export const namesSpreadsheet = async (db, list, wording) => {
   const { t, format, language } = wording;
   const { figure, breakdown, key, items } = list;
   const { nameOf } = indexReference(await getReference(db), language);
-  const columns = columnsFor(wording, nameOf).filter(({ isOfPerson }) => !isOfPerson || items[0]?.studentId);
+  const columns = columnsFor(figure, wording, nameOf).filter(({ isOfPerson }) => !isOfPerson || items[0]?.studentId);
   const kicker = t(`reports.figure.${figure}`);
   const group = breakdown && items.length > 0 ? groupName(list, breakdown, key, wording) : '';
   const title = periodName(list, wording);

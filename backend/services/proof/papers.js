@@ -1,4 +1,5 @@
 import { matching } from '../../../common/queries/conditions.js';
+import { SCORE_FIELDS } from '../../../common/rules/results.js';
 import { groupBy } from '../figures/breakdowns.js';
 
 const pairOf = ({ courseId, studentId }) => `${courseId}/${studentId}`;
@@ -11,7 +12,7 @@ export const readPapers = async (db, entries) => {
 
   const documents = groupBy(await read('documents', ['studentId', 'kind'], { studentId }), (row) => row.studentId);
   const enrollments = groupBy(
-    await read('enrollments', ['courseId', 'studentId', 'presentCount'], { studentId }),
+    await read('enrollments', ['courseId', 'studentId', 'presentCount', ...SCORE_FIELDS], { studentId }),
     pairOf,
   );
   const certified = groupBy(
@@ -28,7 +29,8 @@ export const readPapers = async (db, entries) => {
     ofCourse: (id) => ({ signedSheets: sheets.get(id)?.length ?? 0 }),
     ofEnrollment(enrollment) {
       const pair = pairOf(enrollment);
-      return { daysPresent: enrollments.get(pair)?.[0].presentCount ?? 0, certificate: certified.has(pair) };
+      const { presentCount: daysPresent = 0, scoreBefore, scoreAfter } = enrollments.get(pair)?.[0] ?? {};
+      return { daysPresent, scoreBefore, scoreAfter, certificate: certified.has(pair) };
     },
   };
 };

@@ -8,10 +8,14 @@ import { ActionRow, Loaded, Notice, Rows, useLanguage } from '../ui';
 
 const SHOWN_AT_FIRST = 4;
 
-const nameOfTotal = ({ progress }, { figure, indicatorId, span }, wording) => {
+const nameOfTotal = ({ progress }, { figure, indicatorId, span, group }, wording) => {
   if (!progress) return wording.t(`reports.figure.${figure}`);
   const item = progress.items.find((candidate) => candidate.indicatorId === indicatorId);
-  return wording.format.parts(localName(item, wording.language), spanTitles(progress, wording)[span].title);
+  return wording.format.parts(
+    localName(item, wording.language),
+    spanTitles(progress, wording)[span].title,
+    group && wording.t(`reports.figure.${group}`),
+  );
 };
 
 // The totals of a kept report that today's register no longer gives. Each opens the records that differ.

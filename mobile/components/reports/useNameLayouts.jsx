@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { SCORED_FIGURES } from '../../../common/rules/periodReport.js';
 import { useReference } from '../../hooks/useReference';
 import { Badge, Text, useLanguage } from '../ui';
 
@@ -10,6 +11,9 @@ export const useNameLayouts = (figure) => {
   return useMemo(() => {
     const datesOf = ({ startDate, endDate }) => format.dateRange(startDate, endDate);
     const daysOf = ({ daysPresent: days, sessions }) => days !== undefined && t('proof.daysOf', { days, sessions });
+    const isScored = SCORED_FIGURES.includes(figure);
+    const scoresOf = ({ scoreBefore, scoreAfter }) =>
+      isScored && t('proof.scoresOf', { before: format.score(scoreBefore), after: format.score(scoreAfter) });
     const papersOf = ({ signedSheets, certificate, imported }) => [
       signedSheets > 0 && t('proof.signedSheet'),
       certificate && t('proof.certificate'),
@@ -27,6 +31,7 @@ export const useNameLayouts = (figure) => {
       column('field.course', 2.2, ({ course }) => course.courseTitle),
       column('field.dates', 1.6, ({ course }) => datesOf(course)),
       isOfPeople && column('proof.daysPresent', 1, ({ course }) => daysOf(course)),
+      isScored && column('proof.scores', 1.2, ({ course }) => scoresOf(course)),
       figure === 'personDays' && column('proof.counted', 0.8, ({ counted }) => format.number(counted)),
       column('proof.papers', 1.8, allPapers),
     ];
@@ -38,7 +43,13 @@ export const useNameLayouts = (figure) => {
       end: figure === 'personDays' && <Badge label={format.number(line.counted)} />,
       body: line.courses.map((course) => (
         <Text key={course.courseId} variant="caption" tone="quiet">
-          {format.parts(isOfPeople && course.courseTitle, datesOf(course), daysOf(course), ...papersOf(course))}
+          {format.parts(
+            isOfPeople && course.courseTitle,
+            datesOf(course),
+            daysOf(course),
+            scoresOf(course),
+            ...papersOf(course),
+          )}
         </Text>
       )),
     });
