@@ -125,6 +125,19 @@ it('hides the same in kept reports, and tells a viewer nothing of whom they coun
   expect([(await progressOf(api.viewer, lake)).period, (await progressOf(api.viewer, river)).period]).toEqual([6, 7]);
 });
 
+it('goes on hiding a kept report once its question has lost its answers and been removed', async () => {
+  const question = { about: 'student', type: 'yesNo', name: 'Refugee', sensitive: true };
+  const { id } = await bodyOf(api.admin.post('/questions', question));
+  const student = `/students/${lake.students[0].id}`;
+  const answer = async (value) =>
+    bodyOf(api.clerk.put(student, { ...(await bodyOf(api.clerk.get(student))), answers: { [id]: value } }));
+  await answer(true);
+  const kept = await bodyOf(api.clerk.post('/reports/kept', { ...YEAR, answer: `${id}:true` }));
+  await answer(null);
+  await api.admin.delete(`/questions/${id}`).expect(204);
+  await api.viewer.get(`/reports/kept/${kept.id}`).expect(404);
+});
+
 it('hides a year to date that is only a few more than its period', async () => {
   const students = [...river.students.slice(0, 5), ...river.students.slice(12)];
   const dates = { startDate: '2024-05-01', endDate: '2024-05-01' };

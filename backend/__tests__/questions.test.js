@@ -108,11 +108,28 @@ describe('answers', () => {
 });
 
 describe('a question', () => {
-  it('is deleted while unanswered, and a registration that still answers it gets through', async () => {
-    const { id } = await bodyOf(ask({ name: 'Owns a net' }));
+  it('is deleted while unanswered, and comes back retired for an answer that was on its way', async () => {
+    const { id } = await bodyOf(ask({ name: 'Owns a net', sensitive: true }));
     await api.admin.delete(`/questions/${id}`).expect(204);
     await api.admin.get(`/questions/${id}`).expect(404);
-    expect((await answering({ [id]: true, [household.id]: 3 })).answers).toEqual({ [household.id]: 3 });
+    await ask({ name: 'Owns a net' }).expect(201);
+    await edit(await answering({}), { answers: { [id]: 'perhaps' } }).expect(400);
+    await api.admin.get(`/questions/${id}`).expect(404);
+
+    const answers = { [id]: true, [household.id]: 3 };
+    expect((await answering(answers)).answers).toEqual(answers);
+    expect(await reread({ id })).toMatchObject({ name: 'Owns a net (2)', sensitive: true, retired: true });
+  });
+
+  it('gets back a deleted choice in the same way, even after its own deletion', async () => {
+    const choices = ['Net', 'Line', 'Trap'].map((name) => ({ name }));
+    const tackle = await bodyOf(ask({ name: 'Tackle', type: 'choice', choices }));
+    const [net, ...deleted] = tackle.choices;
+    expect((await change(tackle, { choices: [net] })).body.choices).toEqual([net]);
+    await api.admin.delete(`/questions/${tackle.id}`).expect(204);
+
+    for (const { id } of deleted) expect((await answering({ [tackle.id]: id })).answers).toEqual({ [tackle.id]: id });
+    expect((await reread(tackle)).choices).toEqual([net, ...deleted.map((choice) => ({ ...choice, retired: true }))]);
   });
 
   it('is retired once answered, as its choices are, and keeps its type', async () => {

@@ -15,9 +15,13 @@ const CHOICE_ID_LENGTH = 8;
 const hasRow = async (db, table, condition) =>
   Boolean(await db.selectFrom(table).select('id').where(condition).limit(1).executeTakeFirst());
 
-/** Whether a record has answered the question, or made that choice, or an indicator counts by it. */
+/**
+ * Whether a record has answered the question, or made that choice, or an indicator or a kept report counts by it.
+ * Without the question, nothing would say that a kept report's groups are sensitive.
+ */
 const isUsed = async (db, { id, about }, choiceId) =>
   (await hasRow(db, 'indicators', contains('filters', `${id}:${choiceId ?? ''}`))) ||
+  (await hasRow(db, 'keptReports', contains('report', `${id}:${choiceId ?? ''}`))) ||
   hasRow(db, tableAsked(about), hasAnswer(tableAsked(about), id, choiceId));
 
 /** Each choice with its id. One that was left out but is in use comes last, retired. */

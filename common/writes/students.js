@@ -34,7 +34,7 @@ const checkFields = async (tx, input, known) => {
       refusal: () => conflictOnField('nationalId', 'national_id_taken'),
     },
   );
-  return { ...values, answers: await checkAnswers(tx, students, values) };
+  return { ...values, answers: await checkAnswers(tx, students, values, known) };
 };
 
 /** The columns that follow from a student's checked fields and the row of their village. */

@@ -6,16 +6,16 @@ import { markReleasedFiles, removeReleasedFiles } from '../storage/fileStore.js'
 import { lookedUpBy } from '../students/lookup.js';
 import { inTurn } from './commitGroups.js';
 import { newId } from './newId.js';
+import { recallAnswered } from './removedQuestions.js';
 import { presentAnswer } from './storedAnswers.js';
-import { claimId, findDeleted } from './tombstones.js';
+import { claimId } from './tombstones.js';
 
 const openWrite = ({ db, ledger, stamp }, { user, scope, savedAt }) => {
   const events = [];
   const writer = createWriter(db, { stamp, now: new Date().toISOString(), userId: user?.id ?? null, newId });
   const note = (action, entity, details) => events.push({ action, entity, ...details });
   const lookedUp = scope && ((studentIds) => lookedUpBy(db, user, studentIds));
-  const deletedAmong = (table, ids) => findDeleted(db, table, ids);
-  return { ...writer, db: within(db, scope), user, savedAt, ledger, events, note, lookedUp, deletedAmong };
+  return { ...writer, db: within(db, scope), user, savedAt, ledger, events, note, lookedUp };
 };
 
 const unlimited = (tx) => ({ ...tx, db: everywhere(tx.db) });
@@ -74,7 +74,11 @@ export const runWrite = async (site, user, work) => {
 export const performWrite = async (tx, write, input) => {
   const known = { isNewId: Boolean(write.creates) };
   const given = write.creates ? { ...input, id: await claimId(unlimited(tx), write.creates, input) } : input;
-  const values = await write.check(tx, given, known);
+  const check = async () => write.check(tx, given, known);
+  const values = await check().catch(async (refusal) => {
+    if (await recallAnswered(unlimited(tx), refusal, given)) return check();
+    throw refusal;
+  });
   await requirePlaceWithin(tx.db, write.queued?.table ?? write.creates, values);
   await write.apply(unlimited(tx), values, known);
   return write.answer?.(tx, values, known);

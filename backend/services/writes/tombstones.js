@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { findRows } from '../../../common/queries/rows.js';
 import { RECORDS } from '../../../common/records/index.js';
 import { newRecordSchema, validate } from '../../../common/rules/fields.js';
 import { conflictOnField } from '../../../common/rules/refusal.js';
@@ -25,9 +24,6 @@ export const recordTombstones = ({ db, stamp, changes }) => {
     ...new Map(removed.map((row) => [`${row.entity} ${row.rowKey}`, row])).values(),
   ]);
 };
-
-export const findDeleted = async (db, table, ids) =>
-  (await findRows(db, 'tombstones', { entity: table, rowKey: ids })).map(({ rowKey }) => rowKey);
 
 /** The id for a new record: the caller's own if it has never been used, so that nothing deleted comes back. */
 export const claimId = async ({ db, newId }, table, input) => {

@@ -49,12 +49,23 @@ test('a registration that turns out to be a known person gives them the answers 
   const answers = { [household.id]: 9, [disability.id]: false, [boat.id]: 'Jaam' };
   await phone.save('createStudent', await field.make.studentFields({ nationalId: '77', answers }));
   await amend(field, `/students/${field.awa.id}`, { nationalId: '77', answers: { [household.id]: 5 } });
-  await field.admin.delete(`/questions/${boat.id}`).expect(204);
   await phone.reconnect();
   await phone.choose('sameRecord', await phone.read('/students/:id', { id: field.awa.id }));
   await phone.sync();
-  expect((await awaAtOffice()).answers).toEqual({ [household.id]: 5, [disability.id]: false });
+  expect((await awaAtOffice()).answers).toEqual({ ...answers, [household.id]: 5 });
   await expectSameAsServer(field, phone);
+});
+
+test('an answer to a question that was deleted meanwhile is kept, and every phone gets the question back', async () => {
+  const phones = [await field.phone('down'), await field.phone(), await field.phone()];
+  await editStudent(phones[0], field.awa, { answers: { [boat.id]: 'Jaam' } });
+  await field.admin.delete(`/questions/${boat.id}`).expect(204);
+  await phones[1].sync();
+  for (const phone of phones) {
+    await phone.reconnect();
+    await expectSameAsServer(field, phone);
+  }
+  expect((await awaAtOffice()).answers).toEqual({ [boat.id]: 'Jaam' });
 });
 
 test('a backup brings back the questions and their answers', async () => {
