@@ -14,15 +14,20 @@ const readHandovers = async (db, rows) => {
   return (await inOrder.execute()).map(presenterOf(handovers));
 };
 
-/** A course's roll, with who completed it and all that each has been handed, in any course. */
+/** A course's roll, with who completed it, who has died, and all that each has been handed, in any course. */
 export const listCourseKits = async (db, { id }, now) => {
   const course = found(await findRow(db, 'courses', { id }));
   const terms = await completionTerms(db, now);
   const { items: roll, total } = await listEnrollments(db, { id });
   const handed = await readHandovers(db, roll);
+  const deaths = await findRows(db, 'followUps', {
+    studentId: roll.map(({ studentId }) => studentId),
+    outcome: 'died',
+  });
   const items = roll.map(({ studentId, fullName, namesake, gender, presentCount }) => ({
     ...{ studentId, fullName, namesake, gender },
     completed: hasCompleted(course, { presentCount }, terms),
+    died: deaths.some((visit) => visit.studentId === studentId),
     handovers: handed.filter((handover) => handover.studentId === studentId),
   }));
   return { items, total };

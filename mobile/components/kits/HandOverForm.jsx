@@ -16,7 +16,11 @@ import { Button, Card, LongList, OptionRow, Pill, PillRow, Screen, Text, useLang
 import { confirmRepeat } from './confirmRepeat';
 import HandoverFields, { useHandoverEditor } from './HandoverFields';
 
-const GROUPS = { completed: ({ completed }) => completed, everyone: () => true, nobody: () => false };
+const GROUPS = {
+  completed: ({ completed, died }) => completed && !died,
+  everyone: ({ died }) => !died,
+  nobody: () => false,
+};
 
 const keyOf = ({ studentId }) => studentId;
 
@@ -32,7 +36,7 @@ const HandOverForm = ({ frame, course, roll: { items: roll }, lists }) => {
   useDraft(`handOverTo:${course.id}`, { value: ticks, isDirty: Boolean(ticks), onRestore: setTicks });
   const leave = useLeaveGuard(editor.isDirty || Boolean(ticks));
 
-  const isTicked = (student) => ticks?.[student.studentId] ?? student.completed;
+  const isTicked = (student) => ticks?.[student.studentId] ?? GROUPS.completed(student);
   const tick = (test) => setTicks(Object.fromEntries(roll.map((student) => [student.studentId, test(student)])));
   const earlierOf = ({ handovers }) => handovers.filter((handover) => handover.itemId === itemId);
   const ticked = roll.filter(isTicked);
@@ -56,6 +60,7 @@ const HandOverForm = ({ frame, course, roll: { items: roll }, lists }) => {
         multiple
         label={distinctName(student, format)}
         note={format.parts(
+          student.died && t('visitOutcome.died'),
           !last && student.completed && t(`kits.completed.${student.gender}`),
           last && t('kits.hadOn', { date: format.date(last.handedOn) }),
         )}
