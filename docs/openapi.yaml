@@ -2235,7 +2235,7 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Question' } } }
         default: { $ref: '#/components/responses/Refusal' }
     delete:
-      summary: Delete a question, or retire it if it has answers or an indicator counts by it
+      summary: Delete a question, or retire it if it has answers or an indicator or a kept report counts by it
       x-access: admin
       parameters: [{ $ref: '#/components/parameters/idInPath' }, { $ref: '#/components/parameters/writeKey' }]
       responses: { '204': { description: Done }, default: { $ref: '#/components/responses/Refusal' } }
@@ -4185,6 +4185,7 @@ components:
         gender: { type: string }
         namesake: { type: [object, 'null'] }
         completed: { type: boolean }
+        died: { type: boolean }
         handovers: { type: array, items: { $ref: '#/components/schemas/Handover' } }
     DoubleHandover:
       type: object
@@ -4326,8 +4327,10 @@ components:
               endDate: { type: string, format: date }
               archivedAt: { type: [string, 'null'], format: date-time }
               sessionCount: { type: integer }
+              subjectIds: { type: array, items: { type: string, format: uuid } }
               attendanceRate: { type: [number, 'null'] }
               status: { type: string }
+              mayVisit: { type: boolean, description: The course or the student’s home lies in the caller’s places }
         documents: { type: array, items: { $ref: '#/components/schemas/StudentDocument' } }
         answers: { $ref: '#/components/schemas/Answers' }
       description: Lists add courseCount and documentKinds. Reading one adds enrollments and documents.

@@ -98,7 +98,7 @@ it('keeps a visit with its student: not deleted with a course, moved by a merge,
   expect(await filed()).not.toContain('husband');
 });
 
-it('lets a limited clerk visit for the courses of their places only, but know of a death recorded elsewhere', async () => {
+it('lets a limited clerk visit outsiders for the courses of their places only, but know of a death recorded elsewhere', async () => {
   await setUp({ followUpEnabled: true, followUpDays: 5 });
   const { here, local } = await makeTwoStates(api);
   await completeAnother([awa, binta], here.at);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { dateIn, daysAfter } from '../rules/dates.js';
-import { inAnyPlace } from '../scope/within.js';
+import { inPlaces } from '../scope/places.js';
+import { everywhere, inAnyPlace, scopeOf } from '../scope/within.js';
 import { inRegion, reachesCompletion, whereAll } from './conditions.js';
 import { pageOf } from './rows.js';
 import { getSettings } from './settings.js';
@@ -16,20 +17,24 @@ export const fallenDue = (db, { followUpEnabled, followUpDays, completionPercent
 const visitsWhere = (condition) =>
   sql`from ${inAnyPlace('followUps')} as visit where visit.studentId = enrollments.studentId and (${condition})`;
 
-export const diedOn = sql`(select min(visitDate) ${visitsWhere(sql`outcome = 'died'`)})`;
-
 /** When an enrollment stopped being due, or null. Someone who was not found can be tried again. */
 export const settledOn = sql`(select min(visitDate)
   ${visitsWhere(sql`outcome = 'died' or (visit.courseId = enrollments.courseId and outcome <> 'notFound')`)})`;
 
 const triedOn = sql`(select max(visitDate) ${visitsWhere(sql`visit.courseId = enrollments.courseId`)})`;
 
+/** A limited user visits for the courses held in their places, and whoever lives there. */
+const isTheirs = (scope) =>
+  scope?.places &&
+  sql`(enrollments.courseId in (select id from courses where ${inPlaces(scope, 'courses')})
+    or enrollments.studentId in (select id from students where ${inPlaces(scope, 'students')}))`;
+
 const readDue = async (db, now) => {
   const settings = await getSettings(db);
   const today = dateIn(settings.timeZone, now);
   return {
     days: settings.followUpDays,
-    due: fallenDue(db, settings, today).where(sql`${settledOn} is null`),
+    due: whereAll(fallenDue(everywhere(db), settings, today), [isTheirs(scopeOf(db)), sql`${settledOn} is null`]),
     isOverdue: sql`courses.endDate < ${daysAfter(today, -settings.followUpDays)} and ${triedOn} is null`,
   };
 };

@@ -115,10 +115,17 @@ export const findSurvivor = (db, id) =>
     .where('id', '=', sql`coalesce((select studentId from merges where id = ${id}), ${id})`)
     .executeTakeFirst();
 
-const presentCourseTaken = (row, scope, today) => {
+const presentCourseTaken = (row, student, scope, today) => {
   const { villageId, stateId, departmentId, municipalityId, ...shown } = presentEnrollment(row);
   const ifElsewhere = !liesWithin(scope, row) && { elsewhere: true, scoreBefore: null, scoreAfter: null };
-  return { ...shown, status: courseStatus(row, today), ...ifElsewhere };
+  const mayVisit = !ifElsewhere || liesWithin(scope, student);
+  return {
+    ...shown,
+    subjectIds: JSON.parse(row.subjectIds),
+    status: courseStatus(row, today),
+    mayVisit,
+    ...ifElsewhere,
+  };
 };
 
 export const getStudent = async (db, params, now) => {
@@ -129,7 +136,8 @@ export const getStudent = async (db, params, now) => {
     .selectFrom('enrollments')
     .innerJoin('courses', 'courses.id', 'enrollments.courseId')
     .selectAll('enrollments')
-    .select(['title', 'kind', 'startDate', 'endDate', 'archivedAt', 'sessionCount', 'villageId', ...ANCESTRY])
+    .select(['title', 'kind', 'startDate', 'endDate', 'archivedAt', 'sessionCount', 'subjectIds'])
+    .select(['villageId', ...ANCESTRY])
     .where('studentId', '=', id)
     .orderBy('startDate', 'desc')
     .orderBy('courseId')
@@ -137,7 +145,7 @@ export const getStudent = async (db, params, now) => {
   const documents = await db.selectFrom('documents').selectAll().where('studentId', '=', id).orderBy('kind').execute();
   return {
     ...student,
-    enrollments: enrollments.map((row) => presentCourseTaken(row, scopeOf(db), today)),
+    enrollments: enrollments.map((row) => presentCourseTaken(row, student, scopeOf(db), today)),
     documents: documents.map(presentDocument),
   };
 };

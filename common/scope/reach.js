@@ -1,11 +1,14 @@
 import { countRows, findRows } from '../queries/rows.js';
-import { POINTERS } from '../records/index.js';
+import { POINTERS, RECORDS } from '../records/index.js';
 import { invalidField, Refusal } from '../rules/refusal.js';
 import { liesWithin, PLACED_TABLES, readRegions } from './places.js';
 import { everywhere, scopeOf } from './within.js';
 
+// A student's own records, such as a visit, only name their course. Their writes say who may change them.
 const COURSE_FIELDS = new Map(
-  POINTERS.filter(({ pointsAt }) => pointsAt === 'courses').map(({ table, field }) => [table, field]),
+  POINTERS.filter(({ table, pointsAt }) => pointsAt === 'courses' && RECORDS[table].seenWith !== 'studentId').map(
+    ({ table, field }) => [table, field],
+  ),
 );
 
 // A student may be registered anywhere, and may move anywhere.

@@ -8,6 +8,8 @@ import { RECORDS } from '../records/index.js';
 import { validate } from '../rules/fields.js';
 import { followUpSchema, handoverSchema, tidyVisit } from '../rules/outcomes.js';
 import { invalidField, Refusal } from '../rules/refusal.js';
+import { liesWithin } from '../scope/places.js';
+import { everywhere, scopeOf } from '../scope/within.js';
 import { checkAnswers } from './answers.js';
 import { pointerRules, requireAll } from './checks.js';
 import { cleanEdit, pick, requireUnchanged } from './edits.js';
@@ -23,26 +25,29 @@ const ofSurvivor = async (db, { studentId, ...values }) => ({
 /**
  * The writes of a record that follows a course. Its student and course never change.
  * `tidy` settles fields that depend on others, and `checkOwn(db, values, { course, current })` may refuse them.
+ * `reach(db, studentId)` gives the handle whose courses this user may write it for.
  */
-const writesOf = (table, { path, schema, tidy = (values) => values, checkOwn }) => {
+const writesOf = (table, { path, schema, tidy = (values) => values, checkOwn, reach = (db) => db }) => {
   const [record, dateField] = [RECORDS[table], OUTCOME_DATES[table]];
   const fields = formFields(record).filter((field) => !WHOSE.includes(field));
   const saved = ({ db }, { id }) => getOutcomeOf(table)(db, { id });
 
-  const checkFields = async (tx, input, current) => {
-    const { db, now } = tx;
-    const values = await ofSurvivor(db, tidy(validate(schema, input)));
+  const checkFields = async (tx, input, known, current) => {
+    const values = await ofSurvivor(tx.db, tidy(validate(schema, input)));
+    const db = await reach(tx.db, values.studentId);
     await requireAll(db, ...pointerRules(table, values));
     if (!(await findRow(db, 'enrollments', pick(values, WHOSE)))) throw new Refusal(409, 'not_enrolled');
-    if (values[dateField] > (await todayOf(db, now))) throw invalidField(dateField, 'date_in_future');
+    if (values[dateField] > (await todayOf(db, tx.now))) throw invalidField(dateField, 'date_in_future');
     await checkOwn?.(db, values, { course: await findRow(db, 'courses', { id: values.courseId }), current });
-    return { ...values, ...(values.answers && { answers: await checkAnswers(tx, record, values) }), id: input.id };
+    if (values.answers) values.answers = await checkAnswers(tx, record, values, known);
+    return { ...values, id: input.id };
   };
 
-  // It is seen with its student, but belongs to those who work where its course was held.
+  // It is seen with its student, which is not enough to change it.
   const requireOwn = async (tx, input) => {
     const current = await saved(tx, input);
-    if (!(await findRow(tx.db, 'courses', { id: current.courseId }))) throw new Refusal(409, 'reaches_outside');
+    const db = await reach(tx.db, current.studentId);
+    if (!(await findRow(db, 'courses', { id: current.courseId }))) throw new Refusal(409, 'reaches_outside');
     return current;
   };
 
@@ -61,7 +66,7 @@ const writesOf = (table, { path, schema, tidy = (values) => values, checkOwn }) 
       },
       creates: table,
       schema,
-      check: (tx, input) => checkFields(tx, input),
+      check: checkFields,
       async apply(tx, { id, ...given }) {
         const values = await ofSurvivor(tx.db, tidy(given));
         if ((await findRow(tx.db, table, { id })) || !(await findRow(tx.db, 'enrollments', pick(values, WHOSE))))
@@ -87,11 +92,11 @@ const writesOf = (table, { path, schema, tidy = (values) => values, checkOwn }) 
         },
       },
       schema: schema.omit(WHOSE),
-      async check(tx, input) {
+      async check(tx, input, known) {
         const current = await requireOwn(tx, input);
         requireUnchanged(current, input, fields);
         return {
-          ...(await checkFields(tx, combine(current, pick(input, fields)), current)),
+          ...(await checkFields(tx, combine(current, pick(input, fields)), known, current)),
           updatedAt: input.updatedAt,
         };
       },
@@ -137,11 +142,23 @@ const checkVisit = (_db, { visitDate, subjectIds }, { course, current }) => {
   if (subjectIds.some((id) => !allowed.includes(id))) throw invalidField('subjectIds', 'subject_not_taught');
 };
 
+// People are visited at home, wherever their course was held.
+const reachOfVisit = async (db, studentId) => {
+  const student = scopeOf(db) && (await findRow(db, 'students', { id: studentId }));
+  return student && liesWithin(scopeOf(db), student) ? everywhere(db) : db;
+};
+
 export const {
   create: createFollowUp,
   update: updateFollowUp,
   remove: deleteFollowUp,
-} = writesOf('followUps', { path: '/follow-ups', schema: followUpSchema, tidy: tidyVisit, checkOwn: checkVisit });
+} = writesOf('followUps', {
+  path: '/follow-ups',
+  schema: followUpSchema,
+  tidy: tidyVisit,
+  checkOwn: checkVisit,
+  reach: reachOfVisit,
+});
 
 export const {
   create: createHandover,

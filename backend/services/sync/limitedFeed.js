@@ -7,7 +7,11 @@ import { inAnyPlace, scopeOf } from '../../../common/scope/within.js';
 // What the change feed does differently for a user who is limited to places. Besides what they see, their device gets
 // its students' enrollments elsewhere, and an outline of those courses.
 
-const OUTLINE = ['id', 'title', 'nameKey', 'kind', 'startDate', 'endDate', 'archivedAt', 'sessionCount', 'stamp'];
+const OUTLINE = [
+  ...['id', 'title', 'nameKey', 'kind', 'startDate', 'endDate', 'archivedAt', 'sessionCount', 'stamp'],
+  // To tell who is due a visit, and what to ask them.
+  ...['plannedSessions', 'completionPercent', 'subjectIds'],
+];
 // A column may be required, so it is emptied and not left out.
 const EMPTY = { string: '', number: 0 };
 const emptied = (field, value) => (field?.rule?.type === 'array' ? '[]' : (EMPTY[typeof value] ?? null));

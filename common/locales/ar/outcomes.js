@@ -61,6 +61,7 @@ export default {
       many: '%{count} شخصًا',
       other: '%{count} شخص',
     },
+    search: 'الاسم أو الهاتف',
     toVisit: 'بانتظار الزيارة',
     since: 'مستحقة منذ',
     dueSince: 'مستحقة منذ %{date}',

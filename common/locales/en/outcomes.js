@@ -59,6 +59,7 @@ export default {
       one: '1 person',
       other: '%{count} people',
     },
+    search: 'Name or phone',
     toVisit: 'To visit',
     since: 'Due since',
     dueSince: 'Due since %{date}',

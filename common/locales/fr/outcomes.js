@@ -59,6 +59,7 @@ export default {
       one: '%{count} personne',
       other: '%{count} personnes',
     },
+    search: 'Nom ou téléphone',
     toVisit: 'À visiter',
     since: 'À faire depuis le',
     dueSince: 'À faire depuis le %{date}',

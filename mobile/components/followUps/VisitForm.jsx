@@ -19,7 +19,7 @@ const VisitForm = ({ form: { control, setValue } }) => {
   const visit = useWatch({ control });
   const { errors, isSubmitted } = useFormState({ control });
   const { data: student } = useRead('/students/:id', { id: visit.studentId });
-  const { data: course } = useRead('/courses/:id', { id: visit.courseId }, { enabled: Boolean(visit.courseId) });
+  const course = student?.enrollments.find(({ courseId }) => courseId === visit.courseId);
 
   const change = (changes) => {
     for (const [name, value] of Object.entries(changes))

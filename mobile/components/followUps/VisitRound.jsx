@@ -66,7 +66,9 @@ const VisitRound = ({ villageId }) => {
           onChange={round.setDate}
         />
       )}
-      {(rows.length > LONG_LIST || Boolean(searchBox.value)) && <SearchBox {...searchBox} />}
+      {(rows.length > LONG_LIST || Boolean(searchBox.value)) && (
+        <SearchBox {...searchBox} placeholder={t('followUps.search')} />
+      )}
     </View>
   );
   const label = t('followUps.save', { number: entries.length });

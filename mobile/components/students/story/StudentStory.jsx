@@ -57,12 +57,12 @@ const StudentStory = ({ student }) => {
     const { kind, record, on, key } = event;
     const Entry = ENTRIES[kind];
     const course = enrollments.find(({ courseId }) => courseId === record.courseId) ?? record.facts;
-    const opens = kind === 'certificate' || (mayEdit && !course?.elsewhere);
+    const opens = kind === 'certificate' || (mayEdit && (kind === 'visit' ? course?.mayVisit : !course?.elsewhere));
     const note = format.parts(format.date(on), course?.title);
     return <Entry key={key} record={record} note={note} onPress={opens ? () => setOpened(event) : undefined} />;
   };
 
-  const visitable = enrollments.filter(({ elsewhere, status }) => !elsewhere && status !== 'planned');
+  const visitable = enrollments.filter(({ mayVisit, status }) => mayVisit && status !== 'planned');
   const addVisit = mayEdit &&
     settings.followUpEnabled &&
     visitable.length > 0 && { label: t('followUps.add'), icon: 'add', onPress: () => setOpened({ kind: 'visit' }) };

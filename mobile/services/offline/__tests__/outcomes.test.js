@@ -1,4 +1,7 @@
-import { bodyOf, day, deleteStudent, expectSameAsServer, fieldPerTest, mergeInto } from './support/field.js';
+import { makeTwoStates } from '../../../../backend/__tests__/support/twoStates.js';
+import { endedCourse } from '../../../../dev/endedCourse.js';
+import { amend, bodyOf, day, deleteStudent, expectSameAsServer, fieldPerTest, mergeInto } from './support/field.js';
+import { createPhone } from './support/phone.js';
 
 const field = fieldPerTest();
 
@@ -47,6 +50,41 @@ test('a visit to someone since taken off the course waits, and goes once they ar
   await phone.choose('remedy');
   await phone.sync();
   expect(await atOffice('/follow-ups')).toHaveLength(1);
+});
+
+test('a limited clerk visits a villager of theirs who completed a course elsewhere', async () => {
+  const { here, local } = await makeTwoStates(field);
+  const course = await endedCourse(field.make, { Coumba: 'ppp', Dado: 'ppa', Outsider: 'ppp' }, { plannedSessions: 4 });
+  const [coumba, dado] = course.students;
+  for (const { id } of [coumba, dado]) await amend(field, `/students/${id}`, here.at);
+  await bodyOf(field.admin.put('/settings', { followUpEnabled: true, followUpDays: 1, completionPercent: 60 }));
+  const phone = await createPhone(field.url).start({ ...field.sessions.clerk, ...local });
+  await phone.sync();
+  phone.network = 'down';
+
+  const { items } = await bodyOf(local.get('/due-visits'));
+  expect(items).toMatchObject([{ fullName: 'Coumba' }]);
+  expect((await phone.read('/due-visits', {})).items).toEqual(items);
+  const { id } = await phone.save('createFollowUp', { ...visitTo(coumba), courseId: course.id });
+  expect((await phone.read('/due-visits', {})).items).toEqual([]);
+  await phone.reconnect();
+  await expectSameAsServer(field, phone);
+
+  const { id: itemId } = await bodyOf(field.admin.post('/items', { name: 'Net' }));
+  await local.post('/handovers', { studentId: coumba.id, courseId: course.id, itemId, handedOn: day() }).expect(400);
+  await local.delete(`/follow-ups/${id}`).expect(204);
+});
+
+test('a backup brings back visits and handovers', async () => {
+  const { id: itemId } = await bodyOf(field.admin.post('/items', { name: 'Net' }));
+  const handover = await bodyOf(field.admin.post('/handovers', { ...takenBy(field.awa), itemId, handedOn: day() }));
+  const visit = await bodyOf(field.admin.post('/follow-ups', { ...visitTo(field.awa), note: 'Has a boat' }));
+  const restore = await field.backUp();
+  for (const path of [`/students/${field.awa.id}`, `/items/${itemId}`]) await field.admin.delete(path).expect(204);
+  await restore();
+  const phone = await field.phone();
+  expect((await phone.read('/follow-ups', {})).items).toEqual([visit]);
+  expect((await phone.read('/handovers', {})).items).toEqual([handover]);
 });
 
 test('a queued deletion of a student waits if they have been visited since', async () => {

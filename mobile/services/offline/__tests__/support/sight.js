@@ -8,6 +8,9 @@ const COURSE_OUTLINE = [
   'archivedAt',
   'sessionCount',
   'stamp',
+  'plannedSessions',
+  'completionPercent',
+  'subjectIds',
 ];
 
 const emptied = (value) => (/^\[/.test(value) ? '[]' : ({ string: '', number: 0 }[typeof value] ?? null));
