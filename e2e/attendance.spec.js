@@ -162,6 +162,8 @@ test('a mark made elsewhere wins, the other rows are saved, and mine waits for r
   const [first, second] = students.map(({ id }) => id);
   await button(page, 'All present').click();
   await backend.make.session(course, day(), [students[0]], ['excused']);
+  // Longer than a form waits, so the verdict comes after it has closed.
+  await page.route('**/api/writes', (route) => setTimeout(() => route.continue(), 2000));
   await button(page, 'Save').click();
 
   await expect(page.getByText('Updated elsewhere – review')).toBeVisible();

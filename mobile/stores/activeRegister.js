@@ -17,8 +17,11 @@ import { watchNetwork } from '../services/network';
 import { createDirectRegister } from '../services/offline/direct.js';
 import { openEngine, ownerOf } from '../services/offline/engine.js';
 import { createScheduler } from '../services/offline/link/scheduler.js';
+import { CONFLICT } from '../services/offline/review/hold.js';
 import { createDatabases } from '../services/offline/storage/databases.js';
 import { createRoom } from '../services/offline/storage/room.js';
+import { notify } from './dialogStore';
+import { describeError } from './languageStore';
 import { queryClient, readAgainAfter, readAgainFromServer } from './queryClient';
 import { askIfRevoked, dropKey, setUser, useSession } from './sessionStore';
 import { link, NO_REGISTER, updateSync, useSync } from './syncStore';
@@ -63,6 +66,16 @@ const openStorage = async (session, signal) => {
   }
 };
 
+const countConflicts = ({ held }) => held.filter(({ refusal }) => refusal.code === CONFLICT).length;
+
+// On a slow link the verdict comes once the form has closed.
+const onStatus = (status) => {
+  const before = useSync.getState();
+  if (before.copy && countConflicts(status) > countConflicts(before))
+    notify.warning(describeError(new Refusal(409, CONFLICT)));
+  updateSync(status);
+};
+
 const openRegister = async ({ storage, db, room }, session, signal) => {
   const onUser = async (latest) => {
     const { user } = useSession.getState();
@@ -75,7 +88,7 @@ const openRegister = async ({ storage, db, room }, session, signal) => {
   askToKeepStorage().then(updateSync);
   whenAppIsStored().then(() => updateSync({ isStored: true }));
   const user = { owner: ownerOf(session), userId: session.user.id };
-  return openEngine({ ...parts, ...user, db, room, link, signal, onStatus: updateSync, requestSync: syncNow });
+  return openEngine({ ...parts, ...user, db, room, link, signal, onStatus, requestSync: syncNow });
 };
 
 /** Holds room back for sending, and tells `useSync` whether the device `isFull`. */
