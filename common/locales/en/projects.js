@@ -55,7 +55,7 @@ export default {
       trained: 'People trained',
       personDays: 'Person-days of training',
       coursesHeld: 'Courses held',
-      improved: 'Trainees who improved their score',
+      improved: 'Participations with a better test score',
     },
   },
   field: {

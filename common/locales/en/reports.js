@@ -51,8 +51,8 @@ export default {
       trained: { one: 'Person trained', other: 'People trained' },
       personDays: { one: 'Person-day', other: 'Person-days' },
       coursesHeld: { one: 'Course held', other: 'Courses held' },
-      tested: { one: 'Sat both tests', other: 'Sat both tests' },
-      improved: { one: 'Improved their score', other: 'Improved their score' },
+      tested: { one: 'Result compared', other: 'Results compared' },
+      improved: { one: 'Result improved', other: 'Results improved' },
       awarenessCourses: { one: 'Awareness course', other: 'Awareness courses' },
     },
     definition: {

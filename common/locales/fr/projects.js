@@ -55,7 +55,7 @@ export default {
       trained: 'Personnes formées',
       personDays: 'Jours-personnes de formation',
       coursesHeld: 'Formations tenues',
-      improved: 'Apprenants ayant progressé au test',
+      improved: 'Participations avec un progrès au test',
     },
   },
   field: {

@@ -51,8 +51,8 @@ export default {
       trained: { one: 'Personne formée', other: 'Personnes formées' },
       personDays: { one: 'Jour-personne', other: 'Jours-personnes' },
       coursesHeld: { one: 'Formation tenue', other: 'Formations tenues' },
-      tested: { one: 'A passé les deux tests', other: 'Ont passé les deux tests' },
-      improved: { one: 'A progressé', other: 'Ont progressé' },
+      tested: { one: 'Résultat comparé', other: 'Résultats comparés' },
+      improved: { one: 'Résultat en progrès', other: 'Résultats en progrès' },
       awarenessCourses: { one: 'Sensibilisation', other: 'Sensibilisations' },
     },
     definition: {
