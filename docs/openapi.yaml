@@ -1664,6 +1664,7 @@ paths:
                 properties:
                   plan: { type: string }
                   counts: { type: object, additionalProperties: { type: integer } }
+                  keptReports: { type: integer, description: How many count the past courses that would change }
                   going: { type: array, maxItems: 500, items: { type: object } }
                   kept: { type: array, items: { type: object } }
         default: { $ref: '#/components/responses/Refusal' }
@@ -4606,6 +4607,7 @@ components:
         studentId: { type: string, format: uuid }
         fullName: { type: string }
         gender: { type: string }
+        birthYear: { type: integer }
         youth: { type: boolean }
         villageId: { type: string, format: uuid }
         courseId: { type: string, format: uuid }

@@ -167,7 +167,11 @@ test('undo takes back the participations, and the people, courses and list items
   await bodyOf(clerk.put(`/courses/${smoking.id}/scores`, { records: [{ studentId: awa.id, scoreAfter: 50 }] }));
   const later = await run(listOf({ name: 'Hawa Kane' }, { ...NETS, title: 'Glace', name: 'Coumba Fall' }));
 
-  const { plan, counts, kept } = await bodyOf(admin.get(`/imports/${id}/undo`));
+  for (const year of [2022, 2024])
+    await bodyOf(admin.post('/reports/kept', { from: `${year}-01-01`, to: `${year}-12-31` }));
+
+  const { plan, counts, kept, keptReports } = await bodyOf(admin.get(`/imports/${id}/undo`));
+  expect(keptReports).toBe(1);
   expect(counts).toEqual({ enrollments: 3, students: 1, courses: 1, regions: 1 });
   expect(kept.map(({ name, what, reason }) => `${name} ${what} ${reason}`).sort()).toEqual([
     'Awa Sy enrollment changed',

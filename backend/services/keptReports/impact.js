@@ -3,6 +3,7 @@ import { validateFilters } from '../../../common/rules/filters.js';
 import { readHiddenIds } from '../../../common/scope/sensitive.js';
 import { everywhere } from '../../../common/scope/within.js';
 import { groupBy } from '../figures/breakdowns.js';
+import { rowsAmong } from '../storage/batches.js';
 import { currentRecords, linesOf, readKeptRecords } from './keptRecords.js';
 import { readAllKept, singlesOut } from './keptReports.js';
 
@@ -68,4 +69,10 @@ export const countImpact = async (db, query, context) => {
   let keptReports = 0;
   for (const report of courses.length > 0 ? await readAllKept(db) : []) if (await counts(report)) keptReports += 1;
   return { keptReports };
+};
+
+/** How many kept reports remember any of these courses, which may be thousands. */
+export const countReportsOfCourses = async (db, courseIds) => {
+  const rows = await rowsAmong(everywhere(db), 'keptRecords', 'courseId', courseIds, ['reportId']);
+  return new Set(rows.map(({ reportId }) => reportId)).size;
 };

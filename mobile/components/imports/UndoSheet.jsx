@@ -38,9 +38,12 @@ const UndoSheet = ({ id, kind, onUndone, onClose }) => {
   return (
     <Sheet title={t('imports.undo.title')} footer={footer} onClose={onClose}>
       <Loaded query={query}>
-        {({ counts, going, kept }) => (
+        {({ counts, going, kept, keptReports }) => (
           <>
             {going.length === 0 && <Notice tone="warning" message={t('imports.undo.nothingGoes')} />}
+            {keptReports > 0 && (
+              <Notice tone="warning" message={t('proof.impact.keptReports', { count: keptReports })} />
+            )}
             <UndoSteps title={t('imports.undo.going')} steps={going}>
               <Row style={styles.counts}>
                 {Object.entries(counts).map(([sort, count]) => (

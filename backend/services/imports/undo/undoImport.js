@@ -6,6 +6,7 @@ import { everywhere, scopeOf } from '../../../../common/scope/within.js';
 import { removeEnrollments } from '../../../../common/writes/enrollments.js';
 import { updateStudent } from '../../../../common/writes/students.js';
 import { groupBy } from '../../figures/breakdowns.js';
+import { countReportsOfCourses } from '../../keptReports/impact.js';
 import { inBatches, rowsAmong } from '../../storage/batches.js';
 import { seenImports, tableOf, withNames } from '../pastImports.js';
 import { planUndo } from './planUndo.js';
@@ -49,7 +50,9 @@ const countsOf = (going) => {
 
 /** What undoing an import would do now. `plan` lets the undoing check that this is still what it does. */
 export const previewUndo = async (db, user, id) => {
-  const { going, kept, digest } = await planFor(db, user, id);
+  const { past, going, kept, digest } = await planFor(db, user, id);
+  // Any other import leaves the enrollments that have marks, and so alters no figure.
+  const summaryIds = past.kind === 'participations' ? going.map(({ courseId }) => courseId) : [];
   const deleted = new Set(idsOf(going, 'record', 'students'));
   // Whoever is deleted leaves the course too, and is named once. The fewer sorts come first.
   const named = going.filter((step) => step.what !== 'enrollment' || !deleted.has(step.id));
@@ -57,6 +60,7 @@ export const previewUndo = async (db, user, id) => {
   return {
     plan: digest,
     counts: countsOf(going),
+    keptReports: await countReportsOfCourses(db, summaryIds),
     going: await withNames(
       db,
       first.map(({ what, table, id: recordId, courseId }) => ({ what, table, id: recordId, courseId })),
