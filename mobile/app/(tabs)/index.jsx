@@ -38,7 +38,7 @@ const DashboardScreen = () => {
       onRefresh={refresh}
     >
       <EarlierWork />
-      {mayEdit && <TodayCard />}
+      {mayEdit && !isWide && <TodayCard />}
       <WorkplacesLine />
       {!isEmpty && (
         <DashboardFilters filters={filters} queryFor={figuresFor} onChange={setFilters} onClear={clearFilters} />
@@ -48,6 +48,7 @@ const DashboardScreen = () => {
           <>
             <DashboardTiles figures={figures} filters={filters} />
             {!isEmpty && <DashboardCharts figures={figures} onOpen={openFiltered} />}
+            {mayEdit && isWide && <TodayCard />}
             {isWhole && <FirstSteps figures={figures} />}
             {isWhole && !isEmpty && <ToDoCard />}
             {isWide && !isEmpty && (
