@@ -83,6 +83,10 @@ it('assigns courses in bulk, archived ones too, and keeps a project that an edit
 
   expect((await bodyOf(api.viewer.get('/courses', { projectId }))).total).toBe(2);
   expect((await progress()).earlierCourses).toBe(1);
+  const { Definitions } = await sheetsOf(
+    await bytesOf(api.viewer.get(`/projects/${projectId}/progress.xlsx`, QUARTER)),
+  );
+  expect(Definitions).toContainEqual(['Project', expect.stringMatching(/before.*Jul\s2023/)]);
   expect((await api.admin.delete(`/projects/${projectId}`)).body.code).toBe('in_use');
 
   await addIndicator();

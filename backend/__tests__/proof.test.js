@@ -225,7 +225,7 @@ it('proves an improvement by both scores, under headings that all differ', async
   const [headings, ...rows] = (await sheetsOf(file)).Improved;
   expect(new Set(headings).size).toBe(headings.length);
   const cells = rows.map((row) =>
-    ['Full name', 'Test before', 'Test after'].map((title) => row[headings.indexOf(title)]),
+    ['Full name', 'Birth year', 'Test before', 'Test after'].map((title) => row[headings.indexOf(title)]),
   );
-  expect(cells).toEqual([['Awa Ba', 40, 62.5]]);
+  expect(cells).toEqual([['Awa Ba', 1994, 40, 62.5]]);
 });

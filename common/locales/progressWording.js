@@ -6,13 +6,17 @@ import { definitionsOf, filterNames, hiddenDefinition, yearName } from './report
 // How a project's progress table reads on screen and in its files.
 
 /** An indicator's `name`, and what it `counts`. The first argument holds the `names` of what its filters point at. */
-export const describeItem = ({ names }, item, wording) => ({
-  name: localName(item, wording.language),
-  counts: wording.format.parts(
-    wording.t(`reports.figure.${item.figure}`),
-    ...filterNames({ names, filters: item.filters }, wording),
-  ),
-});
+export const describeItem = ({ names }, item, wording) => {
+  const figure = wording.t(`reports.figure.${item.figure}`);
+  const filters = filterNames({ names, filters: item.filters }, wording).filter(Boolean);
+  // Alone it takes no direction marks, and so can be told to be the same as the name.
+  const counts = filters.length > 0 ? wording.format.parts(figure, ...filters) : figure;
+  return { name: localName(item, wording.language), counts };
+};
+
+/** Why a year can hold more than the time since the start, if that may be so. */
+export const earlierCoursesNote = ({ earlierCourses, project }, { t, format }) =>
+  earlierCourses > 0 ? t('projects.earlierCourses', { date: format.date(project.startDate) }) : null;
 
 /** The `title` and `dates` of each span. A project that had not yet started has no dates since its start. */
 export const spanTitles = ({ spans, year, project }, { t, format }) =>

@@ -1,4 +1,9 @@
-import { describeItem, progressDefinitions, spanTitles } from '../../../common/locales/progressWording.js';
+import {
+  describeItem,
+  earlierCoursesNote,
+  progressDefinitions,
+  spanTitles,
+} from '../../../common/locales/progressWording.js';
 import { filterNames, periodName } from '../../../common/locales/reportWording.js';
 import { SPANS, SUBGROUPS, TARGETS } from '../../../common/rules/projects.js';
 import { localName } from '../../../common/rules/reference.js';
@@ -27,6 +32,8 @@ const contentsOf = (progress, wording) => {
   const { project } = progress;
   const titles = spanTitles(progress, wording);
   const [name, period] = [localName(project, language), periodName(progress, wording)];
+  const caution = { label: t('field.project'), value: earlierCoursesNote(progress, wording) };
+  const definitions = [caution, ...progressDefinitions(progress, wording)].filter(({ value }) => value);
   return {
     kicker: t('projects.progress'),
     title: format.parts(name, period),
@@ -37,7 +44,7 @@ const contentsOf = (progress, wording) => {
       countedOn(progress, wording),
     ].filter(({ value }) => value),
     spans: SPANS.map((span) => ({ ...titles[span], columns: columnsOf(span, wording) })),
-    definitions: { title: t('reports.definitions'), items: progressDefinitions(progress, wording) },
+    definitions: { title: t('reports.definitions'), items: definitions },
   };
 };
 

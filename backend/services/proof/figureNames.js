@@ -61,6 +61,7 @@ const presentEntries = async (db, figure, entries) => {
         studentId: student.id,
         fullName: student.fullName,
         gender: student.gender,
+        birthYear: Number(student.birthDate.slice(0, 4)),
         youth,
         documents: papers.ofStudent(student.id),
       }),

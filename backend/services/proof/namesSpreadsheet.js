@@ -18,6 +18,7 @@ const columnsFor = (figure, { t }, nameOf) => {
     column('proof.number', 'number', (row) => row.number, 6),
     ofPerson('field.fullName', 'text', (row) => row.fullName, 32),
     ofPerson('field.gender', 'text', (row) => t(`gender.${row.gender}`)),
+    ofPerson('field.birthYear', 'number', (row) => row.birthYear),
     ofPerson('reports.figure.youth', 'text', (row) => yesOrNo(row.youth)),
     column('field.village', 'text', (row) => nameOf(row.villageId), 20),
     column('field.course', 'text', (row) => row.courseTitle, 40),

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { earlierCoursesNote } from '../../../common/locales/progressWording.js';
 import { SUBGROUPS, termsOf } from '../../../common/rules/projects.js';
 import { localName } from '../../../common/rules/reference.js';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
@@ -84,12 +85,7 @@ const ProjectProgress = ({ project }) => {
     return (
       <>
         {actions}
-        {progress.earlierCourses > 0 && (
-          <Notice
-            tone="warning"
-            message={t('projects.earlierCourses', { date: wording.format.date(project.startDate) })}
-          />
-        )}
+        {progress.earlierCourses > 0 && <Notice tone="warning" message={earlierCoursesNote(progress, wording)} />}
         <ProgressTable progress={progress} onOpen={mayRead ? open : undefined} onEdit={mayEdit && editIndicator} />
       </>
     );

@@ -39,7 +39,11 @@ export const useNameLayouts = (figure) => {
     const card = (line) => ({
       title: line.fullName ?? line.courseTitle,
       avatar: line.fullName,
-      note: format.parts(nameOf(line.villageId), ...(line.documents ?? []).map((kind) => t(`documentKind.${kind}`))),
+      note: format.parts(
+        nameOf(line.villageId),
+        line.birthYear && String(line.birthYear),
+        ...(line.documents ?? []).map((kind) => t(`documentKind.${kind}`)),
+      ),
       end: figure === 'personDays' && <Badge label={format.number(line.counted)} />,
       body: line.courses.map((course) => (
         <Text key={course.courseId} variant="caption" tone="quiet">
