@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 import { FIGURE_SETS, FIGURES } from '../../common/rules/periodReport.js';
 import { bodyOf } from '../../dev/apiClient.js';
 import { documentPath } from '../services/storage/fileStore.js';
+import { changeUser } from './support/accounts.js';
 import { backendPerTest } from './support/backend.js';
 import { bytesOf, pdfText, sheetsOf, zipEntries } from './support/files.js';
 import { holdCourse } from './support/heldCourse.js';
@@ -27,6 +28,21 @@ beforeEach(async () => {
   [awa, binta] = [await api.make.student({ fullName: 'Awa Ba' }), await api.make.student({ fullName: 'Binta Sy' })];
   nets = await holdCourse(api, ['2024-02-01', '2024-02-02'], [awa, binta], { title: 'Nets / knots' });
   ponds = await holdCourse(api, ['2024-03-31', '2024-04-01'], [awa], { title: 'Ponds' });
+});
+
+it('gives a later page of names as of now, and as its reader sees it', async () => {
+  const page = async (number, client = api.clerk) => {
+    const query = { ...QUARTER, figure: 'people', pageSize: 1, page: number };
+    const { items, total } = await bodyOf(client.get('/reports/period/names', query));
+    return [total, ...items.map(({ fullName }) => fullName)];
+  };
+  const { state } = await api.make.place();
+  await changeUser(api, 'viewer', { regionIds: [state.id] });
+  expect([await page(1), await page(2), await page(3)]).toEqual([[2, 'Awa Ba'], [2, 'Binta Sy'], [2]]);
+  expect(await page(2, api.viewer)).toEqual([0]);
+
+  await api.admin.put(`/students/${awa.id}`, { ...awa, fullName: 'Zeina Ba' }).expect(200);
+  expect(await page(2)).toEqual([2, 'Zeina Ba']);
 });
 
 it('lists a figure’s people with their days and papers, and packs them with reports and signed sheets', async () => {

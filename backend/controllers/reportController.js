@@ -8,7 +8,7 @@ import { reportPdf, reportSpreadsheet } from '../services/periodReport/reportFil
 import { buildProgress } from '../services/progress/progress.js';
 import * as progressFiles from '../services/progress/progressFiles.js';
 import { evidenceArchive } from '../services/proof/evidenceArchive.js';
-import { listFigureNames } from '../services/proof/figureNames.js';
+import { listFigureNames } from '../services/proof/namePages.js';
 import { figureNamesFile } from '../services/proof/namesSpreadsheet.js';
 import { readAtLength, readBriefly } from '../services/readers/pool.js';
 import { hasLeft, reading, writing } from './answers.js';
@@ -36,7 +36,7 @@ export const show = counting(buildPeriodReport);
 export const pdf = fileOf('periodReport', buildPeriodReport, reportPdf);
 export const spreadsheet = fileOf('periodReport', buildPeriodReport, reportSpreadsheet);
 
-export const names = counting(listFigureNames);
+export const names = async (req, res) => res.json(await listFigureNames(req.site, askedBy(req), hasLeft(req)));
 export const namesFile = exporting('figureNames', figureNamesFile, askedBy);
 export const evidence = downloading('evidence', (req, wording) =>
   evidenceArchive(req.site, askedBy(req), wording, hasLeft(req)),

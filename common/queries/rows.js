@@ -41,7 +41,7 @@ export const byNameOf =
   ({ lang }) =>
     sql`(select coalesce(${sql.ref(SORT_KEYS.get(lang) ?? 'nameKey')}, nameKey) from ${sql.table(table)} where id = ${sql.ref(column)})`;
 
-const boundsOf = (params) => {
+export const boundsOf = (params) => {
   const pageSize = params.pageSize ?? PAGE_SIZE;
   return { pageSize, offset: ((params.page ?? 1) - 1) * pageSize };
 };

@@ -41,3 +41,6 @@ export const daysOf = ({ startDate, endDate }) => (Date.parse(endDate) - Date.pa
 /** The next `updatedAt`. It is later than the last even when the clock has gone back. */
 export const nextVersion = (now, previous) =>
   !previous || now > previous ? now : new Date(Date.parse(previous) + 1).toISOString();
+
+/** YYYYMMDD, so that an age is a subtraction. */
+export const dayNumber = (date) => (date.slice(0, 4) * 10_000 + date.slice(5, 7) * 100 + Number(date.slice(8))) | 0;

@@ -1,3 +1,4 @@
+import { dayNumber } from '../../../common/rules/dates.js';
 import { subjectGroups } from './outcomeFigures.js';
 
 export const monthOf = (date) => date.slice(0, 7);
@@ -26,7 +27,8 @@ export const groupBy = (items, keyOf) => {
 // A month is a period of its own: someone is a first-timer only in the month of their first presence.
 const asGroup = (selection, breakdown, key, facts) => {
   const isLaterMonth = breakdown === 'byMonth' && key > monthOf(selection.from);
-  return { ...selection, facts, from: isLaterMonth ? `${key}-01` : selection.from };
+  const from = isLaterMonth ? `${key}-01` : selection.from;
+  return { ...selection, facts, from, firstDay: dayNumber(from) };
 };
 
 /** Gives the test of whether a fact of the selection is in one group of a breakdown. */

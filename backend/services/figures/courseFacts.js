@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 import { hasCompleted, scoreGain } from '../../../common/rules/completion.js';
 import { hasCrowd } from '../../../common/rules/courses.js';
 import { perStatement } from '../../../common/writes/writer.js';
-import { readMany } from './readMany.js';
+import { namedColumns, readColumns } from '../storage/batches.js';
 
 const COURSES_PER_READ = 50;
-const COLUMNS = [
+const COLUMNS = namedColumns([
   'courseId',
   'studentId',
   'presentCount',
@@ -13,7 +13,7 @@ const COLUMNS = [
   'lastPresentOn',
   'scoreBefore',
   'scoreAfter',
-];
+]);
 
 /** The days in the period on which each of a course's students was present, by student. */
 const readDaysPresent = async (db, courseId, { from, to }) => {
@@ -45,14 +45,14 @@ export const enrollmentFacts = async (db, { from, to, terms, engine, sliceOf, pe
 
   let marks;
   for (const courseIds of perStatement([...courses.keys()], COURSES_PER_READ)) {
-    for (const row of await readMany(
-      db.selectFrom('enrollments').where('courseId', 'in', courseIds),
-      COLUMNS,
-      engine,
-    )) {
-      const { studentId, presentCount, firstPresentOn: first, lastPresentOn: last } = row;
-      const course = courses.get(row.courseId);
-      const enrollment = { course, studentId, pass: 0, countedIn: 0 };
+    const read = await readColumns(db.selectFrom('enrollments').where('courseId', 'in', courseIds), COLUMNS, engine);
+    let course;
+    for (let at = 0; at < read.studentId.length; at++) {
+      const [studentId, presentCount] = [read.studentId[at], read.presentCount[at]];
+      const [first, last] = [read.firstPresentOn[at], read.lastPresentOn[at]];
+      const row = { presentCount, scoreBefore: read.scoreBefore[at], scoreAfter: read.scoreAfter[at] };
+      if (course?.id !== read.courseId[at]) course = courses.get(read.courseId[at]);
+      const enrollment = { course, studentId, pass: 0, countedIn: 0, amounts: null };
 
       // The counters settle an enrollment whose days all lie in one slice, which spares most of the marks.
       if (first >= from && last <= to && sliceOf(first) === sliceOf(last))

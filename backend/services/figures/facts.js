@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { matching } from '../../../common/queries/conditions.js';
+import { dayNumber } from '../../../common/rules/dates.js';
 import { everywhere } from '../../../common/scope/within.js';
 import { perStatement } from '../../../common/writes/writer.js';
+import { namedColumns, readColumns } from '../storage/batches.js';
 import { crowdFacts, enrollmentFacts } from './courseFacts.js';
 import { outcomeFacts } from './outcomeFacts.js';
-import { readMany } from './readMany.js';
 
 const PEOPLE_PER_READ = 1000;
 const USUAL_COLUMNS = ['id', 'gender', 'birthDate', 'firstPresentEver'];
@@ -14,9 +15,6 @@ const USUAL_COLUMNS = ['id', 'gender', 'birthDate', 'firstPresentEver'];
  * date. A source takes `(db, reading)`, and gives those dated from `reading.from` to `reading.to`.
  */
 const SOURCES = [enrollmentFacts, crowdFacts, outcomeFacts];
-
-/** YYYYMMDD, so that an age is a subtraction. */
-export const dayNumber = (date) => (date.slice(0, 4) * 10_000 + date.slice(5, 7) * 100 + Number(date.slice(8))) | 0;
 
 // Numbers are told apart far more quickly than ids. `pass` and `countedIn` are where a count leaves its mark.
 const newPerson = (id, number) => ({
@@ -30,28 +28,28 @@ const newPerson = (id, number) => ({
   countedIn: 0,
 });
 
-const describePeople = async (db, engine, people, columns) => {
+const describePeople = async (db, engine, people, extraColumns) => {
   // SQLite would rather take the primary key, and then visit the table.
-  const students = engine === 'sqlite' ? sql`students indexed by students_reported` : 'students';
+  const students = db.selectFrom(engine === 'sqlite' ? sql`students indexed by students_reported` : 'students');
+  const columns = namedColumns([...USUAL_COLUMNS, ...extraColumns]);
   for (const ids of perStatement([...people.keys()].sort(), PEOPLE_PER_READ)) {
-    const query = db.selectFrom(students).where('id', 'in', ids);
-    const rows = await (columns.length > 0
-      ? query.select([...new Set([...USUAL_COLUMNS, ...columns])]).execute()
-      : readMany(query, USUAL_COLUMNS, engine));
-    for (const row of rows) {
-      const person = people.get(row.id);
+    const read = await readColumns(students.where('id', 'in', ids), columns, engine);
+    const { id, gender, birthDate, firstPresentEver, ...others } = read;
+    for (let at = 0; at < id.length; at++) {
+      const person = people.get(id[at]);
       // The same two strings for all, which are then compared without being read.
-      person.gender = row.gender === 'female' ? 'female' : 'male';
-      person.bornOn = dayNumber(row.birthDate);
-      person.firstCameOn = row.firstPresentEver ? dayNumber(row.firstPresentEver) : 0;
-      person.row = row;
+      person.gender = gender[at] === 'female' ? 'female' : 'male';
+      person.bornOn = dayNumber(birthDate[at]);
+      person.firstCameOn = firstPresentEver[at] ? dayNumber(firstPresentEver[at]) : 0;
+      if (extraColumns.length > 0) person.row = { id: person.id, gender: person.gender };
+      for (const name in others) person.row[name] = others[name][at];
     }
   }
 };
 
 /**
  * The facts of a period, in the courses that `db` sees and that pass `wantsCourse`. None is dated after today.
- * - `studentColumns`: what each person's `row` must hold besides the usual
+ * - `studentColumns`: what each person's `row` must hold besides their id and gender
  * - `figures`: if only some will be counted, those, which can spare a source
  * - `sliceOf(date)`: what happens to an enrollment makes one fact for as long as this gives the same value
  */

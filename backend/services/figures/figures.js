@@ -1,4 +1,3 @@
-import { dayNumber } from './facts.js';
 import { OUTCOME_RULES } from './outcomeFigures.js';
 import { when } from './selection.js';
 
@@ -11,6 +10,7 @@ const PRESENCES = when(({ days }) => days > 0);
 /**
  * How each figure is counted. A report, its names, a progress table and a kept report's records all come from here.
  * - `pick(selection)` gives the facts that it takes in. Use `when` if each fact settles that alone, which is quicker.
+ * - `movesWithStart`: a fact's part in it is settled anew in a group that starts later, such as a month
  * - `counts` each `person`, `enrollment` or `course` among them once, unless it `sums` one of their values
  * - `restsOn` lists the tables and fields whose change can move it, which is how a difference is explained
  */
@@ -30,10 +30,8 @@ export const FIGURE_RULES = {
     counts: 'person',
     restsOn: ['attendance'],
     inAnyCourse: true,
-    pick({ facts, from }) {
-      const start = dayNumber(from);
-      return facts.filter(({ days, person }) => days > 0 && person.firstCameOn >= start);
-    },
+    movesWithStart: true,
+    ...when(({ days, person }, { firstDay }) => days > 0 && person.firstCameOn >= firstDay),
   },
   participations: {
     counts: 'enrollment',
@@ -79,17 +77,8 @@ export const firstOfEach = (facts, counts) => {
   return facts.filter((fact) => isFirstMet(fact[counts], pass));
 };
 
-/** A figure's value over facts that it has picked, and then over those of them that pass each test of their person. */
-export const countPickedAmong = (figure, facts, tests) => {
+/** A figure's value over facts that it has picked. */
+export const countPicked = (figure, facts) => {
   const { counts, sums } = FIGURE_RULES[figure];
-  const [totals, pass] = [[0, ...tests.map(() => 0)], nextPass()];
-  for (const fact of facts) {
-    if (!sums && !isFirstMet(fact[counts], pass)) continue;
-    const amount = sums ? fact[sums] : 1;
-    totals[0] += amount;
-    for (let index = 0; index < tests.length; index++) if (tests[index](fact)) totals[index + 1] += amount;
-  }
-  return totals;
+  return sums ? facts.reduce((total, fact) => total + fact[sums], 0) : firstOfEach(facts, counts).length;
 };
-
-export const countPicked = (figure, facts) => countPickedAmong(figure, facts, [])[0];

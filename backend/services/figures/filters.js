@@ -68,6 +68,7 @@ export const prepareFilters = async (db, filters, options = {}) => {
   const wantsPerson = (person) => personTests.every((test) => test(person));
 
   const narrow = (facts) => {
+    if (courseTests.length + personTests.length === 0) return facts;
     // A course's facts lie together, so it is tested once.
     let [last, isWanted] = [null, false];
     return facts.filter(({ course, person }) => {

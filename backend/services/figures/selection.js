@@ -1,5 +1,6 @@
 import { findRow } from '../../../common/queries/rows.js';
 import { getSettings, todayOf } from '../../../common/queries/settings.js';
+import { dayNumber } from '../../../common/rules/dates.js';
 import { termsOf } from '../../../common/rules/projects.js';
 
 /** What figures are counted under: today's date, the share that completes a course, youth's ages, and a visit's delay. */
@@ -38,7 +39,7 @@ export const select = ({ peopleCount, terms }, facts, from) => {
     const age = Math.floor(((starts[number] % UNATTENDED) - bornOn) / 10_000);
     return age >= terms.youthMinAge && age <= terms.youthMaxAge;
   };
-  return { facts, from, terms, isYouth };
+  return { facts, from, firstDay: dayNumber(from), terms, isYouth };
 };
 
 /** For a figure that each fact enters or not by itself. */

@@ -45,7 +45,7 @@ export const listHistory = async (db, { changesOnly, ...query }) => {
   const entries = whereAll(db.selectFrom('history'), [
     ...givenFilters(filters),
     ...(batch ? await inBatchOf(db, batch) : []),
-    !rowByRow && ((eb) => eb('batchSize', '>', 0)),
+    !rowByRow && sql`batchSize > 0`,
     changesOnly && ((eb) => eb('action', 'not in', ['signIn', 'lookup', 'download'])),
     scopeOf(db) && sql`(courseId is null or courseId in (select id from courses))`,
     from && ((eb) => eb('at', '>=', from)),

@@ -5,7 +5,6 @@ import { keptLineSchema } from '../../../common/rules/projects.js';
 import { found } from '../../../common/rules/refusal.js';
 import { everywhere } from '../../../common/scope/within.js';
 import { FIGURE_RULES } from '../figures/figures.js';
-import { countLine } from '../progress/progress.js';
 import { amountIn, currentRecords, linesOf, readKeptRecords, recount } from './keptRecords.js';
 import { getKeptReport } from './keptReports.js';
 import { readReasons } from './reasons.js';
@@ -17,11 +16,11 @@ const isTold = ({ kept }) => kept !== null;
 export const listDifferences = async (db, { id }, context) => {
   const report = await getKeptReport(db, { id });
   const lines = linesOf(report).filter(isTold);
-  const pickedBy = await recount(db, report, { lines }, context);
+  const { valuesOf } = await recount(db, report, { lines }, context);
   const items = lines
     .flatMap((line) => {
       const { figure, indicatorId, span, kept, groups = [] } = line;
-      const counts = countLine(line, pickedBy);
+      const counts = valuesOf(line);
       return [{ kept }, ...groups].map((stated, index) => ({
         figure,
         indicatorId,

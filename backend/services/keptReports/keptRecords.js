@@ -4,9 +4,9 @@ import { SUBGROUPS } from '../../../common/rules/projects.js';
 import { readScope } from '../../../common/scope/places.js';
 import { everywhere, within } from '../../../common/scope/within.js';
 import { FIGURE_RULES } from '../figures/figures.js';
-import { readLines } from '../figures/lines.js';
+import { readLines, subgroupTests } from '../figures/lines.js';
 import { readTerms } from '../figures/selection.js';
-import { linesOfItem, subgroupTests } from '../progress/progress.js';
+import { linesOfItem } from '../progress/progress.js';
 
 // A report's records are a Map from a course's id to `{ [studentId]: what it adds to each line }`: ids and numbers only.
 // A figure that counts courses has them under NO_STUDENT.
@@ -31,31 +31,38 @@ export const linesOf = ({ progress, totals, filters, from }) =>
     ? progress.items.flatMap((item) => linesOfItem(item, progress).map((line) => withKeptValues(item, line)))
     : Object.entries(totals).map(([figure, kept]) => ({ figure, filters, from, kept }));
 
-/** Counts `lines` of a report again, within its keeper's places. Gives a function from a line to its selection. */
+/** Counts `lines` of a report again, within its keeper's places. Gives what `readLines` does. */
 export const recount = async (db, { regionIds, filters, to }, { lines, courseIds }, context) => {
   const seen = within(db, await readScope(everywhere(db), { regionIds }, { engine: context.engine }));
   const terms = await readTerms(seen, filters.projectId, context.now);
-  return (await readLines(seen, lines, { to, terms, courseIds }, context)).pickedBy;
+  return readLines(seen, lines, { to, terms, courseIds }, context);
 };
 
-/** The records that `asked.lines` count today. */
-export const currentRecords = async (db, report, asked, context) => {
-  const pickedBy = await recount(db, report, asked, context);
-  const records = new Map();
-  asked.lines.forEach((line, index) => {
+/** The records of `lines`, given what `readLines` gave for them. */
+export const recordsOf = (lines, { pickedBy }) => {
+  const [records, zeros] = [new Map(), lines.map(() => 0)];
+  const amountsOf = ({ id }, studentId) => {
+    if (!records.has(id)) records.set(id, Object.create(null));
+    return (records.get(id)[studentId] ??= [...zeros]);
+  };
+  lines.forEach((line, index) => {
     const { counts, sums } = FIGURE_RULES[line.figure];
     const selection = pickedBy(line);
-    const tests = line.groups ? subgroupTests(line.figure, selection) : [];
+    const tests = line.groups?.length > 0 ? subgroupTests(selection) : [];
     for (const fact of selection.facts) {
-      if (!records.has(fact.course.id)) records.set(fact.course.id, Object.create(null));
-      const studentId = counts === 'course' ? NO_STUDENT : fact.person.id;
-      const amounts = (records.get(fact.course.id)[studentId] ??= Array(asked.lines.length).fill(0));
+      // Many lines meet the same enrollment, so it holds on to its amounts.
+      const holder = counts === 'course' ? fact.course : (fact.enrollment ?? fact);
+      const amounts = (holder.amounts ??= amountsOf(fact.course, counts === 'course' ? NO_STUDENT : fact.person.id));
       const amount = sums ? amountIn(amounts[index]) + fact[sums] : 1;
       amounts[index] = tests.reduce((number, isIn, bit) => number | (isIn(fact) << bit), amount << GROUPS.length);
     }
   });
   return records;
 };
+
+/** The records that `asked.lines` count today. */
+export const currentRecords = async (db, report, asked, context) =>
+  recordsOf(asked.lines, await recount(db, report, asked, context));
 
 export const packRecords = (records) =>
   [...records].map(([courseId, amounts]) => ({

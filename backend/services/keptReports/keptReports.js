@@ -8,9 +8,9 @@ import { readHiddenIds } from '../../../common/scope/sensitive.js';
 import { everywhere, scopeOf } from '../../../common/scope/within.js';
 import { insertRows } from '../../../common/writes/writer.js';
 import { buildPeriodReport, reportForReader } from '../periodReport/periodReport.js';
-import { buildProgress } from '../progress/progress.js';
+import { readProgress } from '../progress/progress.js';
 import { hideInProgress } from '../sensitive/hideInProgress.js';
-import { currentRecords, linesOf, packRecords } from './keptRecords.js';
+import { currentRecords, linesOf, packRecords, recordsOf } from './keptRecords.js';
 
 const present = ({ id, keptAt, keptBy, report }) => ({ id, keptAt, keptBy, ...JSON.parse(report) });
 
@@ -18,12 +18,14 @@ const present = ({ id, keptAt, keptBy, report }) => ({ id, keptAt, keptBy, ...JS
 export const countForKeeping = async (db, body, context) => {
   const { progress, ...params } = validate(keepingSchema, body);
   const { projectId, from, to } = params;
-  const report = {
-    ...(await buildPeriodReport(db, progress ? { projectId, from, to } : params, context)),
-    ...(progress && { progress: await buildProgress(db, { id: projectId, from, to }, context) }),
-    hasRecords: true,
-  };
-  return { report, records: packRecords(await currentRecords(db, report, { lines: linesOf(report) }, context)) };
+  const period = await buildPeriodReport(db, progress ? { projectId, from, to } : params, context);
+  const table = progress && (await readProgress(db, { id: projectId, from, to }, context));
+  const report = { ...period, ...(table && { progress: table.progress }), hasRecords: true };
+  const lines = linesOf(report);
+  const records = table
+    ? recordsOf(lines, table)
+    : await currentRecords(db, report, { lines }, context);
+  return { report, records: packRecords(records) };
 };
 
 /** Freezes a report's figures. It holds no names of people, so deleting a student leaves it as it was sent. */

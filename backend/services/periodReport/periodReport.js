@@ -97,7 +97,8 @@ export const noteSources = async (db, facts, ids) => {
 
 const reportOn = async (db, selection) => {
   const { from, to, filters, terms, placeLevel, facts } = selection;
-  const figuresOf = figureCounter(selection);
+  const count = figureCounter(selection);
+  const figuresOf = (group, figures) => count(group, figures)[0];
   const breakdowns = Object.fromEntries(BREAKDOWNS.map((name) => [name, breakdownOf(selection, name, figuresOf)]));
   breakdowns.byAnswer = await countByAnswer(db, selection);
   const keys = Object.values(breakdowns).flatMap((rows) => rows.map(({ key }) => key));

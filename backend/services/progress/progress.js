@@ -11,8 +11,6 @@ import {
   spansOf,
   SUBGROUPS,
 } from '../../../common/rules/projects.js';
-import { isInGroup } from '../figures/breakdowns.js';
-import { countPickedAmong, FIGURE_RULES } from '../figures/figures.js';
 import { followMerges } from '../figures/filters.js';
 import { readLines } from '../figures/lines.js';
 import { readTerms } from '../figures/selection.js';
@@ -42,33 +40,23 @@ const readItems = async (db, projectId, year) => {
   return items;
 };
 
-/** For each of `SUBGROUPS`, the test of whether a fact is in it. A course is neither a woman nor young. */
-export const subgroupTests = (figure, selection) =>
-  FIGURE_RULES[figure].counts === 'course' ? [] : Object.values(SUBGROUPS).map((group) => isInGroup(selection, group));
-
-/** A line's total, and then that of each subgroup. */
-export const countLine = (line, pickedBy) => {
-  const selection = pickedBy(line);
-  return countPickedAmong(line.figure, selection.facts, subgroupTests(line.figure, selection));
-};
-
-const countItem = (lines, pickedBy) => {
-  const counted = lines.map((line) => countLine(line, pickedBy));
+const countItem = (lines, valuesOf) => {
+  const counted = lines.map(valuesOf);
   const hasSubgroups = counted[0].length > 1;
   const bySpan = (column) => Object.fromEntries(lines.map(({ span }, index) => [span, counted[index][column]]));
   const subgroups = Object.keys(SUBGROUPS).map((name, index) => [name, hasSubgroups ? bySpan(index + 1) : null]);
   return { ...bySpan(0), ...Object.fromEntries(subgroups) };
 };
 
-/** A project's indicators over a period, over its year so far and since its start, against their targets. */
-export const buildProgress = async (db, { id, ...query }, context) => {
+/** The `progress` table, with the `pickedBy` that gives the facts behind each of its lines. */
+export const readProgress = async (db, { id, ...query }, context) => {
   const project = await getItemOf('projects')(db, { id });
   const { from, to } = validate(datesSchema, query);
   const table = { project, year: projectYearOf(project, to), spans: spansOf(project, { from, to }) };
   const terms = await readTerms(db, id, context.now);
   const items = await readItems(db, id, table.year);
   const lines = items.map((item) => linesOfItem(item, table));
-  const { facts, pickedBy } = await readLines(db, lines.flat(), { to, terms }, context);
+  const { facts, pickedBy, valuesOf } = await readLines(db, lines.flat(), { to, terms }, context);
 
   const progress = {
     from,
@@ -76,7 +64,7 @@ export const buildProgress = async (db, { id, ...query }, context) => {
     ...table,
     terms,
     items: items.map((item, index) => {
-      const counts = countItem(lines[index], pickedBy);
+      const counts = countItem(lines[index], valuesOf);
       const yearPercent = percentOf(counts.yearToDate, item.yearTarget);
       return { ...item, ...counts, yearPercent, finalPercent: percentOf(counts.sinceStart, item.finalTarget) };
     }),
@@ -89,5 +77,8 @@ export const buildProgress = async (db, { id, ...query }, context) => {
       items.flatMap(({ filters }) => Object.values(filters)),
     )),
   };
-  return hideInProgress(db, progress, context);
+  return { progress: await hideInProgress(db, progress, context), pickedBy };
 };
+
+/** A project's indicators over a period, over its year so far and since its start, against their targets. */
+export const buildProgress = async (db, query, context) => (await readProgress(db, query, context)).progress;

@@ -12,7 +12,7 @@ export { countForKeeping, getKeptReport } from '../keptReports/keptReports.js';
 export { buildPeriodReport } from '../periodReport/periodReport.js';
 export { buildProgress } from '../progress/progress.js';
 export { namesWithCourses } from '../proof/evidenceArchive.js';
-export { listFigureNames } from '../proof/figureNames.js';
+export { countFigureNames } from '../proof/namePages.js';
 export { figureNamesFile } from '../proof/namesSpreadsheet.js';
 export { readCourseReport } from '../reports/courseReport.js';
 export { studentSpreadsheet } from '../reports/studentSpreadsheet.js';

@@ -32,6 +32,12 @@ export const rowsAmongPairs = (db, table, [column, other], pairs, columns) =>
       .execute(),
   );
 
+/** Plain columns, each `name` or `name as other`, as `readColumns` takes them. */
+export const namedColumns = (columns) =>
+  Object.fromEntries(
+    columns.map((column) => column.split(' as ')).map(([name, alias = name]) => [alias, sql.ref(name)]),
+  );
+
 /**
  * Each of the named `columns`, which are expressions, as an array with a value for every row of `query`.
  * SQLite hands over one long text far more quickly than many short rows.
