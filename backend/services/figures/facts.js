@@ -28,6 +28,9 @@ const newPerson = (id, number) => ({
   countedIn: 0,
 });
 
+// With the row spread first, V8 would give each course a shape of its own, and every count would be slower.
+const newCourse = (row) => ({ startedOn: dayNumber(row.startDate), pass: 0, countedIn: 0, amounts: null, ...row });
+
 const describePeople = async (db, engine, people, extraColumns) => {
   // SQLite would rather take the primary key, and then visit the table.
   const students = db.selectFrom(engine === 'sqlite' ? sql`students indexed by students_reported` : 'students');
@@ -71,8 +74,7 @@ export const readFacts = async (db, { to, wantsCourse, studentColumns = [], ...a
     async coursesWhere(condition) {
       const query = db.selectFrom('courses').selectAll().where(condition).orderBy('id');
       const rows = await query.where(matching(asked.courseIds ? { id: asked.courseIds } : {})).execute();
-      const courseOf = (row) =>
-        courses.get(row.id) ?? keep(courses, { ...row, startedOn: dayNumber(row.startDate), pass: 0, countedIn: 0 });
+      const courseOf = (row) => courses.get(row.id) ?? keep(courses, newCourse(row));
       return new Map(rows.filter(wantsCourse).map((row) => [row.id, courseOf(row)]));
     },
   };

@@ -63,6 +63,8 @@ export const readLines = async (db, lines, { to, terms, courseIds }, context) =>
     return figureCounter(selection, figures)(selection, figures, subgroupTests(selection));
   });
   const valuesOf = ({ figure, filters, from }) =>
-    totalsOf(JSON.stringify(filters), from).slice(0, hasSubgroups(figure) ? undefined : 1).map((totals) => totals[figure]);
+    totalsOf(JSON.stringify(filters), from)
+      .slice(0, hasSubgroups(figure) ? undefined : 1)
+      .map((totals) => totals[figure]);
   return { facts: read.facts, pickedBy, valuesOf };
 };

@@ -22,9 +22,7 @@ export const countForKeeping = async (db, body, context) => {
   const table = progress && (await readProgress(db, { id: projectId, from, to }, context));
   const report = { ...period, ...(table && { progress: table.progress }), hasRecords: true };
   const lines = linesOf(report);
-  const records = table
-    ? recordsOf(lines, table)
-    : await currentRecords(db, report, { lines }, context);
+  const records = table ? recordsOf(lines, table) : await currentRecords(db, report, { lines }, context);
   return { report, records: packRecords(records) };
 };
 
