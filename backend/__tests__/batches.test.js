@@ -61,6 +61,21 @@ it('shares its keys with the single routes, and shows an answer only to its own 
   await api.admin.get(`/writes/${write.key}`).expect(404);
 });
 
+it('repeats a long answer as it first was', async () => {
+  const students = await api.make.students(12);
+  const { id } = await api.make.course({ students, capacity: 12 });
+  const save = (status, key) =>
+    api.clerk
+      .put(`/courses/${id}/attendance`, {
+        sessionDate: day(0),
+        records: students.map((student) => ({ studentId: student.id, status, seen: { status: 'present' } })),
+      })
+      .set('Idempotency-Key', key);
+  const first = await bodyOf(save('present', id));
+  await save('absent', randomUUID()).expect(200);
+  expect([first.items.length, await bodyOf(save('present', id))]).toEqual([12, first]);
+});
+
 it('ends at a write that the server fails on, keeps those before it, and takes the rest again under their keys', async () => {
   const writes = [];
   while (writes.length < 3) writes.push(call('post', '/students', await newStudent()));

@@ -45,6 +45,28 @@ it('shows a session as one entry of its course, which opens into its marks', asy
   });
 });
 
+it('tells each mark of a roll call in full, also after a merge and once the first student is erased', async () => {
+  const [first, other, kept] = await api.make.students(3, { fullName: 'Awa Ba' });
+  const course = await api.make.course({ students: [first, other] });
+  for (const date of [day(-1), day(0)]) await api.make.session(course, date, [first, other], ['present', 'excused']);
+  const marksOf = ({ id }, query) => entries(api.viewer, `/students/${id}/history`, { entity: 'attendance', ...query });
+  const expected = (await marksOf(first)).map(({ id, studentName, ...entry }) => ({
+    ...entry,
+    studentId: other.id,
+    rowKey: entry.rowKey.replace(first.id, other.id),
+    newValues: { status: 'excused', marked: 1 },
+  }));
+  const filters = { userId: expected[1].userId, courseId: course.id, action: 'create', from: day(-1) };
+  expect(await marksOf(other, filters)).toMatchObject(expected);
+
+  const pair = `/duplicates/${kept.id}/${other.id}`;
+  await api.admin.post(`${pair}/merge`, await bodyOf(api.admin.get(pair))).expect(200);
+  await api.admin.delete(`/students/${first.id}`).expect(204);
+  expect((await marksOf(kept)).slice(-2)).toMatchObject(
+    expected.map((entry) => ({ ...entry, studentId: kept.id, mergedFrom: other.id })),
+  );
+});
+
 it('keeps sign-ins and downloads for the administrator’s list, which filters', async () => {
   const course = await api.make.course();
   const { user } = api.sessions.viewer;

@@ -40,6 +40,8 @@ export const courses = {
     completionPercent: {},
   },
   automatic: ['id', ...ANCESTRY, 'sessionCount', 'updatedAt'],
+  // A dormant course is long over though not archived, and devices keep none of its marks.
+  internal: ['dormant'],
   searchKeys: { nameKey: ({ title }) => nameKeyOf(title) },
 };
 

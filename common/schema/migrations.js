@@ -50,4 +50,5 @@ export const COPY_MIGRATIONS = {
     }),
   '040-outcomes': addOutcomes,
   '042-questions': addQuestions,
+  '050-dormantCourses': (db, engine) => addColumns(db, engine, 'courses', { dormant: COUNT }),
 };

@@ -35,6 +35,13 @@ const usualDate = async (db, { courseId }, instant) => {
   return course?.endDate < today ? course.endDate : today;
 };
 
+/** Sends devices the marks that they dropped when a course was archived or fell dormant. Only the server can. */
+export const resendMarks = async (tx, courseId) => {
+  await tx.derive('courses', { id: courseId }, { dormant: 0 });
+  // With the roll, so that a device applies again the writes that it has queued for it.
+  for (const table of ['enrollments', 'attendance']) await tx.derive(table, { courseId }, {});
+};
+
 export const saveAttendance = {
   method: 'put',
   path: '/courses/:courseId/attendance',
@@ -56,7 +63,7 @@ export const saveAttendance = {
   },
   schema: rollCallSchema,
 
-  async check({ db, now }, { courseId, ...input }) {
+  async check({ db, now }, { courseId, ...input }, known) {
     const course = await requireRollCourse(db, courseId);
     const { sessionDate, records } = validate(rollCallSchema, input);
     const dateFault = sessionDateFault(course, sessionDate, await todayOf(db, now));
@@ -67,15 +74,18 @@ export const saveAttendance = {
     const rows = records.flatMap((row) => {
       const current = stored.get(enrolledId(row)) ?? null;
       if (!enrolledId(row)) return { studentId: row.studentId, code: 'not_enrolled', current };
+      if (known.isCopy && course.dormant) return [];
       return markConflicts(row, current) ? { studentId: row.studentId, code: 'updated_elsewhere', current } : [];
     });
     if (rows.length > 0) throw new Refusal(409, rows[0].code, { rows });
     return { courseId, sessionDate, records };
   },
 
-  async apply(tx, { courseId, sessionDate, records }) {
-    // A device has no marks for an archived course, so it could not count them again.
-    if (!(await findRow(tx.db, 'courses', { id: courseId, archivedAt: null }))) return;
+  async apply(tx, { courseId, sessionDate, records }, known) {
+    const course = await findRow(tx.db, 'courses', { id: courseId, archivedAt: null });
+    // A device has no marks for an archived or a dormant course, so it could not count them again.
+    if (!course || (course.dormant && !known)) return;
+    if (course.dormant) await resendMarks(tx, courseId);
     const enrolledId = await enrolledIdFinder(tx.db, courseId, records);
     const stored = byStudent(await findRows(tx.db, 'attendance', { courseId, sessionDate }));
 
@@ -120,9 +130,10 @@ export const deleteSession = {
   },
   schema: rollCallSchema.pick(['sessionDate']),
 
-  async check({ db }, { courseId, attached, ...input }) {
-    await requireOpenCourse(db, courseId);
+  async check({ db }, { courseId, attached, ...input }, known) {
+    const course = await requireOpenCourse(db, courseId);
     const session = { courseId, ...validate(deleteSession.schema, input) };
+    if (known.isCopy && course.dormant) return session;
     const { items } = await listSessions(db, { id: courseId });
     const current = found(items.find(({ sessionDate }) => sessionDate === session.sessionDate));
     requireNoMore(current, pick(current, MARKS), attached);

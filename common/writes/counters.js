@@ -46,7 +46,7 @@ export const countMarks = (row) => MARK_COUNTS.reduce((total, column) => total +
 
 // Counters are counted again, never moved by a difference, so applying a write twice cannot skew them.
 
-const recountStudents = (tx, studentIds) => tx.derive('students', { id: studentIds }, STUDENT_COUNTERS);
+export const recountStudents = (tx, studentIds) => tx.derive('students', { id: studentIds }, STUDENT_COUNTERS);
 
 export const recountSessions = (tx, courseIds) => tx.derive('courses', { id: courseIds }, COURSE_COUNTERS);
 

@@ -1,4 +1,3 @@
-import { listSessions } from '../queries/attendance.js';
 import { getCourse } from '../queries/courses.js';
 import { byKey, countRows, findRow, findRows } from '../queries/rows.js';
 import { getSettings, todayOf } from '../queries/settings.js';
@@ -11,6 +10,7 @@ import { validate } from '../rules/fields.js';
 import { ancestryUnder } from '../rules/reference.js';
 import { conflictOnField, found, invalidField, Refusal } from '../rules/refusal.js';
 import { countScores } from '../rules/results.js';
+import { resendMarks } from './attendance.js';
 import {
   pointerRules,
   requireNoOutcomes,
@@ -142,6 +142,7 @@ export const updateCourse = {
     const course = pick(known ? changes : { ...(await savedCourse(tx, { id })), ...changes }, FIELDS);
     await tx.update('courses', stored, await columnsFor(tx.db, course));
     await saveStaff(tx, { ...course, id });
+    if (stored.dormant && known) await resendMarks(tx, id);
     // A summary's days count on the end date.
     if (stored.importedSessions && course.endDate !== stored.endDate) {
       const studentIds = (await findRows(tx.db, 'enrollments', { courseId: id })).map(({ studentId }) => studentId);
@@ -154,14 +155,14 @@ export const updateCourse = {
 
 /** How much goes with a course. Its marks, scores and attachments are left out with no `db` to count them in. */
 const attachedTo = async (db, course) => {
-  const sessions = db ? (await listSessions(db, course)).items : [];
-  const marks = MARKS.map((mark) => [mark, db && sessions.reduce((total, session) => total + session[mark], 0)]);
+  const roll = db && (await findRows(db, 'enrollments', { courseId: course.id }));
+  const marks = MARKS.map((mark) => [mark, db && roll.reduce((total, row) => total + row[`${mark}Count`], 0)]);
   return {
     enrollments: course.enrolledCount,
     sessions: course.sessionCount,
     evaluations: course.staff.filter(({ evaluation }) => evaluation).length,
     crowd: course.headCountFemale + course.headCountMale,
-    scores: db && countScores(await findRows(db, 'enrollments', { courseId: course.id })),
+    scores: db && countScores(roll),
     attachments: db && (await countRows(db, 'attachments', { courseId: course.id })),
     ...Object.fromEntries(marks),
   };
@@ -235,8 +236,7 @@ export const unarchiveCourse = {
 
   async apply(tx, { id }) {
     await tx.updateIfThere('courses', { id }, { archivedAt: null, completionPercent: null });
-    // Devices dropped these marks when the course was archived.
-    await tx.derive('attendance', { courseId: id }, {});
+    await resendMarks(tx, id);
   },
 
   answer: savedCourse,

@@ -13,7 +13,7 @@ import {
   requireOpenCourse,
   requireRollCourse,
 } from './checks.js';
-import { countMarks, recountMarks } from './counters.js';
+import { countMarks, recountSessions, recountStudents } from './counters.js';
 import { requireNoMore } from './edits.js';
 
 const survivingIds = async (db, studentIds) => [...new Set(studentIds.map(await survivorsOf(db, studentIds)))];
@@ -78,8 +78,11 @@ export const ENROLL_AGAIN = {
 
 /** Takes students off a course, with their marks. */
 export const removeEnrollments = async (tx, courseId, studentIds) => {
-  for (const table of ['attendance', 'enrollments']) await tx.remove(table, { courseId, studentId: studentIds });
-  await recountMarks(tx, courseId, studentIds);
+  const marks = await tx.remove('attendance', { courseId, studentId: studentIds });
+  await tx.remove('enrollments', { courseId, studentId: studentIds });
+  await recountStudents(tx, studentIds);
+  // A device finds none in a dormant course, whose sessions it could not count again.
+  if (marks.length > 0) await recountSessions(tx, [courseId]);
 };
 
 const attachedTo = (enrollment) => ({ attendance: countMarks(enrollment), scores: countScores([enrollment]) });

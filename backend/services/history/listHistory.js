@@ -7,6 +7,7 @@ import { filterSchema } from '../../../common/rules/filters.js';
 import { found } from '../../../common/rules/refusal.js';
 import { scopeOf } from '../../../common/scope/within.js';
 import { presentEntries, readDeleted } from './presentEntries.js';
+import { selectFullEntries } from './shortEntries.js';
 
 // A date alone, or an instant, in UTC.
 const moment = () => text().matches(/^\d{4}-\d\d-\d\d(T[\d:.]+Z)?$/, 'date_invalid');
@@ -24,7 +25,9 @@ const historyFilterSchema = filterSchema.pick(['page', 'pageSize', 'studentId', 
 
 const inBatchOf = async (db, id) => {
   const { stamp, action, entity, courseId } = found(await findRow(db, 'history', { id }));
-  return [(eb) => eb('id', '>=', id), matching({ stamp, action, entity, courseId })];
+  const later = db.selectFrom('history').select('id').where('id', '>', id).where('stamp', '!=', stamp);
+  const next = await later.orderBy('id').limit(1).executeTakeFirst();
+  return [sql`id >= ${id}`, next && sql`id < ${next.id}`, matching({ stamp, action, entity, courseId })];
 };
 
 /** A course's entries about someone who has since left the user's sight keep only who did what and when. */
@@ -42,7 +45,7 @@ const withoutOutsiders = async (db, rows) => {
 export const listHistory = async (db, { changesOnly, ...query }) => {
   const { page, pageSize, from, before, batch, ...filters } = validate(historyFilterSchema, query);
   const rowByRow = Boolean(batch || filters.studentId);
-  const entries = whereAll(db.selectFrom('history'), [
+  const entries = whereAll(rowByRow ? selectFullEntries(db) : db.selectFrom('history'), [
     ...givenFilters(filters),
     ...(batch ? await inBatchOf(db, batch) : []),
     !rowByRow && sql`batchSize > 0`,

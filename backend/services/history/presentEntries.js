@@ -67,7 +67,7 @@ const answerByAnswer = ({ oldValues, newValues }) => {
 
 /** Stored entries as the API gives them. Names are looked up, not stored, so a deleted student's is gone from all. */
 export const presentEntries = async (db, rows) => {
-  const entries = rows.map(({ stamp, ...row }) => ({
+  const entries = rows.map(({ stamp, likeId, ...row }) => ({
     ...row,
     oldValues: JSON.parse(row.oldValues),
     newValues: JSON.parse(row.newValues),

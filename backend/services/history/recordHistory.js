@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { RECORDS } from '../../../common/records/index.js';
 import { rowKeyOf } from '../../../common/schema/tables.js';
 import { insertRows, perStatement } from '../../../common/writes/writer.js';
+import { areOfOneRollCall, shorten } from './shortEntries.js';
 
 const IN_THE_ENTRY_ITSELF = ['id', 'stamp', 'studentId', 'courseId'];
 // Of the tables that have no description, such as users: what is derived or secret.
@@ -95,11 +97,24 @@ const asRow = ({ write: { now, savedAt, user, stamp }, entry, batchSize = 0, isE
   };
 };
 
+const insertEntries = async (db, rows) => {
+  const unsaved = [];
+  let likeId = null;
+  for (const [index, row] of rows.entries()) {
+    if (index === 0 || !areOfOneRollCall(row, rows[index - 1])) likeId = null;
+    else if (!likeId) {
+      await insertRows(db, 'history', unsaved.splice(0));
+      likeId = (await sql`select max(id) as id from history`.execute(db)).rows[0].id;
+    }
+    unsaved.push(likeId ? shorten(row, likeId) : row);
+  }
+  await insertRows(db, 'history', unsaved);
+};
+
 /** Saves the history of writes that share a transaction. */
 export const recordHistory = async (...writes) => {
   // Rows are worded a statement at a time, which lets an import give way to other requests.
-  for (const entries of perStatement(writes.flatMap(entriesOf)))
-    await insertRows(writes[0].db, 'history', entries.map(asRow));
+  for (const entries of perStatement(writes.flatMap(entriesOf))) await insertEntries(writes[0].db, entries.map(asRow));
 };
 
 /** Keeps who did what and when to deleted students, but none of the values. */

@@ -4,12 +4,13 @@ import { groupBy } from '../figures/breakdowns.js';
 import { FIGURE_RULES } from '../figures/figures.js';
 import { prepareFilters } from '../figures/filters.js';
 import { readTerms } from '../figures/selection.js';
+import { selectFullEntries } from '../history/shortEntries.js';
 
 const EVERY_FIGURE_RESTS_ON = ['courses.startDate', 'courses.endDate', 'enrollments.importedDays'];
 const TERMS = ['completionPercent', 'youthMinAge', 'youthMaxAge', 'followUpDays'];
 
-const readChanges = async (db, column, ids, since) => {
-  const query = db.selectFrom('history').selectAll().where('at', '>=', since);
+const readChanges = async (entries, column, ids, since) => {
+  const query = entries.selectAll().where('at', '>=', since);
   return groupBy(await query.where(matching({ [column]: ids })).execute(), (entry) => entry[column]);
 };
 
@@ -22,8 +23,8 @@ export const readReasons = async (db, { report, line, group, rows }, { now }) =>
   const [studentIds, courseIds] = [rows.map((row) => row.studentId), rows.flatMap((row) => row.courseIds)];
   const students = byKey(await findRows(db, 'students', { id: studentIds }), 'id');
   const courses = byKey(await findRows(db, 'courses', { id: courseIds }), 'id');
-  const ofStudents = await readChanges(db, 'studentId', studentIds, report.keptAt);
-  const ofCourses = await readChanges(db, 'courseId', courseIds, report.keptAt);
+  const ofStudents = await readChanges(selectFullEntries(db), 'studentId', studentIds, report.keptAt);
+  const ofCourses = await readChanges(db.selectFrom('history'), 'courseId', courseIds, report.keptAt);
   const terms = await readTerms(db, report.filters.projectId, now);
 
   const { restsOn, inAnyCourse } = FIGURE_RULES[line.figure];

@@ -42,10 +42,13 @@ const decodeCursor = (text) => {
 
 const tablesFor = (db) => TABLES.filter(([table]) => table !== 'departures' || scopeOf(db));
 
-const rowsOfPass = (db, table, { since, upTo, hasCopy }) => {
+const rowsOfPass = (db, table, { since, upTo, hasCopy }, app) => {
   const rows = (scopeOf(db) ? limitedRows(db, table, since) : db.selectFrom(table)).where('stamp', '<=', upTo);
-  if (table === 'attendance')
-    return rows.where(sql`(select archivedAt from courses where courses.id = courseId) is null`);
+  if (table === 'attendance') {
+    // An outdated app may not know that it must ask the server for a dormant course's marks.
+    const isInUse = app.isOutdated ? sql`archivedAt is null` : sql`archivedAt is null and dormant = 0`;
+    return rows.where(sql`(select ${isInUse} from courses where courses.id = courseId)`);
+  }
   // An empty copy has nothing to delete.
   if (!COPIED_TABLES[table])
     return rows.where('entity', 'in', since > 0 || hasCopy ? Object.keys(COPIED_TABLES) : ['']);
@@ -60,7 +63,7 @@ const isAfter = (engine, [column, ...columns], [value, ...values]) => {
 };
 
 /** Adds rows of the current pass to `batches` until there is no `room`. Gives the cursor reached. */
-const continuePass = async (db, engine, cursor, batches, room) => {
+const continuePass = async (db, { engine, app }, cursor, batches, room) => {
   const { epoch, since, upTo } = cursor;
   const [tables, scope] = [tablesFor(db), scopeOf(db)];
   const arrivalIn = scope && since > 0 && (await findArrivals(db, since));
@@ -72,7 +75,7 @@ const continuePass = async (db, engine, cursor, batches, room) => {
     const resumes = table === cursor.table && cursor.after?.length === order.length;
     const isUnsent = resumes && isAfter(engine, refs, cursor.after);
     const read = (most, ...conditions) =>
-      whereAll(rowsOfPass(db, table, cursor), conditions)
+      whereAll(rowsOfPass(db, table, cursor, app), conditions)
         .selectAll()
         .orderBy(sql.join(refs))
         .limit(most)
@@ -94,10 +97,10 @@ const continuePass = async (db, engine, cursor, batches, room) => {
   return { epoch, since: upTo };
 };
 
-const countToCome = async (db, pass) => {
+const countToCome = async (db, pass, app) => {
   let total = 0;
   for (const [table] of tablesFor(db))
-    total += await countOf(rowsOfPass(db, table, pass).where('stamp', '>', pass.since));
+    total += await countOf(rowsOfPass(db, table, pass, app).where('stamp', '>', pass.since));
   return total;
 };
 
@@ -130,7 +133,8 @@ export const readChanges = (site, { cursor: text, limit }, app, user) =>
     const room = () => limit - batches.reduce((sent, batch) => sent + batch.rows.length, 0);
     let cursor = start;
     while (cursor.since < stamp && room() > 0) {
-      cursor = await continuePass(db, site.engine, { upTo: stamp, table: 'tombstones', ...cursor }, batches, room());
+      const pass = { upTo: stamp, table: 'tombstones', ...cursor };
+      cursor = await continuePass(db, { engine: site.engine, app }, pass, batches, room());
     }
     const more = cursor.since < stamp;
     const missedSince = app.isOutdated ? (given.missedSince ?? given.since) : undefined;
@@ -141,7 +145,7 @@ export const readChanges = (site, { cursor: text, limit }, app, user) =>
       epoch,
       stamp: cursor.since,
       places: text ? undefined : site.scope?.places,
-      total: !text || (more && !start.upTo) ? await countToCome(db, { ...start, upTo: stamp }) : undefined,
+      total: !text || (more && !start.upTo) ? await countToCome(db, { ...start, upTo: stamp }, app) : undefined,
       batches: app.isSameRelease ? await packPage(db, batches) : batches,
     };
   });

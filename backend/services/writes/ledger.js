@@ -1,9 +1,18 @@
 import { insertRows } from '../../../common/writes/writer.js';
 import { inBatches } from '../storage/batches.js';
 import { eraseFromHistory, recordHistory, studentsErasedBy } from '../history/recordHistory.js';
+import { keepStudentInEntries } from '../history/shortEntries.js';
 import { recordMoves } from '../sync/moves.js';
 import { answerRow, eraseFromAnswers, findAnswerRows } from './storedAnswers.js';
 import { recordTombstones } from './tombstones.js';
+
+/** A deleted course can have 90,000 marks. Its own tombstone and entry stand for theirs. */
+const withoutMarksOfDeletedCourses = (changes) => {
+  const deleted = new Set(
+    changes.flatMap(({ table, before, after }) => (table === 'courses' && !after ? before.id : [])),
+  );
+  return changes.filter(({ table, before }) => table !== 'attendance' || !deleted.has(before?.courseId));
+};
 
 /** Gathers the history and the answers of the `requests` that share a commit, so that one statement saves each kind. */
 export const openLedger = async (db, requests) => {
@@ -18,6 +27,7 @@ export const openLedger = async (db, requests) => {
   // The past of two merged records is one person's, to be shown with them and erased with them.
   const refile = async ({ id: mergedId, studentId }) => {
     await save();
+    await keepStudentInEntries(db, mergedId);
     for (const table of ['history', 'storedAnswers'])
       await db.updateTable(table).set({ studentId }).where('studentId', '=', mergedId).execute();
   };
@@ -33,7 +43,8 @@ export const openLedger = async (db, requests) => {
       unsaved.answers.push(row);
     },
 
-    async addChanges(tx) {
+    async addChanges(write) {
+      const tx = { ...write, changes: withoutMarksOfDeletedCourses(write.changes) };
       for (const { after } of tx.changes.filter(({ table, before }) => table === 'merges' && !before))
         await refile(after);
       await inBatches(studentsErasedBy(tx), async (studentIds) => {

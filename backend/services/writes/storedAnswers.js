@@ -1,3 +1,4 @@
+import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { students } from '../../../common/records/students.js';
 import { Refusal } from '../../../common/rules/refusal.js';
@@ -5,6 +6,21 @@ import { isAnyOutOfSight } from '../../../common/scope/reach.js';
 import { redactFor } from '../../../common/scope/sensitive.js';
 
 // The first answer to each Idempotency-Key. Keys go by e-mail, as a device's queue does, and never expire.
+
+const LONGEST_PLAIN_BODY = 1500;
+
+// A roll call's answer lists each of its marks.
+const packBody = (body) => {
+  const text = JSON.stringify(body);
+  return text.length > LONGEST_PLAIN_BODY
+    ? JSON.stringify({ deflated: deflateRawSync(text).toString('base64') })
+    : text;
+};
+
+const unpackBody = (text) => {
+  const body = JSON.parse(text);
+  return body?.deflated ? JSON.parse(inflateRawSync(Buffer.from(body.deflated, 'base64'))) : body;
+};
 
 /** The rows that may hold the answers to these requests. */
 export const findAnswerRows = async (db, requests) => {
@@ -19,7 +35,7 @@ const recordIn = (body) => body?.current ?? body ?? {};
 
 /** A stored answer as the reader of `db` may have it now. It no longer describes what has since left their sight. */
 export const presentAnswer = async (db, { status, stamp, studentId, body: text }) => {
-  const body = JSON.parse(text);
+  const body = unpackBody(text);
   // The clerk who got it first may have become a viewer since.
   await redactFor(db, [body, body?.current]);
   const { id, courseId, items } = recordIn(body);
@@ -42,7 +58,7 @@ export const answerRow = ({ user, writeKey }, { status, body = null, stamp }) =>
   email: user.email,
   writeKey,
   status,
-  body: JSON.stringify(body),
+  body: packBody(body),
   studentId: studentIn(body),
   stamp,
 });

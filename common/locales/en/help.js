@@ -77,6 +77,7 @@ export default {
           'On a weak signal, leave Sanara open. [sync.title] shows what is left and about how long, and a cut loses nothing.',
           'Uploads and downloads need a connection.',
           'So do archiving, certificates, imports and administration.',
+          'The sessions of a course that is archived, or ended over six months ago, may need a connection too.',
         ],
       },
       review: {

@@ -76,6 +76,7 @@ export default {
           'Si le réseau est faible, laissez Sanara ouvert. L’écran [sync.title] indique ce qui reste et la durée prévue, et une coupure ne fait rien perdre.',
           'Il faut une connexion pour joindre ou télécharger un fichier.',
           'Il en faut une aussi pour l’archivage, les certificats, les imports et l’administration.',
+          'Les séances d’une formation archivée, ou terminée depuis plus de six mois, peuvent aussi demander une connexion.',
         ],
       },
       review: {

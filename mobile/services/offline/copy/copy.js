@@ -69,11 +69,11 @@ const findByShortIds = async (db, table, shortIds) => {
 export const applyBatches = async (db, batches) => {
   const tables = [];
   for (const batch of batches) {
+    await pruneCopy(db, batch);
     if (batch.table === 'tombstones') tables.push(...(await deleteRows(db, asObjects(batch))));
     if (!COPIED_TABLES[batch.table]) continue;
     const { rows } = await restorePlaces(batch, (table, shortIds) => findByShortIds(db, table, shortIds));
     await putRows(db, batch.table, batch.columns, rows);
-    await pruneCopy(db, batch);
     tables.push(batch.table);
   }
   return tables;

@@ -16,7 +16,7 @@ const byKey = (table, rows) => Object.fromEntries(rows.map((row) => [rowKeyOf(ta
 
 /** The phone holds exactly the server's rows that its user sees, with nothing applied on top. */
 export const expectSameAsServer = async ({ site }, phone) => {
-  const open = site.db.selectFrom('courses').select('id').where('archivedAt', 'is', null);
+  const open = site.db.selectFrom('courses').select('id').where('archivedAt', 'is', null).where('dormant', '=', 0);
   const stored = {};
   for (const table in COPIED_TABLES) {
     const all = site.db.selectFrom(table).selectAll();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { startSignIn } from '../../../../../backend/services/accounts/signIns.js';
+import { markDormantCourses } from '../../../../../backend/services/sync/dormantCourses.js';
 import { apiClient } from '../../../../../dev/apiClient.js';
 import { AFTER_A_COURSE } from './afterCourse.js';
 import { backUp, day } from './field.js';
@@ -206,6 +207,8 @@ const AT_THE_OFFICE = {
   ...MOVES,
   archive: ({ admin, courses }, { number }) =>
     admin.post(`/courses/${courses[1].id}/${pick(['archive', 'unarchive'], number)}`),
+  // As if a year had passed, so that it befalls courses that clerks still work on.
+  fallDormant: ({ site }) => markDormantCourses(site, `${day(365)}T00:00:00.000Z`),
   unenroll: ({ admin }, { course, student }) => admin.delete(`/courses/${course.id}/enrollments/${student.id}`),
   addSeats: (world) => amend(world, `/courses/${world.courses[0].id}`, { capacity: ++world.courses[0].capacity }),
   async merge(world, { student, number }) {
