@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+
+// Every place where we overrule SQLite's choice of a plan. None changes a result, and MySQL needs none.
+
+/** A + before a column keeps SQLite off the indexes that start with it. */
+const unindexed = (column) => sql`+${sql.ref(column)}`;
+
+/** From the specialty's index, a list would fetch and sort a fifth of the register. */
+export const LISTED_SPECIALTY = unindexed('specialtyId');
+
+/** The years around a birth hold a ninth of the register, and any other clue to a duplicate far fewer. */
+export const NEARBY_BIRTH_DATE = unindexed('birthDate');
+
+/** Deaths have an index of their own, which holds their date too. */
+export const DATE_OF_DEATH = unindexed('visitDate');
+
+/** A few covered rows are found sooner by their ids than by their table. */
+export const COVERED_TABLE = unindexed('entity');
+
+/** SQLite would rather take the primary key, and then visit the table. */
+export const reportedStudents = (engine) =>
+  engine === 'sqlite' ? sql`students indexed by students_reported` : 'students';
+
+/** A cross join keeps its order, so each roll is read as it is stored. */
+export const selectRollsByCourse = (db) =>
+  db.selectFrom('courses').crossJoin('enrollments').whereRef('enrollments.courseId', '=', 'courses.id');
