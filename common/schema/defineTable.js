@@ -60,13 +60,21 @@ export const addColumns = async (db, engine, table, columns) => {
     await sql`alter table ${sql.id(table)} add column ${sql.id(column)} ${sql.raw(type)}`.execute(db);
 };
 
-/** Indexes columns unless that has been done, so that an interrupted migration can run again. */
-export const addIndex = async (db, engine, table, ...columns) => {
-  const name = [table, ...columns].join('_');
+const hasIndex = async (db, engine, name) => {
   const listing =
     engine === 'mysql'
       ? sql`select 1 from information_schema.statistics where table_schema = database() and index_name = ${name}`
       : sql`select 1 from sqlite_master where name = ${name}`;
-  if ((await listing.execute(db)).rows.length === 0)
-    await db.schema.createIndex(name).on(table).columns(columns).execute();
+  return (await listing.execute(db)).rows.length > 0;
+};
+
+/** Indexes columns unless that has been done, so that an interrupted migration can run again. */
+export const addIndex = async (db, engine, table, ...columns) => {
+  const name = [table, ...columns].join('_');
+  if (!(await hasIndex(db, engine, name))) await db.schema.createIndex(name).on(table).columns(columns).execute();
+};
+
+export const dropIndex = async (db, engine, table, name) => {
+  const drop = db.schema.dropIndex(name);
+  if (await hasIndex(db, engine, name)) await (engine === 'mysql' ? drop.on(table) : drop).execute();
 };

@@ -50,7 +50,7 @@ export const recountStudents = (tx, studentIds) => tx.derive('students', { id: s
 
 export const recountSessions = (tx, courseIds) => tx.derive('courses', { id: courseIds }, COURSE_COUNTERS);
 
-/** Call it after any change to these students' marks in a course. */
+/** Call it after any change to these students' marks in a course. The change feed relies on it too. */
 export const recountMarks = async (tx, courseId, studentIds) => {
   await tx.derive('enrollments', { courseId, studentId: studentIds }, ENROLLMENT_COUNTERS);
   await recountStudents(tx, studentIds);

@@ -195,7 +195,9 @@ export const deleteCourse = {
     return { id };
   },
 
-  async apply(tx, { id }) {
+  async apply(tx, { id }, known) {
+    // Listing up to 90,000 marks would hold up every other write. A device must list them, to take the write back.
+    if (known) await tx.discard('attendance', { courseId: id });
     const { enrollments } = await removeWithDependents(tx, 'courses', id);
     const studentIds = enrollments.map(({ studentId }) => studentId);
     await recountMarks(tx, id, studentIds);

@@ -81,6 +81,9 @@ export const createWriter = (db, { stamp, now, userId, newId }) => {
       return rows;
     },
 
+    /** On the server, removes rows with no tombstones or history, when those of their owner stand for them. */
+    discard: (table, match) => db.deleteFrom(table).where(matching(match)).execute(),
+
     /** Sets counters and the like: devices get the rows again, but nobody edited them. */
     derive: set,
   };

@@ -1,13 +1,15 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import { array, boolean, mixed, number, object, string } from 'yup';
-import { whereAll } from '../../../common/queries/conditions.js';
+import { matching, whereAll } from '../../../common/queries/conditions.js';
 import { countOf } from '../../../common/queries/rows.js';
 import { can } from '../../../common/rules/permissions.js';
 import { conflictOnField, invalidField, Refusal } from '../../../common/rules/refusal.js';
 import { COPIED_TABLES } from '../../../common/schema/tables.js';
+import { anyOf } from '../../../common/scope/places.js';
 import { readSensitiveIds } from '../../../common/scope/sensitive.js';
 import { scopeOf } from '../../../common/scope/within.js';
+import { perStatement } from '../../../common/writes/writer.js';
 import { readSnapshot } from '../../config/database.js';
 import { cutToOutline, findArrivals, limitedRows } from './limitedFeed.js';
 import { readServerState } from './serverState.js';
@@ -42,13 +44,8 @@ const decodeCursor = (text) => {
 
 const tablesFor = (db) => TABLES.filter(([table]) => table !== 'departures' || scopeOf(db));
 
-const rowsOfPass = (db, table, { since, upTo, hasCopy }, app) => {
+const rowsOfPass = (db, table, { since, upTo, hasCopy }) => {
   const rows = (scopeOf(db) ? limitedRows(db, table, since) : db.selectFrom(table)).where('stamp', '<=', upTo);
-  if (table === 'attendance') {
-    // An outdated app may not know that it must ask the server for a dormant course's marks.
-    const isInUse = app.isOutdated ? sql`archivedAt is null` : sql`archivedAt is null and dormant = 0`;
-    return rows.where(sql`(select ${isInUse} from courses where courses.id = courseId)`);
-  }
   // An empty copy has nothing to delete.
   if (!COPIED_TABLES[table])
     return rows.where('entity', 'in', since > 0 || hasCopy ? Object.keys(COPIED_TABLES) : ['']);
@@ -62,6 +59,29 @@ const isAfter = (engine, [column, ...columns], [value, ...values]) => {
   return sql`(${column} > ${value} or (${column} = ${value} and ${isAfter(engine, columns, values)}))`;
 };
 
+/** Reads a table in the order of its stamps: first the rows that have come into sight, then those that changed. */
+const readByStamp = async ({ read, room, since, after, isUnsent, arrival }) => {
+  const arrived = arrival ? await read(room, arrival, sql`stamp <= ${since}`, isUnsent) : [];
+  return arrived.concat(await read(room - arrived.length, after?.[0] > since ? isUnsent : sql`stamp > ${since}`));
+};
+
+// An index of the marks' stamps would take a fifth of their room. Any change to a mark stamps its course too.
+const coursesWithNewMarks = (db, since, app) =>
+  whereAll(db.selectFrom('courses').select('id'), [
+    sql`stamp > ${since} and archivedAt is null and sessionCount > 0`,
+    // An outdated app may not know that it must ask the server for a dormant course's marks.
+    !app.isOutdated && sql`dormant = 0`,
+  ]);
+
+const readByCourse = async (courses, { read, room, since, after, isUnsent, arrival }) => {
+  const ids = (await courses.execute()).map(({ id }) => id).filter((id) => !after || id >= after[0]);
+  const isNew = anyOf([sql`stamp > ${since}`, arrival].filter(Boolean));
+  let rows = [];
+  for (const courseId of perStatement(ids.sort()))
+    if (rows.length < room) rows = rows.concat(await read(room - rows.length, matching({ courseId }), isNew, isUnsent));
+  return rows;
+};
+
 /** Adds rows of the current pass to `batches` until there is no `room`. Gives the cursor reached. */
 const continuePass = async (db, { engine, app }, cursor, batches, room) => {
   const { epoch, since, upTo } = cursor;
@@ -70,23 +90,15 @@ const continuePass = async (db, { engine, app }, cursor, batches, room) => {
   for (const [table, { key, serverOnly = [], sentAs = table }] of tables.slice(
     tables.findIndex(([name]) => name === cursor.table),
   )) {
-    const order = ['stamp', ...key];
+    const isByCourse = table === 'attendance';
+    const order = isByCourse ? key : ['stamp', ...key];
     const refs = order.map((column) => sql.ref(column));
-    const resumes = table === cursor.table && cursor.after?.length === order.length;
-    const isUnsent = resumes && isAfter(engine, refs, cursor.after);
+    const after = table === cursor.table && cursor.after?.length === order.length ? cursor.after : null;
     const read = (most, ...conditions) =>
-      whereAll(rowsOfPass(db, table, cursor, app), conditions)
-        .selectAll()
-        .orderBy(sql.join(refs))
-        .limit(most)
-        .execute();
-    const arrival = arrivalIn && arrivalIn(table);
-    const arrived = arrival ? await read(room, arrival, sql`stamp <= ${since}`, isUnsent) : [];
-    const changed = await read(
-      room - arrived.length,
-      resumes && cursor.after[0] > since ? isUnsent : sql`stamp > ${since}`,
-    );
-    const rows = arrived.concat(changed);
+      whereAll(rowsOfPass(db, table, cursor), conditions).selectAll().orderBy(sql.join(refs)).limit(most).execute();
+    const isUnsent = after && isAfter(engine, refs, after);
+    const step = { read, room, since, after, isUnsent, arrival: arrivalIn && arrivalIn(table) };
+    const rows = await (isByCourse ? readByCourse(coursesWithNewMarks(db, since, app), step) : readByStamp(step));
     if (rows.length === 0) continue;
     if (scope) await cutToOutline(db, table, rows);
     const columns = Object.keys(rows[0]).filter((column) => !serverOnly.includes(column));
@@ -99,8 +111,10 @@ const continuePass = async (db, { engine, app }, cursor, batches, room) => {
 
 const countToCome = async (db, pass, app) => {
   let total = 0;
-  for (const [table] of tablesFor(db))
-    total += await countOf(rowsOfPass(db, table, pass, app).where('stamp', '>', pass.since));
+  for (const [table] of tablesFor(db)) {
+    const isSent = table === 'attendance' && sql`courseId in ${coursesWithNewMarks(db, pass.since, app)}`;
+    total += await countOf(whereAll(rowsOfPass(db, table, pass), [sql`stamp > ${pass.since}`, isSent]));
+  }
   return total;
 };
 

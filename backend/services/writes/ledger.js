@@ -6,14 +6,6 @@ import { recordMoves } from '../sync/moves.js';
 import { answerRow, eraseFromAnswers, findAnswerRows } from './storedAnswers.js';
 import { recordTombstones } from './tombstones.js';
 
-/** A deleted course can have 90,000 marks. Its own tombstone and entry stand for theirs. */
-const withoutMarksOfDeletedCourses = (changes) => {
-  const deleted = new Set(
-    changes.flatMap(({ table, before, after }) => (table === 'courses' && !after ? before.id : [])),
-  );
-  return changes.filter(({ table, before }) => table !== 'attendance' || !deleted.has(before?.courseId));
-};
-
 /** Gathers the history and the answers of the `requests` that share a commit, so that one statement saves each kind. */
 export const openLedger = async (db, requests) => {
   const answers = await findAnswerRows(db, requests);
@@ -43,8 +35,7 @@ export const openLedger = async (db, requests) => {
       unsaved.answers.push(row);
     },
 
-    async addChanges(write) {
-      const tx = { ...write, changes: withoutMarksOfDeletedCourses(write.changes) };
+    async addChanges(tx) {
       for (const { after } of tx.changes.filter(({ table, before }) => table === 'merges' && !before))
         await refile(after);
       await inBatches(studentsErasedBy(tx), async (studentIds) => {
