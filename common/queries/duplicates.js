@@ -3,6 +3,7 @@ import { birthsNear, createMatcher, dayOf, typedPersonSchema } from '../rules/du
 import { validate } from '../rules/fields.js';
 import { phoneTail } from '../rules/phones.js';
 import { givenFilters, phoneWhere, storedPhoneTail, whereAll } from './conditions.js';
+import { MANY_BIRTH_DATES } from './plannerHints.js';
 
 export const PERSON_COLUMNS = [
   'id',
@@ -33,8 +34,7 @@ export const listLikelyMatches = async (db, params) => {
   const sharingAClue = whereAll(students, [
     (eb) => eb.or(clues),
     ...givenFilters({ gender }),
-    // The + keeps SQLite off the index of birth dates, where these years are a ninth of the register.
-    births && sql`+birthDate between ${births.from} and ${births.to}`,
+    births && sql`${MANY_BIRTH_DATES} between ${births.from} and ${births.to}`,
   ]);
   const candidates = await sharingAClue.union(students.where('nationalId', '=', nationalId ?? '')).execute();
 

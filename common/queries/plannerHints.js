@@ -8,8 +8,14 @@ const unindexed = (column) => sql`+${sql.ref(column)}`;
 /** From the specialty's index, a list would fetch and sort a fifth of the register. */
 export const LISTED_SPECIALTY = unindexed('specialtyId');
 
-/** The years around a birth hold a ninth of the register, and any other clue to a duplicate far fewer. */
-export const NEARBY_BIRTH_DATE = unindexed('birthDate');
+/** The index of births visits the table for each student, so it suits a single day, but not some years or a sort. */
+export const MANY_BIRTH_DATES = unindexed('birthDate');
+
+/** By sort, a test that all pass. It has students read in the order of what that sort looks up for each. */
+export const READING_ORDERS = new Map([
+  ['village', sql`students.villageId > ''`],
+  ['courseCount', sql`students.id > ''`],
+]);
 
 /** Deaths have an index of their own, which holds their date too. */
 export const DATE_OF_DEATH = unindexed('visitDate');

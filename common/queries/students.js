@@ -10,6 +10,7 @@ import { liesWithin } from '../scope/places.js';
 import { everywhere, inAnyPlace, scopeOf } from '../scope/within.js';
 import { contains, givenFilters, hasWords, inRegion, keptItemId, phoneWhere, whereAll } from './conditions.js';
 import { presentEnrollment } from './enrollments.js';
+import { LISTED_SPECIALTY, MANY_BIRTH_DATES, READING_ORDERS } from './plannerHints.js';
 import { answerConditions } from './questions.js';
 import { byNameOf, counting, countOf, findRows, pageOf, sorted } from './rows.js';
 import { todayOf } from './settings.js';
@@ -20,7 +21,7 @@ const documentKinds = sql`(select group_concat(kind) from documents where studen
 const SORTS = {
   name: 'students.nameKey',
   gender: 'students.gender',
-  birthDate: 'students.birthDate',
+  birthDate: MANY_BIRTH_DATES,
   village: byNameOf('regions', 'students.villageId'),
   specialty: byNameOf('specialties', 'students.specialtyId'),
   courseCount,
@@ -65,10 +66,10 @@ export const studentConditions = async (
 export const inListOrder = (query, params) =>
   sorted(query, SORTS, params).orderBy('students.nameKey').orderBy('students.id');
 
-// The + keeps SQLite off the specialty's index, from which it would fetch and sort a fifth of the register.
 const listConditions = async (db, { specialtyId, ...params }) => [
   ...(await studentConditions(db, params)),
-  specialtyId && (params.regionId ? sql`specialtyId = ${specialtyId}` : sql`+specialtyId = ${specialtyId}`),
+  specialtyId && sql`${params.regionId ? sql.ref('specialtyId') : LISTED_SPECIALTY} = ${specialtyId}`,
+  !params.answer && READING_ORDERS.get(params.sort),
 ];
 
 const pageQuery = (db, page, params) => {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { DATE_OF_DEATH } from '../../../common/queries/plannerHints.js';
 import { fallenDue, settledOn } from '../../../common/queries/dueVisits.js';
 import { getSettings } from '../../../common/queries/settings.js';
 import { daysAfter } from '../../../common/rules/dates.js';
@@ -15,8 +16,7 @@ const eachRow = async (query, courses, take) => {
 
 const readDeaths = async (db, to) => {
   const deaths = db.selectFrom('followUps').select('studentId').where('outcome', '=', 'died');
-  // The + keeps SQLite on the index that holds all three columns.
-  return new Set((await deaths.where(sql`+visitDate <= ${to}`).execute()).map(({ studentId }) => studentId));
+  return new Set((await deaths.where(sql`${DATE_OF_DEATH} <= ${to}`).execute()).map(({ studentId }) => studentId));
 };
 
 /**

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { COVERED_TABLE } from '../../../../common/queries/plannerHints.js';
 import { findRows } from '../../../../common/queries/rows.js';
 import { RECORDS } from '../../../../common/records/index.js';
 import { rowKeyOf } from '../../../../common/schema/tables.js';
@@ -83,7 +84,7 @@ const recount = async ({ db, touch }, ids) => {
     const { key } = RECORDS[table];
     const keyParts = key.map((_, index) => sql`('["' || replace(rowKey, '/', '","') || '"]') ->> ${sql.lit(index)}`);
     const isAmong = sql`(${sql.join(key.map((column) => sql.id(column)))}) in
-      (select ${sql.join(keyParts)} from coveredRows where id in ${among(ids)} and +entity = ${table})`;
+      (select ${sql.join(keyParts)} from coveredRows where id in ${among(ids)} and ${COVERED_TABLE} = ${table})`;
     await db.updateTable(table).set(counters).where(isAmong).execute();
   }
   touch(Object.keys(COUNTERS));

@@ -1,0 +1,16 @@
+// What a list is filtered by, and then ordered by.
+const LISTED = ['nameKey', 'nationalId', 'specialtyId', 'extraSpecialtyId'];
+
+// A sort reads every match, so each of these holds them in the order that suits it, and spares a visit to the table.
+const INDEXES = {
+  students_village: ['villageId', ...LISTED, 'id', 'gender'],
+  students_reported: ['id', 'gender', 'birthDate', 'firstPresentEver', ...LISTED],
+};
+
+export const up = async ({ schema }, engine) => {
+  if (engine !== 'sqlite') return;
+  for (const [name, columns] of Object.entries(INDEXES)) {
+    await schema.dropIndex(name).execute();
+    await schema.createIndex(name).on('students').columns(columns).execute();
+  }
+};
