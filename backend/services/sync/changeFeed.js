@@ -95,7 +95,11 @@ const continuePass = async (db, { engine, app }, cursor, batches, room) => {
     const refs = order.map((column) => sql.ref(column));
     const after = table === cursor.table && cursor.after?.length === order.length ? cursor.after : null;
     const read = (most, ...conditions) =>
-      whereAll(rowsOfPass(db, table, cursor), conditions).selectAll().orderBy(sql.join(refs)).limit(most).execute();
+      whereAll(rowsOfPass(db, table, cursor), conditions)
+        .selectAll()
+        .orderBy(sql.join(refs))
+        .limit(most)
+        .execute();
     const isUnsent = after && isAfter(engine, refs, after);
     const step = { read, room, since, after, isUnsent, arrival: arrivalIn && arrivalIn(table) };
     const rows = await (isByCourse ? readByCourse(coursesWithNewMarks(db, since, app), step) : readByStamp(step));
