@@ -44,7 +44,7 @@ const describePeople = async (db, engine, people, extraColumns) => {
       person.gender = gender[at] === 'female' ? 'female' : 'male';
       person.bornOn = dayNumber(birthDate[at]);
       person.firstCameOn = firstPresentEver[at] ? dayNumber(firstPresentEver[at]) : 0;
-      if (extraColumns.length > 0) person.row = { id: person.id, gender: person.gender };
+      if (extraColumns.length > 0) person.row = { id: person.id, gender: person.gender, birthDate: birthDate[at] };
       for (const name in others) person.row[name] = others[name][at];
     }
   }
@@ -52,7 +52,7 @@ const describePeople = async (db, engine, people, extraColumns) => {
 
 /**
  * The facts of a period, in the courses that `db` sees and that pass `wantsCourse`. None is dated after today.
- * - `studentColumns`: what each person's `row` must hold besides their id and gender
+ * - `studentColumns`: what each person's `row` must hold besides their id, gender and birth date
  * - `figures`: if only some will be counted, those, which can spare a source
  * - `sliceOf(date)`: what happens to an enrollment makes one fact for as long as this gives the same value
  */
