@@ -211,7 +211,7 @@ export default {
         title: 'Sign out a lost phone',
         steps: [
           'In [devices.title], press the red button beside that phone, then [devices.revoke].',
-          'It loses access at once, and clears its copy of the register when it next connects.',
+          'It loses access at once, and clears its copy of the register, or makes it unreadable, when it next connects.',
         ],
       },
       questions: {

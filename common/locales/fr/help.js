@@ -210,7 +210,7 @@ export default {
         title: 'Déconnecter un téléphone perdu',
         steps: [
           'Dans [devices.title], appuyez sur le bouton rouge de ce téléphone, puis sur [devices.revoke].',
-          'Il perd l’accès aussitôt, et efface sa copie du registre à son prochain contact.',
+          'Il perd l’accès aussitôt, et efface sa copie du registre, ou la rend illisible, à son prochain contact.',
         ],
       },
       questions: {

@@ -9,7 +9,7 @@ const WorkplacesLine = () => {
   if (names.length === 0) return null;
   return (
     <Text variant="note" tone="quiet">
-      {t('access.figuresOf', { places: format.parts(...names) })}
+      {t('access.figuresOf', { places: format.parts(...names) || '…' })}
     </Text>
   );
 };
