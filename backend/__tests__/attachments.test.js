@@ -82,7 +82,7 @@ test('a file goes with its record, which history tells, and with its course', as
     key: 'gone',
     method: 'delete',
     path: `/courses/${course.id}`,
-    body: { attached: { attachments: 0 } },
+    body: { attached: { attachments: [id] } },
   };
   const { results } = await bodyOf(api.clerk.post('/writes', { writes: [unaware] }));
   expect(results[0].body).toMatchObject({ code: 'attached_since', attached: { attachments: 1 } });

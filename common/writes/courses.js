@@ -163,7 +163,8 @@ const attachedTo = async (db, course) => {
     evaluations: course.staff.filter(({ evaluation }) => evaluation).length,
     crowd: course.headCountFemale + course.headCountMale,
     scores: db && countScores(roll),
-    attachments: db && (await countRows(db, 'attachments', { courseId: course.id })),
+    // By id: in a count, a file that still waits on the device would hide one that a colleague has added.
+    attachments: db && (await findRows(db, 'attachments', { courseId: course.id })).map(({ id }) => id),
     ...Object.fromEntries(marks),
   };
 };

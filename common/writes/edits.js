@@ -38,11 +38,17 @@ export const requireUnchanged = (current, edit, fields) => {
   if (!edit.seen || clashes(current, edit, fields)) requireVersion(current, edit.updatedAt);
 };
 
-/** Refuses a deletion that would take more than its user was `shown`. Both that and `now` are counts, by name. */
+const countUnseen = (now, shown) => {
+  if (typeof shown !== typeof now) return 0;
+  const known = new Set([shown].flat());
+  return Array.isArray(now) ? now.filter((key) => !known.has(key)).length : now - shown;
+};
+
+/** Refuses a deletion that would take more than its user was `shown`. Both that and `now` hold counts or lists of keys. */
 export const requireNoMore = (current, now, shown) => {
-  const more = Object.keys(now).filter((name) => typeof shown?.[name] === 'number' && now[name] > shown[name]);
-  const attached = Object.fromEntries(more.map((name) => [name, now[name] - shown[name]]));
-  if (more.length > 0) throw new Refusal(409, 'attached_since', { current, attached });
+  const unseen = Object.keys(now).map((name) => [name, countUnseen(now[name], shown?.[name])]);
+  const more = unseen.filter(([, count]) => count > 0);
+  if (more.length > 0) throw new Refusal(409, 'attached_since', { current, attached: Object.fromEntries(more) });
 };
 
 /** What a device queues of a form's `input`: only the `fields` of the `record` that differ from what the form showed. */

@@ -8,7 +8,7 @@ import { formFields, toColumns } from '../records/columns.js';
 import { students } from '../records/students.js';
 import { validate } from '../rules/fields.js';
 import { ancestryUnder } from '../rules/reference.js';
-import { conflictOnField, found, Refusal } from '../rules/refusal.js';
+import { conflictOnField, found } from '../rules/refusal.js';
 import { countScores } from '../rules/results.js';
 import { studentSchema } from '../rules/students.js';
 import { rowKeyOf } from '../schema/tables.js';
@@ -16,7 +16,7 @@ import { inAnyPlace } from '../scope/within.js';
 import { checkAnswers } from './answers.js';
 import { pointerRules, requireVillage } from './checks.js';
 import { countMarks, recountSessions } from './counters.js';
-import { pick, requireUnchanged } from './edits.js';
+import { pick, requireNoMore, requireUnchanged } from './edits.js';
 import { removeWithDependents } from './writer.js';
 
 const FIELDS = formFields(students);
@@ -99,7 +99,8 @@ export const updateStudent = {
   answer: savedStudent,
 };
 
-const keysOf = (table, rows) => rows.map((row) => rowKeyOf(table, row));
+// A document goes by its file, since a colleague may have put another in the same slot.
+const keysOf = (table, rows) => rows.map((row) => (table === 'documents' ? row.id : rowKeyOf(table, row)));
 
 /**
  * The keys of what goes with a student, by table, taken from `student` where it lists them.
@@ -112,17 +113,6 @@ const attachedTo = async (db, student) => {
   for (const { table, match } of db ? await dependentsOf(db, 'students', student.id) : [])
     attached[table] ??= keysOf(table, await findRows(db, table, match));
   return attached;
-};
-
-const requireNothingNew = async (db, current, shown) => {
-  const attached = {};
-  for (const [table, now] of Object.entries(await attachedTo(db, current))) {
-    if (typeof shown[table] !== typeof now) continue;
-    const known = new Set([shown[table]].flat());
-    const count = Array.isArray(now) ? now.filter((key) => !known.has(key)).length : now - shown[table];
-    if (count > 0) attached[table] = count;
-  }
-  if (Object.keys(attached).length > 0) throw new Refusal(409, 'attached_since', { current, attached });
 };
 
 export const deleteStudent = {
@@ -142,7 +132,7 @@ export const deleteStudent = {
   },
   async check({ db }, { id, attached, ...edit }) {
     const current = presentStudent(found(await findRow(db, 'students', { id })));
-    if (attached) await requireNothingNew(db, current, attached);
+    if (attached) requireNoMore(current, await attachedTo(db, current), attached);
     if (edit.updatedAt) requireUnchanged(current, edit, FIELDS);
     return { id };
   },

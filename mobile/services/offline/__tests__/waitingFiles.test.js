@@ -6,6 +6,7 @@ import {
   admitWalkIn,
   amend,
   bodyOf,
+  changeRecord,
   day,
   deleteStudent,
   editStudent,
@@ -145,6 +146,22 @@ it('neither replaces nor deletes a colleague’s document until the user has dec
   expect(situations()).toEqual(['edited_before_deletion']);
   await phone.choose('applyMine');
   await admin.get(`/students/${awa.id}/documents/undertaking`).expect(404);
+});
+
+it('lets no waiting file hide a colleague’s from the deletion of its course or student', async () => {
+  const { admin, make, awa } = field;
+  const course = await make.course();
+  await phone.reconnect();
+  phone.network = 'down';
+  await attachSheet(course);
+  await changeRecord(phone, 'deleteCourse', course);
+  await photograph(awa);
+  await deleteStudent(phone, awa);
+  await bodyOf(attachToCourse(admin, course));
+  await bodyOf(attachDocument(admin, awa, 'undertaking'));
+
+  await phone.reconnect();
+  expect(phone.held.map(({ refusal }) => refusal.attached)).toEqual([{ attachments: 1 }, { documents: 1 }]);
 });
 
 it('keeps every refused file for review, and sends it once the cause is gone', async () => {

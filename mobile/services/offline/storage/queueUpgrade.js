@@ -34,7 +34,7 @@ const attachedTo = async (db, id, writes) => {
   const own = writes.filter(({ input }) => input.studentIds?.includes(id)).map(({ input }) => input);
   return {
     enrollments: [...(await select('enrollments', 'courseId')), ...own].map(({ courseId }) => `${courseId}/${id}`),
-    documents: (await select('documents', 'kind')).map(({ kind }) => `${id}/${kind}`),
+    documents: (await select('documents', 'id')).map((document) => document.id),
   };
 };
 
