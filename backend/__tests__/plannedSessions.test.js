@@ -41,4 +41,5 @@ it.each([0, 2.5, 6, 'some'])('refuses a plan of %p sessions in five days', async
 it('doubts only a course with no plan and rolls for under half of its days', () => {
   const doubts = (sessionCount, plannedSessions) => sessionsInDoubt({ ...FIVE_DAYS, sessionCount, plannedSessions });
   expect([doubts(0), doubts(1), doubts(2), doubts(3), doubts(1, 1)]).toEqual([false, true, true, false, false]);
+  expect(sessionsInDoubt({ ...FIVE_DAYS, sessionCount: 2, importedSessions: 2 })).toBe(false);
 });

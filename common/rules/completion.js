@@ -12,9 +12,12 @@ export const completionPercentOf = (course, terms) => course.completionPercent ?
 /** A session whose roll is missing still counts, or one roll of five would complete the course. */
 export const sessionsCounted = ({ plannedSessions, sessionCount }) => Math.max(plannedSessions ?? 0, sessionCount);
 
-/** True when a course has no plan, and so few rolls for its days that some may be missing. */
+/** True when a course has so few rolls for its days that some may be missing, and no plan or import says. */
 export const sessionsInDoubt = (course) =>
-  !course.plannedSessions && course.sessionCount > 0 && course.sessionCount < daysOf(course) / 2;
+  !course.plannedSessions &&
+  !course.importedSessions &&
+  course.sessionCount > 0 &&
+  course.sessionCount < daysOf(course) / 2;
 
 export const sessionsNeeded = (course, terms) =>
   Math.ceil((sessionsCounted(course) * completionPercentOf(course, terms)) / 100);

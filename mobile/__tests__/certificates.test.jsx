@@ -2,6 +2,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { Modal } from 'react-native';
 import { DEFAULT_SETTINGS } from '../../common/rules/settings.js';
 import PrintSheet from '../components/certificates/PrintSheet';
+import ArchiveSheet from '../components/courses/ArchiveSheet';
 import UndertakingField from '../components/paper/UndertakingField';
 import { useRead } from '../hooks/useRead';
 import { send } from '../stores/register';
@@ -29,6 +30,15 @@ test('the address and the print are asked for in one and the same modal', async 
   await waitFor(() => expect(onClose).toHaveBeenCalled());
   expect(send.mock.calls).toEqual([['post', '/courses/one/certificates']]);
   expect(downloadFile).toHaveBeenCalledWith('/courses/one/certificates.pdf', { lang: 'en' }, expect.anything());
+});
+
+test.each([
+  ['warns of a course with students and no roll', 12, 1],
+  ['says nothing of rolls where only a crowd was counted', 0, 0],
+])('Archive %s', (_case, enrolledCount, warnings) => {
+  useRead.mockReturnValue({ data: { items: [] } });
+  render(<ArchiveSheet course={{ id: 'one', status: 'finished', enrolledCount, sessionCount: 0 }} />);
+  expect(screen.queryAllByText('Some rolls may be missing')).toHaveLength(warnings);
 });
 
 test('a placeholder goes in at the caret, in the language of the text', () => {

@@ -50,6 +50,9 @@ const ArchiveSheet = ({ course, onClose }) => {
         <>
           <Text tone="quiet">{t('courses.archive.message')}</Text>
           <MissingRolls course={course} />
+          {course.enrolledCount > 0 && course.sessionCount === 0 && !course.plannedSessions && (
+            <Notice tone="warning" title={t('results.rollsMayBeMissing')} message={t('results.noSessions')} />
+          )}
           <Loaded query={results}>{offer}</Loaded>
         </>
       )}
