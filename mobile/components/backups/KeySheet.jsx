@@ -7,6 +7,7 @@ import { api } from '../../services/api/client';
 import { fetchFile } from '../../services/files/deviceFiles';
 import { handOver } from '../../stores/handOver';
 import { readAgainFromServer } from '../../stores/queryClient';
+import NeedsConnection from '../sync/NeedsConnection';
 import { Button, CheckField, Form, FormField, notify, Sheet, Text, useAction, useLanguage } from '../ui';
 import KeyText from './KeyText';
 
@@ -44,6 +45,7 @@ const KeySheet = ({ isStored, onClose }) => {
 
   return (
     <Sheet title={t('recoveryKey.title')} onClose={onClose} footer={footer}>
+      <NeedsConnection />
       {shown ? (
         <>
           <Text tone="quiet">{t('recoveryKey.advice')}</Text>

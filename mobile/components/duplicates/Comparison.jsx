@@ -4,6 +4,7 @@ import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
 import { send } from '../../stores/register';
 import PreviewSheet from '../documents/PreviewSheet';
+import NeedsConnection from '../sync/NeedsConnection';
 import { Button, confirm, Grid, Loaded, Notice, notify, Rows, Screen, Text, useAction, useLanguage } from '../ui';
 import { goBack } from '../ui/screen/goBack';
 import ComparedLine from './ComparedLine';
@@ -76,6 +77,7 @@ const Comparison = () => {
       <Loaded query={query}>
         {(preview) => (
           <>
+            <NeedsConnection />
             {dismissed && <Notice tone="warning" title={t('duplicates.wereDismissed')} />}
             {clashes.length > 0 && (
               <Text variant="note" tone="quiet">

@@ -6,6 +6,7 @@ import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
 import StudentResults from '../courses/StudentResults';
 import { identityOf } from '../students/identityOf';
+import NeedsConnection from '../sync/NeedsConnection';
 import { ActionRow, SearchBox, Sheet, Text, useLanguage } from '../ui';
 
 // Finds a student's second record. Until something is typed it lists their likely matches, then their village.
@@ -26,6 +27,7 @@ const OtherRecordSheet = ({ student, title, onPick, onClose }) => {
 
   return (
     <Sheet tall width={640} scroll={false} title={title} onClose={onClose}>
+      <NeedsConnection />
       <Text variant="note" tone="quiet">
         {t('duplicates.findOther', { name: fullName })}
       </Text>

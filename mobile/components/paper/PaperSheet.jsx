@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import DownloadRow from '../documents/DownloadRow';
+import NeedsConnection from '../sync/NeedsConnection';
 import { ChoiceField, Rows, Sheet, useLanguage } from '../ui';
 import { languageOptions } from '../certificates/languageOptions';
 import OneUndertakingRow from './OneUndertakingRow';
@@ -12,6 +13,7 @@ const PaperSheet = ({ course, onClose }) => {
 
   return (
     <Sheet title={t('paper.title')} onClose={onClose}>
+      <NeedsConnection />
       <ChoiceField label={t('paper.language')} options={languageOptions(t)} value={lang} onChange={setLang} />
       <Rows>
         <DownloadRow

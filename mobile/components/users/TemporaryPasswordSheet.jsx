@@ -5,6 +5,7 @@ import { temporaryPasswordSchema } from '../../../common/rules/accounts.js';
 import { useSubmit } from '../../hooks/useSubmit';
 import { suggestPassword } from '../../services/suggestPassword';
 import { send } from '../../stores/register';
+import NeedsConnection from '../sync/NeedsConnection';
 import { Button, Form, notify, Sheet, Text, useLanguage } from '../ui';
 import TemporaryPasswordField from './TemporaryPasswordField';
 
@@ -25,6 +26,7 @@ const TemporaryPasswordSheet = ({ user, onClose }) => {
       onClose={onClose}
       footer={<Button label={t('password.save')} loading={isSaving} onPress={submit} />}
     >
+      <NeedsConnection />
       <Text tone="quiet">{t('users.setTemporaryHint')}</Text>
       <Form onSubmit={submit}>
         <TemporaryPasswordField control={form.control} />
