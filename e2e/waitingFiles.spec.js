@@ -31,6 +31,10 @@ test('undertakings take a tap each with no signal, outlast a restart, and arrive
     await takePhoto(page, index === 0 ? noise : undefined);
   }
   await expect(shown(page, 'Everyone has an undertaking')).toBeVisible();
+  for (const step of [/Press to check the photo/, 'Remove the file', 'Remove']) await press(page, step);
+  await expect(page.getByTestId('next-undertaking')).toHaveText(roll.at(-1).fullName);
+  await takePhoto(page);
+  await expect(shown(page, 'Everyone has an undertaking')).toBeVisible();
   await expect(bannerOf(page)).toContainText('4 changes to send');
 
   await page.context().setOffline(false);
@@ -55,6 +59,8 @@ test('a kept file can be viewed or removed, and waits for review when a colleagu
   };
   const addSheet = async () => {
     await press(page, 'Add an attachment');
+    // A programme with no items has no handover lists.
+    await expect(page.getByRole('dialog').getByRole('radio')).toHaveCount(3);
     await takePhoto(page);
     await keep();
   };

@@ -6,7 +6,7 @@ import * as ImagePicker from 'expo-image-picker';
 import StudentDocuments from '../components/documents/StudentDocuments';
 import { useCan } from '../hooks/useCan';
 import { api } from '../services/api/client';
-import { queryClient } from '../stores/queryClient';
+import { queryClient, readAgainFromServer } from '../stores/queryClient';
 import { send } from '../stores/register';
 import { useSync } from '../stores/syncStore';
 
@@ -14,6 +14,7 @@ const mockResize = jest.fn();
 const mockDisk = new Map();
 const mockRegister = { keepFile: jest.fn(), loadFile: jest.fn(), makeRoom: async () => 0 };
 let mockSideThatFits;
+let mockIsPngLarge;
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
@@ -26,7 +27,8 @@ jest.mock('expo-image-manipulator', () => {
   const saveAsync = async ({ format, compress }) => {
     const [{ height }] = mockResize.mock.lastCall;
     const uri = `file:///cache/ImageManipulator/${height}-${compress}.${format}`;
-    mockDisk.set(uri, height > mockSideThatFits ? 'x'.repeat(150_001) : `small.${format}`);
+    const isLarge = height > mockSideThatFits || (format === 'png' && mockIsPngLarge);
+    mockDisk.set(uri, isLarge ? 'x'.repeat(150_001) : `small.${format}`);
     return { uri };
   };
   const image = { saveAsync, release() {} };
@@ -139,6 +141,50 @@ test('an upload that fails after its screen was left is kept', async () => {
   screen.unmount();
   await act(async () => cut({ status: 500, code: 'server_error' }));
   expect(mockRegister.keepFile).toHaveBeenCalledTimes(1);
+});
+
+test('a failed photo is kept when its screen goes without a question, but not once it was discarded', async () => {
+  sendPiece.mockRejectedValue(NO_CONNECTION);
+  await startUpload();
+  await press('Take a photo');
+  await screen.findByText('No connection');
+  await act(async () => screen.unmount());
+  expect(mockRegister.keepFile).toHaveBeenCalledTimes(1);
+
+  await startUpload();
+  await press('Take a photo');
+  await screen.findByText('No connection');
+  await press('Close');
+  await press('Discard');
+  await act(async () => screen.unmount());
+  expect(mockRegister.keepFile).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['stays one if it fits 150 KB', false, 'small.png'],
+  ['becomes a JPEG if it does not', true, 'small.jpeg'],
+])('a PNG from the library %s', async (_outcome, isLarge, sent) => {
+  mockIsPngLarge = isLarge;
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ ...PHOTO, mimeType: 'image/png' }] });
+  await startUpload();
+  await press('Choose a photo');
+  await waitFor(() => expect(Object.values(uploaded)).toEqual([sent]));
+});
+
+test('a sync neither stops nor restarts a preview that is loading', async () => {
+  let arrive;
+  mockRegister.loadFile.mockResolvedValue(undefined);
+  sendPiece.mockReturnValue(new Promise((resolve) => (arrive = resolve)));
+  show([{ id: 'd1', kind: 'undertaking', sizeBytes: 2000, uploadedAt: '2027-01-07T10:00:00.000Z' }]);
+  await press(/^Undertaking/);
+  await act(async () => void readAgainFromServer());
+  expect(sendPiece.mock.calls.map(([{ signal }]) => signal.aborted)).toEqual([false]);
+
+  const headers = { 'content-type': 'image/jpeg', 'sanara-file-name': 'page.jpg' };
+  await act(async () => arrive({ headers, data: new TextEncoder().encode('page') }));
+  const source = { uri: `data:image/jpeg;base64,${btoa('page')}` };
+  await waitFor(() => expect(screen.getAllByLabelText('Undertaking').at(-1)).toHaveProp('source', source));
 });
 
 test('short space is told before the camera opens, and nothing is offered for keeping where nothing is stored', async () => {

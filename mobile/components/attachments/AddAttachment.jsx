@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ATTACHMENT_KINDS } from '../../../common/records/courses.js';
 import { isCalendarDate } from '../../../common/rules/dates.js';
+import { useReference } from '../../hooks/useReference';
 import { useToday } from '../../hooks/useToday';
 import { forgetRecoveredPhoto, useRecoveredPhoto } from '../../stores/photoStore';
 import UploadSheet from '../documents/UploadSheet';
@@ -11,6 +12,7 @@ import { ChoiceField, DateField, notify, useLanguage } from '../ui';
 const AddAttachment = ({ course, suggested, isOpen, onClose }) => {
   const { t } = useLanguage();
   const today = useToday();
+  const hasItems = useReference().items.length > 0;
   const { id: courseId, startDate, endDate } = course;
   const slot = `/courses/${courseId}/attachments`;
   const hasRecovered = useRecoveredPhoto((photo) => photo.slot === slot);
@@ -29,6 +31,7 @@ const AddAttachment = ({ course, suggested, isOpen, onClose }) => {
   };
   if (!isOpen && !upload.fault) return null;
 
+  const kinds = ATTACHMENT_KINDS.filter((value) => value !== 'handoverList' || hasItems);
   const isDated = kind === 'signedSheet';
   const sessionDate = isDated ? date : null;
   const hasWrongDate = isDated && !(date && isCalendarDate(date) && date >= startDate && date <= endDate);
@@ -49,8 +52,7 @@ const AddAttachment = ({ course, suggested, isOpen, onClose }) => {
       <ChoiceField
         label={t('field.kind')}
         value={kind}
-        options={ATTACHMENT_KINDS.map((value) => ({ value, label: t(`attachmentKind.${value}`) }))}
-
+        options={kinds.map((value) => ({ value, label: t(`attachmentKind.${value}`) }))}
         onChange={setKind}
       />
       {isDated && (
@@ -60,7 +62,6 @@ const AddAttachment = ({ course, suggested, isOpen, onClose }) => {
           min={startDate}
           max={endDate}
           error={hasWrongDate ? t('errors.session_outside_course') : undefined}
-
           onChange={setDate}
         />
       )}

@@ -7,7 +7,7 @@ import { ActionRow, Button, Icon, IconButton, Notice, notify, useLanguage } from
 import OutdatedUploadSheet from './OutdatedUploadSheet';
 import PreviewSheet from './PreviewSheet';
 import UploadSheet from './UploadSheet';
-import { documentUrl, useDocumentUpload } from './useDocumentUpload';
+import { documentDeletion, documentUrl, useDocumentUpload } from './useDocumentUpload';
 
 // One document of a student. A viewer learns only whether it exists.
 const DocumentSlot = ({ studentId, kind, stored }) => {
@@ -66,12 +66,6 @@ const DocumentSlot = ({ studentId, kind, stored }) => {
   };
 
   const isUploading = sheet === 'upload' || Boolean(upload.fault);
-  const deletion = {
-    kind: 'deleteDocument',
-    label: t(`documents.delete.${kind}`),
-    title: t(`documents.deleteQuestion.${kind}`),
-    done: t('documents.deleted'),
-  };
 
   return (
     <>
@@ -90,7 +84,13 @@ const DocumentSlot = ({ studentId, kind, stored }) => {
         </UploadSheet>
       )}
       {sheet === 'preview' && stored && (
-        <PreviewSheet title={title} url={url} stored={stored} deletion={deletion} onClose={closeSheet} />
+        <PreviewSheet
+          title={title}
+          url={url}
+          stored={stored}
+          deletion={documentDeletion(t, kind)}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

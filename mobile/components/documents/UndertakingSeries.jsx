@@ -23,14 +23,14 @@ import { goBack } from '../ui/screen/goBack';
 import PreviewSheet from './PreviewSheet';
 import RoomNotice, { usePhotosThatFit } from './RoomNotice';
 import UploadFault from './UploadFault';
-import { documentTarget, documentUrl } from './useDocumentUpload';
+import { documentDeletion, documentTarget, documentUrl } from './useDocumentUpload';
 import { useFileUpload } from './useFileUpload';
 
 const NAMES_AT_FIRST = 40;
 
 const slotOf = ({ studentId }) => ({ studentId, kind: 'undertaking' });
 
-// The photo just taken, to be checked or taken again.
+// The photo just taken, to be checked, taken again, or removed if it was someone else's.
 const LastPhoto = ({ student, stored, isBusy, onRetake }) => {
   const { t, format } = useLanguage();
   const [isViewing, setViewing] = useState(false);
@@ -51,6 +51,7 @@ const LastPhoto = ({ student, stored, isBusy, onRetake }) => {
           title={title}
           url={documentUrl(slotOf(student))}
           stored={stored}
+          deletion={documentDeletion(t, 'undertaking')}
           onClose={() => setViewing(false)}
         />
       )}
@@ -150,7 +151,7 @@ const UndertakingSeries = ({ frame, course, roll: { items: roll } }) => {
           message={roll.length > 0 && tally}
         />
       )}
-      {last && (
+      {last && !lacking.some(({ studentId }) => studentId === last.student.studentId) && (
         <LastPhoto
           {...last}
           isBusy={isBusy || hasNoWay}

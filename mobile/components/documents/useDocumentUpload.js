@@ -9,6 +9,14 @@ export const documentTarget = ({ studentId, kind }, seenId) => ({
   slot: documentUrl({ studentId, kind }),
 });
 
+/** What `PreviewSheet` needs to delete a document. */
+export const documentDeletion = (t, kind) => ({
+  kind: 'deleteDocument',
+  label: t(`documents.delete.${kind}`),
+  title: t(`documents.deleteQuestion.${kind}`),
+  done: t('documents.deleted'),
+});
+
 /**
  * `useFileUpload` for one of a student's documents.
  * It replaces only the one that was `stored` at `begin()`. Another makes it `isOutdated`, until `replaceAnyway()`.

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useProgress } from '../../hooks/useProgress';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { pickDocument } from '../../services/files/pickFile';
 import { newId } from '../../services/ids';
 import { notify } from '../../stores/dialogStore';
@@ -27,13 +28,6 @@ export const useFileUpload = (onSaved) => {
   const sending = useRef(null);
   const isShown = useRef(false);
 
-  useEffect(() => {
-    isShown.current = true;
-    return () => {
-      isShown.current = false;
-    };
-  }, []);
-
   const fail = (error, retry) => (isShown.current ? setFault({ error, retry }) : notify.failure(error));
 
   const keep = async () => {
@@ -51,6 +45,19 @@ export const useFileUpload = (onSaved) => {
     setKeeping(false);
   };
 
+  const mayKeepUnasked = () => canKeep && useSession.getState().user?.id === userId;
+
+  const leave = useStableCallback(() => {
+    isShown.current = false;
+    // A browser's Back takes the screen away with no question, while a failed file is still on offer.
+    if (fault?.retry && !isKeeping && mayKeepUnasked()) keep();
+  });
+
+  useEffect(() => {
+    isShown.current = true;
+    return leave;
+  }, [leave]);
+
   const send = async () => {
     const { file, target } = chosen.current;
     const { signal } = (sending.current = new AbortController());
@@ -63,8 +70,7 @@ export const useFileUpload = (onSaved) => {
     } catch (error) {
       if (signal.aborted) return;
       // On a slow line, the clerk may have gone on to the next student, and can no longer be asked.
-      const hasMovedOn = !isShown.current && useSession.getState().user?.id === userId;
-      if (hasMovedOn && canKeep && mayPassLater(error)) await keep();
+      if (!isShown.current && mayKeepUnasked() && mayPassLater(error)) await keep();
       else fail(error, mayPassLater(error) && send);
     }
   };

@@ -15,17 +15,30 @@ const SOURCES = {
 };
 
 /** Saving anew also turns HEIC into JPEG, and drops the place where the photo was taken. It lists its `copies`. */
-const shrink = async ({ uri, width, height }, format, copies) => {
+const shrink = async ({ uri, width, height }, prefersPng, copies) => {
   const context = ImageManipulator.manipulate(uri);
   const images = [];
+  const render = async () => images.push(await context.renderAsync());
+  const saveIfSmall = async (format, compress) => {
+    copies.push(await images.at(-1).saveAsync({ format, compress }));
+    const bytes = await readBytes(copies.at(-1));
+    return bytes.length <= MAX_PHOTO_BYTES && { mimeType: `image/${format}`, bytes };
+  };
+
   try {
     for (const side of SIDES) {
       if (Math.max(width, height) > side) context.resize({ [width > height ? 'width' : 'height']: side });
-      images.push(await context.renderAsync());
+      await render();
+      if (prefersPng && side === SIDES[0]) {
+        const png = await saveIfSmall(SaveFormat.PNG);
+        if (png) return png;
+        // What is transparent would turn black in a JPEG. The library can lay it on white only in a browser.
+        context.extent?.({ width: images[0].width, height: images[0].height, backgroundColor: 'white' });
+        await render();
+      }
       for (const compress of QUALITIES) {
-        copies.push(await images.at(-1).saveAsync({ format, compress }));
-        const bytes = await readBytes(copies.at(-1));
-        if (bytes.length <= MAX_PHOTO_BYTES || format === SaveFormat.PNG) return { mimeType: `image/${format}`, bytes };
+        const jpeg = await saveIfSmall(SaveFormat.JPEG, compress);
+        if (jpeg) return jpeg;
       }
     }
     throw new Error('The photo fits at no size.');
@@ -41,9 +54,8 @@ const photoIn = async (picking, source) => {
     const [photo] = (await picking)?.assets ?? [];
     if (!photo) return null;
     copies.push(photo);
-    // A stored PNG is a scan or a screenshot, whose background would turn black in a JPEG if it is transparent.
-    const staysPng = source === 'library' && photo.mimeType === 'image/png';
-    return await shrink(photo, staysPng ? SaveFormat.PNG : SaveFormat.JPEG, copies);
+    // A stored PNG is a scan or a screenshot, which stays sharper as it is.
+    return await shrink(photo, source === 'library' && photo.mimeType === 'image/png', copies);
   } catch {
     throw new Refusal(0, 'photo_unreadable');
   } finally {
