@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { inRegion, reachesCompletion, whereAll } from '../../../common/queries/conditions.js';
+import { selectRollsByCourse } from '../../../common/queries/plannerHints.js';
 import { byKey, findRow, findRows } from '../../../common/queries/rows.js';
 import { completionTerms } from '../../../common/queries/settings.js';
 import { COVERAGE_COUNTS, coverageSchema } from '../../../common/rules/coverage.js';
@@ -49,8 +50,8 @@ const readPeople = async (db, level, regionId, engine) => {
 
 const readPresence = async (db, projectId, { now, engine }) => {
   const { today, completionPercent } = await completionTerms(db, now);
-  const attended = whereAll(db.selectFrom('courses').crossJoin('enrollments'), [
-    sql`enrollments.courseId = courses.id and presentCount > 0`,
+  const attended = whereAll(selectRollsByCourse(db), [
+    sql`presentCount > 0`,
     projectId && sql`projectId = ${projectId}`,
   ]);
   const trained = sql`kind in (${sql.join(TRAINING_KINDS)}) and endDate < ${today} and ${reachesCompletion(completionPercent)}`;

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { reportedStudents } from '../../../common/queries/plannerHints.js';
 import { matching } from '../../../common/queries/conditions.js';
 import { dayNumber } from '../../../common/rules/dates.js';
 import { everywhere } from '../../../common/scope/within.js';
@@ -32,8 +32,7 @@ const newPerson = (id, number) => ({
 const newCourse = (row) => ({ startedOn: dayNumber(row.startDate), pass: 0, countedIn: 0, amounts: null, ...row });
 
 const describePeople = async (db, engine, people, extraColumns) => {
-  // SQLite would rather take the primary key, and then visit the table.
-  const students = db.selectFrom(engine === 'sqlite' ? sql`students indexed by students_reported` : 'students');
+  const students = db.selectFrom(reportedStudents(engine));
   const columns = namedColumns([...USUAL_COLUMNS, ...extraColumns]);
   for (const ids of perStatement([...people.keys()].sort(), PEOPLE_PER_READ)) {
     const read = await readColumns(students.where('id', 'in', ids), columns, engine);
