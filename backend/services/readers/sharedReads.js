@@ -1,7 +1,7 @@
 import { readShared } from '../../../common/queries/index.js';
 import { readBriefly } from './pool.js';
 
-// These go through much of the register. The others take less time than a trip to a worker would add.
+// These go through much of the register. The others are quicker on the main connection, whose cache is warm.
 const WIDE_READS = ['/to-do', '/to-do/:line', '/due-visits', '/due-visits/villages', '/double-handovers'];
 
 const isWide = ({ route, query: { answer, sort = 'name' } }) =>
