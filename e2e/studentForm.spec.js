@@ -1,6 +1,6 @@
 import { bodyOf } from '../dev/apiClient.js';
 import { button, input, pickFrom, select, shown } from './support/controls.js';
-import { DESK, expect, expectStored, signIn, test } from './support/fixtures.js';
+import { DESK, expect, expectStored, PHONE, signIn, test } from './support/fixtures.js';
 import { fillBasics, fillPerson } from './support/forms.js';
 
 const openForm = async (page, backend) => {
@@ -29,6 +29,31 @@ test('acceptance 3: an additional specialty equal to the main one is refused on 
   await expect(message).toBeHidden();
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Awa Sow' })).toBeVisible();
+});
+
+test('a phone scrolls to each first error in turn, and stays there when a warning appears above it', async ({
+  page,
+  backend,
+}) => {
+  await backend.make.student({ fullName: 'Zeinabou Kane', nationalId: '7712345678' });
+  await page.setViewportSize(PHONE);
+  await signIn(page, backend, 'clerk');
+  await page.goto('/students/new');
+  await fillPerson(page, '--', 'Female', '1994');
+  await fillBasics(page);
+  await input(page, 'National ID').fill('7712345678');
+  await button(page, 'Save').click();
+  await expect(input(page, 'Full name')).toHaveAttribute('aria-invalid', 'true');
+  await expect(input(page, 'Full name')).toBeInViewport({ ratio: 1 });
+
+  await input(page, 'Full name').fill('Awa Sow');
+  await button(page, 'Save').click();
+  const message = shown(page, 'Another student has this national ID');
+  await expect(message).toBeVisible();
+  await expect(shown(page, 'Zeinabou Kane')).toBeVisible();
+  // The focus shows the field for a moment by itself, before the form scrolls.
+  await page.waitForTimeout(500);
+  await expect(message).toBeInViewport({ ratio: 1 });
 });
 
 test('after “Save and add another”, the next student takes a name, a gender and a year', async ({ page, backend }) => {
