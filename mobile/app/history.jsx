@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toDate } from '../../common/locales/format.js';
 import { daysAfter, isCalendarDate } from '../../common/rules/dates.js';
+import RequirePermission from '../components/accounts/RequirePermission';
 import EntryCard from '../components/history/EntryCard';
 import HistoryFilters from '../components/history/HistoryFilters';
 import { EmptyState, LongList, Screen, useLanguage } from '../components/ui';
@@ -14,8 +15,7 @@ import { usePagedRead } from '../hooks/usePagedRead';
 const startOf = (date, daysLater = 0) =>
   isCalendarDate(date) ? toDate(daysAfter(date, daysLater)).toISOString() : undefined;
 
-// The history of a student, of a course or, for an administrator, of everything.
-const HistoryScreen = () => {
+const History = () => {
   const { t } = useLanguage();
   const { filters, setFilters, isFiltered } = useAddressFilters(
     ['userId', 'action', 'entity', 'from', 'to'],
@@ -67,6 +67,16 @@ const HistoryScreen = () => {
         contentContainerStyle={styles.entries}
       />
     </Screen>
+  );
+};
+
+// The history of a student, of a course or, for an administrator, of everything.
+const HistoryScreen = () => {
+  const { studentId, courseId } = useLocalSearchParams();
+  return (
+    <RequirePermission permission={studentId || courseId ? 'read' : 'administer'}>
+      <History />
+    </RequirePermission>
   );
 };
 
