@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import StudentDocuments from '../components/documents/StudentDocuments';
 import PhotoRecovery from '../components/shell/PhotoRecovery';
+import { confirm } from '../stores/dialogStore';
 import { useSession } from '../stores/sessionStore';
 import { uploadFile } from '../stores/transfers';
 
@@ -24,6 +25,7 @@ jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
 jest.mock('../hooks/useCan', () => ({ useCan: () => true }));
 jest.mock('../services/files/deviceFiles', () => ({ readBytes: async ({ uri }) => uri, dropPhotoCopies() {} }));
 jest.mock('../services/ids', () => ({ newId: () => 'id' }));
+jest.mock('../stores/dialogStore', () => ({ ...jest.requireActual('../stores/dialogStore'), confirm: jest.fn() }));
 jest.mock('../stores/register', () => ({ refresh() {} }));
 jest.mock('../stores/transfers', () => ({ uploadFile: jest.fn(async () => ({})) }));
 jest.useFakeTimers();
@@ -64,5 +66,16 @@ if (Platform.OS === 'android') {
 
     await startAgainAs('awa');
     expect(router.push.mock.calls).toEqual([['/students/s1']]);
+  });
+
+  test('closing the sheet drops a recovered photo only once the user agrees', async () => {
+    await startAgainAs('awa');
+    render(DOCUMENTS);
+    confirm.mockResolvedValueOnce(false).mockResolvedValueOnce(true);
+    await press('Close');
+    expect(screen.getByText('Use the photo you just took')).toBeOnTheScreen();
+    await press('Close');
+    await press('Upload the certificate');
+    expect(screen.queryByText('Use the photo you just took')).toBeNull();
   });
 }

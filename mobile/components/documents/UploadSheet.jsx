@@ -11,6 +11,8 @@ const UploadSheet = ({ title, upload, hasRecovered, onClose, children }) => {
   const { t } = useLanguage();
   const isOnline = useSync((state) => state.isOnline);
   const photosThatFit = usePhotosThatFit(upload.isSaving);
+  const discard = async () =>
+    (await confirm({ ...t('files.discard'), confirmLabel: t('actions.discard'), danger: true })) && onClose();
 
   if (progress !== null) {
     return (
@@ -32,16 +34,15 @@ const UploadSheet = ({ title, upload, hasRecovered, onClose, children }) => {
   }
 
   if (fault?.retry) {
-    const question = { ...t('files.discard'), confirmLabel: t('actions.discard'), danger: true };
     return (
-      <Sheet title={title} onClose={async () => (await confirm(question)) && onClose()}>
+      <Sheet title={title} onClose={discard}>
         <UploadFault upload={upload} />
       </Sheet>
     );
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={hasRecovered ? discard : onClose}>
       {children}
       {!isOnline && !fault && (
         <Notice
