@@ -46,7 +46,8 @@ it('refuses the address of any screen as the public address, and takes a proxyâ€
   const screens = readdirSync('mobile/app', { recursive: true })
     .map((file) => file.replace(/^\(\w+\)\/?/, '').split(/[./]/)[0])
     .filter((name) => /^[a-z]/.test(name) && name !== 'index');
-  const pages = [...new Set(screens), 'verify/', 'students/new'].map((path) => `https://sanara.example.org/${path}`);
+  const paths = [...new Set(screens), 'verify/', 'students/new', 'sanara/sign-in'];
+  const pages = paths.map((path) => `https://sanara.example.org/${path}`);
   await expectAllRead(settingsSchema.fields.publicUrl, pages, 'address_of_page');
   expect(await read(settingsSchema.fields.publicUrl, 'https://example.org/sanara/')).toEqual([
     'https://example.org/sanara',

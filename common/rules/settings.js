@@ -6,8 +6,8 @@ import { hasKnownPlaceholders, MAX_UNDERTAKING_LINES } from './undertakings.js';
 
 // An address copied from the browser's bar goes on with one of these, and a QR code under it would open the app.
 const PAGES =
-  'api|courses|duplicates|follow-ups|help|history|import|kits|new-password|recover|reports|review|settings|setup|sign-in|students|sync|teachers|verify';
-const PAGE_ADDRESS = new RegExp(`^https?://[^/]+/(${PAGES})(/|$)`, 'i');
+  'api|courses|duplicates|follow-ups|help|history|import|kits|new-password|recover|reports|review|settings|setup|sign-in|students|sync|teachers|to-do|verify';
+const PAGE_ADDRESS = new RegExp(`^https?://.+/(${PAGES})(/|$)`, 'i');
 
 // One that is already stored must not stop other settings from being saved.
 const isServerAddress = (address, { options }) =>
