@@ -2,6 +2,9 @@ import { formatter } from '../../common/locales/format.js';
 import { LANGUAGES, translator } from '../../common/locales/index.js';
 import { formFields } from '../../common/records/columns.js';
 import { RECORDS } from '../../common/records/index.js';
+import { userSchema } from '../../common/rules/accounts.js';
+import { dataKeySchema } from '../../common/rules/dataOut.js';
+import { settingsSchema } from '../../common/rules/settings.js';
 import { describeFields, describeOrigin, describeSubject } from '../components/history/describeEntry';
 import { labelOf } from '../components/records/fieldWords';
 
@@ -42,6 +45,16 @@ test('an answer is told under its question’s name, in the words of its choice'
   expect(describeFields(changed, { ...wording, find, nameOf: () => 'Engin' })).toEqual([
     { column: 'answers.gear', label: 'Engin', before: '', after: 'Filet' },
   ]);
+});
+
+test('whatever is on or off is told as yes or no, though stored as 1 or 0', () => {
+  const rules = [
+    ...Object.values(RECORDS).flatMap(({ fields }) => Object.entries(fields).map(([name, { rule }]) => [name, rule])),
+    ...Object.entries({ ...userSchema.fields, ...dataKeySchema.fields, ...settingsSchema.fields }),
+  ];
+  const flags = rules.filter(([, rule]) => rule?.type === 'boolean').map(([name]) => [name, 0]);
+  const fields = describeFields(entry({ newValues: Object.fromEntries(flags) }), wording);
+  expect(new Set(fields.map(({ after }) => after))).toEqual(new Set(['Non']));
 });
 
 test('a replaced document says which it is', () => {

@@ -30,6 +30,8 @@ const FLAGS = [
   'retired',
   'applying',
   'followUpEnabled',
+  'figuresOnly',
+  'withNames',
 ];
 const RENAMED = { specialtyIds: 'specialties', subjectIds: 'subjects', assistantIds: 'assistants', parentId: 'place' };
 const LABEL_GROUPS = ['history.field', 'field', 'reference', 'mailSettings'];
