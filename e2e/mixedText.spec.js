@@ -46,12 +46,16 @@ test.describe('in French', () => {
       admin.post('/users', { name: 'Mohamedou', email: LONG_ADDRESS, role: 'clerk', password: TEST_PASSWORD }),
     );
     const { village } = await make.place(['Brakna', 'Boghé', 'Dar El Barka', 'دار السلام']);
+    await make.teacher({ qualifications: ['BTS Pêche'] });
+    const student = await make.student();
     await make.student({ fullName: 'Mouhamadoulmoustapha Wade', gender: 'male', villageId: village.id });
     const course = await make.course({ title: 'Commercialisation', villageId: village.id });
     await bodyOf(admin.post('/reports/kept', { from: day(-90), to: day(0) }));
     await signIn(page, backend, 'admin');
 
     const DESKS = [900, 1024];
+    // A phone's browser at 115%, 130% and 150%.
+    const ZOOMED = [313, 277, 240];
     for (const [address, landmark, widths = [PHONE.width]] of [
       ['/history', ARABIC_NAME],
       ['/reports/kept', ARABIC_NAME],
@@ -60,8 +64,9 @@ test.describe('in French', () => {
       ['/settings/users', LONG_ADDRESS, [PHONE.width, ...DESKS]],
       ['/students', village.name, DESKS],
       ['/courses', village.name, DESKS],
-      // A phone's browser at 115% and 150%.
-      ['/reports', 'Participation', [313, 240]],
+      ['/reports', 'Participation', ZOOMED],
+      ['/history?entity=teachers', 'Qualifications', ZOOMED],
+      [`/students/${student.id}`, 'Engagement', ZOOMED.slice(0, 2)],
     ]) {
       await page.goto(address);
       for (const width of widths) {

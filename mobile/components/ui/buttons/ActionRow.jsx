@@ -5,6 +5,10 @@ import Spinner from '../feedback/Spinner';
 import Text from '../text/Text';
 import Touchable from './Touchable';
 
+const ICON_SIZE = 22;
+// Whatever would leave the title less room than a long word takes goes under it.
+const WORD_WIDTH = 96 * textScale;
+
 // A line in a Rows card. `end` is part of the line; `controls` sit beside it and take their own presses.
 const ActionRow = ({
   icon,
@@ -33,9 +37,9 @@ const ActionRow = ({
   );
 
   return (
-    <View style={[styles.line, controls && styles.withControls]}>
+    <View style={styles.line}>
       <Touchable {...pressing} {...props} style={styles.body}>
-        {icon && <Icon name={icon} size={22} tone={danger ? 'danger' : 'primary'} />}
+        {icon && <Icon name={icon} size={ICON_SIZE} tone={danger ? 'danger' : 'primary'} />}
         {start}
         {end ? (
           <View style={styles.middle}>
@@ -47,15 +51,17 @@ const ActionRow = ({
         )}
         {loading ? <Spinner aria-hidden /> : onPress && !controls && <Icon name={arrow} size={18} />}
       </Touchable>
-      {controls}
+      {Boolean(controls) && <View style={styles.controls}>{controls}</View>}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   body: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: WORD_WIDTH + ICON_SIZE + space.md + 2 * space.lg,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
@@ -73,8 +79,8 @@ const styles = StyleSheet.create({
     rowGap: space.xs,
   },
   words: { flex: 1 },
-  wordsBesideEnd: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * textScale },
-  withControls: { paddingEnd: space.xs },
+  wordsBesideEnd: { flexGrow: 1, flexShrink: 1, flexBasis: WORD_WIDTH },
+  controls: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
 });
 
 export default ActionRow;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { isTextLarge, space } from '../../../config/theme';
+import { space, textScale } from '../../../config/theme';
 import Text from './Text';
 
 // A label and its value, which is `value` as text or the children. A missing one shows as a dash.
-const Fact = ({ label, value, children }) => (
+const Fact = ({ label, labelVariant, value, children }) => (
   <View style={styles.fact}>
-    <Text tone="quiet" style={styles.label}>
+    <Text variant={labelVariant} tone="quiet" style={styles.label}>
       {label}
     </Text>
     <View style={styles.value}>
@@ -18,10 +18,11 @@ const Fact = ({ label, value, children }) => (
   </View>
 );
 
+// Where enlarged text or a zoomed page leaves too little room for both, the value goes under its label.
 const styles = StyleSheet.create({
-  fact: isTextLarge ? {} : { flexDirection: 'row', gap: space.md },
-  label: isTextLarge ? {} : { flex: 2, maxWidth: 220 },
-  value: { flex: isTextLarge ? undefined : 3, alignItems: 'flex-start', gap: space.xs },
+  fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  label: { flexGrow: 2, flexBasis: 104 * textScale, maxWidth: 220 * textScale },
+  value: { flexGrow: 3, flexShrink: 1, flexBasis: 156 * textScale, alignItems: 'flex-start', gap: space.xs },
   text: { alignSelf: 'stretch' },
 });
 
