@@ -38,7 +38,9 @@ test('a phone scrolls to each first error in turn, and stays there when a warnin
   await backend.make.student({ fullName: 'Zeinabou Kane', nationalId: '7712345678' });
   await page.setViewportSize(PHONE);
   await signIn(page, backend, 'clerk');
-  await page.goto('/students/new');
+  await shown(page, 'Up to date').waitFor({ timeout: 45_000 });
+  await page.getByRole('tab', { name: 'Students' }).click();
+  await button(page, 'Add student').click();
   await fillPerson(page, '--', 'Female', '1994');
   await fillBasics(page);
   await input(page, 'National ID').fill('7712345678');
