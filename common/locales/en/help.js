@@ -75,8 +75,8 @@ export default {
           'Offline you can add students, teachers and courses, enroll, take attendance, enter scores and head counts, and evaluate.',
           'Work marked [sync.unsent] is kept on the device, and goes by itself when you open Sanara with a connection.',
           'On a weak signal, leave Sanara open. [sync.title] shows what is left and about how long, and a cut loses nothing.',
-          'Uploads and downloads need a connection.',
-          'So do archiving, certificates, imports and administration.',
+          'Visits, kits and photos can wait on the device too.',
+          'Reports, downloads, archiving, certificates, imports and administration need a connection.',
           'The sessions of a course that is archived, or ended over six months ago, may need a connection too.',
         ],
       },
@@ -111,7 +111,7 @@ export default {
       find: {
         title: 'Find students and export a list',
         steps: [
-          'In [tabs.students], type part of a name or a national ID.',
+          'In [tabs.students], type part of a name, a national ID or a phone number.',
           'The filters narrow the list by place, specialty, course or gender.',
           '[actions.exportSpreadsheet] gives exactly the listed students, as an Excel file.',
         ],
@@ -129,7 +129,7 @@ export default {
         steps: [
           'On the [tabs.dashboard], open [dashboard.report] and choose a quarter, a year or two dates.',
           'Press a figure to see who is counted in it.',
-          'Press [reports.pdf] or [reports.spreadsheet]. Figures that were sent earlier are under [reports.kept].',
+          'Press [reports.pdf] or [reports.spreadsheet]. When a clerk presses [reports.keep], the figures as sent stay under [reports.kept].',
           'For one course, open it and press [downloads.report].',
         ],
       },
@@ -237,6 +237,36 @@ export default {
           'Choose what to keep wherever they differ, then press [duplicates.merge]. This cannot be undone.',
           'For namesakes, press [duplicates.dismiss]. To undo that, open the pair under [duplicates.setAside].',
           'For a pair that is not listed, open either student and press [duplicates.mergeWith].',
+        ],
+      },
+      scores: {
+        title: 'Enter test scores or a head count',
+        steps: [
+          'Open the course, then [results.title] and [scores.title].',
+          'Type each score from 0 to 100 under [scores.scoreBefore] and [scores.scoreAfter], then press [actions.save].',
+          'For the crowd at an awareness session, press [headCount.title] on the course.',
+        ],
+      },
+      history: {
+        title: 'See who changed what',
+        steps: [
+          'In [tabs.settings], open [settings.history].',
+          'Narrow the list by user or by dates. Each change shows its values before and after.',
+        ],
+      },
+      wording: {
+        title: 'Change the logo, the signatory or the completion rule',
+        steps: [
+          'In [tabs.settings], open [settings.certificates].',
+          'Fill in [certificateSettings.publicUrl] before you print: the QR codes keep it.',
+          'The same screen has [certificateSettings.counting] and [certificateSettings.undertaking].',
+        ],
+      },
+      organisation: {
+        title: 'Set the organisation’s name, time zone and e-mail',
+        steps: [
+          'In [tabs.settings], open [organisation.title] for the name and the time zone.',
+          'So that users can get a recovery code by mail, fill in [mailSettings.title] and press [mailSettings.test].',
         ],
       },
       backups: {

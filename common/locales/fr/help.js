@@ -74,8 +74,8 @@ export default {
           'Hors ligne, vous pouvez ajouter des apprenants, des formateurs et des formations, inscrire, faire l’appel, saisir les notes et le public compté, et évaluer.',
           'Ce qui est marqué [sync.unsent] reste sur l’appareil, et part tout seul quand vous ouvrez Sanara avec une connexion.',
           'Si le réseau est faible, laissez Sanara ouvert. L’écran [sync.title] indique ce qui reste et la durée prévue, et une coupure ne fait rien perdre.',
-          'Il faut une connexion pour joindre ou télécharger un fichier.',
-          'Il en faut une aussi pour l’archivage, les certificats, les imports et l’administration.',
+          'Les visites, les kits et les photos peuvent aussi attendre sur l’appareil.',
+          'Il faut une connexion pour les rapports, les téléchargements, l’archivage, les certificats, les imports et l’administration.',
           'Les séances d’une formation archivée, ou terminée depuis plus de six mois, peuvent aussi demander une connexion.',
         ],
       },
@@ -110,7 +110,7 @@ export default {
       find: {
         title: 'Chercher des apprenants et exporter une liste',
         steps: [
-          'Dans [tabs.students], saisissez une partie du nom ou du numéro national.',
+          'Dans [tabs.students], saisissez une partie du nom, un numéro national ou un numéro de téléphone.',
           'Les filtres réduisent la liste par lieu, spécialité, formation ou sexe.',
           '[actions.exportSpreadsheet] donne exactement les apprenants de la liste, dans un fichier Excel.',
         ],
@@ -128,7 +128,7 @@ export default {
         steps: [
           'Dans le [tabs.dashboard], ouvrez [dashboard.report] et choisissez un trimestre, une année ou deux dates.',
           'Appuyez sur un chiffre pour voir qui y est compté.',
-          'Appuyez sur [reports.pdf] ou sur [reports.spreadsheet]. Les chiffres déjà envoyés sont dans [reports.kept].',
+          'Appuyez sur [reports.pdf] ou sur [reports.spreadsheet]. Quand un agent appuie sur [reports.keep], les chiffres envoyés restent dans [reports.kept].',
           'Pour une seule formation, ouvrez-la et appuyez sur [downloads.report].',
         ],
       },
@@ -236,6 +236,36 @@ export default {
           'Choisissez quoi garder là où elles diffèrent, puis appuyez sur [duplicates.merge]. C’est définitif.',
           'Pour des homonymes, appuyez sur [duplicates.dismiss]. Pour revenir sur ce choix, ouvrez la paire dans [duplicates.setAside].',
           'Pour une paire absente de la liste, ouvrez l’une des fiches et appuyez sur [duplicates.mergeWith].',
+        ],
+      },
+      scores: {
+        title: 'Saisir les notes des tests ou le public compté',
+        steps: [
+          'Ouvrez la formation, puis [results.title] et [scores.title].',
+          'Saisissez chaque note, de 0 à 100, sous [scores.scoreBefore] et [scores.scoreAfter], puis appuyez sur [actions.save].',
+          'Pour le public d’une sensibilisation, appuyez sur [headCount.title] dans la formation.',
+        ],
+      },
+      history: {
+        title: 'Voir qui a modifié quoi',
+        steps: [
+          'Dans [tabs.settings], ouvrez [settings.history].',
+          'Filtrez la liste par utilisateur ou par dates. Chaque modification montre les valeurs avant et après.',
+        ],
+      },
+      wording: {
+        title: 'Changer le logo, le signataire ou le seuil de présence',
+        steps: [
+          'Dans [tabs.settings], ouvrez [settings.certificates].',
+          'Renseignez [certificateSettings.publicUrl] avant toute impression : les codes QR la conservent.',
+          'La même page contient [certificateSettings.counting] et [certificateSettings.undertaking].',
+        ],
+      },
+      organisation: {
+        title: 'Régler le nom de l’organisation, le fuseau horaire et l’e-mail',
+        steps: [
+          'Dans [tabs.settings], ouvrez [organisation.title] pour le nom et le fuseau horaire.',
+          'Pour que chacun puisse recevoir un code de récupération, remplissez [mailSettings.title], puis appuyez sur [mailSettings.test].',
         ],
       },
       backups: {
