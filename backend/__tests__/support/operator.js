@@ -85,9 +85,9 @@ export const backUp = async (site) => {
   return file;
 };
 
-export const restore = async (site, file) =>
+export const restore = async (site, file, keys) =>
   withArchive(file, (archive) => checkArchive(archive).then(() => restoreArchive(site, archive, { replace: true })), {
-    keys: await readKeys(site),
+    keys: keys ?? (await readKeys(site)),
   });
 
 export const signInAgain = async ({ nobody, url }) => {

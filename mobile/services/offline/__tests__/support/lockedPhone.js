@@ -1,4 +1,3 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
@@ -10,6 +9,7 @@ import { createKeyring } from '../../keys/keyring.js';
 import { createDatabases } from '../../storage/databases.js';
 import { asExpoDatabase } from './nodeSqlite.js';
 import { createPhone } from './phone.js';
+import { newKey, ringStoreOn } from './ringStore.js';
 
 /**
  * A device's keyring and databases, in a folder. SQLite has no cipher here, so each file only remembers its key and
@@ -23,16 +23,10 @@ export const createLockedPhone = async () => {
     if (device.stepsToLive-- <= 0) throw new Error('The app was killed.');
   };
 
-  const store = {
-    loadRings: async () => [...rings.values()].map((text) => JSON.parse(text)),
-    async saveRing(ring) {
-      step();
-      if (device.isFull) throw new Error('There is no room.');
-      rings.set(ring.id, JSON.stringify(ring));
-    },
-    removeRing: async (id) => rings.delete(id),
-    stretch: async (typed, salt) => createHash('sha256').update(`${salt}${typed}`).digest('hex'),
-  };
+  const store = ringStoreOn(rings, () => {
+    step();
+    if (device.isFull) throw new Error('There is no room.');
+  });
 
   const files = {
     async open({ name, key }) {
@@ -61,7 +55,6 @@ export const createLockedPhone = async () => {
 
     restart() {
       connections.forEach((connection) => connection.close());
-      const newKey = () => randomBytes(32).toString('hex');
       const keyring = createKeyring({ store, newKey, uptime: () => device.uptime });
       const databases = createDatabases({ files, keyring, onFault: (error) => device.faults.push(error) });
       return Object.assign(device, { keyring, databases, faults: [], stepsToLive: Infinity });
