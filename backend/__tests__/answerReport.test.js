@@ -125,6 +125,11 @@ it('hides the same in kept reports, and tells a viewer nothing of whom they coun
   expect([(await progressOf(api.viewer, lake)).period, (await progressOf(api.viewer, river)).period]).toEqual([6, 7]);
 });
 
+it('pages through those who gave an answer', async () => {
+  const query = { answer: `${livelihood.id}:fishing`, pageSize: 30, page: 2 };
+  expect(await bodyOf(api.viewer.get('/students', query))).toMatchObject({ total: 32, items: [{}, {}] });
+});
+
 it('goes on hiding a kept report once its question has lost its answers and been removed', async () => {
   const question = { about: 'student', type: 'yesNo', name: 'Refugee', sensitive: true };
   const { id } = await bodyOf(api.admin.post('/questions', question));

@@ -3,6 +3,7 @@ import { dateIn, daysAfter } from '../rules/dates.js';
 import { inPlaces } from '../scope/places.js';
 import { everywhere, inAnyPlace, scopeOf } from '../scope/within.js';
 import { inRegion, reachesCompletion, whereAll } from './conditions.js';
+import { ENROLLED_STUDENT } from './plannerHints.js';
 import { pageOf } from './rows.js';
 import { getSettings } from './settings.js';
 
@@ -44,8 +45,6 @@ const livingIn = async (db, due, regionId) =>
     regionId && (await inRegion(db, 'students', regionId)),
   ]);
 
-const people = sql`count(distinct enrollments.studentId)`.as('people');
-
 /** The visits to make, by name. Someone who completed two courses is listed for each. */
 export const listDueVisits = async (db, params, now) => {
   const { due, days } = await readDue(db, now);
@@ -69,10 +68,13 @@ export const listDueVisits = async (db, params, now) => {
 /** The villages in which people who are due live, those who have waited longest first. */
 export const listDueVillages = async (db, { regionId }, now) => {
   const { due, days } = await readDue(db, now);
-  const rows = await (
-    await livingIn(db, due, regionId)
-  )
-    .select(['students.villageId', people, sql`min(courses.endDate)`.as('firstEnd')])
+  const people = (regionId ? await livingIn(db, due, regionId) : due)
+    .select([ENROLLED_STUDENT.as('studentId'), sql`min(courses.endDate)`.as('endDate')])
+    .groupBy(ENROLLED_STUDENT);
+  const rows = await everywhere(db)
+    .selectFrom(people.as('due'))
+    .innerJoin('students', 'students.id', 'due.studentId')
+    .select(['students.villageId', sql`count(*)`.as('people'), sql`min(due.endDate)`.as('firstEnd')])
     .groupBy('students.villageId')
     .orderBy('firstEnd')
     .orderBy('students.villageId')
@@ -84,5 +86,6 @@ export const listDueVillages = async (db, { regionId }, now) => {
 /** How many people nobody has tried to visit, though their date has passed. */
 export const countOverdueVisits = async (db, now) => {
   const { due, isOverdue } = await readDue(db, now);
+  const people = sql`count(distinct ${ENROLLED_STUDENT})`.as('people');
   return (await due.where(isOverdue).select(people).executeTakeFirst()).people;
 };

@@ -20,6 +20,9 @@ export const READING_ORDERS = new Map([
 /** Deaths have an index of their own, which holds their date too. */
 export const DATE_OF_DEATH = unindexed('visitDate');
 
+/** To group those due a visit by student, reading the rolls as they are stored is quicker than going by that index. */
+export const ENROLLED_STUDENT = unindexed('enrollments.studentId');
+
 /** A few covered rows are found sooner by their ids than by their table. */
 export const COVERED_TABLE = unindexed('entity');
 

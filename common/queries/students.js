@@ -3,6 +3,7 @@ import { ANCESTRY, presenterOf } from '../records/columns.js';
 import { RECORDS } from '../records/index.js';
 import { attendanceRate } from '../rules/attendance.js';
 import { courseStatus } from '../rules/courses.js';
+import { UUID } from '../rules/fields.js';
 import { searchedPhone } from '../rules/phones.js';
 import { found } from '../rules/refusal.js';
 import { cleanNationalId } from '../rules/text.js';
@@ -12,7 +13,7 @@ import { contains, givenFilters, hasWords, inRegion, keptItemId, phoneWhere, whe
 import { presentEnrollment } from './enrollments.js';
 import { LISTED_SPECIALTY, MANY_BIRTH_DATES, READING_ORDERS } from './plannerHints.js';
 import { answerConditions } from './questions.js';
-import { byNameOf, counting, countOf, findRows, pageOf, sorted } from './rows.js';
+import { byNameOf, counting, findRows, pageOf, sorted } from './rows.js';
 import { todayOf } from './settings.js';
 
 const courseCount = sql`(select count(*) from ${inAnyPlace('enrollments')} where studentId = students.id)`;
@@ -86,13 +87,23 @@ const presentListed = (row) =>
     documentKinds: row.documentKinds?.split(',').sort() ?? [],
   });
 
-const FEW_MATCHES = 200;
+const FEW_MATCHES = 1000;
+
+/** The `total` of a query's rows and, if they are few, their `ids`, from one pass over the table. */
+const countMatches = async (query) => {
+  const fewIds = sql`case when count(*) <= ${FEW_MATCHES} then group_concat(id) end`;
+  const { count: total, list } = await counting(query).select(fewIds.as('list')).executeTakeFirst();
+  if (!list) return { total };
+  const ids = list.split(',').filter((id) => UUID.test(id));
+  // MySQL cuts a long list short.
+  return { total, ids: ids.length === total ? ids : query.select('id') };
+};
 
 // No index holds answers. Going by name soon fills a page with a common one, but would visit every row for a rare one.
 const listByAnswer = async (db, query, params) => {
-  const total = await countOf(query);
+  const { total, ids } = await countMatches(query);
   if (total === 0) return { items: [], total };
-  const matches = total > FEW_MATCHES ? query : db.selectFrom('students').where('id', 'in', query.select('id'));
+  const matches = ids ? db.selectFrom('students').where('id', 'in', ids) : query;
   const { items } = await pageOf(matches, params, (page) =>
     pageQuery(db, page, params).select(sql.lit(total).as('total')).execute(),
   );
