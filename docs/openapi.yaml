@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Sanara
-  version: 0.2.1
+  version: 0.3.0
   description: 'x-access names the least role that may call a route: anyone, signed in (a temporary password will do),
     figures (a figures-only viewer), viewer, clerk or admin. A record outside a user’s places is not found. A change
     sends the updatedAt that was read; fields left out stay as they are, and read-only ones are ignored.'
