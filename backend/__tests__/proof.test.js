@@ -138,6 +138,15 @@ describe('a kept report', () => {
     expect(await differing(kept, 'youth')).toMatchObject([{ reason: 'terms' }, { reason: 'terms' }]);
   });
 
+  it('tells that people are new because the marks of their earlier course went with it', async () => {
+    const earlier = await holdCourse(api, ['2023-05-01'], [awa, binta]);
+    const kept = await post('/reports/kept', QUARTER);
+    await api.admin.delete(`/courses/${earlier.id}`).expect(204);
+
+    const gain = { kept: 0, now: 1, reason: 'changed', entity: 'attendance' };
+    expect(await differing(kept, 'firstTime')).toMatchObject([gain, gain]);
+  });
+
   it('compares a progress table’s women and youth, though its totals stand', async () => {
     const { id: projectId } = await post('/projects', { name: 'River fund', startDate: '2024-01-01' });
     await post('/project-assignments', { projectId, courseIds: [nets.id, ponds.id] });

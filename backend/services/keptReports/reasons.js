@@ -67,6 +67,13 @@ export const readReasons = async (db, { report, line, group, rows }, { now }) =>
 
     if (!isLoss && row.courseIds.some((id) => courses.get(id)?.endDate >= report.terms.today))
       return { reason: 'ended' };
+    // A deleted course has entries for its roll, but none for its marks.
+    if (
+      inAnyCourse &&
+      causes.includes('attendance') &&
+      leavings.some(({ courseId }) => !row.courseIds.includes(courseId))
+    )
+      return { reason: 'changed', entity: 'attendance' };
     const session = latest(inCourses.filter(({ entity, action }) => entity === 'attendance' && action !== 'update'));
     return session ? because('sessions', session) : { reason: row.wasMerged ? 'merged' : 'other' };
   };
