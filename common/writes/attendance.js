@@ -1,5 +1,5 @@
 import { listSessions, readMarks } from '../queries/attendance.js';
-import { byKey, findRow, findRows } from '../queries/rows.js';
+import { byKey, findRow, findRows, hasRows } from '../queries/rows.js';
 import { todayOf } from '../queries/settings.js';
 import { survivorsOf } from '../queries/students.js';
 import {
@@ -57,6 +57,7 @@ export const saveAttendance = {
       ['attendance', { courseId, sessionDate }],
     ],
     isBlank: (row) => !row.marked,
+    isBeyondCopy: (db, { courseId }) => hasRows(db, 'courses', { id: courseId, dormant: 1 }),
     either: strongerMark,
     date: { field: 'sessionDate', usual: usualDate },
     remedies: ENROLL_AGAIN,

@@ -70,6 +70,15 @@ test('a corrected mark brings a dormant course back, even if the signal went wit
   expect(await field.marks(sessionDate, course)).toMatchObject({ [field.binta.id]: 'excused' });
 });
 
+test('a mark of a dormant course that is corrected twice with no signal does not conflict with itself', async () => {
+  const [course, phone] = await withDormantCourse();
+  const save = await openRollCall(phone, course, { sessionDate });
+  phone.network = 'down';
+  for (const status of ['excused', 'present']) await save({ [field.binta.id]: status });
+  await expectSettled(phone);
+  expect(await field.marks(sessionDate, course)).toMatchObject({ [field.binta.id]: 'present' });
+});
+
 test('an edit of a dormant course brings it back too', async () => {
   const [course, phone] = await withDormantCourse();
   await amend(field, `/courses/${course.id}`, { endDate: day(5) });

@@ -91,7 +91,8 @@ export const enqueue = async (tx, { isTyped, ...given }) => {
   for (const clean of isTyped ? await cleanWrite(given, { ...tx, today: await todayOf(tx.db, tx.now) }) : [given]) {
     const isDisputed = (refusal) => refusal?.code === CONFLICT || refusal?.rows;
     let refusal = await judge(clean);
-    const write = !canJudge || isDisputed(refusal) ? afterOwnEdits(tx, clean, refusal) : clean;
+    const mayClash = !canJudge || isDisputed(refusal) || (await factsOf(clean).isBeyondCopy?.(tx.db, clean.input));
+    const write = mayClash ? afterOwnEdits(tx, clean, refusal) : clean;
     if (write !== clean) refusal = await judge(write);
     if (refusal && isTyped && !isDisputed(refusal)) throw refusal;
     tickets.push(append(tx, { savedAt: tx.now, ...write, clock, names: await namesIn(tx.db, write) }, refusal));
