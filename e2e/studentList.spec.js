@@ -119,6 +119,13 @@ test('a row opens once for two quick clicks, from the keyboard, and not for a se
   await button(page, 'Students').click();
   const row = page.getByRole('row', { name: /Awa Sow/ });
 
+  const clickTwice = () => row.evaluate((element) => [element.click(), element.click()]);
+  for (const open of [clickTwice, () => row.press('Enter'), () => row.press('Space')]) {
+    await open();
+    await button(page, 'Back').click();
+    await expect(row).toBeVisible();
+  }
+
   const { x, y, width } = await row.getByText('Awa Sow').boundingBox();
   await page.mouse.move(x + 1, y + 10);
   await page.mouse.down();
@@ -126,11 +133,4 @@ test('a row opens once for two quick clicks, from the keyboard, and not for a se
   await page.mouse.up();
   await button(page, 'Name').click();
   await expect(page).toHaveURL('/students?sort=name');
-
-  const clickTwice = () => row.evaluate((element) => [element.click(), element.click()]);
-  for (const open of [clickTwice, () => row.press('Enter'), () => row.press('Space')]) {
-    await open();
-    await button(page, 'Back').click();
-    await expect(row).toBeVisible();
-  }
 });

@@ -83,11 +83,16 @@ test('an edit of a teacher who changed meanwhile is shown for review, and loses 
   const teacher = await backend.make.teacher({ name: 'Oumar Kane' });
   const path = `/teachers/${teacher.id}`;
   await signIn(page, backend, 'clerk');
+  await page.getByText('Up to date').waitFor();
   await page.goto(`${path}/edit`);
   await input(page, 'Full name').fill('Oumar Demba Kane');
+  await page.context().setOffline(true);
   await bodyOf(backend.admin.put(path, { ...teacher, phone: '46123456' }));
 
   await button(page, 'Save').click();
+  await expect(page).toHaveURL(path);
+  await page.context().setOffline(false);
+  await button(page, '1 needs review').click();
   await expect(page.getByRole('cell', { name: 'Oumar Kane' })).toBeVisible();
   await expectStored(backend, path).toMatchObject({ name: 'Oumar Kane' });
   await button(page, 'Apply mine').click();

@@ -82,7 +82,7 @@ it('proves who was equipped by each course’s signed list, and says where one i
   await attach(other, 'signedSheet');
 
   const figure = { from: day(0), to: day(0), figure: 'equipped' };
-  const files = await zipEntries(await bytesOf(api.viewer.get('/reports/period/evidence.zip', figure)));
+  const files = await zipEntries(await bytesOf(api.clerk.get('/reports/period/evidence.zip', figure)));
   expect(files.filter(({ bytes }) => bytes.equals(scan)).map(({ name }) => name)).toEqual([
     expect.stringContaining(`${course.title}/Signed handover list 1.pdf`),
   ]);
