@@ -167,7 +167,7 @@ test('a mark made elsewhere wins, the other rows are saved, and mine waits for r
   await button(page, 'Save').click();
 
   await expect(page.getByText('Updated elsewhere – review')).toBeVisible();
-  expect(await storedMarks(backend, course)).toEqual({ [first]: 'excused', [second]: 'present' });
+  await expect.poll(() => storedMarks(backend, course)).toEqual({ [first]: 'excused', [second]: 'present' });
   await page.goto('/review');
   await expect(page.getByText(students[0].fullName).first()).toBeVisible();
 });

@@ -64,9 +64,16 @@ test('a clerk sees a flag while offline, and is told who sets the public address
   await expect(page.getByText('Ask an administrator to enter it')).toBeVisible();
 });
 
-test('a score sheet shows what someone else saved before it replaces it', async ({ page, backend }) => {
+test('a score sheet shows what someone else saved before it replaces it', async ({
+  page: firstTab,
+  context,
+  backend,
+}) => {
   const course = await endedCourse(backend.make, { 'Awa Sy': 'p', 'Binta Ba': 'p' }, { kind: 'awareness' });
-  await signIn(page, backend, 'clerk');
+  await signIn(firstTab, backend, 'clerk');
+  await firstTab.getByText('Up to date').waitFor();
+  // A second tab has no queue, so its form always waits for the verdict.
+  const page = await context.newPage();
   await page.goto(`/courses/${course.id}/results`);
   await button(page, 'Test scores').click();
   await page.getByLabel('Awa Sy · Before').fill('8,5');
