@@ -4,6 +4,7 @@ import { chromium } from '@playwright/test';
 import { translator } from '../common/locales/index.js';
 import { chromiumPath } from '../e2e/support/chromium.js';
 import { DESK, PHONE, signIn } from '../e2e/support/fixtures.js';
+import { waitForScreen } from '../e2e/support/inspection.js';
 import { apiClient, bodyOf } from './apiClient.js';
 import { addDemoProgramme } from './demoProgramme.js';
 import { day } from './records.js';
@@ -29,7 +30,7 @@ for (const [name, locale, viewport, address] of PICTURES) {
   await signIn(page, standIn, 'clerk');
   await page.getByText(translator(locale)('sync.badge.upToDate')).waitFor();
   await page.goto(standIn.url + address);
-  await page.getByRole('heading').first().waitFor();
+  await waitForScreen(page, translator(locale));
   await page.waitForTimeout(SETTLING_MS);
   await page.screenshot({ path: fileURLToPath(new URL(`../docs/images/${name}.png`, import.meta.url)) });
 }

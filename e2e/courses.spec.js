@@ -108,7 +108,10 @@ test('an edit that meets another keeps both, and an inactive teacher stays on th
   await bodyOf(backend.admin.put(`/courses/${course.id}`, { ...course, title: 'Salting', capacity: 12 }));
   await button(page, 'Save').click();
 
-  await expect(page.getByRole('cell', { name: 'Salting' })).toBeVisible();
+  // A quick verdict opens Needs review, and a slow one shows in the banner.
+  const theirs = page.getByRole('cell', { name: 'Salting' });
+  await theirs.or(button(page, '1 needs review')).first().click();
+  await expect(theirs).toBeVisible();
   await button(page, 'Apply mine').click();
   await expect
     .poll(() => storedCourse(backend, course))
