@@ -194,3 +194,18 @@ it('goes on syncing when a course moves away while an edit of it is still queued
   await phone.reconnect();
   expect(situations()).toEqual(['out_of_sight']);
 });
+
+it('goes on sending after a rebuild that takes the record of a draft out of sight', async () => {
+  const student = await api.make.student(here.at);
+  await phone.sync();
+  await (
+    await openStudent(phone, student)
+  )({ phone: '22334455' });
+  await phone.keepDraft(`student:${student.id}`, { fullName: 'Awa S' });
+  await amend(api, `/users/${local.user.id}`, { regionIds: [away.department.id] });
+  await phone.sync();
+
+  await phone.save('createCourse', await api.make.courseFields(away.at));
+  await phone.sync();
+  expect([phone.unsent, phone.held, phone.rows('drafts').length]).toEqual([[], [], 1]);
+});

@@ -42,7 +42,7 @@ const awaitReturnOf = async (tx, ids, batches) => {
 };
 
 /** Erases from landed writes and from drafts the records that the server no longer has. The copy must be whole. */
-export const eraseDeleted = async (tx, batches) => {
+export const eraseDeleted = async (tx, batches = []) => {
   const isSettled = (write) => write.state === 'landed' && !write.isDoubted;
   const writes = tx.queue.list('landed', 'held', 'sent', 'pending');
   const idsOf = (write) => partsOf(write).flatMap(({ record }) => idsIn(record));
