@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { admitWalkIn, editStudent, expectSameAsServer, fieldPerTest, takeAttendance } from './support/field.js';
+import { failingOn } from './support/network.js';
 
 const HOUR = 3_600_000;
 const field = fieldPerTest();
@@ -75,4 +76,27 @@ test.each([
   await phone.reconnect();
   expect(await field.names()).toEqual(['Awa Sy', 'Binta Ba', 'Coumba Dia']);
   expect(phone.held).toEqual([]);
+});
+
+test.each([
+  ['goes after its own user’s later edit', null, 'Awa Diallo', []],
+  ['still clashes with someone else’s', { nationalId: '1234567890' }, 'Awa Sy', ['updateStudent: updated_elsewhere']],
+])('an edit that is tried again %s', async (_what, theirs, fullName, reasons) => {
+  const { awa } = field;
+  const phone = await field.phone('down');
+  await editStudent(phone, awa, { fullName: 'Awa Diallo' });
+  const fault = failingOn(phone.unsent[0].key, { isApplied: false });
+  phone.network = () => fault;
+  await syncOften(phone);
+  expect(phone.reasons()).toEqual(['updateStudent: server_error']);
+  await editStudent(phone, awa, { phone: '22334455' });
+  await phone.reconnect();
+  if (theirs) await editStudent(await field.phone(), awa, theirs);
+
+  phone.network = 'down';
+  await phone.choose('sendAgain');
+  await phone.reconnect();
+  expect(phone.reasons()).toEqual(reasons);
+  expect(await phone.read('/students/:id', awa)).toMatchObject({ fullName, phone: '22334455' });
+  await expectSameAsServer(field, phone);
 });

@@ -45,8 +45,8 @@ export const refusalByCopy = async (tx, write) => {
   }
 };
 
-/** A form that stayed open while this device edited its record again has, in effect, seen that edit. */
-const afterOwnEdits = ({ queue }, write, refusal) => {
+/** A form that stayed open, or a write that was held, while this device edited its record has in effect seen that edit. */
+export const afterOwnEdits = ({ queue }, write, refusal) => {
   const records = new Set(partsOf(write).map(({ record }) => record));
   const ownParts = asTyped(queue.list(...ACCEPTED, 'pending'))
     .filter((other) => factsOf(other).table === factsOf(write).table && factsOf(other).does === 'edit')

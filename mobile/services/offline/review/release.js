@@ -1,7 +1,7 @@
 import { flatten } from '../../../../common/records/answers.js';
 import { isSame } from '../../../../common/writes/edits.js';
 import { readCopyState } from '../copy/copyState.js';
-import { append, enqueue, refusalByCopy } from '../queue/enqueue.js';
+import { afterOwnEdits, append, enqueue, refusalByCopy } from '../queue/enqueue.js';
 import { factsOf, faultOf, partsOf, withParts } from '../queue/parts.js';
 import { ACCEPTED, asTyped } from '../queue/queue.js';
 import { CONFLICT, LOST, SERVER_FAULT, UNDATED } from './hold.js';
@@ -34,6 +34,13 @@ const reconsider = async (tx, write) => {
     if (!isByCopy && code === factsOf(write).twinCode && (await readCopyState(tx)).places) return null;
     tx.queue.remove(write);
     return write;
+  }
+  // A write that was sent again out of turn may clash with nothing but its own user's edits.
+  const caughtUp =
+    refusal.code === CONFLICT && factsOf(write).does === 'edit' ? afterOwnEdits(tx, write, refusal) : write;
+  if (caughtUp !== write && !(await refusalByCopy(tx, caughtUp))) {
+    tx.queue.remove(write);
+    return caughtUp;
   }
   const judged = tx.queue.change(write, { refusal: { ...refusal } });
   const partsWhere = (test) =>
