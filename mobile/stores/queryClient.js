@@ -34,7 +34,8 @@ export const refreshShown = (matches = () => true) => {
 };
 
 const readAgain = async (matches) => {
-  const predicate = (query) => !query.isStatic() && matches(query.queryKey[0], query);
+  // `isStatic()` is false until the first result has come.
+  const predicate = (query) => query.options.staleTime !== 'static' && matches(query.queryKey[0], query);
   dropUnused(predicate);
   // A first read that is under way would not be run again.
   await queryClient.cancelQueries({ predicate });
