@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { admitWalkIn, editStudent, expectSameAsServer, fieldPerTest, takeAttendance } from './support/field.js';
-import { failingOn } from './support/network.js';
+import { failingOn, stuckIn } from './support/network.js';
 
 const HOUR = 3_600_000;
 const field = fieldPerTest();
@@ -99,4 +99,35 @@ test.each([
   expect(phone.reasons()).toEqual(reasons);
   expect(await phone.read('/students/:id', awa)).toMatchObject({ fullName, phone: '22334455' });
   await expectSameAsServer(field, phone);
+});
+
+describe('a registration lands late, after the server failed on its other tries', () => {
+  const landLate = async (meanwhile) => {
+    const [phone, stuck] = [await field.phone('down'), []];
+    const id = await admitWalkIn(phone, field.course, await field.make.studentFields({ fullName: 'Coumba Dia' }));
+    phone.network = ({ url }) => (url === '/writes' ? stuckIn(stuck) : 'up');
+    await Promise.allSettled([phone.sync()]);
+    await meanwhile?.(phone, { id });
+    const fault = failingOn(phone.unsent[0].key, { isApplied: false });
+    phone.network = () => fault;
+    await syncOften(phone);
+    expect(phone.cases()).toMatchObject([{ situation: 'server_error' }]);
+    await stuck[0]();
+    phone.network = 'down';
+    await phone.choose('sendAgain');
+    await phone.reconnect();
+    return phone;
+  };
+
+  test('trying again finds it done', async () => {
+    const phone = await landLate();
+    expect(phone.held).toEqual([]);
+    expect(await field.names()).toEqual(['Awa Sy', 'Binta Ba', 'Coumba Dia']);
+    await expectSameAsServer(field, phone);
+  });
+
+  test('an edit that has joined it is not taken for sent', async () => {
+    const phone = await landLate((device, student) => editStudent(device, student, { fullName: 'Coumba Sow' }));
+    expect(phone.held[0].input.fullName).toBe('Coumba Sow');
+  });
 });

@@ -68,10 +68,15 @@ export const afterOwnEdits = ({ queue }, write, refusal) => {
   });
 };
 
-/** Adds a write to the end of the queue under a new key, and holds what the copy's `refusal` is about. Gives its ticket. */
-export const append = (tx, { kind, input, names, savedAt, serial, clock, releasedFrom }, refusal) => {
+/** Adds a write to the end of the queue, and holds what the copy's `refusal` is about. Gives its ticket. */
+export const append = (
+  tx,
+  { kind, input, names, savedAt, serial, clock, releasedFrom },
+  refusal,
+  key = tx.newKey(),
+) => {
   const fields = { kind, input, names, savedAt, clock, releasedFrom, ...(serial && { serial }) };
-  const added = tx.queue.add({ ...fields, state: 'pending', key: tx.newKey() });
+  const added = tx.queue.add({ ...fields, state: 'pending', key });
   if (refusal && refusal.code !== factsOf(added).doneCode) hold(tx, added, refusal);
   return added.ticket;
 };
