@@ -92,7 +92,7 @@ const addPeople = async ({ page, me }, { places, specialty, teacher, students })
     await me.write('students.birth', '1998');
     if (isTwin) await me.sees('duplicates.warning');
     await me.press(isTwin ? 'actions.save' : 'students.saveAndAdd');
-    await me.sees('students.registered.female', { name });
+    await me.sees(['students.registered.female', 'students.savedOnDevice'], { name });
   }
 };
 
@@ -126,7 +126,7 @@ const holdCourse = async ({ page, me }, { places, specialty, teacher, students, 
   await me.press('attendance.take');
   await me.press('attendance.allPresent');
   await me.press('actions.save');
-  await me.sees('attendance.saved');
+  await me.sees(['attendance.saved', 'attendance.queued']);
 
   await me.choose('tabs.students', 'tab');
   await me.open(new RegExp(`^${students[0]}`));

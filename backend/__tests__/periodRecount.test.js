@@ -59,7 +59,7 @@ it('gives the reports and names of a plain recount, across the edges of periods'
     FIGURES.filter((name) => report.totals[name] > 1).forEach((name) => met.add(name));
   });
   expect(met).toEqual(new Set(FIGURES));
-}, 180_000);
+});
 
 it('gives the progress tables of a plain recount over each longer span', async () => {
   const indicators = fc.sample(reportFilters, { seed: 3, numRuns: 2 * FIGURES.length }).map((filters, index) => ({
@@ -86,4 +86,4 @@ it('gives the progress tables of a plain recount over each longer span', async (
       }
     }
   });
-}, 180_000);
+});
