@@ -74,7 +74,8 @@ const factsIn = ({ promised, applied, erased, givenUp, phones, samePeople }) => 
     erased.some(
       (erasure) => unite(about).includes(unite(erasure.about)) && (erasure.phone !== phone || index < erasure.until),
     );
-  const isExcused = (fact, index) => fact.wasKilled || givenUp.includes(fact.record) || isErased(fact, index);
+  const isExcused = (fact, index) =>
+    fact.wasKilled || fact.hasLeftSight || givenUp.includes(fact.record) || isErased(fact, index);
   return {
     promised: united(promised.map((fact, index) => ({ ...fact, isExcused: isExcused(fact, index) }))),
     applied: united(applied),

@@ -15,6 +15,16 @@ const tryToAmend = async ({ admin }, url, change) =>
 
 const move = (world, url, number) => tryToAmend(world, url, { villageId: world.villageIds[(number >> 3) % 2] });
 
+/** A phone keeps nothing that it sent about a record that has left its sight, so a restore cannot have that from it. */
+export const noteSentOutOfSight = async ({ site, promised, applied }) => {
+  const wasSent = ({ record, value }) => applied.some((fact) => fact.record === record && fact.value === value);
+  const sent = promised.filter(({ phone }) => phone?.copy.isComplete && phone.copy.places).filter(wasSent);
+  for (const table of ['students', 'courses'])
+    for (const { id } of await site.db.selectFrom(table).select('id').execute())
+      for (const fact of sent.filter(({ about }) => about.includes(id)))
+        fact.hasLeftSight ||= !fact.phone.rows(table).some((row) => row.id === id);
+};
+
 export const MOVES = {
   moveStudent: (world, { student, number }) => move(world, `/students/${student.id}`, number),
   moveCourse: (world, { course, number }) => move(world, `/courses/${course.id}`, number),

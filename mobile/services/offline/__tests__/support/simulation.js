@@ -5,7 +5,7 @@ import { markDormantCourses } from '../../../../../backend/services/sync/dormant
 import { apiClient } from '../../../../../dev/apiClient.js';
 import { AFTER_A_COURSE } from './afterCourse.js';
 import { backUp, day } from './field.js';
-import { addAnotherState, MOVES } from './moving.js';
+import { addAnotherState, MOVES, noteSentOutOfSight } from './moving.js';
 import { failingOn, NETWORKS, stuckIn } from './network.js';
 import { createPhone } from './phone.js';
 import { erasing, pick, promising } from './steps.js';
@@ -223,7 +223,7 @@ const AT_THE_OFFICE = {
   backUp: (world) =>
     unwatched(world, async () => (world.backup = { restore: await backUp(world), applied: world.applied })),
   async restore(world) {
-    await unwatched(world, world.backup.restore);
+    await unwatched(world, () => noteSentOutOfSight(world).then(() => world.backup.restore()));
     world.applied = world.backup.applied;
     world.admin = apiClient(world.url, (await signIn(world, 'admin')).token);
     for (const phone of world.phones) await phone.start(await signIn(world, phone.account));
