@@ -127,3 +127,10 @@ test('a column that only a newer server has is left out', async () => {
   const phone = await field.phone();
   expect(await phone.read('/students', {})).toMatchObject({ total: 2 });
 });
+
+test('teachers who are many enough to come packed are downloaded whole', async () => {
+  for (let count = 0; count < 60; count++) await field.make.teacher({ qualifications: ['BTS Pêche', 'CAP'] });
+  const phone = await createPhone(field.url).start(await field.signIn());
+  await phone.sync();
+  await expectSameAsServer(field, phone);
+});
