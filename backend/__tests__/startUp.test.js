@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { insertRows } from '../../common/writes/writer.js';
 import { refreshStatistics } from '../config/database.js';
 import { readConfig } from '../config/environment.js';
+import { explainFault } from '../config/faults.js';
 import { atTheEnd, backendOnDisk, emptyFolder, refusal, sanara, serverProcess } from './support/operator.js';
 import { createTestDatabase, MYSQL_SERVER, onServer } from './support/testDatabase.js';
 
@@ -27,6 +28,18 @@ test.each([
   ['LOG_LEVEL', 'loud'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readConfig({ [name]: value })).toThrow(`${name} must`);
+});
+
+test.each([
+  'ER_ACCESS_DENIED_ERROR',
+  'ER_PLUGIN_IS_NOT_LOADED',
+  'ER_NOT_SUPPORTED_AUTH_MODE',
+  'AUTH_SWITCH_PLUGIN_ERROR',
+  'ER_ACCOUNT_HAS_BEEN_LOCKED',
+  'ER_MUST_CHANGE_PASSWORD_LOGIN',
+  'ER_HOST_NOT_PRIVILEGED',
+])('%s from MySQL is explained as a refused account', (code) => {
+  expect(explainFault({ code }, { databaseUrl: 'mysql://db/sanara' })).toContain('refused the account');
 });
 
 test('only a proxy on the same machine is believed, unless others are named', () => {

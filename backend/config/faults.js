@@ -21,11 +21,15 @@ const FILE_FAULTS = {
 
 export const isFileFault = (error) => Boolean(error.path) && error.code in FILE_FAULTS;
 
+// MySQL asks an unknown account to sign in by a method chosen at random, which may be one that it has not loaded.
+const ACCOUNT_REFUSED =
+  /ACCESS_DENIED|PLUGIN_IS_NOT_LOADED|AUTH_MODE|AUTH_SWITCH|ACCOUNT_HAS_BEEN_LOCKED|MUST_CHANGE_PASSWORD|HOST_NOT_PRIVILEGED/;
+
 const mysqlFault = ({ code, fatal }, { databaseUrl }) => {
   const { host, pathname } = new URL(databaseUrl);
   if (code === 'ER_BAD_DB_ERROR')
     return `The server at ${host} has no database "${pathname.slice(1)}"; create it first.`;
-  if (/^ER_.*ACCESS_DENIED/.test(code))
+  if (ACCOUNT_REFUSED.test(code))
     return `The database at ${host} refused the account in DATABASE_URL; check its name, password and rights.`;
   if (['PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED', 'ER_SECURE_TRANSPORT_REQUIRED'].includes(code))
     return `The database at ${host} needs TLS; set DATABASE_CA to a copy of its ca.pem.`;
