@@ -7,6 +7,7 @@ import { Piscina } from 'piscina';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { makeScratchFolder } from '../backups/scratch.js';
 import { removeFolder } from '../storage/disk.js';
+import { runTask } from './tasks.js';
 
 const WORKERS = 4;
 
@@ -36,18 +37,7 @@ const [counting, filing] = [longLane(), longLane()];
 const run = async (site, job, params, { hasLeft, port } = {}) => {
   // Nobody would hear the answer, and those who try again must not lengthen the queue.
   if (hasLeft?.()) throw new Refusal(400, 'unreadable_request');
-  const task = {
-    job: job.name,
-    params,
-    port,
-    seenBy: site.seenBy,
-    source: await site.readerSource(),
-    now: new Date().toISOString(),
-  };
-  const { result, refusal, fault } = await startReaders().run(task, { transferList: port && [port] });
-  if (refusal) throw new Refusal(refusal.status, refusal.code, refusal);
-  if (fault) throw Object.assign(new Error(), fault);
-  return result;
+  return runTask(startReaders(), site, { job: job.name, params, port }, { transferList: port && [port] });
 };
 
 /**

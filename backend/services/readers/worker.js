@@ -1,7 +1,6 @@
 import { on } from 'node:events';
-import { Refusal } from '../../../common/rules/refusal.js';
-import { openReaderFrom, readSnapshot, siteSeenBy } from '../../config/database.js';
 import * as jobs from './jobs.js';
+import { answerTask } from './tasks.js';
 
 const JOBS = new Map(Object.values(jobs).map((job) => [job.name, job]));
 
@@ -15,22 +14,8 @@ const sendFile = async ({ body, ...facts }, port) => {
   if (await isTaken(facts)) for await (const chunk of body) if (!(await isTaken(chunk))) return;
 };
 
-const runJob = async ({ job, params, port, seenBy, source, now }) => {
-  const site = openReaderFrom(source);
-  try {
-    return await readSnapshot(seenBy ? await siteSeenBy(site, seenBy) : site, async (db) => {
-      const result = await JOBS.get(job)(db, params, { now, engine: site.engine });
-      return port ? sendFile(result, port) : result;
-    });
-  } finally {
-    await site.reader.destroy();
-  }
-};
-
-// An error that was thrown would lose its class and its code on the way to the main thread.
-const asPlainData = (error) => {
-  const { name, message, code, stack } = error;
-  return error instanceof Refusal ? { refusal: { ...error } } : { fault: { name, message, code, stack } };
-};
-
-export default (task) => runJob(task).then((result) => ({ result }), asPlainData);
+export default ({ job, params, port, ...task }) =>
+  answerTask(task, async (db, context) => {
+    const result = await JOBS.get(job)(db, params, context);
+    return port ? sendFile(result, port) : result;
+  });

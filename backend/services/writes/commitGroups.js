@@ -53,7 +53,9 @@ const runGroup = async (db, queue, group, changes) => {
   for (const write of group) {
     const undo = await prepareUndo(db, write, changes);
     results.push(await write.run({ db, ledger, undo, epoch, stamp: stamp + results.length }));
-    if (group.length < waiting.length && performance.now() < closesAt) group.push(queue.shift());
+    // Those before a long write must not wait for its commit.
+    if (group.length < waiting.length && performance.now() < closesAt && !queue[0].request.isLong)
+      group.push(queue.shift());
   }
   await ledger.save();
   if (group.length > 1) await sql`update serverState set stamp = ${stamp + group.length - 1}`.execute(db);

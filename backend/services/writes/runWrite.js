@@ -10,6 +10,9 @@ import { recallAnswered } from './removedQuestions.js';
 import { presentAnswer } from './storedAnswers.js';
 import { claimId } from './tombstones.js';
 
+/** What each write of a long job gives but the last, so that the key is left to the real answer. */
+export const MORE_TO_COME = Symbol('more to come');
+
 const openWrite = ({ db, ledger, stamp }, { user, scope, savedAt }) => {
   const events = [];
   const writer = createWriter(db, { stamp, now: new Date().toISOString(), userId: user?.id ?? null, newId });
@@ -41,7 +44,7 @@ const writeOnce = async (turn, request, work) => {
   if (earlier) return presentAnswer(within(turn.db, request.scope), earlier);
 
   const outcome = { ...(await attempt(openWrite(turn, request), status, work, turn.undo)), stamp: turn.stamp };
-  if (writeKey) turn.ledger.addAnswer(request, outcome);
+  if (writeKey && outcome.body !== MORE_TO_COME) turn.ledger.addAnswer(request, outcome);
   return outcome;
 };
 
