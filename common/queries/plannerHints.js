@@ -8,6 +8,9 @@ const unindexed = (column) => sql`+${sql.ref(column)}`;
 /** From the specialty's index, a list would fetch and sort a fifth of the register. */
 export const LISTED_SPECIALTY = unindexed('specialtyId');
 
+/** The dashboard's index holds genders, but not the names that a sort by gender needs too. */
+export const SORTED_GENDER = unindexed('students.gender');
+
 /** The index of births visits the table for each student, so it suits a single day, but not some years or a sort. */
 export const MANY_BIRTH_DATES = unindexed('birthDate');
 
@@ -29,6 +32,9 @@ export const COVERED_TABLE = unindexed('entity');
 /** SQLite would rather take the primary key, and then visit the table. */
 export const reportedStudents = (engine) =>
   engine === 'sqlite' ? sql`students indexed by students_reported` : 'students';
+
+/** The column in whose order a table is stored. All of its rows are read twice as fast by it as by an index. */
+export const storageOrder = (engine) => (engine === 'sqlite' ? 'rowid' : 'id');
 
 /** A cross join keeps its order, so each roll is read as it is stored. */
 export const selectRollsByCourse = (db) =>

@@ -1,16 +1,11 @@
 import { readSeenQuestions } from '../../../common/queries/questions.js';
 import { answerField, ANSWERS_AS_STORED } from '../../../common/records/answers.js';
 import { answerInWords } from '../../../common/rules/questions.js';
-import { flagColumn } from './columns.js';
+import { flagColumn, oncePerRow } from './columns.js';
 
 /** A column for each question `about` students or visits that the reader may see. `rowOf(entry)` holds the answers. */
 export const answerColumns = async (selection, about, rowOf) => {
-  // A row's cells are asked for one after another, so it is parsed once.
-  let [lastRow, answers] = [];
-  const answersIn = (entry) => {
-    if (rowOf(entry) !== lastRow) [lastRow, answers] = [rowOf(entry), ANSWERS_AS_STORED.read(rowOf(entry).answers)];
-    return answers;
-  };
+  const answersIn = oncePerRow((entry) => ANSWERS_AS_STORED.read(rowOf(entry).answers));
 
   return (await readSeenQuestions(selection.db, about)).map((question) => {
     const [name, valueOf] = [answerField(question.id), (entry) => answersIn(entry)[question.id]];

@@ -7,6 +7,15 @@ const ID_WIDTH = 38;
 export const STUDENT_ID = { name: 'studentId', width: ID_WIDTH, of: ({ person }) => person.id };
 export const COURSE_ID = { name: 'courseId', width: ID_WIDTH, of: ({ course }) => course.id };
 
+/** For what several cells of a row share. They are asked for one after another, so only the last result is kept. */
+export const oncePerRow = (workOut) => {
+  let [last, result] = [];
+  return (entry) => {
+    if (entry !== last) result = workOut((last = entry));
+    return result;
+  };
+};
+
 /** The same column under the name `id`, for the table whose rows it tells apart. */
 export const asOwnId = (column, { t }) => ({
   ...column,
@@ -29,11 +38,13 @@ export const flagColumn = (name, of) => ({
 });
 
 /** The four levels of a village, which is a person's `home` or that of a `course`. */
-export const placeColumns = ({ paths, t }, whose, villageIdOf) =>
-  LEVELS.map((level, depth) => ({
+export const placeColumns = ({ paths, t }, whose, villageIdOf) => {
+  const pathOf = oncePerRow((entry) => paths.get(villageIdOf(entry)));
+  return LEVELS.map((level, depth) => ({
     name: whose + level[0].toUpperCase() + level.slice(1),
     title: t(`dataOut.place.${whose}`, { level: t(`level.${level}`) }),
     meaning: t(`dataOut.meaning.${whose}Place`),
     width: 20,
-    of: (entry) => paths.get(villageIdOf(entry))?.[depth],
+    of: (entry) => pathOf(entry)?.[depth],
   }));
+};

@@ -1,4 +1,4 @@
-import Papa from 'papaparse';
+import { csvFormatRow } from 'd3-dsv';
 import { todayOf } from '../../../common/queries/settings.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
 import { selectData } from './selection.js';
@@ -6,13 +6,15 @@ import { columnsOf, DATA_TABLES, tablesInUse } from './tables.js';
 
 // Without it Excel reads Arabic as Western letters.
 const BYTE_ORDER_MARK = '\ufeff';
-const FORMULA = /^[\s"]*[=+\-@]/;
-// Excel in French parts cells at semicolons, and then takes no notice of our quotation marks.
-const FORMULA_INSIDE = /[;\n](?=[\s"]*[=+\-@])/g;
+// Excel in French starts a cell after a semicolon or a line break too, and takes no notice of our quotation marks.
+const BEFORE_FORMULA = /(?:^|[;\n])(?=[\s"]*[=+\-@])/;
 
 const cellsOf = (columns, entry) => columns.map(({ of }) => of(entry));
 
-const csvLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA }).replace(FORMULA_INSIDE, "$&'")}\r\n`;
+const keptAsText = (cell) =>
+  typeof cell === 'string' && BEFORE_FORMULA.test(cell) ? cell.replace(new RegExp(BEFORE_FORMULA, 'g'), "$&'") : cell;
+
+const csvLines = (rows) => rows.map((cells) => `${csvFormatRow(cells.map(keptAsText))}\r\n`).join('');
 
 async function* linesOf(table, columns, selection) {
   yield BYTE_ORDER_MARK + csvLines([columns.map(({ name }) => name)]);
@@ -21,8 +23,8 @@ async function* linesOf(table, columns, selection) {
 }
 
 /** The file of one `table`. `about` is for the history, and the other arguments are those of `selectData`. */
-export const tableAsCsv = async (db, { table, about, ...asked }, { now }) => {
-  const selection = await selectData(db, { ...asked, now, inWords: false });
+export const tableAsCsv = async (db, { table, about, ...asked }, context) => {
+  const selection = await selectData(db, { ...asked, ...context, inWords: false });
   const columns = await columnsOf(table, selection);
   return { nameParts: [table], extension: 'csv', body: linesOf(table, columns, selection), about };
 };
@@ -44,8 +46,8 @@ const guideTo = (sheets, { t }) => ({
 });
 
 /** Every table in one file, with a last sheet that explains their columns. */
-export const tablesAsWorkbook = async (db, asked, { now }) => {
-  const selection = await selectData(db, { ...asked, now, inWords: true });
+export const tablesAsWorkbook = async (db, asked, context) => {
+  const selection = await selectData(db, { ...asked, ...context, inWords: true });
   const sheets = [];
   for (const table of await tablesInUse(db)) {
     const columns = await columnsOf(table, selection);
@@ -57,7 +59,7 @@ export const tablesAsWorkbook = async (db, asked, { now }) => {
     });
   }
   return {
-    nameParts: [selection.t('dataOut.fileName'), await todayOf(db, now)],
+    nameParts: [selection.t('dataOut.fileName'), await todayOf(db, context.now)],
     extension: 'xlsx',
     body: writeSpreadsheet([...sheets, guideTo(sheets, selection)], asked.language),
   };

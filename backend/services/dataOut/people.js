@@ -1,11 +1,11 @@
 import { plainStudentFields, students } from '../../../common/records/students.js';
 import { GENDERS } from '../../../common/rules/fields.js';
+import { scopeOf } from '../../../common/scope/within.js';
 import { perStatement } from '../../../common/writes/writer.js';
 import { answerColumns } from './answers.js';
 import { asOwnId, choiceColumn, placeColumns, STUDENT_ID } from './columns.js';
 import { PAGE_ROWS } from './selection.js';
 
-const IDS_PER_RUN = 2000;
 const CELL_TYPES = { number: 'number', boolean: 'number' };
 
 export const FULL_NAME = { name: 'fullName', personal: true, width: 32, of: ({ person }) => person.fullName };
@@ -15,24 +15,22 @@ export const genderColumn = (selection) =>
 
 export const homeColumns = (selection) => placeColumns(selection, 'home', ({ person }) => person.villageId);
 
-// In long runs, since each statement of a limited user works out anew whom they see.
-async function* everyonesIds({ db }) {
-  const run = db.selectFrom('students').select('id').orderBy('id').limit(IDS_PER_RUN);
-  let ids = [];
-  do {
-    ids = (await run.where('id', '>', ids.at(-1) ?? '').execute()).map(({ id }) => id);
-    yield ids;
-  } while (ids.length === IDS_PER_RUN);
-}
-
 const enrolledIds = async ({ db, courses }) => {
   const ids = new Set();
   for (const courseIds of perStatement([...courses.keys()], PAGE_ROWS)) {
     const enrolled = db.selectFrom('enrollments').select('studentId').where('courseId', 'in', courseIds);
     for (const { studentId } of await enrolled.execute()) ids.add(studentId);
   }
-  return [...ids].sort();
+  return [...ids];
 };
+
+// All at once, since each statement of a limited user works out anew whom they see.
+const seenIds = async ({ db }) => (await db.selectFrom('students').select('id').execute()).map(({ id }) => id);
+
+async function* pagesOfSome(selection) {
+  const ids = await (selection.narrowsCourses ? enrolledIds : seenIds)(selection);
+  for (const some of perStatement(ids.sort(), PAGE_ROWS)) yield selection.readPeople(some);
+}
 
 export const people = {
   async columns(selection) {
@@ -63,8 +61,8 @@ export const people = {
   },
 
   async *pages(selection) {
-    for await (const run of selection.narrowsCourses ? [await enrolledIds(selection)] : everyonesIds(selection))
-      for (const ids of perStatement(run, PAGE_ROWS))
-        yield (await selection.readPeople(ids)).map((person) => ({ person }));
+    const isOfSome = selection.narrowsCourses || scopeOf(selection.db)?.places;
+    for await (const page of isOfSome ? pagesOfSome(selection) : selection.pagesOfEveryone())
+      yield page.map((person) => ({ person }));
   },
 };

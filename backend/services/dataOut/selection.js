@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import { translator } from '../../../common/locales/index.js';
 import { whereAll } from '../../../common/queries/conditions.js';
+import { storageOrder } from '../../../common/queries/plannerHints.js';
 import { getReference } from '../../../common/queries/reference.js';
 import { byKey } from '../../../common/queries/rows.js';
 import { completionTerms } from '../../../common/queries/settings.js';
@@ -7,7 +9,7 @@ import { fieldsWhere } from '../../../common/records/columns.js';
 import { RECORDS } from '../../../common/records/index.js';
 import { filtersIn } from '../../../common/rules/periodReport.js';
 import { indexReference } from '../../../common/rules/reference.js';
-import { scopeOf, within } from '../../../common/scope/within.js';
+import { everywhere, scopeOf, within } from '../../../common/scope/within.js';
 import { filterRules, requireAll } from '../../../common/writes/checks.js';
 import { followMerges, prepareFilters } from '../figures/filters.js';
 
@@ -23,7 +25,10 @@ const readableFields = (withNames) =>
  * - `withNames`: whether the columns that tell who someone is are given
  * - `inWords`: whether a choice such as a gender is given in `language`, or as the API's code
  */
-export const selectData = async (db, { filters: { from, to, ...given }, withNames, inWords, language, now }) => {
+export const selectData = async (
+  db,
+  { filters: { from, to, ...given }, withNames, inWords, language, now, engine },
+) => {
   const filters = await followMerges(db, filtersIn(given));
   await requireAll(db, ...filterRules(filters));
   const { wantsCourse, wantsPerson, narrowsCourses, studentColumns } = await prepareFilters(db, filters);
@@ -40,9 +45,8 @@ export const selectData = async (db, { filters: { from, to, ...given }, withName
   const t = translator(language);
   // For rows that are reached from a course or a student already seen, whose places need no second test.
   const onRolls = within(db, scopeOf(db) && { ...scopeOf(db), places: null });
-  const students = onRolls
-    .selectFrom('students')
-    .select([...new Set(['id', ...readableFields(withNames), ...studentColumns])]);
+  const columns = [...new Set(['id', ...readableFields(withNames), ...studentColumns])];
+  const passing = (rows) => rows.filter((row) => wantsPerson({ id: row.id, gender: row.gender, row }));
 
   return {
     ...{ db, onRolls, from, to, withNames, inWords, language, t, reference },
@@ -54,8 +58,25 @@ export const selectData = async (db, { filters: { from, to, ...given }, withName
 
     /** Those of these students who pass the filters. */
     async readPeople(ids) {
-      const rows = ids.length > 0 ? await students.where('id', 'in', ids).orderBy('id').execute() : [];
-      return rows.filter((row) => wantsPerson({ id: row.id, gender: row.gender, row }));
+      const students = onRolls.selectFrom('students').select(columns);
+      return ids.length > 0 ? passing(await students.where('id', 'in', ids).orderBy('id').execute()) : [];
+    },
+
+    /** All who pass the filters, for a reader who sees every place. */
+    async *pagesOfEveryone() {
+      const order = storageOrder(engine);
+      const page = everywhere(db)
+        .selectFrom('students')
+        .select([...columns, `${order} as position`])
+        .orderBy(order);
+      let rows = [];
+      do {
+        rows = await page
+          .where(order, '>', rows.at(-1)?.position ?? '0')
+          .limit(sql.lit(PAGE_ROWS))
+          .execute();
+        yield passing(rows);
+      } while (rows.length === PAGE_ROWS);
     },
   };
 };

@@ -4,14 +4,15 @@ import { answerTask } from './tasks.js';
 
 const JOBS = new Map(Object.values(jobs).map((job) => [job.name, job]));
 
-/** Sends each part once the last has been taken, until the port closes. */
+/** Makes each part while the last is being taken, and stops if the port closes. */
 const sendFile = async ({ body, ...facts }, port) => {
   const requests = on(port, 'message', { close: ['close'] });
-  const isTaken = async (part) => {
-    port.postMessage(part);
-    return !(await requests.next()).done;
-  };
-  if (await isTaken(facts)) for await (const chunk of body) if (!(await isTaken(chunk))) return;
+  port.postMessage(facts);
+  for await (const chunk of body) {
+    if ((await requests.next()).done) return;
+    port.postMessage(chunk);
+  }
+  await requests.next();
 };
 
 export default ({ job, params, port, ...task }) =>
