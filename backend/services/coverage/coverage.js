@@ -48,38 +48,45 @@ const readPeople = async (db, level, regionId, engine) => {
   );
 };
 
-const readPresence = async (db, projectId, { now, engine }) => {
-  const { today, completionPercent } = await completionTerms(db, now);
-  const attended = whereAll(selectRollsByCourse(db), [
-    sql`presentCount > 0`,
-    projectId && sql`projectId = ${projectId}`,
-  ]);
-  const trained = sql`kind in (${sql.join(TRAINING_KINDS)}) and endDate < ${today} and ${reachesCompletion(completionPercent)}`;
-  return readColumns(attended, { studentIds: sql`studentId`, lastDays: sql`lastPresentOn`, trained }, engine);
+/** Counts people into their `rows`. Gives those who have a row, by id. */
+const countPeople = (rows, { ids, groupIds, areWomen }) => {
+  const people = new Map();
+  ids.forEach((id, index) => {
+    const [row, isWoman] = [rows.get(groupIds[index]), areWomen[index]];
+    if (!row) return;
+    row.registered += 1;
+    row.women += isWoman;
+    people.set(id, { row, isWoman, isTrained: false });
+  });
+  return people;
 };
 
 // Joined here, in half the time that SQLite takes to fetch each enrollment's student.
-const countInto = (rows, { ids, groupIds, areWomen }, { studentIds, lastDays, trained }) => {
-  const rowOf = groupIds.map((id) => rows.get(id));
-  const numbers = new Map();
-  rowOf.forEach((row, number) => {
-    if (!row) return;
-    row.registered += 1;
-    row.women += areWomen[number];
-    numbers.set(ids[number], number);
-  });
+const countPresence = async (db, rows, people, projectId, { now, engine }) => {
+  /** Notes the last sessions of the enrollments that meet the conditions, and gives their people. */
+  const noteSessions = async (...conditions) => {
+    const attended = [sql`presentCount > 0`, projectId && sql`projectId = ${projectId}`, ...conditions];
+    const columns = { ids: sql`studentId`, lastDays: sql`lastPresentOn` };
+    const { ids, lastDays } = await readColumns(whereAll(selectRollsByCourse(db), attended), columns, engine);
+    const attendees = ids.map((id) => people.get(id));
+    attendees.forEach((person, index) => {
+      if (person && lastDays[index] > (person.row.lastSession ?? '')) person.row.lastSession = lastDays[index];
+    });
+    return attendees.filter(Boolean);
+  };
 
-  const isCounted = new Uint8Array(ids.length);
-  studentIds.forEach((id, index) => {
-    const number = numbers.get(id);
-    if (number === undefined) return;
-    const row = rowOf[number];
-    if (lastDays[index] > (row.lastSession ?? '')) row.lastSession = lastDays[index];
-    if (!trained[index] || isCounted[number]) return;
-    isCounted[number] = 1;
-    row.trained += 1;
-    row.womenTrained += areWomen[number];
-  });
+  const { today, completionPercent } = await completionTerms(db, now);
+  const trains = sql`kind in (${sql.join(TRAINING_KINDS)}) and endDate < ${today} and ${reachesCompletion(completionPercent)}`;
+  for (const person of await noteSessions(trains)) {
+    if (person.isTrained) continue;
+    person.isTrained = true;
+    person.row.trained += 1;
+    person.row.womenTrained += person.isWoman;
+  }
+
+  // Any other enrollment matters only if it can move a last session.
+  const [earliest = ''] = rows.flatMap((row) => (row.registered > 0 ? (row.lastSession ?? '') : [])).sort();
+  await noteSessions(sql`lastPresentOn > ${earliest} and not (${trains})`);
 };
 
 /** Every place or cooperative, even one with nobody, with how many of its people are registered and trained. */
@@ -101,10 +108,7 @@ export const buildCoverage = async (db, query, context) => {
       ...zeros,
       lastSession: null,
     }));
-  countInto(
-    byKey(items, 'id'),
-    await readPeople(db, level, regionId, context.engine),
-    await readPresence(db, projectId, context),
-  );
+  const people = countPeople(byKey(items, 'id'), await readPeople(db, level, regionId, context.engine));
+  await countPresence(db, items, people, projectId, context);
   return { level, filters, items, total: items.length };
 };
