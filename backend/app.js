@@ -33,9 +33,9 @@ const restoreEncoding = ({ headers }, _res, next) => {
 };
 
 // Reads go on, so that what is left can still be exported.
-const requireData = async ({ method, path, site }, _res, next) => {
+const requireData = ({ method, path, site }, _res, next) => {
   const needsData = !['GET', 'HEAD'].includes(method) || path === '/health';
-  if (needsData && !(await site.hasItsData())) throw new Refusal(503, 'data_missing');
+  if (needsData && !site.hasItsData()) throw new Refusal(503, 'data_missing');
   next();
 };
 

@@ -1,5 +1,6 @@
 import { createSecretKey } from 'node:crypto';
-import { access, constants, mkdir, stat } from 'node:fs/promises';
+import { existsSync, statSync } from 'node:fs';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { unlessGone } from '../services/storage/disk.js';
 import { documentsDir } from '../services/storage/fileStore.js';
 import { closeDatabase, openDatabase, sqliteFileOf } from './database.js';
@@ -14,16 +15,13 @@ const requireWritable = async (config) => {
 };
 
 /** Gives a check that the data is still there. SQLite goes on saving into a file that was deleted or replaced. */
-const watchData = async (config) => {
+const watchData = (config) => {
   const files = config.databaseUrl ? [] : [sqliteFileOf(config), `${sqliteFileOf(config)}-wal`];
-  const look = async () => {
-    const [folder, ...others] = await Promise.all(
-      [config.dataDir, ...files].map((place) => stat(place).catch(() => null)),
-    );
-    return [Boolean(folder), ...others.map((stats) => stats?.ino)].join();
-  };
-  const atStart = await look();
-  return async () => (await look()) === atStart;
+  // Every save asks, and a trip to another thread would take far longer than these calls.
+  const look = () =>
+    [existsSync(config.dataDir), ...files.map((file) => existsSync(file) && statSync(file).ino)].join();
+  const atStart = look();
+  return () => look() === atStart;
 };
 
 /** Opens one installation: its database, data folder and log. Services take this as `site`. */
@@ -44,7 +42,7 @@ export const openSite = async (settings, log = createLogger(settings.logLevel)) 
       dataDir: config.dataDir,
       log,
       tokenKey: createSecretKey(secret, 'hex'),
-      hasItsData: await watchData(config),
+      hasItsData: watchData(config),
       unfinished,
       close,
     };

@@ -34,16 +34,18 @@ const withQuickRows = (statement) => {
   };
   return {
     reader: true,
-    all: (parameters) => statement.raw(true).all(parameters).map(asObject),
-    iterate: (parameters) => statement.raw(false).iterate(parameters),
+    all: (parameters) => statement.all(parameters).map(asObject),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield asObject(values);
+    },
   };
 };
 
 const kyselyOver = (connection, pragmas) => {
-  for (const pragma of ['cache_size = -32000', ...pragmas]) connection.pragma(pragma);
+  for (const pragma of pragmas) connection.pragma(pragma);
   const prepare = (text) => {
     const statement = connection.prepare(withoutOwnJournal(text));
-    return statement.reader ? withQuickRows(statement) : statement;
+    return statement.reader ? withQuickRows(statement.raw()) : statement;
   };
   // Kysely prepares every statement anew, which costs more than most of our queries.
   const statements = new LRUCache({ max: 300, memoMethod: prepare });
@@ -58,9 +60,15 @@ const kyselyOver = (connection, pragmas) => {
   return new Kysely({ dialect: new SqliteDialect({ database }) });
 };
 
-/** A connection that only reads, to a file or to the bytes of a database. */
-export const openSqliteReader = ({ file, bytes }) =>
-  kyselyOver(bytes ? connect(Buffer.from(bytes)) : connect(file, { fileMustExist: true }), ['query_only = ON']);
+/**
+ * A connection that only reads, to a file or to the bytes of a database.
+ * For a single job, a large cache takes longer to fill than it saves.
+ */
+export const openSqliteReader = ({ file, bytes }, cacheMb = 6) =>
+  kyselyOver(bytes ? connect(Buffer.from(bytes)) : connect(file, { fileMustExist: true }), [
+    'query_only = ON',
+    `cache_size = -${cacheMb * 1000}`,
+  ]);
 
 export const openSqlite = (file) => {
   const connection = connect(file);
@@ -69,5 +77,11 @@ export const openSqlite = (file) => {
   const source = () => (connection.memory ? { bytes: connection.serialize() } : { file });
   const readerSource = () => (connection.memory ? db.connection().execute(source) : source());
   const openReader = () => openSqliteReader(source());
-  return { engine: 'sqlite', db, reader: connection.memory ? db : openReader(), openReader, readerSource };
+  return {
+    engine: 'sqlite',
+    db,
+    reader: connection.memory ? db : openSqliteReader({ file }, 32),
+    openReader,
+    readerSource,
+  };
 };

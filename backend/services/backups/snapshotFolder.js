@@ -89,8 +89,7 @@ export const addSnapshot = async (site, { now, signal }) => {
   const moment = new Date(now).toISOString().replace(/:|\.\d+/g, '');
   const guard = keepingReserve(site.config, signal);
   // It would make the folder again, empty, or open a database that is not the one being served.
-  if (!(await site.hasItsData()))
-    throw Object.assign(new Error('The data has gone.'), { code: 'ENOENT', path: site.dataDir });
+  if (!site.hasItsData()) throw Object.assign(new Error('The data has gone.'), { code: 'ENOENT', path: site.dataDir });
   const recoveryKey = (await currentKey(site)) ?? null;
   const keys = await readKeys(site);
   const file = path.join(snapshotDir, `sanara-${moment}${endingFor(serverId)}${recoveryKey ? ENCRYPTED_ENDING : ''}`);
