@@ -10,7 +10,7 @@ import { callerOf, writing } from './answers.js';
 export const read =
   (route) =>
   async ({ site, params, query }, res) =>
-    res.json(await readSharedOn(site, { route, params, query }));
+    res.type('json').send(await readSharedOn(site, { route, params, query }));
 
 export const write = (described) =>
   writing(described.status, (tx, req) => performWrite(tx, described, inputOf(described, req)));

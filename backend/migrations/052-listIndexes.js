@@ -5,12 +5,14 @@ const LISTED = ['nameKey', 'nationalId', 'specialtyId', 'extraSpecialtyId'];
 const INDEXES = {
   students_village: ['villageId', ...LISTED, 'id', 'gender'],
   students_reported: ['id', 'gender', 'birthDate', 'firstPresentEver', ...LISTED],
+  // A search reads every name, and here finds nothing between them.
+  students_nameKey: ['nameKey'],
 };
 
 export const up = async ({ schema }, engine) => {
   if (engine !== 'sqlite') return;
   for (const [name, columns] of Object.entries(INDEXES)) {
-    await schema.dropIndex(name).execute();
+    await schema.dropIndex(name).ifExists().execute();
     await schema.createIndex(name).on('students').columns(columns).execute();
   }
 };

@@ -16,7 +16,8 @@ import { listCourseKits, listDoubleHandovers } from './kits.js';
 import { getOutcomeOf, listOutcomesOf } from './outcomes.js';
 import { getItemOf, getReference, listItemsOf } from './reference.js';
 import { getSettings } from './settings.js';
-import { getStudent, listStudents } from './students.js';
+import { listStudents } from './studentList.js';
+import { getStudent } from './students.js';
 import { getTeacher, listQualifications, listTeachers } from './teachers.js';
 import { getToDo, listToDo, toDoSchema } from './toDo/index.js';
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { whereAll } from '../../../common/queries/conditions.js';
-import { inListOrder, studentConditions } from '../../../common/queries/students.js';
+import { inListOrder } from '../../../common/queries/studentList.js';
+import { studentConditions } from '../../../common/queries/students.js';
 
 const PAGE_ROWS = 1000;
 
