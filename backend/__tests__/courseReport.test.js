@@ -46,6 +46,7 @@ describe('a finished course', () => {
       'Total 3 3 1 1 75.0% 1',
       '1 Aïssata Diallo P P 100.0%',
       '2 Mamadou Bâ A P 50.0%',
+      'Presences 1 2 75.0%',
     ]);
     expect(text).not.toMatch(/scores|head count/);
   });

@@ -74,7 +74,7 @@ const attendanceGrid = ({ course, roll, marks }, { t, format }) => {
     students,
     totals: {
       name: t('courseReport.marks.present'),
-      present: dates.map((_, index) => students.filter((student) => student.marks[index] === 'present').length),
+      present: dates.map((_, index) => students.filter((student) => student.marks[index] === 'p').length),
       rate: format.percent(course.attendanceRate),
     },
   };
