@@ -98,6 +98,14 @@ it('lists a figure’s people with their days and papers, and packs them with re
   expect(files[4].bytes.toString()).toMatch(/Signed sheet 2\.pdf.*\r\n.*Ponds - No signed sheet/);
 });
 
+it('notes each session that lacks its signed sheet, though another has one', async () => {
+  const upload = api.clerk.post(`/courses/${nets.id}/attachments`);
+  await bodyOf(upload.field({ kind: 'signedSheet', sessionDate: '2024-02-01' }).attach('file', SCAN, 'a.pdf'));
+  const february = { from: '2024-02-01', to: '2024-02-29', figure: 'people' };
+  const files = await zipEntries(await bytesOf(api.clerk.get('/reports/period/evidence.zip', february)));
+  expect(files.at(-1).bytes.toString().trim()).toBe('1 - 2024-02-01 - Nets knots - No signed sheet - 2024-02-02');
+});
+
 describe('a kept report', () => {
   it('tells which records differ today, and why', async () => {
     const [twin, erased, leaver] = await Promise.all(

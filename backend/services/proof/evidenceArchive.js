@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import yazl from 'yazl';
+import { listSessions } from '../../../common/queries/attendance.js';
 import { DOCUMENT_EXTENSIONS } from '../../../common/rules/documents.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { fileName, safePart } from '../downloads/fileNames.js';
@@ -27,6 +28,14 @@ const readSheets = ({ reader }, courseId, kind) =>
     .orderBy('uploadedAt')
     .execute();
 
+// A sheet with no date stands for the whole course.
+const unsignedDays = async ({ reader }, id, sheets) => {
+  const signed = sheets.map(({ sessionDate }) => sessionDate);
+  if (signed.includes(null)) return [];
+  const held = (await listSessions(reader, { id })).items.map(({ sessionDate }) => sessionDate);
+  return held.filter((date) => !signed.includes(date)).sort();
+};
+
 /** A course's report and the signed papers that prove the `figure`, each as `{ name, body }`, or as the `gap` that stands in its place. */
 async function* filesOfCourse(site, { courseId, imported }, figure, wording) {
   const { t } = wording;
@@ -42,6 +51,8 @@ async function* filesOfCourse(site, { courseId, imported }, figure, wording) {
     : ['signedSheet', 'proof.signedSheet', imported ? 'proof.imported' : 'proof.noSignedSheet'];
   const sheets = await readSheets(site, courseId, kind);
   if (sheets.length === 0) yield { gap: t(gap) };
+  else if (kind === 'signedSheet')
+    for (const date of await unsignedDays(site, courseId, sheets)) yield { gap: `${t(gap)} - ${date}` };
   for (const [index, sheet] of sheets.entries()) {
     const label = [`${t(title)} ${numbered(index, sheets.length)}`, sheet.sessionDate ?? ''];
     const name = fileName(label, DOCUMENT_EXTENSIONS[sheet.mimeType]);
