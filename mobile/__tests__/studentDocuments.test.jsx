@@ -14,7 +14,7 @@ const mockResize = jest.fn();
 const mockDisk = new Map();
 const mockRegister = { keepFile: jest.fn(), loadFile: jest.fn(), makeRoom: async () => 0 };
 let mockSideThatFits;
-let mockIsPngLarge;
+let mockPng;
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
@@ -27,8 +27,8 @@ jest.mock('expo-image-manipulator', () => {
   const saveAsync = async ({ format, compress }) => {
     const [{ height }] = mockResize.mock.lastCall;
     const uri = `file:///cache/ImageManipulator/${height}-${compress}.${format}`;
-    const isLarge = height > mockSideThatFits || (format === 'png' && mockIsPngLarge);
-    mockDisk.set(uri, isLarge ? 'x'.repeat(150_001) : `small.${format}`);
+    const jpeg = height > mockSideThatFits ? 'x'.repeat(150_001) : 'small.jpeg';
+    mockDisk.set(uri, format === 'png' ? mockPng : jpeg);
     return { uri };
   };
   const image = { saveAsync, release() {} };
@@ -160,11 +160,14 @@ test('a failed photo is kept when its screen goes without a question, but not on
   expect(mockRegister.keepFile).toHaveBeenCalledTimes(1);
 });
 
+const largePng = (colourType) => String.fromCharCode(colourType).padStart(26, 'x').padEnd(150_001, 'x');
+
 test.each([
-  ['stays one if it fits 150 KB', false, 'small.png'],
-  ['becomes a JPEG if it does not', true, 'small.jpeg'],
-])('a PNG from the library %s', async (_outcome, isLarge, sent) => {
-  mockIsPngLarge = isLarge;
+  ['stays one if it fits 150 KB', 'small.png', 'small.png'],
+  ['becomes a JPEG if it does not', largePng(2), 'small.jpeg'],
+  ['stays one if a JPEG would blacken its transparent parts', largePng(6), largePng(6)],
+])('a PNG from the library %s', async (_outcome, png, sent) => {
+  mockPng = png;
   ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ ...PHOTO, mimeType: 'image/png' }] });
   await startUpload();

@@ -14,15 +14,20 @@ const SOURCES = {
   library: [ImagePicker.requestMediaLibraryPermissionsAsync, ImagePicker.launchImageLibraryAsync],
 };
 
+// A PNG's colour type is at this byte. Plain grey is 0, and plain colour 2.
+const COLOUR_TYPE = 25;
+const mayBeTransparent = ({ bytes }) => ![0, 2].includes(bytes[COLOUR_TYPE]);
+
+const fits = ({ bytes }) => bytes.length <= MAX_PHOTO_BYTES;
+
 /** Saving anew also turns HEIC into JPEG, and drops the place where the photo was taken. It lists its `copies`. */
 const shrink = async ({ uri, width, height }, prefersPng, copies) => {
   const context = ImageManipulator.manipulate(uri);
   const images = [];
   const render = async () => images.push(await context.renderAsync());
-  const saveIfSmall = async (format, compress) => {
+  const save = async (format, compress) => {
     copies.push(await images.at(-1).saveAsync({ format, compress }));
-    const bytes = await readBytes(copies.at(-1));
-    return bytes.length <= MAX_PHOTO_BYTES && { mimeType: `image/${format}`, bytes };
+    return { mimeType: `image/${format}`, bytes: await readBytes(copies.at(-1)) };
   };
 
   try {
@@ -30,15 +35,15 @@ const shrink = async ({ uri, width, height }, prefersPng, copies) => {
       if (Math.max(width, height) > side) context.resize({ [width > height ? 'width' : 'height']: side });
       await render();
       if (prefersPng && side === SIDES[0]) {
-        const png = await saveIfSmall(SaveFormat.PNG);
-        if (png) return png;
+        const png = await save(SaveFormat.PNG);
         // What is transparent would turn black in a JPEG. The library can lay it on white only in a browser.
+        if (fits(png) || (!context.extent && mayBeTransparent(png))) return png;
         context.extent?.({ width: images[0].width, height: images[0].height, backgroundColor: 'white' });
         await render();
       }
       for (const compress of QUALITIES) {
-        const jpeg = await saveIfSmall(SaveFormat.JPEG, compress);
-        if (jpeg) return jpeg;
+        const jpeg = await save(SaveFormat.JPEG, compress);
+        if (fits(jpeg)) return jpeg;
       }
     }
     throw new Error('The photo fits at no size.');
