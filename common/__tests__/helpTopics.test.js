@@ -26,12 +26,18 @@ it('tells each role only of what it may do', () => {
     'proof',
     'coverage',
     'data',
+    'verify',
     'account',
     'lock',
   ]);
   expect(namesFor('clerk', 'en')).toContain('attendance');
   expect(namesFor('clerk', 'en')).not.toContain('users');
   expect(namesFor('admin', 'en')).toEqual(expect.arrayContaining(['find', 'attendance', 'users']));
+});
+
+it('keeps what needs names from a viewer of figures only', () => {
+  const [{ topics }] = helpFor('viewer', translator('en'), { figuresOnly: true });
+  expect(topics.map(({ name }) => name)).toEqual(['dashboard', 'report', 'progress', 'coverage', 'account', 'lock']);
 });
 
 const answersTo = (language, question, role = 'admin') =>
@@ -46,6 +52,15 @@ it.each([
   ['en', 'atendance', 'attendance'],
   ['en', 'namesakes', 'duplicates'],
   ['en', 'enter the test scores', 'scores'],
+  ['en', 'delete a student', 'correctStudent'],
+  ['en', 'add a teacher', 'teachers'],
+  ['en', 'unarchive', 'revoke'],
+  ['en', 'restore', 'backups'],
+  ['fr', 'désinscrire un apprenant', 'correctRoll'],
+  ['fr', 'imprimer la feuille d’émargement', 'paper'],
+  ['fr', 'certificat perdu', 'verify'],
+  ['ar', 'سحب شهادة', 'revoke'],
+  ['ar', 'إضافة مدرب', 'teachers'],
   ['fr', 'changer le logo', 'wording'],
   ['ar', 'الشعار', 'wording'],
   ['fr', "j'ai oublié mon mot de passe", 'account'],

@@ -4,19 +4,23 @@ import { can } from '../rules/permissions.js';
 const TOPICS = {
   edit: {
     register: ['/students/new', 'students.newTitle', 'person-add-outline'],
+    correctStudent: ['/students', 'tabs.students', 'pencil-outline'],
     propose: ['/students/new', 'students.newTitle', 'location-outline'],
     import: ['/import/students', 'imports.students.title', 'push-outline'],
     updateMany: ['/students', 'tabs.students', 'create-outline'],
     answers: ['/students', 'tabs.students', 'chatbox-ellipses-outline'],
     pastYears: ['/import/participations', 'imports.participations.title', 'time-outline'],
+    teachers: ['/teachers', 'tabs.teachers', 'school-outline'],
     course: ['/courses/new', 'courses.form.newTitle', 'book-outline'],
     elsewhere: ['/courses', 'tabs.courses', 'globe-outline'],
     attendance: ['/courses', 'tabs.courses', 'checkbox-outline'],
+    correctRoll: ['/courses', 'tabs.courses', 'arrow-undo-outline'],
     unplanned: ['/', 'tabs.dashboard', 'add-circle-outline'],
     grid: ['/courses', 'tabs.courses', 'grid-outline'],
     runAgain: ['/courses', 'tabs.courses', 'repeat-outline'],
     offline: ['/sync', 'sync.title', 'cloud-offline-outline'],
     review: ['/review', 'review.title', 'git-compare-outline'],
+    paper: ['/courses', 'tabs.courses', 'print-outline'],
     documents: ['/students', 'tabs.students', 'document-attach-outline'],
     photograph: ['/courses', 'tabs.courses', 'camera-outline'],
     attachments: ['/courses', 'tabs.courses', 'attach-outline'],
@@ -34,6 +38,7 @@ const TOPICS = {
     proof: ['/reports', 'reports.title', 'shield-checkmark-outline'],
     coverage: ['/reports/coverage', 'coverage.title', 'map-outline'],
     data: ['/reports/data', 'dataOut.title', 'grid-outline'],
+    verify: ['/courses', 'tabs.courses', 'qr-code-outline'],
     account: ['/settings', 'tabs.settings', 'key-outline'],
     lock: ['/settings/lock', 'lock.settings.title', 'lock-closed-outline'],
   },
@@ -47,6 +52,7 @@ const TOPICS = {
     access: ['/settings/users', 'users.title', 'eye-off-outline'],
     lostPhone: ['/settings/devices', 'devices.title', 'phone-portrait-outline'],
     duplicates: ['/duplicates', 'duplicates.title', 'copy-outline'],
+    revoke: ['/courses', 'tabs.courses', 'close-circle-outline'],
     history: ['/history', 'settings.history', 'time-outline'],
     wording: ['/settings/certificates', 'settings.certificates', 'ribbon-outline'],
     organisation: ['/settings/organisation', 'organisation.title', 'business-outline'],
@@ -55,7 +61,7 @@ const TOPICS = {
   },
 };
 
-const NAMING_PEOPLE = ['find', 'toDo', 'data'];
+const NAMING_PEOPLE = ['find', 'toDo', 'proof', 'data', 'verify'];
 
 // Quoting labels by key keeps the help true when a screen is reworded.
 const partsOf = (step, t) =>

@@ -85,7 +85,8 @@ export default {
     besideArabic: 'Language beside Arabic',
     addressNeeded: 'Set the public address first',
     addressWhy: 'Each certificate has a QR code, which opens its page at your public address.',
-    askAdministrator: 'Ask an administrator to enter it under Settings › Certificates. The QR codes lead there.',
+    askAdministrator:
+      'Ask an administrator to enter it under Settings › Certificates and reports. The QR codes lead there.',
     revoke: 'Revoke',
     revokeQuestion: 'Revoke the certificate of %{name}?',
     revokeWarning: 'Anyone who scans it will see that it is revoked. This cannot be undone.',
@@ -163,7 +164,7 @@ export default {
     removeLogo: 'Remove the logo?',
     counting: 'Completion and youth',
     completionPercent: 'Presence needed to complete (%)',
-    completionHint: 'Applies to every course, past ones too. Certificates already issued stay valid.',
+    completionHint: 'Applies to past courses too, unless they are archived. Certificates already issued stay valid.',
     youthMinAge: 'Youth from age',
     youthMaxAge: 'Youth up to age',
     undertaking: 'Text of the undertaking',

@@ -17,6 +17,14 @@ export default {
           'If someone has two records, open one and press [duplicates.flag].',
         ],
       },
+      correctStudent: {
+        title: 'Correct or delete a student',
+        steps: [
+          'Open the student and press [actions.edit] (the pencil on a phone).',
+          '[actions.delete] (the bin) also erases their enrollments, marks and documents. It first lists them, and cannot be undone.',
+          '[students.history] shows who changed the record, and its earlier values.',
+        ],
+      },
       propose: {
         title: 'Use a village or cooperative that isn’t listed',
         steps: [
@@ -40,6 +48,14 @@ export default {
           'Download the list from [tabs.students] and edit it in Excel. Leave the column [imports.field.recordId] as it is.',
           'Import that file. [imports.students.existing] shows each old value beside the new one.',
           'Choose [imports.choice.fill] or [imports.choice.update], then press [imports.updateOnly].',
+        ],
+      },
+      teachers: {
+        title: 'Add a teacher, or mark one inactive',
+        steps: [
+          'In [tabs.teachers], press [teachers.add]. Give their role, specialties and qualifications.',
+          'Their page lists each course under [teachers.history], with its evaluation.',
+          'When one leaves, press [teachers.deactivate.male] there. Only a teacher with no course can be deleted.',
         ],
       },
       course: {
@@ -68,6 +84,14 @@ export default {
           'Press [actions.save]. Marks of [mark.excused] are left out of the attendance rate.',
         ],
       },
+      correctRoll: {
+        title: 'Correct a roll, or un-enroll someone',
+        steps: [
+          'In the course, open [courses.sessions] and press the day. Change its marks, then press [actions.save].',
+          'If no session was held that day, press the bin beside it.',
+          'To un-enroll someone, press the button beside their name under [tabs.students]. Their marks in this course go too.',
+        ],
+      },
       offline: {
         title: 'Work with no signal',
         steps: [
@@ -88,6 +112,14 @@ export default {
           'Compare the two, then press [review.applyMine] or [review.keepTheirs].',
           'On an attendance sheet, press the mark to keep in each row, then [review.chooseRows].',
           'If someone else registered the same person, press [review.sameRecord]: the enrollment and marks follow.',
+        ],
+      },
+      paper: {
+        title: 'Print a sign-in sheet or undertakings',
+        steps: [
+          'While you have a connection, open the course and press [paper.title].',
+          'Choose the language, then press [paper.signInSheet] or [paper.undertakings].',
+          'Once they are signed, photograph them with [attachments.title] and [series.title].',
         ],
       },
       documents: {
@@ -112,7 +144,7 @@ export default {
         title: 'Find students and export a list',
         steps: [
           'In [tabs.students], type part of a name, a national ID or a phone number.',
-          'The filters narrow the list by place, specialty, course or gender.',
+          'The filters narrow the list by place, specialty, course or gender. So does pressing a bar on the [tabs.dashboard].',
           '[actions.exportSpreadsheet] gives exactly the listed students, as an Excel file.',
         ],
       },
@@ -120,7 +152,7 @@ export default {
         title: 'Read the dashboard',
         steps: [
           'Choose a place, from a state down to a village, or a cooperative, a specialty or a gender.',
-          'Press a bar to see the students behind it. [actions.clearFilters] shows the whole programme again.',
+          '[actions.clearFilters] shows the whole programme again.',
           '[field.attendanceRate] is presences out of presences and absences. Excused absences are left out.',
         ],
       },
@@ -128,7 +160,6 @@ export default {
         title: 'Prepare a report',
         steps: [
           'On the [tabs.dashboard], open [dashboard.report] and choose a quarter, a year or two dates.',
-          'Press a figure to see who is counted in it.',
           'Press [reports.pdf] or [reports.spreadsheet]. When a clerk presses [reports.keep], the figures as sent stay under [reports.kept].',
           'For one course, open it and press [downloads.report].',
         ],
@@ -147,6 +178,13 @@ export default {
           'Press the figure. Its people are listed with their courses, their days of presence and the papers on file.',
           'Press [proof.downloadEvidence] for that list with each course’s report and signed sheets.',
           'A report under [reports.kept] shows [proof.differences]. Press a total to see which records differ, and why.',
+        ],
+      },
+      verify: {
+        title: 'Check or reprint a certificate',
+        steps: [
+          'Scan its QR code with any phone. The page says whether it is valid, and needs no account.',
+          'For a lost one, open the course, then [results.title]. Press the person’s name, then [certificates.print].',
         ],
       },
       account: {
@@ -212,6 +250,7 @@ export default {
         steps: [
           'In [devices.title], press the red button beside that phone, then [devices.revoke].',
           'It loses access at once, and clears its copy of the register, or makes it unreadable, when it next connects.',
+          'To make every device lock sooner, open [lock.settings.title] and change [lock.settings.after].',
         ],
       },
       questions: {
@@ -247,6 +286,14 @@ export default {
           'For the crowd at an awareness session, press [headCount.title] on the course.',
         ],
       },
+      revoke: {
+        title: 'Revoke a certificate, or reopen an archived course',
+        steps: [
+          'Open the course, then [results.title], and press the person’s name.',
+          'For a misspelt name, correct the student first, then press [certificates.replace]. [certificates.revoke] withdraws a certificate for good.',
+          'To change an archived course, open it under [courses.shelf.archived] and press [courses.archive.undo].',
+        ],
+      },
       history: {
         title: 'See who changed what',
         steps: [
@@ -275,6 +322,7 @@ export default {
           'In [settings.backups], press [recoveryKey.off.action] once. Print the key and lock it away: on another server, only it opens a backup.',
           'The same screen shows whether last night’s copy was made.',
           'Press [backups.download] regularly, and keep the file in another building, apart from the key.',
+          'To restore one, give the file and the key to whoever runs the server. The key’s printed page has the steps.',
         ],
       },
     },

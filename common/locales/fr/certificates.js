@@ -167,7 +167,8 @@ export default {
     removeLogo: 'Retirer le logo ?',
     counting: 'Achèvement et jeunes',
     completionPercent: 'Présence exigée pour achever (%)',
-    completionHint: 'Vaut pour toutes les formations, même passées. Les certificats déjà délivrés restent valides.',
+    completionHint:
+      'Vaut aussi pour les formations passées, sauf si elles sont archivées. Les certificats déjà délivrés restent valides.',
     youthMinAge: 'Jeune dès (ans)',
     youthMaxAge: 'Jeune jusqu’à (ans)',
     undertaking: 'Texte de l’engagement',

@@ -16,6 +16,14 @@ export default {
           'Si une personne a deux fiches, ouvrez-en une et appuyez sur [duplicates.flag].',
         ],
       },
+      correctStudent: {
+        title: 'Corriger ou supprimer une fiche',
+        steps: [
+          'Ouvrez la fiche et appuyez sur [actions.edit] (le crayon sur téléphone).',
+          '[actions.delete] (la corbeille) efface aussi ses inscriptions, pointages et documents, après les avoir énumérés. C’est définitif.',
+          '[students.history] montre qui a modifié la fiche, et ses anciennes valeurs.',
+        ],
+      },
       propose: {
         title: 'Utiliser un village ou une coopérative qui manque à la liste',
         steps: [
@@ -39,6 +47,14 @@ export default {
           'Téléchargez la liste depuis [tabs.students] et modifiez-la dans Excel, sans toucher à la colonne [imports.field.recordId].',
           'Importez ce fichier. [imports.students.existing] montre chaque ancienne valeur à côté de la nouvelle.',
           'Choisissez [imports.choice.fill] ou [imports.choice.update], puis appuyez sur [imports.updateOnly].',
+        ],
+      },
+      teachers: {
+        title: 'Ajouter un formateur ou le rendre inactif',
+        steps: [
+          'Dans [tabs.teachers], appuyez sur [teachers.add]. Indiquez son rôle, ses spécialités et ses qualifications.',
+          'Sur sa fiche, [teachers.history] donne chaque formation avec son évaluation.',
+          'À son départ, appuyez sur [teachers.deactivate.male]. Seul un formateur sans formation peut être supprimé.',
         ],
       },
       course: {
@@ -67,6 +83,14 @@ export default {
           'Appuyez sur [actions.save]. Les pointages [mark.excused] ne comptent pas dans le taux de présence.',
         ],
       },
+      correctRoll: {
+        title: 'Corriger un appel ou désinscrire quelqu’un',
+        steps: [
+          'Dans la formation, ouvrez [courses.sessions] et appuyez sur le jour. Changez ses pointages, puis appuyez sur [actions.save].',
+          'Si aucune séance n’a eu lieu ce jour-là, appuyez sur la corbeille à côté.',
+          'Pour désinscrire quelqu’un, appuyez sur le bouton à côté de son nom, sous [tabs.students]. Ses pointages dans cette formation sont supprimés.',
+        ],
+      },
       offline: {
         title: 'Travailler sans réseau',
         steps: [
@@ -87,6 +111,14 @@ export default {
           'Comparez les deux, puis appuyez sur [review.applyMine] ou sur [review.keepTheirs].',
           'Sur une feuille de présence, appuyez sur le pointage à garder à chaque ligne, puis sur [review.chooseRows].',
           'Si quelqu’un a déjà enregistré la personne, appuyez sur [review.sameRecord] : l’inscription et les pointages suivent.',
+        ],
+      },
+      paper: {
+        title: 'Préparer la feuille d’émargement et les engagements',
+        steps: [
+          'Tant que vous avez du réseau, ouvrez la formation et appuyez sur [paper.title].',
+          'Choisissez la langue, puis appuyez sur [paper.signInSheet] ou sur [paper.undertakings].',
+          'Une fois ces pages signées, photographiez-les avec [attachments.title] et [series.title].',
         ],
       },
       documents: {
@@ -111,7 +143,7 @@ export default {
         title: 'Chercher des apprenants et exporter une liste',
         steps: [
           'Dans [tabs.students], saisissez une partie du nom, un numéro national ou un numéro de téléphone.',
-          'Les filtres réduisent la liste par lieu, spécialité, formation ou sexe.',
+          'Les filtres réduisent la liste par lieu, spécialité, formation ou sexe. Une barre du [tabs.dashboard] ouvre aussi ses apprenants.',
           '[actions.exportSpreadsheet] donne exactement les apprenants de la liste, dans un fichier Excel.',
         ],
       },
@@ -119,7 +151,7 @@ export default {
         title: 'Lire le tableau de bord',
         steps: [
           'Choisissez un lieu, de la région au village, ou bien une coopérative, une spécialité ou un sexe.',
-          'Appuyez sur une barre pour voir ses apprenants. [actions.clearFilters] ramène à tout le programme.',
+          '[actions.clearFilters] ramène à tout le programme.',
           'Le [field.attendanceRate] est la part des présences parmi les présences et les absences. Les absences excusées ne comptent pas.',
         ],
       },
@@ -127,7 +159,6 @@ export default {
         title: 'Préparer un rapport',
         steps: [
           'Dans le [tabs.dashboard], ouvrez [dashboard.report] et choisissez un trimestre, une année ou deux dates.',
-          'Appuyez sur un chiffre pour voir qui y est compté.',
           'Appuyez sur [reports.pdf] ou sur [reports.spreadsheet]. Quand un agent appuie sur [reports.keep], les chiffres envoyés restent dans [reports.kept].',
           'Pour une seule formation, ouvrez-la et appuyez sur [downloads.report].',
         ],
@@ -146,6 +177,13 @@ export default {
           'Appuyez sur le chiffre. Les personnes comptées s’affichent avec leurs formations, leurs jours de présence et les pièces au dossier.',
           'Appuyez sur [proof.downloadEvidence] pour obtenir cette liste avec le rapport et les feuilles signées de chaque formation.',
           'Dans [reports.kept], chaque rapport indique [proof.differences]. Appuyez sur un total pour voir quelles fiches diffèrent, et pourquoi.',
+        ],
+      },
+      verify: {
+        title: 'Vérifier ou réimprimer un certificat',
+        steps: [
+          'Scannez son code QR avec n’importe quel téléphone. La page indique s’il est valide, sans demander de compte.',
+          'S’il est égaré, ouvrez la formation, puis [results.title]. Appuyez sur le nom de la personne, puis sur [certificates.print].',
         ],
       },
       account: {
@@ -211,6 +249,7 @@ export default {
         steps: [
           'Dans [devices.title], appuyez sur le bouton rouge de ce téléphone, puis sur [devices.revoke].',
           'Il perd l’accès aussitôt, et efface sa copie du registre, ou la rend illisible, à son prochain contact.',
+          'Pour que tous les appareils se verrouillent plus tôt, ouvrez [lock.settings.title] et changez [lock.settings.after].',
         ],
       },
       questions: {
@@ -246,6 +285,14 @@ export default {
           'Pour le public d’une sensibilisation, appuyez sur [headCount.title] dans la formation.',
         ],
       },
+      revoke: {
+        title: 'Révoquer un certificat ou rouvrir une formation archivée',
+        steps: [
+          'Ouvrez la formation, puis [results.title], et appuyez sur le nom de la personne.',
+          'Si son nom est mal écrit, corrigez d’abord sa fiche, puis appuyez sur [certificates.replace]. [certificates.revoke] retire le certificat définitivement.',
+          'Pour modifier une formation archivée, ouvrez-la sous [courses.shelf.archived] et appuyez sur [courses.archive.undo].',
+        ],
+      },
       history: {
         title: 'Voir qui a modifié quoi',
         steps: [
@@ -274,6 +321,7 @@ export default {
           'Dans [settings.backups], appuyez une fois sur [recoveryKey.off.action]. Imprimez la clé et rangez-la en lieu sûr : sur un autre serveur, elle seule ouvre une sauvegarde.',
           'La même page indique si la copie de la nuit a été faite.',
           'Appuyez régulièrement sur [backups.download], et gardez le fichier dans un autre bâtiment, à l’écart de la clé.',
+          'Pour restaurer, remettez le fichier et la clé à la personne qui gère le serveur. La page imprimée de la clé donne la marche à suivre.',
         ],
       },
     },

@@ -15,7 +15,7 @@ export default {
     quantity: 'Quantité',
     handedOn: 'Date de la remise',
     nthTime: 'Numéro de la remise',
-    followUpEnabled: 'Suivre les personnes qui terminent une formation',
+    followUpEnabled: 'Suivre les personnes qui achèvent une formation',
     followUpDays: 'Jours entre la fin de la formation et la visite',
   },
   errors: {
@@ -51,8 +51,8 @@ export default {
     title: 'Visites de suivi',
     hint: 'Les personnes à visiter, village par village',
     switchHint:
-      'Une visite est à faire après chaque formation ou réinsertion terminée. Désactiver le suivi conserve les visites déjà faites.',
-    rule: 'Jours entre une formation terminée et sa visite : %{days}',
+      'Une visite est à faire après chaque formation ou réinsertion achevée. Désactiver le suivi conserve les visites déjà faites.',
+    rule: 'Jours entre la fin d’une formation et la visite : %{days}',
     off: 'Un administrateur peut activer le suivi dans les réglages.',
     nobody: 'Personne à visiter ici',
     people: {
@@ -81,19 +81,19 @@ export default {
   kits: {
     title: 'Kits',
     handOver: 'Remettre un article',
-    none: 'Aucune remise pour le moment',
+    none: 'Aucune remise pour l’instant',
     noneHint: 'Notez qui reçoit un article, puis imprimez la liste à faire signer.',
     each: 'Quantité par personne',
-    quantity: 'Quantité : %{number}',
+    quantity: 'Quantité : %{number}',
     toWhom: 'Qui le reçoit',
     group: {
-      completed: 'Ceux qui ont terminé',
+      completed: 'Ceux qui ont achevé',
       everyone: 'Tous',
       nobody: 'Aucun',
     },
     completed: {
-      female: 'A terminé la formation',
-      male: 'A terminé la formation',
+      female: 'A achevé la formation',
+      male: 'A achevé la formation',
     },
     hadOn: 'Déjà reçu le %{date}',
     handTo: 'Remettre (%{number})',
@@ -127,7 +127,7 @@ export default {
       items: 'Ajouter un article',
     },
     empty: {
-      items: 'Aucun article pour le moment',
+      items: 'Aucun article pour l’instant',
     },
     purpose: {
       items: 'Listez ce que vos formations remettent : un filet, un four de fumage, des alevins…',
@@ -157,8 +157,8 @@ export default {
         title: 'Remettre des kits',
         steps: [
           'Ouvrez une formation, puis [kits.title] et [kits.handOver]. Un administrateur liste d’abord les articles.',
-          'Choisissez l’article. Ceux qui ont terminé sont cochés, et vous pouvez changer ce choix.',
-          'Faites signer [kits.print], puis appuyez sur [kits.attach].',
+          'Choisissez l’article. Ceux qui ont achevé la formation sont cochés, et vous pouvez changer ce choix.',
+          'Imprimez la [kits.print], faites-la signer, puis appuyez sur [kits.attach].',
         ],
       },
       outcomes: {

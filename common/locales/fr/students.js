@@ -46,8 +46,8 @@ export default {
     age: { one: '%{count} an', other: '%{count} ans' },
     history: 'Historique des modifications',
     noCourses: {
-      female: 'Inscrite à aucune formation pour l’instant',
-      male: 'Inscrit à aucune formation pour l’instant',
+      female: 'Elle n’est encore inscrite à aucune formation',
+      male: 'Il n’est encore inscrit à aucune formation',
     },
     marks: { present: 'Présences : %{count}', absent: 'Absences : %{count}', excused: 'Excusées : %{count}' },
     remove: {

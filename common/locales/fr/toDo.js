@@ -4,7 +4,7 @@ export default {
     line: {
       recoveryKey: {
         title: 'Personne ne détient la clé de récupération',
-        hint: 'D’ici là, les sauvegardes ne sont pas chiffrées.',
+        hint: 'Les sauvegardes ne sont donc pas chiffrées.',
       },
       silentDevices: {
         title: 'Appareils muets depuis une semaine',
