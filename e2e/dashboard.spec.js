@@ -40,6 +40,18 @@ test('a clerk on an empty register is sent to an administrator for the lists', a
   await expect(button(page, EDIT_CONTROL)).toHaveCount(0);
 });
 
+test('a new device asks for no places while the register’s own are still on their way', async ({ page, backend }) => {
+  await backend.make.basics();
+  let arrive;
+  const arrival = new Promise((resolve) => (arrive = resolve));
+  await page.route(/\/api\/(changes|reference)/, (route) => arrival.then(() => route.continue()));
+  await signIn(page, backend, 'admin');
+  await expect(button(page, /^0 Students/)).toBeVisible();
+  await expect(button(page, 'Add places')).toHaveCount(0);
+  arrive();
+  await expect(button(page, 'Add student')).toBeVisible();
+});
+
 test('acceptance 12: a viewer sees no add or edit button, and a crafted write gets 403', async ({ page, backend }) => {
   const { make } = backend;
   const student = await make.student({ fullName: 'Aïssata Diallo' });

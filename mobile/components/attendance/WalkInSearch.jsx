@@ -16,11 +16,7 @@ const WalkInSearch = ({ search, onSearch, villageId, isEnrolled, onPick }) => {
     <ActionRow
       title={student.fullName}
       note={identityOf(reference, format, student)}
-      end={
-        isEnrolled(student.id) && (
-          <Badge iconOnly icon="checkmark" tone="success" label={t(`courses.enroll.already.${student.gender}`)} />
-        )
-      }
+      end={isEnrolled(student.id) && <Badge label={t(`courses.enroll.already.${student.gender}`)} />}
       onPress={() => onPick(student)}
     />
   );

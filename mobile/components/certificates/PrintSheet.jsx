@@ -13,7 +13,7 @@ import { languageOptions } from './languageOptions';
 
 // Downloads the certificate `code`, or a course's, first issuing any that are due. Without a public address it asks for that.
 const PrintSheet = ({ code, course, dueCount = 0, onClose }) => {
-  const { t, language, format } = useLanguage();
+  const { t, language } = useLanguage();
   const isAdministrator = useCan('administer');
   const settings = useRead('/settings');
   const [lang, setLang] = useState(language === 'en' ? 'en' : 'fr');
@@ -35,7 +35,10 @@ const PrintSheet = ({ code, course, dueCount = 0, onClose }) => {
         <>
           <Notice title={t('certificates.dueCount', { count: dueCount })} message={t('certificates.frozen')} />
           <Fact label={t('certificateSettings.organisationName')} value={organisationName} />
-          <Fact label={t('certificateSettings.signatoryName')} value={format.parts(signatoryName, signatoryTitle)} />
+          <Fact
+            label={t('certificateSettings.signatoryName')}
+            value={[signatoryName, signatoryTitle].filter(Boolean).join('\n')}
+          />
         </>
       )}
       <ChoiceField

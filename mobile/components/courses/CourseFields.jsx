@@ -53,7 +53,7 @@ const CourseFields = ({ form, staff, autoFocus }) => {
         start={field('specialtyId', 'specialty', {
           as: SelectField,
           options: referenceOptions(reference, reference.specialties),
-          hint: reference.specialties.length === 0 && t('courses.form.noSpecialties'),
+          hint: reference.query.data?.specialties.length === 0 && t('courses.form.noSpecialties'),
         })}
         end={field('subjectIds', 'subjects', { as: SubjectsField, specialtyId })}
       />

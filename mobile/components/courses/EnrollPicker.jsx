@@ -6,7 +6,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { usePagedRead } from '../../hooks/usePagedRead';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useWorkplaces } from '../../hooks/useWorkplaces';
-import { Badge, Button, notify, OptionRow, Pill, Row, Screen, useAction, useLanguage, useLeaveGuard } from '../ui';
+import { Badge, Button, notify, OptionRow, Pill, PillRow, Screen, useAction, useLanguage, useLeaveGuard } from '../ui';
 import { goBack } from '../ui/screen/goBack';
 import CandidateFilters, { CANDIDATE_FILTERS } from './CandidateFilters';
 import CandidateRow from './CandidateRow';
@@ -100,14 +100,14 @@ const EnrollPicker = ({ frame, course, roll }) => {
         {freeSeats(course) === 0 ? (
           <CourseFullNotice course={course} />
         ) : (
-          <Row spread aria-live="polite" style={styles.seats}>
-            <Badge
-              tone={seatsLeft > 0 ? 'info' : 'warning'}
-              label={seatsLeft > 0 ? t('courses.enroll.seatsLeft', { count: seatsLeft }) : t('errors.course_full')}
-            />
-            {isLimited && (
-              <Pill icon="globe-outline" label={t('access.lookup.title')} onPress={() => setLookingUp(true)} />
-            )}
+          // One line, so that the first tick doesn't move the list under the finger.
+          <PillRow>
+            <View aria-live="polite" style={styles.seats}>
+              <Badge
+                tone={seatsLeft > 0 ? 'info' : 'warning'}
+                label={seatsLeft > 0 ? t('courses.enroll.seatsLeft', { count: seatsLeft }) : t('errors.course_full')}
+              />
+            </View>
             {chosen.length > 0 && (
               <Pill
                 icon="checkmark"
@@ -116,7 +116,10 @@ const EnrollPicker = ({ frame, course, roll }) => {
                 onPress={() => setReviewing(!isReviewing)}
               />
             )}
-          </Row>
+            {isLimited && (
+              <Pill icon="globe-outline" label={t('access.lookup.title')} onPress={() => setLookingUp(true)} />
+            )}
+          </PillRow>
         )}
       </View>
       <StudentResults
@@ -149,7 +152,7 @@ const EnrollPicker = ({ frame, course, roll }) => {
 
 const styles = StyleSheet.create({
   tools: { gap: space.md, paddingVertical: space.md },
-  seats: { minHeight: sizes.touch, alignContent: 'center', marginVertical: -6 },
+  seats: { minHeight: sizes.touch, justifyContent: 'center' },
   list: { ...cardSurface, flexGrow: 0, marginBottom: space.md },
   rows: { paddingHorizontal: space.md, paddingVertical: space.xs },
 });

@@ -1,4 +1,5 @@
 import { useCan } from '../../hooks/useCan';
+import { useReference } from '../../hooks/useReference';
 import { Card, EmptyState, Rows, useLanguage } from '../ui';
 import FirstStep from './FirstStep';
 import { useFirstSteps } from './useFirstSteps';
@@ -8,6 +9,7 @@ const FirstSteps = ({ figures }) => {
   const { t } = useLanguage();
   const mayEdit = useCan('edit');
   const steps = useFirstSteps(figures);
+  const hasLists = Boolean(useReference().query.data);
   const isEmpty = figures.students === 0;
   const left = steps.filter(({ isDone }) => !isDone);
 
@@ -22,7 +24,7 @@ const FirstSteps = ({ figures }) => {
       </Card>
     );
   }
-  if (!mayEdit || left.length === 0) return null;
+  if (!mayEdit || !hasLists || left.length === 0) return null;
 
   return (
     <Rows title={t('dashboard.start.title')}>

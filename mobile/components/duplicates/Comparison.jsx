@@ -1,5 +1,5 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
 import { send } from '../../stores/register';
@@ -23,6 +23,9 @@ const Comparison = () => {
   const [viewed, setViewed] = useState(null);
   // A choice holds only for the values that it was made on.
   const choices = chosen.version === version ? (chosen.choices ?? {}) : {};
+  const lines = query.data ? comparedLines(query.data, { t, format, language, ...reference }) : [];
+  const undecided = lines.filter(({ key, isClash }) => isClash && !choices[key]);
+  const firstUndecided = useRef(null);
 
   // Either record can be opened from here and deleted, which leaves nothing to compare.
   const isGone = query.error?.code === 'not_found';
@@ -51,7 +54,10 @@ const Comparison = () => {
   });
   const [merge, isMerging] = useAction(async () => {
     setHasTried(true);
-    if (clashes.some(({ key }) => !choices[key])) return notify.error(t('errors.merge_undecided'));
+    if (clashes.some(({ key }) => !choices[key])) {
+      firstUndecided.current?.reveal();
+      return notify.error(t('errors.merge_undecided'));
+    }
     const question = {
       title: t('duplicates.confirmMerge'),
       message: t('duplicates.mergeMessage'),
@@ -95,12 +101,13 @@ const Comparison = () => {
               ))}
             </Grid>
             <Rows>
-              {comparedLines(preview, { t, format, language, ...reference }).map((line) => (
+              {lines.map((line) => (
                 <ComparedLine
                   key={line.key}
+                  ref={line === undecided[0] ? firstUndecided : null}
                   line={line}
                   choice={choices[line.key]}
-                  isMissed={hasTried && line.isClash && !choices[line.key]}
+                  isMissed={hasTried && undecided.includes(line)}
                   onView={setViewed}
                   onChoose={(side) => setChosen({ version, choices: { ...choices, [line.key]: side } })}
                 />

@@ -57,6 +57,7 @@ const VillageList = ({ value, recentIds, isOffered = always, onPick, onPropose }
       />
       <LongList
         data={rows}
+        query={reference.query}
         renderItem={renderRow}
         screenful={10}
         empty={

@@ -1,21 +1,22 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { colors, radius, sizes, space } from '../../config/theme';
-import { Text, Touchable, useLanguage } from '../ui';
+import { colors, radius, space } from '../../config/theme';
+import { Text, Touchable, useIsWide, useLanguage } from '../ui';
 
 const [WIDTH, TALLEST, SHORTEST] = [28, 110, 2];
 
-// A column for each `{ key, label, value }`. More months than fit scroll sideways.
+// A column for each `{ key, label, value }`. A line holds a year at a desk, and half of one on a phone.
 const MonthlyTrend = ({ items, onPress }) => {
   const { format } = useLanguage();
+  const minWidth = `${Math.floor(1000 / Math.min(items.length || 1, useIsWide() ? 12 : 6)) / 10}%`;
   const largest = Math.max(1, ...items.map(({ value }) => value));
 
   return (
-    <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.months}>
+    <View style={styles.months}>
       {items.map((item) => {
         const height = Math.max(SHORTEST, (TALLEST * item.value) / largest);
         return (
-          <Touchable key={item.key} onPress={onPress && (() => onPress(item))} style={styles.month}>
+          <Touchable key={item.key} onPress={onPress && (() => onPress(item))} style={[styles.month, { minWidth }]}>
             <Text variant="label" center style={{ marginTop: TALLEST - height }}>
               {format.number(item.value)}
             </Text>
@@ -28,18 +29,16 @@ const MonthlyTrend = ({ items, onPress }) => {
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  months: { flexGrow: 1 },
+  months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
   month: {
-    flexGrow: 1,
-    minWidth: sizes.touch,
     alignItems: 'center',
     gap: space.xs,
-    padding: space.xs,
+    paddingVertical: space.xs,
     borderRadius: radius.control,
     outlineOffset: -2,
   },

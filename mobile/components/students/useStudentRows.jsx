@@ -42,6 +42,7 @@ export const useStudentRows = () => {
           key: 'documents',
           title: t('field.documents'),
           flex: 1.7,
+          elementWidth: 92,
           render: ({ documentKinds }) => <DocumentsBadge kinds={documentKinds} />,
         },
       ],

@@ -1,7 +1,11 @@
 // The key that opens the backups, with how to keep and use it.
 #import "style.typ": *
 
-#let typed(size, lines) = text(font: "DejaVu Sans Mono", size: size, dir: ltr, lang: "en", lines.join("\n"))
+#let typed(size, lines) = {
+  let mono = "DejaVu Sans Mono"
+  show ".": dot => text(font: mono, dot)
+  text(font: mono, size: size, dir: ltr, lang: "en", lines.join("\n"))
+}
 
 #show: report.with(title: data.title, kicker: data.kicker)
 #set text(size: 12pt)

@@ -1,30 +1,29 @@
 import { StyleSheet, View } from 'react-native';
-import { cardSurface, colors, space, textScale } from '../../../config/theme';
+import { cardSurface, colors, space } from '../../../config/theme';
 import { useIsWide } from '../../../hooks/useIsWide';
 import Icon from '../text/Icon';
 import { memoBesides } from '../memoBesides';
 import Text from '../text/Text';
-import { wordWidth } from '../text/wordWidth';
 import Touchable from '../buttons/Touchable';
 
-// One headline figure.
+// One headline figure. Its label has the whole width, so that tiles look alike however long their words are.
 const Tile = ({ icon, figure, label, note, onPress }) => {
   const isWide = useIsWide();
   return (
     <Touchable onPress={onPress} style={[styles.tile, isWide && styles.wideTile]}>
-      {icon && (
-        <View style={styles.plate}>
-          <Icon name={icon} tone="info" />
-        </View>
-      )}
-      <View style={[styles.words, { flexBasis: Math.max(84 * textScale, wordWidth(label, 'note')) }]}>
+      <View style={styles.top}>
+        {icon && (
+          <View style={styles.plate}>
+            <Icon name={icon} tone="info" />
+          </View>
+        )}
         <Text variant={isWide ? 'display' : 'title'}>{figure}</Text>
-        <Text variant="note" tone="quiet">
-          {label}
-        </Text>
       </View>
+      <Text variant="note" tone="quiet">
+        {label}
+      </Text>
       {Boolean(note) && (
-        <Text variant="caption" tone="quiet" style={styles.note}>
+        <Text variant="caption" tone="quiet">
           {note}
         </Text>
       )}
@@ -33,21 +32,10 @@ const Tile = ({ icon, figure, label, note, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  tile: {
-    ...cardSurface,
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'flex-start',
-    alignItems: 'flex-start',
-    columnGap: space.sm,
-    rowGap: space.xs,
-    padding: space.md,
-  },
-  wideTile: { columnGap: space.lg, padding: space.lg },
-  plate: { marginTop: 6, padding: 7, borderRadius: 10, backgroundColor: colors.infoTint },
-  words: { flexGrow: 1, flexShrink: 1 },
-  note: { width: '100%' },
+  tile: { ...cardSurface, flexGrow: 1, padding: space.md },
+  wideTile: { padding: space.lg },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginBottom: space.xs },
+  plate: { padding: 6, borderRadius: 10, backgroundColor: colors.infoTint },
 });
 
 export default memoBesides('onPress', Tile);

@@ -46,7 +46,7 @@ const Overlays = ({ sheetId }) => {
 
   return (
     <>
-      {!cover && <ToastHost />}
+      {!cover && <ToastHost isInSheet={Boolean(sheetId)} />}
       {question ? <Question {...question} above={cover} /> : cover}
     </>
   );

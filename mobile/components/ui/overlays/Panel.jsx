@@ -19,7 +19,7 @@ const useReturnFocus = () => {
 };
 
 // The frame under Sheet and the confirm dialog. React Native's Modal, unlike Paper's, traps focus and closes on Escape.
-const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, isCovered, above, children }) => {
+const Panel = ({ title, onClose, footer, ruled, scroll = true, tall, width = 480, isCovered, above, children }) => {
   const { t } = useLanguage();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
@@ -70,7 +70,7 @@ const Panel = ({ title, onClose, footer, scroll = true, tall, width = 480, isCov
               ) : (
                 <View style={[styles.body, styles.fitted]}>{children}</View>
               )}
-              {footer && <ButtonBar style={styles.footer}>{footer}</ButtonBar>}
+              {footer && <ButtonBar style={[styles.footer, ruled && styles.ruled]}>{footer}</ButtonBar>}
             </View>
           </View>
           {above}
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   fitted: { flexGrow: 1, flexShrink: 1 },
   footer: { padding: space.lg, paddingTop: space.xs },
+  ruled: { paddingTop: space.md, paddingBottom: space.md, borderTopWidth: 1, borderTopColor: colors.line },
 });
 
 export default Panel;

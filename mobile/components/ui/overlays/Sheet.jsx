@@ -14,7 +14,7 @@ const Sheet = ({ visible = true, ...panel }) => {
     if (visible) return pileSheet(id);
   }, [id, visible]);
 
-  return visible ? <Panel {...panel} isCovered={isCovered} above={<Overlays sheetId={id} />} /> : null;
+  return visible ? <Panel ruled {...panel} isCovered={isCovered} above={<Overlays sheetId={id} />} /> : null;
 };
 
 export default Sheet;

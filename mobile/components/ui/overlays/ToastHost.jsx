@@ -11,7 +11,7 @@ import Notice from '../feedback/Notice';
 const SLIDE = { type: 'timing', duration: 180 };
 
 // Shows the toast clear of Save and, on a phone, of the field being typed in, and lets presses through it.
-const ToastHost = () => {
+const ToastHost = ({ isInSheet }) => {
   const toast = useDialogs((state) => state.toast);
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -31,7 +31,7 @@ const ToastHost = () => {
           animationConfig={SLIDE}
           config={{ notice }}
           swipeable={false}
-          position={isWide ? 'bottom' : 'top'}
+          position={isWide && !isInSheet ? 'bottom' : 'top'}
           topOffset={insets.top + space.xs}
           bottomOffset={96}
         />

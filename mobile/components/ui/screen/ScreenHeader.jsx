@@ -1,16 +1,22 @@
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../../config/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space, textScale } from '../../../config/theme';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useLanguage } from '../../../stores/languageStore';
 import Button from '../buttons/Button';
 import { goBack } from './goBack';
 import IconButton from '../buttons/IconButton';
 import Text from '../text/Text';
+import { wordWidth } from '../text/wordWidth';
+
+const MOST_ENLARGED = 1.5;
 
 // The top of a Screen: a white bar with icons on a phone, a page heading with labelled buttons at desk width.
 const ScreenHeader = ({ title, subtitle, back, actions, primaryAction, end, style }) => {
   const { t } = useLanguage();
   const isWide = useIsWide();
+  // The buttons go to a second line before a word of the title breaks.
+  const longestWord = wordWidth(title, 'title') * Math.min(1, MOST_ENLARGED / textScale) + space.sm;
+  const narrowTitles = { minWidth: Math.min(longestWord, 0.7 * useWindowDimensions().width) };
 
   return (
     <View style={[styles.header, isWide ? styles.wideHeader : styles.narrowHeader, style]}>
@@ -22,13 +28,13 @@ const ScreenHeader = ({ title, subtitle, back, actions, primaryAction, end, styl
           style={styles.back}
         />
       )}
-      <View style={[styles.titles, isWide && styles.wideTitles]}>
+      <View style={[styles.titles, isWide ? styles.wideTitles : narrowTitles]}>
         <Text
           role="heading"
           aria-level={1}
           variant={isWide ? 'display' : 'title'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MOST_ENLARGED}
         >
           {title}
         </Text>
@@ -39,12 +45,16 @@ const ScreenHeader = ({ title, subtitle, back, actions, primaryAction, end, styl
         )}
       </View>
       {end && <View style={!isWide && styles.end}>{end}</View>}
-      {actions.map(({ danger, ...action }) =>
-        isWide ? (
+      {isWide ? (
+        actions.map(({ danger, ...action }) => (
           <Button key={action.label} variant={danger ? 'danger' : 'outline'} {...action} />
-        ) : (
-          <IconButton key={action.label} tone={danger ? 'danger' : 'primary'} {...action} />
-        ),
+        ))
+      ) : (
+        <View style={styles.icons}>
+          {actions.map(({ danger, ...action }) => (
+            <IconButton key={action.label} tone={danger ? 'danger' : 'primary'} {...action} />
+          ))}
+        </View>
       )}
       {isWide && primaryAction && <Button icon="add" {...primaryAction} />}
     </View>
@@ -52,13 +62,14 @@ const ScreenHeader = ({ title, subtitle, back, actions, primaryAction, end, styl
 };
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   narrowHeader: { minHeight: 58, paddingStart: space.lg, paddingEnd: space.xs, paddingVertical: space.xs },
-  wideHeader: { minHeight: 88, flexWrap: 'wrap', gap: space.sm, paddingTop: space.xl, paddingBottom: space.md },
+  wideHeader: { minHeight: 88, gap: space.sm, paddingTop: space.xl, paddingBottom: space.md },
   back: { marginStart: -space.md },
   titles: { flex: 1, paddingEnd: space.sm },
   wideTitles: { minWidth: 180 },
   subtitle: { marginTop: -2 },
+  icons: { flexDirection: 'row', marginStart: 'auto' },
   end: { maxWidth: '55%', marginEnd: space.md },
 });
 
