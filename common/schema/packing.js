@@ -1,4 +1,4 @@
-import { ANCESTRY, fieldsWhere } from '../records/columns.js';
+import { ANCESTRY, presenterOf } from '../records/columns.js';
 import { POINTERS, RECORDS } from '../records/index.js';
 import { UUID } from '../rules/fields.js';
 import { ancestryUnder } from '../rules/reference.js';
@@ -39,21 +39,15 @@ export const packBatch = ({ table, columns, rows }) => {
   return { table, columns, values };
 };
 
-// A search key is folded from a list itself, and not from the JSON that stores it.
-const withListsRead = (batch) => {
-  const lists = fieldsWhere(RECORDS[batch.table], ({ rule }) => rule?.type === 'array');
-  const records = asObjects(batch);
-  for (const record of records) for (const name of lists) record[name] &&= JSON.parse(record[name]);
-  return records;
-};
-
 export const unpackBatch = ({ table, columns, values, rows }) => {
   if (rows) return { table, columns, rows };
   const cells = values.map((given) => (typeof given === 'string' ? idsFromText(given) : given));
   const batch = { table, columns, rows: cells.find(Boolean).map((_, at) => cells.map((column) => column?.[at])) };
-  for (const [column, keyOf] of Object.entries(RECORDS[table]?.searchKeys ?? {})) {
+  const { searchKeys } = RECORDS[table] ?? {};
+  const records = searchKeys && asObjects(batch).map(presenterOf(RECORDS[table]));
+  for (const column in searchKeys) {
     const index = columns.indexOf(column);
-    withListsRead(batch).forEach((record, at) => (batch.rows[at][index] = keyOf(record)));
+    records.forEach((record, at) => (batch.rows[at][index] = searchKeys[column](record)));
   }
   return batch;
 };
