@@ -3756,6 +3756,39 @@ paths:
           description: OK
           content: { application/json: { schema: { $ref: '#/components/schemas/WriteResult' } } }
         default: { $ref: '#/components/responses/Refusal' }
+    delete:
+      summary: Give up on one’s own write that the server keeps failing on, so that no try of it can still land
+      description:
+        Gives the write’s answer if it has one, and undoes nothing. Otherwise its answer is from now on a 409 with the
+        code `server_error`, which ends any batch that holds it, and the write can only be made under another key.
+      x-access: clerk
+      parameters: [{ name: key, in: path, required: true, schema: { type: string, maxLength: 200 } }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/WriteResult' } } }
+        default: { $ref: '#/components/responses/Refusal' }
+  /writes/{key}/seal:
+    post:
+      summary: Give the secrets under which a device seals one’s own earlier write, once its record is out of sight
+      description:
+        Without a `salt`, it gives new ones, from each of the site’s keys. With one, it gives the same again if a
+        restore has lost the write, and otherwise 404.
+      x-access: viewer
+      parameters: [{ name: key, in: path, required: true, schema: { type: string } }]
+      requestBody:
+        content:
+          application/json:
+            schema: { type: object, properties: { salt: { type: string, maxLength: 200 } } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties: { salt: { type: string }, secrets: { type: array, items: { type: string } } }
+        default: { $ref: '#/components/responses/Refusal' }
   /cooperatives/{id}/confirm:
     post:
       summary: Confirm a proposed cooperative

@@ -61,6 +61,18 @@ it('shares its keys with the single routes, and shows an answer only to its own 
   await api.admin.get(`/writes/${write.key}`).expect(404);
 });
 
+it('refuses for good a write that was withdrawn before it came, and undoes none that had come', async () => {
+  const [early, late] = [await api.make.studentFields(), await api.make.studentFields()].map((fields) =>
+    call('post', '/students', fields),
+  );
+  await send([early]);
+  expect(await bodyOf(api.clerk.delete(`/writes/${early.key}`))).toMatchObject({ key: early.key, status: 201 });
+  expect(await bodyOf(api.clerk.delete(`/writes/${late.key}`))).toMatchObject({ body: { code: 'server_error' } });
+
+  expect(statusesOf(await send([early, late]))).toEqual([201, 409]);
+  await api.clerk.delete(`/writes/${'k'.repeat(201)}`).expect(400);
+});
+
 it('repeats a long answer as it first was', async () => {
   const students = await api.make.students(12);
   const { id } = await api.make.course({ students, capacity: 12 });

@@ -11,7 +11,7 @@ const ROWS_PER_STATEMENT = 200;
 export const perStatement = (items, size = ROWS_PER_STATEMENT) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, part) => items.slice(part * size, (part + 1) * size));
 
-const columnsIn = (rows) => {
+export const columnsIn = (rows) => {
   const columns = new Set();
   for (const row of rows) for (const column in row) columns.add(column);
   return [...columns];
@@ -45,6 +45,15 @@ export const createWriter = (db, { stamp, now, userId, newId }) => {
       .set({ ...values, stamp })
       .where(matching(match))
       .execute();
+  const edit = async (table, match, rows, values) => {
+    const newest = rows
+      .map(({ updatedAt }) => updatedAt)
+      .sort()
+      .at(-1);
+    const edited = { ...(newest && { updatedAt: nextVersion(now, newest) }), ...values };
+    await set(table, match, edited);
+    for (const before of rows) changes.push({ table, before, after: { ...before, ...edited, stamp } });
+  };
 
   return {
     db,
@@ -61,10 +70,13 @@ export const createWriter = (db, { stamp, now, userId, newId }) => {
     },
 
     /** A user's edit of the stored row `before`. */
-    async update(table, before, values) {
-      const edited = { ...(before.updatedAt && { updatedAt: nextVersion(now, before.updatedAt) }), ...values };
-      await set(table, keyOf(table, before), edited);
-      changes.push({ table, before, after: { ...before, ...edited, stamp } });
+    update: (table, before, values) => edit(table, keyOf(table, before), [before], values),
+
+    /** The same edit of each row that `match` finds, in one statement. Gives them as they were. */
+    async updateAll(table, match, values) {
+      const rows = await findRows(db, table, match);
+      await edit(table, match, rows, values);
+      return rows;
     },
 
     /** Like `update`, for the row that `match` finds. Gives whether there was one. */

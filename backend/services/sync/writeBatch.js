@@ -6,6 +6,7 @@ import { invalidField, Refusal } from '../../../common/rules/refusal.js';
 import { requireInSight } from '../../../common/scope/reach.js';
 import { WRITES } from '../../../common/writes/index.js';
 import { perStatement } from '../../../common/writes/writer.js';
+import { upToWithdrawn } from './earlierWrites.js';
 import { readServerState } from './serverState.js';
 import { LARGEST_GROUP } from '../writes/commitGroups.js';
 import { answerWrite, performWrite } from '../writes/runWrite.js';
@@ -80,7 +81,7 @@ export const answerBatch = async (site, caller, batch, explain) => {
   };
   const results = [];
   // Writes take their turns in the order that they ask, and those that wait together share a commit.
-  for (const calls of perStatement(writes, LARGEST_GROUP)) {
+  for (const calls of perStatement(await upToWithdrawn(site, caller.user, writes), LARGEST_GROUP)) {
     for (const result of await Promise.all(calls.map(resultOf))) {
       results.push(result);
       if (result.status >= 500) return { results };

@@ -1,5 +1,13 @@
 import { sql } from 'kysely';
-import { admitWalkIn, editStudent, expectSameAsServer, fieldPerTest, takeAttendance } from './support/field.js';
+import {
+  admitWalkIn,
+  editStudent,
+  enterScores,
+  expectSameAsServer,
+  fieldPerTest,
+  rollOf,
+  takeAttendance,
+} from './support/field.js';
 import { failingOn, stuckIn } from './support/network.js';
 
 const HOUR = 3_600_000;
@@ -101,33 +109,73 @@ test.each([
   await expectSameAsServer(field, phone);
 });
 
-describe('a registration lands late, after the server failed on its other tries', () => {
-  const landLate = async (meanwhile) => {
-    const [phone, stuck] = [await field.phone('down'), []];
-    const id = await admitWalkIn(phone, field.course, await field.make.studentFields({ fullName: 'Coumba Dia' }));
+describe('a first try is stuck in the link, while the server fails on the others', () => {
+  let phone, stuck;
+
+  const tryOnce = async () => {
     phone.network = ({ url }) => (url === '/writes' ? stuckIn(stuck) : 'up');
     await Promise.allSettled([phone.sync()]);
-    await meanwhile?.(phone, { id });
-    const fault = failingOn(phone.unsent[0].key, { isApplied: false });
-    phone.network = () => fault;
-    await syncOften(phone);
-    expect(phone.cases()).toMatchObject([{ situation: 'server_error' }]);
-    await stuck[0]();
-    phone.network = 'down';
-    await phone.choose('sendAgain');
-    await phone.reconnect();
-    return phone;
   };
 
-  test('trying again finds it done', async () => {
-    const phone = await landLate();
-    expect(phone.held).toEqual([]);
-    expect(await field.names()).toEqual(['Awa Sy', 'Binta Ba', 'Coumba Dia']);
+  /** `onWithdrawal` runs as the phone gives the write up, and names the network for that request. */
+  const keepFailing = (onWithdrawal = () => 'up') => {
+    const fault = failingOn(phone.unsent[0].key, { isApplied: false });
+    phone.network = ({ method }) => (method === 'delete' ? onWithdrawal() : fault);
+    return syncOften(phone);
+  };
+
+  const scoreOfAwa = async () => (await rollOf(phone, field.course))[0].scoreAfter;
+
+  beforeEach(async () => ([phone, stuck] = [await field.phone('down'), []]));
+
+  describe('scores', () => {
+    beforeEach(() => enterScores(phone, field.course, { [field.awa.id]: { scoreAfter: 15 } }).then(tryOnce));
+
+    test('that are under review can no longer arrive by it', async () => {
+      await keepFailing();
+      await stuck[0]();
+      await phone.reconnect();
+      expect([phone.reasons(), await scoreOfAwa()]).toEqual([['saveScores: server_error'], null]);
+
+      await phone.choose('sendAgain');
+      await phone.sync();
+      expect([phone.reasons(), await scoreOfAwa()]).toEqual([[], 15]);
+    });
+
+    test('that arrive by it at the last moment are not held', async () => {
+      await keepFailing(() => stuck[0]().then(() => 'up'));
+      expect([phone.reasons(), await scoreOfAwa()]).toEqual([[], 15]);
+      await expectSameAsServer(field, phone);
+    });
+
+    test('are held even if the phone never hears that the server gave them up', async () => {
+      await keepFailing(() => 'replyLost');
+      await phone.reconnect();
+      expect(phone.reasons()).toEqual(['saveScores: server_error']);
+    });
+  });
+
+  test('a registration that a later edit has joined is sent once, with that edit', async () => {
+    const id = await admitWalkIn(phone, field.course, await field.make.studentFields({ fullName: 'Coumba Dia' }));
+    await tryOnce();
+    await editStudent(phone, { id }, { fullName: 'Coumba Sow' });
+    await keepFailing();
+    await stuck[0]();
+    await phone.reconnect();
+    await phone.choose('sendAgain');
+    await phone.sync();
+
+    expect([phone.held, await field.names()]).toEqual([[], ['Awa Sy', 'Binta Ba', 'Coumba Sow']]);
+    expect(await field.marks()).toEqual({ [id]: 'present' });
     await expectSameAsServer(field, phone);
   });
 
-  test('an edit that has joined it is not taken for sent', async () => {
-    const phone = await landLate((device, student) => editStudent(device, student, { fullName: 'Coumba Sow' }));
-    expect(phone.held[0].input.fullName).toBe('Coumba Sow');
+  test('edits that their user has discarded never arrive', async () => {
+    await editStudent(phone, field.awa, { fullName: 'Awa Diallo' });
+    await editStudent(phone, field.awa, { fullName: 'Awa Kane' }).then(tryOnce);
+    await keepFailing();
+    await phone.choose('discard');
+    await stuck[0]();
+    expect(await field.names()).toEqual(['Awa Sy', 'Binta Ba']);
   });
 });

@@ -1,4 +1,3 @@
-import Database from 'better-sqlite3';
 import fc from 'fast-check';
 import winston from 'winston';
 import { startBackend } from '../../../../backend/__tests__/support/backend.js';
@@ -7,14 +6,10 @@ import { flatten } from '../../../../common/records/answers.js';
 import { RECORDS } from '../../../../common/records/index.js';
 import { MARKS } from '../../../../common/rules/attendance.js';
 import { requestFor } from '../../../../common/writes/index.js';
-import { applyQueue, revertQueue } from '../queue/overlay.js';
-import { loadQueue } from '../queue/queue.js';
-import { ownerOf } from '../engine.js';
 import { DECISIONS } from '../review/decisions.js';
 import { LOST, SERVER_FAULT } from '../review/hold.js';
-import { prepareDatabase } from '../storage/database.js';
 import { expectSameAsServer } from './support/field.js';
-import { asExpoDatabase } from './support/nodeSqlite.js';
+import { expectQueueShown } from './support/overlay.js';
 import { createWorld, play, STEP_NAMES, stories } from './support/simulation.js';
 import { unwatched } from './support/watchedValues.js';
 
@@ -33,21 +28,9 @@ const factsOf = ({ input: { id, courseId, studentIds, sessionDate, records, ...v
     value: String(value),
   }));
 
-/** A pull reverts only some writes. The copy must still be what applying them all afresh would make it. */
-const expectQueueShown = async (phone) => {
-  if (!phone.copy.isComplete) return;
-  const database = new Database(phone.database.serialize());
-  const tx = { db: await prepareDatabase(asExpoDatabase(database)), owner: ownerOf(phone.session), touch: () => {} };
-  Object.assign(tx, { queue: await loadQueue(tx), userId: phone.session.user.id, newId: () => 'new' });
-  await revertQueue(tx).then(() => applyQueue(tx));
-
-  const contents = (source, table) =>
-    source
-      .prepare(`select * from ${table} order by ${RECORDS[table].key}`)
-      .all()
-      .map(({ id, stamp, updatedAt, ...row }) => row);
-  for (const table in RECORDS) expect(contents(phone.database, table)).toEqual(contents(database, table));
-  database.close();
+const expectQueueShownAfterPull = async ({ phones }, step) => {
+  const phone = phones[step.phone];
+  if (phone.unsent.length > 0 && phone.requests.some(({ url }) => url === '/changes')) await expectQueueShown(phone);
 };
 
 const settle = async ({ phones, site }) => {
@@ -74,8 +57,7 @@ const factsIn = ({ promised, applied, erased, givenUp, phones, samePeople }) => 
     erased.some(
       (erasure) => unite(about).includes(unite(erasure.about)) && (erasure.phone !== phone || index < erasure.until),
     );
-  const isExcused = (fact, index) =>
-    fact.wasKilled || fact.hasLeftSight || givenUp.includes(fact.record) || isErased(fact, index);
+  const isExcused = (fact, index) => fact.wasKilled || givenUp.includes(fact.record) || isErased(fact, index);
   return {
     promised: united(promised.map((fact, index) => ({ ...fact, isExcused: isExcused(fact, index) }))),
     applied: united(applied),
@@ -154,7 +136,7 @@ const simulate = (sabotage) =>
     const backend = await startBackend({ log: SILENT_LOG });
     try {
       const world = await createWorld(backend);
-      await play(world, story, sabotage);
+      await play(world, story, sabotage ?? expectQueueShownAfterPull);
       for (const phone of world.phones) await expectQueueShown(phone);
       await settle(world);
       await unwatched(world);

@@ -2,6 +2,7 @@ import { RECORDS } from '../../../../common/records/index.js';
 import { REFERENCE_LISTS } from '../../../../common/records/reference.js';
 import { unpackBatch } from '../../../../common/schema/packing.js';
 import { afterCopyCleared, beforeDownloadPage, landChanges } from '../queue/aroundPull.js';
+import { unsealedWrites } from '../queue/departed.js';
 import { applyBatches, clearCopy } from './copy.js';
 import { changeCopyState, readCopyState } from './copyState.js';
 
@@ -67,7 +68,7 @@ const finishPull = async (tx, { batches, cursor, stamp, user, isAppOutdated }) =
   });
   if (!before.isComplete) tx.touch(TABLES);
   const released = await landChanges(tx, [...(await takeWaitingBatches(tx.db)), ...batches], { stamp, user, before });
-  return released > 0 || !before.isComplete;
+  return released > 0 || !before.isComplete || unsealedWrites(tx.queue).length > 0;
 };
 
 /** Each page is stored with its cursor, so that a cut loses none, while the next is on its way. */

@@ -27,6 +27,6 @@ export const keepFile = async (tx, { kind, input }, bytes) => {
 /** Gives up the files that the server has, which are otherwise kept in case it is restored without them. */
 export const forgetSentFiles = ({ queue }) =>
   queue
-    .list('landed')
+    .list('landed', 'departed')
     .filter((write) => carriesFile(write) && !write.isDoubted)
     .forEach(queue.remove);

@@ -5,7 +5,7 @@ import { dropUnseen } from '../copy/sight.js';
 import { reconsiderHeld } from '../review/release.js';
 import { eraseDeleted, forgetOldWrites } from './erasure.js';
 import { applyQueue, revertOutdated, revertQueue, revertUnder } from './overlay.js';
-import { ACCEPTED, SHOWN } from './queue.js';
+import { AT_RISK, SHOWN } from './queue.js';
 
 /** The emptied copy shows no write any more. */
 export const forgetApplied = ({ queue }) => {
@@ -15,26 +15,19 @@ export const forgetApplied = ({ queue }) => {
 /** The server may have been restored: it may lack what it accepted, and its stamps may have gone back. */
 export const afterCopyCleared = ({ queue }) => {
   forgetApplied({ queue });
-  for (const write of queue.list(...ACCEPTED)) queue.change(write, { isDoubted: true });
+  for (const write of queue.list(...AT_RISK)) queue.change(write, { isDoubted: true });
   for (const write of queue.list('held')) queue.change(write, { refusal: { ...write.refusal, stamp: undefined } });
 };
 
 export const beforeDownloadPage = revertQueue;
 
 /** The rows that batches of the feed change and delete, each as `{ entity, rowKey }`. */
-const rowsIn = (batches) => {
-  const keysIn = ({ columns, rows }, key) => rows.map((row) => key.map((column) => row[columns.indexOf(column)]));
-  return {
-    changed: batches
-      .filter(({ table }) => RECORDS[table])
-      .flatMap((batch) =>
-        keysIn(batch, RECORDS[batch.table].key).map((key) => ({ entity: batch.table, rowKey: key.join('/') })),
-      ),
-    deleted: batches
-      .filter(({ table }) => table === 'tombstones')
-      .flatMap((batch) => keysIn(batch, ['entity', 'rowKey']).map(([entity, rowKey]) => ({ entity, rowKey }))),
-  };
-};
+const rowsIn = (batches) =>
+  batches.flatMap(({ table, columns, rows }) => {
+    const cellsOf = (names) => rows.map((row) => names.map((column) => row[columns.indexOf(column)]));
+    if (table === 'tombstones') return cellsOf(['entity', 'rowKey']).map(([entity, rowKey]) => ({ entity, rowKey }));
+    return RECORDS[table] ? cellsOf(RECORDS[table].key).map((key) => ({ entity: table, rowKey: key.join('/') })) : [];
+  });
 
 /**
  * Ends a pull: the writes that it bears on are reverted, its rows go in, and those writes are applied again.
@@ -59,6 +52,6 @@ export const landChanges = async (tx, batches, { stamp, user, before }) => {
   if (isNewDay || batches.length > 0) await refreshStatistics(tx.db);
   await applyQueue(tx);
   if (!can(user.role, 'edit')) return 0;
-  const records = [...pulled.changed, ...pulled.deleted].map(({ entity, rowKey }) => `${entity}/${rowKey}`);
+  const records = pulled.map(({ entity, rowKey }) => `${entity}/${rowKey}`);
   return reconsiderHeld(tx, { stamp, pulled: isNewDay || !before.isComplete ? null : new Set(records) });
 };

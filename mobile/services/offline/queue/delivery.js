@@ -37,6 +37,12 @@ export const findAnswer = (request, write) =>
     (refusal) => (refusal.code === 'not_found' ? null : Promise.reject(refusal)),
   );
 
+/** Has the server refuse a write for good, unless it has an answer already. No earlier try can land after this. */
+export const withdraw = async (request, write, epoch) => {
+  const { data } = await request({ method: 'delete', url: `/writes/${write.key}`, headers: { 'Sanara-Epoch': epoch } });
+  return answerTo(write, data);
+};
+
 /**
  * For writes that no queue keeps. Gives `attempt(asked, work)`, where `work(nextId)` takes all its keys and ids from
  * `nextId`. When the user asks the same again after a failure it gets the same ones, but for a key that was refused.

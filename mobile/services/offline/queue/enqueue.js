@@ -69,14 +69,9 @@ export const afterOwnEdits = ({ queue }, write, refusal) => {
 };
 
 /** Adds a write to the end of the queue, and holds what the copy's `refusal` is about. Gives its ticket. */
-export const append = (
-  tx,
-  { kind, input, names, savedAt, serial, clock, releasedFrom },
-  refusal,
-  key = tx.newKey(),
-) => {
+export const append = (tx, { kind, input, names, savedAt, serial, clock, releasedFrom }, refusal) => {
   const fields = { kind, input, names, savedAt, clock, releasedFrom, ...(serial && { serial }) };
-  const added = tx.queue.add({ ...fields, state: 'pending', key });
+  const added = tx.queue.add({ ...fields, state: 'pending', key: tx.newKey() });
   if (refusal && refusal.code !== factsOf(added).doneCode) hold(tx, added, refusal);
   return added.ticket;
 };
@@ -111,7 +106,7 @@ export const enqueue = async (tx, { isTyped, ...given }) => {
  */
 export const settle = async (tx, tickets, { canGoBack }) => {
   const { queue } = tx;
-  const own = queue.from(Math.min(...tickets)).filter(({ ticket }) => tickets.has(ticket));
+  const own = queue.from(Math.min(...tickets)).filter(({ ticket, seal }) => tickets.has(ticket) && !seal);
   const [held, others] = [own.filter(({ state }) => state === 'held'), own.filter(({ state }) => state !== 'held')];
   const [refused] = held.filter((write) => !write.refusal.rows || partsOf(write).some(({ isBlank }) => !isBlank));
   const { status, code, ...details } = refused?.refusal ?? {};

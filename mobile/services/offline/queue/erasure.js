@@ -5,7 +5,7 @@ import { changeCopyState, readCopyState } from '../copy/copyState.js';
 import { deletionsIn } from '../copy/sight.js';
 import { dropDraft, keepDraft, listDrafts } from '../storage/drafts.js';
 import { dropUnusedBytes } from '../storage/fileBytes.js';
-import { factsOf, IDS, mapParts, partsOf } from './parts.js';
+import { factsOf, IDS, partsOf, withParts } from './parts.js';
 
 const KEPT_FOR_DAYS = 30;
 
@@ -26,22 +26,28 @@ const isObject = (value) => typeof value === 'object' && value !== null;
 const keysIn = (value) =>
   Object.entries(isObject(value) ? value : {}).flatMap(([key, inner]) => [key, ...keysIn(inner)]);
 
-/**
- * Those of the missing `ids` that may only have left a limited user's sight, and may come back. The device will not hear
- * if they are deleted meanwhile, so it gives them 30 days of syncing.
- */
-const awaitReturnOf = async (tx, ids, batches) => {
-  const { places, deletedIds, syncDays = [], missingSince = {} } = await readCopyState(tx);
-  if (!places) return [];
+/** Gives a test of whether a missing id may only have left a limited user's sight, and so may come back. */
+const departureTest = async (tx, batches) => {
+  const { places, deletedIds } = await readCopyState(tx);
   const deleted = new Set([...deletedIds, ...deletionsIn(batches).map(({ rowKey }) => rowKey)]);
+  return (id) => Boolean(places) && !deleted.has(id);
+};
+
+/** Those of the departed `ids` that are still awaited. The device will not hear if they are deleted, so they get 30 days. */
+const awaitReturnOf = async (tx, ids) => {
+  const { places, syncDays = [], missingSince = {} } = await readCopyState(tx);
+  if (!places) return [];
   const awaited = ids
     .map((id) => [id, missingSince[id] ?? tx.now.slice(0, 10)])
-    .filter(([id, since]) => !deleted.has(id) && (syncDays.length < KEPT_FOR_DAYS || since >= syncDays[0]));
+    .filter(([, since]) => syncDays.length < KEPT_FOR_DAYS || since >= syncDays[0]);
   await changeCopyState(tx, { missingSince: Object.fromEntries(awaited) });
   return awaited.map(([id]) => id);
 };
 
-/** Erases from landed writes and from drafts the records that the server no longer has. The copy must be whole. */
+/**
+ * Erases from landed writes and from drafts the records that the server no longer has. The copy must be whole.
+ * The parts of a write whose record may only be out of sight become a `departed` write of their own.
+ */
 export const eraseDeleted = async (tx, batches = []) => {
   const isSettled = (write) => write.state === 'landed' && !write.isDoubted;
   const writes = tx.queue.list('landed', 'held', 'sent', 'pending');
@@ -50,20 +56,27 @@ export const eraseDeleted = async (tx, batches = []) => {
   const kept = writes.filter((write) => isSettled(write) && factsOf(write).does !== 'delete');
   const drafts = await listDrafts(tx);
   const inDrafts = drafts.flatMap(({ name, value }) => [name, ...keysIn(value)].flatMap(idsIn));
-  const deleted = await missingIds(tx.db, [...kept.flatMap(idsOf), ...inDrafts]);
-  for (const write of writes) if (factsOf(write).does === 'create' && !isSettled(write)) deleted.delete(write.input.id);
-  if (deleted.size === 0) return;
+  const missing = await missingIds(tx.db, [...kept.flatMap(idsOf), ...inDrafts]);
+  for (const write of writes) if (factsOf(write).does === 'create' && !isSettled(write)) missing.delete(write.input.id);
+  if (missing.size === 0) return;
 
-  const namesDeleted = (text) => idsIn(text).some((id) => deleted.has(id));
+  const namesMissing = (text) => idsIn(text).some((id) => missing.has(id));
+  const mayHaveLeft = await departureTest(tx, batches);
   for (const write of kept) {
-    const left = mapParts(write, ({ record, row }) => (namesDeleted(record) ? null : row));
-    tx.queue.narrow(write, left);
+    const gone = partsOf(write).filter(({ record }) => namesMissing(record));
+    const left = partsOf(write).filter((part) => !gone.includes(part));
+    const departed = gone.filter(({ goesWith }) => goesWith.flatMap(idsIn).every(mayHaveLeft));
+    tx.queue.narrow(write, withParts(write, left));
+    if (departed.length > 0) tx.queue.add({ ...withParts(write, departed), state: 'departed' });
   }
-  const missingFromDrafts = inDrafts.filter((id) => deleted.has(id));
-  for (const id of await awaitReturnOf(tx, missingFromDrafts, batches)) deleted.delete(id);
+  const awaited = await awaitReturnOf(
+    tx,
+    inDrafts.filter((id) => missing.has(id) && mayHaveLeft(id)),
+  );
+  for (const id of awaited) missing.delete(id);
   for (const { name, value } of drafts) {
-    const left = JSON.stringify(value, (key, inner) => (deleted.has(key) ? undefined : inner));
-    if (namesDeleted(name)) await dropDraft(tx, name);
+    const left = JSON.stringify(value, (key, inner) => (missing.has(key) ? undefined : inner));
+    if (namesMissing(name)) await dropDraft(tx, name);
     else if (left !== JSON.stringify(value)) await keepDraft(tx, name, JSON.parse(left));
   }
 };
@@ -83,7 +96,7 @@ export const forgetOldWrites = async (tx, { syncDays = [] }) => {
   const days = [...syncDays.filter((day) => day < today), today].slice(-KEPT_FOR_DAYS);
   await changeCopyState(tx, { syncDays: days });
   if (days.length < KEPT_FOR_DAYS) return;
-  for (const write of tx.queue.list('landed')) if (write.sentAt < days[0]) tx.queue.remove(write);
+  for (const write of tx.queue.list('landed', 'departed')) if (write.sentAt < days[0]) tx.queue.remove(write);
   await forgetOthersWrites(tx, { syncDays: days });
 };
 

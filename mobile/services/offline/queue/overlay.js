@@ -5,7 +5,7 @@ import { RECORDS } from '../../../../common/records/index.js';
 import { rowKeyOf } from '../../../../common/schema/tables.js';
 import { COUNTERS } from '../../../../common/writes/counters.js';
 import { QUEUED_WRITES } from '../../../../common/writes/index.js';
-import { createWriter } from '../../../../common/writes/writer.js';
+import { columnsIn, createWriter } from '../../../../common/writes/writer.js';
 import { deleteRows, putRows } from '../copy/copy.js';
 import { findOutlines } from '../copy/sight.js';
 import { factsOf, partsOf } from './parts.js';
@@ -50,6 +50,7 @@ const applyWrite = async ({ db, queue, userId, newId, touch }, write) => {
     ...writer,
     insert: (table, rows) => writer.insert(table, cover(table, rows, { isNew: true })),
     update: (table, before, values) => writer.update(table, cover(table, [before])[0], values),
+    updateAll: async (table, match, values) => cover(table, await writer.updateAll(table, match, values)),
     remove: async (table, match) => cover(table, await writer.remove(table, match)),
     async derive(table, match, values) {
       cover(table, await findRows(db, table, match), { how: 'counted' });
@@ -71,7 +72,7 @@ export const restoreRows = async (db, condition = sql`true`) => {
   for (const table of tables) {
     const rows = covered.filter((row) => row.entity === table && row.serverRow).map((row) => JSON.parse(row.serverRow));
     // A migration may have added a column since the oldest was kept.
-    const columns = Object.keys(Object.assign({}, ...rows));
+    const columns = columnsIn(rows);
     const valuesOf = (row) => columns.map((column) => row[column]);
     if (rows.length > 0) await putRows(db, table, columns, rows.map(valuesOf));
   }
@@ -90,9 +91,25 @@ const recount = async ({ db, touch }, ids) => {
   touch(Object.keys(COUNTERS));
 };
 
+/** Gives a test of whether a write comes after one of `writes`, and either of the two needs or writes the other's record. */
+const followsAny = (writes) => {
+  const [writtenAt, usedAt] = [new Map(), new Map()];
+  const note = (firstIds, record, { id }) => firstIds.set(record, Math.min(id, firstIds.get(record) ?? id));
+  for (const write of writes) {
+    for (const { record, needs } of partsOf(write)) {
+      note(writtenAt, record, write);
+      for (const used of [record, ...needs]) note(usedAt, used, write);
+    }
+  }
+  return (write) =>
+    partsOf(write).some(
+      ({ record, needs }) => usedAt.get(record) < write.id || needs.some((needed) => writtenAt.get(needed) < write.id),
+    );
+};
+
 /**
- * Takes writes out of the copy, along with the outdated ones and any that build on a row of theirs.
- * Writes that share only a counter with them stay, and that counter is counted again.
+ * Takes writes out of the copy, along with the outdated ones, any that build on a row of theirs, and any that must be
+ * applied after them. Writes that share only a counter with them stay, and that counter is counted again.
  */
 const revert = async (tx, writes = []) => {
   const [edited, rows] = [new Set(), new Set()];
@@ -102,7 +119,8 @@ const revert = async (tx, writes = []) => {
       rowsUnder(write).forEach((id) => rows.add(id));
       if (tx.queue.get(write.id)?.covers) tx.queue.change(write, { covers: null });
     }
-    next = appliedWrites(tx).filter((write) => coversAny(write, edited));
+    const follows = followsAny(next);
+    next = appliedWrites(tx).filter((write) => coversAny(write, edited) || follows(write));
   }
   if (rows.size === 0) return;
   const sharing = appliedWrites(tx).filter((write) => coversAny(write, rows));
@@ -128,19 +146,16 @@ const replacedBy = (tx, rows) => {
   return [...merged, ...joining.map(({ record }) => record)];
 };
 
-/** Reverts the writes that a pull bears on. It has `changed` and `deleted` rows, each as `{ entity, rowKey }`. */
-export const revertUnder = async (tx, { changed, deleted }) => {
-  const keys = JSON.stringify([...changed, ...deleted]);
-  const { rows } = await sql`select id from coveredRows
-    where (entity, rowKey) in (select value ->> 'entity', value ->> 'rowKey' from json_each(${keys}))`.execute(tx.db);
+/** Reverts the writes that change or read a row which a pull changes or deletes. Each is `{ entity, rowKey }`. */
+export const revertUnder = async (tx, pulled) => {
+  const { rows } = await sql`select id from coveredRows where (entity, rowKey) in
+    (select value ->> 'entity', value ->> 'rowKey' from json_each(${JSON.stringify(pulled)}))`.execute(tx.db);
   const ids = new Set(rows.map(({ id }) => id));
-  const gone = new Set(deleted.map(({ entity, rowKey }) => `${entity}/${rowKey}`));
-  for (const record of replacedBy(tx, [...changed, ...deleted])) gone.add(record);
-  const lacksRecord = ({ record, needs }) => gone.has(record) || needs.some((other) => gone.has(other));
-  // One that changed nothing may only have lacked a row that is now coming.
-  const wasIdle = ({ covers }) => covers.edited.length === 0;
-  const isAffected = (write) =>
-    wasIdle(write) || coversAny(write, ids) || (gone.size > 0 && partsOf(write).some(lacksRecord));
+  const records = new Set([...pulled.map(({ entity, rowKey }) => `${entity}/${rowKey}`), ...replacedBy(tx, pulled)]);
+  const readsPulled = ({ record, needs }) => records.has(record) || needs.some((other) => records.has(other));
+  // One that changed nothing may only have lacked a row that is now coming, and a deletion may have more to take.
+  const mayReadAny = (write) => write.covers.edited.length === 0 || factsOf(write).does === 'delete';
+  const isAffected = (write) => mayReadAny(write) || coversAny(write, ids) || partsOf(write).some(readsPulled);
   await revert(tx, appliedWrites(tx).filter(isAffected));
 };
 

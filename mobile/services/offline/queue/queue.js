@@ -2,8 +2,11 @@ import { sql } from 'kysely';
 
 // A write is `pending` until the server answers, and then `held` for review or `sent`.
 // A sent one is `landed` once a pull has brought its rows, and is kept in case the server is restored without it.
+// It is `departed` if its record has since left a limited user's sight: see departed.js.
 export const SHOWN = ['sent', 'pending'];
 export const ACCEPTED = ['landed', 'sent'];
+/** The writes that a restore may have lost. */
+export const AT_RISK = [...ACCEPTED, 'departed'];
 
 // Writes leave in the order of their `id`. One that is queued again gets a new id, and keeps its first as `serial`.
 // Rows split off a write keep its `ticket`, by which a waiting form finds them.
@@ -27,7 +30,7 @@ export const storeChanges = async ({ db, owner }, writes, removedIds) => {
  * No id up to `usedId` is given again: a write that has left the queue may still be awaiting its verdict.
  */
 export const loadQueue = async ({ db, owner }, usedId = 0) => {
-  const byState = { pending: new Map(), held: new Map(), sent: new Map(), landed: new Map() };
+  const byState = Object.fromEntries(['pending', 'held', ...AT_RISK].map((state) => [state, new Map()]));
   const byId = new Map();
   const [changedIds, unappliedIds] = [new Set(), new Set()];
   let lastId = usedId;

@@ -1,10 +1,11 @@
 import { readCopyState } from '../copy/copyState.js';
 import { gatherHeld, hold, LOST, SERVER_FAULT, UNDATED } from '../review/hold.js';
 import { dropSuperseded } from '../review/superseded.js';
-import { deliver, findAnswer, isVerdict } from './delivery.js';
+import { deliver, findAnswer, isVerdict, withdraw } from './delivery.js';
+import { fetchOpener, sealDeparted } from './departed.js';
 import { eraseDeleted } from './erasure.js';
 import { carriesFile, factsOf } from './parts.js';
-import { ACCEPTED } from './queue.js';
+import { AT_RISK } from './queue.js';
 
 const HOUR = 3_600_000;
 const TRIES_BEFORE_HOLDING = 3;
@@ -26,9 +27,10 @@ const findLostWrites = async (device, doubted) => {
     if (await findAnswer(device.request, doubted[asked])) kept = asked + 1;
     else end = asked;
   }
+  const open = await fetchOpener(device, doubted.slice(kept));
   await device.transactWithRoom(async (tx) => {
     const settled = doubted.map(({ id }) => tx.queue.get(id) && tx.queue.change({ id }, { isDoubted: false }));
-    await holdAll(tx, settled.slice(kept).filter(Boolean), { code: LOST });
+    await holdAll(tx, await open(tx, settled.slice(kept).filter(Boolean)), { code: LOST });
     if ((await readCopyState(tx)).isComplete) await eraseDeleted(tx);
   });
 };
@@ -104,12 +106,13 @@ const recordVerdicts = async (tx, writes, verdicts) => {
 
 /** Records the server's answers to the first of `pending`, and rejects if the last is no verdict. */
 export const takeAnswers = async (device, pending, answers) => {
-  const { refusal } = answers.at(-1);
-  const isOpen = refusal && !refusal.stamp && !isVerdict(refusal);
-  const mustWait = isOpen && !(await keepsFailing(device, pending[answers.length - 1], refusal));
-  const verdicts = mustWait ? answers.slice(0, -1) : answers;
-  if (verdicts.length > 0) await device.transactWithRoom((tx) => recordVerdicts(tx, pending, verdicts));
-  if (mustWait) throw refusal;
+  const record = (writes, verdicts) => device.transactWithRoom((tx) => recordVerdicts(tx, writes, verdicts));
+  const [write, { refusal }] = [pending[answers.length - 1], answers.at(-1)];
+  if (!refusal || refusal.stamp || isVerdict(refusal)) return record(pending, answers);
+
+  if (answers.length > 1) await record(pending, answers.slice(0, -1));
+  if (!(await keepsFailing(device, write, refusal))) throw refusal;
+  await record([write], [await withdraw(device.request, write, (await readCopyState(device)).epoch)]);
 };
 
 /** The pending writes that leave in batches. Files follow them, one by one. */
@@ -117,11 +120,11 @@ export const batchedWrites = (queue) => queue.list('pending').filter((write) => 
 
 /** Takes the next step of sending, and resolves to false if there is none. Rejects when a write gets no verdict. */
 export const sendBatch = async (device) => {
-  const [pending, accepted] = await device.readQueue((queue) => [batchedWrites(queue), queue.list(...ACCEPTED)]);
+  const [pending, accepted] = await device.readQueue((queue) => [batchedWrites(queue), queue.list(...AT_RISK)]);
   const doubted = accepted.filter(({ isDoubted }) => isDoubted);
   if (doubted.length > 0) return findLostWrites(device, doubted).then(() => true);
   if (pending.some(({ clock }) => clock)) return checkDates(device).then(() => true);
-  if (pending.length === 0) return false;
+  if (pending.length === 0) return sealDeparted(device).then(() => false);
 
   await takeAnswers(device, pending, await askServer(device, pending));
   return true;

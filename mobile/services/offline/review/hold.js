@@ -41,8 +41,6 @@ export const gatherHeld = async (tx, justHeld) => {
     const holder = queue.get(id);
     const joined = mapParts(holder, ({ record, row }) => (record === earlier.record ? combine(row, values) : row));
     queue.narrow(holder, joined);
-    // An answer under the old key would not be about these values.
-    queue.change(holder, { key: tx.newKey() });
   };
 
   for (const [turn, write] of asTyped(queue.list('held', 'pending')).entries()) {

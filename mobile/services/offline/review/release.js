@@ -2,7 +2,7 @@ import { flatten } from '../../../../common/records/answers.js';
 import { isSame } from '../../../../common/writes/edits.js';
 import { readCopyState } from '../copy/copyState.js';
 import { afterOwnEdits, append, enqueue, refusalByCopy } from '../queue/enqueue.js';
-import { carriesFile, factsOf, faultOf, partsOf, withParts } from '../queue/parts.js';
+import { factsOf, faultOf, partsOf, withParts } from '../queue/parts.js';
 import { ACCEPTED, asTyped } from '../queue/queue.js';
 import { CONFLICT, LOST, SERVER_FAULT, UNDATED } from './hold.js';
 import { remainderAfter } from './superseded.js';
@@ -12,13 +12,6 @@ import { remainderAfter } from './superseded.js';
 // The copy cannot tell when these are put right.
 const LEFT_TO_THE_USER = [UNDATED, LOST, 'id_taken'];
 const TRY_AGAIN_AFTER = 15 * 60_000;
-
-/** A new record that the server failed on keeps its key. An earlier try may still land, and would take its id. */
-const queueAgain = (tx, write) => {
-  const { does, rows } = factsOf(write);
-  const keepsKey = write.refusal.code === SERVER_FAULT && does === 'create' && !rows && !carriesFile(write);
-  return append(tx, write, null, keepsKey ? write.key : tx.newKey());
-};
 
 /** Whether a pull may have changed anything for a held write. `pulled` is null if everything is to be looked at. */
 const isDue = (tx, write, { stamp, pulled }) => {
@@ -74,7 +67,7 @@ export const reconsiderHeld = async (tx, { stamp, pulled }) => {
     if (!free) continue;
     remainderOf ??= await remainderAfter(tx, tx.queue.list('pending'));
     const left = remainderOf(free);
-    if (left) queueAgain(tx, { ...left, releasedFrom: write.refusal.code });
+    if (left) append(tx, { ...left, releasedFrom: write.refusal.code });
     released++;
   }
   return released;
@@ -106,6 +99,6 @@ export const decide = async (tx, { writes, change, isUnchecked }) => {
   const typedSince = tx.queue.list(...ACCEPTED, 'pending').filter(({ serial }) => serial > oldest);
   const tickets = [];
   for (const write of replacements.map(await remainderAfter(tx, typedSince)).filter(Boolean))
-    tickets.push(...(isUnchecked ? [queueAgain(tx, write)] : await enqueue(tx, write)));
+    tickets.push(...(isUnchecked ? [append(tx, write)] : await enqueue(tx, write)));
   return tickets;
 };

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { findRow } from '../../../../common/queries/rows.js';
 import { clearCopy, COPY_TABLES, refreshStatistics } from '../copy/copy.js';
 import { readCopyState } from '../copy/copyState.js';
-import { ACCEPTED, storeChanges } from '../queue/queue.js';
+import { AT_RISK, storeChanges } from '../queue/queue.js';
 
 // Every other table outside the copy holds work, and has an `owner` column.
 const NOBODYS_TABLES = ['copyMigrations', 'spareRoom'];
@@ -40,7 +40,7 @@ const joinQueues = async ({ db, owner }) => {
   const later = (number) => number && number + earlier.at(-1).id;
   const writes = [
     // They were made on another copy, perhaps before the server was restored.
-    ...earlier.map((write) => ({ ...write, covers: null, isDoubted: ACCEPTED.includes(write.state) })),
+    ...earlier.map((write) => ({ ...write, covers: null, isDoubted: AT_RISK.includes(write.state) })),
     ...own.map((write) => ({
       ...write,
       id: later(write.id),
