@@ -95,16 +95,18 @@ export const saveAttendance = {
     for (const row of records.filter(enrolledId))
       strongest.set(enrolledId(row), strongerMark(strongest.get(enrolledId(row)) ?? row, row));
 
-    const [added, touched] = [[], []];
+    const [added, replaced] = [[], []];
     for (const [studentId, row] of strongest) {
-      const mark = { status: row.status, marked: Number(row.marked) };
-      if (!stored.has(studentId))
-        added.push({ courseId, studentId, sessionDate, id: tx.newId(), ...mark, updatedAt: tx.now });
-      else if (markReplaces(row, stored.get(studentId))) await tx.update('attendance', stored.get(studentId), mark);
-      else continue;
-      touched.push(studentId);
+      const mark = { studentId, status: row.status, marked: Number(row.marked) };
+      if (!stored.has(studentId)) added.push({ courseId, sessionDate, id: tx.newId(), ...mark, updatedAt: tx.now });
+      else if (markReplaces(row, stored.get(studentId))) replaced.push(mark);
+    }
+    for (const status of new Set(replaced.map((mark) => mark.status))) {
+      const studentId = studentsIn(replaced.filter((mark) => mark.status === status));
+      await tx.updateAll('attendance', { courseId, sessionDate, studentId }, { status, marked: 1 });
     }
     await tx.insert('attendance', added);
+    const touched = studentsIn([...added, ...replaced]);
     if (touched.length > 0) await recountMarks(tx, courseId, touched);
   },
 

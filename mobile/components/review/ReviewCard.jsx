@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   followersTitle: { paddingHorizontal: space.lg },
 });
 
-// A decision on one case makes them all anew.
+// A pull that judges a case again makes it anew, mostly with the same verdict.
 export default memo(ReviewCard, (before, after) => isSame(before.reviewCase.writes, after.reviewCase.writes));

@@ -173,3 +173,28 @@ test('forms opened on different versions of a record don’t conflict with their
   const stored = await bodyOf(admin.get(`/students/${awa.id}`));
   expect(stored).toMatchObject({ fullName: 'Awa Sow', phone: '11111111', nationalId: '77' });
 });
+
+test('a decision leaves the other cases as the same objects, and costs no statement for each mark', async () => {
+  const students = await field.make.students(12);
+  const [large, small] = [await field.make.course({ students }), await field.make.course({ students: [field.awa] })];
+  const phone = await field.phone('down');
+  for (const [course, roll] of [
+    [large, students],
+    [small, [field.awa]],
+    [field.course, [field.binta]],
+  ]) {
+    await takeAttendance(phone, course, Object.fromEntries(roll.map(({ id }) => [id, 'present'])));
+    await field.make.session(course, day(), roll, Array(roll.length).fill('excused'));
+  }
+  await phone.reconnect();
+  const last = phone.cases().at(-1);
+
+  const countStatements = async () => {
+    phone.statementsToLive = 1000;
+    await phone.choose('applyMine');
+    return 1000 - phone.statementsToLive;
+  };
+  expect(await countStatements()).toBe(await countStatements());
+  expect(phone.cases()).toHaveLength(1);
+  expect(phone.cases()[0]).toBe(last);
+});

@@ -14,12 +14,20 @@ export const NO_COPY = {
 // These outlive the copy.
 const NEW_OWNER = { epoch: null, clockOffset: 0 };
 
+// Many steps of one transaction ask for it, and in a browser each statement is a trip to a worker.
+const readInTransaction = new WeakMap();
+
 export const readCopyState = async ({ db, owner }) => {
+  const known = readInTransaction.get(db);
+  if (known?.owner === owner) return known.state;
   const stored = await findRow(db, 'copyStates', { owner });
-  return { ...NO_COPY, ...NEW_OWNER, ...(stored && JSON.parse(stored.state)) };
+  const state = { ...NO_COPY, ...NEW_OWNER, ...(stored && JSON.parse(stored.state)) };
+  if (db.isTransaction) readInTransaction.set(db, { owner, state });
+  return state;
 };
 
 export const changeCopyState = async (tx, change) => {
   const state = JSON.stringify({ ...(await readCopyState(tx)), ...change });
+  readInTransaction.delete(tx.db);
   await tx.db.replaceInto('copyStates').values({ owner: tx.owner, state }).execute();
 };

@@ -27,11 +27,14 @@ export const kindThat = (does, write) =>
 /** A record's name in the queue: its table and key, as one text. */
 export const recordOf = (table, row) => `${table}/${rowKeyOf(table, row)}`;
 
-/** Gives `compute`, run once for each value of that property. Writes are replaced and never changed in place. */
-const oncePer = (property, compute) => {
+/** Gives `compute`, run once for each object that `basisOf` gives. Writes are replaced and never changed in place. */
+export const oncePer = (basisOf, compute) => {
   const known = new WeakMap();
-  return (write) => known.get(write[property]) ?? known.set(write[property], compute(write)).get(write[property]);
+  return (write) => known.get(basisOf(write)) ?? known.set(basisOf(write), compute(write)).get(basisOf(write));
 };
+
+const inputOf = ({ input }) => input;
+const refusalOf = ({ refusal }) => refusal;
 
 /**
  * A write has one part for each record that it writes:
@@ -40,7 +43,7 @@ const oncePer = (property, compute) => {
  * - `goesWith`: all the records whose deletion deletes it, its own included
  * - `isBlank`: a form filled it in, and nobody typed it
  */
-export const partsOf = oncePer('input', (write) => {
+export const partsOf = oncePer(inputOf, (write) => {
   const { does, table, rows, needs, goesWith, asRow = (row) => row, isBlank } = factsOf(write);
   const [fields, pointers] = [fieldsOf(write), POINTERS.filter((pointer) => pointer.table === table)];
   const cascading = pointers.filter(({ onDelete }) => onDelete === 'cascade');
@@ -86,7 +89,7 @@ export const mapParts = (write, change) => {
   return partsOf(write).every(({ row }, index) => row === rows[index]) ? write : withRows(write, rows.filter(Boolean));
 };
 
-const rowsAtFault = oncePer('refusal', (write) => {
+const rowsAtFault = oncePer(refusalOf, (write) => {
   const recordIn = (row) => recordOf(factsOf(write).table, { ...write.input, ...row });
   return new Map(write.refusal.rows.map((row) => [recordIn(row), row]));
 });

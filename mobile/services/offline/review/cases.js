@@ -9,6 +9,7 @@ import {
   fieldsOf,
   IDS,
   kindThat,
+  oncePer,
   partsOf,
   withParts,
   withRows,
@@ -29,17 +30,26 @@ const holdsWholeRecord = (write) => {
   return Boolean(kind) && isSame(fieldsOf({ kind }), fieldsOf(write));
 };
 
-/** Parts with the same key are settled by one decision. `keyOfCreation` has the keys of the records held so far. */
-const keyOf = (write, part, keyOfCreation) => {
+/** Parts with the same key are settled by one decision. */
+const keyOf = (write, part) => {
   const { code } = faultOf(write, part);
   if (BY_REASON_ALONE.includes(code)) return code;
-  const awaited = [part.record, ...part.needs].find((record) => keyOfCreation.has(record));
-  if (awaited && code !== UNDATED) return keyOfCreation.get(awaited);
   if (deletedOwnerOf(write, part)) return deletedOwnerOf(write, part);
   if (SHARED_CAUSES[code]) return `${code} ${part.owners.find((owner) => owner.startsWith(`${SHARED_CAUSES[code]}/`))}`;
   const { rows, remedies } = factsOf(write);
   if (remedies?.[code]) return JSON.stringify(remedies[code](part.whole));
   return `${code} ${rows ? JSON.stringify({ ...write.input, [rows]: write.kind }) : `${write.kind} ${part.record}`}`;
+};
+
+const keysOf = oncePer(
+  (write) => write,
+  (write) => partsOf(write).map((part) => keyOf(write, part)),
+);
+
+/** The key of the held new record that a part waits with, if any. `keyOfCreation` has those of the ones so far. */
+const awaitedKeyOf = (write, part, keyOfCreation) => {
+  const awaited = [part.record, ...part.needs].find((record) => keyOfCreation.has(record));
+  return awaited && ![...BY_REASON_ALONE, UNDATED].includes(faultOf(write, part).code) && keyOfCreation.get(awaited);
 };
 
 /** The write with only these parts, and the refusal of the first. */
@@ -119,6 +129,19 @@ const caseOf = (id, group) => {
   };
 };
 
+const caseByFirstPart = new WeakMap();
+
+/** A decision changes one case, so the others are given as they were. `group` maps each write to its parts in the case. */
+const keptCaseOf = (id, group) => {
+  const members = [...group].flat(2);
+  const [, firstPart] = members;
+  const known = caseByFirstPart.get(firstPart);
+  const isUnchanged = known?.members.length === members.length && members.every((one, at) => one === known.members[at]);
+  if (isUnchanged && known.reviewCase.id === id) return known.reviewCase;
+  const writes = [...group].map((entry) => cutDown(...entry));
+  return caseByFirstPart.set(firstPart, { members, reviewCase: caseOf(id, writes) }).get(firstPart).reviewCase;
+};
+
 /**
  * Gathers the held writes that one decision settles. A case has:
  * - its `situation`, the `decisions` on offer, and its `writes`, of which the first is the `cause` and writes to `table`
@@ -129,18 +152,13 @@ const caseOf = (id, group) => {
 export const casesOf = (held) => {
   const [groups, keyOfCreation] = [new Map(), new Map()];
   for (const write of asTyped(held)) {
-    for (const part of partsOf(write)) {
-      const key = keyOf(write, part, keyOfCreation);
+    for (const [index, part] of partsOf(write).entries()) {
+      const key = awaitedKeyOf(write, part, keyOfCreation) || keysOf(write)[index];
       if (part.does === 'create') keyOfCreation.set(part.record, key);
       if (!groups.has(key)) groups.set(key, new Map());
       if (!groups.get(key).has(write)) groups.get(key).set(write, []);
       groups.get(key).get(write).push(part);
     }
   }
-  return [...groups].map(([key, parts]) =>
-    caseOf(
-      key,
-      [...parts].map((entry) => cutDown(...entry)),
-    ),
-  );
+  return [...groups].map((entry) => keptCaseOf(...entry));
 };

@@ -19,12 +19,15 @@ export const followingMerges = async ({ db }) => {
 export const remainderAfter = async (tx, others) => {
   const follow = await followingMerges(tx);
   const [setAt, deletedAt, usedAt] = [new Map(), new Map(), new Map()];
+  const edited = new Set();
   const note = (serials, key, serial) => serials.set(key, Math.max(serial, serials.get(key) ?? 0));
   for (const other of others) {
     for (const { does, record, needs, values } of partsOf(other)) {
       for (const key of [record, ...needs]) note(usedAt, `${other.kind} ${key}`, other.serial);
       if (does === 'delete') note(deletedAt, record, other.serial);
-      if (does === 'edit') for (const field in values) note(setAt, `${follow(record)} ${field}`, other.serial);
+      if (does !== 'edit') continue;
+      edited.add(follow(record));
+      for (const field in values) note(setAt, `${follow(record)} ${field}`, other.serial);
     }
   }
 
@@ -33,7 +36,7 @@ export const remainderAfter = async (tx, others) => {
       if (goesWith.some((key) => deletedAt.get(follow(key)) > write.serial)) return null;
       if (usedAt.get(`${factsOf(write).undoneBy} ${record}`) > write.serial) return null;
       const isRetyped = (field) => setAt.get(`${follow(record)} ${field}`) > write.serial;
-      if (does !== 'edit' || !Object.keys(values).some(isRetyped)) return row;
+      if (does !== 'edit' || !edited.has(follow(record)) || !Object.keys(values).some(isRetyped)) return row;
       if (Object.keys(values).every(isRetyped)) return null;
       return unflatten(Object.fromEntries(Object.entries(flatten(row)).filter(([field]) => !isRetyped(field))));
     });
