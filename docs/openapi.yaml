@@ -1625,6 +1625,7 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
     delete:
       summary: Undo an import, except for what has since been built on. Regions need an administrator.
+      description: A long undo is written in parts. A record that is edited or used before its part stays, and is in `kept`.
       x-access: clerk
       parameters:
         - { $ref: '#/components/parameters/idInPath' }
@@ -1687,6 +1688,7 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
     post:
       summary: Import past courses, one row for each participation. A preview writes nothing, and answers 200.
+      description: It waits for any other import or undo. If others' saves keep getting in its way, it is refused with `import_overtaken`.
       x-access: clerk
       parameters:
         - { name: preview, in: query, schema: { type: boolean } }
@@ -1754,6 +1756,7 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
     post:
       summary: Import regions from .xlsx, .xls, .ods or .csv. A preview writes nothing, and answers 200.
+      description: It waits for any other import or undo. If others' saves keep getting in its way, it is refused with `import_overtaken`.
       x-access: admin
       parameters:
         - { name: preview, in: query, schema: { type: boolean } }
@@ -1821,6 +1824,7 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
     post:
       summary: Import students from .xlsx, .xls, .ods or .csv. A preview writes nothing, and answers 200.
+      description: It waits for any other import or undo. If others' saves keep getting in its way, it is refused with `import_overtaken`.
       x-access: clerk
       parameters:
         - { name: preview, in: query, schema: { type: boolean } }

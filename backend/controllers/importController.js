@@ -4,11 +4,15 @@ import { flag, validate } from '../../common/rules/fields.js';
 import { importOptionsSchemas } from '../../common/rules/imports.js';
 import { can } from '../../common/rules/permissions.js';
 import { Refusal } from '../../common/rules/refusal.js';
-import { previewImport, runImport } from '../services/imports/importService.js';
+import { runImport } from '../services/imports/importService.js';
 import { writeFailedRows, writeTemplate } from '../services/imports/importSheets.js';
+import { answerInTurn } from '../services/imports/parts/turns.js';
 import { getImport, listImports } from '../services/imports/pastImports.js';
-import { previewUndo, undoImport } from '../services/imports/undo/undoImport.js';
-import { reading, sendAnswer, writeFor, writing } from './answers.js';
+import { planImport } from '../services/imports/planImport.js';
+import { previewUndo } from '../services/imports/undo/previewUndo.js';
+import { undoImport } from '../services/imports/undo/undoImport.js';
+import { readAtLength, readBriefly } from '../services/readers/pool.js';
+import { callerOf, hasLeft, reading, sendAnswer } from './answers.js';
 import { downloading } from './downloading.js';
 
 const querySchema = languageSchema.shape({ preview: flag(false) });
@@ -22,10 +26,12 @@ const requestOf = (kind, { file, body, query, user }) => {
   return { kind, file, options, isPreview: preview, language: lang };
 };
 
+const writeOf = (req, status) => ({ ...callerOf(req), writeKey: req.writeKey, status });
+
 export const run = (kind) => async (req, res) => {
   const request = requestOf(kind, req);
-  if (request.isPreview) res.json(await previewImport(req.site, request));
-  else sendAnswer(res, await runImport(req.site, request, (work) => writeFor(req, 201, work)));
+  if (request.isPreview) res.json(await planImport(req.site, 'forPreview', request));
+  else sendAnswer(res, await runImport(req.site, writeOf(req, 201), request));
 };
 
 export const template = (kind) =>
@@ -43,7 +49,12 @@ export const failedRows = (kind) =>
   }));
 
 export const list = (kind) => reading(listImports(kind));
-export const show = reading(getImport);
-export const showUndo = async ({ site, user, params }, res) =>
-  res.json(await previewUndo(site.reader, user, params.id));
-export const undo = writing(200, (tx, { params, query }) => undoImport(tx, params.id, query.plan));
+export const show = async ({ site, params: { id } }, res) => res.json(await readBriefly(site, getImport, { id }));
+
+export const showUndo = async (req, res) =>
+  res.json(await readAtLength(req.site, previewUndo, { id: req.params.id, role: req.user.role }, hasLeft(req)));
+
+export const undo = async (req, res) => {
+  const asked = { id: req.params.id, shownPlan: req.query.plan };
+  sendAnswer(res, await answerInTurn(req.site, writeOf(req, 200), (turn) => undoImport(turn, asked)));
+};

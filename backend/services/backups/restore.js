@@ -16,6 +16,7 @@ import {
 } from '../storage/fileStore.js';
 import { readServerState } from '../sync/serverState.js';
 import { recordHistory } from '../history/recordHistory.js';
+import { undoAbandonedImports } from '../imports/parts/turns.js';
 import { betweenWrites } from './freeze.js';
 import { filesOf } from './readArchive.js';
 import { adoptKey } from './recoveryKey.js';
@@ -108,4 +109,5 @@ export const restoreArchive = async (site, archive, { replace = false } = {}) =>
   } finally {
     await settleByRecords(site, [...formerKeys, ...newKeys.values()]);
   }
+  await undoAbandonedImports(site);
 };

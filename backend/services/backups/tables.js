@@ -3,7 +3,7 @@ import { countOf } from '../../../common/queries/rows.js';
 import { FILE_TABLES } from '../storage/fileStore.js';
 
 // What an archive holds: every table but these, and the files of those in FILE_TABLES.
-const SHORT_LIVED = ['recoveryCodes', 'downloadLinks', 'requestCounts', 'snapshotLock', 'mailResults'];
+const SHORT_LIVED = ['recoveryCodes', 'downloadLinks', 'requestCounts', 'snapshotLock', 'importLock', 'mailResults'];
 const BATCH_ROWS = 2000;
 const BATCH_CHARACTERS = 1_000_000;
 

@@ -9,7 +9,7 @@ import {
 import { LEVELS } from '../../../common/rules/reference.js';
 import { readAnswerColumns } from '../reports/answerColumns.js';
 import { writeSpreadsheet } from '../reports/spreadsheet.js';
-import { findProblems } from './importService.js';
+import { planImport } from './planImport.js';
 import { headingAt, labelIn } from './wording.js';
 
 const TEMPLATE_FIELDS = {
@@ -56,12 +56,12 @@ const standaloneColumns = (layout, rows, t) => {
 /** The rows of a file that cannot be imported, each with its number and its causes. */
 export const writeFailedRows = async (site, request) => {
   const t = translator(request.language);
-  const { plan, problems, courseId, courseTitle } = await findProblems(site, request);
+  const { problems, courseId, courseTitle, ...plan } = await planImport(site, 'forFailedRows', request);
   const course = courseId && { enrollIn: `${courseTitle} (${courseId})` };
   const failed = new Map();
   for (const { row, column, message } of problems) {
     if (!failed.has(row)) {
-      const { cells, texts, standalone } = JSON.parse(plan.rows.get(row).json);
+      const { cells, texts, standalone } = plan.rows.get(row);
       failed.set(row, { row, cells, texts: { ...texts, ...standalone, ...course }, causes: [] });
     }
     failed.get(row).causes.push(column ? t('imports.sheet.cause', { column, message }) : message);

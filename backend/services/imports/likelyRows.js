@@ -1,34 +1,47 @@
 import { sql } from 'kysely';
 import { PERSON_COLUMNS, phoneEndsIn } from '../../../common/queries/duplicates.js';
-import { byKey } from '../../../common/queries/rows.js';
 import { createMatcher, dayOf, yearsNear } from '../../../common/rules/duplicates.js';
 import { phoneTail } from '../../../common/rules/phones.js';
-import { inBatches, rowsAmong, rowsAmongPairs } from '../storage/batches.js';
+import { perStatement } from '../../../common/writes/writer.js';
+import { groupBy } from '../figures/breakdowns.js';
+import { rowsAmong, rowsAmongPairs } from '../storage/batches.js';
+
+const COHORT = ['villageId', sql`concat(gender, substr(birthDate, 1, 4))`];
+
+const cohortsNear = ({ villageId, gender, birthDate }) =>
+  yearsNear(birthDate).map((year) => `${villageId}/${gender}${year}`);
+
+/** The matcher's clues, the most telling first. `read` gives the students who share one of these people's `values`. */
+const CLUES = {
+  phone: {
+    valueIn: ({ phone }) => phone && phoneTail(phone),
+    read: (db, values) => db.selectFrom('students').select(PERSON_COLUMNS).where(phoneEndsIn(values)).execute(),
+  },
+  day: { valueIn: dayOf, read: (db, values) => rowsAmong(db, 'students', 'birthDate', values, PERSON_COLUMNS) },
+  village: {
+    valueIn: ({ villageId }) => villageId,
+    read: (db, _values, people) => rowsAmongPairs(db, 'students', COHORT, people.flatMap(cohortsNear), PERSON_COLUMNS),
+  },
+};
 
 /** For an import's new rows: those likely to be a registered student, or an earlier row, each with that `match`. */
 export const likelyAmongRows = async (db, rows) => {
   const people = rows.map(({ row, fields }) => ({ row, ...fields }));
-  const tails = people.filter(({ phone }) => phone).map(({ phone }) => phoneTail(phone));
-  const sharing = async (columns, pairsOf) =>
-    rowsAmongPairs(db, 'students', columns, await inBatches(people, (some) => some.flatMap(pairsOf)), PERSON_COLUMNS);
-  const candidates = [
-    await sharing(['villageId', sql`concat(gender, substr(birthDate, 1, 4))`], ({ villageId, gender, birthDate }) =>
-      yearsNear(birthDate).map((year) => `${villageId}/${gender}${year}`),
-    ),
-    await inBatches(tails, (some) =>
-      db.selectFrom('students').select(PERSON_COLUMNS).where(phoneEndsIn(some)).execute(),
-    ),
-    await rowsAmong(db, 'students', 'birthDate', people.map(dayOf), PERSON_COLUMNS),
-  ];
-
-  const matcher = createMatcher();
-  await inBatches([...byKey(candidates.flat(), 'id').values()], (some) => some.forEach(matcher.remember));
-  return inBatches(people, (some) =>
-    some.flatMap((person) =>
-      matcher
-        .meet(person)
-        .slice(0, 1)
-        .map((match) => ({ row: person.row, name: person.fullName, match })),
-    ),
-  );
+  const matches = new Map();
+  for (const [clue, { valueIn, read }] of Object.entries(CLUES)) {
+    const [matcher, groups] = [createMatcher([clue]), groupBy(people, valueIn)];
+    // A few values at a time, since a long list shares some clue with most of the register.
+    for (const values of perStatement([...groups.keys()])) {
+      const some = values.flatMap((value) => groups.get(value)).sort((a, b) => a.row - b.row);
+      matcher.forget();
+      (await read(db, values, some)).forEach(matcher.remember);
+      for (const person of some) {
+        const [match] = matcher.meet(person);
+        if (match && !matches.has(person)) matches.set(person, match);
+      }
+    }
+  }
+  return people
+    .filter((person) => matches.has(person))
+    .map((person) => ({ row: person.row, name: person.fullName, match: matches.get(person) }));
 };

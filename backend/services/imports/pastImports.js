@@ -4,6 +4,7 @@ import { RECORDS } from '../../../common/records/index.js';
 import { found } from '../../../common/rules/refusal.js';
 import { cleanLine } from '../../../common/rules/text.js';
 import { scopeOf } from '../../../common/scope/within.js';
+import { groupBy } from '../figures/breakdowns.js';
 import { rowsAmong } from '../storage/batches.js';
 
 const SHOWN_COLUMNS = [
@@ -13,7 +14,23 @@ const SHOWN_COLUMNS = [
 ];
 
 /** The table of an import's `recordIds`. */
-export const tableOf = ({ kind }) => (kind === 'regions' ? 'regions' : 'students');
+const tableOf = (kind) => (kind === 'regions' ? 'regions' : 'students');
+
+/**
+ * What the import of this row did: the ids that it `added` by table, the `updatedIds` of students, the `courseIds` that
+ * it enrolled people in, and the `stamps` of its parts.
+ */
+export const doneBy = ({ kind, importedAt, stamp, courseId, recordIds, otherIds }) => {
+  const { itemIds, updatedIds = [], courseIds = [courseId], stamps = [stamp] } = JSON.parse(otherIds) ?? {};
+  const added = { ...itemIds, [tableOf(kind)]: JSON.parse(recordIds) };
+  return { kind, importedAt, added, updatedIds, courseIds, stamps };
+};
+
+/** The columns from which `doneBy` reads that. */
+export const columnsFor = ({ kind, added, updatedIds, courseIds, stamps }) => {
+  const { [tableOf(kind)]: recordIds = [], ...itemIds } = added;
+  return { recordIds: JSON.stringify(recordIds), otherIds: JSON.stringify({ itemIds, updatedIds, courseIds, stamps }) };
+};
 
 /** An import is in no one place, so a user who is limited to places sees only their own. */
 export const seenImports = (db) => (scopeOf(db) ? { userId: scopeOf(db).userId } : {});
@@ -22,29 +39,42 @@ export const seenImports = (db) => (scopeOf(db) ? { userId: scopeOf(db).userId }
 export const findImportOf = async (db, kind, digest) =>
   (await findRow(db, 'imports', { kind, digest, undoneAt: null, ...seenImports(db) }))?.id ?? null;
 
-export const recordImport = async (tx, { kind, fileName, digest }, answer, { recordIds, listedIds = [], ...saved }) => {
+/** All that an undo needs to know of one of a write's changes. */
+export const traceOf = ({ table, before, after: { id, courseId, stamp } }) =>
+  table === 'enrollments'
+    ? { list: 'courseIds', id: courseId, stamp }
+    : { list: before ? 'updatedIds' : table, id, stamp };
+
+/** Saves the import's row with the `traces` that it has left so far. Until it has its `totals`, it is in no list. */
+export const recordProgress = (tx, { id, kind, fileName, now }, traces, totals) => {
+  const distinct = (some, field) => [...new Set(some.map((trace) => trace[field]))];
+  const lists = [...groupBy(traces, ({ list }) => list)].map(([list, own]) => [list, distinct(own, 'id')]);
+  const { updatedIds, courseIds, ...added } = Object.fromEntries(lists);
+  return tx.db
+    .replaceInto('imports')
+    .values({
+      ...{ id, kind, userId: tx.userId, userName: tx.user.name, importedAt: now, stamp: tx.stamp },
+      fileName: cleanLine(fileName.slice(0, 200)),
+      ...columnsFor({ kind, added, updatedIds, courseIds, stamps: distinct([...traces, tx], 'stamp') }),
+      ...totals,
+    })
+    .execute();
+};
+
+/** Ends an import, and gives its answer. */
+export const recordImport = async (tx, about, traces, { answer, digest, listedIds }) => {
+  const { id, kind } = about;
   const { created, existing, failed, updated = 0, enrolled = 0, courseId = null, skipped } = answer;
   // The same file sent twice is no second list of these people, and must not stand in the way of undoing the first.
   const isRepeat = created + updated + enrolled === 0 && Boolean(await findImportOf(tx.db, kind, digest));
   const isListed = !isRepeat && created + existing > 0;
-  const id = tx.newId();
-  await tx.db
-    .insertInto('imports')
-    .values({
-      ...{ id, kind, courseId, created, existing, updated, failed, enrolled },
-      fileName: cleanLine(fileName.slice(0, 200)),
-      userId: tx.userId,
-      userName: tx.user.name,
-      importedAt: tx.now,
-      stamp: tx.stamp,
-      recordIds: JSON.stringify(recordIds),
-      digest: isListed ? digest : null,
-      listedIds: isListed ? JSON.stringify(skipped.map((known) => known.id).concat(listedIds)) : null,
-      otherIds: JSON.stringify(saved),
-    })
-    .execute();
+  await recordProgress(tx, about, traces, {
+    ...{ courseId, created, existing, updated, failed, enrolled },
+    digest: isListed ? digest : null,
+    listedIds: isListed ? JSON.stringify(skipped.map((known) => known.id).concat(listedIds)) : null,
+  });
   tx.note('import', kind, { rowKey: id, values: { created, existing, failed } });
-  return id;
+  return { id, ...answer };
 };
 
 /** The imports that added or named someone, newest first. */
@@ -53,7 +83,7 @@ export const listImports = (kind) => (db, params) =>
     db
       .selectFrom('imports')
       .where(matching({ kind, ...seenImports(db) }))
-      .where((eb) => eb('created', '>', 0).or('enrolled', '>', 0).or('digest', 'is not', null)),
+      .where((eb) => eb('created', '>', 0).or('enrolled', '>', 0).or('keptCount', '>', 0).or('digest', 'is not', null)),
     params,
     (page) => page.select(SHOWN_COLUMNS).orderBy('stamp', 'desc').execute(),
   );

@@ -25,9 +25,6 @@ export const listRows = (plan, settledRows, { problems, leftOut, notices }, { li
     if (++group.count <= most) wanted.add(row);
   }
 
-  const detail = (entry) => {
-    const { name, json } = plan.rows.get(entry.row);
-    return { ...entry, name, ...JSON.parse(json) };
-  };
+  const detail = (entry) => ({ ...entry, ...plan.rows.get(entry.row) });
   return { groups: [...groups.values()], rows: all.filter(({ row }) => wanted.has(row)).map(detail) };
 };

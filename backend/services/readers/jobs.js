@@ -6,6 +6,8 @@ export { tableAsCsv, tablesAsWorkbook } from '../dataOut/files.js';
 export { findLikelyPairs } from '../duplicates/likelyPairs.js';
 export { countOpenPairs, pageOfPairs } from '../duplicates/pairList.js';
 export { listHistory, listHistoryOfRecord, listHistoryUsers } from '../history/listHistory.js';
+export { getImport } from '../imports/pastImports.js';
+export { planUndoInBatches, previewUndo } from '../imports/undo/previewUndo.js';
 export { listDifferences, listDifferingRecords } from '../keptReports/differences.js';
 export { countImpact } from '../keptReports/impact.js';
 export { countForKeeping, getKeptReport } from '../keptReports/keptReports.js';

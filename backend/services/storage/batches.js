@@ -1,16 +1,12 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { perStatement } from '../../../common/writes/writer.js';
 
 const BATCH_SIZE = 1000;
 
-/** Runs `work(batch)` on a batch at a time and joins the results. Other requests get a turn in between. */
+/** Runs `work(batch)` on as many items at a time as a statement can take, and joins the results. */
 export const inBatches = async (items, work) => {
   const results = [];
-  for (const batch of perStatement(items, BATCH_SIZE)) {
-    results.push((await work(batch)) ?? []);
-    await nextTurn();
-  }
+  for (const batch of perStatement(items, BATCH_SIZE)) results.push((await work(batch)) ?? []);
   return results.flat();
 };
 

@@ -3,6 +3,7 @@ import { refreshStatistics } from '../../config/database.js';
 import { describeForLog } from '../../config/logger.js';
 import { takeNightlySnapshot } from '../backups/nightly.js';
 import { sweepScratch } from '../backups/scratch.js';
+import { undoAbandonedImports } from '../imports/parts/turns.js';
 import { markDormantCourses } from '../sync/dormantCourses.js';
 import { sweepStrayFiles } from './fileStore.js';
 import { sweepUploads } from './partialUploads.js';
@@ -14,6 +15,7 @@ const CHORES = [
   { name: 'statistics', everyMs: HOUR_MS, run: (site) => refreshStatistics(site) },
   { name: 'stray files', everyMs: 24 * HOUR_MS, run: (site) => sweepStrayFiles(site) },
   { name: 'unfinished uploads', everyMs: HOUR_MS, run: (site) => sweepUploads(site) },
+  { name: 'abandoned imports', everyMs: MINUTE_MS, run: (site) => undoAbandonedImports(site) },
   { name: 'scratch folders', everyMs: 24 * HOUR_MS, run: (site) => sweepScratch(site) },
   { name: 'dormant courses', everyMs: 24 * HOUR_MS, run: (site) => markDormantCourses(site) },
   // Not at once: after a restart, the devices that were waiting come first.

@@ -9,6 +9,9 @@ export default {
     import_open_quote: 'A quotation mark (") in row %{row} is out of place or never closed. Remove it, then try again.',
     import_columns_missing: 'No column was found for: %{columns}. Choose the column, or give a default.',
     import_password: 'This workbook has a password. Open it and save it without one.',
+    import_overtaken:
+      'Others kept changing the records in this file, so it was not imported. Check the preview, then import again.',
+    import_interrupted: 'The server was interrupted before the end. Try again.',
     undo_changed: 'The register has changed meanwhile. Check the lists again, then undo.',
   },
   history: {

@@ -11,6 +11,9 @@ export default {
       'Un guillemet (") de la ligne %{row} est mal placé ou jamais refermé. Retirez-le, puis réessayez.',
     import_columns_missing: 'Aucune colonne trouvée pour : %{columns}. Choisissez la colonne ou une valeur par défaut.',
     import_password: 'Ce classeur est protégé. Ouvrez-le et enregistrez-le sans mot de passe.',
+    import_overtaken:
+      'D’autres modifiaient les fiches de ce fichier, qui n’a donc pas été importé. Relisez l’aperçu, puis importez de nouveau.',
+    import_interrupted: 'Le serveur a été interrompu avant la fin. Réessayez.',
     undo_changed: 'Le registre a changé entre-temps. Relisez les listes, puis annulez l’import.',
   },
   history: {

@@ -8,7 +8,7 @@ import { rowsAmong } from '../../storage/batches.js';
 
 const STORED_COLUMNS = [
   ...['id', 'title', 'startDate', 'endDate', 'villageId', 'specialtyId', 'kind', 'projectId'],
-  ...['capacity', 'importedSessions', 'archivedAt'],
+  ...['capacity', 'importedSessions', 'archivedAt', 'updatedAt'],
 ];
 /** What the rows of one course must agree on, with the field that gives it. */
 const AGREED = { sessions: 'sessions', kind: 'courseKind', projectId: 'project' };

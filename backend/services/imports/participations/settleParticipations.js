@@ -56,7 +56,7 @@ const aboutPerson = ({ row, person }) => {
 };
 
 const describeCourse = ([{ stored, isAmbiguous, ...course }, rows]) => {
-  const { capacity, importedSessions, archivedAt, ...known } = stored ?? { id: null };
+  const { capacity, importedSessions, archivedAt, updatedAt, ...known } = stored ?? { id: null };
   return { ...course, ...known, row: rows[0].row, count: rows.length };
 };
 

@@ -7,7 +7,8 @@ const NO_CHOICE = {};
  * What becomes of the rows that are not simply saved: `problems` keep a row out until it is mended, `leftOut` rows
  * have a reason, and `notices` lists under each code the rows for which something was assumed.
  */
-export const createFindings = ({ choices }, { problems = [], leftOut = [], notices = {} } = {}) => {
+export const createFindings = ({ choices }) => {
+  const [problems, leftOut, notices] = [[], [], {}];
   const chosen = new Map(choices.map((choice) => [choice.row ?? choice.reason, choice]));
   const leaveOut = (row, reason) => void leftOut.push({ row, reason });
 

@@ -1,96 +1,11 @@
 import { Console } from 'node:console';
 import { PassThrough } from 'node:stream';
-import { questionsAbout } from '../../../../common/rules/questions.js';
-import { localName } from '../../../../common/rules/reference.js';
-import { Refusal } from '../../../../common/rules/refusal.js';
-import { openFile } from '../files/openFile.js';
-import { participationReader } from '../participations/planParticipations.js';
-import { placeReader } from '../places/planPlaces.js';
-import { studentReader } from '../students/planStudents.js';
-import { readColumns } from '../tables/columns.js';
-import { findTable } from '../tables/findTable.js';
-import { listReaders } from '../values/listItems.js';
-import { createFindings } from './findings.js';
+import { answerTask } from '../../readers/tasks.js';
+import { forFailedRows, forPreview, forSaving } from './settleFile.js';
 
-/**
- * How each kind of file is read. None of this sees the database.
- * - `readHeadings(columns, rows)`, then `readContents(columns, rows, context)`, set each column's `field`
- * - `scoreOf(fields)` says how good a header is, and `findMissing(fields, options)` what it lacks
- * - `plan(table, findings, context)` gives the `entries` to save, and whatever else the kind's `settle` needs
- * - `nameIn(texts)` is what a row is listed under
- */
-const READERS = { students: studentReader, participations: participationReader, regions: placeReader };
-const SHOWN_LENGTH = 80;
+const JOBS = { forPreview, forFailedRows, forSaving };
 
 // SheetJS prints what it cannot parse, which would put a file's own text in the server's log. This console is the thread's.
 globalThis.console = new Console(new PassThrough().resume());
 
-const describeColumn = ({ heading, field, example, reason, isHidden }) => ({
-  heading: heading.slice(0, SHOWN_LENGTH),
-  field,
-  example: example.slice(0, SHOWN_LENGTH),
-  reason,
-  hidden: Boolean(isHidden),
-});
-
-/** Each row's `name`, and its `texts` and `cells` as JSON, which crosses between threads far quicker than objects. */
-const describeRows = (rows, reader) =>
-  new Map(
-    rows.map(({ number, cells, texts = {}, standalone }) => {
-      const name = reader.nameIn(texts) || cells.filter(Boolean).join(' ');
-      return [number, { name: name.slice(0, 2 * SHOWN_LENGTH), json: JSON.stringify({ cells, texts, standalone }) }];
-    }),
-  );
-
-const planFile = async ({ kind, bytes, options, reference, today, language, withRows, standalone }) => {
-  const reader = READERS[kind];
-  const questions = questionsAbout(reference.questions, 'student');
-  const context = { options, today, standalone, questions, lists: listReaders(reference, language) };
-  const table = findTable(
-    await openFile(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), options),
-    reader,
-    options,
-  );
-  table.columns = readColumns(table, reader, context);
-  const { sheets, sheet = null, encoding, headerRow, headerRows, hidesSomething, columns } = table;
-  const missing = reader.findMissing(
-    columns.map(({ field }) => field),
-    options,
-  );
-  const findings = createFindings(options);
-  const { dateOrder = null, ...planned } = missing.length > 0 ? {} : reader.plan(table, findings, context);
-
-  const { problems, leftOut, notices } = findings;
-  const rows = withRows ? describeRows([...table.above, ...table.rows], reader) : undefined;
-  const layout = {
-    sheets,
-    sheet,
-    encoding,
-    headerRow,
-    headerRows,
-    dateOrder,
-    columns: columns.map(describeColumn),
-    missing,
-    questionNames: Object.fromEntries(questions.map((question) => [question.id, localName(question, language)])),
-  };
-  return {
-    entries: [],
-    unknown: [],
-    newItems: [],
-    ...planned,
-    layout,
-    hidesSomething,
-    today,
-    problems,
-    leftOut,
-    notices,
-    rows,
-  };
-};
-
-// An error loses its class between threads, so a refusal crosses as plain data.
-export default (task) =>
-  planFile(task).catch((error) => {
-    if (!(error instanceof Refusal)) throw error;
-    return { refusal: { status: error.status, code: error.code, values: error.values } };
-  });
+export default (task) => answerTask(task, (db, { now }) => JOBS[task.job](db, { ...task.params, now }));

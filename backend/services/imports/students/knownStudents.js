@@ -7,7 +7,7 @@ import { plainlyDifferent } from '../../../../common/rules/duplicates.js';
 import { SAME_PERSON_ACTIONS } from '../../../../common/rules/imports.js';
 import { samePhone } from '../../../../common/rules/phones.js';
 import { searchKey } from '../../../../common/rules/text.js';
-import { inBatches, rowsAmong, rowsAmongPairs } from '../../storage/batches.js';
+import { rowsAmong, rowsAmongPairs } from '../../storage/batches.js';
 
 const COLUMNS = ['id', 'updatedAt', ...Object.keys(students.fields)];
 const present = presenterOf({ fields: students.fields, automatic: ['id', 'updatedAt'] });
@@ -87,13 +87,11 @@ export const findKnownStudents = async (db, entries, findings) => {
     verdicts.set(row, verdict);
     if (verdict.by) taken.add(verdict.record.id);
   };
-  const unsettled = await inBatches(entries, (batch) =>
-    batch.filter((entry) => {
-      const verdict = byNumber(entry, findRecord, holders, taken, findings);
-      if (verdict) settle(entry.row, verdict);
-      return !verdict;
-    }),
-  );
+  const unsettled = entries.filter((entry) => {
+    const verdict = byNumber(entry, findRecord, holders, taken, findings);
+    if (verdict) settle(entry.row, verdict);
+    return !verdict;
+  });
 
   const bearers = await namesakesOf(db, unsettled);
   // A row that has a record's phone comes before one that has none. One with another phone is a namesake.

@@ -2,7 +2,7 @@ import { byKey, findRow, findRows } from '../../../../common/queries/rows.js';
 import { SAME_PERSON_ACTIONS, STUDENT_COLUMNS } from '../../../../common/rules/imports.js';
 import { studentSchema } from '../../../../common/rules/students.js';
 import { requireRollCourse } from '../../../../common/writes/checks.js';
-import { inBatches, rowsAmong } from '../../storage/batches.js';
+import { rowsAmong } from '../../storage/batches.js';
 import { likelyAmongRows } from '../likelyRows.js';
 import { tryRules } from '../plans/findings.js';
 import { findKnownStudents, recordFinder } from './knownStudents.js';
@@ -43,7 +43,8 @@ const restsOnLikeness = ({ reason, action, id }) =>
 
 /**
  * Decides who each row is. Gives the `rows`, each `new` with its `fields` or `known` with its record's `id`;
- * `updates`, the new fields by id; and the `repeats`, each with the earlier row that the user said it is.
+ * `updates`, the new fields by id with the `updatedAt` that they replace; and the `repeats`, each with the earlier row
+ * that the user said it is.
  */
 export const settlePeople = async (db, plan, findings, { options, isPreview }) => {
   const entries = await withoutUnseenHolders(db, await withLiveReferences(db, plan, findings), findings);
@@ -78,7 +79,7 @@ export const settlePeople = async (db, plan, findings, { options, isPreview }) =
       const holder = holders.get(values?.nationalId);
       if (holder && holder.id !== record.id) faults.push({ field: 'nationalId', code: 'id_held', match: holder });
       if (faults.length > 0) return findings.fail(row, faults);
-      updates.set(record.id, values);
+      updates.set(record.id, { ...values, updatedAt: record.updatedAt });
     }
     rows.push({
       row,
@@ -106,7 +107,7 @@ export const settlePeople = async (db, plan, findings, { options, isPreview }) =
       rows.push({ row, outcome: 'new', reason, fields, match, changes: like && compare(entry, like) });
   };
 
-  await inBatches(entries, (batch) => batch.forEach(settleRow));
+  entries.forEach(settleRow);
   return { rows, repeats, updates, likely };
 };
 

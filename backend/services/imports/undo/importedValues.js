@@ -8,9 +8,12 @@ import { inBatches } from '../../storage/batches.js';
 // What an import wrote into students is read from the history, the one place that may hold it besides their records.
 
 /** Each of these students' `stored` row, with the values `before` and `after` the import. */
-const compareWithHistory = (db, { stamp }, ids) =>
+const compareWithHistory = (db, { stamps }, ids) =>
   inBatches(ids, async (batch) => {
-    const entries = byKey(await findRows(db, 'history', { studentId: batch, stamp, entity: 'students' }), 'rowKey');
+    const entries = byKey(
+      await findRows(db, 'history', { studentId: batch, stamp: stamps, entity: 'students' }),
+      'rowKey',
+    );
     return (await findRows(db, 'students', { id: batch })).map((stored) => {
       const { oldValues = null, newValues = null } = entries.get(stored.id) ?? {};
       return { stored, before: JSON.parse(oldValues), after: JSON.parse(newValues) };

@@ -25,8 +25,12 @@ const findTied = async (db, courseIds) => {
   return tied;
 };
 
-const findEdited = async (db, { stamp }, courseIds) => {
-  const later = db.selectFrom('history').select(['courseId', 'studentId']).where('stamp', '>', stamp);
+const findEdited = async (db, { stamps }, courseIds) => {
+  const later = db
+    .selectFrom('history')
+    .select(['courseId', 'studentId'])
+    .where('stamp', '>', stamps[0])
+    .where('stamp', 'not in', stamps);
   const entries = await inBatches(courseIds, (batch) =>
     later.where('entity', '=', 'enrollments').where('courseId', 'in', batch).execute(),
   );

@@ -3,7 +3,6 @@ import { byKey } from '../../../../common/queries/rows.js';
 import { RECORDS } from '../../../../common/records/index.js';
 import { everywhere } from '../../../../common/scope/within.js';
 import { rowsAmong } from '../../storage/batches.js';
-import { tableOf } from '../pastImports.js';
 import { findEditedSince, planChanges } from './importedValues.js';
 import { planEnrollments, pointersAt, seatOf } from './planEnrollments.js';
 
@@ -11,11 +10,11 @@ import { planEnrollments, pointersAt, seatOf } from './planEnrollments.js';
 const LISTS = ['cooperatives', 'specialties', 'regions'];
 
 /** Gives `isListed(id, courseId)`: whether a later import that still stands named that record, for that course if one is given. */
-const laterLists = async (db, { stamp }) => {
+export const laterLists = async (db, { stamps }) => {
   const later = await db
     .selectFrom('imports')
     .select(['courseId', 'listedIds'])
-    .where('stamp', '>', stamp)
+    .where('stamp', '>', stamps.at(-1))
     .where('listedIds', 'is not', null)
     .execute();
   const lists = later.map(({ courseId, listedIds }) => ({ courseId, ids: new Set(JSON.parse(listedIds)) }));
@@ -52,12 +51,11 @@ const keepAncestors = async (db, steps) => {
 };
 
 /**
- * What undoing an import would do now, as steps of `{ what, table, id, reason }`. `what` is a `record` to delete, an
- * `enrollment` to end, or a `change` to take back. A step with a `reason` is not taken. It writes nothing.
+ * How to undo now what was `doneBy` an import, as steps of `{ what, table, id, reason }`. `what` is a `record` to delete,
+ * an `enrollment` to end, or a `change` to take back. A step with a `reason` is not taken. It writes nothing.
  */
-export const planUndo = async (db, past, mayChangeLists) => {
-  const { updatedIds = [], itemIds = {}, courseIds = [past.courseId] } = JSON.parse(past.otherIds) ?? {};
-  const isListed = await laterLists(db, past);
+export const planUndo = async (db, past, { mayChangeLists, isListed }) => {
+  const { added, updatedIds, courseIds } = past;
   const enrollments = await planEnrollments(db, past, courseIds, isListed);
   const seats = new Set(enrollments.map(({ id, courseId }) => seatOf({ courseId, studentId: id })));
   // An enrollment that stays holds its student and its course, for the same reason.
@@ -68,7 +66,6 @@ export const planUndo = async (db, past, mayChangeLists) => {
   const leaving = new Set(changes.filter(({ reason }) => !reason).map(({ id }) => id));
   const goes = (table, row) => (table === 'enrollments' ? seats.has(seatOf(row)) : leaving.has(row.id));
 
-  const added = { ...itemIds, [tableOf(past)]: JSON.parse(past.recordIds) };
   const records = [];
   for (const table of ['students', 'courses', ...LISTS].filter((name) => added[name])) {
     const stored = await rowsAmong(db, table, 'id', added[table], ['id', 'updatedAt']);

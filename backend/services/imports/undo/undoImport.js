@@ -1,110 +1,87 @@
-import { hash } from 'node:crypto';
 import { findRow } from '../../../../common/queries/rows.js';
-import { can } from '../../../../common/rules/permissions.js';
-import { found, Refusal } from '../../../../common/rules/refusal.js';
-import { everywhere, scopeOf } from '../../../../common/scope/within.js';
+import { Refusal } from '../../../../common/rules/refusal.js';
 import { removeEnrollments } from '../../../../common/writes/enrollments.js';
 import { updateStudent } from '../../../../common/writes/students.js';
 import { groupBy } from '../../figures/breakdowns.js';
-import { countReportsOfCourses } from '../../keptReports/impact.js';
-import { inBatches, rowsAmong } from '../../storage/batches.js';
-import { seenImports, tableOf, withNames } from '../pastImports.js';
+import { readAtLength } from '../../readers/pool.js';
+import { STEPS_PER_BATCH } from '../parts/sizes.js';
+import { writeInParts } from '../parts/writeInParts.js';
+import { columnsFor, doneBy } from '../pastImports.js';
 import { planUndo } from './planUndo.js';
+import { countsOf, idsOf, keyOf, planUndoInBatches } from './previewUndo.js';
 
-const MOST_NAMED = 500;
-
-const requireAllSeen = async (db, studentIds) => {
-  const countIn = async (handle) => (await rowsAmong(handle, 'students', 'id', studentIds)).length;
-  if ((await countIn(db)) < (await countIn(everywhere(db)))) throw new Refusal(409, 'reaches_outside');
-};
-
-const planFor = async (db, user, id) => {
-  const past = found(await findRow(db, 'imports', { id, ...seenImports(db) }));
-  if (scopeOf(db)) await requireAllSeen(db, JSON.parse(past.recordIds));
-  const mayChangeLists = can(user.role, 'administer');
-  if (past.kind === 'regions' && !mayChangeLists) throw new Refusal(403, 'forbidden');
-  const steps = await planUndo(db, past, mayChangeLists);
-  const going = steps.filter(({ reason }) => !reason);
-  const digest = hash(
-    'sha1',
-    steps
-      .map(({ what, id: recordId, courseId, reason }) => `${what} ${recordId} ${courseId} ${reason}`)
-      .sort()
-      .join(),
-  );
-  return { past, going, kept: steps.filter(({ reason }) => reason), digest };
-};
-
-const idsOf = (steps, what, table) =>
-  steps.filter((step) => step.what === what && step.table === table).map(({ id }) => id);
-
-/** How many of each sort go: records by their table, then `enrollments` and `changes`. */
-const countsOf = (going) => {
-  const counts = {};
-  for (const { what, table } of going) {
-    const sort = what === 'record' ? table : `${what}s`;
-    counts[sort] = (counts[sort] ?? 0) + 1;
-  }
-  return counts;
-};
-
-/** What undoing an import would do now. `plan` lets the undoing check that this is still what it does. */
-export const previewUndo = async (db, user, id) => {
-  const { past, going, kept, digest } = await planFor(db, user, id);
-  // Any other import leaves the enrollments that have marks, and so alters no figure.
-  const summaryIds = past.kind === 'participations' ? going.map(({ courseId }) => courseId) : [];
-  const deleted = new Set(idsOf(going, 'record', 'students'));
-  // Whoever is deleted leaves the course too, and is named once. The fewer sorts come first.
-  const named = going.filter((step) => step.what !== 'enrollment' || !deleted.has(step.id));
-  const first = named.toSorted((a, b) => deleted.has(a.id) - deleted.has(b.id)).slice(0, MOST_NAMED);
+/** What an import did, as far as these steps are about it. */
+const narrowedTo = (steps, past) => {
+  const tables = new Set(steps.filter(({ what }) => what === 'record').map(({ table }) => table));
   return {
-    plan: digest,
-    counts: countsOf(going),
-    keptReports: await countReportsOfCourses(db, summaryIds),
-    going: await withNames(
-      db,
-      first.map(({ what, table, id: recordId, courseId }) => ({ what, table, id: recordId, courseId })),
-    ),
-    kept: await withNames(db, kept),
+    ...past,
+    added: Object.fromEntries([...tables].map((table) => [table, idsOf(steps, 'record', table)])),
+    updatedIds: idsOf(steps, 'change', 'students'),
+    courseIds: [...new Set(steps.flatMap(({ courseId }) => courseId ?? []))],
   };
 };
 
-/** Takes back what an import did, as far as nobody has built on it. Run again, it takes back what has since come free. */
-export const undoImport = async (tx, id, shownPlan) => {
-  const { past, going, kept, digest } = await planFor(tx.db, tx.user, id);
-  const [{ kind }, ownTable] = [past, tableOf(past)];
-  if (shownPlan && shownPlan !== digest) throw new Refusal(409, 'undo_changed');
+/** These steps as they stand now: one may have gained a `reason` to stay, or have nothing left to take back. */
+const planAgain = async (db, past, steps) => {
+  const keys = new Set(steps.map(keyOf));
+  // The first plan settled both, and neither changes during a turn.
+  const current = await planUndo(db, narrowedTo(steps, past), { mayChangeLists: true, isListed: () => false });
+  return current.filter((step) => keys.has(keyOf(step)));
+};
 
-  const enrollments = going.filter(({ what }) => what === 'enrollment');
-  for (const [courseId, steps] of groupBy(enrollments, (step) => step.courseId)) {
-    const studentIds = steps.map((step) => step.id);
-    await removeEnrollments(tx, courseId, studentIds);
-  }
+const takeBack = async (tx, going) => {
+  for (const [courseId, steps] of groupBy(going, (step) => step.courseId))
+    await removeEnrollments(tx, courseId, idsOf(steps, 'enrollment', 'students'));
   for (const { values } of going.filter(({ what }) => what === 'change')) await updateStudent.apply(tx, values);
-  for (const table of new Set(going.map((step) => step.table)))
-    await inBatches(idsOf(going, 'record', table), async (batch) => void (await tx.remove(table, { id: batch })));
+  for (const [table, steps] of groupBy(going, (step) => step.what === 'record' && step.table))
+    await tx.remove(table, { id: idsOf(steps, 'record', table) });
+};
 
-  const counts = countsOf(going);
-  const removed = counts[kind === 'participations' ? 'enrollments' : kind] ?? 0;
-  const itemIds = {};
-  for (const { what, table, id: itemId } of kept)
-    if (what === 'record' && table !== ownTable) (itemIds[table] ??= []).push(itemId);
-  await tx.db
-    .updateTable('imports')
-    .set({
-      undoneAt: tx.now,
-      recordIds: JSON.stringify(idsOf(kept, 'record', ownTable)),
-      otherIds: JSON.stringify({
-        ...JSON.parse(past.otherIds),
-        updatedIds: idsOf(kept, 'change', 'students'),
-        itemIds,
-      }),
-      listedIds: null,
-      kept: JSON.stringify(kept),
-      keptCount: kept.length,
-    })
-    .where('id', '=', id)
-    .execute();
-  tx.note('undoImport', kind, { rowKey: id, values: { removed, kept: kept.length } });
-  return { id, removed, counts, kept };
+const isGoing = ({ reason }) => !reason;
+
+/**
+ * Takes back what the import `id` did, as far as nobody has built on it. Run again, it takes back what has since come
+ * free. With a `shownPlan`, it does not begin unless that is still what it would do.
+ */
+export const undoImport = async (turn, { id, shownPlan, isResumed }) => {
+  const { id: userId, name, role, regionIds } = turn.request.user;
+  const plan = await readAtLength(turn.site, planUndoInBatches, { id, role, isResumed, batchSize: STEPS_PER_BATCH });
+  if (shownPlan && shownPlan !== plan.digest) throw new Refusal(409, 'undo_changed');
+  const past = doneBy(await findRow(turn.site.reader, 'imports', { id }));
+  const record = (tx, columns) => tx.db.updateTable('imports').set(columns).where('id', '=', id).execute();
+
+  return writeInParts(turn, {
+    id,
+    undoer: { id: userId, name, role, regionIds },
+    batches: plan.batches,
+
+    async take(tx, planned, isFirstPart) {
+      const steps = await planAgain(tx.db, past, planned);
+      const going = steps.filter(isGoing);
+      if (shownPlan && isFirstPart && going.length < planned.length) throw new Refusal(409, 'undo_changed');
+      await takeBack(tx, going);
+      return steps.map(({ values, ...step }) => step);
+    },
+
+    // A value that was put back must not later be taken for somebody's edit.
+    async pause(tx, steps) {
+      const putBack = new Set(idsOf(steps.filter(isGoing), 'change', 'students'));
+      const updatedIds = past.updatedIds.filter((updatedId) => !putBack.has(updatedId));
+      if (putBack.size > 0) await record(tx, columnsFor({ ...past, updatedIds }));
+    },
+
+    async finish(tx, steps) {
+      const [counts, kept] = [countsOf(steps.filter(isGoing)), plan.kept.concat(steps.filter(({ reason }) => reason))];
+      const removed = counts[past.kind === 'participations' ? 'enrollments' : past.kind] ?? 0;
+      await record(tx, {
+        ...columnsFor({ ...narrowedTo(kept, past), courseIds: past.courseIds }),
+        undoneAt: tx.now,
+        listedIds: null,
+        kept: JSON.stringify(kept),
+        keptCount: kept.length,
+      });
+      tx.note('undoImport', past.kind, { rowKey: id, values: { removed, kept: kept.length } });
+      return { id, removed, counts, kept };
+    },
+  });
 };

@@ -2,7 +2,6 @@ import { findRows } from '../../../../common/queries/rows.js';
 import { allNames, ancestryUnder, levelBelow, LEVELS } from '../../../../common/rules/reference.js';
 import { searchKey, uniqueKey } from '../../../../common/rules/text.js';
 import { nameKeys } from '../../../../common/records/reference.js';
-import { inBatches } from '../../storage/batches.js';
 import { newId } from '../../writes/newId.js';
 
 const SAMPLE_SIZE = 5;
@@ -45,7 +44,7 @@ const newRegion = (names, parent) => ({
 /** Holds a plan against the register as it is now. A preview shows the outcome, and an import saves it. */
 export const settlePlaces = async (db, { entries }, findings) => {
   const tree = createTree();
-  await inBatches(await findRows(db, 'regions', {}), (regions) => regions.forEach(tree.add));
+  (await findRows(db, 'regions', {})).forEach(tree.add);
   const [newRegions, rows, reached] = [[], [], new Set()];
   const namesDownTo = (region) => (region ? [...namesDownTo(tree.byId.get(region.parentId)), region.name] : []);
 
@@ -67,7 +66,7 @@ export const settlePlaces = async (db, { entries }, findings) => {
     if (reached.has(region.id)) findings.notice('repeated_rows', row);
     reached.add(region.id);
   };
-  await inBatches(entries, (batch) => batch.forEach(follow));
+  entries.forEach(follow);
 
   const countAt = (level) => newRegions.filter((region) => region.level === level).length;
   const byLevel = Object.fromEntries(LEVELS.map((level) => [level, countAt(level)]));
@@ -76,14 +75,4 @@ export const settlePlaces = async (db, { entries }, findings) => {
     .slice(0, SAMPLE_SIZE)
     .map(({ row, path }) => ({ row, path }));
   return { newRegions, rows, summary: { created: newRegions.length, byLevel }, preview: { sample, likely: [] } };
-};
-
-export const savePlaces = async (tx, { newRegions }) => {
-  await inBatches(newRegions, (batch) =>
-    tx.insert(
-      'regions',
-      batch.map((region) => ({ ...region, updatedAt: tx.now })),
-    ),
-  );
-  return { recordIds: newRegions.map(({ id }) => id) };
 };
