@@ -71,6 +71,15 @@ test.each([
   },
 );
 
+test('a student who comes back is not shown the sealed bytes for her document', async () => {
+  await moveAwaAway();
+  await phone.sync();
+  await amend(api, `/students/${awa.id}`, here.at);
+  await phone.sync();
+  const { documents } = await phone.read('/students/:id', awa);
+  expect(await phone.loadFile(documents[0].id)).toBeUndefined();
+});
+
 test('a restore that has lost nothing opens nothing', async () => {
   await moveAwaAway();
   await phone.sync();

@@ -1,6 +1,6 @@
 import { gcm } from '@noble/ciphers/aes.js';
 import { bytesToHex, bytesToUtf8, hexToBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
-import { loadBytes, storeBytes } from '../storage/fileBytes.js';
+import { storeBytes, takeBytes } from '../storage/fileBytes.js';
 import { carriesFile } from './parts.js';
 
 // A device may keep no details of a record that has left its user's sight, yet what it sent about that record may be all
@@ -13,9 +13,10 @@ const askForSecrets = async ({ request }, { key, salt }) =>
 // Writes that are sealed together share a secret, so each text and each file has a nonce of its own.
 const cipherFor = (secret, what, { number }) => gcm(hexToBytes(secret), utf8ToBytes(`${what} of write ${number}`));
 
-const convertFile = async (tx, write, convert) => {
-  const bytes = carriesFile(write) && (await loadBytes(tx, write.input.id));
-  if (bytes) await storeBytes(tx, write.input.id, convert(bytes));
+/** A sealed file has another `id`, so that it is not shown in its record's place if that comes back into sight. */
+const convertFile = async (tx, write, { id }, convert) => {
+  const bytes = carriesFile(write) && (await takeBytes(tx, write.input.id));
+  if (bytes) await storeBytes(tx, id, convert(bytes));
 };
 
 export const unsealedWrites = (queue) => queue.list('departed').filter(({ seal }) => !seal);
@@ -31,10 +32,9 @@ export const sealDeparted = async (device) => {
     for (const write of writes.filter(({ id }) => tx.queue.get(id))) {
       const [{ input, names }, seal] = [write, { key, salt, number: write.id }];
       const sealed = cipherFor(secrets[0], 'text', seal).encrypt(utf8ToBytes(JSON.stringify({ input, names })));
-      await convertFile(tx, write, cipherFor(secrets[0], 'file', seal).encrypt);
-      // A file's id stays, since it names the bytes.
-      const unsealed = carriesFile(write) ? { id: input.id } : {};
-      tx.queue.change(write, { input: unsealed, names: {}, seal: { ...seal, text: bytesToHex(sealed) } });
+      const standIn = { id: tx.newId() };
+      await convertFile(tx, write, standIn, cipherFor(secrets[0], 'file', seal).encrypt);
+      tx.queue.change(write, { input: standIn, names: {}, seal: { ...seal, text: bytesToHex(sealed) } });
     }
   });
 };
@@ -50,8 +50,9 @@ const readSealed = (secret, seal) => {
 const openWrite = async (tx, write, secrets) => {
   const secret = secrets.find((tried) => readSealed(tried, write.seal));
   if (!secret) return null;
-  await convertFile(tx, write, cipherFor(secret, 'file', write.seal).decrypt);
-  return tx.queue.change(write, { ...readSealed(secret, write.seal), seal: undefined });
+  const { input, names } = readSealed(secret, write.seal);
+  await convertFile(tx, write, input, cipherFor(secret, 'file', write.seal).decrypt);
+  return tx.queue.change(write, { input, names, seal: undefined });
 };
 
 /** Asks for the secrets of the sealed among these `lost` writes. Gives `open(tx, writes)`, which gives those it can read. */
