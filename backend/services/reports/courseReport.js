@@ -1,10 +1,12 @@
+import pLimit from 'p-limit';
 import { completionTerms } from '../../../common/queries/settings.js';
 import { getCourse } from '../../../common/queries/courses.js';
 import { listEnrollments } from '../../../common/queries/enrollments.js';
 import { getReference } from '../../../common/queries/reference.js';
+import { byKey } from '../../../common/queries/rows.js';
 import { indexReference } from '../../../common/rules/reference.js';
 import { Refusal } from '../../../common/rules/refusal.js';
-import { scopeOf } from '../../../common/scope/within.js';
+import { everywhere, scopeOf } from '../../../common/scope/within.js';
 import { wordingOf } from '../downloads/wording.js';
 import { readBriefly } from '../readers/pool.js';
 import { rollSections } from './courseRoll.js';
@@ -25,14 +27,27 @@ const readNamelessRoll = (db, id) =>
     .where('courseId', '=', id)
     .execute();
 
+/** The sessions' `dates`, and each student's marks as a text of initials, which is far lighter than a list. */
+const readMarks = async (db, courseId, roll) => {
+  const marks = db.selectFrom('attendance').where('courseId', '=', courseId).select('sessionDate');
+  const dates = (await marks.distinct().orderBy('sessionDate').execute()).map(({ sessionDate }) => sessionDate);
+  const marksOf = new Map();
+  for (const { studentId } of roll) {
+    const own = byKey(await marks.select('status').where('studentId', '=', studentId).execute(), 'sessionDate');
+    marksOf.set(studentId, dates.map((date) => (own.get(date)?.status ?? 'notRecorded')[0]).join(''));
+  }
+  return { dates, marksOf };
+};
+
 const readReportRecords = async (db, { id, language }, now) => {
   const course = await getCourse(db, { id }, now);
   if (course.enrolledCount * course.sessionCount > MAX_GRID_CELLS) throw new Refusal(409, 'report_too_large');
-  const marks = db.selectFrom('attendance').select(['studentId', 'sessionDate', 'status']).where('courseId', '=', id);
+  const roll = scopeOf(db)?.figuresOnly ? await readNamelessRoll(db, id) : (await listEnrollments(db, { id })).items;
   return {
     course,
-    roll: scopeOf(db)?.figuresOnly ? await readNamelessRoll(db, id) : (await listEnrollments(db, { id })).items,
-    marks: await marks.execute(),
+    roll,
+    // Whoever sees a course sees all of its marks.
+    ...(await readMarks(everywhere(db), id, roll)),
     reference: indexReference(await getReference(db), language),
     terms: await completionTerms(db, now),
   };
@@ -47,8 +62,11 @@ export const readCourseReport = async (db, asked, { now }) => {
   };
 };
 
+// They are typeset one by one, so reading several at once would only start more workers.
+const inTurn = pLimit(1);
+
 export const courseReport = async (site, { id }, wording) => {
-  const data = await readBriefly(site, readCourseReport, { id, language: wording.language });
+  const data = await inTurn(readBriefly, site, readCourseReport, { id, language: wording.language });
   return {
     nameParts: [data.kicker, data.title],
     extension: 'pdf',

@@ -51,14 +51,10 @@ const partsOf = (total, t) => {
   });
 };
 
-const attendanceGrid = ({ course, roll, marks }, { t, format }) => {
-  const dates = [...new Set(marks.map((mark) => mark.sessionDate))].sort();
-  const marksOf = new Map(roll.map((row) => [row.studentId, new Map()]));
-  for (const { studentId, sessionDate, status } of marks) marksOf.get(studentId).set(sessionDate, status);
+const attendanceGrid = ({ course, roll, dates, marksOf }, { t, format }) => {
   const students = roll.map((row) => ({
     name: distinctName(row, format),
-    // The initial of each status, in one text: a list would take far more time and memory to hand to Typst.
-    marks: dates.map((date) => (marksOf.get(row.studentId).get(date) ?? 'notRecorded')[0]).join(''),
+    marks: marksOf.get(row.studentId),
     rate: format.percent(row.attendanceRate),
   }));
   const legend = MARKS.map((status) => [
@@ -82,7 +78,7 @@ const attendanceGrid = ({ course, roll, marks }, { t, format }) => {
 
 /** The parts of a course's report that name its students. */
 export const rollSections = (records, wording) => {
-  const hasMarks = records.marks.length > 0;
+  const hasMarks = records.dates.length > 0;
   const hasScores = records.roll.some((row) => (row.scoreBefore ?? row.scoreAfter) !== null);
   return {
     grid: hasMarks ? attendanceGrid(records, wording) : null,

@@ -42,7 +42,7 @@
   // A line's sessions share one cell, in runs of five: Typst lays equal runs out only once.
   let side-by-side(items) = stack(dir: if data.language == "ar" { rtl } else { ltr }, ..items)
   let across(values, show-one) = side-by-side(
-    values.slice(part.start, part.end).chunks(5).map(run => block(width: column * run.len(), side-by-side(run.map(show-one)))),
+    values.slice(part.start, part.end).chunks(5).map(run => block(width: column * run.len(), breakable: false, side-by-side(run.map(show-one)))),
   )
 
   set page(flipped: flipped)
