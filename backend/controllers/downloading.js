@@ -52,5 +52,7 @@ export const downloading = (entity, prepare) => async (req, res) => {
 };
 
 /** `downloading`, for a long file that a worker's `job` makes. That is given `askedBy(req)` and the `language`. */
-export const exporting = (entity, job, askedBy) =>
-  downloading(entity, (req, { language }) => readAsFile(req.site, job, { ...askedBy(req), language }, hasLeft(req)));
+export const exporting = (entity, job, askedBy, lane) =>
+  downloading(entity, (req, { language }) =>
+    readAsFile(req.site, job, { ...askedBy(req), language }, hasLeft(req), lane),
+  );

@@ -10,13 +10,13 @@ import * as progressFiles from '../services/progress/progressFiles.js';
 import { evidenceArchive } from '../services/proof/evidenceArchive.js';
 import { listFigureNames } from '../services/proof/namePages.js';
 import { figureNamesFile } from '../services/proof/namesSpreadsheet.js';
-import { readAtLength, readBriefly } from '../services/readers/pool.js';
+import { readToCount, readBriefly } from '../services/readers/pool.js';
 import { hasLeft, reading, writing } from './answers.js';
 import { downloading, exporting } from './downloading.js';
 
 const askedBy = (req) => ({ ...req.query, ...req.params });
 
-const countFor = (req, query, asked = askedBy(req)) => readAtLength(req.site, query, asked, hasLeft(req));
+const countFor = (req, query, asked = askedBy(req)) => readToCount(req.site, query, asked, hasLeft(req));
 
 const counting = (query) => async (req, res) => res.json(await countFor(req, query));
 
@@ -37,7 +37,7 @@ export const pdf = fileOf('periodReport', buildPeriodReport, reportPdf);
 export const spreadsheet = fileOf('periodReport', buildPeriodReport, reportSpreadsheet);
 
 export const names = async (req, res) => res.json(await listFigureNames(req.site, askedBy(req), hasLeft(req)));
-export const namesFile = exporting('figureNames', figureNamesFile, askedBy);
+export const namesFile = exporting('figureNames', figureNamesFile, askedBy, readToCount);
 export const evidence = downloading('evidence', (req, wording) =>
   evidenceArchive(req.site, askedBy(req), wording, hasLeft(req)),
 );

@@ -6,7 +6,7 @@ import { DOCUMENT_EXTENSIONS } from '../../../common/rules/documents.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { fileName, safePart } from '../downloads/fileNames.js';
 import { wordingOf } from '../downloads/wording.js';
-import { readAsFile } from '../readers/pool.js';
+import { readAsFile, readToCount } from '../readers/pool.js';
 import { courseReport } from '../reports/courseReport.js';
 import { FAULT_LINES, textFile } from '../reports/documentArchive.js';
 import { openFile } from '../storage/fileStore.js';
@@ -89,7 +89,7 @@ export const namesWithCourses = async (db, { language, ...query }, context) => {
 /** A figure's list with each of its courses' papers. A paper is made or opened only once the last has been sent. */
 export const evidenceArchive = async (site, query, wording, hasLeft) => {
   const asked = { ...query, language: wording.language };
-  const { courses, figure, ...names } = await readAsFile(site, namesWithCourses, asked, hasLeft);
+  const { courses, figure, ...names } = await readAsFile(site, namesWithCourses, asked, hasLeft, readToCount);
 
   const zip = new yazl.ZipFile();
   const left = new AbortController();

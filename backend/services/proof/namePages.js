@@ -3,14 +3,14 @@ import { todayOf } from '../../../common/queries/settings.js';
 import { validate } from '../../../common/rules/fields.js';
 import { figureSchema } from '../../../common/rules/periodReport.js';
 import { readSnapshot } from '../../config/database.js';
-import { readAtLength } from '../readers/pool.js';
+import { readToCount } from '../readers/pool.js';
 import { readServerState } from '../sync/serverState.js';
 import { pageOfNames, readPackedNames } from './figureNames.js';
 
-// A few lists of 100,000 people.
+// Two lists of 100,000 people.
 const lists = new LRUCache({
   max: 100,
-  maxSize: 40_000_000,
+  maxSize: 25_000_000,
   sizeCalculation: ({ packed }) => packed.text.length + 1,
   ttl: 10 * 60_000,
   ttlAutopurge: true,
@@ -34,7 +34,7 @@ export const listFigureNames = async (site, query, hasLeft) => {
   const reused = known && (await readSnapshot(site, reuse));
   if (reused) return reused;
 
-  const { answer, ...list } = await readAtLength(site, countFigureNames, params, hasLeft);
+  const { answer, ...list } = await readToCount(site, countFigureNames, params, hasLeft);
   lists.set(key, list);
   return answer;
 };

@@ -9,50 +9,55 @@ import { makeScratchFolder } from '../backups/scratch.js';
 import { removeFolder } from '../storage/disk.js';
 import { runTask } from './tasks.js';
 
-const WORKERS = 4;
-
-let workers;
-
-/** Makes the pool, which otherwise waits for its first job. `ready` workers stay up even when idle. */
-export const startReaders = (ready = 0) =>
-  (workers ??= new Piscina({
+const poolOf = (options) =>
+  new Piscina({
     filename: new URL('./worker.js', import.meta.url).href,
-    minThreads: ready,
-    maxThreads: WORKERS,
-    idleTimeout: 60_000,
     // Or an idle worker would sleep too deeply to give its memory back.
     atomics: 'disabled',
     // Under 2 GB, V8 also collects garbage sooner.
     resourceLimits: { maxYoungGenerationSizeMb: 48, maxOldGenerationSizeMb: 1536 },
-  }));
+    ...options,
+  });
 
-// Neither counts nor files can take every worker from the other, and one is always left for brief reads.
-const longWork = pLimit(WORKERS - 1);
-const longLane = () => {
-  const ofItsKind = pLimit(WORKERS - 2);
-  return (work) => ofItsKind(longWork, work);
-};
-const [counting, filing] = [longLane(), longLane()];
+let readers, counter;
 
-const run = async (site, job, params, { hasLeft, port } = {}) => {
-  // Nobody would hear the answer, and those who try again must not lengthen the queue.
-  if (hasLeft?.()) throw new Refusal(400, 'unreadable_request');
-  return runTask(startReaders(), site, { job: job.name, params, port }, { transferList: port && [port] });
+/** Makes the pool, which otherwise waits for its first job. `ready` workers stay up even when idle. */
+export const startReaders = (ready = 0) =>
+  (readers ??= poolOf({ minThreads: ready, maxThreads: 3, idleTimeout: 60_000 }));
+
+// A count of ten years fills a heap of hundreds of megabytes, so all counts take turns in the same one.
+const startCounter = () => (counter ??= poolOf({ minThreads: 0, maxThreads: 1, idleTimeout: 3_600_000 }));
+
+/** Gives the function that runs a job on the workers of `start()`, with so many `atOnce`. */
+const laneOf = (start, atOnce) => {
+  const inTurn = pLimit(atOnce);
+  return (site, job, params, hasLeft, port) =>
+    inTurn(() => {
+      // Nobody would hear the answer, and those who try again must not lengthen the queue.
+      if (hasLeft?.()) throw new Refusal(400, 'unreadable_request');
+      return runTask(start(), site, { job: job.name, params, port }, { transferList: port && [port] });
+    });
 };
 
 /**
  * Gives `job(db, params, { now, engine })`, run in a worker on one state of the database, as `site.reader` sees it.
  * The job is one of jobs.js, and takes and gives plain data.
  */
-export const readBriefly = (site, job, params) => run(site, job, params);
+export const readBriefly = laneOf(startReaders, Infinity);
 
-/** Like `readBriefly`, for a job that may take seconds. It waits its turn, and is dropped if its caller `hasLeft()` by then. */
-export const readAtLength = (site, job, params, hasLeft) => counting(() => run(site, job, params, { hasLeft }));
+/**
+ * Like `readBriefly`, for a job that may take seconds. It leaves a worker to the brief ones, waits its turn, and is
+ * dropped if its caller `hasLeft()` by then.
+ */
+export const readAtLength = laneOf(startReaders, 2);
+
+/** Like `readAtLength`, for a job that holds a period's facts in memory. */
+export const readToCount = laneOf(startCounter, 1);
 
 /** What a job says of its file, and then the file's chunks. Leaving early stops the job. */
-async function* partsOfFile(site, job, params, hasLeft) {
+async function* partsOfFile(start) {
   const { port1: toWorker, port2: port } = new MessageChannel();
-  const outcome = Promise.allSettled([filing(() => run(site, job, params, { hasLeft, port }))]);
+  const outcome = Promise.allSettled([start(port)]);
   outcome.then(() => toWorker.close());
   try {
     for await (const [part] of on(toWorker, 'message', { close: ['close'] })) {
@@ -67,14 +72,14 @@ async function* partsOfFile(site, job, params, hasLeft) {
 }
 
 /**
- * Like `readAtLength`, for a job that gives `{ body, ...facts }` with an async iterable as its body.
+ * Like `readAtLength` or another `lane`, for a job that gives `{ body, ...facts }` with an async iterable as its body.
  * What the download has not yet taken waits on disk, so a slow one holds neither a worker nor a transaction.
  */
-export const readAsFile = async (site, job, params, hasLeft) => {
+export const readAsFile = async (site, job, params, hasLeft, lane = readAtLength) => {
   const folder = await makeScratchFolder(site);
   // What can't be removed now is swept later.
   const cleanUp = () => removeFolder(folder).catch(() => {});
-  const parts = partsOfFile(site, job, params, hasLeft);
+  const parts = partsOfFile((port) => lane(site, job, params, hasLeft, port));
   const { value: facts } = await parts.next().catch((error) => cleanUp().then(() => Promise.reject(error)));
 
   const waiting = new WriteStream({ tmpdir: () => folder });
