@@ -1,3 +1,4 @@
+import { PNG } from 'pngjs';
 import { bodyOf } from '../dev/apiClient.js';
 import { day } from '../dev/records.js';
 import { button, press, shown } from './support/controls.js';
@@ -7,6 +8,19 @@ const topOf = async (locator) => (await locator.boundingBox()).y;
 
 const lineCountOf = (text) =>
   text.evaluate((node) => Math.round(node.offsetHeight / parseFloat(getComputedStyle(node).lineHeight)));
+
+const inkHeightOf = async (locator) => {
+  const { data, width } = PNG.sync.read(await locator.screenshot());
+  const isInk = (value, index) => index % 4 === 2 && value < 140;
+  return Math.floor(data.findLastIndex(isInk) / 4 / width) - Math.floor(data.findIndex(isInk) / 4 / width) + 1;
+};
+
+// Runs in the page.
+const wholeHeightOf = (node) => {
+  const context = Object.assign(new OffscreenCanvas(1, 1).getContext('2d'), { font: getComputedStyle(node).font });
+  const { actualBoundingBoxAscent, actualBoundingBoxDescent } = context.measureText(node.value ?? node.textContent);
+  return actualBoundingBoxAscent + actualBoundingBoxDescent;
+};
 
 test.use({ locale: 'fr-FR', viewport: PHONE });
 
@@ -78,4 +92,16 @@ test('a toast keeps clear of a dialog’s buttons', async ({ page, backend }) =>
   await press(page, 'Enregistrer et continuer');
   const buttonsTop = await topOf(button(page, 'Enregistrer'));
   expect(await topOf(shown(page, /^Ajout effectué/))).toBeLessThan(buttonsTop - 100);
+});
+
+test('an input and a title draw the dots under a final ي', async ({ page, backend }) => {
+  const { id } = await bodyOf(backend.admin.post('/projects', { name: 'السنوسي', startDate: day(-9) }));
+  await signIn(page, backend, 'admin');
+  await page.goto(`/reports/projects/${id}`);
+  const expectWhole = async (text) =>
+    expect(await inkHeightOf(text)).toBeGreaterThanOrEqual((await text.evaluate(wholeHeightOf)) - 1);
+
+  await expectWhole(page.getByRole('heading', { name: 'السنوسي' }));
+  await press(page, 'Modifier');
+  await expectWhole(page.getByRole('textbox', { name: 'Nom', exact: true }));
 });

@@ -31,7 +31,7 @@ test('the quarter’s report opens from the dashboard, names its people, downloa
   await backend.admin.delete(`/students/${students[0].id}`).expect(204);
   await page.reload();
   await expect(page.getByRole('button', { name: 'People Reported 2, today 1' })).toBeVisible();
-  await expect(page.getByText('People', { exact: true }).nth(1).locator('..')).toHaveText('2People');
+  await expect(page.getByText('People', { exact: true }).nth(1).locator('..')).toMatchAriaSnapshot('- text: 2 People');
   await page.getByRole('button', { name: 'See today’s figures' }).click();
   await expect(page.getByRole('button', { name: '1 Person', exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Earlier period' }).click();

@@ -17,9 +17,11 @@ test('every route of the app is among the inspected screens', () => {
   expect([...new Set(inspected.map(routeOf))].sort()).toEqual(routes.sort());
 });
 
+const COLOUR_SCHEMES = { ar: 'light', fr: 'dark' };
+
 for (const { language, browser } of READERS) {
   test.describe(`in ${language} at ${browser.viewport.width} px`, () => {
-    test.use(browser);
+    test.use({ ...browser, colorScheme: COLOUR_SCHEMES[language] });
 
     test('every screen is accessible, translated, large enough to touch and within its width', async ({
       page,

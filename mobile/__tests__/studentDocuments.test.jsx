@@ -172,7 +172,8 @@ test.each([
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ ...PHOTO, mimeType: 'image/png' }] });
   await startUpload();
   await press('Choose a photo');
-  await waitFor(() => expect(Object.values(uploaded)).toEqual([sent]));
+  await waitFor(() => expect(send).toHaveBeenCalled());
+  expect(Object.values(uploaded)).toEqual([sent]);
 });
 
 test('a sync neither stops nor restarts a preview that is loading', async () => {

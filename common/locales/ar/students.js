@@ -28,8 +28,8 @@ export default {
     documents: {
       complete: 'مكتملة',
       none: 'لا وثائق',
-      undertaking: 'ينقص التعهّد',
-      certificate: 'تنقص الشهادة',
+      certificate: 'الشهادة فقط',
+      undertaking: 'التعهّد فقط',
     },
     newTitle: 'متدرب جديد',
     editTitle: 'تعديل البيانات',

@@ -26,8 +26,8 @@ export default {
     documents: {
       complete: 'Complete',
       none: 'None yet',
-      undertaking: 'Undertaking missing',
-      certificate: 'Certificate missing',
+      certificate: 'Certificate only',
+      undertaking: 'Undertaking only',
     },
     newTitle: 'New student',
     editTitle: 'Edit student',

@@ -26,8 +26,8 @@ export default {
     documents: {
       complete: 'Complet',
       none: 'Aucun',
-      undertaking: 'Sans engagement',
-      certificate: 'Sans certificat',
+      certificate: 'Certificat seul',
+      undertaking: 'Engagement seul',
     },
     newTitle: 'Nouvel apprenant',
     editTitle: 'Modifier la fiche',

@@ -17,7 +17,7 @@ const MonthlyTrend = ({ items, onPress }) => {
         const height = Math.max(SHORTEST, (TALLEST * item.value) / largest);
         return (
           <Touchable key={item.key} onPress={onPress && (() => onPress(item))} style={[styles.month, { minWidth }]}>
-            <Text variant="label" center style={{ marginTop: TALLEST - height }}>
+            <Text variant="label" center>
               {format.number(item.value)}
             </Text>
             <Svg width={WIDTH} height={height} aria-hidden>
@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
   months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
   month: {
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: space.xs,
     paddingVertical: space.xs,
     borderRadius: radius.control,

@@ -5,12 +5,17 @@ import { useUnsent } from '../../hooks/useUnsent';
 import UnsentBadge from '../sync/UnsentBadge';
 import { Badge, useLanguage } from '../ui';
 
-// Whether a student's file holds both documents, and if it holds only one, which is missing.
+// Whether a student's file holds both documents, or which one alone. "Missing" would deny an issued certificate.
 const DocumentsBadge = ({ kinds }) => {
   const { t } = useLanguage();
-  const missing = DOCUMENT_KINDS.find((kind) => !kinds.includes(kind));
+  const isComplete = kinds.length === DOCUMENT_KINDS.length;
   if (kinds.length === 0) return <Badge label={t('students.documents.none')} />;
-  return <Badge tone={missing ? 'warning' : 'success'} label={t(`students.documents.${missing ?? 'complete'}`)} />;
+  return (
+    <Badge
+      tone={isComplete ? 'success' : 'warning'}
+      label={t(`students.documents.${isComplete ? 'complete' : kinds[0]}`)}
+    />
+  );
 };
 
 /** How a RecordList draws a student: its `card` and `columns`. */

@@ -2,9 +2,9 @@
 #import "style.typ": *
 
 #let typed(size, lines) = {
-  let mono = "DejaVu Sans Mono"
-  show ".": dot => text(font: mono, dot)
-  text(font: mono, size: size, dir: ltr, lang: "en", lines.join("\n"))
+  // The page's full stop is of a narrower face, and would be missed in a command.
+  show ".": dot => h(0.2em) + dot + h(0.2em)
+  text(font: "DejaVu Sans Mono", size: size, dir: ltr, lang: "en", lines.join("\n"))
 }
 
 #show: report.with(title: data.title, kicker: data.kicker)

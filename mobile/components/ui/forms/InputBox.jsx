@@ -55,9 +55,16 @@ const styles = StyleSheet.create({
   icon: { marginStart: space.md, marginEnd: -space.xs },
   slot: { flex: 1, minHeight: sizes.touch, flexDirection: 'row' },
   input: { outlineWidth: 0 },
-  // Contained, so that a browser lays out nothing else for a typed letter.
+  // Contained, so that a browser lays out nothing else for a typed letter. A shorter line would clip the dots of ي.
   oneLine: Platform.select({
-    web: { position: 'absolute', width: '100%', height: sizes.touch, contain: 'strict' },
+    web: {
+      position: 'absolute',
+      width: '100%',
+      height: sizes.touch,
+      lineHeight: sizes.touch,
+      paddingVertical: 0,
+      contain: 'strict',
+    },
     default: {},
   }),
   multiline: { minHeight: 2.25 * sizes.touch, textAlignVertical: 'top' },

@@ -62,7 +62,7 @@ const ScreenHeader = ({ title, subtitle, back, actions, primaryAction, end, styl
 };
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', alignItems: 'center' },
   narrowHeader: { minHeight: 58, paddingStart: space.lg, paddingEnd: space.xs, paddingVertical: space.xs },
   wideHeader: { minHeight: 88, gap: space.sm, paddingTop: space.xl, paddingBottom: space.md },
   back: { marginStart: -space.md },
