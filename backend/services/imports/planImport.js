@@ -10,6 +10,8 @@ const workersKeptFor = (idleTimeout, maxThreads) =>
     minThreads: 0,
     maxThreads,
     idleTimeout,
+    // Or an idle worker would sleep too deeply to give its memory back.
+    atomics: 'disabled',
     // Stops a file that no other check caught.
     resourceLimits: { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 48 },
   });

@@ -23,8 +23,11 @@ const newcomerSteps = ({ rows }) =>
     .sort((first, second) => (first.fields.fullName < second.fields.fullName ? -1 : 1))
     .map((row) => ({ what: 'newcomer', id: (row.id = newId()), fields: row.fields }));
 
+// By id, which is near the order in which they are stored.
 const changeSteps = ({ updates }) =>
-  [...updates].map(([id, { updatedAt, ...fields }]) => ({ what: 'change', id, updatedAt, fields }));
+  [...updates]
+    .sort(([first], [second]) => (first < second ? -1 : 1))
+    .map(([id, { updatedAt, ...fields }]) => ({ what: 'change', id, updatedAt, fields }));
 
 export const placeSteps = ({ newRegions }) => newRegions.map((region) => ({ what: 'place', region }));
 

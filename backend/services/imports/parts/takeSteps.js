@@ -11,6 +11,7 @@ import { studentColumns } from '../../../../common/writes/students.js';
 import { groupBy } from '../../figures/breakdowns.js';
 import { rowsAmong } from '../../storage/batches.js';
 import { performWrite } from '../../writes/runWrite.js';
+import { differingFrom } from '../students/recordChanges.js';
 import { seatOf } from '../undo/planEnrollments.js';
 
 // The steps were settled on an earlier state of the register. Each first checks that what it rests on still holds.
@@ -100,7 +101,8 @@ const TAKERS = {
     await requireUnedited(tx.db, 'students', steps);
     const columnsOf = await checkPeople(db, steps);
     const stored = byKey(await findRows(db, 'students', { id: steps.map(({ id }) => id) }), 'id');
-    for (const { id, fields } of steps) await tx.update('students', stored.get(id), columnsOf(fields));
+    for (const { id, fields } of steps)
+      await tx.update('students', stored.get(id), differingFrom(stored.get(id), columnsOf(fields)));
   },
 
   async roll(tx, [{ courseId, newIds, knownIds }]) {

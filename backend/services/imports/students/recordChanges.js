@@ -46,3 +46,7 @@ export const withChanges = (record, changes) => {
   );
   return combine({ answers: record.answers }, values);
 };
+
+/** Those of the `columns` that are new to a stored row. Setting the others too would rewrite each of its indexes. */
+export const differingFrom = (stored, columns) =>
+  Object.fromEntries(Object.entries(columns).filter(([column, value]) => value !== stored[column]));

@@ -2,8 +2,9 @@ import { byKey, findRows } from '../../../../common/queries/rows.js';
 import { presentStudent } from '../../../../common/queries/students.js';
 import { students } from '../../../../common/records/students.js';
 import { Refusal } from '../../../../common/rules/refusal.js';
-import { updateStudent } from '../../../../common/writes/students.js';
+import { studentColumns, updateStudent } from '../../../../common/writes/students.js';
 import { inBatches } from '../../storage/batches.js';
+import { differingFrom } from '../students/recordChanges.js';
 
 // What an import wrote into students is read from the history, the one place that may hold it besides their records.
 
@@ -37,8 +38,9 @@ const planChange = async (db, { stored, before, after }) => {
   // An edit keeps the answers that it leaves out.
   for (const id in presentStudent(stored).answers) restored.answers[id] ??= null;
   try {
-    const values = await updateStudent.check({ db, now: new Date().toISOString() }, restored);
-    return { ...step, values };
+    const known = {};
+    const values = await updateStudent.check({ db, now: new Date().toISOString() }, restored, known);
+    return { ...step, edit: { stored, columns: differingFrom(stored, studentColumns(values, known.village)) } };
   } catch (error) {
     // Their old village may be gone, or their old national ID be someone else's by now.
     if (error instanceof Refusal) return { ...step, reason: 'refused' };
@@ -46,7 +48,7 @@ const planChange = async (db, { stored, before, after }) => {
   }
 };
 
-/** A step for each record that the import changed, with the `values` that put it back or the `reason` why none can. */
+/** A step for each record that the import changed, with the `edit` that puts it back or the `reason` why none can. */
 export const planChanges = async (db, past, ids) => {
   const steps = [];
   for (const compared of await compareWithHistory(db, past, ids)) steps.push(await planChange(db, compared));

@@ -30,7 +30,7 @@ const planFor = async (db, { id, role, isResumed }) => {
   const outcomes = steps.map((step) => `${keyOf(step)} ${step.reason}`);
   return {
     past,
-    going: steps.filter(({ reason }) => !reason).map(({ values, ...step }) => step),
+    going: steps.filter(({ reason }) => !reason).map(({ edit, ...step }) => step),
     kept: steps.filter(({ reason }) => reason),
     digest: hash('sha1', outcomes.sort().join()),
   };

@@ -1,7 +1,6 @@
 import { findRow } from '../../../../common/queries/rows.js';
 import { Refusal } from '../../../../common/rules/refusal.js';
 import { removeEnrollments } from '../../../../common/writes/enrollments.js';
-import { updateStudent } from '../../../../common/writes/students.js';
 import { groupBy } from '../../figures/breakdowns.js';
 import { readAtLength } from '../../readers/pool.js';
 import { STEPS_PER_BATCH } from '../parts/sizes.js';
@@ -32,7 +31,7 @@ const planAgain = async (db, past, steps) => {
 const takeBack = async (tx, going) => {
   for (const [courseId, steps] of groupBy(going, (step) => step.courseId))
     await removeEnrollments(tx, courseId, idsOf(steps, 'enrollment', 'students'));
-  for (const { values } of going.filter(({ what }) => what === 'change')) await updateStudent.apply(tx, values);
+  for (const { edit } of going) if (edit) await tx.update('students', edit.stored, edit.columns);
   for (const [table, steps] of groupBy(going, (step) => step.what === 'record' && step.table))
     await tx.remove(table, { id: idsOf(steps, 'record', table) });
 };
@@ -60,7 +59,7 @@ export const undoImport = async (turn, { id, shownPlan, isResumed }) => {
       const going = steps.filter(isGoing);
       if (shownPlan && isFirstPart && going.length < planned.length) throw new Refusal(409, 'undo_changed');
       await takeBack(tx, going);
-      return steps.map(({ values, ...step }) => step);
+      return steps.map(({ edit, ...step }) => step);
     },
 
     // A value that was put back must not later be taken for somebody's edit.
