@@ -74,3 +74,11 @@ it('keeps to the places and courses of a limited viewer who sees no names', asyn
     Takku: [2, 2, 2, 2, day(-9)],
   });
 });
+
+it('gives the last session of a place where nobody has been trained, however long ago', async () => {
+  const { state, village } = await api.make.place(['Tagant', 'Tidjikja', 'Rachid', 'Iriji']);
+  const students = [await api.make.student({ villageId: village.id })];
+  const course = await api.make.course({ students, kind: 'awareness', startDate: day(-50), endDate: day(-50) });
+  await api.make.session(course, day(-50), students, ['present']);
+  expect((await coverage())[state.name]).toEqual([1, 1, 0, 0, day(-50)]);
+});

@@ -86,7 +86,7 @@ const countPresence = async (db, rows, people, projectId, { now, engine }) => {
 
   // Any other enrollment matters only if it can move a last session.
   const [earliest = ''] = rows.flatMap((row) => (row.registered > 0 ? (row.lastSession ?? '') : [])).sort();
-  await noteSessions(sql`lastPresentOn > ${earliest} and not (${trains})`);
+  await noteSessions(sql`endDate > ${earliest} and not (${trains})`);
 };
 
 /** Every place or cooperative, even one with nobody, with how many of its people are registered and trained. */

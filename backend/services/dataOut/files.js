@@ -9,17 +9,15 @@ const BYTE_ORDER_MARK = '\ufeff';
 // Excel in French starts a cell after a semicolon or a line break too, and takes no notice of our quotation marks.
 const BEFORE_FORMULA = /(?:^|[;\n])(?=[\s"]*[=+\-@])/;
 
-const cellsOf = (columns, entry) => columns.map(({ of }) => of(entry));
-
 const keptAsText = (cell) =>
   typeof cell === 'string' && BEFORE_FORMULA.test(cell) ? cell.replace(new RegExp(BEFORE_FORMULA, 'g'), "$&'") : cell;
 
-const csvLines = (rows) => rows.map((cells) => `${csvFormatRow(cells.map(keptAsText))}\r\n`).join('');
+const csvLine = (cells) => `${csvFormatRow(cells)}\r\n`;
 
 async function* linesOf(table, columns, selection) {
-  yield BYTE_ORDER_MARK + csvLines([columns.map(({ name }) => name)]);
-  for await (const page of DATA_TABLES[table].pages(selection))
-    if (page.length > 0) yield csvLines(page.map((entry) => cellsOf(columns, entry)));
+  const lineOf = (entry) => csvLine(columns.map(({ of }) => keptAsText(of(entry))));
+  yield BYTE_ORDER_MARK + csvLine(columns.map(({ name }) => name));
+  for await (const page of DATA_TABLES[table].pages(selection)) if (page.length > 0) yield page.map(lineOf).join('');
 }
 
 /** The file of one `table`. `about` is for the history, and the other arguments are those of `selectData`. */
@@ -30,7 +28,8 @@ export const tableAsCsv = async (db, { table, about, ...asked }, context) => {
 };
 
 async function* rowsOf(table, columns, selection) {
-  for await (const page of DATA_TABLES[table].pages(selection)) for (const entry of page) yield cellsOf(columns, entry);
+  for await (const page of DATA_TABLES[table].pages(selection))
+    for (const entry of page) yield columns.map(({ of }) => of(entry));
 }
 
 const guideTo = (sheets, { t }) => ({

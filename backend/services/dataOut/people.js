@@ -34,7 +34,11 @@ async function* pagesOfSome(selection) {
 
 export const people = {
   async columns(selection) {
-    const listed = (name) => ({ name, width: 28, of: ({ person }) => selection.reference.nameOf(person[`${name}Id`]) });
+    const listed = (field) => ({
+      name: field.replace(/Id$/, ''),
+      width: 28,
+      of: ({ person }) => selection.reference.nameOf(person[field]),
+    });
     return [
       asOwnId(STUDENT_ID, selection),
       FULL_NAME,
@@ -55,7 +59,7 @@ export const people = {
         of: ({ person }) => person[name],
       })),
       ...homeColumns(selection),
-      ...['cooperative', 'specialty', 'extraSpecialty'].map(listed),
+      ...['cooperativeId', 'specialtyId', 'extraSpecialtyId'].map(listed),
       ...(await answerColumns(selection, 'student', ({ person }) => person)),
     ];
   },
