@@ -8,6 +8,9 @@ const flatten = (node, prefix = '') =>
     ? [[prefix, node]]
     : Object.entries(node).flatMap(([key, child]) => flatten(child, `${prefix}.${key}`));
 
+// A language is loaded with its first text.
+LANGUAGES.forEach((language) => translator(language)('shell.appName'));
+
 const texts = Object.fromEntries(
   LANGUAGES.map((language) => [language, new Map(flatten(i18n.translations[language]))]),
 );
@@ -25,6 +28,10 @@ describe.each(['ar', 'fr'])('%s', (language) => {
     );
     expect(differing).toEqual([]);
   });
+});
+
+it('speaks English for a language that it lacks', () => {
+  expect([undefined, 'wo'].map((language) => translator(language)('actions.save'))).toEqual(['Save', 'Save']);
 });
 
 it('gives every Arabic plural its dual and its forms for 3–10 and 11–99', () => {

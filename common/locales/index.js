@@ -11,14 +11,16 @@ const FEATURE_TEXTS = { ar, fr, en };
 // Hermes has no Intl.PluralRules.
 const PLURAL_RULES = { ar: arabicPlural, fr: frenchPlural, en: englishPlural };
 
-export const i18n = new I18n({}, { defaultLocale: 'en', enableFallback: true });
+export const i18n = new I18n();
 
-for (const language of LANGUAGES) {
+// Only once a text is asked for: a launch needs one language, and merging each takes a slow phone a moment.
+const load = (language) => {
+  if (language in i18n.translations) return;
   for (const texts of FEATURE_TEXTS[language]) i18n.store({ [language]: texts });
   const formsFor = pluralizerFrom({ pluralizer: PLURAL_RULES[language] });
   // French has a form for whole millions, which no text gives.
   i18n.pluralization.register(language, (_i18n, count) => [...formsFor(i18n, count), 'other']);
-}
+};
 
 export { isRightToLeft } from './direction.js';
 
@@ -28,5 +30,8 @@ const isolateAll = ({ defaultValue, ...values }, language) => ({
 });
 
 /** Gives `t(key, values)` for one language. A `count` picks the plural form, and each value keeps its own direction. */
-export const translator = (language) => (key, values) =>
-  i18n.t(key, { ...(values && isolateAll(values, language)), locale: language });
+export const translator = (language) => (key, values) => {
+  const locale = LANGUAGES.includes(language) ? language : 'en';
+  load(locale);
+  return i18n.t(key, { ...(values && isolateAll(values, locale)), locale });
+};

@@ -12,7 +12,8 @@ import UnlockStep from './UnlockStep';
 const LockScreen = () => {
   const { t } = useLanguage();
   const { user, isLocked } = useSession();
-  const { offersPin, hasPin } = useLock();
+  const offersPin = useLock((lock) => lock.offersPin);
+  const hasPin = useLock((lock) => lock.hasPin);
   const Step = (isLocked && UnlockStep) || (offersPin ? PinOffer : ConvertStep);
 
   return (

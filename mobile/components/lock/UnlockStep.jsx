@@ -8,7 +8,7 @@ import WayOut from './WayOut';
 
 const UnlockStep = ({ user }) => {
   const { t } = useLanguage();
-  const { hasPin } = useLock();
+  const hasPin = useLock((lock) => lock.hasPin);
   const [prefersPin, setPrefersPin] = useState(hasPin);
   const asksPin = hasPin && prefersPin;
   const secret = asksPin

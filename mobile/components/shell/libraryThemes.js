@@ -1,11 +1,11 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as paperBase } from 'react-native-paper';
 import { colors, fonts, isDark } from '../../config/theme';
 
-const paperBase = isDark ? MD3DarkTheme : MD3LightTheme;
-
+// Importing Paper's dark theme would bundle all of Paper, so every colour that its parts use here is given.
 export const paperTheme = {
   ...paperBase,
+  dark: isDark,
   roundness: 2,
   fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 } }),
   colors: {
@@ -19,6 +19,8 @@ export const paperTheme = {
     background: colors.page,
     surface: colors.card,
     surfaceVariant: colors.idle,
+    surfaceDisabled: colors.idle,
+    onSurfaceDisabled: colors.quiet,
     onSurface: colors.text,
     onSurfaceVariant: colors.quiet,
     outline: colors.outline,

@@ -6,7 +6,11 @@ let worker;
 
 const inWorker = () => (worker ??= wrap(new Worker(new URL('./sqliteWorker', window.location.href))));
 
-export const warmUp = () => void inWorker();
+// Where the app is already stored, SQLite loads alongside the rest of it. That touches no file.
+if (navigator.serviceWorker?.controller) inWorker();
+
+/** For the tab that has claimed the storage. */
+export const warmUp = () => void inWorker().warmUp();
 
 // In this form the cipher takes the key as it is, without stretching it. An empty one means a plain file.
 const keyText = (key) => (key ? `raw:${key}` : '');

@@ -24,16 +24,31 @@ const openPool = async (wasm, tries = 1) => {
   }
 };
 
-const start = async () => {
+const load = async () => {
   const wasm = await loadModule({ locateFile: () => wasmAddress });
-  const [sqlite, pool] = [Factory(wasm), await openPool(wasm)];
+  const sqlite = Factory(wasm);
+  // A browser compiles each function when it first runs. This has that done while the page is still loading.
+  const db = await sqlite.open_v2(':memory:');
+  await sqlite.exec(db, 'pragma user_version; select type, count(*) from sqlite_schema group by type');
+  await sqlite.close(db);
+  return { wasm, sqlite };
+};
+
+const loaded = load();
+
+const start = async () => {
+  const { wasm, sqlite } = await loaded;
+  const pool = await openPool(wasm);
   sqlite.vfs_register(pool);
   // Puts the cipher between SQLite and the pool, and makes that the default.
   wasm.ccall('sqlite3mc_vfs_create', 'int', ['string', 'int'], [POOL, 1]);
   return { sqlite, pool };
 };
 
-const started = start();
+let starting;
+
+// Not before the page asks, since another tab may have the files.
+const started = () => (starting ??= start());
 
 const connectionTo = (sqlite, opened) => {
   let db = opened;
@@ -79,8 +94,10 @@ const connectionTo = (sqlite, opened) => {
 };
 
 expose({
+  warmUp: () => void started(),
+
   async open(name) {
-    const { sqlite, pool } = await started;
+    const { sqlite, pool } = await started();
     // With full storage, a database that is already there still opens.
     await pool.addCapacity(pool.getSize() + SPARE_FILES - pool.getCapacity()).catch(() => {});
     return proxy(connectionTo(sqlite, await sqlite.open_v2(name)));
@@ -88,11 +105,11 @@ expose({
 
   async exists(name) {
     const answer = new DataView(new ArrayBuffer(4));
-    (await started).pool.jAccess(name, 0, answer);
+    (await started()).pool.jAccess(name, 0, answer);
     return answer.getInt32(0, true) === 1;
   },
 
   async remove(name) {
-    for (const file of [name, `${name}-journal`]) (await started).pool.jDelete(file);
+    for (const file of [name, `${name}-journal`]) (await started()).pool.jDelete(file);
   },
 });
