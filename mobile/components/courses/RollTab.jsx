@@ -4,14 +4,12 @@ import { useState } from 'react';
 import { useRead } from '../../hooks/useRead';
 import { useReference } from '../../hooks/useReference';
 import { useUnsent } from '../../hooks/useUnsent';
+import { foldedRollOf } from '../records/recordReads';
 import { useOpenRecord } from '../records/useOpenRecord';
 import { ActionRow, Loaded, useLanguage } from '../ui';
 import EnrollmentRow from './EnrollmentRow';
-import FoldedRows, { FOLDED_ROWS } from './FoldedRows';
+import FoldedRows from './FoldedRows';
 import { useRollSearch } from './useRollSearch';
-
-/** The route and params that read as much of a roll as shows before it is unfolded. */
-export const foldedRollOf = (id) => ['/courses/:id/enrollments', { id, pageSize: FOLDED_ROWS }];
 
 const NOBODY = [];
 

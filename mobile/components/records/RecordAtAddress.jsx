@@ -4,13 +4,15 @@ import { useRead } from '../../hooks/useRead';
 import { ScreenGate, useLanguage } from '../ui';
 
 // Reads the record of a `section` that the address names, for `children(record)`.
-const RecordAtAddress = ({ section, title = `tabs.${section}`, back = `/${section}`, staysOpen, children }) => {
+// The queries named in `parts` are waited for too, so that the record is drawn whole.
+const RecordAtAddress = ({ section, title = `tabs.${section}`, back = `/${section}`, staysOpen, parts, children }) => {
   const { t } = useLanguage();
   const { id } = useLocalSearchParams();
   // Without the lists, a village or specialty would read as left blank.
   const queries = {
     record: useRead(`/${section}/:id`, { id }),
     lists: useRead('/reference'),
+    ...parts,
   };
 
   // The address of a record that was merged away becomes that of the one kept.

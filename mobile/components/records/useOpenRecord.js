@@ -2,12 +2,14 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { queryOf } from '../../hooks/useRead';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { readAhead } from '../../stores/readAhead';
+import { foldedRollOf, storyOf } from './recordReads';
 
 const FIRST_READS = {
-  'students/[id]/index': (id) => [['/students/:id', { id }]],
+  'students/[id]/index': (id) => [['/students/:id', { id }], ...Object.values(storyOf(id))],
   'teachers/[id]/index': (id) => [['/teachers/:id', { id }]],
-  'courses/[id]/index': (id) => [['/courses/:id', { id }]],
+  'courses/[id]/index': (id) => [['/courses/:id', { id }], foldedRollOf(id)],
   'courses/[id]/attendance': (id) => [
+    ['/courses/:id', { id }],
     ['/courses/:id/enrollments', { id }],
     ['/courses/:id/sessions', { id }],
   ],

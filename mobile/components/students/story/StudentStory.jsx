@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { dateIn } from '../../../../common/rules/dates.js';
-import { MAX_PAGE_SIZE } from '../../../../common/rules/filters.js';
 import { DEFAULT_SETTINGS } from '../../../../common/rules/settings.js';
 import { useCan } from '../../../hooks/useCan';
 import { useRead } from '../../../hooks/useRead';
 import CertificateSheet from '../../certificates/CertificateSheet';
 import VisitSheet from '../../followUps/VisitSheet';
 import HandoverSheet from '../../kits/HandoverSheet';
+import { storyOf } from '../../records/recordReads';
 import { Card, Loaded, Rows, Text, useLanguage } from '../../ui';
 import { ENTRIES } from './entries';
 
@@ -34,12 +34,8 @@ const StudentStory = ({ student }) => {
   const mayEdit = useCan('edit');
   const [opened, setOpened] = useState(null);
   const { data: settings = DEFAULT_SETTINGS } = useRead('/settings');
-  const own = { studentId: student.id, pageSize: MAX_PAGE_SIZE };
-  const queries = [
-    useRead('/students/:id/certificates', { id: student.id }),
-    useRead('/handovers', own),
-    useRead('/follow-ups', own),
-  ];
+  const story = storyOf(student.id);
+  const queries = [useRead(...story.certificates), useRead(...story.handovers), useRead(...story.visits)];
   const [certificates, handovers, visits] = queries.map(({ data }) => data?.items ?? []);
   const failed = queries.find(({ error }) => error);
   const { enrollments } = student;

@@ -16,7 +16,8 @@ const Waiting = ({ query, ...frame }) =>
 // or there is a `refusal` code. A form `staysOpen` whatever comes later, so that a pull never takes away what was typed.
 const ScreenGate = ({ frame, queries, refusal, staysOpen, children }) => {
   const [isKeptOpen, setKeptOpen] = useState(false);
-  const awaited = Object.values(queries).find((query) => query.data === undefined);
+  // A query tells of its data only once that has been looked at, so each is.
+  const [awaited] = Object.values(queries).filter((query) => query.data === undefined);
   const isGone = Object.values(queries).some((query) => query.error?.code === 'not_found');
 
   if ((isGone || refusal) && !isKeptOpen) {
