@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { isTextLarge, space } from '../../config/theme';
 import { useUnsent } from '../../hooks/useUnsent';
@@ -34,15 +35,19 @@ const MarkList = ({ course, roll, rollCall, walkInIds, mayMark }) => {
     if (await confirm(question)) rollCall.edit(() => ({}));
   };
 
-  const renderItem = ({ item: { student, status, marked, edit } }) => (
-    <Mark
-      student={student}
-      status={status}
-      marked={marked}
-      theirs={edit?.theirs}
-      isUnsent={unsent.mark(course.id, student.studentId, rollCall.date)}
-      onMark={mayMark ? rollCall.mark : undefined}
-    />
+  const { date: sessionDate, mark } = rollCall;
+  const renderItem = useCallback(
+    ({ item: { student, status, marked, edit } }) => (
+      <Mark
+        student={student}
+        status={status}
+        marked={marked}
+        theirs={edit?.theirs}
+        isUnsent={unsent.mark(course.id, student.studentId, sessionDate)}
+        onMark={mayMark ? mark : undefined}
+      />
+    ),
+    [Mark, course.id, mark, mayMark, sessionDate, unsent],
   );
 
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useReference } from '../../hooks/useReference';
 import LikelyMatches from '../duplicates/LikelyMatches';
@@ -65,4 +66,4 @@ const StudentFields = ({ form: { control, getFieldState, setFocus, trigger }, au
   );
 };
 
-export default StudentFields;
+export default memo(StudentFields);

@@ -8,6 +8,7 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import AboveKeyboard from '../layout/AboveKeyboard';
 import ButtonBar from '../buttons/ButtonBar';
 import ScrollArea from '../layout/ScrollArea';
+import { memoBesides } from '../memoBesides';
 import Page from './Page';
 import ScreenHeader from './ScreenHeader';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -18,6 +19,7 @@ export const BannerContext = createContext(null);
 const FloatingButton = ({ icon = 'add', label, onPress, ...state }) => (
   <FAB {...state} icon={icon} accessibilityLabel={label} onPress={() => onPress()} style={styles.floatingButton} />
 );
+const MemoFloatingButton = memoBesides('onPress', FloatingButton);
 
 // The frame of every screen: header, content, floating button, and a footer that stays above the keyboard.
 const Screen = ({
@@ -76,7 +78,7 @@ const Screen = ({
           ) : (
             <View style={[styles.fill, column]}>{children}</View>
           )}
-          {hasFloatingButton && <FloatingButton {...primaryAction} />}
+          {hasFloatingButton && <MemoFloatingButton {...primaryAction} />}
         </View>
         {footer && (
           <View style={[styles.footer, { paddingBottom: space.md + bottomInset }]}>
