@@ -2,6 +2,7 @@
 export default {
   roots: ['backend', 'common', 'dev', 'mobile/services/offline'],
   testMatch: ['**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/backend/__tests__/support/closeWorkers.js'],
   transform: {},
   testTimeout: 300_000,
   workerIdleMemoryLimit: '1GB',

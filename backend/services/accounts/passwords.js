@@ -1,12 +1,7 @@
-import { Piscina } from 'piscina';
+import { workerPool } from '../../config/workers.js';
 
 // Hashing takes a tenth of a second, during which the server would answer nobody.
-const workers = new Piscina({
-  filename: new URL('./passwordWorker.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 2,
-  idleTimeout: 1000,
-});
+const workers = workerPool(new URL('./passwordWorker.js', import.meta.url), { maxThreads: 2, idleTimeout: 1000 });
 
 // Checked against when there is no such user, so that the time taken does not tell who has an account.
 const NOBODY = `$2b$10$${'.'.repeat(53)}`;

@@ -1,17 +1,13 @@
-import { Piscina } from 'piscina';
 import { Refusal } from '../../../common/rules/refusal.js';
+import { workerPool } from '../../config/workers.js';
 import { runTask } from '../readers/tasks.js';
 
 const LARGE_FILE_BYTES = 2 * 1024 * 1024;
 
 const workersKeptFor = (idleTimeout, maxThreads) =>
-  new Piscina({
-    filename: new URL('./plans/planWorker.js', import.meta.url).href,
-    minThreads: 0,
+  workerPool(new URL('./plans/planWorker.js', import.meta.url), {
     maxThreads,
     idleTimeout,
-    // Or an idle worker would sleep too deeply to give its memory back.
-    atomics: 'disabled',
     // Stops a file that no other check caught.
     resourceLimits: { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 48 },
   });

@@ -3,17 +3,14 @@ import { pipeline } from 'node:stream/promises';
 import { MessageChannel } from 'node:worker_threads';
 import { WriteStream } from 'fs-capacitor';
 import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
 import { Refusal } from '../../../common/rules/refusal.js';
+import { workerPool } from '../../config/workers.js';
 import { makeScratchFolder } from '../backups/scratch.js';
 import { removeFolder } from '../storage/disk.js';
 import { runTask } from './tasks.js';
 
 const poolOf = (options) =>
-  new Piscina({
-    filename: new URL('./worker.js', import.meta.url).href,
-    // Or an idle worker would sleep too deeply to give its memory back.
-    atomics: 'disabled',
+  workerPool(new URL('./worker.js', import.meta.url), {
     // Under 2 GB, V8 also collects garbage sooner.
     resourceLimits: { maxYoungGenerationSizeMb: 48, maxOldGenerationSizeMb: 1536 },
     ...options,
@@ -22,11 +19,10 @@ const poolOf = (options) =>
 let readers, counter;
 
 /** Makes the pool, which otherwise waits for its first job. `ready` workers stay up even when idle. */
-export const startReaders = (ready = 0) =>
-  (readers ??= poolOf({ minThreads: ready, maxThreads: 3, idleTimeout: 60_000 }));
+export const startReaders = (ready = 0) => (readers ??= poolOf({ minThreads: ready, maxThreads: 3 }));
 
 // A count of ten years fills a heap of hundreds of megabytes, so all counts take turns in the same one.
-const startCounter = () => (counter ??= poolOf({ minThreads: 0, maxThreads: 1, idleTimeout: 3_600_000 }));
+const startCounter = () => (counter ??= poolOf({ idleTimeout: 3_600_000 }));
 
 /** Gives the function that runs a job on the workers of `start()`, with so many `atOnce`. */
 const laneOf = (start, atOnce) => {

@@ -1,15 +1,9 @@
-import { Piscina } from 'piscina';
+import { workerPool } from '../../config/workers.js';
 
 // About 500 students by 30 sessions.
 const LONG_DATA_CHARACTERS = 50_000;
 
-const typesetter = () =>
-  new Piscina({
-    filename: new URL('./pdfWorker.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: 60_000,
-  });
+const typesetter = () => workerPool(new URL('./pdfWorker.js', import.meta.url));
 
 // Typst blocks its thread. Long papers take hundreds of megabytes each, so they go one by one, and short ones pass them.
 const [forShort, forLong] = [typesetter(), typesetter()];

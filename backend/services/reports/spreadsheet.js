@@ -1,8 +1,8 @@
 import { on } from 'node:events';
 import { Readable } from 'node:stream';
 import { MessageChannel } from 'node:worker_threads';
-import { Piscina } from 'piscina';
 import { isRightToLeft } from '../../../common/locales/index.js';
+import { workerPool } from '../../config/workers.js';
 
 const ROWS_PER_STEP = 250;
 const STEPS_AHEAD = 8;
@@ -10,13 +10,8 @@ const STEPS_AHEAD = 8;
 const SHEET_ROWS = 1_048_575;
 
 // A file goes at its download's pace, so one thread takes turns between all of them.
-const workers = new Piscina({
-  filename: new URL('./spreadsheetWorker.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
+const workers = workerPool(new URL('./spreadsheetWorker.js', import.meta.url), {
   concurrentTasksPerWorker: 100,
-  atomics: 'disabled',
-  idleTimeout: 60_000,
   resourceLimits: { maxYoungGenerationSizeMb: 48, maxOldGenerationSizeMb: 256 },
 });
 
