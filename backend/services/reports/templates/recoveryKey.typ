@@ -1,11 +1,7 @@
 // The key that opens the backups, with how to keep and use it.
 #import "style.typ": *
 
-#let typed(size, lines) = {
-  // The page's full stop is of a narrower face, and would be missed in a command.
-  show ".": dot => h(0.2em) + dot + h(0.2em)
-  text(font: "DejaVu Sans Mono", size: size, dir: ltr, lang: "en", lines.join("\n"))
-}
+#let typed(size, lines) = text(font: "DejaVu Sans Mono", size: size, dir: ltr, lang: "en", lines.join("\n"))
 
 #show: report.with(title: data.title, kicker: data.kicker)
 #set text(size: 12pt)
