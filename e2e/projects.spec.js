@@ -51,7 +51,7 @@ test('a project is set up, printed within five clicks, proved within three more,
   expect(await pdfText(await bytesFrom(button('Download PDF')))).toMatch(/People trained Trained 2 1 2 2 1 2 8 25.0%/);
 
   await button('1 Women, This period').first().click();
-  await expect(page.getByRole('row')).toHaveText([/Papers on file/, /Awa Ba.*Smoking fish.*1 of 1.*Signed sheet/]);
+  await expect(page.getByRole('row')).toHaveText([/Papers on file/, /Awa Ba.*Smoking fish.*1 of 1.*1.? signed sheet/]);
   const evidence = await zipEntries(await bytesFrom(button('Evidence (ZIP)')));
   expect(evidence.at(-1).name).toMatch(/Smoking fish\/Signed sheet 1\.jpg$/);
 

@@ -62,6 +62,7 @@ const breakdownOf = (selection, breakdown, figuresOf) => {
   const rows = [...groupsOf(selection, breakdown)]
     .map(([key, group]) => ({ key, ...figuresOf(group, figures) }))
     .filter((row) => figures.some((figure) => row[figure] > 0));
+  if (breakdown === 'byAge') return rows.sort((first) => (first.key === 'youth' ? -1 : 1));
   if (breakdown !== 'byMonth') return rows.sort(largestFirst);
 
   // Quiet months belong in a trend, but not the decades before a programme began.

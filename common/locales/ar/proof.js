@@ -11,6 +11,13 @@ export default {
     certificate: 'شهادة صادرة',
     signedSheet: 'كشف موقّع',
     signedSheets: 'الكشوف الموقّعة',
+    sheetCount: {
+      one: 'كشف موقّع واحد',
+      two: 'كشفان موقّعان',
+      few: '%{number} كشوف موقّعة',
+      many: '%{number} كشفًا موقّعًا',
+      other: '%{number} كشف موقّع',
+    },
     noSignedSheet: 'لا يوجد كشف موقّع',
     imported: 'ملخّص مستورد',
     search: 'الاسم أو الدورة',

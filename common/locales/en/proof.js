@@ -11,6 +11,7 @@ export default {
     certificate: 'Certificate issued',
     signedSheet: 'Signed sheet',
     signedSheets: 'Signed sheets',
+    sheetCount: { one: '1 signed sheet', other: '%{number} signed sheets' },
     noSignedSheet: 'No signed sheet',
     imported: 'Imported summary',
     search: 'Name or course',

@@ -11,6 +11,7 @@ export default {
     certificate: 'Certificat délivré',
     signedSheet: 'Feuille signée',
     signedSheets: 'Feuilles signées',
+    sheetCount: { one: '1 feuille signée', other: '%{number} feuilles signées' },
     noSignedSheet: 'Pas de feuille signée',
     imported: 'Résumé importé',
     search: 'Nom ou formation',

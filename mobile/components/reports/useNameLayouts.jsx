@@ -15,7 +15,7 @@ export const useNameLayouts = (figure) => {
     const scoresOf = ({ scoreBefore, scoreAfter }) =>
       isScored && t('proof.scoresOf', { before: format.score(scoreBefore), after: format.score(scoreAfter) });
     const papersOf = ({ signedSheets, certificate, imported }) => [
-      signedSheets > 0 && t('proof.signedSheet'),
+      signedSheets > 0 && t('proof.sheetCount', { count: signedSheets }),
       certificate && t('proof.certificate'),
       imported && t('proof.imported'),
     ];
