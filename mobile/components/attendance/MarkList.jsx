@@ -19,7 +19,6 @@ const MarkList = ({ course, roll, rollCall, walkInIds, mayMark }) => {
   const { t, format } = useLanguage();
   const unsent = useUnsent();
   const hasIcons = !useIsWide() && !isTextLarge && mayMark;
-  const Mark = hasIcons ? MarkLine : MarkRow;
   const { searchBox, isFound } = useRollSearch(roll);
   const rows = mayMark ? rollCall.rows : rollCall.rows.filter((row) => row.stored || row.edit);
   const arrival = (row) => walkInIds.lastIndexOf(keyOf(row));
@@ -37,17 +36,20 @@ const MarkList = ({ course, roll, rollCall, walkInIds, mayMark }) => {
 
   const { date: sessionDate, mark } = rollCall;
   const renderItem = useCallback(
-    ({ item: { student, status, marked, edit } }) => (
-      <Mark
-        student={student}
-        status={status}
-        marked={marked}
-        theirs={edit?.theirs}
-        isUnsent={unsent.mark(course.id, student.studentId, sessionDate)}
-        onMark={mayMark ? mark : undefined}
-      />
-    ),
-    [Mark, course.id, mark, mayMark, sessionDate, unsent],
+    ({ item: { student, status, marked, edit } }) => {
+      const Mark = hasIcons ? MarkLine : MarkRow;
+      return (
+        <Mark
+          student={student}
+          status={status}
+          marked={marked}
+          theirs={edit?.theirs}
+          isUnsent={unsent.mark(course.id, student.studentId, sessionDate)}
+          onMark={mayMark ? mark : undefined}
+        />
+      );
+    },
+    [course.id, hasIcons, mark, mayMark, sessionDate, unsent],
   );
 
   return (
