@@ -83,6 +83,11 @@ test('the app locks over a half-filled form, goes on sending, and opens offline 
   await page.goto('/students/new');
   await input(page, 'Full name').fill('Coumba Di');
   await button(page, 'Village').click();
+  // The time away starts again when the register opens.
+  await page
+    .getByRole('radio', { name: /^Breun/ })
+    .first()
+    .waitFor();
   await page.clock.fastForward(29 * MINUTE);
   await expect(lockOf(page)).toBeHidden();
   await page.clock.fastForward(MINUTE);
