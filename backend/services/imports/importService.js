@@ -3,7 +3,7 @@ import { pick } from '../../../common/writes/edits.js';
 import { refreshStatistics } from '../../config/database.js';
 import { describeForLog } from '../../config/logger.js';
 import { newId } from '../writes/newId.js';
-import { STEPS_PER_BATCH } from './parts/sizes.js';
+import { PART_MS, STEPS_PER_BATCH } from './parts/sizes.js';
 import { Overtaken, takeSteps } from './parts/takeSteps.js';
 import { answerInTurn, undoUnfinished } from './parts/turns.js';
 import { writeInParts } from './parts/writeInParts.js';
@@ -22,6 +22,7 @@ const importOnce = async (turn, asked) => {
     // With no limit of place, so that nothing stays for having moved out of sight.
     undoer: pick(turn.request.user, ['id', 'name', 'role']),
     batches,
+    partMs: PART_MS,
     take: async (tx, steps) => (await takeSteps({ ...tx, now: about.now }, steps, basis)).map(traceOf),
     pause: (tx, traces) => recordProgress(tx, about, traces),
     finish: (tx, traces) => recordImport(tx, about, traces, outcome),

@@ -3,7 +3,7 @@ import { Refusal } from '../../../../common/rules/refusal.js';
 import { removeEnrollments } from '../../../../common/writes/enrollments.js';
 import { groupBy } from '../../figures/breakdowns.js';
 import { readAtLength } from '../../readers/pool.js';
-import { STEPS_PER_BATCH } from '../parts/sizes.js';
+import { PART_MS, STEPS_PER_BATCH } from '../parts/sizes.js';
 import { writeInParts } from '../parts/writeInParts.js';
 import { columnsFor, doneBy } from '../pastImports.js';
 import { planUndo } from './planUndo.js';
@@ -53,6 +53,8 @@ export const undoImport = async (turn, { id, shownPlan, isResumed }) => {
     id,
     undoer: { id: userId, name, role, regionIds },
     batches: plan.batches,
+    // Deleting leaves more for the end of a write: tombstones, and a history to blank.
+    partMs: PART_MS / 2,
 
     async take(tx, planned, isFirstPart) {
       const steps = await planAgain(tx.db, past, planned);
