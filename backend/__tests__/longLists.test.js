@@ -66,6 +66,10 @@ test('in a worker too, a limited user reads only their places', async () => {
   await expectPage({}, seen, clerk);
   expect((await bodyOf(clerk.get('/dashboard'))).students).toBe(seen.length);
   expect((await bodyOf(clerk.get('/reference'))).questions).toMatchObject([{ id: question.id }]);
+
+  const { batches, more } = await bodyOf(clerk.get('/changes'));
+  expect([more, batches.find(({ table }) => table === 'students').rows.length]).toEqual([false, seen.length]);
+  expect((await clerk.get('/changes', { cursor: 'lost' }).expect(400)).body.fieldCodes).toEqual({ cursor: 'invalid' });
 });
 
 test('people.csv has everyone once', async () => {

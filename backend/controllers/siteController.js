@@ -22,13 +22,9 @@ export const changes = async (req, res) => {
   const app = compareApp(req.get('Sanara-App'));
   const { unsent, ...asked } = validate(pullSchema, { ...req.query });
   if (unsent !== null) await noteUnsent(req.site, req.signIn.id, unsent);
-  const page = await readChanges(req.site, asked, app, req.user);
-  if (!page.more) touchSignIn(req.site, req.signIn, 'lastSyncAt');
-  res.json({
-    ...page,
-    isAppOutdated: app.isOutdated,
-    user: { name: req.user.name, role: req.user.role, regionIds: req.user.regionIds },
-  });
+  const { json, more } = await readChanges(req.site, { ...asked, app, user: req.user });
+  if (!more) touchSignIn(req.site, req.signIn, 'lastSyncAt');
+  res.type('json').send(json);
 };
 
 export const toDo = async (req, res) => res.json(await getSiteToDo(req.site));

@@ -18,4 +18,5 @@ export { countFigureNames } from '../proof/namePages.js';
 export { figureNamesFile } from '../proof/namesSpreadsheet.js';
 export { readCourseReport } from '../reports/courseReport.js';
 export { studentSpreadsheet } from '../reports/studentSpreadsheet.js';
+export { changesAsJson } from '../sync/changeFeed.js';
 export { answerSharedRead } from './sharedReads.js';

@@ -2,8 +2,10 @@ import { on } from 'node:events';
 import { pipeline } from 'node:stream/promises';
 import { MessageChannel } from 'node:worker_threads';
 import { WriteStream } from 'fs-capacitor';
+import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { Refusal } from '../../../common/rules/refusal.js';
+import { everywhere } from '../../../common/scope/within.js';
 import { workerPool } from '../../config/workers.js';
 import { makeScratchFolder } from '../backups/scratch.js';
 import { removeFolder } from '../storage/disk.js';
@@ -49,6 +51,12 @@ export const readAtLength = laneOf(startReaders, 2);
 
 /** Like `readAtLength`, for a job that holds a period's facts in memory. */
 export const readToCount = laneOf(startCounter, 1);
+
+/** Whether there are so many students that a read which grows with them needs a worker. On MySQL none does. */
+export const isLarge = async ({ reader, engine }, students = 20_000) => {
+  const roughCount = sql`select max(rowid) as count from students`;
+  return engine === 'sqlite' && (await roughCount.execute(everywhere(reader))).rows[0].count > students;
+};
 
 /** What a job says of its file, and then the file's chunks. Leaving early stops the job. */
 async function* partsOfFile(start) {

@@ -1,25 +1,17 @@
-import { sql } from 'kysely';
 import { readShared } from '../../../common/queries/index.js';
-import { everywhere } from '../../../common/scope/within.js';
-import { readBriefly } from './pool.js';
+import { isLarge, readBriefly } from './pool.js';
 
 // These go through much of the register. The others are quicker on the main connection, whose cache is warm.
 const WIDE_READS = ['/to-do', '/to-do/:line', '/due-visits', '/due-visits/villages', '/double-handovers'];
 
-// These become wide as the register grows: beyond so many students, each would hold others up for over 20 ms.
-const MOST_STUDENTS = { '/students': 150_000, '/likely-matches': 150_000, '/dashboard': 50_000, '/reference': 20_000 };
-const MOST_STUDENTS_FOR_A_LIMITED_USER = 20_000;
+// These become wide once the register is large. Where indexes serve a list, that takes a far larger one.
+const GROWING_READS = ['/students', '/likely-matches', '/dashboard', '/reference', '/regions'];
+const MANY_FOR_A_LIST = 150_000;
 
-const roughStudentCount = async ({ reader }) =>
-  (await sql`select max(rowid) as count from students`.execute(everywhere(reader))).rows[0].count;
-
-const isWide = async (site, { route, query: { answer, sort = 'name' } }) => {
+const isWide = (site, { route, query: { answer, sort = 'name' } }) => {
   if (WIDE_READS.includes(route) || (route === '/students' && (answer || sort !== 'name'))) return true;
-  // MySQL does its work in a process of its own.
-  if (site.engine !== 'sqlite' || !MOST_STUDENTS[route]) return false;
-  return (
-    (await roughStudentCount(site)) > (site.scope?.places ? MOST_STUDENTS_FOR_A_LIMITED_USER : MOST_STUDENTS[route])
-  );
+  const isIndexed = !['/dashboard', '/reference'].includes(route) && !site.scope?.places;
+  return GROWING_READS.includes(route) && isLarge(site, isIndexed ? MANY_FOR_A_LIST : undefined);
 };
 
 // As text, which passes between threads in one piece.

@@ -11,6 +11,7 @@ import { readSensitiveIds } from '../../../common/scope/sensitive.js';
 import { scopeOf } from '../../../common/scope/within.js';
 import { perStatement } from '../../../common/writes/writer.js';
 import { readSnapshot } from '../../config/database.js';
+import { isLarge, readBriefly } from '../readers/pool.js';
 import { cutToOutline, findArrivals, limitedRows } from './limitedFeed.js';
 import { readServerState } from './serverState.js';
 import { packPage } from './packPage.js';
@@ -126,9 +127,9 @@ const countToCome = async (db, pass, app) => {
 const rewind = ({ epoch, missedSince }) => ({ epoch, since: missedSince, hasCopy: true });
 
 /** Stands for all that decides what a user's copy holds. When it changes, the copy must be downloaded again. */
-const sightOf = async (db, { scope }, { role }) =>
+const sightOf = async (db, { role }) =>
   createHash('sha256')
-    .update(JSON.stringify([role, scope?.places, ...(can(role, 'sensitive') ? [] : await readSensitiveIds(db))]))
+    .update(JSON.stringify([role, scopeOf(db)?.places, ...(can(role, 'sensitive') ? [] : await readSensitiveIds(db))]))
     .digest('base64url')
     .slice(0, 10);
 
@@ -136,34 +137,46 @@ const sightOf = async (db, { scope }, { role }) =>
  * One page of what changed after `cursor`. The first of several also tells the `total` of rows to come.
  * `app` says whether the caller `isOutdated`, or `isSameRelease` and can unpack what this server packs.
  */
-export const readChanges = (site, { cursor: text, limit }, app, user) =>
-  readSnapshot(site, async (db) => {
-    const { serverId, epoch, stamp } = await readServerState(db);
-    const given = text ? decodeCursor(text) : { epoch, since: 0 };
-    // A cursor from the future means that the database was put back by hand, without a new epoch.
-    if (given.epoch !== epoch || Math.max(given.since, given.upTo ?? 0) > stamp) throw new Refusal(409, 'other_epoch');
-    const sight = await sightOf(db, site, user);
-    // Release 0.2.1 gave everyone the whole register, and its cursors don't say so.
-    if (given.sight ? given.sight !== sight : text && site.scope) throw conflictOnField('cursor', 'access_changed');
+const pageOfChanges = async (db, { cursor: text, limit, app, user }, engine) => {
+  const { serverId, epoch, stamp } = await readServerState(db);
+  const given = text ? decodeCursor(text) : { epoch, since: 0 };
+  // A cursor from the future means that the database was put back by hand, without a new epoch.
+  if (given.epoch !== epoch || Math.max(given.since, given.upTo ?? 0) > stamp) throw new Refusal(409, 'other_epoch');
+  const sight = await sightOf(db, user);
+  // Release 0.2.1 gave everyone the whole register, and its cursors don't say so.
+  if (given.sight ? given.sight !== sight : text && scopeOf(db)) throw conflictOnField('cursor', 'access_changed');
 
-    const start = !app.isOutdated && 'missedSince' in given ? rewind(given) : given;
-    const batches = [];
-    const room = () => limit - batches.reduce((sent, batch) => sent + batch.rows.length, 0);
-    let cursor = start;
-    while (cursor.since < stamp && room() > 0) {
-      const pass = { upTo: stamp, table: 'tombstones', ...cursor };
-      cursor = await continuePass(db, { engine: site.engine, app }, pass, batches, room());
-    }
-    const more = cursor.since < stamp;
-    const missedSince = app.isOutdated ? (given.missedSince ?? given.since) : undefined;
-    return {
-      cursor: encodeCursor({ ...cursor, missedSince, sight }),
-      more,
-      serverId,
-      epoch,
-      stamp: cursor.since,
-      places: text ? undefined : site.scope?.places,
-      total: !text || (more && !start.upTo) ? await countToCome(db, { ...start, upTo: stamp }, app) : undefined,
-      batches: app.isSameRelease ? await packPage(db, batches) : batches,
-    };
-  });
+  const start = !app.isOutdated && 'missedSince' in given ? rewind(given) : given;
+  const batches = [];
+  const room = () => limit - batches.reduce((sent, batch) => sent + batch.rows.length, 0);
+  let cursor = start;
+  while (cursor.since < stamp && room() > 0) {
+    const pass = { upTo: stamp, table: 'tombstones', ...cursor };
+    cursor = await continuePass(db, { engine, app }, pass, batches, room());
+  }
+  const more = cursor.since < stamp;
+  const missedSince = app.isOutdated ? (given.missedSince ?? given.since) : undefined;
+  return {
+    cursor: encodeCursor({ ...cursor, missedSince, sight }),
+    more,
+    serverId,
+    epoch,
+    stamp: cursor.since,
+    places: text ? undefined : scopeOf(db)?.places,
+    total: !text || (more && !start.upTo) ? await countToCome(db, { ...start, upTo: stamp }, app) : undefined,
+    batches: app.isSameRelease ? await packPage(db, batches) : batches,
+    isAppOutdated: app.isOutdated,
+    user: { name: user.name, role: user.role, regionIds: user.regionIds },
+  };
+};
+
+// As text, which passes between threads in one piece.
+export const changesAsJson = async (db, asked, { engine }) => {
+  const page = await pageOfChanges(db, asked, engine);
+  return { json: JSON.stringify(page), more: page.more };
+};
+
+export const readChanges = async (site, asked) =>
+  (await isLarge(site))
+    ? readBriefly(site, changesAsJson, asked)
+    : readSnapshot(site, (db) => changesAsJson(db, asked, site));
