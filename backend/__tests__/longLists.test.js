@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { findRow } from '../../common/queries/rows.js';
 import { holdsWords, nameKeyOf, searchWords } from '../../common/rules/text.js';
 import { studentColumns } from '../../common/writes/students.js';
 import { insertRows } from '../../common/writes/writer.js';
@@ -12,18 +13,19 @@ import { clientWith } from './support/twoStates.js';
 const SIZE = 20_200;
 
 const api = backendPerFile({ sqliteFile: undefined });
-let students, question, gorgol;
+let students, question, guiraye;
 
 const inOrderOf = (keyOf) => (first, second) => (keyOf(first) > keyOf(second)) - (keyOf(first) < keyOf(second));
 
 beforeAll(async () => {
   const chance = seededChance('long lists');
   const { specialtyId } = await api.make.basics();
-  gorgol = await api.make.place(['Gorgol', 'Kaédi', 'Djéol', 'Guiraye']);
-  const assaba = await api.make.place(['Assaba', 'Kiffa', 'Kouroudjel', 'Sani']);
+  const villageAt = async (...path) => findRow(api.site.db, 'regions', { id: (await api.make.place(path)).village.id });
+  guiraye = await villageAt('Gorgol', 'Kaédi', 'Djéol', 'Guiraye');
+  const sani = await villageAt('Assaba', 'Kiffa', 'Kouroudjel', 'Sani');
   question = await bodyOf(api.admin.post('/questions', { name: 'Owns a boat', about: 'student', type: 'yesNo' }));
   students = Array.from({ length: SIZE }, (_, index) => {
-    const [person, { village }] = [inventPerson(chance, index), index % 50 ? assaba : gorgol];
+    const [person, village] = [inventPerson(chance, index), index % 50 ? sani : guiraye];
     const answers = { [question.id]: index % 1000 ? person.birthDate > '1970' : null };
     const columns = studentColumns({ ...person, villageId: village.id, specialtyId, answers }, village);
     return { ...columns, id: chance.id(), birthYearOnly: 0, updatedAt: new Date().toISOString(), stamp: 1 };
@@ -61,8 +63,9 @@ test('a list by answer is the same whether the answer is rare, common, or missin
 });
 
 test('in a worker too, a limited user reads only their places', async () => {
-  const clerk = await clientWith(api, { role: 'clerk', regionIds: [gorgol.state.id] });
-  const seen = students.filter(({ stateId }) => stateId === gorgol.state.id);
+  const clerk = await clientWith(api, { role: 'clerk', regionIds: [guiraye.stateId] });
+  const seen = students.filter(({ villageId }) => villageId === guiraye.id);
+  expect(seen).toHaveLength(SIZE / 50);
   await expectPage({}, seen, clerk);
   expect((await bodyOf(clerk.get('/dashboard'))).students).toBe(seen.length);
   expect((await bodyOf(clerk.get('/reference'))).questions).toMatchObject([{ id: question.id }]);
