@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { matching } from '../../../common/queries/conditions.js';
 import { describeForLog } from '../../config/logger.js';
 import { digestOf } from '../accounts/digest.js';
 import { flushFolder, unlessGone } from './disk.js';
@@ -22,10 +23,13 @@ const markEnding = (site) => `.${digestOf(site, 'loose files').slice(0, 8)}.loos
 
 const markPath = (site, fileKey) => documentPath(site, fileKey) + markEnding(site);
 
-export const recordedFiles = async (db, tables = FILE_TABLES) =>
-  (await Promise.all(tables.map((table) => db.selectFrom(table).select(['fileKey', 'sizeBytes']).execute()))).flat();
+export const recordedFiles = async (db, tables = FILE_TABLES, match = {}) => {
+  const read = (table) => db.selectFrom(table).select(['fileKey', 'sizeBytes']).where(matching(match)).execute();
+  return (await Promise.all(tables.map(read))).flat();
+};
 
-export const recordedFileKeys = async (db) => (await recordedFiles(db)).map(({ fileKey }) => fileKey);
+export const recordedFileKeys = async (db, match) =>
+  (await recordedFiles(db, FILE_TABLES, match)).map(({ fileKey }) => fileKey);
 
 export const markLoose = async (site, fileKeys) => {
   for (const fileKey of fileKeys) await writeFile(markPath(site, fileKey), '', { mode: 0o600 }).catch(unlessGone);
@@ -67,7 +71,8 @@ export const openFile = async (site, { fileKey, sizeBytes }) => {
 
 /** Asks the database, since a commit can succeed and still report a failure. Gives the number of files removed. */
 export const settleByRecords = async (site, fileKeys) => {
-  const recorded = new Set(await recordedFileKeys(site.reader));
+  // A restore asks after more than a statement can name.
+  const recorded = new Set(await recordedFileKeys(site.reader, fileKeys.length > 1000 ? {} : { fileKey: fileKeys }));
   for (const fileKey of fileKeys) await settleFile(site, fileKey, { isRecorded: recorded.has(fileKey) });
   return fileKeys.filter((fileKey) => !recorded.has(fileKey)).length;
 };
