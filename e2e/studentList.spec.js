@@ -91,6 +91,19 @@ test('a student’s page shows their attendance, and deleting names what goes wi
   await expectStored(backend, '/students').toMatchObject({ total: 0 });
 });
 
+test('a long story starts with its latest entries', async ({ page, backend }) => {
+  const student = await backend.make.student();
+  for (let week = 1; week <= 8; week++)
+    await backend.make.course({ students: [student], title: `Week ${week}`, startDate: day(7 * (week - 9)) });
+  await signIn(page, backend, 'viewer');
+  await page.goto(`/students/${student.id}`);
+
+  const weeks = page.getByText(/^Week \d$/);
+  await expect(weeks).toHaveText([8, 7, 6, 5, 4, 3].map((week) => `Week ${week}`));
+  await button(page, 'Show more (2)').click();
+  await expect(weeks).toHaveCount(8);
+});
+
 test('a search scrolls through every page, and the next starts at the top', async ({ page, backend }) => {
   await backend.make.students(60, { fullName: 'Awa Diallo' });
   for (const fullName of ['Zeinab Diallo', 'Oumar Kane']) await backend.make.student({ fullName });

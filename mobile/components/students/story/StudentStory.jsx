@@ -4,9 +4,11 @@ import { DEFAULT_SETTINGS } from '../../../../common/rules/settings.js';
 import { useCan } from '../../../hooks/useCan';
 import { useRead } from '../../../hooks/useRead';
 import CertificateSheet from '../../certificates/CertificateSheet';
+import { FOLDED_ROWS } from '../../courses/FoldedRows';
 import VisitSheet from '../../followUps/VisitSheet';
 import HandoverSheet from '../../kits/HandoverSheet';
 import { storyOf } from '../../records/recordReads';
+import { useShowMore } from '../../records/useShowMore';
 import { Card, Loaded, Rows, Text, useLanguage } from '../../ui';
 import { ENTRIES } from './entries';
 
@@ -28,7 +30,7 @@ const eventsOf = ({ enrollments, certificates, handovers, visits }, timeZone) =>
   ].sort((first, second) => Date.parse(second.on) - Date.parse(first.on));
 };
 
-// A student's courses, certificates, kits and visits, in one dated list.
+// A student's courses, certificates, kits and visits, in one dated list that starts with the latest few.
 const StudentStory = ({ student }) => {
   const { t, format } = useLanguage();
   const mayEdit = useCan('edit');
@@ -40,6 +42,7 @@ const StudentStory = ({ student }) => {
   const failed = queries.find(({ error }) => error);
   const { enrollments } = student;
   const events = eventsOf({ enrollments, certificates, handovers, visits }, settings.timeZone);
+  const [latest, showMore] = useShowMore(events, FOLDED_ROWS);
 
   if (events.length === 0) {
     return (
@@ -68,7 +71,8 @@ const StudentStory = ({ student }) => {
   return (
     <>
       <Rows title={t(events.length > enrollments.length ? 'students.story' : 'tabs.courses')} action={addVisit}>
-        {events.map(draw)}
+        {latest.map(draw)}
+        {showMore}
       </Rows>
       {failed && <Loaded query={failed}>{() => null}</Loaded>}
       {kind === 'visit' && <VisitSheet student={student} courses={visitable} visit={record} onClose={close} />}
