@@ -51,6 +51,11 @@ const edit = async (name, values) => {
 const pastImports = async () => (await bodyOf(backend.clerk.get('/imports/students'))).items;
 const undo = (id, user = backend.clerk) => bodyOf(user.delete(`/imports/${id}`));
 const breakDown = () => Promise.reject(new Error('The connection was lost.'));
+const clerkOf = async (village) => {
+  const regionIds = [await idOf(backend, 'regions', village)];
+  const { token } = await addTestUser(backend.site, { ...TEST_USERS.clerk, email: 'limited@example.org', regionIds });
+  return apiClient(backend.url, token);
+};
 
 describe('an import in parts', () => {
   test('lets others save in between, and is one import in the list, the history and its undo', async () => {
@@ -79,17 +84,21 @@ describe('an import in parts', () => {
   });
 
   test('by a limited user enrolls newcomers from elsewhere, or leaves none of them behind', async () => {
-    const villageId = await idOf(backend, 'regions', 'Garak');
-    const { id: courseId } = await backend.make.course({ villageId });
-    const { token } = await addTestUser(backend.site, {
-      ...TEST_USERS.clerk,
-      email: 'garak@example.org',
-      regionIds: [villageId],
-    });
-    const sendList = () => sendFile(apiClient(backend.url, token), 'students', LIST, { courseId });
+    const { id: courseId } = await backend.make.course({ villageId: await idOf(backend, 'regions', 'Garak') });
+    const limited = await clerkOf('Garak');
+    const sendList = () => sendFile(limited, 'students', LIST, { courseId });
     beforePart({ 3: breakDown });
     expect([(await sendList()).status, await names()]).toEqual([500, []]);
     expect([(await sendList()).body.enrolled, await names({ courseId })]).toEqual([6, NAMES]);
+  });
+
+  test('is finished by a server that is told to stop, with no error in its log', async () => {
+    const logError = jest.spyOn(backend.site.log, 'error');
+    let closed;
+    beforePart({ 2: () => void (closed = backend.site.close()) });
+    expect((await run(LIST)).created).toBe(6);
+    await closed;
+    expect(logError).not.toHaveBeenCalled();
   });
 
   test('sent again to two backends while it runs is saved once, and its key gets one answer', async () => {
@@ -192,6 +201,66 @@ test('a past course that is deleted while its people come in is imported again',
   expect(await count('enrollments')).toBe(12);
 });
 
+test.each([
+  ['students', listOf(() => ({ id: '' }))],
+  ['participations', PAST_COURSES],
+])('an import of %s that starts over knows someone whom a colleague has corrected meanwhile', async (kind, lines) => {
+  const file = lines.map((row) => (row.startsWith('Hawa') ? row.replace('Thidé', 'Garak') : row));
+  beforePart({
+    async 3() {
+      await edit('Awa Sy', { fullName: 'Aminata Ly' });
+      await backend.admin.delete(`/regions/${await idOf(backend, 'regions', 'Garak')}`).expect(204);
+    },
+  });
+  await bodyOf(sendFile(backend.clerk, kind, file, { choices: [{ reason: 'differs', action: 'update' }] }));
+  expect(await names()).toEqual(['Aminata Ly', ...NAMES.slice(1, 5)]);
+});
+
+describe('the seats that an import adds to a past course', () => {
+  const join = (from, to) =>
+    sendFile(backend.clerk, 'participations', [PAST_COURSES[0], ...PAST_COURSES.slice(from, to + 1)]);
+  const course = async () => bodyOf(backend.clerk.get(`/courses/${await idOf(backend, 'courses', 'Fumage')}`));
+  const editCourse = async (values) => {
+    const current = await course();
+    await bodyOf(backend.clerk.put(`/courses/${current.id}`, { ...current, ...values }));
+  };
+  beforeEach(async () => {
+    await bodyOf(join(1, 1));
+    await editCourse({ capacity: 2 });
+  });
+
+  test('go with their undo, once and in any order', async () => {
+    const [first, second] = [await bodyOf(join(2, 4)), await bodyOf(join(5, 6))];
+    await editCourse({ kind: 'rehabilitation' });
+    const capacities = [];
+    for (const { id } of [first, first, second]) capacities.push((await undo(id).then(course)).capacity);
+    expect(capacities).toEqual([4, 4, 2]);
+  });
+
+  test('go if the import fails', async () => {
+    beforePart({ 3: breakDown });
+    await join(2, 6).expect(500);
+    expect(await course()).toMatchObject({ enrolledCount: 1, capacity: 2 });
+  });
+
+  test('stay for as long as they are taken', async () => {
+    const { id } = await bodyOf(join(2, 6));
+    const listedAgain = await bodyOf(join(2, 3));
+    expect(await undo(id).then(course)).toMatchObject({ enrolledCount: 3, capacity: 3 });
+    await undo(listedAgain.id);
+    expect(await undo(id).then(course)).toMatchObject({ enrolledCount: 1, capacity: 2 });
+  });
+
+  test('never replace a capacity that a colleague sets, during the import or after it', async () => {
+    beforePart({ 1: () => editCourse({ capacity: 5 }) });
+    await bodyOf(join(2, 4));
+    expect((await course()).capacity).toBe(5);
+    const { id } = await bodyOf(join(5, 6));
+    await editCourse({ capacity: 30 });
+    expect((await undo(id).then(course)).capacity).toBe(30);
+  });
+});
+
 test('an import that is overtaken three times is refused', async () => {
   await run(fileOf({ id: '77' }));
   const overtake = () => edit('Awa', { fullName: partsBegun % 2 ? 'Awa SY' : 'Awa Sy' });
@@ -287,6 +356,30 @@ describe('an undo in parts', () => {
     beforePart({ 2: async () => backend.make.student({ villageId: await idOf(backend, 'regions', 'Gori') }) });
     expect((await undo(id, backend.admin)).removed).toBe(2);
     expect(await count('regions', { name: ['Gorgol', 'Kaédi', 'Djéol'] })).toBe(3);
+  });
+
+  test.each([
+    ['goes on', {}],
+    ['is carried on after a failure', { 8: breakDown }],
+  ])('by a limited user %s to the newcomers from elsewhere, who have left their sight', async (_, mishaps) => {
+    const limited = await clerkOf('Garak');
+    const file = PAST_COURSES.map((row, index) => `${row};${index === 0 ? 'Lieu de la formation' : 'Garak'}`);
+    const { id, newStudents } = await bodyOf(sendFile(limited, 'participations', file));
+    beforePart(mishaps);
+    await limited.delete(`/imports/${id}`);
+    expect([newStudents, await names(), await count('courses')]).toEqual([6, [], 0]);
+  });
+
+  test('by a limited user brings back those whom the import moved away', async () => {
+    const limited = await clerkOf('Thidé');
+    const villageId = await idOf(backend, 'regions', 'Thidé');
+    const { id: courseId } = await backend.make.course({ villageId });
+    await run(LIST);
+    const moved = listOf(() => ({ village: 'Garak' }));
+    const choices = [{ reason: 'differs', action: 'update' }];
+    const { id, updated } = await bodyOf(sendFile(limited, 'students', moved, { courseId, choices }));
+    await undo(id, limited);
+    expect([updated, await count('students', { villageId })]).toEqual([6, 6]);
   });
 
   test('that fails half way is carried to its end', async () => {

@@ -7,7 +7,7 @@ import { PART_MS, STEPS_PER_BATCH } from './parts/sizes.js';
 import { Overtaken, takeSteps } from './parts/takeSteps.js';
 import { answerInTurn, undoUnfinished } from './parts/turns.js';
 import { writeInParts } from './parts/writeInParts.js';
-import { recordImport, recordProgress, traceOf } from './pastImports.js';
+import { recordImport, recordProgress, tracesOf } from './pastImports.js';
 import { planImport } from './planImport.js';
 
 const MOST_TRIES = 3;
@@ -23,13 +23,19 @@ const importOnce = async (turn, asked) => {
     undoer: pick(turn.request.user, ['id', 'name', 'role']),
     batches,
     partMs: PART_MS,
-    take: async (tx, steps) => (await takeSteps({ ...tx, now: about.now }, steps, basis)).map(traceOf),
+    async take(tx, steps) {
+      for (const { what, row, id } of steps) if (what === 'newcomer') asked.savedIds.set(row, id);
+      return tracesOf(steps, await takeSteps({ ...tx, now: about.now }, steps, basis));
+    },
     pause: (tx, traces) => recordProgress(tx, about, traces),
     finish: (tx, traces) => recordImport(tx, about, traces, outcome),
   });
 };
 
-/** If another's save gets in the way, the import starts over, as if its file had been sent after that save. */
+/**
+ * If another's save gets in the way, the import starts over, as if its file had been sent after that save.
+ * A newcomer whom a colleague has corrected stays, and may no longer be like their row. So `savedIds` holds their ids by row.
+ */
 const importInTurn = async (turn, asked, tries = 1) => {
   try {
     return await importOnce(turn, asked);
@@ -42,9 +48,10 @@ const importInTurn = async (turn, asked, tries = 1) => {
 };
 
 /** Imports the file that was `asked` for, and gives the answer to the `request`. */
-export const runImport = async (site, request, asked) => {
-  const answer = await answerInTurn(site, request, (turn) => importInTurn(turn, asked));
-  // Or SQLite would go on planning for the near-empty tables of a new register.
-  await refreshStatistics(site).catch((error) => site.log.error('statistics not refreshed', describeForLog(error)));
-  return answer;
-};
+export const runImport = (site, request, asked) =>
+  answerInTurn(site, request, async (turn) => {
+    const answer = await importInTurn(turn, { ...asked, savedIds: new Map() });
+    // Or SQLite would go on planning for the near-empty tables of a new register.
+    await refreshStatistics(site).catch((error) => site.log.error('statistics not refreshed', describeForLog(error)));
+    return answer;
+  });

@@ -18,18 +18,19 @@ const tableOf = (kind) => (kind === 'regions' ? 'regions' : 'students');
 
 /**
  * What the import of this row did: the ids that it `added` by table, the `updatedIds` of students, the `courseIds` that
- * it enrolled people in, and the `stamps` of its parts.
+ * it enrolled people in, the `addedSeats` by course, and the `stamps` of its parts.
  */
 export const doneBy = ({ kind, importedAt, stamp, courseId, recordIds, otherIds }) => {
-  const { itemIds, updatedIds = [], courseIds = [courseId], stamps = [stamp] } = JSON.parse(otherIds) ?? {};
+  const { itemIds, ...others } = JSON.parse(otherIds) ?? {};
   const added = { ...itemIds, [tableOf(kind)]: JSON.parse(recordIds) };
-  return { kind, importedAt, added, updatedIds, courseIds, stamps };
+  return { kind, importedAt, added, updatedIds: [], courseIds: [courseId], addedSeats: {}, stamps: [stamp], ...others };
 };
 
 /** The columns from which `doneBy` reads that. */
-export const columnsFor = ({ kind, added, updatedIds, courseIds, stamps }) => {
+export const columnsFor = ({ kind, added, updatedIds, courseIds, addedSeats, stamps }) => {
   const { [tableOf(kind)]: recordIds = [], ...itemIds } = added;
-  return { recordIds: JSON.stringify(recordIds), otherIds: JSON.stringify({ itemIds, updatedIds, courseIds, stamps }) };
+  const others = { itemIds, updatedIds, courseIds, addedSeats, stamps };
+  return { recordIds: JSON.stringify(recordIds), otherIds: JSON.stringify(others) };
 };
 
 /** An import is in no one place, so a user who is limited to places sees only their own. */
@@ -39,23 +40,29 @@ export const seenImports = (db) => (scopeOf(db) ? { userId: scopeOf(db).userId }
 export const findImportOf = async (db, kind, digest) =>
   (await findRow(db, 'imports', { kind, digest, undoneAt: null, ...seenImports(db) }))?.id ?? null;
 
-/** All that an undo needs to know of one of a write's changes. */
-export const traceOf = ({ table, before, after: { id, courseId, stamp } }) =>
+const traceOf = ({ table, before, after: { id, courseId, stamp } }) =>
   table === 'enrollments'
     ? { list: 'courseIds', id: courseId, stamp }
     : { list: before ? 'updatedIds' : table, id, stamp };
 
+/** All that an undo needs to know of these steps, which made these `changes`. */
+export const tracesOf = (steps, changes) => [
+  ...changes.map(traceOf),
+  ...steps.filter(({ what }) => what === 'seats').map(({ id, added }) => ({ id, seats: added })),
+];
+
 /** Saves the import's row with the `traces` that it has left so far. Until it has its `totals`, it is in no list. */
 export const recordProgress = (tx, { id, kind, fileName, now }, traces, totals) => {
-  const distinct = (some, field) => [...new Set(some.map((trace) => trace[field]))];
+  const distinct = (some, field) => [...new Set(some.map((trace) => trace[field]))].filter(Boolean);
   const lists = [...groupBy(traces, ({ list }) => list)].map(([list, own]) => [list, distinct(own, 'id')]);
   const { updatedIds, courseIds, ...added } = Object.fromEntries(lists);
+  const addedSeats = Object.fromEntries(traces.filter(({ seats }) => seats).map(({ id, seats }) => [id, seats]));
   return tx.db
     .replaceInto('imports')
     .values({
       ...{ id, kind, userId: tx.userId, userName: tx.user.name, importedAt: now, stamp: tx.stamp },
       fileName: cleanLine(fileName.slice(0, 200)),
-      ...columnsFor({ kind, added, updatedIds, courseIds, stamps: distinct([...traces, tx], 'stamp') }),
+      ...columnsFor({ kind, added, updatedIds, courseIds, addedSeats, stamps: distinct([...traces, tx], 'stamp') }),
       ...totals,
     })
     .execute();

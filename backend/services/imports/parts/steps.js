@@ -21,7 +21,7 @@ const newcomerSteps = ({ rows }) =>
     .filter(({ outcome }) => outcome === 'new')
     // By name, rows pass through the largest indexes once, instead of hopping about them.
     .sort((first, second) => (first.fields.fullName < second.fields.fullName ? -1 : 1))
-    .map((row) => ({ what: 'newcomer', id: (row.id = newId()), fields: row.fields }));
+    .map((row) => ({ what: 'newcomer', id: (row.id = newId()), row: row.row, fields: row.fields }));
 
 // By id, which is near the order in which they are stored.
 const changeSteps = ({ updates }) =>
@@ -43,7 +43,10 @@ const courseStep = ([course, { length: joining }]) => {
   const { stored, sessions, enrolled } = course;
   course.id = stored?.id ?? newId();
   const capacity = enrolled + joining;
-  if (stored) return stored.capacity < capacity ? { what: 'seats', id: course.id, capacity } : [];
+  if (stored) {
+    const added = capacity - stored.capacity;
+    return added > 0 ? { what: 'seats', id: course.id, updatedAt: stored.updatedAt, capacity, added } : [];
+  }
   const fields = { ...course, capacity, subjectIds: [], plannedSessions: sessions, importedSessions: sessions };
   return { what: 'course', course: { id: course.id, ...toColumns(courseRecord, fields) } };
 };

@@ -87,7 +87,8 @@ const TAKERS = {
   },
 
   // No edit of anyone's, so the import that added the course can still take it back.
-  async seats(tx, steps) {
+  async seats(tx, steps, { db }) {
+    await requireUnedited(db, 'courses', steps);
     for (const { id, capacity } of steps) await tx.derive('courses', { id }, { capacity });
   },
 
@@ -106,8 +107,8 @@ const TAKERS = {
   },
 
   async roll(tx, [{ courseId, newIds, knownIds }]) {
-    // A limited user sees a newcomer from elsewhere only once they are enrolled.
-    const lookedUp = tx.lookedUp && (() => newIds);
+    // A limited user sees someone whom the file places elsewhere only once they are enrolled.
+    const lookedUp = tx.lookedUp && ((studentIds) => studentIds);
     await performWrite({ ...tx, lookedUp }, enrollStudents, { courseId, studentIds: [...newIds, ...knownIds] });
   },
 

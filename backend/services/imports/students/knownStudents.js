@@ -74,21 +74,21 @@ const namesakesOf = async (db, entries) => {
 /**
  * Gives, by row, the `record` that a row is and what it was known `by`, or a `fault` with the record that it concerns.
  * Unless the user says so, no record answers for two rows. `holders` are the records that hold the rows' national IDs.
+ * `savedIds` are those that an earlier try of the same import gave its rows.
  */
-export const findKnownStudents = async (db, entries, findings) => {
+export const findKnownStudents = async (db, entries, findings, savedIds = new Map()) => {
   const nationalIds = entries.map(({ fields }) => fields.nationalId);
   const holders = await recordsBy(db, 'nationalId', nationalIds);
-  const findRecord = await recordFinder(
-    db,
-    entries.map(({ row, recordId }) => findings.choiceFor(row).id ?? recordId),
-  );
+  const namedIds = entries.map(({ row, recordId }) => findings.choiceFor(row).id ?? recordId);
+  const findRecord = await recordFinder(db, [...namedIds, ...savedIds.values()]);
   const [verdicts, taken] = [new Map(), new Set()];
   const settle = (row, verdict) => {
     verdicts.set(row, verdict);
     if (verdict.by) taken.add(verdict.record.id);
   };
   const unsettled = entries.filter((entry) => {
-    const verdict = byNumber(entry, findRecord, holders, taken, findings);
+    const saved = findRecord(savedIds.get(entry.row));
+    const verdict = saved ? { record: saved, by: 'earlierTry' } : byNumber(entry, findRecord, holders, taken, findings);
     if (verdict) settle(entry.row, verdict);
     return !verdict;
   });

@@ -46,9 +46,9 @@ const restsOnLikeness = ({ reason, action, id }) =>
  * `updates`, the new fields by id with the `updatedAt` that they replace; and the `repeats`, each with the earlier row
  * that the user said it is.
  */
-export const settlePeople = async (db, plan, findings, { options, isPreview }) => {
+export const settlePeople = async (db, plan, findings, { options, isPreview, savedIds }) => {
   const entries = await withoutUnseenHolders(db, await withLiveReferences(db, plan, findings), findings);
-  const { verdicts, holders } = await findKnownStudents(db, entries, findings);
+  const { verdicts, holders } = await findKnownStudents(db, entries, findings, savedIds);
   const unknown = entries.filter(({ row }) => !verdicts.get(row)?.record);
   const likely = isPreview || options.choices.some(restsOnLikeness) ? await likelyAmongRows(db, unknown) : [];
   const likeness = byKey(likely, 'row');
@@ -64,9 +64,10 @@ export const settlePeople = async (db, plan, findings, { options, isPreview }) =
 
   const settleKnown = (entry, { record, by }, alsoReasons = []) => {
     const { row } = entry;
-    const changes = compare(entry, record, by);
+    // Whatever differs from an earlier try is a colleague's correction.
+    const changes = by === 'earlierTry' ? [] : compare(entry, record, by);
     const reason = changes.length > 0 ? 'differs' : 'registered';
-    if (findings.skips(row, [reason])) return;
+    if (by !== 'earlierTry' && findings.skips(row, [reason])) return;
     const { action } = findings.choiceFor(row, [...alsoReasons, reason]);
     const applied = changes.filter(({ fills }) => action === 'update' || (action === 'fill' && fills));
     if (applied.length > 0) {

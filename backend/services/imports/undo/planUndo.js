@@ -68,8 +68,10 @@ export const planUndo = async (db, past, { mayChangeLists, isListed }) => {
 
   const records = [];
   for (const table of ['students', 'courses', ...LISTS].filter((name) => added[name])) {
-    const stored = await rowsAmong(db, table, 'id', added[table], ['id', 'updatedAt']);
-    const edited = await findEditedSince(db, past, table, stored);
+    // A newcomer from elsewhere leaves a limited user's sight with their enrollment, which goes first.
+    const reader = table === 'students' ? everywhere(db) : db;
+    const stored = await rowsAmong(reader, table, 'id', added[table], ['id', 'updatedAt']);
+    const edited = await findEditedSince(reader, past, table, stored);
     const used = await findUsed(everywhere(db), table, added[table], goes);
     const reasonFor = (id) => {
       if (table === 'courses' && holding.has(id)) return holding.get(id).reason === 'archived' ? 'archived' : 'used';

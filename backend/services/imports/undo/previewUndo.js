@@ -74,6 +74,7 @@ export const planUndoInBatches = async (db, { batchSize, ...params }) => {
   const places = byKey(await rowsAmong(db, 'regions', 'id', placeIds, ['id', 'level']), 'id');
   const upwards = LEVELS.toReversed();
   const heightOf = ({ id }) => upwards.indexOf(places.get(id)?.level);
-  going.sort((a, b) => heightOf(a) - heightOf(b));
+  // Changes come first: a limited user sees someone whom the import moved away only through their enrollment.
+  going.sort((a, b) => (b.what === 'change') - (a.what === 'change') || heightOf(a) - heightOf(b));
   return { batches: asBatches(going, batchSize), kept, digest };
 };

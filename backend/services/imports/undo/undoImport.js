@@ -6,6 +6,7 @@ import { readAtLength } from '../../readers/pool.js';
 import { PART_MS, STEPS_PER_BATCH } from '../parts/sizes.js';
 import { writeInParts } from '../parts/writeInParts.js';
 import { columnsFor, doneBy } from '../pastImports.js';
+import { takeBackSeats } from './addedSeats.js';
 import { planUndo } from './planUndo.js';
 import { countsOf, idsOf, keyOf, planUndoInBatches } from './previewUndo.js';
 
@@ -74,8 +75,9 @@ export const undoImport = async (turn, { id, shownPlan, isResumed }) => {
     async finish(tx, steps) {
       const [counts, kept] = [countsOf(steps.filter(isGoing)), plan.kept.concat(steps.filter(({ reason }) => reason))];
       const removed = counts[past.kind === 'participations' ? 'enrollments' : past.kind] ?? 0;
+      const addedSeats = await takeBackSeats(tx, past);
       await record(tx, {
-        ...columnsFor({ ...narrowedTo(kept, past), courseIds: past.courseIds }),
+        ...columnsFor({ ...narrowedTo(kept, past), courseIds: past.courseIds, addedSeats }),
         undoneAt: tx.now,
         listedIds: null,
         kept: JSON.stringify(kept),
