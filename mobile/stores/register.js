@@ -32,8 +32,9 @@ export const refresh = async () => {
  * An edit carries `seen` and `updatedAt`: the record as its form showed it. A roll call may say `dateFromClock`.
  * A refusal with `held` means that what was typed now waits under Needs review.
  * One with `rows` means that the list's other rows were saved.
+ * It resolves once the screen shows the change. Where that takes a moment, `onSaved({ queued })` is called before.
  */
-export const saveAll = async (writes) => (await activeRegister()).saveAll(writes);
+export const saveAll = async (writes, onSaved) => (await activeRegister()).saveAll(writes, onSaved);
 
 export const save = async (kind, input) => (await saveAll([[kind, input]]))[0];
 

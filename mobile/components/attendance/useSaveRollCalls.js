@@ -11,12 +11,12 @@ const batchesOf = ({ rows, edits }) =>
 const isBlank = (rollCall) => batchesOf(rollCall).length > 0 && !rollCall.rows.some((row) => row.marked || row.stored);
 
 /** Gives `{ queued }`, the refusal under which part of it is `held`, or nothing if there was nothing to send. */
-const saveRollCall = async (courseId, rollCall) => {
+const saveRollCall = async (courseId, rollCall, onSaved) => {
   const session = { courseId, sessionDate: rollCall.date, dateFromClock: rollCall.dateFromClock };
   const writes = batchesOf(rollCall).map((records) => ['saveAttendance', { ...session, records }]);
   const settle = (faults) => rollCall.edit((edits) => withoutSaved(edits, rollCall.edits, faults));
   try {
-    const [outcome] = writes.length > 0 ? await saveAll(writes) : [];
+    const [outcome] = writes.length > 0 ? await saveAll(writes, onSaved) : [];
     settle();
     return outcome;
   } catch (error) {
@@ -49,16 +49,24 @@ export const useSaveRollCalls = (courseId, rollCalls, onSaved) => {
       confirmLabel: t('actions.save'),
     });
 
-  return useAction(async () => {
-    if (rollCalls.some(isBlank) && !(await meansAllAbsent())) return;
-    let outcome;
-    for (const rollCall of rollCalls) {
-      const saved = await saveRollCall(courseId, rollCall);
-      if (saved) outcome = { ...outcome, ...saved };
-    }
+  const announce = (outcome) => {
     if (!outcome) notify.info(t('attendance.unchanged'));
     else if (outcome.held) notify.failure(outcome.held);
     else notify.success(t(outcome.queued ? 'attendance.queued' : 'attendance.saved'));
+  };
+
+  return useAction(async () => {
+    if (rollCalls.some(isBlank) && !(await meansAllAbsent())) return;
+    let [outcome, isAnnounced] = [];
+    const announceIfAll = (saved) => {
+      isAnnounced = rollCalls.length === 1;
+      if (isAnnounced) announce(saved);
+    };
+    for (const rollCall of rollCalls) {
+      const saved = await saveRollCall(courseId, rollCall, announceIfAll);
+      if (saved) outcome = { ...outcome, ...saved };
+    }
+    if (!isAnnounced) announce(outcome);
     setSaves((count) => count + 1);
   });
 };

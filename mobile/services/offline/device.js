@@ -38,7 +38,7 @@ export const createDevice = ({ db, client, link, room, newId, owner, userId, sig
     withQueue(async (queue) => {
       const result = await db.transaction().execute(async (trx) => {
         requireRunning();
-        const time = { now: link.now(), clockOffset: link.offset };
+        const time = { now: link.now(), clockOffset: link.offset, isClockFresh: link.isClockFresh() };
         const tx = { db: trx, queue, owner, userId, newId, newKey, touch, awaited, ...time };
         const outcome = await work(tx);
         // A copy that is still downloading shows the queue only when it is read.

@@ -42,7 +42,7 @@ export const openEngine = async ({ onUser, requestSync, patience = 1500, ...part
   await dropSavedDrafts(device).catch(ignore);
   await device.reportStatus();
 
-  const { push, pull, sync, tryToPush } = createSyncLoop(device, {
+  const { sendAll, push, pull, sync, tryToPush } = createSyncLoop(device, {
     onUser,
     async sendBatch() {
       const hasSent = await sendBatch(device);
@@ -79,7 +79,7 @@ export const openEngine = async ({ onUser, requestSync, patience = 1500, ...part
       return device.transact(queueAll);
     };
     const awaitVerdict = async () => {
-      await wait(push());
+      await wait(sendAll());
       const settleNow = (tx) => {
         stopWaiting();
         return settle(tx, tickets, options);
@@ -93,7 +93,8 @@ export const openEngine = async ({ onUser, requestSync, patience = 1500, ...part
       .catch(queueAfterPull)
       .then((outcome) => outcome ?? awaitVerdict())
       .finally(stopWaiting);
-    if (refusal && canPull()) await wait(pull());
+    if (!refusal) options.onSaved?.({ queued });
+    else if (canPull()) await wait(pull());
     await device.report().catch(ignore);
     requestSync();
     if (refusal) throw refusal;
@@ -123,14 +124,14 @@ export const openEngine = async ({ onUser, requestSync, patience = 1500, ...part
       }
     },
 
-    async saveAll(given) {
+    async saveAll(given, onSaved) {
       const writes = withNewIds(given, newId);
       const enqueueEach = async (tx) => {
         const tickets = [];
         for (const write of writes) tickets.push(...(await enqueue(tx, { ...write, isTyped: true })));
         return tickets;
       };
-      const queued = await submit(enqueueEach, { canGoBack: true });
+      const queued = await submit(enqueueEach, { canGoBack: true, onSaved });
       return writes.map(({ input }) => ({ id: input.id, queued }));
     },
 

@@ -51,7 +51,8 @@ export const createSyncLoop = (device, { sendBatch, onUser }) => {
     if (!sendingFailure) await sendForATurn().catch(ignore);
   };
 
-  const push = () => sendWhile(() => true).finally(device.report);
+  const sendAll = () => sendWhile(() => true);
+  const push = () => sendAll().finally(device.report);
 
   const pull = oneAtATime(async () => {
     try {
@@ -74,5 +75,5 @@ export const createSyncLoop = (device, { sendBatch, onUser }) => {
     if (sent) throw sent;
   };
 
-  return { push, pull, sync: () => sync(), tryToPush: () => push().then(ignore, unlessUnanswered) };
+  return { sendAll, push, pull, sync: () => sync(), tryToPush: () => push().then(ignore, unlessUnanswered) };
 };

@@ -85,7 +85,7 @@ export const enqueue = async (tx, { isTyped, ...given }) => {
   // Until a pull reaches the server's refusal, the copy cannot see its cause.
   const canJudge = copy.isComplete && !(given.refusal?.stamp > copy.stamp);
   const judge = (write) => (canJudge ? refusalByCopy(tx, write) : null);
-  const clock = given.input.dateFromClock && { offset: tx.clockOffset, syncedAt: copy.syncedAt };
+  const clock = given.input.dateFromClock && !tx.isClockFresh && { offset: tx.clockOffset, syncedAt: copy.syncedAt };
   const tickets = [];
 
   for (const clean of isTyped ? await cleanWrite(given, { ...tx, today: await todayOf(tx.db, tx.now) }) : [given]) {
