@@ -213,6 +213,11 @@ test('days alone are the course’s, and a heading may give the scale of its sco
   expect(rows).toMatchObject([{ participation }]);
 });
 
+test('scores are read under "Test avant" and "Test après"', async () => {
+  const { layout } = await preview(['Nom;Sexe;Formation;Test avant;Test après', 'Awa Sy;F;Fumage;40;60']);
+  expect(layout.columns.slice(-2).map(({ field }) => field)).toEqual(['scoreBefore', 'scoreAfter']);
+});
+
 test.each(['ar', 'fr', 'en'])('every column of the template in %s is known by its heading', async (lang) => {
   const { body } = await backend.clerk.get('/imports/participations/template.xlsx', { lang }).responseType('blob');
   const [headings] = utils.sheet_to_json(Object.values(read(body).Sheets)[0], { header: 1 });

@@ -78,9 +78,9 @@ export const PARTICIPATION_HEADINGS = {
     نوع الدورة, نوع التكوين, نوع النشاط, Kind, Type`),
   project: list('Project, Projet, المشروع, Bailleur, Donor, Funder, Financement, الممول, الجهة الممولة'),
   scoreBefore: list(`Score before, Pre-test, Note pré-test, Pre-test score, Note avant, Test initial, Note initiale,
-    Test d'entrée, الاختبار القبلي, التقييم القبلي, الدرجة قبل, Before, Avant, قبل`),
+    Test d'entrée, Test avant, الاختبار القبلي, التقييم القبلي, الدرجة قبل, Before, Avant, قبل`),
   scoreAfter: list(`Score after, Post-test, Note post-test, Post-test score, Note après, Test final, Note finale,
-    Test de sortie, الاختبار البعدي, التقييم البعدي, الدرجة بعد, After, Après, بعد`),
+    Test de sortie, Test après, الاختبار البعدي, التقييم البعدي, الدرجة بعد, After, Après, بعد`),
 };
 
 /** A column of names when no other is, and a filler in any longer heading. */
