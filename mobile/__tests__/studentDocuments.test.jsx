@@ -3,6 +3,7 @@ import { act, render, screen, userEvent, waitFor } from '@testing-library/react-
 import { getDocumentAsync } from 'expo-document-picker';
 import { Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import StudentDocuments from '../components/documents/StudentDocuments';
 import { useCan } from '../hooks/useCan';
 import { api } from '../services/api/client';
@@ -167,7 +168,9 @@ test.each([
   ['becomes a JPEG if it does not', largePng(2), 'small.jpeg'],
   ['stays one if a JPEG would blacken its transparent parts', largePng(6), largePng(6)],
 ])('a PNG from the library %s', async (_outcome, png, sent) => {
-  mockPng = png;
+  mockDisk.set(PHOTO.uri, png);
+  // On iOS the library redraws every picture with an alpha channel.
+  mockPng = Platform.OS === 'ios' && png === largePng(2) ? largePng(6) : png;
   ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ ...PHOTO, mimeType: 'image/png' }] });
   await startUpload();

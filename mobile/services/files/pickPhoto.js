@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { MAX_PHOTO_BYTES } from '../../../common/rules/documents.js';
 import { Refusal } from '../../../common/rules/refusal.js';
 import { dropPhotoCopies, readBytes } from './deviceFiles';
@@ -16,7 +17,12 @@ const SOURCES = {
 
 // A PNG's colour type is at this byte. Plain grey is 0, and plain colour 2.
 const COLOUR_TYPE = 25;
-const mayBeTransparent = ({ bytes }) => ![0, 2].includes(bytes[COLOUR_TYPE]);
+
+// On iOS the library gives every copy an alpha channel, so only the original tells.
+const mayBeTransparent = async (original, copy) => {
+  const bytes = Platform.OS === 'ios' ? await readBytes(original) : copy.bytes;
+  return ![0, 2].includes(bytes[COLOUR_TYPE]);
+};
 
 const fits = ({ bytes }) => bytes.length <= MAX_PHOTO_BYTES;
 
@@ -37,7 +43,7 @@ const shrink = async ({ uri, width, height }, prefersPng, copies) => {
       if (prefersPng && side === SIDES[0]) {
         const png = await save(SaveFormat.PNG);
         // What is transparent would turn black in a JPEG. The library can lay it on white only in a browser.
-        if (fits(png) || (!context.extent && mayBeTransparent(png))) return png;
+        if (fits(png) || (!context.extent && (await mayBeTransparent({ uri }, png)))) return png;
         context.extent?.({ width: images[0].width, height: images[0].height, backgroundColor: 'white' });
         await render();
       }
