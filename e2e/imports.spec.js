@@ -204,3 +204,26 @@ test('a clerk mends and imports a past course, which is then labelled and takes 
   await expect(page.getByTestId('course-figures')).toContainText('90.0%');
   await expect(page.getByRole('button', { name: 'Take attendance' })).toHaveCount(0);
 });
+
+test('a kept report puts a later import down to the import, and a phone lists its dates apart from its days', async ({
+  page,
+  backend,
+}) => {
+  await addLists(backend);
+  const report = await bodyOf(backend.admin.post('/reports/kept', { from: '2023-01-01', to: '2023-12-31' }));
+  await signIn(page, backend, 'clerk');
+  await page.goto('/import/participations');
+  await chooseFile(page, '2023.csv', [
+    `${HEADINGS};Formation;Du;Au;Séances;Présences`,
+    `${line({})};Fumage;30/03/2023;03/04/2023;5;4`,
+  ]);
+  await press(page, 'Import 1 participation');
+  await press(page, 'See the courses');
+
+  await page.goto(`/reports/differences?id=${report.id}&figure=people`);
+  await expect(page.getByText(/Imported summary.*Ibrahima Sall/)).toBeVisible();
+
+  await page.goto('/reports/names?figure=people&from=2023-01-01&to=2023-12-31');
+  await expect(page.getByText(/^30\u00a0Mar – 3\u00a0Apr 2023$/)).toBeVisible();
+  await expect(page.getByText(/^\W*4 of 5\W+Imported summary\W*$/)).toBeVisible();
+});

@@ -11,8 +11,10 @@ const layoutsFor = (figure, { t, format }) => {
   const coursesOf = ({ courses }) =>
     format.parts(...courses.map(({ courseTitle }) => courseTitle ?? t('history.deletedCourse')));
   const whyOf = ({ reason, entity, field, by, at }) => {
+    const whoAndWhen = [by, at && format.date(at)];
+    if (field === 'importedDays') return format.parts(t('proof.imported'), ...whoAndWhen);
     const what = t(reason === 'changed' ? `proof.changed.${entity}` : `proof.reason.${reason}`);
-    return format.parts(what, field && labelOf(field, t), by, at && format.date(at));
+    return format.parts(what, field && labelOf(field, t), ...whoAndWhen);
   };
   const column = (key, flex, render) => ({ key, title: t(key), flex, render });
 

@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SCORED_FIGURES } from '../../../common/rules/periodReport.js';
+import { space } from '../../config/theme';
 import { useReference } from '../../hooks/useReference';
 import { Badge, Text, useLanguage } from '../ui';
 
@@ -9,7 +11,8 @@ export const useNameLayouts = (figure) => {
   const { nameOf } = useReference();
 
   return useMemo(() => {
-    const datesOf = ({ startDate, endDate }) => format.dateRange(startDate, endDate);
+    // In a narrow column, a day stays with its month.
+    const datesOf = ({ startDate, endDate }) => format.dateRange(startDate, endDate).replace(/(\d) /g, '$1\u00a0');
     const daysOf = ({ daysPresent: days, sessions }) => days !== undefined && t('proof.daysOf', { days, sessions });
     const isScored = SCORED_FIGURES.includes(figure);
     const scoresOf = ({ scoreBefore, scoreAfter }) =>
@@ -45,18 +48,22 @@ export const useNameLayouts = (figure) => {
         ...(line.documents ?? []).map((kind) => t(`documentKind.${kind}`)),
       ),
       end: figure === 'personDays' && <Badge label={format.number(line.counted)} />,
+      // On one line, a year would wrap away from its date and run into the days present.
       body: line.courses.map((course) => (
-        <Text key={course.courseId} variant="caption" tone="quiet">
-          {format.parts(
-            isOfPeople && course.courseTitle,
-            datesOf(course),
-            daysOf(course),
-            scoresOf(course),
-            ...papersOf(course),
-          )}
-        </Text>
+        <View key={course.courseId} style={styles.course}>
+          {isOfPeople && <Text variant="caption">{course.courseTitle}</Text>}
+          {[datesOf(course), format.parts(daysOf(course), scoresOf(course), ...papersOf(course))]
+            .filter(Boolean)
+            .map((text) => (
+              <Text key={text} variant="caption" tone="quiet">
+                {text}
+              </Text>
+            ))}
+        </View>
       )),
     });
     return { card, columns: columns.filter(Boolean) };
   }, [figure, format, nameOf, t]);
 };
+
+const styles = StyleSheet.create({ course: { marginTop: space.xs } });
