@@ -195,7 +195,7 @@ export default {
       date_unconfirmed: { title: 'This device’s clock was wrong' },
       attached_since: { title: 'Not deleted', message: 'Since you last saw it, someone has added:' },
       national_id_taken: {
-        message: 'If this is the same person, what waits here goes to their record. If not, correct the national ID.',
+        ifTwin: 'If this is the same person, what waits here goes to their record. If not, correct the national ID.',
       },
     },
   },

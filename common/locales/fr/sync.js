@@ -211,7 +211,7 @@ export default {
         message: 'Depuis votre dernière consultation, quelqu’un a ajouté :',
       },
       national_id_taken: {
-        message: 'Si c’est la même personne, ce qui attend ici rejoindra sa fiche. Sinon, corrigez le numéro.',
+        ifTwin: 'Si c’est la même personne, ce qui attend ici rejoindra sa fiche. Sinon, corrigez le numéro.',
       },
     },
   },

@@ -9,8 +9,9 @@ export const describeObjection = (refusal) =>
   describeError({ ...refusal, code: Object.values(refusal.fieldCodes ?? {})[0] ?? refusal.code });
 
 const usualAdvice = (reviewCase) => {
-  const { decisions } = reviewCase;
+  const { decisions, situation } = reviewCase;
   if (decisions.length === 1) return 'review.lacksRecord';
+  if (decisions.includes('sameRecord')) return `review.why.${situation}.ifTwin`;
   if (decisions.includes('changeDate')) return 'review.whichDay';
   return decisions.includes('edit') && fixFormOf(reviewCase) ? 'review.correctIt' : 'review.goesByItself';
 };
