@@ -78,6 +78,8 @@ test('applying or editing mine keeps a colleague’s other fields, even from a f
     nationalId: '72',
   });
 
+  await expect(button(page, 'Fix and send')).toBeVisible();
+  await expect(page.getByText(/same person/)).toHaveCount(0);
   await press(page, 'Fix and send');
   await page.getByRole('button', { name: /Binta Edited/ }).click();
   await expect(shown(page, '33333333')).toBeVisible();
@@ -136,6 +138,7 @@ test('a walk-in whom a colleague has also registered is the same person, and her
   const mariem = await backend.make.student({ fullName: 'Maryam Sow', nationalId: '77', phone: null });
 
   await openReview(page);
+  await expect(page.getByText(/^If this is the same person/)).toBeVisible();
   await press(page, 'This is the same person');
   await expect(page.getByRole('dialog')).toContainText('Maryam Sow');
   await press(page, 'Use this record');
@@ -206,28 +209,31 @@ test('a roll call’s disputed rows are decided one by one, its unmarked rows ne
   await expectMarks(backend, shortened, day(-1)).toEqual({ [awa.id]: 'excused' });
 });
 
-test('a roll call dated by a clock two days slow waits until its date is confirmed', async ({
-  page,
-  context,
-  backend,
-}) => {
-  const awa = await backend.make.student();
-  const course = await backend.make.course({ students: [awa] });
-  await getReadyForField(page, backend);
-  await context.setOffline(true);
-  await page.clock.setSystemTime(Date.now() - 2 * 86_400_000);
-  await page.goto(`/courses/${course.id}/attendance`);
-  await unlock(page);
-  await press(page, 'Not now');
-  await markOf(page, awa, 'Present').click();
-  await press(page, 'Save');
-  await expect(bannerOf(page)).toContainText('1 change to send');
+for (const when of ['before', 'after']) {
+  test(`a roll call dated by a clock two days slow waits for its date, if the signal returns ${when} Save`, async ({
+    page,
+    context,
+    backend,
+  }) => {
+    const awa = await backend.make.student();
+    const course = await backend.make.course({ students: [awa] });
+    await getReadyForField(page, backend);
+    await context.setOffline(true);
+    await page.clock.setSystemTime(Date.now() - 2 * 86_400_000);
+    await page.goto(`/courses/${course.id}/attendance`);
+    await unlock(page);
+    await press(page, 'Not now');
+    await markOf(page, awa, 'Present').click();
+    if (when === 'before') await Promise.all([page.waitForResponse(/changes/), context.setOffline(false)]);
+    await press(page, 'Save');
+    if (when === 'after') await expect(bannerOf(page)).toContainText('1 change to send');
 
-  await context.setOffline(false);
-  await expect(bannerOf(page)).toContainText('1 needs review');
-  await bannerOf(page).click();
-  await press(page, 'Confirm the date');
-  await expectStored(backend, `/courses/${course.id}/sessions`).toMatchObject({
-    items: [{ sessionDate: day(), present: 1 }],
+    await context.setOffline(false);
+    await expect(bannerOf(page)).toContainText('1 needs review');
+    await bannerOf(page).click();
+    await press(page, 'Confirm the date');
+    await expectStored(backend, `/courses/${course.id}/sessions`).toMatchObject({
+      items: [{ sessionDate: day(), present: 1 }],
+    });
   });
-});
+}

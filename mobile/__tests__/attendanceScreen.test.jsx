@@ -67,7 +67,7 @@ test('a roll call keeps the date that it took from the clock, even past midnight
 
   expect(savedRollCall()).toMatchObject({
     sessionDate: '2027-01-06',
-    dateFromClock: true,
+    dateFromClock: { at: expect.any(String), offset: 0 },
     records: [{ status: 'present' }, { status: 'absent', marked: true }],
   });
   await waitFor(() => expect(screen).toHavePathname('/courses/pond'));

@@ -29,7 +29,7 @@ export const refresh = async () => {
 
 /**
  * Saves `[kind, input]` pairs of common/writes in order, and resolves to an `{ id, queued }` for each.
- * An edit carries `seen` and `updatedAt`: the record as its form showed it. A roll call may say `dateFromClock`.
+ * An edit carries `seen` and `updatedAt`: the record as its form showed it. A roll call may have `dateFromClock`: see `readClock`.
  * A refusal with `held` means that what was typed now waits under Needs review.
  * One with `rows` means that the list's other rows were saved.
  * It resolves once the screen shows the change. Where that takes a moment, `onSaved({ queued })` is called before.

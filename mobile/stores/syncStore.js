@@ -73,3 +73,6 @@ export const updateSync = (change) =>
 export const link = createLink({ onChange: ({ isUp, offset }) => updateSync({ isOnline: isUp, clockOffset: offset }) });
 
 observeApi(link);
+
+/** A form that takes its date from the clock keeps this as its `dateFromClock`, since the clock may be corrected before Save. */
+export const readClock = () => ({ at: link.now(), offset: link.offset, syncedAt: useSync.getState().copy?.syncedAt });

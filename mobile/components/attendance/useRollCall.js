@@ -4,6 +4,7 @@ import { useAddressFilters } from '../../hooks/useAddressFilters';
 import { useRead } from '../../hooks/useRead';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useToday } from '../../hooks/useToday';
+import { readClock } from '../../stores/syncStore';
 import { latestSessionDate, markRows, withMarks } from './marks';
 import { unsavedDatesOf, useUnsavedRollCalls } from './useUnsavedRollCalls';
 
@@ -14,10 +15,12 @@ export const useRollCall = (course, roll) => {
   const today = useToday();
   // Midnight, or a corrected clock, must not turn the page under the user's hand.
   const [openedOn] = useState(today < course.startDate ? course.startDate : today);
+  const [clock] = useState(readClock);
   const { filters, setFilters } = useAddressFilters([], ['sessionDate']);
   const date = filters.sessionDate ?? latestSessionDate(course, openedOn);
   const [rollCalls, change] = useUnsavedRollCalls(course.id);
-  const { edits = NO_EDITS, dateFromClock = !filters.sessionDate && date === openedOn } = rollCalls[date] ?? {};
+  const { edits = NO_EDITS, dateFromClock = !filters.sessionDate && date === openedOn && clock } =
+    rollCalls[date] ?? {};
   const query = useRead('/courses/:id/attendance', { id: course.id, sessionDate: date });
   const marks = query.data?.items;
   const edit = (update) => change(date, update, dateFromClock);

@@ -6,6 +6,7 @@ import { answerRuleOf } from '../../../common/rules/questions.js';
 import { useDraft } from '../../hooks/useDraft';
 import { useToday } from '../../hooks/useToday';
 import { saveAll } from '../../stores/register';
+import { readClock } from '../../stores/syncStore';
 import { announceSaved } from '../forms/announceSaved';
 import { useQuestions } from '../questions/useQuestions';
 
@@ -19,7 +20,7 @@ export const useRound = (villageId) => {
   const questions = useQuestions('followUp');
   const [round, setRound] = useState(BLANK);
   const [faults, setFaults] = useState({});
-  const { byStudent, visitDate = today, dateFromClock = true, isRestored } = round;
+  const { byStudent, visitDate = today, dateFromClock = readClock(), isRestored } = round;
   const entries = Object.values(byStudent).flatMap(Object.values).filter(Boolean);
   useDraft(`visits:${villageId}`, {
     value: round,
@@ -34,7 +35,12 @@ export const useRound = (villageId) => {
       const own = before.byStudent[studentId];
       const entry = changes && { due, visit: { ...own?.[courseId]?.visit, ...changes } };
       // The date is kept with them, so that a draft found the next day isn't moved to it.
-      return { visitDate, ...before, byStudent: { ...before.byStudent, [studentId]: { ...own, [courseId]: entry } } };
+      return {
+        visitDate,
+        dateFromClock,
+        ...before,
+        byStudent: { ...before.byStudent, [studentId]: { ...own, [courseId]: entry } },
+      };
     });
   };
 

@@ -8,6 +8,7 @@ import {
   expectSameAsServer,
   fieldPerTest,
   mergeInto,
+  openRollCall,
   takeAttendance,
 } from './support/field.js';
 
@@ -232,6 +233,36 @@ describe('the clock turns out to be wrong', () => {
 
     await phone.choose('changeDate', day(-2));
     expect(await field.marks(day(-2))).toEqual({ [field.awa.id]: 'present' });
+  });
+
+  describe('while the roll call is open', () => {
+    const openByClock = (phone) => {
+      const dateFromClock = { at: phone.link.now(), offset: phone.link.offset, syncedAt: phone.copy.syncedAt };
+      return openRollCall(phone, field.course, { sessionDate: dateFromClock.at.slice(0, 10), dateFromClock });
+    };
+
+    test.each([
+      ['the server tells the time', -2 * DAY],
+      ['the phone sets its own clock', 0],
+    ])('%s: it waits for its date all the same', async (_how, errorLeft) => {
+      const phone = await field.phone('down');
+      phone.clockError = -2 * DAY;
+      const save = await openByClock(phone);
+      phone.clockError = errorLeft;
+      await phone.reconnect();
+
+      await expect(save({ [field.awa.id]: 'present' })).rejects.toMatchObject({ code: 'date_unconfirmed', held: true });
+      expect(phone.cases()).toMatchObject([{ date: { saved: day(-2), likelier: day() } }]);
+      expect(await field.marks(day(-2))).toEqual({});
+    });
+
+    test('only time passes: a draft that is saved two days later keeps its date', async () => {
+      const phone = await field.phone();
+      const at = `${day(-2)}T12:00:00.000Z`;
+      const draft = { sessionDate: day(-2), dateFromClock: { at, offset: 0, syncedAt: at } };
+      await takeAttendance(phone, field.course, { [field.awa.id]: 'present' }, draft);
+      expect(await field.marks(day(-2))).toEqual({ [field.awa.id]: 'present' });
+    });
   });
 
   test('by an amount that was known: the time is corrected, after a restart too, and nothing waits', async () => {

@@ -9,6 +9,7 @@ import { readCopyState } from '../copy/copyState.js';
 import { mayBeElsewhere, seenIn } from '../copy/sight.js';
 import { CONFLICT, gatherHeld, hold, UNDATED } from '../review/hold.js';
 import { dropSuperseded } from '../review/superseded.js';
+import { clockToCheck } from './clockDates.js';
 import { missingIds } from './erasure.js';
 import { applyQueue } from './overlay.js';
 import { cleanWrite, factsOf, faultOf, mapParts, partsOf } from './parts.js';
@@ -85,7 +86,7 @@ export const enqueue = async (tx, { isTyped, ...given }) => {
   // Until a pull reaches the server's refusal, the copy cannot see its cause.
   const canJudge = copy.isComplete && !(given.refusal?.stamp > copy.stamp);
   const judge = (write) => (canJudge ? refusalByCopy(tx, write) : null);
-  const clock = given.input.dateFromClock && !tx.isClockFresh && { offset: tx.clockOffset, syncedAt: copy.syncedAt };
+  const clock = clockToCheck(tx, given.input, copy);
   const tickets = [];
 
   for (const clean of isTyped ? await cleanWrite(given, { ...tx, today: await todayOf(tx.db, tx.now) }) : [given]) {

@@ -1,13 +1,13 @@
 import { readCopyState } from '../copy/copyState.js';
-import { gatherHeld, hold, LOST, SERVER_FAULT, UNDATED } from '../review/hold.js';
+import { gatherHeld, hold, LOST, SERVER_FAULT } from '../review/hold.js';
 import { dropSuperseded } from '../review/superseded.js';
+import { checkDates } from './clockDates.js';
 import { deliver, findAnswer, isVerdict, withdraw } from './delivery.js';
 import { fetchOpener, sealDeparted } from './departed.js';
 import { eraseDeleted } from './erasure.js';
 import { carriesFile, factsOf } from './parts.js';
 import { AT_RISK } from './queue.js';
 
-const HOUR = 3_600_000;
 const TRIES_BEFORE_HOLDING = 3;
 // Before compression. The server's limit is higher, and a slow phone's patience is not.
 const LARGEST_BATCH_TEXT = 1_000_000;
@@ -32,31 +32,6 @@ const findLostWrites = async (device, doubted) => {
     const settled = doubted.map(({ id }) => tx.queue.get(id) && tx.queue.change({ id }, { isDoubted: false }));
     await holdAll(tx, await open(tx, settled.slice(kept).filter(Boolean)), { code: LOST });
     if ((await readCopyState(tx)).isComplete) await eraseDeleted(tx);
-  });
-};
-
-/** For a write dated by the device's clock, its likelier date now that the server has told the time, or null. */
-const likelierDate = async ({ db, now, clockOffset }, write) => {
-  const { input, savedAt, clock } = write;
-  const drift = clockOffset - clock.offset;
-  const corrected = Date.parse(savedAt) + drift;
-  // A clock that was put right before the server saw it shows no drift, only a save at an impossible time.
-  const isImpossible = corrected > Date.parse(now) + HOUR || corrected < Date.parse(clock.syncedAt) - HOUR;
-  if (!isImpossible && Math.abs(drift) < HOUR) return null;
-  const { field, usual } = factsOf(write).date;
-  const date = await usual(db, input, isImpossible ? now : corrected);
-  return date === input[field] ? null : date;
-};
-
-/** Each is checked once, before its first try: after that the server may have it under its present date. */
-const checkDates = async (device) => {
-  if (!device.link.isClockFresh()) await device.request({ url: '/health' });
-  await device.transactWithRoom(async (tx) => {
-    for (const write of tx.queue.list('pending').filter(({ clock }) => clock)) {
-      const date = await likelierDate(tx, write);
-      const checked = tx.queue.change(write, { clock: null });
-      if (date) hold(tx, checked, { code: UNDATED, values: { date } });
-    }
   });
 };
 
