@@ -1,8 +1,9 @@
 import { translator } from '../common/locales/index.js';
 import { bodyOf } from '../dev/apiClient.js';
 import { endedCourse } from '../dev/endedCourse.js';
+import { day } from '../dev/records.js';
 import { expect, expectStored, PHONE, test } from './support/fixtures.js';
-import { getReadyForField } from './support/offline.js';
+import { bannerOf, getReadyForField, unlock } from './support/offline.js';
 import { BY_POINTER, personAt } from './support/person.js';
 
 const t = translator('en');
@@ -64,4 +65,31 @@ test('a village is visited and kits are handed out with no signal, and the story
   });
   await expectStored(backend, '/handovers').toMatchObject({ total: 4 });
   await expectStored(backend, '/double-handovers').toMatchObject({ total: 0 });
+});
+
+test('a round that was begun by a wrong clock waits for its date, though the signal returns before Save', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const students = await backend.make.students(1);
+  const course = await backend.make.course({ students, startDate: day(-10), endDate: day(-10) });
+  await backend.make.session(course, day(-10), students, ['present']);
+  await bodyOf(backend.admin.put('/settings', { followUpEnabled: true, followUpDays: 1 }));
+  const me = personAt(page, t, BY_POINTER);
+  await getReadyForField(page, backend);
+  await context.setOffline(true);
+  await page.clock.setSystemTime(Date.now() - 2 * 86_400_000);
+  await page.goto('/follow-ups');
+  await unlock(page);
+  await me.press(/^Not now/);
+  await page.getByText('Breun').click();
+  await me.choose('visitOutcome.notFound');
+
+  await Promise.all([page.waitForResponse(/changes/), context.setOffline(false)]);
+  await me.press(/^Save the visits/);
+  await expect(bannerOf(page)).toContainText('1 needs review');
+  await bannerOf(page).click();
+  await me.press(/^Confirm the date/);
+  await expectStored(backend, '/follow-ups').toMatchObject({ items: [{ visitDate: day() }] });
 });
