@@ -12,7 +12,6 @@ import { forFigures, scopeOf } from '../../../common/scope/within.js';
 import { filterRules, requireAll } from '../../../common/writes/checks.js';
 import { TRAINING_KINDS } from '../figures/figures.js';
 import { followMerges } from '../figures/filters.js';
-import { readColumns } from '../storage/batches.js';
 
 /** The user's places under `parent`, at the first level where there is more than one. */
 const placesUnder = async (db, parent) => {
@@ -34,63 +33,73 @@ const cooperativesIn = async (db, regionId) => {
   return { level: 'cooperative', groups };
 };
 
-const readPeople = async (db, level, regionId, engine) => {
+const selectPeople = async (db, level, regionId) => {
   const isByHome = level !== 'cooperative';
-  const people = whereAll(forFigures(db).selectFrom('students'), [
+  return whereAll(forFigures(db).selectFrom('students'), [
     isByHome && regionId && (await inRegion(db, 'students', regionId)),
     // An outsider who trains here is not of the user's places, though their state may have a row.
     isByHome && scopeOf(db)?.places && inPlaces(scopeOf(db), 'students'),
   ]);
-  return readColumns(
-    people,
-    { ids: sql`id`, groupIds: sql.ref(`${level}Id`), areWomen: sql`gender = 'female'` },
-    engine,
-  );
 };
 
-/** Counts people into their `rows`. Gives those who have a row, by id. */
-const countPeople = (rows, { ids, groupIds, areWomen }) => {
-  const people = new Map();
-  ids.forEach((id, index) => {
-    const [row, isWoman] = [rows.get(groupIds[index]), areWomen[index]];
-    if (!row) return;
-    row.registered += 1;
-    row.women += isWoman;
-    people.set(id, { row, isWoman, isTrained: false });
-  });
-  return people;
+/** Gives a function that counts `people` in small groups, and pairs each count with the row that it adds to. */
+const counterFor = async (db, level, rows) => {
+  // By village, which the indexes hold, and not by the places above it.
+  const key = level === 'cooperative' ? 'cooperativeId' : 'villageId';
+  const rowOf = byKey(rows, 'id');
+  if (key !== `${level}Id`) {
+    const villages = db
+      .selectFrom('regions')
+      .select(['id', `${level}Id as rowId`])
+      .where('level', '=', 'village');
+    for (const { id, rowId } of await villages.execute()) rowOf.set(id, rowOf.get(rowId));
+  }
+  return async (people, ...more) => {
+    const figures = [sql`count(*)`.as('count'), sql`sum(gender = 'female')`.as('women'), ...more];
+    const counts = await people
+      .select([key, ...figures])
+      .groupBy(key)
+      .execute();
+    return counts.map((count) => [rowOf.get(count[key]), count]).filter(([row]) => row);
+  };
 };
 
-// Joined here, in half the time that SQLite takes to fetch each enrollment's student.
-const countPresence = async (db, rows, people, projectId, { now, engine }) => {
-  /** Notes the last sessions of the enrollments that meet the conditions, and gives their people. */
-  const noteSessions = async (...conditions) => {
-    const attended = [sql`presentCount > 0`, projectId && sql`projectId = ${projectId}`, ...conditions];
-    const columns = { ids: sql`studentId`, lastDays: sql`lastPresentOn` };
-    const { ids, lastDays } = await readColumns(whereAll(selectRollsByCourse(db), attended), columns, engine);
-    const attendees = ids.map((id) => people.get(id));
-    attendees.forEach((person, index) => {
-      if (person && lastDays[index] > (person.row.lastSession ?? '')) person.row.lastSession = lastDays[index];
-    });
-    return attendees.filter(Boolean);
+const countInto = async (db, rows, { level, regionId, projectId, now }) => {
+  const [people, countByRow] = [await selectPeople(db, level, regionId), await counterFor(db, level, rows)];
+  for (const [row, { count, women }] of await countByRow(people)) {
+    row.registered += count;
+    row.women += women;
+  }
+
+  /** Counts the people who have attended under this condition, and notes their last sessions. */
+  const countAttending = async (condition) => {
+    const attended = whereAll(selectRollsByCourse(db), [
+      sql`presentCount > 0`,
+      projectId && sql`projectId = ${projectId}`,
+      condition,
+    ])
+      .select(['studentId', sql`max(lastPresentOn)`.as('lastDay')])
+      .groupBy('studentId');
+    const attending = people.innerJoin(attended.as('attended'), 'studentId', 'students.id');
+    const counts = await countByRow(attending, sql`max(lastDay)`.as('last'));
+    for (const [row, { last }] of counts) if (last > (row.lastSession ?? '')) row.lastSession = last;
+    return counts;
   };
 
   const { today, completionPercent } = await completionTerms(db, now);
   const trains = sql`kind in (${sql.join(TRAINING_KINDS)}) and endDate < ${today} and ${reachesCompletion(completionPercent)}`;
-  for (const person of await noteSessions(trains)) {
-    if (person.isTrained) continue;
-    person.isTrained = true;
-    person.row.trained += 1;
-    person.row.womenTrained += person.isWoman;
+  for (const [row, { count, women }] of await countAttending(trains)) {
+    row.trained += count;
+    row.womenTrained += women;
   }
 
   // Any other enrollment matters only if it can move a last session.
   const [earliest = ''] = rows.flatMap((row) => (row.registered > 0 ? (row.lastSession ?? '') : [])).sort();
-  await noteSessions(sql`endDate > ${earliest} and not (${trains})`);
+  await countAttending(sql`endDate > ${earliest} and not (${trains})`);
 };
 
 /** Every place or cooperative, even one with nobody, with how many of its people are registered and trained. */
-export const buildCoverage = async (db, query, context) => {
+export const buildCoverage = async (db, query, { now }) => {
   const { by, ...given } = validate(coverageSchema, query);
   const filters = await followMerges(db, filtersIn(given));
   await requireAll(db, ...filterRules(filters));
@@ -108,7 +117,6 @@ export const buildCoverage = async (db, query, context) => {
       ...zeros,
       lastSession: null,
     }));
-  const people = countPeople(byKey(items, 'id'), await readPeople(db, level, regionId, context.engine));
-  await countPresence(db, items, people, projectId, context);
+  await countInto(db, items, { level, regionId, projectId, now });
   return { level, filters, items, total: items.length };
 };
