@@ -23,8 +23,11 @@ export const READING_ORDERS = new Map([
 /** Deaths have an index of their own, which holds their date too. */
 export const DATE_OF_DEATH = unindexed('visitDate');
 
-/** To group those due a visit by student, reading the rolls as they are stored is quicker than going by that index. */
+/** To group enrollments by student, reading the rolls as they are stored is quicker than going by that index. */
 export const ENROLLED_STUDENT = unindexed('enrollments.studentId');
+
+/** Only the index of villages holds all that a count needs, and not if it must also tell who is in a user's places. */
+export const groupingBy = (column, scope) => (column === 'villageId' && !scope?.places ? column : unindexed(column));
 
 /** A few covered rows are found sooner by their ids than by their table. */
 export const COVERED_TABLE = unindexed('entity');

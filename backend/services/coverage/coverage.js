@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { inRegion, reachesCompletion, whereAll } from '../../../common/queries/conditions.js';
-import { selectRollsByCourse } from '../../../common/queries/plannerHints.js';
+import { ENROLLED_STUDENT, groupingBy, selectRollsByCourse } from '../../../common/queries/plannerHints.js';
 import { byKey, findRow, findRows } from '../../../common/queries/rows.js';
 import { completionTerms } from '../../../common/queries/settings.js';
 import { COVERAGE_COUNTS, coverageSchema } from '../../../common/rules/coverage.js';
@@ -34,11 +34,15 @@ const cooperativesIn = async (db, regionId) => {
 };
 
 const selectPeople = async (db, level, regionId) => {
-  const isByHome = level !== 'cooperative';
-  return whereAll(forFigures(db).selectFrom('students'), [
-    isByHome && regionId && (await inRegion(db, 'students', regionId)),
+  const students = forFigures(db).selectFrom('students');
+  if (level === 'cooperative') {
+    const isThere = regionId && (await inRegion(db, 'cooperatives', regionId));
+    return whereAll(students, [isThere && sql`cooperativeId in (select id from cooperatives where ${isThere})`]);
+  }
+  return whereAll(students, [
+    regionId && (await inRegion(db, 'students', regionId)),
     // An outsider who trains here is not of the user's places, though their state may have a row.
-    isByHome && scopeOf(db)?.places && inPlaces(scopeOf(db), 'students'),
+    scopeOf(db)?.places && inPlaces(scopeOf(db), 'students'),
   ]);
 };
 
@@ -58,7 +62,7 @@ const counterFor = async (db, level, rows) => {
     const figures = [sql`count(*)`.as('count'), sql`sum(gender = 'female')`.as('women'), ...more];
     const counts = await people
       .select([key, ...figures])
-      .groupBy(key)
+      .groupBy(groupingBy(key, scopeOf(db)))
       .execute();
     return counts.map((count) => [rowOf.get(count[key]), count]).filter(([row]) => row);
   };
@@ -71,12 +75,14 @@ const countInto = async (db, rows, { level, regionId, projectId, now }) => {
     row.women += women;
   }
 
+  const isOfFew = regionId || scopeOf(db)?.places;
   /** Counts the people who have attended under this condition, and notes their last sessions. */
   const countAttending = async (condition) => {
     const attended = whereAll(selectRollsByCourse(db), [
       sql`presentCount > 0`,
       projectId && sql`projectId = ${projectId}`,
       condition,
+      isOfFew && sql`${ENROLLED_STUDENT} in ${people.select('id')}`,
     ])
       .select(['studentId', sql`max(lastPresentOn)`.as('lastDay')])
       .groupBy('studentId');
