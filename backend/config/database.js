@@ -71,6 +71,8 @@ export const refreshStatistics = async ({ db, reader, engine }) => {
   if (engine !== 'sqlite') return;
   // 0x10000: every table, not only those that this connection has read. 0x10: from a sample of rows.
   await sql`pragma optimize = 0x10012`.execute(db);
+  // Those samples would otherwise stay in the cache.
+  await sql`pragma shrink_memory`.execute(db);
   // Another connection reads statistics only when it reloads the schema.
   await sql`pragma writable_schema = reset`.execute(everywhere(reader));
 };

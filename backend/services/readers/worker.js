@@ -23,8 +23,7 @@ const freeMemory = async () => {
   const inspector = new Session();
   inspector.connect();
   await inspector.post('HeapProfiler.collectGarbage');
-  // Leaving from within its own answer would hang the thread.
-  setImmediate(() => inspector.disconnect());
+  inspector.disconnect();
 };
 
 export default ({ job, params, port, ...task }) =>
