@@ -14,9 +14,11 @@ export const hasLeft = (req) => () => req.socket.destroyed;
 
 export const callerOf = (req) => ({ user: req.user, epoch: req.get('Sanara-Epoch') });
 
+export const writeOf = (req, status) => ({ ...callerOf(req), writeKey: req.writeKey, status });
+
 /** Runs `work(tx, req)` as the one write of a request, and gives the answer to send. */
 export const writeFor = (req, status, work, savedAt) =>
-  answerWrite(req.site, { ...callerOf(req), writeKey: req.writeKey, status, savedAt }, (tx) => work(tx, req));
+  answerWrite(req.site, { ...writeOf(req, status), savedAt }, (tx) => work(tx, req));
 
 /** A handler that answers with what `work(tx, req)` gives. */
 export const writing = (status, work) => async (req, res) => sendAnswer(res, await writeFor(req, status, work));

@@ -12,7 +12,7 @@ import { planImport } from '../services/imports/planImport.js';
 import { previewUndo } from '../services/imports/undo/previewUndo.js';
 import { undoImport } from '../services/imports/undo/undoImport.js';
 import { readAtLength, readBriefly } from '../services/readers/pool.js';
-import { callerOf, hasLeft, reading, sendAnswer } from './answers.js';
+import { hasLeft, reading, sendAnswer, writeOf } from './answers.js';
 import { downloading } from './downloading.js';
 
 const querySchema = languageSchema.shape({ preview: flag(false) });
@@ -25,8 +25,6 @@ const requestOf = (kind, { file, body, query, user }) => {
     throw new Refusal(403, 'forbidden');
   return { kind, file, options, isPreview: preview, language: lang };
 };
-
-const writeOf = (req, status) => ({ ...callerOf(req), writeKey: req.writeKey, status });
 
 export const run = (kind) => async (req, res) => {
   const request = requestOf(kind, req);

@@ -59,9 +59,9 @@ const readPage = async (db, query, params, total) => {
   return { ...page, items: page.items.map(presentListed) };
 };
 
-/** The `column` of the first `count` rows of a query, which MySQL takes in a condition only in this shape. */
-const firstOf = (db, query, column, count) =>
-  db.selectFrom(query.select(`students.${column}`).limit(sql.lit(count)).as('head')).select(column);
+/** The ids at the head of a list, which MySQL takes in a condition only in this shape. */
+const headOf = (db, list) =>
+  db.selectFrom(list.select('students.id').limit(sql.lit(FEW_MATCHES)).as('head')).select('id');
 
 // No index holds answers, so the table is read once, to count. The page is then sought among as few as can be.
 const listByAnswer = async (db, params) => {
@@ -72,7 +72,7 @@ const listByAnswer = async (db, params) => {
   if (ids) return readAmong(db.selectFrom('students').where('id', 'in', ids));
   if (total > 10 * FEW_MATCHES) {
     const anyAnswer = inListOrder(await matchesOf(db, { ...params, answer: null }), params);
-    const { items } = await readAmong(query.where('id', 'in', firstOf(db, anyAnswer, 'id', FEW_MATCHES)));
+    const { items } = await readAmong(query.where('id', 'in', headOf(db, anyAnswer)));
     if (items.length === boundsOf(params).pageSize) return { items, total };
   }
   return readAmong(query);

@@ -42,12 +42,9 @@ const readMarks = async (db, courseId, roll) => {
 const readReportRecords = async (db, { id, language }, now) => {
   const course = await getCourse(db, { id }, now);
   if (course.enrolledCount * course.sessionCount > MAX_GRID_CELLS) throw new Refusal(409, 'report_too_large');
-  const roll = scopeOf(db)?.figuresOnly ? await readNamelessRoll(db, id) : (await listEnrollments(db, { id })).items;
   return {
     course,
-    roll,
-    // Whoever sees a course sees all of its marks.
-    ...(await readMarks(everywhere(db), id, roll)),
+    roll: scopeOf(db)?.figuresOnly ? await readNamelessRoll(db, id) : (await listEnrollments(db, { id })).items,
     reference: indexReference(await getReference(db), language),
     terms: await completionTerms(db, now),
   };
@@ -56,10 +53,11 @@ const readReportRecords = async (db, { id, language }, now) => {
 /** All that a course's report says, in words. */
 export const readCourseReport = async (db, asked, { now }) => {
   const [records, wording] = [await readReportRecords(db, asked, now), wordingOf(asked.language)];
-  return {
-    ...courseSummary(records, wording),
-    ...(scopeOf(db)?.figuresOnly ? NO_ROLL_SECTIONS : rollSections(records, wording)),
-  };
+  const summary = courseSummary(records, wording);
+  if (scopeOf(db)?.figuresOnly) return { ...summary, ...NO_ROLL_SECTIONS };
+  // Whoever sees a course sees all of its marks.
+  const marks = await readMarks(everywhere(db), asked.id, records.roll);
+  return { ...summary, ...rollSections({ ...records, ...marks }, wording) };
 };
 
 // They are typeset one by one, so reading several at once would only start more workers.
